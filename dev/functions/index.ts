@@ -1,0 +1,12 @@
+import { setGlobalOptions } from 'firebase-functions/options';
+
+import { FUNCTIONS_REGION } from '../../domain/region';
+import { createFunctions } from '../../functions/src/create-functions';
+import { createEmulatorAdminApp } from '../admin-app';
+import { createDevCallables } from './dev-callables';
+import { createDevServerGateways } from './gateways';
+
+createEmulatorAdminApp();
+setGlobalOptions({ region: FUNCTIONS_REGION });
+
+module.exports = { ...createFunctions(createDevServerGateways()), ...createDevCallables() };

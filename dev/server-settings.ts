@@ -1,0 +1,10 @@
+import type { ServerSettings } from '../functions/src/gateways/types';
+
+/** Public test values. They protect nothing outside the emulators. */
+export const DEV_SERVER_SETTINGS: ServerSettings = {
+  signInCodeKey: 'dev-sign-in-code-key',
+  bankEncryptionKey: Buffer.alloc(32, 'dev-bank-key').toString('base64'),
+  agencyName: 'Hotpass Staffing Ltd',
+  agencyAddress: '1 Sample Yard, London, EC1A 1AA',
+  agencyVatNumber: 'GB 000 0000 00',
+};

@@ -1,0 +1,40 @@
+import { DEV_PROJECT_ID, getPortOffset, getPorts, LOOPBACK_HOST, type Ports } from '../environment';
+
+async function requestEmulator(
+  portName: keyof Ports,
+  method: string,
+  path: string,
+  body?: unknown,
+): Promise<void> {
+  const url = `http://${LOOPBACK_HOST}:${getPorts(getPortOffset())[portName]}${path}`;
+  const response = await fetch(url, { method, body: JSON.stringify(body), headers: { connection: 'close' } });
+  const responseText = await response.text();
+  if (!response.ok) throw new Error(`${method} ${url} returned ${response.status}: ${responseText}`);
+}
+
+/** Deletes every document and account of `projectId`. */
+export async function clearEmulators(projectId = DEV_PROJECT_ID): Promise<void> {
+  await Promise.all([
+    requestEmulator(
+      'firestore',
+      'DELETE',
+      `/emulator/v1/projects/${projectId}/databases/(default)/documents`,
+    ),
+    requestEmulator('auth', 'DELETE', `/emulator/v1/projects/${projectId}/accounts`),
+  ]);
+}
+
+export function loadFirestoreRules(content: string, projectId = DEV_PROJECT_ID): Promise<void> {
+  const body = { rules: { files: [{ content }] } };
+  return requestEmulator('firestore', 'PUT', `/emulator/v1/projects/${projectId}:securityRules`, body);
+}
+
+/** Runs `action` while Firestore triggers are off, for bulk writes that must have no side effects. */
+export async function runWithoutTriggers(action: () => Promise<void>): Promise<void> {
+  await requestEmulator('hub', 'PUT', '/functions/disableBackgroundTriggers');
+  try {
+    await action();
+  } finally {
+    await requestEmulator('hub', 'PUT', '/functions/enableBackgroundTriggers');
+  }
+}

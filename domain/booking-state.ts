@@ -1,0 +1,43 @@
+import { DAY_MS } from './durations';
+import { getLondonInstant } from './london-time';
+import type { Booking, BookingStatus } from './models/booking';
+import { buildShiftSchedule, type Interval, type ScheduleTerms } from './schedule';
+
+const PERMANENT_LISTING_MS = 90 * DAY_MS;
+const ACTIVE_STATUSES: readonly BookingStatus[] = ['open', 'filled', 'in_progress'];
+
+type BookingProgress = Pick<Booking, 'status' | 'hiredCount' | 'chefsNeeded' | 'firstClockInAt' | 'endsAt'>;
+
+/** Returns the `startsAt` and `endsAt` of a booking that is posted at `postedAt`. */
+export function calculateBookingInterval(terms: ScheduleTerms, postedAt: number): Interval {
+  if (terms.type === 'perm') {
+    return {
+      startsAt: getLondonInstant(terms.startDate, terms.shiftStart),
+      endsAt: postedAt + PERMANENT_LISTING_MS,
+    };
+  }
+  const shifts = buildShiftSchedule(terms);
+  const firstShift = shifts.at(0);
+  const lastShift = shifts.at(-1);
+  if (!firstShift || !lastShift) {
+    throw new RangeError(`No working date from startDate ${terms.startDate} to endDate ${terms.endDate}`);
+  }
+  return { startsAt: firstShift.startsAt, endsAt: lastShift.endsAt };
+}
+
+/** An active booking is posted, and neither completed nor cancelled. */
+export function isBookingActive({ status }: Pick<Booking, 'status'>): boolean {
+  return ACTIVE_STATUSES.includes(status);
+}
+
+/** Returns the fields to store whenever `hiredCount`, `firstClockInAt` or `endsAt` changes. */
+export function deriveBookingState(
+  booking: BookingProgress,
+  now: number,
+): Pick<Booking, 'status' | 'acceptsApplications'> {
+  if (!isBookingActive(booking)) return { status: booking.status, acceptsApplications: false };
+  const hasVacancy = booking.hiredCount < booking.chefsNeeded;
+  const acceptsApplications = hasVacancy && booking.endsAt > now;
+  if (booking.firstClockInAt !== null) return { status: 'in_progress', acceptsApplications };
+  return { status: hasVacancy ? 'open' : 'filled', acceptsApplications };
+}

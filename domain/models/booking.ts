@@ -1,0 +1,35 @@
+import type { ChefLevel } from '../levels';
+import type { Interval, ScheduleTerms } from '../schedule';
+import type { VenueCopy } from './venue';
+
+export type BookingStatus = 'draft' | 'open' | 'filled' | 'in_progress' | 'completed' | 'cancelled';
+
+/** Chefs can read every posted booking, so it holds no chef's id or name. */
+export interface Booking extends VenueCopy, ScheduleTerms, Interval {
+  id: string;
+  clientId: string;
+  level: ChefLevel;
+  levelRank: number;
+  workingWeekdays: number[];
+  breakMins: number;
+  /** Shifts per hired chef; 0 for a permanent role. */
+  shiftCount: number;
+  chefsNeeded: number;
+  ratePence: number;
+  urgent: boolean;
+  duties: string;
+  dressCode: string;
+  notes: string;
+  status: BookingStatus;
+  /** From `deriveBookingState`. */
+  acceptsApplications: boolean;
+  /** Why the booking closed before its work was done; otherwise null. */
+  closeReason: 'cancelled_by_client' | 'expired' | 'ended_early' | null;
+  hiredCount: number;
+  /** Applications that are `applied` or `shortlisted`. */
+  pendingApplicantCount: number;
+  alertedChefCount: number;
+  firstClockInAt: number | null;
+  createdAt: number;
+  postedAt: number | null;
+}

@@ -1,0 +1,12 @@
+/** `ratings/{shiftId}` */
+export interface Rating {
+  id: string;
+  shiftId: string;
+  chefId: string;
+  clientId: string;
+  performance: number;
+  punctuality: number;
+  /** Empty when the client wrote none. */
+  comment: string;
+  createdAt: number;
+}

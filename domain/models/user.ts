@@ -1,0 +1,32 @@
+export const ROLES = ['chef', 'client', 'recruiter'] as const;
+export type Role = (typeof ROLES)[number];
+
+export interface User {
+  id: string;
+  role: Role;
+  email: string;
+  /** E.164. Null until setup. */
+  phone: string | null;
+  /** True once the chef profile or client exists. Always true for a recruiter. */
+  hasCompletedSetup: boolean;
+  notificationsEnabled: boolean;
+  createdAt: number;
+  deletionRequestedAt: number | null;
+}
+
+/** `users/{uid}/pushTokens/{id}`: one per signed-in device. */
+export interface PushToken {
+  id: string;
+  token: string;
+  updatedAt: number;
+}
+
+export function buildNewUser(fields: Pick<User, 'id' | 'role' | 'email' | 'createdAt'>): User {
+  return {
+    ...fields,
+    phone: null,
+    hasCompletedSetup: fields.role === 'recruiter',
+    notificationsEnabled: true,
+    deletionRequestedAt: null,
+  };
+}

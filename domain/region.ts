@@ -1,0 +1,1 @@
+export const FUNCTIONS_REGION = 'europe-west2';

@@ -1,0 +1,169 @@
+rules_version = '2';
+
+// Everything that is not allowed below is denied. Roles, verification, ratings, hours, statuses
+// and money have no write rule: only Cloud Functions write them.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isUser(uid) {
+      return request.auth != null && request.auth.uid == uid;
+    }
+
+    function hasRole(role) {
+      return request.auth != null && request.auth.token.get('role', null) == role;
+    }
+
+    // The users document is checked too, because a claim outlives its removal by up to an hour.
+    function isStaff() {
+      return hasRole('recruiter')
+        && get(/databases/$(database)/documents/users/$(request.auth.uid)).data.role == 'recruiter';
+    }
+
+    function isChefOrClientOfDocument() {
+      return isUser(resource.data.chefId) || isUser(resource.data.clientId);
+    }
+
+    function hasExactlyFields(fields) {
+      return request.resource.data.keys().hasAll(fields) && request.resource.data.keys().hasOnly(fields);
+    }
+
+    function changesOnly(fields) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
+    }
+
+    function isText(value, maxLength) {
+      return value is string && value.size() > 0 && value.size() <= maxLength;
+    }
+
+    match /users/{uid} {
+      allow read: if isUser(uid) || isStaff();
+      allow update: if isUser(uid)
+        && changesOnly(['notificationsEnabled'])
+        && request.resource.data.notificationsEnabled is bool;
+
+      match /pushTokens/{tokenId} {
+        allow read, delete: if isUser(uid);
+        allow create, update: if isUser(uid)
+          && hasExactlyFields(['id', 'token', 'updatedAt'])
+          && request.resource.data.id == tokenId
+          && isText(request.resource.data.token, 4096)
+          && request.resource.data.updatedAt is int;
+      }
+
+      match /threadReadReceipts/{threadId} {
+        allow read: if isUser(uid);
+        allow create, update: if isUser(uid)
+          && hasExactlyFields(['id', 'readMessageCount'])
+          && request.resource.data.id == threadId
+          && request.resource.data.readMessageCount is int;
+      }
+    }
+
+    match /chefProfiles/{uid} {
+      allow read: if isUser(uid) || isStaff();
+    }
+
+    match /publicChefProfiles/{uid} {
+      allow get: if isUser(uid) || hasRole('client') || isStaff();
+      allow list: if isStaff();
+    }
+
+    match /documents/{documentId} {
+      allow read: if isUser(resource.data.chefId) || isStaff();
+
+      match /files/{fileId} {
+        allow get: if isUser(resource.data.chefId) || isStaff();
+      }
+    }
+
+    match /clients/{uid} {
+      allow read: if isUser(uid) || isStaff();
+    }
+
+    match /venues/{venueId} {
+      allow read: if isUser(resource.data.clientId) || isStaff();
+    }
+
+    match /bookings/{bookingId} {
+      allow read: if isUser(resource.data.clientId) || isStaff();
+      allow get: if hasRole('chef') && resource.data.status != 'draft';
+      allow list: if hasRole('chef') && resource.data.acceptsApplications == true;
+    }
+
+    match /applications/{applicationId} {
+      allow read: if isChefOrClientOfDocument() || isStaff();
+    }
+
+    match /interviews/{applicationId} {
+      allow read: if isUser(resource.data.clientId) || isStaff();
+    }
+
+    match /shifts/{shiftId} {
+      allow read: if isChefOrClientOfDocument() || isStaff();
+    }
+
+    match /ratings/{shiftId} {
+      allow read: if isChefOrClientOfDocument() || isStaff();
+    }
+
+    match /payStatements/{statementId} {
+      allow read: if isUser(resource.data.chefId) || isStaff();
+    }
+
+    match /invoices/{invoiceId} {
+      allow read: if isUser(resource.data.clientId) || isStaff();
+    }
+
+    match /payRuns/{payRunId} {
+      allow read: if isStaff();
+    }
+
+    match /auditLog/{entryId} {
+      allow read: if isStaff();
+    }
+
+    match /threads/{threadId} {
+      function canAccess(thread) {
+        return (request.auth != null && request.auth.uid in thread.participantIds)
+          || (thread.kind == 'support' && isStaff());
+      }
+
+      function getThread() {
+        return get(/databases/$(database)/documents/threads/$(threadId)).data;
+      }
+
+      allow read: if canAccess(resource.data);
+
+      match /messages/{messageId} {
+        allow read: if canAccess(getThread());
+        allow create: if canAccess(getThread())
+          && hasExactlyFields(['senderId', 'text', 'shiftId', 'sentAt'])
+          && isUser(request.resource.data.senderId)
+          && isText(request.resource.data.text, 2000)
+          && (request.resource.data.shiftId == null || isText(request.resource.data.shiftId, 200))
+          && request.resource.data.sentAt == request.time;
+      }
+    }
+
+    match /modules/{moduleId} {
+      allow read: if (request.auth != null && resource.data.isPublished == true) || isStaff();
+    }
+
+    match /completions/{completionId} {
+      allow read: if isUser(resource.data.chefId) || isStaff();
+      allow create: if hasRole('chef')
+        && hasExactlyFields(['id', 'chefId', 'moduleId', 'completedAt'])
+        && isUser(request.resource.data.chefId)
+        && request.resource.data.id == completionId
+        && completionId == request.auth.uid + '_' + request.resource.data.moduleId
+        && request.resource.data.completedAt is int
+        && get(/databases/$(database)/documents/modules/$(request.resource.data.moduleId)).data.isPublished;
+    }
+
+    match /notifications/{notificationId} {
+      allow read: if isUser(resource.data.userId);
+      allow update: if isUser(resource.data.userId)
+        && changesOnly(['readAt'])
+        && request.resource.data.readAt is int;
+    }
+  }
+}

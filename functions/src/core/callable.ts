@@ -1,0 +1,60 @@
+import * as z from 'zod';
+
+import type { CallableContract } from '../../../domain/callables/contract';
+import type { Role, User } from '../../../domain/models/user';
+import type { CallerContext, ServerContext } from './context';
+import { getCollection } from './firestore';
+import { RefusalError } from './refusal';
+
+export interface Callable {
+  contract: CallableContract;
+  /** `uid` is null for a signed-out request. */
+  execute: (data: unknown, uid: string | null, context: ServerContext) => Promise<unknown>;
+}
+
+function parseRequest<Schema extends z.ZodType>(schema: Schema, data: unknown): z.output<Schema> {
+  const result = schema.safeParse(data);
+  if (!result.success) throw new RefusalError('invalid_request', z.prettifyError(result.error));
+  return result.data;
+}
+
+/** Reads the role from `users/{uid}`, because an ID token stays valid for an hour after removal. */
+async function authorizeCaller(
+  uid: string | null,
+  roles: readonly Role[],
+  { db }: ServerContext,
+): Promise<User> {
+  if (uid === null) throw new RefusalError('signed_out', 'The request has no ID token');
+  const caller = (await getCollection(db, 'users').doc(uid).get()).data();
+  if (!caller || !roles.includes(caller.role)) {
+    throw new RefusalError('forbidden', `User ${uid} has none of the roles: ${roles.join(', ')}`);
+  }
+  return caller;
+}
+
+/** Wraps `handler` with authentication, the role check and request parsing. */
+export function bindCallable<Schema extends z.ZodType, Response>(
+  contract: CallableContract<Schema, Response>,
+  handler: (request: z.output<Schema>, context: CallerContext) => Promise<Response>,
+): Callable {
+  const { name, access, schema } = contract;
+  if (access === 'public') throw new TypeError(`Callable ${name} is public: use bindPublicCallable`);
+  return {
+    contract,
+    async execute(data, uid, context) {
+      const caller = await authorizeCaller(uid, access, context);
+      return handler(parseRequest(schema, data), { ...context, caller });
+    },
+  };
+}
+
+/** Wraps `handler` with request parsing only. */
+export function bindPublicCallable<Schema extends z.ZodType, Response>(
+  contract: CallableContract<Schema, Response>,
+  handler: (request: z.output<Schema>, context: ServerContext) => Promise<Response>,
+): Callable {
+  return {
+    contract,
+    execute: async (data, _uid, context) => handler(parseRequest(contract.schema, data), context),
+  };
+}

@@ -1,0 +1,29 @@
+import { getApp } from 'firebase-admin/app';
+import { onCall } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
+
+import { createServerContext } from './core/context';
+import { callables, scheduledJobs, triggers } from './features';
+import type { ServerGateways } from './gateways/types';
+
+const DEFAULT_TIMEOUT_SECONDS = 60;
+const SCHEDULED_JOB_OPTIONS = { schedule: 'every 5 minutes', timeoutSeconds: 280 };
+
+/** Returns every Cloud Function by name. The entry point calls `initializeApp` and `setGlobalOptions` first. */
+export function createFunctions(gateways: ServerGateways): Record<string, unknown> {
+  const getContext = () => createServerContext(getApp(), gateways);
+  const functions: Record<string, unknown> = {};
+  for (const { contract, execute } of callables) {
+    const timeoutSeconds = contract.timeoutSeconds ?? DEFAULT_TIMEOUT_SECONDS;
+    functions[contract.name] = onCall({ timeoutSeconds }, (request) =>
+      execute(request.data, request.auth?.uid ?? null, getContext()),
+    );
+  }
+  for (const { name, createFunction } of triggers) {
+    functions[name] = createFunction(getContext);
+  }
+  for (const { name, handler } of scheduledJobs) {
+    functions[name] = onSchedule(SCHEDULED_JOB_OPTIONS, () => handler(getContext()));
+  }
+  return functions;
+}

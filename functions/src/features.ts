@@ -1,0 +1,31 @@
+import { accountsFeature } from './accounts';
+import { authFeature } from './auth';
+import { bookingsFeature } from './bookings';
+import { chefsFeature } from './chefs';
+import { hiringFeature } from './hiring';
+import { learningFeature } from './learning';
+import { matchingFeature } from './matching';
+import { messagesFeature } from './messages';
+import { notificationsFeature } from './notifications';
+import { payFeature } from './pay';
+import { postcodesFeature } from './postcodes';
+import { shiftsFeature } from './shifts';
+
+const features = [
+  accountsFeature,
+  authFeature,
+  bookingsFeature,
+  chefsFeature,
+  hiringFeature,
+  learningFeature,
+  matchingFeature,
+  messagesFeature,
+  notificationsFeature,
+  payFeature,
+  postcodesFeature,
+  shiftsFeature,
+];
+
+export const callables = features.flatMap((feature) => feature.callables ?? []);
+export const triggers = features.flatMap((feature) => feature.triggers ?? []);
+export const scheduledJobs = features.flatMap((feature) => feature.scheduledJobs ?? []);

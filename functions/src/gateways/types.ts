@@ -1,0 +1,53 @@
+import type { PostcodePosition } from '../../../domain/callables/postcodes';
+import type { NotificationPayload } from '../../../domain/models/notification';
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+}
+
+export interface MailGateway {
+  send(mail: Mail): Promise<void>;
+}
+
+export type PushResult = 'sent' | 'not_configured';
+
+export interface PushGateway {
+  send(userId: string, title: string, body: string, data: NotificationPayload): Promise<PushResult>;
+}
+
+export type PaymentResult =
+  | { status: 'paid'; paymentRef: string }
+  | { status: 'declined' }
+  | { status: 'error'; reason: 'not_configured' | 'provider_error' };
+
+export interface PaymentGateway {
+  pay(invoiceId: string): Promise<PaymentResult>;
+}
+
+export interface PostcodeTable {
+  /** `postcode` is normalised. Returns null when the table has no position for it. */
+  findPosition(postcode: string): Promise<PostcodePosition | null>;
+}
+
+export interface ServerSettings {
+  /** The HMAC key for sign-in codes. */
+  signInCodeKey: string;
+  /** 32 bytes in base64. */
+  bankEncryptionKey: string;
+  agencyName: string;
+  agencyAddress: string;
+  agencyVatNumber: string;
+}
+
+export interface ServerGateways {
+  mail: MailGateway;
+  push: PushGateway;
+  payment: PaymentGateway;
+  postcodes: PostcodeTable;
+  /** A function, because secrets have values only while a request runs. */
+  getSettings: () => ServerSettings;
+  getCurrentTime: () => number;
+}

@@ -1,0 +1,41 @@
+import path from 'node:path';
+
+import { initializeApp } from 'firebase-admin/app';
+import { setGlobalOptions } from 'firebase-functions/options';
+import { defineSecret, defineString } from 'firebase-functions/params';
+
+import { FUNCTIONS_REGION } from '../../domain/region';
+import { createFunctions } from './create-functions';
+import { createSmtpMailGateway } from './gateways/smtp-mail-gateway';
+import { unconfiguredPaymentGateway, unconfiguredPushGateway } from './gateways/unconfigured-gateways';
+import { createImportedPostcodeTable } from './postcodes/imported-table';
+
+const smtpUrl = defineSecret('SMTP_URL');
+const signInCodeKey = defineSecret('SIGN_IN_CODE_KEY');
+const bankEncryptionKey = defineSecret('BANK_ENCRYPTION_KEY');
+const mailFrom = defineString('MAIL_FROM');
+const agencyName = defineString('AGENCY_NAME');
+const agencyAddress = defineString('AGENCY_ADDRESS');
+const agencyVatNumber = defineString('AGENCY_VAT_NUMBER');
+
+initializeApp();
+setGlobalOptions({
+  region: FUNCTIONS_REGION,
+  memory: '512MiB',
+  secrets: [smtpUrl, signInCodeKey, bankEncryptionKey],
+});
+
+module.exports = createFunctions({
+  mail: createSmtpMailGateway(() => ({ url: smtpUrl.value(), from: mailFrom.value() })),
+  push: unconfiguredPushGateway,
+  payment: unconfiguredPaymentGateway,
+  postcodes: createImportedPostcodeTable(path.join(__dirname, '../postcodes')),
+  getSettings: () => ({
+    signInCodeKey: signInCodeKey.value(),
+    bankEncryptionKey: bankEncryptionKey.value(),
+    agencyName: agencyName.value(),
+    agencyAddress: agencyAddress.value(),
+    agencyVatNumber: agencyVatNumber.value(),
+  }),
+  getCurrentTime: Date.now,
+});

@@ -1,0 +1,13 @@
+import type { PostcodePosition } from '../../../domain/callables/postcodes';
+import type { ServerContext } from '../core/context';
+import { RefusalError } from '../core/refusal';
+
+export async function geocodePostcode(
+  { postcode }: { postcode: string },
+  { gateways }: ServerContext,
+): Promise<PostcodePosition> {
+  const position = await gateways.postcodes.findPosition(postcode);
+  if (!position)
+    throw new RefusalError('postcode_not_found', `The postcode table has no position for ${postcode}`);
+  return position;
+}

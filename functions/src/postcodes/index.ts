@@ -1,0 +1,8 @@
+import { geocodePostcodeContract } from '../../../domain/callables/postcodes';
+import { bindCallable } from '../core/callable';
+import type { Feature } from '../core/feature';
+import { geocodePostcode } from './geocode-postcode';
+
+export const postcodesFeature: Feature = {
+  callables: [bindCallable(geocodePostcodeContract, geocodePostcode)],
+};
