@@ -1,7 +1,6 @@
 import * as z from 'zod';
 
 import { createParsedField, emailField } from '../fields';
-import type { Role } from '../models/user';
 import type { CallableContract } from './contract';
 
 export const CODE_LENGTH = 6;
@@ -30,7 +29,7 @@ export const requestCodeContract: CallableContract<typeof requestCodeSchema, voi
   schema: requestCodeSchema,
 };
 
-export const verifyCodeContract: CallableContract<typeof verifyCodeSchema, { token: string; role: Role }> = {
+export const verifyCodeContract: CallableContract<typeof verifyCodeSchema, { token: string }> = {
   name: 'verifyCode',
   access: 'public',
   schema: verifyCodeSchema,

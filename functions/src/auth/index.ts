@@ -1,3 +1,12 @@
+import { requestCodeContract, verifyCodeContract } from '../../../domain/callables/auth';
+import { bindPublicCallable } from '../core/callable';
 import type { Feature } from '../core/feature';
+import { requestCode } from './request-code';
+import { verifyCode } from './verify-code';
 
-export const authFeature: Feature = {};
+export const authFeature: Feature = {
+  callables: [
+    bindPublicCallable(requestCodeContract, requestCode),
+    bindPublicCallable(verifyCodeContract, verifyCode),
+  ],
+};

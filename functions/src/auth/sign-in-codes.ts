@@ -1,0 +1,29 @@
+import { createHmac } from 'node:crypto';
+
+import { DAY_MS } from '../../../domain/durations';
+import type { SignInCode } from '../../../domain/models/sign-in-code';
+import type { ServerContext } from '../core/context';
+import { getCollection } from '../core/firestore';
+
+const MAX_FAILURES_PER_DAY = 20;
+
+/** Keyed, because a plain hash of a six-digit code is reversed by trying every code. */
+function calculateHmac({ gateways }: ServerContext, text: string): string {
+  return createHmac('sha256', gateways.getSettings().signInCodeKey).update(text).digest('hex');
+}
+
+export function hashCode(context: ServerContext, email: string, code: string): string {
+  return calculateHmac(context, `${email}:${code}`);
+}
+
+export function getSignInCodeReference(context: ServerContext, email: string) {
+  return getCollection(context.db, 'signInCodes').doc(calculateHmac(context, email));
+}
+
+export function listRecentFailures(state: SignInCode | undefined, now: number): number[] {
+  return state?.failureTimes.filter((time) => time > now - DAY_MS) ?? [];
+}
+
+export function isLockedOut(state: SignInCode | undefined, now: number): boolean {
+  return listRecentFailures(state, now).length >= MAX_FAILURES_PER_DAY;
+}
