@@ -78,5 +78,5 @@ module.exports = defineConfig([
     files: ['app/**', 'components/**'],
     rules: restrictImports(['firebase', 'firebase/*'], 'Components reach Firebase through hooks.'),
   },
-  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } } },
 ]);

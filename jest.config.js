@@ -1,19 +1,41 @@
+// Keeps Node's fetch in screen tests. It must be set before the Expo preset loads.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+const SERVER_CALLER = { name: 'metro', platform: 'web', isServer: true };
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'nativewind',
+  'lucide-react-native',
+  '@shopify/flash-list',
+];
+
 const nodeProject = {
   testEnvironment: 'node',
   transform: {
-    '\\.ts$': [
-      'babel-jest',
-      {
-        configFile: false,
-        presets: ['babel-preset-expo'],
-        caller: { name: 'metro', platform: 'web', isServer: true },
-      },
-    ],
+    '\\.ts$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'], caller: SERVER_CALLER }],
   },
 };
 
+/** Renders the app with a phone's Jest preset, while Firebase uses its Node build to reach the emulators. */
+function createScreensProject(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    testEnvironment: 'node',
+    testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
+    resolver: 'react-native-worklets/jest/resolver.js',
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    setupFiles: ['<rootDir>/tests/support/screen-setup.js'],
+  };
+}
+
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 90_000,
   projects: [
     {
       ...nodeProject,
@@ -25,6 +47,11 @@ module.exports = {
       ...nodeProject,
       displayName: 'functions',
       testMatch: ['<rootDir>/tests/{functions,queries}/**/*.test.ts'],
+    },
+    {
+      ...createScreensProject('ios'),
+      displayName: 'screens',
+      testMatch: ['<rootDir>/tests/{screens,acceptance}/**/*.test.tsx'],
     },
   ],
 };

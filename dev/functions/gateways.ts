@@ -1,5 +1,7 @@
+import { getApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { createServerContext, type ServerContext } from '../../functions/src/core/context';
 import { createSmtpMailGateway } from '../../functions/src/gateways/smtp-mail-gateway';
 import type { ServerGateways } from '../../functions/src/gateways/types';
 import { createImportedPostcodeTable } from '../../functions/src/postcodes/imported-table';
@@ -29,4 +31,9 @@ export function createDevServerGateways(): ServerGateways {
     getSettings: () => DEV_SERVER_SETTINGS,
     getCurrentTime: Date.now,
   };
+}
+
+/** Returns a context on the default Admin SDK app, for scripts that run handlers in their own process. */
+export function createDevServerContext(): ServerContext {
+  return createServerContext(getApp(), createDevServerGateways());
 }

@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createWriteStream, mkdirSync } from 'node:fs';
 import path from 'node:path';
@@ -33,9 +33,11 @@ export function startService({ name, command, args, env, readyPattern }: Service
     detached: true,
   });
   const exited = once(child, 'exit');
-  addCleanup(() => {
+  addCleanup(async () => {
     child.kill('SIGINT');
-    return exited;
+    await exited;
+    // An interrupted start can leave a worker behind in the service's process group.
+    spawnSync('pkill', ['-g', String(child.pid)]);
   });
   child.on('exit', (exitCode) => {
     if (isShuttingDown()) return;

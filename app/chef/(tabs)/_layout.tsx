@@ -1,0 +1,1 @@
+export { ChefTabs as default } from '../../../components/navigation/ChefTabs';

@@ -1,0 +1,8 @@
+import { Redirect } from 'expo-router';
+
+import { useOptionalUser } from '../hooks/use-session';
+import { getStartPath } from '../lib/routes';
+
+export default function IndexRoute() {
+  return <Redirect href={getStartPath(useOptionalUser())} />;
+}

@@ -1,0 +1,1 @@
+export { StaffTabs as default } from '../../../components/navigation/StaffTabs';

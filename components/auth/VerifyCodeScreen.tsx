@@ -1,0 +1,83 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import {
+  CODE_LENGTH,
+  CODE_LIFETIME_MINUTES,
+  RESEND_INTERVAL_SECONDS,
+  type SignUpRole,
+} from '../../domain/callables/auth';
+import { SECOND_MS } from '../../domain/durations';
+import { useRequestCode, useSignIn } from '../../hooks/use-auth';
+import { useNow } from '../../hooks/use-now';
+import { showToast } from '../../stores/toast-store';
+import { AppText } from '../shared/AppText';
+import { Button } from '../shared/Button';
+import { FieldError } from '../shared/Field';
+import { navigateBack } from '../shared/ScreenHeader';
+import { AuthLayout } from './AuthLayout';
+import { CodeInput } from './CodeInput';
+
+function ResendButton({ email, onSent }: { email: string; onSent: () => void }) {
+  const now = useNow(SECOND_MS);
+  const [sentAt, setSentAt] = useState(now);
+  const requestCode = useRequestCode();
+  const remainingSeconds = RESEND_INTERVAL_SECONDS - Math.floor((now - sentAt) / SECOND_MS);
+  function handleSent() {
+    setSentAt(now);
+    showToast('We’ve sent a new code');
+    onSent();
+  }
+  return (
+    <>
+      <Button
+        variant="text"
+        isCompact
+        label={remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : 'Send a new code'}
+        isDisabled={remainingSeconds > 0}
+        isLoading={requestCode.isPending}
+        onPress={() => requestCode.mutate({ email }, { onSuccess: handleSent })}
+      />
+      <FieldError message={requestCode.errorMessage} />
+    </>
+  );
+}
+
+export function VerifyCodeScreen() {
+  const { email, role } = useLocalSearchParams<{ email: string; role: SignUpRole }>();
+  const [code, setCode] = useState('');
+  const signIn = useSignIn();
+  const isBusy = signIn.isPending || signIn.isSuccess;
+
+  function changeCode(nextCode: string) {
+    if (isBusy || nextCode === code) return;
+    setCode(nextCode);
+    if (nextCode.length === CODE_LENGTH) signIn.mutate({ email, role, code: nextCode });
+    else signIn.reset();
+  }
+
+  return (
+    <AuthLayout
+      headline="Check your email"
+      tagline={`We’ve sent a code to ${email}. It works for ${CODE_LIFETIME_MINUTES} minutes.`}
+    >
+      <AppText variant="heading" role="heading">
+        Enter your code
+      </AppText>
+      <CodeInput code={code} hasError={signIn.isError} onChange={changeCode} />
+      <FieldError message={signIn.errorMessage} />
+      <Button
+        label={signIn.isError ? 'Try again' : 'Sign in'}
+        offlineLabel="Can't sign in offline"
+        isDisabled={code.length < CODE_LENGTH}
+        isLoading={isBusy}
+        onPress={() => signIn.mutate({ email, role, code })}
+      />
+      <View>
+        <ResendButton email={email} onSent={() => changeCode('')} />
+        <Button variant="text" isCompact label="Use a different email" onPress={navigateBack} />
+      </View>
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,21 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Search from 'lucide-react-native/icons/search';
+import User from 'lucide-react-native/icons/user';
+import Wallet from 'lucide-react-native/icons/wallet';
+
+import { RoleTabs } from './RoleTabs';
+
+export function ChefTabs() {
+  return (
+    <RoleTabs
+      tabs={[
+        { name: 'jobs', label: 'Jobs', icon: Search },
+        { name: 'shifts', label: 'Shifts', icon: CalendarClock },
+        { name: 'earnings', label: 'Earnings', icon: Wallet },
+        { name: 'messages', label: 'Messages', icon: MessageCircle },
+        { name: 'profile', label: 'Profile', icon: User },
+      ]}
+    />
+  );
+}

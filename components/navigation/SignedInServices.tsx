@@ -1,0 +1,8 @@
+import { usePushSync } from '../../hooks/use-push';
+import { NotificationBanner } from '../notifications/NotificationBanner';
+
+/** What runs on every screen for as long as a user is signed in. */
+export function SignedInServices() {
+  usePushSync();
+  return <NotificationBanner />;
+}

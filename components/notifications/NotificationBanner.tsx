@@ -1,0 +1,38 @@
+import { usePathname } from 'expo-router';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+
+import { useArrivingNotification } from '../../hooks/use-arriving-notification';
+import { useOpenNotification } from '../../hooks/use-notifications';
+import { getNotificationPath } from '../../lib/routes';
+import { SHADOWS } from '../../lib/theme';
+import { TopOverlay } from '../shared/TopOverlay';
+import { NotificationCard } from './NotificationCard';
+
+/** Shows a notification that arrives while the app is open, unless its content is already on screen. */
+export function NotificationBanner() {
+  const { notification, dismiss } = useArrivingNotification();
+  const openNotification = useOpenNotification();
+  const pathname = usePathname();
+  const isAlreadyVisible =
+    notification !== null &&
+    (pathname === '/notifications' ||
+      (notification.type === 'message' && pathname === getNotificationPath(notification.payload)));
+  useEffect(() => {
+    if (isAlreadyVisible) dismiss();
+  }, [isAlreadyVisible, dismiss]);
+  if (!notification || isAlreadyVisible) return null;
+  return (
+    <TopOverlay announcement={`${notification.title}. ${notification.body}`} onTimeout={dismiss}>
+      <View className="rounded-card" style={SHADOWS.floating}>
+        <NotificationCard
+          notification={notification}
+          onPress={() => {
+            dismiss();
+            openNotification(notification);
+          }}
+        />
+      </View>
+    </TopOverlay>
+  );
+}

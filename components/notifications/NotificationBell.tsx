@@ -1,0 +1,14 @@
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+
+import { useUnreadNotifications } from '../../hooks/use-notifications';
+import { formatBadgeCount } from '../shared/CountBadge';
+import { IconButton } from '../shared/IconButton';
+
+export function NotificationBell() {
+  const unreadCount = useUnreadNotifications().data?.length ?? 0;
+  const label = unreadCount > 0 ? `Notifications, ${formatBadgeCount(unreadCount)} unread` : 'Notifications';
+  return (
+    <IconButton icon={Bell} label={label} count={unreadCount} onPress={() => router.push('/notifications')} />
+  );
+}

@@ -1,0 +1,72 @@
+import type { LucideIcon } from 'lucide-react-native';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Clock from 'lucide-react-native/icons/clock';
+import Handshake from 'lucide-react-native/icons/handshake';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Star from 'lucide-react-native/icons/star';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import User from 'lucide-react-native/icons/user';
+import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
+import Zap from 'lucide-react-native/icons/zap';
+import { View } from 'react-native';
+
+import { getLondonTime } from '../../domain/london-time';
+import type { Notification, NotificationType } from '../../domain/models/notification';
+import type { Tone } from '../../lib/theme';
+import { AppText } from '../shared/AppText';
+import { Card } from '../shared/Card';
+import { DetailRow } from '../shared/DetailRow';
+
+const TILES: Record<NotificationType, { icon: LucideIcon; tone: Tone }> = {
+  job_alert: { icon: ChefHat, tone: 'brand' },
+  urgent_job_alert: { icon: Zap, tone: 'accent' },
+  verification: { icon: BadgeCheck, tone: 'info' },
+  application: { icon: Users, tone: 'info' },
+  hire: { icon: Handshake, tone: 'success' },
+  booking_change: { icon: CalendarClock, tone: 'warning' },
+  clock: { icon: Clock, tone: 'success' },
+  timesheet: { icon: ClipboardCheck, tone: 'success' },
+  dispute: { icon: TriangleAlert, tone: 'danger' },
+  rating: { icon: Star, tone: 'warning' },
+  pay: { icon: Wallet, tone: 'success' },
+  message: { icon: MessageCircle, tone: 'info' },
+  account: { icon: User, tone: 'neutral' },
+};
+
+export function NotificationCard({
+  notification,
+  onPress,
+}: {
+  notification: Notification;
+  onPress: () => void;
+}) {
+  const { type, title, body, createdAt, readAt } = notification;
+  return (
+    <Card onPress={onPress}>
+      <DetailRow
+        {...TILES[type]}
+        title={title}
+        description={body}
+        trailing={
+          <View className="items-end gap-2 self-start">
+            <AppText variant="caption" color="textMuted">
+              {getLondonTime(createdAt)}
+            </AppText>
+            {readAt === null && (
+              <View
+                accessible
+                role="img"
+                aria-label="Unread"
+                className="h-2.5 w-2.5 rounded-full bg-brandFill"
+              />
+            )}
+          </View>
+        }
+      />
+    </Card>
+  );
+}

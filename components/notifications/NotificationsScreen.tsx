@@ -1,0 +1,70 @@
+import Bell from 'lucide-react-native/icons/bell';
+import { View } from 'react-native';
+
+import { formatRelativeDate } from '../../domain/format-dates';
+import { getLondonDate } from '../../domain/london-time';
+import {
+  useMarkAllNotificationsRead,
+  useNotifications,
+  useOpenNotification,
+  useUnreadNotifications,
+} from '../../hooks/use-notifications';
+import { useToday } from '../../hooks/use-now';
+import { Button } from '../shared/Button';
+import { EmptyState } from '../shared/EmptyState';
+import { LiveList } from '../shared/LiveList';
+import { Screen } from '../shared/Screen';
+import { navigateBack, ScreenHeader } from '../shared/ScreenHeader';
+import { SectionHeading } from '../shared/SectionHeading';
+import { NotificationCard } from './NotificationCard';
+import { PushPermissionNotice } from './PushPermissionNotice';
+
+function MarkAllReadButton() {
+  const markAllRead = useMarkAllNotificationsRead();
+  if (!useUnreadNotifications().data?.length) return null;
+  return (
+    <Button
+      label="Mark all read"
+      offlineLabel="Offline"
+      variant="text"
+      isCompact
+      className="-mr-3"
+      isLoading={markAllRead.isPending}
+      onPress={() => markAllRead.mutate()}
+    />
+  );
+}
+
+export function NotificationsScreen() {
+  const notifications = useNotifications();
+  const openNotification = useOpenNotification();
+  const today = useToday();
+  return (
+    <Screen header={<ScreenHeader title="Notifications" action={<MarkAllReadButton />} />}>
+      <LiveList
+        list={notifications}
+        header={<PushPermissionNotice />}
+        emptyState={
+          <EmptyState
+            icon={Bell}
+            title="No notifications yet"
+            description="News about your jobs, shifts and pay will appear here."
+          >
+            <Button label="Go back" variant="secondary" onPress={navigateBack} />
+          </EmptyState>
+        }
+        renderItem={(notification, index) => {
+          const date = getLondonDate(notification.createdAt);
+          const previous = notifications.data?.[index - 1];
+          const isFirstOfDay = !previous || getLondonDate(previous.createdAt) !== date;
+          return (
+            <View className="gap-3">
+              {isFirstOfDay && <SectionHeading title={formatRelativeDate(date, today)} />}
+              <NotificationCard notification={notification} onPress={() => openNotification(notification)} />
+            </View>
+          );
+        }}
+      />
+    </Screen>
+  );
+}

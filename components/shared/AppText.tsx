@@ -1,0 +1,13 @@
+import { Text, type TextProps } from 'react-native';
+
+import { TEXT_STYLES, useColors, type ColorName } from '../../lib/theme';
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof TEXT_STYLES;
+  color?: ColorName;
+}
+
+export function AppText({ variant = 'body', color = 'textPrimary', style, ...textProps }: AppTextProps) {
+  const colors = useColors();
+  return <Text {...textProps} style={[TEXT_STYLES[variant], { color: colors[color] }, style]} />;
+}

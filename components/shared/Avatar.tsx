@@ -1,0 +1,29 @@
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+
+import { formatInitials } from '../../domain/format-text';
+import { TONES } from '../../lib/theme';
+import { AppText } from './AppText';
+
+const AVATAR_TONES = [TONES.success, TONES.info, TONES.accent, TONES.brand, TONES.warning];
+
+/** The tone follows from the initials, so a person has the same one under their full and short names. */
+export function Avatar({ name, isLarge = false }: { name: string; isLarge?: boolean }) {
+  const initials = formatInitials(name);
+  const codeSum = [...initials].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const { color, tintClass } = AVATAR_TONES[codeSum % AVATAR_TONES.length] ?? TONES.neutral;
+  return (
+    <View
+      aria-hidden
+      className={clsx(
+        'items-center justify-center rounded-full',
+        isLarge ? 'h-16 w-16' : 'h-12 w-12',
+        tintClass,
+      )}
+    >
+      <AppText variant={isLarge ? 'title' : 'subheading'} color={color} maxFontSizeMultiplier={1.3}>
+        {initials}
+      </AppText>
+    </View>
+  );
+}

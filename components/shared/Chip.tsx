@@ -1,0 +1,49 @@
+import { clsx } from 'clsx';
+import type { LucideIcon } from 'lucide-react-native';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { SpringPressable } from './SpringPressable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  isSelected?: boolean;
+  /** `radio` and `checkbox` announce `isSelected`. */
+  role?: 'button' | 'radio' | 'checkbox';
+  icon?: LucideIcon;
+  trailingIcon?: LucideIcon;
+  accessibilityLabel?: string;
+}
+
+/** A 36-high pill inside a 44-high touch target, so wrapped rows need only a horizontal gap. */
+export function Chip({
+  label,
+  onPress,
+  isSelected = false,
+  role = 'button',
+  icon,
+  trailingIcon,
+  accessibilityLabel,
+}: ChipProps) {
+  const color = isSelected ? 'brandText' : 'textPrimary';
+  return (
+    <SpringPressable
+      role={role}
+      aria-label={accessibilityLabel ?? label}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      onPress={onPress}
+      containerClassName="max-w-full py-1"
+      className={clsx(
+        'min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3',
+        isSelected ? 'border-brandBorder bg-brandTint' : 'border-border bg-surface',
+      )}
+    >
+      {icon && <Icon icon={icon} size={15} color={color} />}
+      <AppText variant="captionStrong" color={color} className="shrink">
+        {label}
+      </AppText>
+      {trailingIcon && <Icon icon={trailingIcon} size={15} color={color} />}
+    </SpringPressable>
+  );
+}

@@ -1,0 +1,58 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { formatDate } from '../../domain/format-dates';
+import type { DateTimePickerProps } from '../../lib/gateways/types';
+import { AppText } from './AppText';
+import { DateTimePrompt } from './DateTimePrompt';
+import { Field, getInputBoxClass, type FieldProps } from './Field';
+import { Icon } from './Icon';
+import { SpringPressable } from './SpringPressable';
+
+type DateTimeFieldProps = FieldProps & Omit<DateTimePickerProps, 'onDismiss'>;
+
+export function DateTimeField({
+  mode,
+  value,
+  minimumDate,
+  maximumDate,
+  onChange,
+  ...fieldProps
+}: DateTimeFieldProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  const text = mode === 'date' ? formatDate(value, 'EEEE d MMMM') : value;
+  return (
+    <Field {...fieldProps}>
+      <SpringPressable
+        aria-label={`${fieldProps.label}, ${text}`}
+        pressedScale={0.98}
+        className={getInputBoxClass({ hasError: Boolean(fieldProps.error) })}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsOpen(true);
+        }}
+      >
+        <Icon icon={mode === 'date' ? Calendar : Clock} size={18} />
+        <AppText variant="input" className="flex-1">
+          {text}
+        </AppText>
+      </SpringPressable>
+      {isOpen && (
+        <DateTimePrompt
+          title={fieldProps.label}
+          mode={mode}
+          value={value}
+          minimumDate={minimumDate}
+          maximumDate={maximumDate}
+          onDismiss={() => setIsOpen(false)}
+          onChange={(nextValue) => {
+            setIsOpen(false);
+            onChange(nextValue);
+          }}
+        />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,22 @@
+import { useState } from 'react';
+
+import { useGateways } from '../../lib/gateways/context';
+import type { DateTimePickerProps } from '../../lib/gateways/types';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+
+/** Asks for one date or time with the platform's picker. Mount it to open it; `onChange` or `onDismiss` ends it. */
+export function DateTimePrompt({ title, ...pickerProps }: DateTimePickerProps & { title: string }) {
+  const { presentation, Picker } = useGateways().dateTimePicker;
+  const [draftValue, setDraftValue] = useState(pickerProps.value);
+  if (presentation === 'dialog') return <Picker {...pickerProps} />;
+  return (
+    <Sheet
+      title={title}
+      onClose={pickerProps.onDismiss}
+      footer={<Button label="Done" onPress={() => pickerProps.onChange(draftValue)} />}
+    >
+      <Picker {...pickerProps} value={draftValue} onChange={setDraftValue} />
+    </Sheet>
+  );
+}

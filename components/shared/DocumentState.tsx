@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+
+import type { LiveData } from '../../hooks/use-live-data';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { PendingState } from './PendingState';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
+import { ScrollContent } from './ScrollContent';
+
+export function NotFoundState() {
+  return (
+    <EmptyState
+      icon={SearchX}
+      tone="neutral"
+      title="We couldn’t find that"
+      description="It may have been removed."
+    >
+      <Button label="Go to home" variant="secondary" onPress={() => router.dismissTo('/')} />
+    </EmptyState>
+  );
+}
+
+/** The whole screen for a detail route whose document is loading, failed or missing. */
+export function DocumentState({ title, live }: { title: string; live: LiveData<unknown> }) {
+  return (
+    <Screen header={<ScreenHeader title={title} />}>
+      <ScrollContent>{live.data === null ? <NotFoundState /> : <PendingState {...live} />}</ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+
+import { useIsOnline } from '../../hooks/use-connectivity';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Skeleton } from './Skeleton';
+
+/** What a screen shows while it has no data: offline, an error with Retry, or a skeleton. */
+export function PendingState({ isError, retry }: { isError: boolean; retry: () => void }) {
+  if (!useIsOnline()) {
+    return (
+      <EmptyState
+        icon={WifiOff}
+        tone="neutral"
+        title="You’re offline"
+        description="This isn’t saved on your phone yet. It will load when you’re back online."
+      />
+    );
+  }
+  if (!isError) return <Skeleton />;
+  return (
+    <EmptyState
+      icon={CloudAlert}
+      tone="danger"
+      title="We couldn’t load this"
+      description="Check your signal, then try again."
+    >
+      <Button label="Retry" onPress={retry} />
+    </EmptyState>
+  );
+}

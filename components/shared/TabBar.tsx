@@ -1,0 +1,70 @@
+import { clsx } from 'clsx';
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+
+import { SHADOWS } from '../../lib/theme';
+import { AppText } from './AppText';
+import { CountBadge, formatBadgeCount } from './CountBadge';
+import { Icon } from './Icon';
+import { SpringPressable } from './SpringPressable';
+
+export interface Tab {
+  /** The route's file name. */
+  name: string;
+  label: string;
+  icon: LucideIcon;
+  /** How many items need attention. */
+  count?: number;
+}
+
+interface TabBarProps {
+  tabs: Tab[];
+  activeName: string | undefined;
+  onSelect: (name: string) => void;
+}
+
+export function TabBar({ tabs, activeName, onSelect }: TabBarProps) {
+  return (
+    <View
+      role="tablist"
+      className="min-h-[68px] flex-row rounded-full border border-border bg-surface px-2"
+      style={SHADOWS.floating}
+    >
+      {tabs.map(({ name, label, icon, count = 0 }) => {
+        const isActive = name === activeName;
+        return (
+          <SpringPressable
+            key={name}
+            role="tab"
+            aria-label={count > 0 ? `${label}, ${formatBadgeCount(count)} waiting` : label}
+            aria-selected={isActive}
+            onPress={() => onSelect(name)}
+            containerClassName="shrink grow"
+            className="items-center justify-center gap-0.5 py-2"
+          >
+            <View
+              className={clsx(
+                'h-7 w-12 items-center justify-center rounded-full',
+                isActive ? 'bg-brandFill' : 'bg-surface',
+              )}
+            >
+              <Icon icon={icon} color={isActive ? 'onFill' : 'textMuted'} />
+              <View className="absolute -right-1 -top-1.5">
+                <CountBadge count={count} />
+              </View>
+            </View>
+            <AppText
+              variant="badge"
+              color={isActive ? 'brandText' : 'textMuted'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.3}
+            >
+              {label}
+            </AppText>
+          </SpringPressable>
+        );
+      })}
+    </View>
+  );
+}

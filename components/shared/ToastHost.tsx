@@ -1,0 +1,35 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { Pressable } from 'react-native';
+
+import { SHADOWS } from '../../lib/theme';
+import { hideToast, useToastStore } from '../../stores/toast-store';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { TopOverlay } from './TopOverlay';
+
+const TOAST_STYLES = {
+  success: { icon: CircleCheck, color: 'inverseText', className: 'bg-inverseSurface' },
+  danger: { icon: CircleAlert, color: 'onFill', className: 'bg-dangerFill' },
+} as const;
+
+export function ToastHost() {
+  const toast = useToastStore((state) => state.toast);
+  if (!toast) return null;
+  const { icon, color, className } = TOAST_STYLES[toast.tone];
+  return (
+    <TopOverlay announcement={toast.message} onTimeout={hideToast}>
+      <Pressable
+        role="alert"
+        onPress={hideToast}
+        className={`min-h-control flex-row items-center gap-3 rounded-card px-4 py-3 ${className}`}
+        style={SHADOWS.floating}
+      >
+        <Icon icon={icon} color={color} />
+        <AppText variant="button" color={color} className="flex-1">
+          {toast.message}
+        </AppText>
+      </Pressable>
+    </TopOverlay>
+  );
+}

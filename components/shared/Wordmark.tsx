@@ -1,0 +1,30 @@
+import { clsx } from 'clsx';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+import { GradientFill } from './GradientFill';
+import { Icon } from './Icon';
+
+export function Wordmark({ isOnFill = false }: { isOnFill?: boolean }) {
+  const variant = isOnFill ? 'title' : 'heading';
+  return (
+    <View accessible role="heading" aria-label="Hotpass" className="flex-row items-center gap-2">
+      <View
+        className={clsx(
+          'items-center justify-center overflow-hidden',
+          isOnFill ? 'h-11 w-11 rounded-input bg-onFill' : 'h-8 w-8 rounded-[10px]',
+        )}
+      >
+        {!isOnFill && <GradientFill />}
+        <Icon icon={ChefHat} size={isOnFill ? 26 : 18} color={isOnFill ? 'brandFill' : 'onFill'} />
+      </View>
+      <AppText variant={variant} color={isOnFill ? 'onFill' : 'textPrimary'} maxFontSizeMultiplier={1.3}>
+        <AppText variant={variant} color={isOnFill ? 'onFill' : 'brandText'}>
+          Hot
+        </AppText>
+        pass
+      </AppText>
+    </View>
+  );
+}

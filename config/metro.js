@@ -1,0 +1,16 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const REPOSITORY_ROOT = path.resolve(__dirname, '..');
+
+/** `projectRoot` is the repository root for a release, or one of the Expo roots in dev/. */
+function createMetroConfig(projectRoot) {
+  return withNativeWind(
+    { ...getDefaultConfig(projectRoot), watchFolders: [REPOSITORY_ROOT] },
+    { input: path.join(REPOSITORY_ROOT, 'global.css'), inlineRem: 16 },
+  );
+}
+
+module.exports = { createMetroConfig };

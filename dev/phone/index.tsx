@@ -1,0 +1,21 @@
+import Constants from 'expo-constants';
+
+import { createPhoneGateways, phoneAuthPersistence } from '../../lib/gateways/phone-gateways';
+import { registerApp } from '../../register-app';
+import { connectToEmulators } from '../emulator-connection';
+import { DevPanel } from '../panel/DevPanel';
+import { createStandInCardForm } from '../stand-ins/StandInCardForm';
+import { StandInPush } from '../stand-ins/stand-in-push';
+
+// The emulators run on the machine that serves this bundle.
+const host = Constants.expoConfig?.hostUri?.split(':')[0];
+const firebase = connectToEmulators({ persistence: phoneAuthPersistence, host });
+
+registerApp(
+  {
+    ...createPhoneGateways(firebase),
+    push: new StandInPush(),
+    CardForm: createStandInCardForm(firebase.functions),
+  },
+  ({ children }) => <DevPanel firebase={firebase}>{children}</DevPanel>,
+);

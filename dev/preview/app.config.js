@@ -1,0 +1,5 @@
+module.exports = {
+  ...require('../expo-config'),
+  platforms: ['web'],
+  web: { bundler: 'metro', lang: 'en-GB' },
+};

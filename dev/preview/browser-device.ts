@@ -1,0 +1,26 @@
+import type { PhotoResult, SharedFile } from '../../lib/gateways/types';
+
+/** Draws a specimen document, in place of the camera and the photo library. */
+export function renderSamplePhoto(): Promise<PhotoResult> {
+  const canvas = Object.assign(document.createElement('canvas'), { width: 900, height: 600 });
+  const context = canvas.getContext('2d');
+  if (!context) throw new Error('The canvas has no 2d context');
+  context.fillStyle = 'linen';
+  context.fillRect(0, 0, 900, 600);
+  context.fillStyle = 'lightsteelblue';
+  context.fillRect(60, 170, 250, 330);
+  for (const [index, width] of [420, 300, 360, 240, 400].entries())
+    context.fillRect(360, 180 + index * 70, width, 26);
+  context.fillStyle = 'midnightblue';
+  context.font = 'bold 52px sans-serif';
+  context.fillText('SPECIMEN DOCUMENT', 60, 110);
+  const [, jpegBase64 = ''] = canvas.toDataURL('image/jpeg').split(',');
+  return Promise.resolve({ status: 'picked', jpegBase64 });
+}
+
+/** Downloads the file, in place of the share sheet. */
+export function downloadFile({ name, mimeType, content }: SharedFile): Promise<void> {
+  const href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  return Promise.resolve();
+}

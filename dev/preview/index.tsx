@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import { browserLocalPersistence } from 'firebase/auth';
+
+import { registerApp } from '../../register-app';
+import { connectToEmulators, signInAsUser } from '../emulator-connection';
+import { DevPanel } from '../panel/DevPanel';
+import { DeviceControls } from '../panel/DeviceControls';
+import { createStandInGateways } from '../stand-ins/stand-in-gateways';
+import { downloadFile, renderSamplePhoto } from './browser-device';
+import type { PreviewControls } from './preview-controls';
+
+const firebase = connectToEmulators({ persistence: browserLocalPersistence, host: window.location.hostname });
+const gateways = createStandInGateways(firebase);
+gateways.photos.pickPhoto = renderSamplePhoto;
+if (!navigator.webdriver) gateways.sharing.shareFile = downloadFile;
+
+const controls: PreviewControls = {
+  gateways,
+  signIn: (uid) => signInAsUser(firebase.auth, uid),
+  navigate: (path) => router.navigate(path),
+};
+window.hotpass = controls;
+
+registerApp(gateways, ({ children }) => (
+  <DevPanel
+    firebase={firebase}
+    isHidden={navigator.webdriver}
+    controls={<DeviceControls gateways={gateways} />}
+  >
+    {children}
+  </DevPanel>
+));

@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('../../config/metro');
+
+module.exports = createMetroConfig(__dirname);

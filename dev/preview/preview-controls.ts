@@ -1,0 +1,14 @@
+import type { StandInGateways } from '../stand-ins/stand-in-gateways';
+
+/** What browser automation can drive in the preview, through `window.hotpass`. */
+export interface PreviewControls {
+  gateways: StandInGateways;
+  signIn: (uid: string) => Promise<void>;
+  navigate: (path: string) => void;
+}
+
+declare global {
+  interface Window {
+    hotpass: PreviewControls;
+  }
+}

@@ -1,0 +1,37 @@
+import { createDevServerContext } from '../functions/gateways';
+import { clearEmulators, runWithoutTriggers } from '../stack/emulator-api';
+import { seedAccounts } from './accounts';
+import { seedMatching } from './matching';
+import { seedBookings } from './bookings';
+import { seedHiring } from './hiring';
+import { seedShifts } from './shifts';
+import { seedPay } from './pay';
+import { seedMessages } from './messages';
+import { seedLearning } from './learning';
+import { seedChefs } from './chefs';
+import { seedNotifications } from './notifications';
+import { seedCoreAccounts } from './core-accounts';
+
+/** In order: a step can use what earlier steps wrote. */
+const SEED_STEPS = [
+  seedCoreAccounts,
+  seedAccounts,
+  seedMatching,
+  seedBookings,
+  seedHiring,
+  seedShifts,
+  seedPay,
+  seedMessages,
+  seedLearning,
+  seedChefs,
+  seedNotifications,
+];
+
+/** Replaces the emulators' content with the seed data, dated from today. No trigger fires. */
+export function seedEmulators(): Promise<void> {
+  return runWithoutTriggers(async () => {
+    await clearEmulators();
+    const context = createDevServerContext();
+    for (const seedStep of SEED_STEPS) await seedStep(context);
+  });
+}

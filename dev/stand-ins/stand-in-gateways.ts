@@ -1,0 +1,53 @@
+import type {
+  AppGateways,
+  FirebaseConnection,
+  LocationResult,
+  PhotoResult,
+  SharedFile,
+} from '../../lib/gateways/types';
+import { SAMPLE_JPEG_BASE64 } from './sample-jpeg';
+import { StandInConnectivity } from './stand-in-connectivity';
+import { StandInPush } from './stand-in-push';
+import { createStandInCardForm } from './StandInCardForm';
+import { StandInDateTimePicker } from './StandInDateTimePicker';
+import { StandInMap } from './StandInMap';
+
+/** The Copper Larder, the default venue of the seed data and the tests. */
+export const DEFAULT_POSITION = { lat: 51.511, lng: -0.119 };
+
+class StandInLocation {
+  result: LocationResult = { status: 'found', position: DEFAULT_POSITION };
+  getPosition = () => Promise.resolve(this.result);
+  setResult(result: LocationResult): void {
+    this.result = result;
+  }
+}
+
+class StandInPhotos {
+  result: PhotoResult = { status: 'picked', jpegBase64: SAMPLE_JPEG_BASE64 };
+  pickPhoto = () => Promise.resolve(this.result);
+}
+
+class StandInSharing {
+  readonly sharedFiles: SharedFile[] = [];
+  shareFile = (file: SharedFile): Promise<void> => Promise.resolve(void this.sharedFiles.push(file));
+}
+
+/** Gateways for the browser preview and screen tests. Their public fields control what they return. */
+export function createStandInGateways(firebase: FirebaseConnection) {
+  return {
+    ...firebase,
+    connectivity: new StandInConnectivity(firebase.db),
+    location: new StandInLocation(),
+    photos: new StandInPhotos(),
+    sharing: new StandInSharing(),
+    push: new StandInPush(),
+    dateTimePicker: { presentation: 'inline', Picker: StandInDateTimePicker },
+    MapView: StandInMap,
+    CardForm: createStandInCardForm(firebase.functions),
+    supportPhone: '020 7946 0123',
+    getCurrentTime: () => Date.now(),
+  } satisfies AppGateways;
+}
+
+export type StandInGateways = ReturnType<typeof createStandInGateways>;

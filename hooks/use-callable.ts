@@ -1,0 +1,39 @@
+import { useMutation } from '@tanstack/react-query';
+import type * as z from 'zod';
+
+import type { CallableContract } from '../domain/callables/contract';
+import { getErrorMessage, invokeCallable } from '../lib/callable-client';
+import { useGateways } from '../lib/gateways/context';
+import { showToast } from '../stores/toast-store';
+
+interface ActionOptions {
+  /** Shown as a toast on success. */
+  successMessage?: string;
+  /** With `inline`, the caller shows `errorMessage`. Forms, sheets and dialogs need it: a modal covers toasts. */
+  errorDisplay?: 'toast' | 'inline';
+}
+
+/** Returns a TanStack mutation for `action`, with the user text for its failure in `errorMessage`. */
+export function useAction<Request, Response>(
+  action: (request: Request) => Promise<Response>,
+  { successMessage, errorDisplay = 'toast' }: ActionOptions = {},
+) {
+  const mutation = useMutation({
+    mutationFn: action,
+    onSuccess() {
+      if (successMessage) showToast(successMessage);
+    },
+    onError(error) {
+      if (errorDisplay === 'toast') showToast(getErrorMessage(error), 'danger');
+    },
+  });
+  return { ...mutation, errorMessage: mutation.error ? getErrorMessage(mutation.error) : null };
+}
+
+export function useCallable<Schema extends z.ZodType, Response>(
+  contract: CallableContract<Schema, Response>,
+  options?: ActionOptions,
+) {
+  const { functions } = useGateways();
+  return useAction((request: z.input<Schema>) => invokeCallable(functions, contract, request), options);
+}

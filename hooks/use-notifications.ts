@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import { getDocsFromServer, updateDoc, writeBatch } from 'firebase/firestore';
+
+import { MAX_BADGE_COUNT } from '../domain/limits';
+import type { Notification } from '../domain/models/notification';
+import { useGateways } from '../lib/gateways/context';
+import { getDocumentReference } from '../lib/queries/collections';
+import { buildNotificationsQuery, buildUnreadNotificationsQuery } from '../lib/queries/notifications';
+import { getNotificationPath } from '../lib/routes';
+import { useAction } from './use-callable';
+import { useLiveQuery, usePagedQuery } from './use-live-query';
+import { useUser } from './use-session';
+
+const MARK_READ_BATCH_SIZE = 200;
+
+export function useNotifications() {
+  const { db } = useGateways();
+  const userId = useUser().id;
+  return usePagedQuery(['notifications', userId], (limitCount) =>
+    buildNotificationsQuery(db, userId, limitCount),
+  );
+}
+
+/** Returns the newest unread notifications: enough for the bell's count. */
+export function useUnreadNotifications() {
+  const { db } = useGateways();
+  const userId = useUser().id;
+  return useLiveQuery(
+    ['unreadNotifications', userId],
+    buildUnreadNotificationsQuery(db, userId, MAX_BADGE_COUNT + 1),
+  );
+}
+
+export function useMarkNotificationRead() {
+  const { db, getCurrentTime } = useGateways();
+  return useAction((id: string) =>
+    updateDoc(getDocumentReference(db, 'notifications', id), { readAt: getCurrentTime() }),
+  );
+}
+
+/** Returns a function that marks a notification as read and opens its screen. */
+export function useOpenNotification(): (notification: Notification) => void {
+  const markRead = useMarkNotificationRead();
+  return ({ id, readAt, payload }) => {
+    if (readAt === null) markRead.mutate(id);
+    router.navigate(getNotificationPath(payload));
+  };
+}
+
+export function useMarkAllNotificationsRead() {
+  const { db, getCurrentTime } = useGateways();
+  const userId = useUser().id;
+  async function markAllRead(): Promise<void> {
+    const unread = await getDocsFromServer(buildUnreadNotificationsQuery(db, userId, MARK_READ_BATCH_SIZE));
+    const batch = writeBatch(db);
+    for (const { ref } of unread.docs) batch.update(ref, { readAt: getCurrentTime() });
+    await batch.commit();
+    if (unread.size === MARK_READ_BATCH_SIZE) await markAllRead();
+  }
+  return useAction<void, void>(markAllRead, { successMessage: 'All marked as read' });
+}

@@ -1,0 +1,59 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { useGateways } from '../lib/gateways/context';
+import type { PushPermission } from '../lib/gateways/types';
+import { savePushToken } from '../lib/push-token';
+import { getNotificationPath } from '../lib/routes';
+import { useAction } from './use-callable';
+import { useUser } from './use-session';
+
+const PERMISSION_KEY = ['pushPermission'];
+
+export function usePushPermission(): PushPermission | undefined {
+  const { push } = useGateways();
+  return useQuery({ queryKey: PERMISSION_KEY, queryFn: () => push.getPermission(), networkMode: 'always' })
+    .data;
+}
+
+/** Shows the system prompt. `usePushSync` stores the token once permission is granted. */
+export function useRequestPushPermission() {
+  const { push } = useGateways();
+  const queryClient = useQueryClient();
+  return useAction<void, void>(async () => {
+    await push.register();
+    await queryClient.invalidateQueries({ queryKey: PERMISSION_KEY });
+  });
+}
+
+/** Keeps the device's token stored while permission is granted, and opens the screen of a tapped push. */
+export function usePushSync(): void {
+  const gateways = useGateways();
+  const queryClient = useQueryClient();
+  const userId = useUser().id;
+  const permission = usePushPermission();
+
+  // The user can change the permission in system settings while the app is in the background.
+  useEffect(() => {
+    const subscription = AppState.addEventListener(
+      'change',
+      () => void queryClient.invalidateQueries({ queryKey: PERMISSION_KEY }),
+    );
+    return () => subscription.remove();
+  }, [queryClient]);
+
+  useQuery({
+    queryKey: ['pushToken', userId],
+    queryFn: () => savePushToken(gateways, userId),
+    enabled: permission === 'granted',
+    staleTime: Infinity,
+    retry: 3,
+  });
+
+  useEffect(
+    () => gateways.push.onReceive((payload) => router.navigate(getNotificationPath(payload))),
+    [gateways],
+  );
+}

@@ -1,0 +1,39 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { addEventListener } from '@react-native-community/netinfo';
+import Constants, { ExecutionEnvironment } from 'expo-constants';
+import { getReactNativePersistence } from 'firebase/auth';
+import { Platform } from 'react-native';
+
+import { readAppConfig } from '../app-config';
+import { expoLocationGateway } from './expo-location-gateway';
+import { expoPhotoGateway } from './expo-photo-gateway';
+import { expoPushGateway } from './expo-push-gateway';
+import { expoSharingGateway } from './expo-sharing-gateway';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { NativeMap } from './NativeMap';
+import type { AppGateways, FirebaseConnection } from './types';
+
+export const phoneAuthPersistence = getReactNativePersistence(AsyncStorage);
+
+export function createPhoneGateways(firebase: FirebaseConnection): AppGateways {
+  const { supportPhone, hasGoogleMapsKey } = readAppConfig();
+  const isIos = Platform.OS === 'ios';
+  // Expo Go has its own Google Maps key. An Android build without one crashes when a map renders.
+  const canRenderMap =
+    isIos || hasGoogleMapsKey || Constants.executionEnvironment === ExecutionEnvironment.StoreClient;
+  return {
+    ...firebase,
+    connectivity: {
+      subscribe: (listener) => addEventListener(({ isConnected }) => listener(isConnected !== false)),
+    },
+    location: expoLocationGateway,
+    photos: expoPhotoGateway,
+    sharing: expoSharingGateway,
+    push: expoPushGateway,
+    dateTimePicker: { presentation: isIos ? 'inline' : 'dialog', Picker: NativeDateTimePicker },
+    MapView: canRenderMap ? NativeMap : null,
+    CardForm: null,
+    supportPhone,
+    getCurrentTime: Date.now,
+  };
+}

@@ -1,0 +1,107 @@
+import type { Auth } from 'firebase/auth';
+import type { Firestore } from 'firebase/firestore';
+import type { Functions } from 'firebase/functions';
+import type { ComponentType } from 'react';
+
+import type { Position } from '../../domain/geo';
+import type { NotificationPayload } from '../../domain/models/notification';
+
+type Unsubscribe = () => void;
+
+export interface FirebaseConnection {
+  auth: Auth;
+  db: Firestore;
+  functions: Functions;
+}
+
+export interface ConnectivityGateway {
+  /** Calls `listener` with the current state, then on every change. */
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export type LocationResult = { status: 'found'; position: Position } | { status: 'denied' | 'unavailable' };
+
+export interface LocationGateway {
+  /** Asks for permission if needed. It can stay pending indoors, so callers use `requestPosition`. */
+  getPosition(): Promise<LocationResult>;
+}
+
+export type PhotoSource = 'camera' | 'library';
+export type PhotoResult =
+  { status: 'picked'; jpegBase64: string } | { status: 'cancelled' | 'denied' | 'too_large' };
+
+export interface PhotoGateway {
+  /** Asks for permission if needed, and resizes the photo to at most `MAX_PHOTO_BYTE_COUNT`. */
+  pickPhoto(source: PhotoSource): Promise<PhotoResult>;
+}
+
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  content: string;
+}
+
+export interface SharingGateway {
+  shareFile(file: SharedFile): Promise<void>;
+}
+
+export type PushPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface PushGateway {
+  getPermission(): Promise<PushPermission>;
+  /** Asks for permission if needed. Returns null when it is denied or the device has no token. */
+  register(): Promise<string | null>;
+  /** Invalidates the device's token. */
+  unregister(): Promise<void>;
+  /** Calls `callback` when the user opens a push, including the one that started the app. */
+  onReceive(callback: (payload: NotificationPayload) => void): Unsubscribe;
+}
+
+/** The map fills its parent. */
+export interface MapProps {
+  position: Position;
+  /** The radius of the circle around the pin. */
+  radiusM: number;
+  /** When set, the user can move the pin. */
+  onMovePin?: (position: Position) => void;
+}
+
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  /** `YYYY-MM-DD` or `HH:mm`, by `mode`. */
+  value: string;
+  minimumDate?: string;
+  maximumDate?: string;
+  onChange: (value: string) => void;
+  onDismiss: () => void;
+}
+
+export interface DateTimePickerGateway {
+  /** A `dialog` picker opens itself and reports once. An `inline` one is put in a sheet and reports every change. */
+  presentation: 'dialog' | 'inline';
+  Picker: ComponentType<DateTimePickerProps>;
+}
+
+export interface CardFormProps {
+  invoiceId: string;
+  totalPence: number;
+  isPaying: boolean;
+  /** Called once the provider holds the card, so that the server can charge it. */
+  onSubmit: () => void;
+}
+
+/** Everything that differs between a phone, the browser preview and a test. An entry point supplies it. */
+export interface AppGateways extends FirebaseConnection {
+  connectivity: ConnectivityGateway;
+  location: LocationGateway;
+  photos: PhotoGateway;
+  sharing: SharingGateway;
+  push: PushGateway;
+  dateTimePicker: DateTimePickerGateway;
+  /** Null where a map cannot render: on Android without a Google Maps key. */
+  MapView: ComponentType<MapProps> | null;
+  /** Null while no payment provider is configured. */
+  CardForm: ComponentType<CardFormProps> | null;
+  supportPhone: string;
+  getCurrentTime: () => number;
+}

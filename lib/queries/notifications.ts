@@ -1,0 +1,22 @@
+import { limit, orderBy, query, where, type Firestore } from 'firebase/firestore';
+
+import { getCollection } from './collections';
+
+export function buildNotificationsQuery(db: Firestore, userId: string, limitCount: number) {
+  return query(
+    getCollection(db, 'notifications'),
+    where('userId', '==', userId),
+    orderBy('createdAt', 'desc'),
+    limit(limitCount),
+  );
+}
+
+export function buildUnreadNotificationsQuery(db: Firestore, userId: string, limitCount: number) {
+  return query(
+    getCollection(db, 'notifications'),
+    where('userId', '==', userId),
+    where('readAt', '==', null),
+    orderBy('createdAt', 'desc'),
+    limit(limitCount),
+  );
+}

@@ -1,0 +1,46 @@
+import type { NotificationPayload } from '../domain/models/notification';
+import type { Role, User } from '../domain/models/user';
+
+const HOME_PATHS: Record<Role, string> = {
+  chef: '/chef/jobs',
+  client: '/client/bookings',
+  recruiter: '/staff/verify',
+};
+
+const LIST_PATHS = {
+  jobs: '/chef/jobs',
+  profile: '/chef/profile',
+  applications: '/chef/applications',
+  shifts: '/chef/shifts',
+  verificationQueue: '/staff/verify',
+  interviews: '/staff/interviews',
+  deletions: '/staff/deletions',
+};
+
+export function getStartPath(user: User | null): string {
+  if (!user) return '/welcome';
+  return user.hasCompletedSetup ? HOME_PATHS[user.role] : `/setup/${user.role}`;
+}
+
+export function getNotificationPath(payload: NotificationPayload): string {
+  switch (payload.screen) {
+    case 'job':
+      return `/chef/job/${payload.bookingId}`;
+    case 'booking':
+      return `/client/booking/${payload.bookingId}`;
+    case 'shift':
+      return `/chef/shift/${payload.shiftId}`;
+    case 'timesheet':
+      return `/client/timesheet/${payload.shiftId}`;
+    case 'dispute':
+      return `/staff/dispute/${payload.shiftId}`;
+    case 'statement':
+      return `/chef/statement/${payload.statementId}`;
+    case 'invoice':
+      return `/client/invoice/${payload.invoiceId}`;
+    case 'thread':
+      return `/thread/${payload.threadId}`;
+    default:
+      return LIST_PATHS[payload.screen];
+  }
+}

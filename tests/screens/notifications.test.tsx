@@ -1,0 +1,65 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { DAY_MS } from '../../domain/durations';
+import { buildNotification } from '../../functions/src/notifications/add-notification';
+import { createChef } from '../factories/accounts';
+import { press, setOnline, setUpTestApp } from '../support/test-app';
+
+const { server, renderApp } = setUpTestApp();
+
+function createNotification(user, overrides = {}) {
+  const content = { id: 'hire', userId: user.id, type: 'hire', title: 'You’re hired', body: 'Marlowe House' };
+  const notification = buildNotification(
+    { ...content, payload: { screen: 'shifts' }, subjectUserId: null },
+    server.now,
+  );
+  return server.saveDocument('notifications', { ...notification, ...overrides });
+}
+
+test('groups notifications by day', async () => {
+  const chef = await createChef(server);
+  await createNotification(chef, { id: 'first', createdAt: server.now - DAY_MS });
+  await createNotification(chef, { id: 'second' });
+
+  await renderApp({ user: chef, path: '/notifications' });
+
+  expect(await screen.findByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeOnTheScreen();
+});
+
+test('marks every notification as read', async () => {
+  const chef = await createChef(server);
+  await createNotification(chef, { id: 'first' });
+  await createNotification(chef, { id: 'second' });
+  await renderApp({ user: chef, path: '/notifications' });
+
+  await press('Mark all read');
+
+  await waitFor(async () =>
+    expect(await server.listDocuments('notifications', { readAt: null })).toEqual([]),
+  );
+});
+
+test('keeps the list and marks it offline when the connection drops', async () => {
+  const chef = await createChef(server);
+  await createNotification(chef);
+  const gateways = await renderApp({ user: chef, path: '/notifications' });
+  await screen.findByText('You’re hired');
+
+  await setOnline(gateways, false);
+
+  expect(screen.getByText(/^Offline\./)).toBeOnTheScreen();
+  expect(screen.getByText('You’re hired')).toBeOnTheScreen();
+});
+
+test('points to the phone settings when permission is denied', async () => {
+  const chef = await createChef(server);
+
+  await renderApp({
+    user: chef,
+    path: '/notifications',
+    configureGateways: ({ push }) => (push.permission = 'denied'),
+  });
+
+  expect(await screen.findByRole('button', { name: 'Open phone settings' })).toBeOnTheScreen();
+});

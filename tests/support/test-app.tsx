@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, cleanup, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { deleteApp } from 'firebase/app';
+import { inMemoryPersistence } from 'firebase/auth';
+import { setLogLevel, terminate } from 'firebase/firestore';
+
+import { connectToEmulators, signInAsUser } from '../../dev/emulator-connection';
+import { DEV_PROJECT_ID } from '../../dev/environment';
+import { createStandInGateways } from '../../dev/stand-ins/stand-in-gateways';
+import { formatDate } from '../../domain/format-dates';
+import { GatewaysContext } from '../../lib/gateways/context';
+import { useSessionStore } from '../../stores/session-store';
+import { hideToast } from '../../stores/toast-store';
+import { setUpTestServer } from './test-server';
+
+configure({ asyncUtilTimeout: 20_000 });
+setLogLevel('silent');
+
+/**
+ * Returns `server`, a test server on the project that the Functions emulator serves (so triggers fire
+ * and the time is real), and `renderApp`, which renders the real routes against it.
+ */
+export function setUpTestApp() {
+  const server = setUpTestServer({ projectId: DEV_PROJECT_ID, getStartTime: () => Date.now() });
+  let activeGateways = null;
+
+  async function stopApp() {
+    cleanup();
+    hideToast();
+    if (!activeGateways) return;
+    await terminate(activeGateways.db);
+    await deleteApp(activeGateways.auth.app);
+    activeGateways = null;
+  }
+
+  /**
+   * Starts the app at `path`, signed in as `user`, and returns its stand-in gateways. `configureGateways`
+   * changes them first. A second call in one test is a restart: AsyncStorage keeps its content.
+   */
+  async function renderApp({ user = null, path = '/', configureGateways = () => {} } = {}) {
+    await stopApp();
+    const gateways = createStandInGateways(
+      connectToEmulators({ persistence: inMemoryPersistence, appName: randomUUID() }),
+    );
+    activeGateways = gateways;
+    if (user) await signInAsUser(gateways.auth, user.id);
+    useSessionStore.setState({ user: user && (await server.getDocument('users', user.id)) });
+    await configureGateways(gateways);
+    renderRouter('./app', {
+      initialUrl: path,
+      wrapper: ({ children }) => <GatewaysContext value={gateways}>{children}</GatewaysContext>,
+    });
+    jest.useRealTimers();
+    await waitFor(() => expect(screen.queryAllByRole('button')).not.toHaveLength(0));
+    return gateways;
+  }
+
+  // The emulators push updates at any time, so no `act` scope can contain them. Tests wait with `findBy`.
+  beforeEach(() => {
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  });
+
+  afterEach(async () => {
+    await stopApp();
+    await AsyncStorage.clear();
+  });
+
+  return { server, renderApp };
+}
+
+/** Waits for the control to be enabled, then presses it. */
+export async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
+}
+
+export async function typeText(label, text) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
+
+/** `date` must be in the calendar page that the field opens on. */
+export async function pickDate(label, date) {
+  await press(new RegExp(`^${label},`));
+  await press(formatDate(date, 'd MMMM yyyy'), 'radio');
+  await press('Done');
+}
+
+export async function pickTime(label, time) {
+  const [hour, minute] = time.split(':');
+  await press(new RegExp(`^${label},`));
+  await press(`Hour ${hour}`, 'radio');
+  await press(`Minute ${minute}`, 'radio');
+  await press('Done');
+}
+
+export function setOnline(gateways, isOnline) {
+  return act(() => gateways.connectivity.setOnline(isOnline));
+}
