@@ -1,5 +1,9 @@
+import { formatShortName } from '../format-text';
 import type { ChefLevel } from '../levels';
+import { evaluateMatch } from '../matching';
 import type { Interval, ScheduleTerms } from '../schedule';
+import type { Booking } from './booking';
+import type { ChefProfile } from './chef-profile';
 import type { VenueType } from './venue';
 
 export type ApplicationStatus = 'applied' | 'shortlisted' | 'hired' | 'declined' | 'withdrawn';
@@ -57,4 +61,45 @@ export interface Interview {
 
 export function getApplicationId(bookingId: string, chefId: string): string {
   return `${bookingId}_${chefId}`;
+}
+
+export function buildApplicationJob(booking: Booking): ApplicationJob {
+  const { type, startDate, endDate, shiftStart, shiftEnd, endsNextDay, workingWeekdays, startsAt, endsAt } =
+    booking;
+  const { venueName, venueType, level, ratePence, shiftCount, urgent } = booking;
+  const schedule = {
+    type,
+    startDate,
+    endDate,
+    shiftStart,
+    shiftEnd,
+    endsNextDay,
+    workingWeekdays,
+    startsAt,
+    endsAt,
+  };
+  return { ...schedule, venueName, venueType, level, ratePence, shiftCount, urgent };
+}
+
+export function buildNewApplication(booking: Booking, chef: ChefProfile, now: number): Application {
+  const { isMatch, distanceKm } = evaluateMatch(chef, booking);
+  return {
+    id: getApplicationId(booking.id, chef.id),
+    bookingId: booking.id,
+    chefId: chef.id,
+    clientId: booking.clientId,
+    status: 'applied',
+    closeReason: null,
+    chefName: formatShortName(chef.fullName),
+    chefLevel: chef.level,
+    chefSkills: chef.skills,
+    ratingAvg: chef.ratingAvg,
+    ratingCount: chef.ratingCount,
+    shiftsCompleted: chef.shiftsCompleted,
+    distanceKm: Math.round(distanceKm),
+    isMatch,
+    job: buildApplicationJob(booking),
+    appliedAt: now,
+    updatedAt: now,
+  };
 }
