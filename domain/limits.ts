@@ -5,6 +5,7 @@ export const MAX_RATE_PENCE = 20_000;
 export const MIN_RADIUS_KM = 1;
 export const MAX_RADIUS_KM = 100;
 export const MAX_SHIFT_HOURS = 16;
+export const MAX_VENUE_COUNT = 50;
 /** A Firestore document holds at most 1 MiB. */
 export const MAX_PHOTO_BYTE_COUNT = 900_000;
 export const MAX_PHOTO_BASE64_LENGTH = (MAX_PHOTO_BYTE_COUNT / 3) * 4;
