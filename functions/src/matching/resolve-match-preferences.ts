@@ -1,0 +1,22 @@
+import type { MatchPreferenceRequest } from '../../../domain/callables/matching';
+import { calculateBoundingBox } from '../../../domain/geo';
+import { WORK_TYPES } from '../../../domain/work-types';
+import type { ServerContext } from '../core/context';
+import { geocodePostcode } from '../postcodes/geocode-postcode';
+
+/** Geocodes the postcode and returns the chef profile's match fields, except `level` and `levelRank`. */
+export async function resolveMatchPreferences(
+  { postcode, radiusKm, minRate, workTypes }: MatchPreferenceRequest,
+  context: ServerContext,
+) {
+  const { lat, lng } = await geocodePostcode({ postcode }, context);
+  return {
+    postcode,
+    lat,
+    lng,
+    radiusKm,
+    ...calculateBoundingBox({ lat, lng }, radiusKm),
+    minRatePence: minRate,
+    workTypes: WORK_TYPES.filter((workType) => workTypes.includes(workType)),
+  };
+}
