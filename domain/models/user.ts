@@ -12,6 +12,8 @@ export interface User {
   notificationsEnabled: boolean;
   createdAt: number;
   deletionRequestedAt: number | null;
+  /** Set when staff start the deletion. From then on it cannot be withdrawn, and the user can call nothing. */
+  deletionStartedAt: number | null;
 }
 
 /** `users/{uid}/pushTokens/{id}`: one per signed-in device. */
@@ -28,5 +30,6 @@ export function buildNewUser(fields: Pick<User, 'id' | 'role' | 'email' | 'creat
     hasCompletedSetup: fields.role === 'recruiter',
     notificationsEnabled: true,
     deletionRequestedAt: null,
+    deletionStartedAt: null,
   };
 }
