@@ -2,9 +2,11 @@
 export interface LearningModule {
   id: string;
   title: string;
+  /** Plain text, in which a line that starts with `#` is a heading and one that starts with `-` is a bullet. */
   body: string;
   isPublished: boolean;
   createdAt: number;
+  updatedAt: number;
 }
 
 /** `completions/{chefId_moduleId}` */
@@ -13,4 +15,8 @@ export interface ModuleCompletion {
   chefId: string;
   moduleId: string;
   completedAt: number;
+}
+
+export function buildModuleCompletion(chefId: string, moduleId: string, now: number): ModuleCompletion {
+  return { id: `${chefId}_${moduleId}`, chefId, moduleId, completedAt: now };
 }
