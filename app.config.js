@@ -1,7 +1,7 @@
 const { createExpoConfig } = require('./config/expo');
 
-function requireVariable(name) {
-  const { [name]: value } = process.env;
+function requireVariable(name, environment = process.env) {
+  const value = environment[name];
   if (!value) throw new Error(`Environment variable ${name} is not set. See .env.example.`);
   return value;
 }

@@ -28,6 +28,7 @@ export interface Booking extends VenueCopy, ScheduleTerms, Interval {
   hiredCount: number;
   /** Applications that are `applied` or `shortlisted`. */
   pendingApplicantCount: number;
+  /** From `maskChefCount`: 0 stands for any count under 5. */
   alertedChefCount: number;
   firstClockInAt: number | null;
   createdAt: number;

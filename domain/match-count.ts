@@ -1,0 +1,21 @@
+/** A smaller count could let a client locate a chef's home by moving a venue's pin. */
+export const MIN_DISCLOSED_CHEF_COUNT = 5;
+/** Counting stops above this, which bounds the documents read. */
+export const MAX_EXACT_COUNT = 50;
+
+/** Returns what a client may know of `chefCount`: every count under 5 becomes 0. */
+export function maskChefCount(chefCount: number): number {
+  return chefCount < MIN_DISCLOSED_CHEF_COUNT ? 0 : chefCount;
+}
+
+/** Returns `23`, or `50+` for a count above 50. */
+export function formatCappedCount(count: number): string {
+  return count > MAX_EXACT_COUNT ? `${MAX_EXACT_COUNT}+` : String(count);
+}
+
+/** Returns `fewer than 5`, `23` or `50+`. */
+export function formatChefCount(chefCount: number): string {
+  return chefCount < MIN_DISCLOSED_CHEF_COUNT
+    ? `fewer than ${MIN_DISCLOSED_CHEF_COUNT}`
+    : formatCappedCount(chefCount);
+}

@@ -1,0 +1,165 @@
+import { requestCodeContract, verifyCodeContract } from '../../../domain/callables/auth';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../domain/durations';
+import { createUser } from '../../factories/accounts';
+import { setUpTestServer } from '../../support/test-server';
+
+const server = setUpTestServer();
+const EMAIL = 'sam@example.com';
+
+/** Returns the emailed code. */
+async function requestCode(email = EMAIL) {
+  await server.call(requestCodeContract, null, { email });
+  return server.gateways.mail.sentMails.at(-1).subject.slice(0, 6);
+}
+
+function verifyCode(code, overrides = {}) {
+  return server.call(verifyCodeContract, null, { email: EMAIL, code, role: 'chef', ...overrides });
+}
+
+const getWrongCode = (code) => (code === '000000' ? '000001' : '000000');
+const expectRefusal = (request, reason) => expect(request).rejects.toMatchObject({ reason });
+
+async function enterWrongCodes(code, attemptCount) {
+  for (let index = 0; index < attemptCount; index += 1)
+    await expectRefusal(verifyCode(getWrongCode(code)), 'code_incorrect');
+}
+
+async function requestSpacedCodes(sendCount, afterSend = async (_code) => {}) {
+  for (let index = 0; index < sendCount; index += 1) {
+    await afterSend(await requestCode());
+    server.now += MINUTE_MS;
+  }
+}
+
+describe('requestCode', () => {
+  test('emails a six-digit code to the normalised address', async () => {
+    await requestCode('  Sam@Example.COM ');
+
+    expect(server.gateways.mail.sentMails).toMatchObject([
+      { to: EMAIL, subject: expect.stringMatching(/^\d{6} is your Hotpass code$/) },
+    ]);
+  });
+
+  test('stores neither the code nor the address', async () => {
+    const code = await requestCode();
+
+    const [state] = await server.listDocuments('signInCodes');
+
+    expect(Object.values(state)).not.toContain(code);
+    expect(JSON.stringify(state)).not.toContain(EMAIL);
+  });
+
+  test('refuses a second send within 30 seconds', async () => {
+    await requestCode();
+    server.now += 29 * SECOND_MS;
+
+    await expectRefusal(requestCode(), 'code_resend_too_soon');
+  });
+
+  test('refuses a sixth send in an hour', async () => {
+    await requestSpacedCodes(5);
+
+    await expectRefusal(requestCode(), 'code_send_limit_reached');
+  });
+
+  test('sends again an hour after the send limit', async () => {
+    await requestSpacedCodes(5);
+    server.now += HOUR_MS;
+
+    expect(await requestCode()).toMatch(/^\d{6}$/);
+  });
+
+  test('allows an immediate retry when the email was not sent', async () => {
+    jest.spyOn(server.gateways.mail, 'send').mockRejectedValueOnce(new Error('SMTP unavailable'));
+    await expectRefusal(requestCode(), 'code_delivery_failed');
+
+    expect(await requestCode()).toMatch(/^\d{6}$/);
+  });
+});
+
+describe('verifyCode', () => {
+  test('creates a new account with the chosen role as its claim', async () => {
+    await verifyCode(await requestCode(), { role: 'client' });
+
+    const { uid, customClaims } = await server.auth.getUserByEmail(EMAIL);
+    expect(customClaims).toEqual({ role: 'client' });
+    expect(await server.getDocument('users', uid)).toMatchObject({
+      role: 'client',
+      hasCompletedSetup: false,
+    });
+  });
+
+  test('keeps a returning user’s own role', async () => {
+    await createUser(server, { email: EMAIL, role: 'chef' });
+
+    await verifyCode(await requestCode(), { role: 'client' });
+
+    expect((await server.auth.getUserByEmail(EMAIL)).customClaims).toEqual({ role: 'chef' });
+  });
+
+  test('refuses the recruiter role', async () => {
+    await expectRefusal(verifyCode(await requestCode(), { role: 'recruiter' }), 'invalid_request');
+  });
+
+  test('accepts a code typed with a space', async () => {
+    const code = await requestCode();
+
+    expect(await verifyCode(`${code.slice(0, 3)} ${code.slice(3)}`)).toEqual({ token: expect.any(String) });
+  });
+
+  test('refuses a code after 10 minutes', async () => {
+    const code = await requestCode();
+    server.now += 10 * MINUTE_MS + 1;
+
+    await expectRefusal(verifyCode(code), 'code_expired');
+  });
+
+  test('refuses a code that has been used', async () => {
+    const code = await requestCode();
+    await verifyCode(code);
+
+    await expectRefusal(verifyCode(code), 'code_expired');
+  });
+
+  test('refuses a code that a resend replaced', async () => {
+    const firstCode = await requestCode();
+    server.now += MINUTE_MS;
+    await requestCode();
+
+    await expectRefusal(verifyCode(firstCode), 'code_incorrect');
+  });
+
+  test('accepts the right code on the fifth try', async () => {
+    const code = await requestCode();
+    await enterWrongCodes(code, 4);
+
+    expect(await verifyCode(code)).toEqual({ token: expect.any(String) });
+  });
+
+  test('refuses the right code after five wrong tries', async () => {
+    const code = await requestCode();
+    await enterWrongCodes(code, 5);
+
+    await expectRefusal(verifyCode(code), 'code_attempts_exceeded');
+  });
+
+  test('locks the address after 20 wrong tries across resends', async () => {
+    await requestSpacedCodes(4, (code) => enterWrongCodes(code, 5));
+
+    await expectRefusal(requestCode(), 'sign_in_locked');
+  });
+
+  test('unlocks the address after 24 hours', async () => {
+    await requestSpacedCodes(4, (code) => enterWrongCodes(code, 5));
+    server.now += DAY_MS;
+
+    expect(await verifyCode(await requestCode())).toEqual({ token: expect.any(String) });
+  });
+
+  test('refuses a disabled account', async () => {
+    const user = await createUser(server, { email: EMAIL });
+    await server.auth.updateUser(user.id, { disabled: true });
+
+    await expectRefusal(verifyCode(await requestCode()), 'account_disabled');
+  });
+});
