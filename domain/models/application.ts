@@ -44,6 +44,8 @@ export interface Application {
   /** Whole kilometres, so that it does not reveal the chef's home. */
   distanceKm: number;
   isMatch: boolean;
+  /** True once staff have logged an interview for this application. It splits their queue. */
+  isInterviewed: boolean;
   job: ApplicationJob;
   appliedAt: number;
   updatedAt: number;
@@ -98,6 +100,7 @@ export function buildNewApplication(booking: Booking, chef: ChefProfile, now: nu
     shiftsCompleted: chef.shiftsCompleted,
     distanceKm: Math.round(distanceKm),
     isMatch,
+    isInterviewed: false,
     job: buildApplicationJob(booking),
     appliedAt: now,
     updatedAt: now,
