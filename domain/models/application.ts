@@ -11,10 +11,14 @@ export type ApplicationStatus = 'applied' | 'shortlisted' | 'hired' | 'declined'
 export type ApplicationCloseReason =
   | 'booking_filled'
   | 'booking_closed'
+  | 'booking_cancelled'
   | 'shift_clash'
   | 'declined_by_client'
   | 'withdrawn_by_chef'
   | 'released_by_client';
+
+/** The statuses that a booking's `pendingApplicantCount` counts. */
+export const PENDING_APPLICATION_STATUSES: ApplicationStatus[] = ['applied', 'shortlisted'];
 
 /** The booking's terms, copied so that a list of applications needs no read per row. */
 interface ApplicationJob extends ScheduleTerms, Interval {
@@ -34,6 +38,8 @@ export interface Application {
   clientId: string;
   status: ApplicationStatus;
   closeReason: ApplicationCloseReason | null;
+  /** 1 at first, and 1 more at each reactivation. Notification ids include it. */
+  attemptNumber: number;
   /** From `formatShortName`. */
   chefName: string;
   chefLevel: ChefLevel;
@@ -65,6 +71,15 @@ export function getApplicationId(bookingId: string, chefId: string): string {
   return `${bookingId}_${chefId}`;
 }
 
+export function isApplicationPending({ status }: Pick<Application, 'status'>): boolean {
+  return PENDING_APPLICATION_STATUSES.includes(status);
+}
+
+/** The chef can reactivate an application that the server closed, but not one that a person closed. */
+export function canReactivateApplication({ closeReason }: Pick<Application, 'closeReason'>): boolean {
+  return closeReason === 'booking_filled' || closeReason === 'shift_clash';
+}
+
 export function buildApplicationJob(booking: Booking): ApplicationJob {
   const { type, startDate, endDate, shiftStart, shiftEnd, endsNextDay, workingWeekdays, startsAt, endsAt } =
     booking;
@@ -92,6 +107,7 @@ export function buildNewApplication(booking: Booking, chef: ChefProfile, now: nu
     clientId: booking.clientId,
     status: 'applied',
     closeReason: null,
+    attemptNumber: 1,
     chefName: formatShortName(chef.fullName),
     chefLevel: chef.level,
     chefSkills: chef.skills,

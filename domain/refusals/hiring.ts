@@ -1,1 +1,16 @@
-export const hiringRefusals = {};
+export const hiringRefusals = {
+  verification_required: 'You can apply once we’ve verified your profile.',
+  shift_clash: 'You already have a shift then.',
+  job_closed: 'This job is no longer taking applications.',
+  application_not_reactivatable: 'You can’t apply for this job again.',
+  application_closed: 'This application has already closed.',
+  application_hired: 'You’ve just been hired for this job. To pull out, withdraw again with a reason.',
+  applicant_hired: 'You’ve already hired this chef. Release them instead.',
+  applicant_shift_clash: 'This chef has taken another shift at that time.',
+  applicant_unavailable: 'This chef can’t be hired at the moment. Message us if you need help.',
+  no_vacancy: 'You’ve already hired everyone you need for this booking.',
+  hire_not_active: 'That hire has already ended.',
+  booking_finished: 'This booking has already finished.',
+  booking_started: 'A chef has clocked in, so this booking can’t be cancelled. You can end it early.',
+  booking_not_started: 'Nobody has clocked in yet. Cancel the booking instead.',
+};

@@ -1,0 +1,20 @@
+import type { ApplicationRequest } from '../../../domain/callables/hiring';
+import { isApplicationPending } from '../../../domain/models/application';
+import type { CallerContext } from '../core/context';
+import { RefusalError } from '../core/refusal';
+import { readOwnApplication } from './reads';
+import { removeApplicant } from './writes';
+
+export function declineApplicant(
+  { applicationId }: ApplicationRequest,
+  context: CallerContext,
+): Promise<void> {
+  return context.db.runTransaction(async (transaction) => {
+    const application = await readOwnApplication(transaction, context, applicationId);
+    if (application.status === 'hired') {
+      throw new RefusalError('applicant_hired', `Application ${applicationId} is hired: use releaseChef`);
+    }
+    if (isApplicationPending(application))
+      removeApplicant(transaction, context, application, 'declined_by_client');
+  });
+}

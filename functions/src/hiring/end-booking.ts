@@ -1,0 +1,25 @@
+import { hasRemainingWork } from '../../../domain/booking-changes';
+import type { BookingRequest } from '../../../domain/callables/hiring';
+import type { CallerContext } from '../core/context';
+import { RefusalError, requireOwner } from '../core/refusal';
+import { closeBookingEarly } from './close-booking-early';
+import { readBooking } from './reads';
+
+export function endBooking({ bookingId }: BookingRequest, context: CallerContext): Promise<void> {
+  const { db, now, caller } = context;
+  return db.runTransaction(async (transaction) => {
+    const booking = await readBooking(transaction, context, bookingId);
+    requireOwner(booking.clientId, caller);
+    if (booking.closeReason === 'ended_early') return;
+    if (!hasRemainingWork(booking, now)) {
+      throw new RefusalError('booking_finished', `Booking ${bookingId} has no remaining work`);
+    }
+    if (booking.firstClockInAt === null) {
+      throw new RefusalError(
+        'booking_not_started',
+        `Booking ${bookingId} has no clock-in: use cancelBooking`,
+      );
+    }
+    await closeBookingEarly(transaction, context, booking);
+  });
+}

@@ -1,0 +1,32 @@
+import type { ApplicationRequest } from '../../../domain/callables/hiring';
+import { isApplicationPending } from '../../../domain/models/application';
+import type { CallerContext } from '../core/context';
+import { RefusalError } from '../core/refusal';
+import { addNotification } from '../notifications/add-notification';
+import { buildClientNotification } from './notifications';
+import { readOwnApplication } from './reads';
+import { removeApplicant } from './writes';
+
+export function withdrawApplication(
+  { applicationId }: ApplicationRequest,
+  context: CallerContext,
+): Promise<void> {
+  return context.db.runTransaction(async (transaction) => {
+    const application = await readOwnApplication(transaction, context, applicationId);
+    if (application.status === 'hired') {
+      throw new RefusalError(
+        'application_hired',
+        `Application ${applicationId} is hired: use withdrawFromHire`,
+      );
+    }
+    if (!isApplicationPending(application)) return;
+
+    removeApplicant(transaction, context, application, 'withdrawn_by_chef');
+    const notification = buildClientNotification('withdrawn', application, {
+      type: 'application',
+      title: `${application.chefName} is no longer available`,
+      body: 'They’ve withdrawn their application.',
+    });
+    addNotification(transaction, context, notification);
+  });
+}
