@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { View } from 'react-native';
+
+import { formatRelativeDate } from '../../domain/format-dates';
+import { formatCount } from '../../domain/format-text';
+import { LEVEL_LABELS } from '../../domain/levels';
+import { getLondonDate } from '../../domain/london-time';
+import type { Application, Interview } from '../../domain/models/application';
+import { useToday } from '../../hooks/use-now';
+import { useApplicantInterview } from '../../hooks/use-staffing';
+import { AppText } from '../shared/AppText';
+import { Avatar } from '../shared/Avatar';
+import { Badge, type BadgeProps } from '../shared/Badge';
+import { Button } from '../shared/Button';
+import { Card } from '../shared/Card';
+import { IconButton } from '../shared/IconButton';
+import { RatingSummary } from '../shared/RatingSummary';
+import { RowLabel } from '../shared/RowLabel';
+import { SHORTLISTED_BADGE } from './application-status';
+
+const MAX_BADGE_COUNT_PER_CARD = 3;
+const MATCHED_BADGE: BadgeProps = { label: 'Matched', tone: 'success', icon: Check };
+
+interface ApplicantCardProps {
+  application: Application;
+  onHire: () => void;
+  onDecline: () => void;
+}
+
+/** Returns `Sous chef · 3 km · 41 shifts`. */
+function formatApplicantSummary({ chefLevel, distanceKm, shiftsCompleted }: Application): string {
+  const parts = [LEVEL_LABELS[chefLevel], distanceKm === 0 ? 'Under 1 km' : `${distanceKm} km`];
+  if (shiftsCompleted > 0) parts.push(formatCount(shiftsCompleted, 'shift'));
+  return parts.join(' · ');
+}
+
+function listBadges({ status, isMatch, chefSkills }: Application): BadgeProps[] {
+  return [
+    ...(status === 'shortlisted' ? [SHORTLISTED_BADGE] : []),
+    ...(isMatch ? [MATCHED_BADGE] : []),
+    ...chefSkills.map((label) => ({ label })),
+  ].slice(0, MAX_BADGE_COUNT_PER_CARD);
+}
+
+function InterviewNote({ interview }: { interview: Interview }) {
+  const today = useToday();
+  return (
+    <View className="gap-1 rounded-input bg-surfaceSunken p-3">
+      <AppText variant="label" color="textMuted">
+        Interviewed {formatRelativeDate(getLondonDate(interview.interviewedAt), today)}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {interview.interviewNote}
+      </AppText>
+    </View>
+  );
+}
+
+export function ApplicantCard({ application, onHire, onDecline }: ApplicantCardProps) {
+  const { chefId, chefName, ratingAvg, ratingCount } = application;
+  const interview = useApplicantInterview(application);
+  const badges = listBadges(application);
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <Avatar name={chefName} />
+        <RowLabel
+          title={chefName}
+          titleVariant="subheading"
+          description={formatApplicantSummary(application)}
+        />
+        <RatingSummary ratingAvg={ratingAvg} ratingCount={ratingCount} />
+      </View>
+      {badges.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          {badges.map((badge, index) => (
+            <Badge key={index} {...badge} />
+          ))}
+        </View>
+      )}
+      {interview && <InterviewNote interview={interview} />}
+      <View className="flex-row items-center gap-2">
+        <IconButton icon={X} label={`Decline ${chefName}`} onPress={onDecline} />
+        <Button
+          label="View profile"
+          accessibilityLabel={`View profile of ${chefName}`}
+          variant="secondary"
+          isCompact
+          className="min-w-[122px] flex-1"
+          onPress={() => router.push(`/client/chef/${chefId}`)}
+        />
+        <Button
+          label="Hire"
+          accessibilityLabel={`Hire ${chefName}`}
+          offlineLabel="Offline"
+          isCompact
+          className="flex-1"
+          onPress={onHire}
+        />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,89 @@
+import Users from 'lucide-react-native/icons/users';
+
+import { formatCount } from '../../domain/format-text';
+import type { Application } from '../../domain/models/application';
+import type { Booking } from '../../domain/models/booking';
+import type { PagedData } from '../../hooks/use-live-query';
+import { useApplicants } from '../../hooks/use-staffing';
+import { Button } from '../shared/Button';
+import { Card } from '../shared/Card';
+import { DetailRow } from '../shared/DetailRow';
+import { StaleDataNotice } from '../shared/LiveList';
+import { PendingState } from '../shared/PendingState';
+import { SectionHeading } from '../shared/SectionHeading';
+import { ApplicantCard } from './ApplicantCard';
+
+export interface ApplicantDecision {
+  action: 'hire' | 'decline';
+  application: Application;
+}
+
+interface ApplicantListProps {
+  booking: Booking;
+  onDecide: (decision: ApplicantDecision) => void;
+}
+
+function ApplicantGroup({
+  list,
+  onDecide,
+}: { list: PagedData<Application> } & Pick<ApplicantListProps, 'onDecide'>) {
+  return (
+    <>
+      {list.data?.map((application) => (
+        <ApplicantCard
+          key={application.id}
+          application={application}
+          onHire={() => onDecide({ action: 'hire', application })}
+          onDecline={() => onDecide({ action: 'decline', application })}
+        />
+      ))}
+      {list.hasMore && (
+        <Button
+          label="Show more"
+          variant="secondary"
+          offlineLabel="Go online to see more"
+          isLoading={!list.isSynced}
+          onPress={list.loadMore}
+        />
+      )}
+    </>
+  );
+}
+
+/** Shortlisted applicants come first. Each group is its own paged query, in order of application. */
+export function ApplicantList({ booking, onDecide }: ApplicantListProps) {
+  const shortlisted = useApplicants(booking, 'shortlisted');
+  const applied = useApplicants(booking, 'applied');
+  const isError = shortlisted.isError || applied.isError;
+  function retry() {
+    shortlisted.retry();
+    applied.retry();
+  }
+
+  if (booking.pendingApplicantCount === 0) {
+    return (
+      <Card>
+        <DetailRow
+          icon={Users}
+          tone="info"
+          title="Waiting for applicants"
+          description="They’ll appear here, and we’ll notify you as each chef applies."
+        />
+      </Card>
+    );
+  }
+  return (
+    <>
+      <SectionHeading title={formatCount(booking.pendingApplicantCount, 'applicant')} />
+      {shortlisted.data && applied.data ? (
+        <>
+          {isError && <StaleDataNotice retry={retry} />}
+          <ApplicantGroup list={shortlisted} onDecide={onDecide} />
+          <ApplicantGroup list={applied} onDecide={onDecide} />
+        </>
+      ) : (
+        <PendingState isError={isError} retry={retry} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
+import { View } from 'react-native';
+
+import { formatBookingDates, formatBookingLength, formatBookingTimes } from '../../domain/format-booking';
+import { LEVEL_LABELS } from '../../domain/levels';
+import { getLondonDate } from '../../domain/london-time';
+import type { Application } from '../../domain/models/application';
+import { formatPence } from '../../domain/money';
+import { AppText } from '../shared/AppText';
+import { Badge } from '../shared/Badge';
+import { Button } from '../shared/Button';
+import { Card } from '../shared/Card';
+import { Divider } from '../shared/Divider';
+import { MetaItem } from '../shared/MetaItem';
+import { RowLabel } from '../shared/RowLabel';
+import { SpringPressable } from '../shared/SpringPressable';
+import { VenueTile } from '../shared/VenueTile';
+import { canWithdrawApplication, describeApplication } from './application-status';
+
+interface ApplicationCardProps {
+  application: Application;
+  now: number;
+  onWithdraw: () => void;
+}
+
+export function ApplicationCard({ application, now, onWithdraw }: ApplicationCardProps) {
+  const { bookingId, job } = application;
+  const { badge, description } = describeApplication(application, now);
+  return (
+    <Card>
+      <SpringPressable
+        onPress={() => router.push(`/chef/job/${bookingId}`)}
+        pressedScale={0.98}
+        className="gap-3"
+      >
+        <View className="flex-row items-center gap-3">
+          <VenueTile type={job.venueType} />
+          <RowLabel
+            title={job.venueName}
+            titleVariant="subheading"
+            description={`${LEVEL_LABELS[job.level]} · ${formatBookingLength(job)}`}
+          />
+          <Badge {...badge} />
+        </View>
+        <View className="flex-row flex-wrap gap-x-3 gap-y-1">
+          <MetaItem icon={Calendar} text={formatBookingDates(job, getLondonDate(now))} />
+          <MetaItem icon={Clock} text={formatBookingTimes(job)} />
+          <AppText variant="captionStrong">{formatPence(job.ratePence)}/h</AppText>
+        </View>
+      </SpringPressable>
+      <Divider />
+      <View className="flex-row items-center gap-2">
+        <AppText variant="caption" color="textSecondary" className="flex-1">
+          {description}
+        </AppText>
+        {canWithdrawApplication(application, now) && (
+          <Button
+            label="Withdraw"
+            accessibilityLabel={`Withdraw from ${job.venueName}`}
+            variant="text"
+            isCompact
+            className="-my-3 -mr-4"
+            onPress={onWithdraw}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}

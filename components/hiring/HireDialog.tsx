@@ -1,0 +1,42 @@
+import { formatBookingDates, formatBookingTimes } from '../../domain/format-booking';
+import { formatCount } from '../../domain/format-text';
+import type { Application } from '../../domain/models/application';
+import type { Booking } from '../../domain/models/booking';
+import { formatPence } from '../../domain/money';
+import { listRemainingShifts } from '../../domain/shift-clash';
+import { useNow } from '../../hooks/use-now';
+import { useHireApplicant } from '../../hooks/use-staffing';
+import { ConfirmDialog } from '../shared/ConfirmDialog';
+
+interface HireDialogProps {
+  booking: Booking;
+  application: Application;
+  onClose: () => void;
+}
+
+function describeHire(booking: Booking, now: number): string {
+  const rateText = `${formatPence(booking.ratePence)} an hour`;
+  if (booking.type === 'perm') return `A permanent role at ${rateText}. You’ll agree the details by message.`;
+  const shifts = listRemainingShifts(booking, now);
+  const dates = formatBookingDates({ ...booking, startDate: shifts[0]?.date ?? booking.startDate });
+  return `${formatCount(shifts.length, 'shift')} at ${rateText}: ${dates}, ${formatBookingTimes(booking)}.`;
+}
+
+export function HireDialog({ booking, application, onClose }: HireDialogProps) {
+  const now = useNow();
+  const hire = useHireApplicant(application.chefName);
+  const declinesOthers = booking.hiredCount + 1 === booking.chefsNeeded && booking.pendingApplicantCount > 1;
+  const othersText = declinesOthers ? ' This fills the booking, and we’ll tell the other applicants.' : '';
+  return (
+    <ConfirmDialog
+      title={`Hire ${application.chefName}?`}
+      message={describeHire(booking, now) + othersText}
+      confirmLabel="Confirm hire"
+      offlineLabel="Go online to hire"
+      isLoading={hire.isPending}
+      errorMessage={hire.errorMessage}
+      onConfirm={() => hire.mutate({ applicationId: application.id }, { onSuccess: onClose })}
+      onCancel={onClose}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import { router } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { Fragment, useState } from 'react';
+import { View } from 'react-native';
+
+import { hasRemainingWork } from '../../domain/booking-changes';
+import type { Application } from '../../domain/models/application';
+import type { Booking } from '../../domain/models/booking';
+import { getBookingThreadId } from '../../domain/models/thread';
+import { useNow } from '../../hooks/use-now';
+import { useHiredApplications } from '../../hooks/use-staffing';
+import { BookingStatusBadge } from '../bookings/BookingStatusBadge';
+import { AppText } from '../shared/AppText';
+import { Avatar } from '../shared/Avatar';
+import { Card } from '../shared/Card';
+import { Divider } from '../shared/Divider';
+import { Icon } from '../shared/Icon';
+import { IconButton } from '../shared/IconButton';
+import { StaleDataNotice } from '../shared/LiveList';
+import { ProgressSteps } from '../shared/ProgressSteps';
+import { SpringPressable } from '../shared/SpringPressable';
+import { HiredChefSheet } from './HiredChefSheet';
+
+function HiredChefRow({ application, onPress }: { application: Application; onPress: () => void }) {
+  const { bookingId, chefId, chefName, job } = application;
+  return (
+    <View className="flex-row items-center gap-3">
+      <SpringPressable
+        accessibilityHint="Opens their profile and release options"
+        onPress={onPress}
+        pressedScale={0.98}
+        containerClassName="flex-1"
+        className="flex-row items-center gap-3"
+      >
+        <Avatar name={chefName} />
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row items-center gap-1">
+            <AppText variant="subheading" className="shrink">
+              {chefName}
+            </AppText>
+            <Icon icon={ChevronDown} size={16} color="textMuted" />
+          </View>
+          {job.type === 'perm' && (
+            <AppText variant="caption" color="textSecondary">
+              Hired permanently
+            </AppText>
+          )}
+        </View>
+      </SpringPressable>
+      <IconButton
+        icon={MessageCircle}
+        label={`Message ${chefName}`}
+        onPress={() => router.push(`/thread/${getBookingThreadId(bookingId, chefId)}`)}
+      />
+    </View>
+  );
+}
+
+export function HiredChefsCard({ booking }: { booking: Booking }) {
+  const now = useNow();
+  const hired = useHiredApplications(booking);
+  const [selectedApplication, setSelectedApplication] = useState<Application | null>(null);
+  const { hiredCount, chefsNeeded } = booking;
+  return (
+    <Card>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <AppText variant="heading" role="heading">
+          {hiredCount} of {chefsNeeded} hired
+        </AppText>
+        <BookingStatusBadge booking={booking} />
+      </View>
+      <ProgressSteps label="Chefs hired" completedCount={hiredCount} totalCount={chefsNeeded} />
+      {hired.isError && <StaleDataNotice retry={hired.retry} />}
+      {hired.data?.map((application) => (
+        <Fragment key={application.id}>
+          <Divider />
+          <HiredChefRow application={application} onPress={() => setSelectedApplication(application)} />
+        </Fragment>
+      ))}
+      {selectedApplication && (
+        <HiredChefSheet
+          application={selectedApplication}
+          canRelease={hasRemainingWork(booking, now)}
+          onClose={() => setSelectedApplication(null)}
+        />
+      )}
+    </Card>
+  );
+}

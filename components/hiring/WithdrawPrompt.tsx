@@ -1,0 +1,56 @@
+import { withdrawalReasonField } from '../../domain/callables/hiring';
+import type { Application } from '../../domain/models/application';
+import { useWithdrawApplication, useWithdrawFromHire } from '../../hooks/use-applications';
+import { ConfirmDialog } from '../shared/ConfirmDialog';
+import { ReasonSheet } from '../shared/ReasonSheet';
+
+interface WithdrawPromptProps {
+  application: Application;
+  onClose: () => void;
+}
+
+function WithdrawApplicationDialog({ application, onClose }: WithdrawPromptProps) {
+  const withdraw = useWithdrawApplication();
+  return (
+    <ConfirmDialog
+      title="Withdraw your application?"
+      message={`We’ll tell ${application.job.venueName}. You won’t be able to apply for this job again.`}
+      confirmLabel="Withdraw application"
+      cancelLabel="Keep it"
+      offlineLabel="Go online to withdraw"
+      isDestructive
+      isLoading={withdraw.isPending}
+      errorMessage={withdraw.errorMessage}
+      onConfirm={() => withdraw.mutate({ applicationId: application.id }, { onSuccess: onClose })}
+      onCancel={onClose}
+    />
+  );
+}
+
+function WithdrawFromHireSheet({ application: { id, job }, onClose }: WithdrawPromptProps) {
+  const withdraw = useWithdrawFromHire();
+  const shiftsText = job.type === 'perm' ? '' : 'Shifts you haven’t started will be cancelled. ';
+  return (
+    <ReasonSheet
+      title="Pull out of this job?"
+      description={`${shiftsText}${job.venueName} and our team will see your reason, and you won’t be able to apply for this job again.`}
+      reasonField={withdrawalReasonField}
+      placeholder="Tell the venue why you can’t make it"
+      submitLabel="Withdraw from job"
+      offlineLabel="Go online to withdraw"
+      isSubmitting={withdraw.isPending}
+      errorMessage={withdraw.errorMessage}
+      onSubmit={(reason) => withdraw.mutate({ applicationId: id, reason }, { onSuccess: onClose })}
+      onClose={onClose}
+    />
+  );
+}
+
+/** Asks an applicant for confirmation, and a hired chef for a reason. */
+export function WithdrawPrompt(props: WithdrawPromptProps) {
+  return props.application.status === 'hired' ? (
+    <WithdrawFromHireSheet {...props} />
+  ) : (
+    <WithdrawApplicationDialog {...props} />
+  );
+}
