@@ -4,6 +4,21 @@ import { useState } from 'react';
 
 import { ConfirmDialog } from './ConfirmDialog';
 
+/** For a form in a sheet, which closes without a navigation. */
+export function DiscardDialog({ onDiscard, onCancel }: { onDiscard: () => void; onCancel: () => void }) {
+  return (
+    <ConfirmDialog
+      title="Discard your changes?"
+      message="What you’ve entered hasn’t been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      isDestructive
+      onCancel={onCancel}
+      onConfirm={onDiscard}
+    />
+  );
+}
+
 /**
  * Asks before any navigation closes an edited form. To leave after a save, turn `hasChanges` off
  * and navigate from an effect, so that the guard has been released first.
@@ -14,14 +29,9 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }) {
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
   if (!blockedAction) return null;
   return (
-    <ConfirmDialog
-      title="Discard your changes?"
-      message="What you’ve entered hasn’t been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      isDestructive
+    <DiscardDialog
       onCancel={() => setBlockedAction(null)}
-      onConfirm={() => {
+      onDiscard={() => {
         setBlockedAction(null);
         navigation.dispatch(blockedAction);
       }}

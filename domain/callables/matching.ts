@@ -1,6 +1,8 @@
 import * as z from 'zod';
 
 import { postcodeField, radiusField, rateField } from '../fields';
+import type { MatchPreferences } from '../matching';
+import { formatPence } from '../money';
 import { WORK_TYPES } from '../work-types';
 import type { CallableContract } from './contract';
 
@@ -15,6 +17,15 @@ export const matchPreferencesSchema = z.object({
 /** The preferences as typed. */
 export type MatchPreferenceValues = z.input<typeof matchPreferencesSchema>;
 export type MatchPreferenceRequest = z.output<typeof matchPreferencesSchema>;
+
+export function buildMatchPreferenceValues({
+  postcode,
+  radiusKm,
+  minRatePence,
+  workTypes,
+}: MatchPreferences & { postcode: string }): MatchPreferenceValues {
+  return { postcode, radiusKm, minRate: formatPence(minRatePence), workTypes: [...workTypes] };
+}
 
 export const updateMatchPreferencesContract: CallableContract<typeof matchPreferencesSchema, void> = {
   name: 'updateMatchPreferences',

@@ -1,11 +1,16 @@
 import { countMatchingChefsContract } from '../../../domain/callables/match-count';
+import { updateMatchPreferencesContract } from '../../../domain/callables/matching';
 import { bindCallable } from '../core/callable';
 import type { Feature } from '../core/feature';
 import { bindWriteTrigger } from '../core/trigger';
 import { alertMatchingChefs } from './alert-matching-chefs';
 import { countMatchingChefs } from './count-matching-chefs';
+import { updateMatchPreferences } from './update-match-preferences';
 
 export const matchingFeature: Feature = {
-  callables: [bindCallable(countMatchingChefsContract, countMatchingChefs)],
+  callables: [
+    bindCallable(countMatchingChefsContract, countMatchingChefs),
+    bindCallable(updateMatchPreferencesContract, updateMatchPreferences),
+  ],
   triggers: [bindWriteTrigger('alertMatchingChefs', 'bookings/{bookingId}', alertMatchingChefs)],
 };

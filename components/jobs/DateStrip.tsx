@@ -1,0 +1,137 @@
+import { clsx } from 'clsx';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useRef, useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { addDays, listDates } from '../../domain/calendar';
+import { formatDate } from '../../domain/format-dates';
+import { useToday } from '../../hooks/use-now';
+import { AppText } from '../shared/AppText';
+import { DateTimePrompt } from '../shared/DateTimePrompt';
+import { Icon } from '../shared/Icon';
+import { SpringPressable } from '../shared/SpringPressable';
+
+const STRIP_DAY_COUNT = 7;
+
+interface DateCellProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+  children: ReactNode;
+}
+
+function DateCell({ label, isSelected, onPress, children }: DateCellProps) {
+  return (
+    <SpringPressable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      containerClassName="grow"
+      className={clsx(
+        'min-h-14 min-w-[46px] items-center justify-center rounded-input border px-1 py-1.5',
+        isSelected ? 'border-brandText bg-brandTint' : 'border-transparent bg-transparent',
+      )}
+    >
+      {children}
+    </SpringPressable>
+  );
+}
+
+function DateText({
+  date,
+  captionPattern,
+  isSelected,
+}: {
+  date: string;
+  captionPattern: string;
+  isSelected: boolean;
+}) {
+  return (
+    <>
+      <AppText variant="badge" color={isSelected ? 'brandText' : 'textMuted'}>
+        {formatDate(date, captionPattern)}
+      </AppText>
+      <AppText variant="subheading" color={isSelected ? 'brandText' : 'textPrimary'}>
+        {formatDate(date, 'd')}
+      </AppText>
+    </>
+  );
+}
+
+/** Any day, the coming week, and a picker for a later date. */
+export function DateStrip({
+  value,
+  onChange,
+}: {
+  value: string | null;
+  onChange: (date: string | null) => void;
+}) {
+  const today = useToday();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const lastStripDate = addDays(today, STRIP_DAY_COUNT - 1);
+  const laterDate = value !== null && value > lastStripDate ? value : null;
+  const anyDayColor = value === null ? 'brandText' : 'textSecondary';
+  return (
+    <View role="radiogroup" aria-label="Date" className="-mx-4">
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="grow gap-1 px-4"
+        onContentSizeChange={() =>
+          laterDate !== null && scrollViewRef.current?.scrollToEnd({ animated: false })
+        }
+      >
+        <DateCell label="Any day" isSelected={value === null} onPress={() => onChange(null)}>
+          <AppText variant="button" color={anyDayColor}>
+            Any
+          </AppText>
+          <AppText variant="badge" color={anyDayColor}>
+            day
+          </AppText>
+        </DateCell>
+        {listDates(today, lastStripDate).map((date) => (
+          <DateCell
+            key={date}
+            label={formatDate(date, 'EEEE d MMMM')}
+            isSelected={date === value}
+            onPress={() => onChange(date)}
+          >
+            <DateText date={date} captionPattern="EEE" isSelected={date === value} />
+          </DateCell>
+        ))}
+        <DateCell
+          label={laterDate ? `Later date, ${formatDate(laterDate, 'EEEE d MMMM')}` : 'Later date'}
+          isSelected={laterDate !== null}
+          onPress={() => setIsPickerOpen(true)}
+        >
+          {laterDate ? (
+            <DateText date={laterDate} captionPattern="MMM" isSelected />
+          ) : (
+            <View className="items-center gap-0.5">
+              <AppText variant="badge" color="textMuted">
+                Later
+              </AppText>
+              <Icon icon={CalendarDays} />
+            </View>
+          )}
+        </DateCell>
+      </ScrollView>
+      {isPickerOpen && (
+        <DateTimePrompt
+          title="Pick a date"
+          mode="date"
+          value={laterDate ?? addDays(lastStripDate, 1)}
+          minimumDate={today}
+          onDismiss={() => setIsPickerOpen(false)}
+          onChange={(date) => {
+            setIsPickerOpen(false);
+            onChange(date);
+          }}
+        />
+      )}
+    </View>
+  );
+}

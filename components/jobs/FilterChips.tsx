@@ -1,0 +1,82 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import {
+  CLEARED_FILTERS,
+  DEFAULT_JOB_FILTERS,
+  hasActiveFilter,
+  type JobFilters,
+} from '../../domain/jobs/filters';
+import { formatShortRate } from '../../domain/jobs/format-match';
+import { WORK_TYPE_LABELS, WORK_TYPES } from '../../domain/work-types';
+import { useJobFilters } from '../../hooks/use-job-filters';
+import { Chip } from '../shared/Chip';
+import { RateFilterSheet } from './RateFilterSheet';
+import { SORT_OPTIONS, SortSheet } from './SortSheet';
+
+export function FilterChips() {
+  const { filters, updateFilters } = useJobFilters();
+  const [openSheet, setOpenSheet] = useState<'sort' | 'rate' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  function applyAndClose(changes: Partial<JobFilters>) {
+    closeSheet();
+    updateFilters(changes);
+  }
+  const sortLabel = SORT_OPTIONS[filters.sortKey].title;
+  const isSortChanged = filters.sortKey !== DEFAULT_JOB_FILTERS.sortKey;
+  const rateLabel = filters.minRatePence === null ? null : `${formatShortRate(filters.minRatePence)}+`;
+  return (
+    <View className="-mx-4 -mb-1 -mt-2">
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-2 px-4">
+        {(hasActiveFilter(filters) || isSortChanged) && (
+          <Chip
+            label="Clear"
+            accessibilityLabel="Clear filters"
+            icon={X}
+            onPress={() => updateFilters({ ...CLEARED_FILTERS, sortKey: DEFAULT_JOB_FILTERS.sortKey })}
+          />
+        )}
+        <Chip
+          label={sortLabel}
+          accessibilityLabel={`Sort by, ${sortLabel}`}
+          icon={ArrowUpDown}
+          isSelected={isSortChanged}
+          onPress={() => setOpenSheet('sort')}
+        />
+        <Chip
+          label={rateLabel ?? 'Rate'}
+          accessibilityLabel={`Rate, ${rateLabel ?? 'any'}`}
+          trailingIcon={ChevronDown}
+          isSelected={rateLabel !== null}
+          onPress={() => setOpenSheet('rate')}
+        />
+        {WORK_TYPES.map((workType) => (
+          <Chip
+            key={workType}
+            role="checkbox"
+            label={WORK_TYPE_LABELS[workType]}
+            isSelected={filters.workType === workType}
+            onPress={() => updateFilters({ workType: filters.workType === workType ? null : workType })}
+          />
+        ))}
+      </ScrollView>
+      {openSheet === 'sort' && (
+        <SortSheet
+          value={filters.sortKey}
+          onChange={(sortKey) => applyAndClose({ sortKey })}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'rate' && (
+        <RateFilterSheet
+          minRatePence={filters.minRatePence}
+          onChange={(minRatePence) => applyAndClose({ minRatePence })}
+          onClose={closeSheet}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { View } from 'react-native';
+
+import { formatBookingDates, formatBookingLength, formatBookingTimes } from '../../domain/format-booking';
+import type { FeedJob } from '../../domain/jobs/feed';
+import { formatJobDistance, listDifferences } from '../../domain/jobs/format-match';
+import { estimateJobPay } from '../../domain/jobs/job-pay';
+import { LEVEL_LABELS } from '../../domain/levels';
+import { getLondonDate } from '../../domain/london-time';
+import type { MatchPreferences } from '../../domain/matching';
+import { formatPence } from '../../domain/money';
+import { AppText } from '../shared/AppText';
+import { Badge } from '../shared/Badge';
+import { Card } from '../shared/Card';
+import { Divider } from '../shared/Divider';
+import { MetaItem } from '../shared/MetaItem';
+import { RowLabel } from '../shared/RowLabel';
+import { VenueTile } from '../shared/VenueTile';
+import { MatchedBadge, UrgentBadge } from './JobBadges';
+
+interface JobCardProps {
+  job: FeedJob;
+  chef: MatchPreferences;
+  now: number;
+}
+
+export function JobCard({ job, chef, now }: JobCardProps) {
+  const { shiftCount, grossPence } = estimateJobPay(job, now);
+  return (
+    <Card onPress={() => router.push(`/chef/job/${job.id}`)}>
+      <View className="flex-row items-center gap-3">
+        <VenueTile type={job.venueType} />
+        <RowLabel
+          title={job.venueName}
+          titleVariant="subheading"
+          description={`${LEVEL_LABELS[job.level]} · ${formatBookingLength({ type: job.type, shiftCount })}`}
+        />
+        <View className="items-end">
+          <AppText variant="title">{formatPence(job.ratePence)}</AppText>
+          <AppText variant="caption" color="textMuted" className="-mt-1">
+            an hour
+          </AppText>
+        </View>
+      </View>
+      <View className="flex-row flex-wrap gap-x-3.5 gap-y-1">
+        <MetaItem icon={Calendar} text={formatBookingDates(job, getLondonDate(now))} />
+        <MetaItem icon={Clock} text={formatBookingTimes(job)} />
+        <MetaItem icon={MapPin} text={formatJobDistance(job.match.distanceKm, chef.radiusKm)} />
+      </View>
+      <Divider />
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1 flex-row flex-wrap gap-2">
+          {job.match.isMatch && <MatchedBadge />}
+          {listDifferences(chef, job, job.match).map((difference) => (
+            <Badge key={difference} label={difference} />
+          ))}
+          {job.urgent && <UrgentBadge />}
+        </View>
+        <AppText variant="caption">
+          {formatPence(grossPence)} {job.type === 'perm' ? 'a day' : 'est.'}
+        </AppText>
+      </View>
+    </Card>
+  );
+}

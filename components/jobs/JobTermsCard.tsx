@@ -1,0 +1,69 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
+import Flame from 'lucide-react-native/icons/flame';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Shirt from 'lucide-react-native/icons/shirt';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+
+import { formatBookingDates, formatBookingTimes } from '../../domain/format-booking';
+import { formatCount } from '../../domain/format-text';
+import { estimateJobPay } from '../../domain/jobs/job-pay';
+import { getLondonDate } from '../../domain/london-time';
+import type { Booking } from '../../domain/models/booking';
+import { openDirections } from '../../lib/external-links';
+import { Button } from '../shared/Button';
+import { Card } from '../shared/Card';
+import { DetailRow } from '../shared/DetailRow';
+
+function describeHours({ breakMins, endsNextDay }: Booking, hoursPerShift: number): string {
+  return [
+    breakMins > 0 ? `${breakMins} min unpaid break` : 'No break',
+    formatCount(hoursPerShift, 'paid hour'),
+    ...(endsNextDay ? ['finishes the next day'] : []),
+  ].join(' · ');
+}
+
+export function JobTermsCard({ booking, now }: { booking: Booking; now: number }) {
+  const { shiftCount, hoursPerShift } = estimateJobPay(booking, now);
+  const shiftCountText = formatCount(shiftCount, 'shift');
+  return (
+    <Card>
+      <DetailRow
+        icon={Clock}
+        title={`${formatBookingDates(booking, getLondonDate(now))}, ${formatBookingTimes(booking)}`}
+        description={describeHours(booking, hoursPerShift)}
+      />
+      {booking.type === 'long_temp' && (
+        <DetailRow
+          icon={CalendarDays}
+          title={shiftCount < booking.shiftCount ? `${shiftCountText} left` : shiftCountText}
+        />
+      )}
+      {booking.duties !== '' && <DetailRow icon={Flame} title="Duties" description={booking.duties} />}
+      {booking.dressCode !== '' && (
+        <DetailRow icon={Shirt} title="Dress code" description={booking.dressCode} />
+      )}
+      {booking.notes !== '' && <DetailRow icon={StickyNote} title="Notes" description={booking.notes} />}
+    </Card>
+  );
+}
+
+export function JobAddressCard({ booking }: { booking: Booking }) {
+  return (
+    <Card>
+      <DetailRow
+        icon={MapPin}
+        title={booking.venueAddress}
+        description={`${booking.venueTown}, ${booking.venuePostcode}`}
+      />
+      <Button
+        label="Directions"
+        icon={Navigation}
+        variant="secondary"
+        isCompact
+        onPress={() => void openDirections(booking)}
+      />
+    </Card>
+  );
+}

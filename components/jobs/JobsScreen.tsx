@@ -1,0 +1,77 @@
+import { useMemo, useState } from 'react';
+
+import type { ChefProfile } from '../../domain/models/chef-profile';
+import { useChefProfile } from '../../hooks/use-chef-profile';
+import { useJobFeed } from '../../hooks/use-job-feed';
+import { useJobFilters } from '../../hooks/use-job-filters';
+import { useNow } from '../../hooks/use-now';
+import { PushPermissionNotice } from '../notifications/PushPermissionNotice';
+import { LiveList } from '../shared/LiveList';
+import { PendingState } from '../shared/PendingState';
+import { Screen } from '../shared/Screen';
+import { ScrollContent } from '../shared/ScrollContent';
+import { TabHeader } from '../shared/TabHeader';
+import { EmptyFeed } from './EmptyFeed';
+import { FilterChips } from './FilterChips';
+import { JobCard } from './JobCard';
+import { JobsHeader } from './JobsHeader';
+import { MatchPreferencesSheet } from './MatchPreferencesSheet';
+import { VerificationNotice } from './VerificationNotice';
+
+/** Collapsing the header moves the list, so these differ by more than the height that it loses. */
+const COLLAPSE_SCROLL_OFFSET = 120;
+const EXPAND_SCROLL_OFFSET = 40;
+
+function JobFeed({ profile }: { profile: ChefProfile }) {
+  const now = useNow();
+  const { filters } = useJobFilters();
+  const criteria = useMemo(() => ({ chef: profile, filters, now }), [profile, filters, now]);
+  const feed = useJobFeed(criteria);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = () => setIsSheetOpen(true);
+
+  // The header's controls stay in reach further down the list, and changing one starts again from the top.
+  const listKey = `${filters.isMatchesOnly}:${filters.date}`;
+  const [scrolledListKey, setScrolledListKey] = useState<string | null>(null);
+  if (scrolledListKey !== null && scrolledListKey !== listKey) setScrolledListKey(null);
+  function trackScroll(offset: number) {
+    if (offset > COLLAPSE_SCROLL_OFFSET) setScrolledListKey(listKey);
+    if (offset < EXPAND_SCROLL_OFFSET) setScrolledListKey(null);
+  }
+
+  return (
+    <Screen
+      header={
+        <JobsHeader profile={profile} isCollapsed={scrolledListKey !== null} onEditPreferences={openSheet} />
+      }
+    >
+      <LiveList
+        key={listKey}
+        list={feed}
+        onScroll={({ nativeEvent }) => trackScroll(nativeEvent.contentOffset.y)}
+        header={
+          <>
+            <FilterChips />
+            <VerificationNotice profile={profile} />
+            <PushPermissionNotice isDenialHidden />
+          </>
+        }
+        emptyState={<EmptyFeed profile={profile} criteria={criteria} onEditPreferences={openSheet} />}
+        renderItem={(job) => <JobCard job={job} chef={profile} now={now} />}
+      />
+      {isSheetOpen && <MatchPreferencesSheet profile={profile} onClose={() => setIsSheetOpen(false)} />}
+    </Screen>
+  );
+}
+
+export function JobsScreen() {
+  const profile = useChefProfile();
+  if (profile.data) return <JobFeed profile={profile.data} />;
+  return (
+    <Screen header={<TabHeader />}>
+      <ScrollContent>
+        <PendingState isError={profile.isError || profile.data === null} retry={profile.retry} />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { buildMatchPreferenceValues, matchPreferencesSchema } from '../../domain/callables/matching';
+import { CLEARED_FILTERS } from '../../domain/jobs/filters';
+import { formatJobCount } from '../../domain/jobs/format-match';
+import type { ChefProfile } from '../../domain/models/chef-profile';
+import { useJobFilters } from '../../hooks/use-job-filters';
+import { useMatchCount } from '../../hooks/use-job-search';
+import { useDraftPreferences, useUpdateMatchPreferences } from '../../hooks/use-match-preferences';
+import { useSchemaForm } from '../../hooks/use-schema-form';
+import { Button } from '../shared/Button';
+import { DiscardDialog } from '../shared/DiscardGuard';
+import { ErrorNotice } from '../shared/Notice';
+import { Sheet } from '../shared/Sheet';
+import { MatchPreferenceFields } from './MatchPreferenceFields';
+
+function formatSaveLabel(matchCount: number | undefined): string {
+  if (matchCount === undefined) return 'Save';
+  if (matchCount === 0) return 'Save – no matches yet';
+  return `Save and show ${formatJobCount(matchCount, 'match', 'matches')}`;
+}
+
+/** Edits the chef's match preferences. Saving clears the feed's filters, so that it lists every counted match. */
+export function MatchPreferencesSheet({ profile, onClose }: { profile: ChefProfile; onClose: () => void }) {
+  const {
+    control,
+    setValues,
+    handleSubmit,
+    formState: { errors, isDirty, isSubmitted },
+  } = useSchemaForm(matchPreferencesSchema, buildMatchPreferenceValues(profile));
+  const values = useWatch({ control, compute: (formValues) => formValues });
+  const { preferences, postcodeErrorMessage } = useDraftPreferences(profile, values);
+  const matchCount = useMatchCount(preferences);
+  const updatePreferences = useUpdateMatchPreferences('inline');
+  const { updateFilters } = useJobFilters();
+  const [isDiscardAsked, setIsDiscardAsked] = useState(false);
+
+  const savePreferences = handleSubmit((request) =>
+    updatePreferences.mutate(request, {
+      onSuccess() {
+        updateFilters(CLEARED_FILTERS);
+        onClose();
+      },
+    }),
+  );
+
+  return (
+    <Sheet
+      title="What you’re looking for"
+      onClose={() => (isDirty ? setIsDiscardAsked(true) : onClose())}
+      footer={
+        <>
+          <ErrorNotice message={updatePreferences.errorMessage} />
+          <Button
+            label={formatSaveLabel(matchCount)}
+            offlineLabel="Can’t save offline"
+            isLoading={updatePreferences.isPending}
+            onPress={savePreferences}
+          />
+        </>
+      }
+    >
+      <MatchPreferenceFields
+        values={values}
+        errors={{
+          ...errors,
+          postcode: { message: errors.postcode?.message ?? postcodeErrorMessage ?? undefined },
+        }}
+        onChange={(nextValues) => setValues(nextValues, { shouldDirty: true, shouldValidate: isSubmitted })}
+      />
+      {isDiscardAsked && <DiscardDialog onDiscard={onClose} onCancel={() => setIsDiscardAsked(false)} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { DEFAULT_JOB_FILTERS, type JobFilters } from '../domain/jobs/filters';
+
+interface JobFilterState {
+  /** The chef who chose `filters`. Anyone else on this device gets the defaults. */
+  userId: string | null;
+  filters: JobFilters;
+}
+
+export const useJobFilterStore = create<JobFilterState>()(
+  persist((): JobFilterState => ({ userId: null, filters: DEFAULT_JOB_FILTERS }), {
+    name: 'hotpass.jobFilters',
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
