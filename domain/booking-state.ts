@@ -1,9 +1,10 @@
+import { PERMANENT_LISTING_DAYS } from './booking-limits';
 import { DAY_MS } from './durations';
 import { getLondonInstant } from './london-time';
 import type { Booking, BookingStatus } from './models/booking';
 import { buildShiftSchedule, type Interval, type ScheduleTerms } from './schedule';
 
-const PERMANENT_LISTING_MS = 90 * DAY_MS;
+const PERMANENT_LISTING_MS = PERMANENT_LISTING_DAYS * DAY_MS;
 const ACTIVE_STATUSES: readonly BookingStatus[] = ['open', 'filled', 'in_progress'];
 
 type BookingProgress = Pick<Booking, 'status' | 'hiredCount' | 'chefsNeeded' | 'firstClockInAt' | 'endsAt'>;
@@ -40,4 +41,9 @@ export function deriveBookingState(
   const acceptsApplications = hasVacancy && booking.endsAt > now;
   if (booking.firstClockInAt !== null) return { status: 'in_progress', acceptsApplications };
   return { status: hasVacancy ? 'open' : 'filled', acceptsApplications };
+}
+
+/** A hired chef accepted the posted rate, so it can change only while nobody is hired. */
+export function canRaiseRate({ hiredCount }: Pick<Booking, 'hiredCount'>): boolean {
+  return hiredCount === 0;
 }

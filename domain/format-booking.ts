@@ -1,6 +1,10 @@
+import { ALL_WEEKDAYS } from './calendar';
 import { formatDate, formatDateRange, formatRelativeDate } from './format-dates';
 import { formatCount } from './format-text';
+import { LEVEL_LABELS } from './levels';
 import type { Booking } from './models/booking';
+
+const WEEKDAY_LABELS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
 /**
  * Returns `Sat 16 Jan`, `12–27 Jan` or `From 1 Feb`. With `today`, a single shift can also be
@@ -27,4 +31,28 @@ export function formatBookingTimes({
 export function formatBookingLength({ type, shiftCount }: Pick<Booking, 'type' | 'shiftCount'>): string {
   if (type === 'perm') return 'Permanent';
   return shiftCount === 1 ? 'One shift' : formatCount(shiftCount, 'shift');
+}
+
+/** Returns `Chef de partie at The Copper Larder, Sat 16 Jan`, for notifications. */
+export function formatBookingSummary(
+  booking: Pick<Booking, 'level' | 'venueName' | 'type' | 'startDate' | 'endDate'>,
+): string {
+  return `${LEVEL_LABELS[booking.level]} at ${booking.venueName}, ${formatBookingDates(booking)}`;
+}
+
+/** Returns `Mon` for ISO weekday 1. */
+export function formatWeekday(weekday: number): string {
+  return WEEKDAY_LABELS[weekday - 1] ?? '';
+}
+
+/** Returns `Every day` or `Mon, Wed, Fri`. */
+export function formatWorkingWeekdays(workingWeekdays: readonly number[]): string {
+  return workingWeekdays.length === ALL_WEEKDAYS.length
+    ? 'Every day'
+    : workingWeekdays.map(formatWeekday).join(', ');
+}
+
+/** Returns `30 min unpaid break` or `No break`. */
+export function formatBreak(breakMins: number): string {
+  return breakMins === 0 ? 'No break' : `${breakMins} min unpaid break`;
 }

@@ -1,0 +1,1 @@
+export { EditBookingScreen as default } from '../../../../components/bookings/EditBookingScreen';

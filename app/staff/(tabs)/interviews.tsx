@@ -1,0 +1,1 @@
+export { InterviewsScreen as default } from '../../../components/interviews/InterviewsScreen';

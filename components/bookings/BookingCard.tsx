@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
+import Users from 'lucide-react-native/icons/users';
+import Zap from 'lucide-react-native/icons/zap';
+import { View } from 'react-native';
+
+import { formatBookingDates, formatBookingLength, formatBookingTimes } from '../../domain/format-booking';
+import { formatCount } from '../../domain/format-text';
+import { LEVEL_LABELS } from '../../domain/levels';
+import type { Booking } from '../../domain/models/booking';
+import { formatPence } from '../../domain/money';
+import { AppText } from '../shared/AppText';
+import { Badge } from '../shared/Badge';
+import { Card } from '../shared/Card';
+import { Divider } from '../shared/Divider';
+import { MetaItem } from '../shared/MetaItem';
+import { RowLabel } from '../shared/RowLabel';
+import { VenueTile } from '../shared/VenueTile';
+import { BookingStatusBadge } from './BookingStatusBadge';
+
+function formatStaffing({ status, hiredCount, chefsNeeded }: Booking): string {
+  return status === 'draft' || status === 'cancelled'
+    ? formatCount(chefsNeeded, 'chef')
+    : `${hiredCount} of ${chefsNeeded} hired`;
+}
+
+function ApplicantCount({ booking: { pendingApplicantCount } }: { booking: Booking }) {
+  return pendingApplicantCount === 0 ? (
+    <AppText variant="caption" color="textMuted">
+      No applicants yet
+    </AppText>
+  ) : (
+    <AppText variant="captionStrong" color="brandText">
+      {formatCount(pendingApplicantCount, 'applicant')}
+    </AppText>
+  );
+}
+
+export function BookingCard({ booking, today }: { booking: Booking; today: string }) {
+  const path =
+    booking.status === 'draft' ? `/client/booking/new?draftId=${booking.id}` : `/client/booking/${booking.id}`;
+  return (
+    <Card onPress={() => router.push(path)}>
+      <View className="flex-row items-center gap-3">
+        <VenueTile type={booking.venueType} />
+        <RowLabel
+          titleVariant="subheading"
+          title={LEVEL_LABELS[booking.level]}
+          description={`${booking.venueName} · ${formatBookingLength(booking)}`}
+        />
+        <View className="items-end">
+          <AppText variant="heading">{formatPence(booking.ratePence)}</AppText>
+          <AppText variant="caption" color="textMuted">
+            an hour
+          </AppText>
+        </View>
+      </View>
+      <View className="flex-row flex-wrap gap-x-3 gap-y-1">
+        <MetaItem icon={Calendar} text={formatBookingDates(booking, today)} />
+        <MetaItem icon={Clock} text={formatBookingTimes(booking)} />
+        <MetaItem icon={Users} text={formatStaffing(booking)} />
+      </View>
+      <Divider />
+      <View className="flex-row flex-wrap items-center gap-2">
+        <View className="grow flex-row gap-2">
+          <BookingStatusBadge booking={booking} />
+          {booking.urgent && booking.acceptsApplications && <Badge label="Urgent" tone="accent" icon={Zap} />}
+        </View>
+        {booking.acceptsApplications && <ApplicantCount booking={booking} />}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,59 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+
+import { estimateBookingCost } from '../../domain/booking-cost';
+import { isBookingActive } from '../../domain/booking-state';
+import { formatBookingDates, formatBookingTimes } from '../../domain/format-booking';
+import { LEVEL_LABELS } from '../../domain/levels';
+import type { Booking } from '../../domain/models/booking';
+import { formatPence } from '../../domain/money';
+import { buildShiftSchedule } from '../../domain/schedule';
+import { useLiveDocument } from '../../hooks/use-live-document';
+import { useToday } from '../../hooks/use-now';
+import { BookingStaffing } from '../hiring/BookingStaffing';
+import { Button } from '../shared/Button';
+import { DocumentState } from '../shared/DocumentState';
+import { Screen } from '../shared/Screen';
+import { ScreenHeader } from '../shared/ScreenHeader';
+import { ScrollContent } from '../shared/ScrollContent';
+import { SectionHeading } from '../shared/SectionHeading';
+import { AlertedChefsNotice } from './AlertedChefsNotice';
+import { BookingMenu, openBookAgain } from './BookingMenu';
+import { BookingTermsCard } from './BookingTermsCard';
+import { CostCard } from './CostCard';
+
+function BookingDetail({ booking }: { booking: Booking }) {
+  const today = useToday();
+  const isActive = isBookingActive(booking);
+  const hasEstimate = isActive && booking.type !== 'perm' && booking.closeReason === null;
+  const subtitle = `${formatBookingDates(booking, today)} · ${formatBookingTimes(booking)} · ${formatPence(booking.ratePence)}/h`;
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={LEVEL_LABELS[booking.level]}
+          subtitle={subtitle}
+          action={isActive && <BookingMenu booking={booking} />}
+        />
+      }
+      footer={!isActive && <Button label="Book again" onPress={() => openBookAgain(booking)} />}
+    >
+      <ScrollContent>
+        <BookingStaffing booking={booking} />
+        {booking.acceptsApplications && <AlertedChefsNotice booking={booking} />}
+        <SectionHeading title="Booking details" />
+        <BookingTermsCard booking={booking} />
+        {hasEstimate && <CostCard cost={estimateBookingCost(buildShiftSchedule(booking), booking)} />}
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export function BookingDetailScreen() {
+  const { bookingId } = useLocalSearchParams<{ bookingId: string }>();
+  const live = useLiveDocument('bookings', bookingId);
+  if (!live.data) return <DocumentState title="Booking" live={live} />;
+  if (live.data.status !== 'draft') return <BookingDetail booking={live.data} />;
+  // Just after a draft is posted, the cached copy can still be the draft.
+  if (!live.isSynced) return <DocumentState title="Booking" live={live} />;
+  return <Redirect href={`/client/booking/new?draftId=${bookingId}`} />;
+}

@@ -1,0 +1,137 @@
+import { router } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useState } from 'react';
+import { Controller, FormProvider, useWatch } from 'react-hook-form';
+
+import { createBookingFormSchema, type BookingFormValues } from '../../domain/callables/bookings';
+import type { Venue } from '../../domain/models/venue';
+import { useDeleteBookingDraft, usePostBooking, useSaveBookingDraft } from '../../hooks/use-bookings';
+import { useNow } from '../../hooks/use-now';
+import { useSchemaForm } from '../../hooks/use-schema-form';
+import { Button } from '../shared/Button';
+import { Card } from '../shared/Card';
+import { ConfirmDialog } from '../shared/ConfirmDialog';
+import { DiscardGuard } from '../shared/DiscardGuard';
+import { ErrorNotice } from '../shared/Notice';
+import { Screen } from '../shared/Screen';
+import { navigateBack, ScreenHeader } from '../shared/ScreenHeader';
+import { ScrollContent } from '../shared/ScrollContent';
+import { SwitchRow } from '../shared/SwitchRow';
+import { BookingDetailsCard } from './BookingDetailsCard';
+import { BookingFormErrorSummary } from './BookingFormErrorSummary';
+import { FormCostCard, FormCostTotal } from './FormCostEstimate';
+import { MatchCountNotice } from './MatchCountNotice';
+import { RateCard } from './RateCard';
+import { RoleCard } from './RoleCard';
+import { ScheduleCard } from './ScheduleCard';
+import { VenuePicker } from './VenuePicker';
+
+interface BookingFormProps {
+  venues: Venue[];
+  initialValues: BookingFormValues;
+  isSavedDraft?: boolean;
+}
+
+export function BookingForm({ venues, initialValues, isSavedDraft = false }: BookingFormProps) {
+  const { bookingId } = initialValues;
+  const now = useNow();
+  const form = useSchemaForm<BookingFormValues>(createBookingFormSchema(now), initialValues);
+  const { control, handleSubmit, formState } = form;
+  const [venueId, level, type] = useWatch({ control, name: ['venueId', 'level', 'schedule.type'] });
+  const venue = venues.find(({ id }) => id === venueId);
+
+  const post = usePostBooking();
+  const saveDraft = useSaveBookingDraft();
+  const deleteDraft = useDeleteBookingDraft();
+  const [isDeleteOpen, setIsDeleteOpen] = useState(false);
+  const isDraftSettled = saveDraft.isSuccess || deleteDraft.isSuccess;
+
+  useEffect(() => {
+    if (post.isSuccess) router.replace(`/client/booking/${bookingId}`);
+    else if (isDraftSettled) navigateBack();
+  }, [post.isSuccess, isDraftSettled, bookingId]);
+
+  const saveDraftButton = (
+    <Button
+      label="Save draft"
+      offlineLabel="Offline"
+      variant="text"
+      isCompact
+      className="-mr-3"
+      isLoading={saveDraft.isPending}
+      isDisabled={post.isPending}
+      onPress={handleSubmit((values) => saveDraft.mutate(values))}
+    />
+  );
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        offlineMessage="Offline. Reconnect to post or save this booking."
+        header={
+          <ScreenHeader
+            title={isSavedDraft ? 'Draft booking' : 'New booking'}
+            subtitle={venue?.name}
+            action={saveDraftButton}
+          />
+        }
+        footer={
+          <>
+            <BookingFormErrorSummary />
+            <ErrorNotice message={post.errorMessage} />
+            <FormCostTotal now={now}>
+              <Button
+                label="Post booking"
+                offlineLabel="Can’t post offline"
+                isLoading={post.isPending}
+                isDisabled={saveDraft.isPending}
+                onPress={handleSubmit((values) => post.mutate(values))}
+              />
+            </FormCostTotal>
+          </>
+        }
+      >
+        <ScrollContent>
+          {(venues.length > 1 || !venue) && <VenuePicker venues={venues} />}
+          <RoleCard />
+          <ScheduleCard now={now} />
+          <RateCard renderNotice={(rate) => <MatchCountNotice {...{ venueId, level, type, rate }} />} />
+          <Card>
+            <Controller
+              control={control}
+              name="urgent"
+              render={({ field: { value, onChange } }) => (
+                <SwitchRow
+                  label="Urgent"
+                  hint="Chefs see it marked urgent, and we interview its applicants first."
+                  value={value}
+                  onChange={onChange}
+                />
+              )}
+            />
+          </Card>
+          <BookingDetailsCard />
+          <FormCostCard now={now} />
+          {isSavedDraft && (
+            <Button label="Delete draft" variant="text" icon={Trash} onPress={() => setIsDeleteOpen(true)} />
+          )}
+        </ScrollContent>
+      </Screen>
+      {isDeleteOpen && (
+        <ConfirmDialog
+          title="Delete this draft?"
+          message="No chef has seen it. This can’t be undone."
+          confirmLabel="Delete"
+          cancelLabel="Keep draft"
+          offlineLabel="Can’t delete offline"
+          isDestructive
+          isLoading={deleteDraft.isPending}
+          errorMessage={deleteDraft.errorMessage}
+          onCancel={() => setIsDeleteOpen(false)}
+          onConfirm={() => deleteDraft.mutate({ bookingId }, { onSuccess: () => setIsDeleteOpen(false) })}
+        />
+      )}
+      <DiscardGuard hasChanges={formState.isDirty && !post.isSuccess && !isDraftSettled} />
+    </FormProvider>
+  );
+}

@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useState } from 'react';
+
+import { hasRemainingWork } from '../../domain/booking-changes';
+import { canRaiseRate } from '../../domain/booking-state';
+import type { Booking } from '../../domain/models/booking';
+import { useNow } from '../../hooks/use-now';
+import { CancelBookingDialog } from '../hiring/CancelBookingDialog';
+import { EndBookingDialog } from '../hiring/EndBookingDialog';
+import { IconButton } from '../shared/IconButton';
+import { MenuGroup, MenuRow } from '../shared/MenuGroup';
+import { Sheet } from '../shared/Sheet';
+
+export function openBookAgain({ id }: Booking): void {
+  router.push(`/client/booking/new?repeatId=${id}`);
+}
+
+function BookingMenuSheet({ booking, onClose }: { booking: Booking; onClose: () => void }) {
+  const now = useNow();
+  const [dialog, setDialog] = useState<'cancel' | 'end' | null>(null);
+  const hasStarted = booking.firstClockInAt !== null;
+  return (
+    <Sheet title="Manage booking" onClose={onClose}>
+      <MenuGroup>
+        <MenuRow
+          icon={Pencil}
+          tone="info"
+          title="Edit booking"
+          description={canRaiseRate(booking) ? 'Raise the rate or change the details' : 'Duties, dress code and notes'}
+          onPress={() => {
+            onClose();
+            router.push(`/client/booking/edit/${booking.id}`);
+          }}
+        />
+        <MenuRow
+          icon={Repeat}
+          tone="success"
+          title="Book again"
+          description="Start a new booking from this one"
+          onPress={() => {
+            onClose();
+            openBookAgain(booking);
+          }}
+        />
+        {!hasStarted && (
+          <MenuRow
+            icon={CalendarX}
+            tone="danger"
+            title="Cancel booking"
+            description="Possible until a chef clocks in"
+            onPress={() => setDialog('cancel')}
+          />
+        )}
+        {hasStarted && hasRemainingWork(booking, now) && (
+          <MenuRow
+            icon={CalendarX}
+            tone="danger"
+            title="End early"
+            description="Cancels the shifts that haven’t started"
+            onPress={() => setDialog('end')}
+          />
+        )}
+      </MenuGroup>
+      {dialog === 'cancel' && <CancelBookingDialog booking={booking} onClose={onClose} />}
+      {dialog === 'end' && <EndBookingDialog booking={booking} onClose={onClose} />}
+    </Sheet>
+  );
+}
+
+/** The "…" button of an active booking, and its sheet of actions. */
+export function BookingMenu({ booking }: { booking: Booking }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton icon={Ellipsis} label="Manage booking" onPress={() => setIsOpen(true)} />
+      {isOpen && <BookingMenuSheet booking={booking} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import Banknote from 'lucide-react-native/icons/banknote';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
+import Flame from 'lucide-react-native/icons/flame';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Shirt from 'lucide-react-native/icons/shirt';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import Zap from 'lucide-react-native/icons/zap';
+
+import {
+  formatBookingDates,
+  formatBookingLength,
+  formatBookingTimes,
+  formatBreak,
+  formatWorkingWeekdays,
+} from '../../domain/format-booking';
+import type { Booking } from '../../domain/models/booking';
+import { formatVenueAddress } from '../../domain/models/venue';
+import { formatPence } from '../../domain/money';
+import { Badge } from '../shared/Badge';
+import { Card } from '../shared/Card';
+import { DetailRow } from '../shared/DetailRow';
+
+function formatPattern(booking: Booking): string {
+  const length = formatBookingLength(booking);
+  return booking.type === 'long_temp' ? `${length} · ${formatWorkingWeekdays(booking.workingWeekdays)}` : length;
+}
+
+export function BookingTermsCard({ booking }: { booking: Booking }) {
+  const { duties, dressCode, notes } = booking;
+  return (
+    <Card>
+      <DetailRow icon={MapPin} title={booking.venueName} description={formatVenueAddress(booking)} />
+      <DetailRow
+        icon={Calendar}
+        title={formatBookingDates(booking)}
+        description={formatPattern(booking)}
+        trailing={booking.urgent && <Badge label="Urgent" tone="accent" icon={Zap} />}
+      />
+      <DetailRow
+        icon={Clock}
+        title={`${formatBookingTimes(booking)}${booking.endsNextDay ? ' the next day' : ''}`}
+        description={formatBreak(booking.breakMins)}
+      />
+      <DetailRow icon={Banknote} title={`${formatPence(booking.ratePence)} an hour`} description="Before holiday pay" />
+      {duties !== '' && <DetailRow icon={Flame} title="Duties" description={duties} />}
+      {dressCode !== '' && <DetailRow icon={Shirt} title="Dress code" description={dressCode} />}
+      {notes !== '' && <DetailRow icon={StickyNote} title="Notes" description={notes} />}
+    </Card>
+  );
+}

@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+
+import { useBookings, type BookingSegment } from '../../hooks/use-bookings';
+import { useToday } from '../../hooks/use-now';
+import { PushPermissionNotice } from '../notifications/PushPermissionNotice';
+import { AppText } from '../shared/AppText';
+import { Button } from '../shared/Button';
+import { HeroCard } from '../shared/HeroCard';
+import { LiveList } from '../shared/LiveList';
+import { Screen } from '../shared/Screen';
+import { SegmentedControl } from '../shared/SegmentedControl';
+import { TabHeader } from '../shared/TabHeader';
+import { BookingCard } from './BookingCard';
+import { BookingsEmptyState } from './BookingsEmptyState';
+
+const openNewBooking = () => router.push('/client/booking/new');
+
+function NewBookingHero() {
+  return (
+    <HeroCard>
+      <AppText variant="title" color="onFill">
+        Short of a chef?
+      </AppText>
+      <AppText variant="caption" color="onFill" className="pb-2">
+        Post a booking and we’ll alert verified chefs nearby.
+      </AppText>
+      <Button label="New booking" variant="onBrandHero" icon={Plus} isCompact onPress={openNewBooking} />
+    </HeroCard>
+  );
+}
+
+export function BookingsScreen() {
+  const [segment, setSegment] = useState<BookingSegment>('open');
+  const today = useToday();
+  // Every segment stays subscribed, so that each has its count and a copy for offline use.
+  const lists = {
+    open: useBookings('open'),
+    booked: useBookings('booked'),
+    past: useBookings('past'),
+    drafts: useBookings('drafts'),
+  };
+  const hasNoBookings = Object.values(lists).every(({ data }) => data?.length === 0);
+  return (
+    <Screen
+      header={
+        <TabHeader>
+          <SegmentedControl
+            value={segment}
+            onChange={setSegment}
+            segments={[
+              { value: 'open', label: 'Open', count: lists.open.data?.length },
+              { value: 'booked', label: 'Booked' },
+              { value: 'past', label: 'Past' },
+              { value: 'drafts', label: 'Drafts', count: lists.drafts.data?.length },
+            ]}
+          />
+        </TabHeader>
+      }
+    >
+      <LiveList
+        key={segment}
+        list={lists[segment]}
+        header={
+          <>
+            <NewBookingHero />
+            {!hasNoBookings && <PushPermissionNotice isDenialHidden />}
+          </>
+        }
+        emptyState={<BookingsEmptyState segment={hasNoBookings ? null : segment} onPost={openNewBooking} />}
+        renderItem={(booking) => <BookingCard booking={booking} today={today} />}
+      />
+    </Screen>
+  );
+}

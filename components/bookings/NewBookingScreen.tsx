@@ -1,0 +1,56 @@
+import { randomUUID } from 'expo-crypto';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import Store from 'lucide-react-native/icons/store';
+import { useState } from 'react';
+
+import { buildBlankValues, buildDraftValues, buildRepeatValues } from '../../domain/booking-form-values';
+import { getLondonDate } from '../../domain/london-time';
+import { useInitialData } from '../../hooks/use-initial-data';
+import { useLiveDocument } from '../../hooks/use-live-document';
+import { useNow } from '../../hooks/use-now';
+import { useVenues } from '../../hooks/use-venues';
+import { Button } from '../shared/Button';
+import { DocumentState } from '../shared/DocumentState';
+import { EmptyState } from '../shared/EmptyState';
+import { Screen } from '../shared/Screen';
+import { ScreenHeader } from '../shared/ScreenHeader';
+import { ScrollContent } from '../shared/ScrollContent';
+import { BookingForm } from './BookingForm';
+
+function NoVenueScreen() {
+  return (
+    <Screen header={<ScreenHeader title="New booking" />}>
+      <ScrollContent>
+        <EmptyState icon={Store} title="Add a venue first" description="Chefs are matched by how near they are.">
+          <Button label="Add a venue" onPress={() => router.push('/client/venue/new')} />
+        </EmptyState>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+/** `draftId` opens a saved draft. `repeatId` prefills a new booking from an earlier one. */
+export function NewBookingScreen() {
+  const { draftId, repeatId } = useLocalSearchParams<{ draftId?: string; repeatId?: string }>();
+  const sourceId = draftId ?? repeatId ?? null;
+  const source = useInitialData(useLiveDocument('bookings', sourceId));
+  const venues = useVenues();
+  const now = useNow();
+  const [bookingId] = useState(randomUUID);
+
+  if (!venues.data) return <DocumentState title="New booking" live={venues} />;
+  if (sourceId !== null && !source.data) return <DocumentState title="New booking" live={source} />;
+  const [firstVenue] = venues.data;
+  if (!firstVenue) return <NoVenueScreen />;
+
+  if (!source.data) {
+    const values = buildBlankValues({ bookingId, venueId: firstVenue.id }, now);
+    return <BookingForm venues={venues.data} initialValues={values} />;
+  }
+  if (draftId === undefined) {
+    const values = buildRepeatValues(source.data, bookingId, getLondonDate(now));
+    return <BookingForm venues={venues.data} initialValues={values} />;
+  }
+  if (source.data.status !== 'draft') return <Redirect href={`/client/booking/${draftId}`} />;
+  return <BookingForm venues={venues.data} initialValues={buildDraftValues(source.data)} isSavedDraft />;
+}

@@ -1,0 +1,31 @@
+import { useController } from 'react-hook-form';
+
+import { MAX_CHEF_COUNT, MIN_CHEF_COUNT } from '../../domain/booking-limits';
+import type { BookingFormValues } from '../../domain/callables/bookings';
+import { CHEF_LEVELS, LEVEL_SHORT_LABELS } from '../../domain/levels';
+import { Card } from '../shared/Card';
+import { ChipSelect } from '../shared/ChipSelect';
+import { Stepper } from '../shared/Stepper';
+
+export function RoleCard() {
+  const level = useController<BookingFormValues, 'level'>({ name: 'level' }).field;
+  const chefsNeeded = useController<BookingFormValues, 'chefsNeeded'>({ name: 'chefsNeeded' }).field;
+  return (
+    <Card label="Who do you need?">
+      <ChipSelect
+        label="Level"
+        options={CHEF_LEVELS}
+        getLabel={(option) => LEVEL_SHORT_LABELS[option]}
+        value={level.value}
+        onChange={level.onChange}
+      />
+      <Stepper
+        label="Number of chefs"
+        min={MIN_CHEF_COUNT}
+        max={MAX_CHEF_COUNT}
+        value={chefsNeeded.value}
+        onChange={chefsNeeded.onChange}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
+import Zap from 'lucide-react-native/icons/zap';
+import { View } from 'react-native';
+
+import { formatBookingDates, formatBookingTimes } from '../../domain/format-booking';
+import { isSameDayJob } from '../../domain/interview-queue';
+import { LEVEL_LABELS } from '../../domain/levels';
+import type { Application } from '../../domain/models/application';
+import { formatPence } from '../../domain/money';
+import { ApplicantHeading, MATCHED_BADGE } from '../hiring/ApplicantCard';
+import { SHORTLISTED_BADGE } from '../hiring/application-status';
+import { AppText } from '../shared/AppText';
+import { Badge } from '../shared/Badge';
+import { MetaItem } from '../shared/MetaItem';
+
+/** The content of a card: who applied, and for which booking. */
+export function ApplicantSummary({ application, today }: { application: Application; today: string }) {
+  const { status, isMatch, job } = application;
+  return (
+    <>
+      <ApplicantHeading application={application} />
+      <View className="gap-1.5 rounded-input bg-surfaceSunken p-3">
+        <AppText variant="captionStrong">{`${LEVEL_LABELS[job.level]} at ${job.venueName}`}</AppText>
+        <View className="flex-row flex-wrap gap-x-3 gap-y-1">
+          <MetaItem icon={Calendar} text={formatBookingDates(job, today)} />
+          <MetaItem icon={Clock} text={formatBookingTimes(job)} />
+          <AppText variant="caption" color="textSecondary">{`${formatPence(job.ratePence)}/h`}</AppText>
+        </View>
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        {job.urgent && <Badge label="Urgent" tone="accent" icon={Zap} />}
+        {isSameDayJob(job, today) && <Badge label="Needed today" tone="warning" icon={Clock} />}
+        {status === 'shortlisted' && <Badge {...SHORTLISTED_BADGE} />}
+        {isMatch ? <Badge {...MATCHED_BADGE} /> : <Badge label="Not a full match" />}
+      </View>
+    </>
+  );
+}

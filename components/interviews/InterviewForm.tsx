@@ -1,0 +1,126 @@
+import Info from 'lucide-react-native/icons/info';
+import { useEffect } from 'react';
+import { useController } from 'react-hook-form';
+
+import { logInterviewSchema } from '../../domain/callables/interviews';
+import { getLondonDate, getLondonTime } from '../../domain/london-time';
+import { isApplicationPending, type Application, type Interview } from '../../domain/models/application';
+import { useLogInterview } from '../../hooks/use-interview-queue';
+import { useNow } from '../../hooks/use-now';
+import { useSchemaForm } from '../../hooks/use-schema-form';
+import { AppText } from '../shared/AppText';
+import { Button } from '../shared/Button';
+import { Card } from '../shared/Card';
+import { DateTimeField } from '../shared/DateTimeField';
+import { DiscardGuard } from '../shared/DiscardGuard';
+import { FormTextField } from '../shared/FormTextField';
+import { ErrorNotice, Notice } from '../shared/Notice';
+import { Screen } from '../shared/Screen';
+import { navigateBack, ScreenHeader } from '../shared/ScreenHeader';
+import { ScrollContent } from '../shared/ScrollContent';
+import { SwitchRow } from '../shared/SwitchRow';
+import { ApplicantSummary } from './ApplicantSummary';
+import { CallChefButton } from './CallChefButton';
+
+interface InterviewFormProps {
+  application: Application;
+  interview: Interview | undefined;
+}
+
+export function InterviewForm({ application, interview }: InterviewFormProps) {
+  const now = useNow();
+  const today = getLondonDate(now);
+  const interviewedAt = interview?.interviewedAt ?? now;
+  const { control, handleSubmit, formState } = useSchemaForm(logInterviewSchema, {
+    applicationId: application.id,
+    note: interview?.interviewNote ?? '',
+    date: getLondonDate(interviewedAt),
+    time: getLondonTime(interviewedAt),
+    isShortlisted: application.status === 'shortlisted',
+  });
+  const date = useController({ control, name: 'date' }).field;
+  const time = useController({ control, name: 'time' }).field;
+  const isShortlisted = useController({ control, name: 'isShortlisted' }).field;
+  const logInterview = useLogInterview();
+  const isPending = isApplicationPending(application);
+
+  useEffect(() => {
+    if (logInterview.isSuccess) navigateBack();
+  }, [logInterview.isSuccess]);
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Interview" subtitle={application.chefName} />}
+      footer={
+        isPending && (
+          <>
+            <ErrorNotice message={logInterview.errorMessage} />
+            <Button
+              label="Save interview"
+              offlineLabel="Can’t save offline"
+              isLoading={logInterview.isPending}
+              onPress={handleSubmit((values) => logInterview.mutate(values))}
+            />
+          </>
+        )
+      }
+    >
+      <ScrollContent>
+        {!isPending && (
+          <Notice
+            tone="info"
+            icon={Info}
+            title={application.status === 'hired' ? 'This chef has been hired' : 'This application has closed'}
+            description="There’s nothing more to log."
+          />
+        )}
+        <Card>
+          <ApplicantSummary application={application} today={today} />
+          {application.chefSkills.length > 0 && (
+            <AppText variant="caption" color="textSecondary">
+              Skills: {application.chefSkills.join(', ')}
+            </AppText>
+          )}
+          <CallChefButton chefId={application.chefId} />
+        </Card>
+        {isPending && (
+          <>
+            <Card>
+              <FormTextField
+                control={control}
+                name="note"
+                label="Interview note"
+                placeholder="Experience, availability and how they came across"
+                hint="The client reads this. The chef can’t."
+                multiline
+              />
+              <SwitchRow
+                label="Shortlist"
+                hint="Recommend this chef to the client."
+                value={isShortlisted.value}
+                onChange={isShortlisted.onChange}
+              />
+            </Card>
+            <Card label="When did you speak?">
+              <DateTimeField
+                label="Date"
+                isLabelHidden
+                mode="date"
+                maximumDate={today}
+                value={date.value}
+                onChange={date.onChange}
+              />
+              <DateTimeField label="Time" isLabelHidden mode="time" value={time.value} onChange={time.onChange} />
+            </Card>
+          </>
+        )}
+        {!isPending && interview && (
+          <Card label="Interview note">
+            <AppText>{interview.interviewNote}</AppText>
+          </Card>
+        )}
+      </ScrollContent>
+      <DiscardGuard hasChanges={isPending && formState.isDirty && !logInterview.isSuccess} />
+    </Screen>
+  );
+}

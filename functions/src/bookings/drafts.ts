@@ -1,0 +1,69 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { findTimingRefusal, normalizeSchedule } from '../../../domain/booking-schedule';
+import { calculateBookingInterval } from '../../../domain/booking-state';
+import type { SaveBookingRequest } from '../../../domain/callables/bookings';
+import { getLevelRank } from '../../../domain/levels';
+import type { Booking } from '../../../domain/models/booking';
+import { buildVenueCopy } from '../../../domain/models/venue';
+import { buildShiftSchedule } from '../../../domain/schedule';
+import type { CallerContext } from '../core/context';
+import { getCollection, requireData } from '../core/firestore';
+import { RefusalError, requireOwner } from '../core/refusal';
+
+/** Returns false for a draft or an unused `bookingId`. Refuses another client's booking. */
+export async function isBookingPosted(
+  transaction: Transaction,
+  bookingId: string,
+  { db, caller }: CallerContext,
+): Promise<boolean> {
+  const booking = (await transaction.get(getCollection(db, 'bookings').doc(bookingId))).data();
+  if (!booking) return false;
+  requireOwner(booking.clientId, caller);
+  return booking.status !== 'draft';
+}
+
+export async function requireUnposted(
+  transaction: Transaction,
+  bookingId: string,
+  context: CallerContext,
+): Promise<void> {
+  if (await isBookingPosted(transaction, bookingId, context)) {
+    throw new RefusalError('booking_already_posted', `Booking ${bookingId} is not a draft`);
+  }
+}
+
+/** Checks the venue's owner and the schedule's timing, and returns the request as a draft. */
+export async function buildDraft(
+  transaction: Transaction,
+  { bookingId, venueId, schedule: requestedSchedule, rate: ratePence, ...details }: SaveBookingRequest,
+  { db, now, caller }: CallerContext,
+): Promise<Booking> {
+  const venue = requireData(await transaction.get(getCollection(db, 'venues').doc(venueId)));
+  requireOwner(venue.clientId, caller);
+  const timingRefusal = findTimingRefusal(requestedSchedule, now);
+  if (timingRefusal) {
+    throw new RefusalError(timingRefusal, `startDate ${requestedSchedule.startDate} is out of range at ${now}`);
+  }
+  const schedule = normalizeSchedule(requestedSchedule, now);
+  return {
+    id: bookingId,
+    clientId: caller.id,
+    ...buildVenueCopy(venue),
+    ...details,
+    ...schedule,
+    ...calculateBookingInterval(schedule, now),
+    levelRank: getLevelRank(details.level),
+    shiftCount: buildShiftSchedule(schedule).length,
+    ratePence,
+    status: 'draft',
+    acceptsApplications: false,
+    closeReason: null,
+    hiredCount: 0,
+    pendingApplicantCount: 0,
+    alertedChefCount: 0,
+    firstClockInAt: null,
+    createdAt: now,
+    postedAt: null,
+  };
+}

@@ -1,0 +1,30 @@
+import { logInterviewContract } from '../domain/callables/interviews';
+import { MAX_BADGE_COUNT } from '../domain/limits';
+import { useGateways } from '../lib/gateways/context';
+import { buildApplicationInterviewQuery, buildInterviewQueueQuery } from '../lib/queries/interview-queue';
+import { useCallable } from './use-callable';
+import { useLiveQuery, usePagedQuery } from './use-live-query';
+
+export function useInterviewQueue({ isInterviewed }: { isInterviewed: boolean }) {
+  const { db } = useGateways();
+  return usePagedQuery(['interviewQueue', isInterviewed], (limitCount) =>
+    buildInterviewQueueQuery(db, isInterviewed, limitCount),
+  );
+}
+
+/** Counts the pending applicants who have not been interviewed. */
+export function useInterviewCount(): number {
+  const { db } = useGateways();
+  const query = buildInterviewQueueQuery(db, false, MAX_BADGE_COUNT + 1);
+  return useLiveQuery(['interviewCount'], query).data?.length ?? 0;
+}
+
+/** `data` holds the application's interview, or is empty while there is none. */
+export function useApplicationInterviews(applicationId: string) {
+  const { db } = useGateways();
+  return useLiveQuery(['applicationInterviews', applicationId], buildApplicationInterviewQuery(db, applicationId));
+}
+
+export function useLogInterview() {
+  return useCallable(logInterviewContract, { successMessage: 'Interview saved', errorDisplay: 'inline' });
+}
