@@ -10,7 +10,10 @@ const DEFAULT_SHIFT_END = '23:00';
 const DAYS_PER_WEEK = 7;
 
 /** Starts with the next evening service. */
-export function buildBlankValues(ids: { bookingId: string; venueId: string }, now: number): BookingFormValues {
+export function buildBlankValues(
+  ids: { bookingId: string; venueId: string },
+  now: number,
+): BookingFormValues {
   const today = getLondonDate(now);
   const startDate = getLondonTime(now) < DEFAULT_SHIFT_START ? today : addDays(today, 1);
   return {
@@ -62,6 +65,10 @@ export function buildRepeatValues(source: Booking, bookingId: string, today: str
     ...values,
     bookingId,
     urgent: false,
-    schedule: { ...values.schedule, startDate: moveDate(source.startDate), endDate: moveDate(source.endDate) },
+    schedule: {
+      ...values.schedule,
+      startDate: moveDate(source.startDate),
+      endDate: moveDate(source.endDate),
+    },
   };
 }

@@ -42,7 +42,9 @@ function findShiftLengthIssue(schedule: BookingSchedule): ScheduleIssue | null {
     };
   }
   const shifts =
-    schedule.type === 'perm' ? [buildScheduledShift(schedule.startDate, schedule)] : buildShiftSchedule(schedule);
+    schedule.type === 'perm'
+      ? [buildScheduledShift(schedule.startDate, schedule)]
+      : buildShiftSchedule(schedule);
   const durationsMs = shifts.map(({ startsAt, endsAt }) => endsAt - startsAt);
   if (Math.max(...durationsMs) > MAX_SHIFT_HOURS * HOUR_MS) {
     return { field: 'shiftEnd', message: `A shift can be at most ${MAX_SHIFT_HOURS} hours long` };

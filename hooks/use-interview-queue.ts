@@ -22,7 +22,10 @@ export function useInterviewCount(): number {
 /** `data` holds the application's interview, or is empty while there is none. */
 export function useApplicationInterviews(applicationId: string) {
   const { db } = useGateways();
-  return useLiveQuery(['applicationInterviews', applicationId], buildApplicationInterviewQuery(db, applicationId));
+  return useLiveQuery(
+    ['applicationInterviews', applicationId],
+    buildApplicationInterviewQuery(db, applicationId),
+  );
 }
 
 export function useLogInterview() {

@@ -39,7 +39,9 @@ function ApplicantCount({ booking: { pendingApplicantCount } }: { booking: Booki
 
 export function BookingCard({ booking, today }: { booking: Booking; today: string }) {
   const path =
-    booking.status === 'draft' ? `/client/booking/new?draftId=${booking.id}` : `/client/booking/${booking.id}`;
+    booking.status === 'draft'
+      ? `/client/booking/new?draftId=${booking.id}`
+      : `/client/booking/${booking.id}`;
   return (
     <Card onPress={() => router.push(path)}>
       <View className="flex-row items-center gap-3">

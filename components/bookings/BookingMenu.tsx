@@ -30,7 +30,9 @@ function BookingMenuSheet({ booking, onClose }: { booking: Booking; onClose: () 
           icon={Pencil}
           tone="info"
           title="Edit booking"
-          description={canRaiseRate(booking) ? 'Raise the rate or change the details' : 'Duties, dress code and notes'}
+          description={
+            canRaiseRate(booking) ? 'Raise the rate or change the details' : 'Duties, dress code and notes'
+          }
           onPress={() => {
             onClose();
             router.push(`/client/booking/edit/${booking.id}`);

@@ -23,7 +23,9 @@ import { DetailRow } from '../shared/DetailRow';
 
 function formatPattern(booking: Booking): string {
   const length = formatBookingLength(booking);
-  return booking.type === 'long_temp' ? `${length} · ${formatWorkingWeekdays(booking.workingWeekdays)}` : length;
+  return booking.type === 'long_temp'
+    ? `${length} · ${formatWorkingWeekdays(booking.workingWeekdays)}`
+    : length;
 }
 
 export function BookingTermsCard({ booking }: { booking: Booking }) {
@@ -42,7 +44,11 @@ export function BookingTermsCard({ booking }: { booking: Booking }) {
         title={`${formatBookingTimes(booking)}${booking.endsNextDay ? ' the next day' : ''}`}
         description={formatBreak(booking.breakMins)}
       />
-      <DetailRow icon={Banknote} title={`${formatPence(booking.ratePence)} an hour`} description="Before holiday pay" />
+      <DetailRow
+        icon={Banknote}
+        title={`${formatPence(booking.ratePence)} an hour`}
+        description="Before holiday pay"
+      />
       {duties !== '' && <DetailRow icon={Flame} title="Duties" description={duties} />}
       {dressCode !== '' && <DetailRow icon={Shirt} title="Dress code" description={dressCode} />}
       {notes !== '' && <DetailRow icon={StickyNote} title="Notes" description={notes} />}

@@ -37,7 +37,13 @@ const SEGMENT_CONTENT = {
 };
 
 /** `segment` is null when the client has no booking of any status. */
-export function BookingsEmptyState({ segment, onPost }: { segment: BookingSegment | null; onPost: () => void }) {
+export function BookingsEmptyState({
+  segment,
+  onPost,
+}: {
+  segment: BookingSegment | null;
+  onPost: () => void;
+}) {
   return (
     <EmptyState {...(segment ? SEGMENT_CONTENT[segment] : FIRST_BOOKING_CONTENT)}>
       <Button label="Post a booking" variant="secondary" onPress={onPost} />

@@ -15,7 +15,9 @@ function capitalizeText(text: string): string {
 }
 
 function formatHigherRateCounts(counts: MatchCount[]): string {
-  const parts = counts.map(({ chefCount, ratePence }) => `${formatChefCount(chefCount)} at ${formatPence(ratePence)}`);
+  const parts = counts.map(
+    ({ chefCount, ratePence }) => `${formatChefCount(chefCount)} at ${formatPence(ratePence)}`,
+  );
   return capitalizeText(parts.join(' · '));
 }
 
@@ -44,7 +46,12 @@ export function MatchCountNotice(terms: z.input<typeof matchCountSchema>) {
   if (!isOnline) return <PendingCountNotice description="Reconnect to see how many match." />;
   if (!isError) return <PendingCountNotice description="Counting…" />;
   return (
-    <Notice tone="neutral" icon={Users} title="We couldn’t count matching chefs" description="You can still carry on.">
+    <Notice
+      tone="neutral"
+      icon={Users}
+      title="We couldn’t count matching chefs"
+      description="You can still carry on."
+    >
       <Button label="Retry" variant="secondary" isCompact onPress={retry} />
     </Notice>
   );

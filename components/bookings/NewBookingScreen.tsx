@@ -21,7 +21,11 @@ function NoVenueScreen() {
   return (
     <Screen header={<ScreenHeader title="New booking" />}>
       <ScrollContent>
-        <EmptyState icon={Store} title="Add a venue first" description="Chefs are matched by how near they are.">
+        <EmptyState
+          icon={Store}
+          title="Add a venue first"
+          description="Chefs are matched by how near they are."
+        >
           <Button label="Add a venue" onPress={() => router.push('/client/venue/new')} />
         </EmptyState>
       </ScrollContent>

@@ -57,7 +57,9 @@ function SchedulePreview({ schedule, now }: { schedule: BookingSchedule; now: nu
 
 /** The fields constrain each other, so an issue is shown as soon as any of them causes it. */
 export function ScheduleCard({ now }: { now: number }) {
-  const { value: schedule, onChange } = useController<BookingFormValues, 'schedule'>({ name: 'schedule' }).field;
+  const { value: schedule, onChange } = useController<BookingFormValues, 'schedule'>({
+    name: 'schedule',
+  }).field;
   const issue = findScheduleIssue(schedule) ?? findTimingIssue(schedule, now);
 
   function updateSchedule(changes: Partial<BookingSchedule>) {
@@ -73,7 +75,12 @@ export function ScheduleCard({ now }: { now: number }) {
         value={schedule.type}
         onChange={(type) => updateSchedule({ type })}
       />
-      <ScheduleDateFields schedule={schedule} issue={issue} today={getLondonDate(now)} onChange={updateSchedule} />
+      <ScheduleDateFields
+        schedule={schedule}
+        issue={issue}
+        today={getLondonDate(now)}
+        onChange={updateSchedule}
+      />
       <View className="flex-row items-center gap-2.5">
         <DateTimeField
           label="Start time"

@@ -21,7 +21,7 @@ import { RowLabel } from '../shared/RowLabel';
 import { SHORTLISTED_BADGE } from './application-status';
 
 const MAX_BADGE_COUNT_PER_CARD = 3;
-const MATCHED_BADGE: BadgeProps = { label: 'Matched', tone: 'success', icon: Check };
+export const MATCHED_BADGE: BadgeProps = { label: 'Matched', tone: 'success', icon: Check };
 
 interface ApplicantCardProps {
   application: Application;
@@ -58,21 +58,28 @@ function InterviewNote({ interview }: { interview: Interview }) {
   );
 }
 
+export function ApplicantHeading({ application }: { application: Application }) {
+  const { chefName, ratingAvg, ratingCount } = application;
+  return (
+    <View className="flex-row items-center gap-3">
+      <Avatar name={chefName} />
+      <RowLabel
+        title={chefName}
+        titleVariant="subheading"
+        description={formatApplicantSummary(application)}
+      />
+      <RatingSummary ratingAvg={ratingAvg} ratingCount={ratingCount} />
+    </View>
+  );
+}
+
 export function ApplicantCard({ application, onHire, onDecline }: ApplicantCardProps) {
-  const { chefId, chefName, ratingAvg, ratingCount } = application;
+  const { chefId, chefName } = application;
   const interview = useApplicantInterview(application);
   const badges = listBadges(application);
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
-        <Avatar name={chefName} />
-        <RowLabel
-          title={chefName}
-          titleVariant="subheading"
-          description={formatApplicantSummary(application)}
-        />
-        <RatingSummary ratingAvg={ratingAvg} ratingCount={ratingCount} />
-      </View>
+      <ApplicantHeading application={application} />
       {badges.length > 0 && (
         <View className="flex-row flex-wrap gap-2">
           {badges.map((badge, index) => (

@@ -11,5 +11,12 @@ export function CallChefButton({ chefId }: { chefId: string }) {
   const call = useAction(openDialer);
   if (!phone) return null;
   const nationalNumber = phone.replace(/^\+44(\d{4})/, '0$1 ');
-  return <Button label={`Call ${nationalNumber}`} variant="secondary" icon={Phone} onPress={() => call.mutate(phone)} />;
+  return (
+    <Button
+      label={`Call ${nationalNumber}`}
+      variant="secondary"
+      icon={Phone}
+      onPress={() => call.mutate(phone)}
+    />
+  );
 }

@@ -70,7 +70,9 @@ export function InterviewForm({ application, interview }: InterviewFormProps) {
           <Notice
             tone="info"
             icon={Info}
-            title={application.status === 'hired' ? 'This chef has been hired' : 'This application has closed'}
+            title={
+              application.status === 'hired' ? 'This chef has been hired' : 'This application has closed'
+            }
             description="There’s nothing more to log."
           />
         )}
@@ -110,7 +112,13 @@ export function InterviewForm({ application, interview }: InterviewFormProps) {
                 value={date.value}
                 onChange={date.onChange}
               />
-              <DateTimeField label="Time" isLabelHidden mode="time" value={time.value} onChange={time.onChange} />
+              <DateTimeField
+                label="Time"
+                isLabelHidden
+                mode="time"
+                value={time.value}
+                onChange={time.onChange}
+              />
             </Card>
           </>
         )}

@@ -72,7 +72,9 @@ export function InterviewsScreen() {
               {
                 label: 'Urgent or today',
                 color: 'accentText',
-                value: formatLoadedCount(lists.waiting, (application) => isPriorityApplication(application, today)),
+                value: formatLoadedCount(lists.waiting, (application) =>
+                  isPriorityApplication(application, today),
+                ),
               },
               {
                 label: 'Shortlisted',

@@ -4,7 +4,12 @@ import type { BookingStatus } from '../../domain/models/booking';
 import { getCollection } from './collections';
 
 /** Soonest first. */
-export function buildBookingsQuery(db: Firestore, clientId: string, statuses: BookingStatus[], limitCount: number) {
+export function buildBookingsQuery(
+  db: Firestore,
+  clientId: string,
+  statuses: BookingStatus[],
+  limitCount: number,
+) {
   return query(
     getCollection(db, 'bookings'),
     where('clientId', '==', clientId),

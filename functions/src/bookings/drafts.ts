@@ -43,7 +43,10 @@ export async function buildDraft(
   requireOwner(venue.clientId, caller);
   const timingRefusal = findTimingRefusal(requestedSchedule, now);
   if (timingRefusal) {
-    throw new RefusalError(timingRefusal, `startDate ${requestedSchedule.startDate} is out of range at ${now}`);
+    throw new RefusalError(
+      timingRefusal,
+      `startDate ${requestedSchedule.startDate} is out of range at ${now}`,
+    );
   }
   const schedule = normalizeSchedule(requestedSchedule, now);
   return {

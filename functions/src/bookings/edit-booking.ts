@@ -31,7 +31,12 @@ function requireEditable(booking: Booking, ratePence: number): void {
 /** Copies the new rate of `booking` to its pending applications, and tells those chefs. */
 async function applyRateToApplicants(transaction: Transaction, context: CallerContext, booking: Booking) {
   const { db, now } = context;
-  const applications = await listBookingApplications(transaction, context, booking.id, PENDING_APPLICATION_STATUSES);
+  const applications = await listBookingApplications(
+    transaction,
+    context,
+    booking.id,
+    PENDING_APPLICATION_STATUSES,
+  );
   const applicants = await Promise.all(
     applications.map(async ({ id, chefId }) => ({
       applicationId: id,

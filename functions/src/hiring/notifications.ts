@@ -1,5 +1,4 @@
-import { formatBookingDates } from '../../../domain/format-booking';
-import { LEVEL_LABELS } from '../../../domain/levels';
+import { formatBookingSummary } from '../../../domain/format-booking';
 import type { Application } from '../../../domain/models/application';
 import type { Booking } from '../../../domain/models/booking';
 import type { NotificationContent } from '../notifications/add-notification';
@@ -8,6 +7,11 @@ type NotificationText = Pick<NotificationContent, 'type' | 'title' | 'body'>;
 
 const CHEF_TEXTS = {
   hired: { type: 'hire', title: 'You’re hired', body: 'You can now message the venue.' },
+  shortlisted: {
+    type: 'application',
+    title: 'You’ve been shortlisted',
+    body: 'The venue now chooses who to hire.',
+  },
   booking_filled: {
     type: 'application',
     title: 'This job has been filled',
@@ -50,11 +54,6 @@ const CHEF_TEXTS = {
   },
 } satisfies Record<string, NotificationText>;
 
-/** Returns `Chef de partie at The Copper Larder, Sat 16 Jan`. */
-function formatJobSummary(job: Application['job']): string {
-  return `${LEVEL_LABELS[job.level]} at ${job.venueName}, ${formatBookingDates(job)}`;
-}
-
 /** `attemptNumber` gives the events of a reactivated application new ids, and so new pushes. */
 function getNotificationId(eventName: string, { id, attemptNumber }: Application): string {
   return `${eventName}_${id}_${attemptNumber}`;
@@ -70,7 +69,7 @@ export function buildChefNotification(
     userId: application.chefId,
     type,
     title,
-    body: `${formatJobSummary(application.job)}. ${body}`,
+    body: `${formatBookingSummary(application.job)}. ${body}`,
     payload: { screen: 'job', bookingId: application.bookingId },
     subjectUserId: application.clientId,
   };
@@ -87,7 +86,7 @@ export function buildClientNotification(
     userId: application.clientId,
     type,
     title,
-    body: `${formatJobSummary(application.job)}. ${body}`,
+    body: `${formatBookingSummary(application.job)}. ${body}`,
     payload: { screen: 'booking', bookingId: application.bookingId },
     subjectUserId: application.chefId,
   };
@@ -113,7 +112,7 @@ export function buildExpiryNotification(booking: Booking): NotificationContent {
     userId: booking.clientId,
     type: 'booking_change',
     title: 'Booking expired',
-    body: `${formatJobSummary(booking)}. It ended with nobody hired.`,
+    body: `${formatBookingSummary(booking)}. It ended with nobody hired.`,
     payload: { screen: 'booking', bookingId: booking.id },
     subjectUserId: null,
   };
