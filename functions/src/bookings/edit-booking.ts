@@ -4,7 +4,7 @@ import { canRaiseRate, isBookingActive } from '../../../domain/booking-state';
 import type { EditBookingRequest } from '../../../domain/callables/bookings';
 import { formatBookingSummary } from '../../../domain/format-booking';
 import { evaluateMatch } from '../../../domain/matching';
-import { PENDING_APPLICATION_STATUSES } from '../../../domain/models/application';
+import { buildApplicationJob, PENDING_APPLICATION_STATUSES } from '../../../domain/models/application';
 import type { Booking } from '../../../domain/models/booking';
 import { formatPence } from '../../../domain/money';
 import type { CallerContext } from '../core/context';
@@ -45,7 +45,7 @@ async function applyRateToApplicants(transaction: Transaction, context: CallerCo
   );
   for (const { applicationId, chef } of applicants) {
     transaction.update(getCollection(db, 'applications').doc(applicationId), {
-      'job.ratePence': booking.ratePence,
+      job: buildApplicationJob(booking),
       isMatch: evaluateMatch(chef, booking).isMatch,
       updatedAt: now,
     });
