@@ -52,9 +52,11 @@ service cloud.firestore {
       match /threadReadReceipts/{threadId} {
         allow read: if isUser(uid);
         allow create, update: if isUser(uid)
-          && hasExactlyFields(['id', 'readMessageCount'])
+          && hasExactlyFields(['id', 'unreadCount', 'lastReceivedAt', 'readUntil'])
           && request.resource.data.id == threadId
-          && request.resource.data.readMessageCount is int;
+          && request.resource.data.unreadCount == 0
+          && request.resource.data.lastReceivedAt is int
+          && request.resource.data.readUntil is int;
       }
     }
 
@@ -131,15 +133,27 @@ service cloud.firestore {
         return get(/databases/$(database)/documents/threads/$(threadId)).data;
       }
 
+      // Deleting an account removes its uid from participantIds, which closes the thread.
+      function isOpen(thread) {
+        return thread.participantIds.size() == (thread.kind == 'booking' ? 2 : 1);
+      }
+
+      function canAttachShift(shiftId) {
+        let shift = get(/databases/$(database)/documents/shifts/$(shiftId)).data;
+        return isUser(shift.chefId) || isUser(shift.clientId) || isStaff();
+      }
+
       allow read: if canAccess(resource.data);
 
       match /messages/{messageId} {
         allow read: if canAccess(getThread());
         allow create: if canAccess(getThread())
-          && hasExactlyFields(['senderId', 'text', 'shiftId', 'sentAt'])
+          && isOpen(getThread())
+          && hasExactlyFields(['senderId', 'text', 'shiftId', 'outboxId', 'sentAt'])
           && isUser(request.resource.data.senderId)
           && isText(request.resource.data.text, 2000)
-          && (request.resource.data.shiftId == null || isText(request.resource.data.shiftId, 200))
+          && (request.resource.data.shiftId == null || canAttachShift(request.resource.data.shiftId))
+          && isText(request.resource.data.outboxId, 36)
           && request.resource.data.sentAt == request.time;
       }
     }

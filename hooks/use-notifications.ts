@@ -1,17 +1,16 @@
 import { router } from 'expo-router';
-import { getDocsFromServer, updateDoc, writeBatch } from 'firebase/firestore';
+import { updateDoc } from 'firebase/firestore';
 
 import { MAX_BADGE_COUNT } from '../domain/limits';
 import type { Notification } from '../domain/models/notification';
 import { useGateways } from '../lib/gateways/context';
+import { markNotificationsRead } from '../lib/mark-notifications-read';
 import { getDocumentReference } from '../lib/queries/collections';
 import { buildNotificationsQuery, buildUnreadNotificationsQuery } from '../lib/queries/notifications';
 import { getNotificationPath } from '../lib/routes';
 import { useAction } from './use-callable';
 import { useLiveQuery, usePagedQuery } from './use-live-query';
 import { useUser } from './use-session';
-
-const MARK_READ_BATCH_SIZE = 200;
 
 export function useNotifications() {
   const { db } = useGateways();
@@ -50,12 +49,10 @@ export function useOpenNotification(): (notification: Notification) => void {
 export function useMarkAllNotificationsRead() {
   const { db, getCurrentTime } = useGateways();
   const userId = useUser().id;
-  async function markAllRead(): Promise<void> {
-    const unread = await getDocsFromServer(buildUnreadNotificationsQuery(db, userId, MARK_READ_BATCH_SIZE));
-    const batch = writeBatch(db);
-    for (const { ref } of unread.docs) batch.update(ref, { readAt: getCurrentTime() });
-    await batch.commit();
-    if (unread.size === MARK_READ_BATCH_SIZE) await markAllRead();
-  }
+  const markAllRead = () =>
+    markNotificationsRead(
+      (limitCount) => buildUnreadNotificationsQuery(db, userId, limitCount),
+      getCurrentTime(),
+    );
   return useAction<void, void>(markAllRead, { successMessage: 'All marked as read' });
 }

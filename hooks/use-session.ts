@@ -9,6 +9,7 @@ import type { FirebaseConnection } from '../lib/gateways/types';
 import { subscribeWithBackoff } from '../lib/live-subscription';
 import { getDocumentReference } from '../lib/queries/collections';
 import { clearUserCache, persistUserCache } from '../lib/query-cache';
+import { clearMessageStore } from '../stores/message-store';
 import { useSessionStore } from '../stores/session-store';
 
 export function useOptionalUser(): User | null {
@@ -51,7 +52,7 @@ function subscribeToSession(firebase: FirebaseConnection): () => void {
   };
 }
 
-/** Persists the signed-in user's query cache, and clears it when that user's session ends. */
+/** Persists the signed-in user's query cache, and clears it and their drafts when the session ends. */
 function useUserCache(): void {
   const queryClient = useQueryClient();
   const userId = useOptionalUser()?.id;
@@ -61,7 +62,9 @@ function useUserCache(): void {
     const stopPersisting = persistUserCache(queryClient, userId, isSignedIn);
     return () => {
       stopPersisting();
-      if (!isSignedIn()) void clearUserCache(queryClient, userId);
+      if (isSignedIn()) return;
+      clearMessageStore();
+      void clearUserCache(queryClient, userId);
     };
   }, [queryClient, userId]);
 }

@@ -1,3 +1,8 @@
+import { saveModuleContract } from '../../../domain/callables/learning';
+import { bindCallable } from '../core/callable';
 import type { Feature } from '../core/feature';
+import { saveModule } from './save-module';
 
-export const learningFeature: Feature = {};
+export const learningFeature: Feature = {
+  callables: [bindCallable(saveModuleContract, saveModule)],
+};

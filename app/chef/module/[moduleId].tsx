@@ -1,0 +1,1 @@
+export { ModuleScreen as default } from '../../../components/learning/ModuleScreen';

@@ -1,0 +1,1 @@
+export { EditModuleScreen as default } from '../../../components/learning/ModuleEditor';

@@ -1,0 +1,1 @@
+export { StaffModulesScreen as default } from '../../components/learning/StaffModulesScreen';

@@ -1,0 +1,96 @@
+import { clsx } from 'clsx';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { View } from 'react-native';
+
+import { getLondonTime } from '../../domain/london-time';
+import type { ThreadMessage } from '../../hooks/use-messages';
+import { AppText } from '../shared/AppText';
+import { Button } from '../shared/Button';
+import { FieldError } from '../shared/Field';
+import { Icon } from '../shared/Icon';
+import { ShiftAttachment } from './ShiftAttachment';
+import { REMOVED_MESSAGE_TEXT } from './thread-text';
+
+const APPEARANCES = {
+  own: { className: 'border-brandFill bg-brandFill', color: 'onFill' },
+  other: { className: 'border-border bg-surface', color: 'textPrimary' },
+  failed: { className: 'border-dangerBorder bg-dangerTint', color: 'textPrimary' },
+  removed: { className: 'border-dashed border-borderControl', color: 'textMuted' },
+} as const;
+
+function getAppearance({ text, status }: ThreadMessage, isOwnSide: boolean) {
+  if (text === '') return APPEARANCES.removed;
+  if (status === 'failed') return APPEARANCES.failed;
+  return isOwnSide ? APPEARANCES.own : APPEARANCES.other;
+}
+
+interface MessageBubbleProps {
+  message: ThreadMessage;
+  isOwnSide: boolean;
+  /** Read out by screen readers, for which the bubble's side and colour do not identify the sender. */
+  senderName: string;
+}
+
+export function MessageBubble({ message, isOwnSide, senderName }: MessageBubbleProps) {
+  const { className, color } = getAppearance(message, isOwnSide);
+  return (
+    <View className={clsx('gap-1', isOwnSide ? 'items-end' : 'items-start')}>
+      {message.shiftId !== null && <ShiftAttachment shiftId={message.shiftId} />}
+      <View
+        className={clsx(
+          'max-w-[85%] rounded-card border px-3.5 py-2.5',
+          isOwnSide ? 'rounded-br-md' : 'rounded-bl-md',
+          className,
+        )}
+      >
+        <AppText selectable color={color} accessibilityHint={`From ${senderName}`}>
+          {message.text || REMOVED_MESSAGE_TEXT}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+export function MessageCaption({
+  message: { status, sentAt },
+  isOwnSide,
+  isFromColleague,
+}: Omit<MessageBubbleProps, 'senderName'> & { isFromColleague: boolean }) {
+  const isSending = status === 'sending';
+  return (
+    <View className={clsx('flex-row items-center gap-1 px-1 pb-2', isOwnSide && 'justify-end')}>
+      <AppText variant="caption" color="textMuted">
+        {isFromColleague && 'A colleague · '}
+        {isSending ? 'Sending…' : getLondonTime(sentAt)}
+      </AppText>
+      {isOwnSide && <Icon icon={isSending ? Clock : Check} size={14} color="textMuted" />}
+    </View>
+  );
+}
+
+interface FailedMessageActionsProps {
+  canRetry: boolean;
+  onRetry: () => void;
+  onDiscard: () => void;
+}
+
+export function FailedMessageActions({ canRetry, onRetry, onDiscard }: FailedMessageActionsProps) {
+  return (
+    <View className="flex-row items-center gap-1 pb-2 pt-1">
+      <View className="flex-1">
+        <FieldError message="Not sent" />
+      </View>
+      <Button label="Discard" variant="text" isCompact onPress={onDiscard} />
+      <Button
+        label="Retry"
+        icon={RotateCw}
+        variant="secondary"
+        isCompact
+        isDisabled={!canRetry}
+        onPress={onRetry}
+      />
+    </View>
+  );
+}

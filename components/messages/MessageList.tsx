@@ -1,0 +1,125 @@
+import { useState, type Ref } from 'react';
+import { ActivityIndicator, FlatList, View } from 'react-native';
+
+import { MINUTE_MS } from '../../domain/durations';
+import { formatRelativeDate } from '../../domain/format-dates';
+import { getLondonDate } from '../../domain/london-time';
+import type { Thread } from '../../domain/models/thread';
+import { getCounterpartName, isFromOwnSide, isThreadClosed } from '../../domain/threads';
+import { useIsOnline } from '../../hooks/use-connectivity';
+import type { PagedData } from '../../hooks/use-live-query';
+import { useSendMessage, type ThreadMessage } from '../../hooks/use-messages';
+import { useToday } from '../../hooks/use-now';
+import { useUser } from '../../hooks/use-session';
+import { useColors } from '../../lib/theme';
+import { removeOutboxEntry } from '../../stores/message-store';
+import { Badge } from '../shared/Badge';
+import { ConfirmDialog } from '../shared/ConfirmDialog';
+import { FailedMessageActions, MessageBubble, MessageCaption } from './MessageBubble';
+
+const GROUP_INTERVAL_MS = 5 * MINUTE_MS;
+/** A new message scrolls into view only while the list is within 80 points of its newest end. */
+const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
+
+function isSameDay(first: ThreadMessage, second: ThreadMessage): boolean {
+  return getLondonDate(first.sentAt) === getLondonDate(second.sentAt);
+}
+
+/** Consecutive messages from one sender share the caption of the newest. */
+function isSameGroup(message: ThreadMessage, newer: ThreadMessage): boolean {
+  return (
+    message.senderId === newer.senderId &&
+    message.status === newer.status &&
+    newer.sentAt - message.sentAt < GROUP_INTERVAL_MS &&
+    isSameDay(message, newer)
+  );
+}
+
+interface MessageListProps {
+  thread: Thread;
+  messages: PagedData<ThreadMessage>;
+  ref: Ref<FlatList<ThreadMessage>>;
+}
+
+/** An inverted list, so that the newest message stays above the composer and older pages add no jump. */
+export function MessageList({ thread, messages, ref }: MessageListProps) {
+  const { data = [], hasMore, loadMore, isSynced } = messages;
+  const userId = useUser().id;
+  const today = useToday();
+  const colors = useColors();
+  const isOnline = useIsOnline();
+  const sendMessage = useSendMessage(thread.id);
+  const [discardedId, setDiscardedId] = useState<string | null>(null);
+
+  function renderMessage({ item: message, index }: { item: ThreadMessage; index: number }) {
+    const newer = data[index - 1];
+    const older = data[index + 1];
+    const isOwnSide = isFromOwnSide(thread, message.senderId, userId);
+    const isFromColleague = isOwnSide && message.senderId !== userId;
+    const ownSideName = isFromColleague ? 'a colleague' : 'you';
+    const hasFailed = message.status === 'failed';
+    return (
+      <View className="gap-1 px-4 pb-1">
+        {!(older && isSameDay(message, older)) && (
+          <View accessible role="heading" className="items-center py-2">
+            <Badge label={formatRelativeDate(getLondonDate(message.sentAt), today)} />
+          </View>
+        )}
+        <MessageBubble
+          message={message}
+          isOwnSide={isOwnSide}
+          senderName={isOwnSide ? ownSideName : getCounterpartName(thread, userId)}
+        />
+        {hasFailed && (
+          <FailedMessageActions
+            // Until the server has answered, the message may turn out to be delivered already.
+            canRetry={isOnline && isSynced && !isThreadClosed(thread)}
+            onRetry={() => sendMessage(message, message.outboxId)}
+            onDiscard={() => setDiscardedId(message.outboxId)}
+          />
+        )}
+        {!hasFailed && !(newer && isSameGroup(message, newer)) && (
+          <MessageCaption message={message} isOwnSide={isOwnSide} isFromColleague={isFromColleague} />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <FlatList
+        ref={ref}
+        inverted
+        aria-label="Conversation"
+        tabIndex={0}
+        data={data}
+        renderItem={renderMessage}
+        initialNumToRender={15}
+        onEndReached={loadMore}
+        onEndReachedThreshold={0.5}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingVertical: 8 }}
+        ListFooterComponent={
+          hasMore && isOnline ? (
+            <ActivityIndicator aria-label="Loading older messages" color={colors.brandText} />
+          ) : null
+        }
+      />
+      {discardedId !== null && (
+        <ConfirmDialog
+          title="Discard this message?"
+          message="It hasn’t been sent."
+          confirmLabel="Discard message"
+          cancelLabel="Keep it"
+          isDestructive
+          onCancel={() => setDiscardedId(null)}
+          onConfirm={() => {
+            removeOutboxEntry(discardedId);
+            setDiscardedId(null);
+          }}
+        />
+      )}
+    </>
+  );
+}

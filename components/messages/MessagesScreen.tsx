@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+
+import { useUser } from '../../hooks/use-session';
+import { useBookingThreads, useUnreadCounts } from '../../hooks/use-threads';
+import { getStartPath } from '../../lib/routes';
+import { Button } from '../shared/Button';
+import { Card } from '../shared/Card';
+import { EmptyState } from '../shared/EmptyState';
+import { LiveList } from '../shared/LiveList';
+import { Screen } from '../shared/Screen';
+import { SectionHeading } from '../shared/SectionHeading';
+import { TabHeader } from '../shared/TabHeader';
+import { SupportCard } from './SupportCard';
+import { ThreadRow } from './ThreadRow';
+
+const EMPTY_STATE_TEXT = {
+  chef: { description: 'Once a venue hires you, you can message them here.', action: 'Find a job' },
+  client: { description: 'Once you hire a chef, you can message them here.', action: 'Go to bookings' },
+};
+
+export function MessagesScreen() {
+  const user = useUser();
+  const threads = useBookingThreads();
+  const unreadCounts = useUnreadCounts();
+  const isChef = user.role === 'chef';
+  const { description, action } = isChef ? EMPTY_STATE_TEXT.chef : EMPTY_STATE_TEXT.client;
+  return (
+    <Screen header={<TabHeader title="Messages" />}>
+      <LiveList
+        list={threads}
+        header={
+          <>
+            <SupportCard />
+            {Boolean(threads.data?.length) && (
+              <SectionHeading title={isChef ? 'Your venues' : 'Your chefs'} />
+            )}
+          </>
+        }
+        emptyState={
+          <EmptyState icon={MessageCircle} title="No messages" description={description}>
+            <Button label={action} variant="secondary" onPress={() => router.navigate(getStartPath(user))} />
+          </EmptyState>
+        }
+        renderItem={(thread) => (
+          <Card isFlush>
+            <ThreadRow thread={thread} unreadCount={unreadCounts.get(thread.id)} />
+          </Card>
+        )}
+      />
+    </Screen>
+  );
+}

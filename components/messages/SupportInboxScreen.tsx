@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import { View } from 'react-native';
+
+import { useSupportInbox, useUnreadCounts } from '../../hooks/use-threads';
+import { Button } from '../shared/Button';
+import { Card } from '../shared/Card';
+import { EmptyState } from '../shared/EmptyState';
+import { LiveList } from '../shared/LiveList';
+import { Screen } from '../shared/Screen';
+import { SectionHeading } from '../shared/SectionHeading';
+import { TabHeader } from '../shared/TabHeader';
+import { ThreadRow } from './ThreadRow';
+
+export function SupportInboxScreen() {
+  const inbox = useSupportInbox();
+  const unreadCounts = useUnreadCounts();
+  return (
+    <Screen header={<TabHeader title="Support" />}>
+      <LiveList
+        list={inbox}
+        emptyState={
+          <EmptyState
+            icon={LifeBuoy}
+            title="No messages"
+            description="When a chef or client writes to the team, it appears here."
+          >
+            <Button
+              label="Verify chefs"
+              variant="secondary"
+              onPress={() => router.navigate('/staff/verify')}
+            />
+          </EmptyState>
+        }
+        renderItem={(thread, index) => {
+          const isUnanswered = thread.supportStatus === 'unanswered';
+          const isFirstOfSection = inbox.data?.[index - 1]?.supportStatus !== thread.supportStatus;
+          return (
+            <View className="gap-3">
+              {isFirstOfSection && (
+                <SectionHeading title={isUnanswered ? 'Waiting for a reply' : 'Answered'} />
+              )}
+              <Card isFlush>
+                {/* Once a colleague has answered, the thread needs nobody else's attention. */}
+                <ThreadRow thread={thread} unreadCount={isUnanswered ? unreadCounts.get(thread.id) : 0} />
+              </Card>
+            </View>
+          );
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Phone from 'lucide-react-native/icons/phone';
+
+import type { Thread } from '../../domain/models/thread';
+import { getCounterpartName } from '../../domain/threads';
+import { useLiveDocument } from '../../hooks/use-live-document';
+import { useUser } from '../../hooks/use-session';
+import { useGateways } from '../../lib/gateways/context';
+import { getNotificationPath } from '../../lib/routes';
+import { IconButton } from '../shared/IconButton';
+import { ScreenHeader } from '../shared/ScreenHeader';
+import { callNumber } from './call-number';
+import { getThreadSubtitle } from './thread-text';
+
+function CallParticipantButton({ thread }: { thread: Thread }) {
+  const name = getCounterpartName(thread, useUser().id);
+  const phone = useLiveDocument('users', thread.participantIds[0] ?? null).data?.phone;
+  if (!phone) return null;
+  return <IconButton icon={Phone} label={`Call ${name}`} onPress={() => callNumber(phone)} />;
+}
+
+function ThreadAction({ thread }: { thread: Thread }) {
+  const { role } = useUser();
+  const { supportPhone } = useGateways();
+  const { bookingId } = thread;
+  if (bookingId !== null) {
+    const path = getNotificationPath({ screen: role === 'chef' ? 'job' : 'booking', bookingId });
+    return <IconButton icon={CalendarDays} label="View booking" onPress={() => router.push(path)} />;
+  }
+  if (role === 'recruiter') return <CallParticipantButton thread={thread} />;
+  return <IconButton icon={Phone} label="Call us" onPress={() => callNumber(supportPhone)} />;
+}
+
+export function ThreadHeader({ thread }: { thread: Thread }) {
+  const { id, role } = useUser();
+  return (
+    <ScreenHeader
+      title={getCounterpartName(thread, id)}
+      subtitle={getThreadSubtitle(thread, role)}
+      action={<ThreadAction thread={thread} />}
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import { router } from 'expo-router';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import { View } from 'react-native';
+
+import { formatDate } from '../../domain/format-dates';
+import { countDaysBetween } from '../../domain/calendar';
+import { getLondonDate, getLondonTime } from '../../domain/london-time';
+import type { Thread } from '../../domain/models/thread';
+import { getCounterpartName, isThreadClosed } from '../../domain/threads';
+import { useToday } from '../../hooks/use-now';
+import { useUser } from '../../hooks/use-session';
+import { useMessageStore } from '../../stores/message-store';
+import { AppText } from '../shared/AppText';
+import { Avatar } from '../shared/Avatar';
+import { CountBadge } from '../shared/CountBadge';
+import { IconTile } from '../shared/IconTile';
+import { SpringPressable } from '../shared/SpringPressable';
+import { VenueTile } from '../shared/VenueTile';
+import { getThreadSubtitle, REMOVED_MESSAGE_TEXT } from './thread-text';
+
+function formatActivityTime(instant: number, today: string): string {
+  const date = getLondonDate(instant);
+  if (date === today) return getLondonTime(instant);
+  return formatDate(date, countDaysBetween(date, today) < 7 ? 'EEE' : 'd MMM');
+}
+
+function formatLastMessage(thread: Thread, userId: string): string {
+  if (isThreadClosed(thread)) return 'This account has been closed';
+  if (!thread.lastMessage) return thread.kind === 'support' ? 'Ask us anything' : 'Say hello';
+  const { senderId, text } = thread.lastMessage;
+  return `${senderId === userId ? 'You: ' : ''}${text || REMOVED_MESSAGE_TEXT}`;
+}
+
+/** Returns what the user has left unsent in the thread, or null. */
+function useUnsentPreview(threadId: string): string | null {
+  return useMessageStore(({ drafts, outbox }) => {
+    const failedEntry = outbox.find((entry) => entry.threadId === threadId && entry.status === 'failed');
+    if (failedEntry) return `Not sent: ${failedEntry.text}`;
+    const draft = drafts[threadId];
+    return draft ? `Draft: ${draft.text}` : null;
+  });
+}
+
+function CounterpartPicture({ thread }: { thread: Thread }) {
+  const { id, role } = useUser();
+  if (thread.kind === 'support' && role !== 'recruiter')
+    return <IconTile icon={LifeBuoy} tone="brand" isLarge />;
+  if (thread.venueType && role === 'chef') return <VenueTile type={thread.venueType} />;
+  return <Avatar name={getCounterpartName(thread, id)} />;
+}
+
+/** The content of a flush `Card`. */
+export function ThreadRow({ thread, unreadCount = 0 }: { thread: Thread; unreadCount?: number }) {
+  const user = useUser();
+  const today = useToday();
+  const unsentPreview = useUnsentPreview(thread.id);
+  const isUnread = unreadCount > 0;
+  const name = getCounterpartName(thread, user.id);
+  const subtitle = getThreadSubtitle(thread, user.role);
+  const preview = unsentPreview ?? formatLastMessage(thread, user.id);
+  const storedPreviewColor = isUnread ? 'textPrimary' : 'textSecondary';
+  return (
+    <SpringPressable
+      aria-label={`${name}${isUnread ? `, ${unreadCount} unread` : ''}. ${subtitle}. ${preview}`}
+      onPress={() => router.push(`/thread/${thread.id}`)}
+      pressedScale={0.98}
+      className="flex-row items-center gap-3 p-4"
+    >
+      <CounterpartPicture thread={thread} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-center gap-2">
+          <AppText variant="subheading" numberOfLines={1} className="flex-1">
+            {name}
+          </AppText>
+          {thread.lastMessage && (
+            <AppText
+              variant={isUnread ? 'captionStrong' : 'caption'}
+              color={isUnread ? 'brandText' : 'textMuted'}
+            >
+              {formatActivityTime(thread.updatedAt, today)}
+            </AppText>
+          )}
+        </View>
+        <AppText variant="caption" color="textMuted" numberOfLines={1}>
+          {subtitle}
+        </AppText>
+        <View className="flex-row items-center gap-2">
+          <AppText
+            variant={isUnread ? 'button' : 'body'}
+            color={unsentPreview === null ? storedPreviewColor : 'brandText'}
+            numberOfLines={1}
+            className="flex-1"
+          >
+            {preview}
+          </AppText>
+          <CountBadge count={unreadCount} />
+        </View>
+      </View>
+    </SpringPressable>
+  );
+}
