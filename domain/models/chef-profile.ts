@@ -1,7 +1,11 @@
+import { formatShortName } from '../format-text';
 import { calculateBoundingBox, type BoundingBox } from '../geo';
 import { getLevelRank, type ChefLevel } from '../levels';
+import { getLondonDate } from '../london-time';
 import type { MatchPreferences } from '../matching';
 import type { WorkType } from '../work-types';
+import type { LearningModule } from './learning';
+import type { Rating } from './rating';
 
 export type Verification = 'none' | 'pending' | 'verified' | 'rejected';
 
@@ -63,5 +67,32 @@ export function deriveMatchFields(
   return {
     levelRank: getLevelRank(preferences.level),
     ...calculateBoundingBox(preferences, preferences.radiusKm),
+  };
+}
+
+/** Every client can read the result, so each field is listed and none is spread from a source. */
+export function buildPublicChefProfile(
+  profile: ChefProfile,
+  recentRatings: Rating[],
+  completedModules: LearningModule[],
+): PublicChefProfile {
+  return {
+    id: profile.id,
+    chefName: formatShortName(profile.fullName),
+    level: profile.level,
+    cuisines: profile.cuisines,
+    skills: profile.skills,
+    isVerified: profile.verification === 'verified',
+    hasFoodHygieneCertificate: profile.foodHygieneDocumentId !== null,
+    ratingAvg: profile.ratingAvg,
+    ratingCount: profile.ratingCount,
+    shiftsCompleted: profile.shiftsCompleted,
+    recentReviews: recentRatings.map(({ performance, punctuality, comment, createdAt }) => ({
+      performance,
+      punctuality,
+      comment,
+      month: getLondonDate(createdAt).slice(0, 'YYYY-MM'.length),
+    })),
+    completedModules: completedModules.map(({ id, title }) => ({ id, title })),
   };
 }

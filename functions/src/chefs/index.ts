@@ -1,3 +1,51 @@
+import {
+  approveChefContract,
+  completeChefSetupContract,
+  rejectChefContract,
+  removeCertificateContract,
+  resubmitProfileContract,
+  updateBankDetailsContract,
+  updateExperienceContract,
+  updatePersonalDetailsContract,
+  uploadDocumentContract,
+} from '../../../domain/callables/chefs';
+import type { ChefProfile } from '../../../domain/models/chef-profile';
+import type { ModuleCompletion } from '../../../domain/models/learning';
+import { bindCallable } from '../core/callable';
 import type { Feature } from '../core/feature';
+import { bindCreateTrigger, bindWriteTrigger } from '../core/trigger';
+import { approveChef } from './approve-chef';
+import { completeChefSetup } from './complete-chef-setup';
+import { refreshPublicChefProfile } from './public-profile';
+import { rejectChef } from './reject-chef';
+import { removeCertificate } from './remove-certificate';
+import { resubmitProfile } from './resubmit-profile';
+import { syncChefName } from './sync-chef-name';
+import { updateBankDetails } from './update-bank-details';
+import { updateExperience } from './update-experience';
+import { updatePersonalDetails } from './update-personal-details';
+import { uploadDocument } from './upload-document';
 
-export const chefsFeature: Feature = {};
+export const chefsFeature: Feature = {
+  callables: [
+    bindCallable(completeChefSetupContract, completeChefSetup),
+    bindCallable(updatePersonalDetailsContract, updatePersonalDetails),
+    bindCallable(updateExperienceContract, updateExperience),
+    bindCallable(updateBankDetailsContract, updateBankDetails),
+    bindCallable(uploadDocumentContract, uploadDocument),
+    bindCallable(removeCertificateContract, removeCertificate),
+    bindCallable(resubmitProfileContract, resubmitProfile),
+    bindCallable(approveChefContract, approveChef),
+    bindCallable(rejectChefContract, rejectChef),
+  ],
+  triggers: [
+    bindWriteTrigger<ChefProfile>('syncChefProfile', 'chefProfiles/{chefId}', async (change, context) => {
+      const profile = change.after ?? change.before;
+      if (profile) await refreshPublicChefProfile(context, profile.id);
+      await syncChefName(change, context);
+    }),
+    bindCreateTrigger<ModuleCompletion>('addModuleBadge', 'completions/{completionId}', ({ data }, context) =>
+      refreshPublicChefProfile(context, data.chefId),
+    ),
+  ],
+};

@@ -1,0 +1,18 @@
+import type { CallerContext } from '../core/context';
+import { getCollection } from '../core/firestore';
+import { listRecruiterIds } from '../notifications/add-notification';
+import { readProfile, saveProfileChanges } from './profile-store';
+
+/** The `syncChefProfile` trigger updates the copies of a changed name. */
+export async function updatePersonalDetails(
+  { fullName, phone }: { fullName: string; phone: string },
+  context: CallerContext,
+): Promise<void> {
+  const { db, caller } = context;
+  const recruiterIds = await listRecruiterIds(context);
+  await db.runTransaction(async (transaction) => {
+    const profile = await readProfile(transaction, context, caller.id);
+    saveProfileChanges(transaction, context, profile, { fullName }, recruiterIds);
+    transaction.update(getCollection(db, 'users').doc(caller.id), { phone });
+  });
+}

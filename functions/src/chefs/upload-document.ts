@@ -1,0 +1,36 @@
+import type * as z from 'zod';
+
+import type { uploadDocumentContract } from '../../../domain/callables/chefs';
+import { DOCUMENT_ID_FIELDS } from '../../../domain/models/chef-document';
+import type { CallerContext } from '../core/context';
+import { getCollection } from '../core/firestore';
+import { requireOwner } from '../core/refusal';
+import { listRecruiterIds } from '../notifications/add-notification';
+import { addDocument, decodeJpeg, deleteDocument } from './document-store';
+import { readProfile, saveProfileChanges } from './profile-store';
+
+/** The replaced document is deleted, unless staff approved it: it is then the evidence of that check. */
+export async function uploadDocument(
+  { kind, photo: { documentId, jpegBase64 } }: z.output<typeof uploadDocumentContract.schema>,
+  context: CallerContext,
+): Promise<void> {
+  const { db, caller } = context;
+  const documents = getCollection(db, 'documents');
+  const idFieldName = DOCUMENT_ID_FIELDS[kind];
+  const jpegBytes = decodeJpeg(jpegBase64);
+  const recruiterIds = await listRecruiterIds(context);
+
+  await db.runTransaction(async (transaction) => {
+    const existingDocument = (await transaction.get(documents.doc(documentId))).data();
+    if (existingDocument) return requireOwner(existingDocument.chefId, caller);
+
+    const profile = await readProfile(transaction, context, caller.id);
+    const replacedId = profile[idFieldName];
+    if (replacedId !== null) {
+      const replacedDocument = (await transaction.get(documents.doc(replacedId))).data();
+      if (!replacedDocument?.approval) deleteDocument(transaction, context, replacedId);
+    }
+    addDocument(transaction, context, { id: documentId, chefId: caller.id, kind, jpegBytes });
+    saveProfileChanges(transaction, context, profile, { [idFieldName]: documentId }, recruiterIds);
+  });
+}
