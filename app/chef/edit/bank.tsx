@@ -1,0 +1,1 @@
+export { EditBankDetailsScreen as default } from '../../../components/profile/EditBankDetailsScreen';

@@ -1,0 +1,1 @@
+export { EditCertificateScreen as default } from '../../../components/profile/EditCertificateScreen';

@@ -1,0 +1,1 @@
+export { EditPersonalDetailsScreen as default } from '../../../components/profile/EditPersonalDetailsScreen';

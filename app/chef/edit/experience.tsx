@@ -1,0 +1,1 @@
+export { EditExperienceScreen as default } from '../../../components/profile/EditExperienceScreen';

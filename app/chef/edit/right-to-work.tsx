@@ -1,0 +1,1 @@
+export { EditRightToWorkScreen as default } from '../../../components/profile/EditRightToWorkScreen';

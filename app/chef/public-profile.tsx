@@ -1,0 +1,1 @@
+export { PublicProfilePreviewScreen as default } from '../../components/profile/PublicProfilePreviewScreen';

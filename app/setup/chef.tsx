@@ -1,0 +1,1 @@
+export { ChefSetupScreen as default } from '../../components/profile/ChefSetupScreen';

@@ -1,0 +1,1 @@
+export { VerificationQueueScreen as default } from '../../../components/verification/VerificationQueueScreen';

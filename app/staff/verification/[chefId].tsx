@@ -1,0 +1,1 @@
+export { ChefReviewScreen as default } from '../../../components/verification/ChefReviewScreen';

@@ -1,0 +1,79 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { View } from 'react-native';
+import * as z from 'zod';
+
+import { createTagField, type ExperienceInput } from '../../domain/callables/chefs';
+import { removeDuplicateTags } from '../../domain/chef-tags';
+import { useSchemaForm } from '../../hooks/use-schema-form';
+import { Button } from '../shared/Button';
+import { Card } from '../shared/Card';
+import { Chip } from '../shared/Chip';
+import { ChipMultiSelect } from '../shared/ChipSelect';
+import { FieldError } from '../shared/Field';
+import { FormTextField } from '../shared/FormTextField';
+import { Sheet } from '../shared/Sheet';
+
+interface NewTagSheetProps {
+  noun: string;
+  onAdd: (tag: string) => void;
+  onClose: () => void;
+}
+
+function NewTagSheet({ noun, onAdd, onClose }: NewTagSheetProps) {
+  const { control, handleSubmit } = useSchemaForm(z.object({ tag: createTagField(noun) }), { tag: '' });
+  const submitTag = handleSubmit(({ tag }) => onAdd(tag.trim()));
+  return (
+    <Sheet title={`Add a ${noun}`} onClose={onClose} footer={<Button label="Add" onPress={submitTag} />}>
+      <FormTextField
+        control={control}
+        name="tag"
+        label={`Your ${noun}`}
+        autoFocus
+        returnKeyType="done"
+        onSubmitEditing={() => void submitTag()}
+      />
+    </Sheet>
+  );
+}
+
+interface TagPickerProps {
+  control: Control<ExperienceInput>;
+  name: 'cuisines' | 'skills';
+  label: string;
+  /** The singular of `label`, in lower case. */
+  noun: string;
+  suggestions: string[];
+}
+
+export function TagPicker({ control, name, label, noun, suggestions }: TagPickerProps) {
+  const { field, fieldState } = useController({ control, name });
+  // A custom tag stays an option when it is deselected, so that one tap restores it.
+  const [options, setOptions] = useState(() => [...new Set([...suggestions, ...field.value])]);
+  const [isAdding, setIsAdding] = useState(false);
+
+  function addTag(text: string) {
+    const tag = options.find((option) => option.toLowerCase() === text.toLowerCase()) ?? text;
+    setOptions(removeDuplicateTags([...options, tag]));
+    field.onChange(removeDuplicateTags([...field.value, tag]));
+    setIsAdding(false);
+  }
+
+  return (
+    <Card label={label}>
+      <ChipMultiSelect
+        label={label}
+        options={options}
+        getLabel={String}
+        values={field.value}
+        onChange={field.onChange}
+      />
+      <View className="-mb-1 -mt-2 items-start">
+        <Chip label={`Add a ${noun}`} icon={Plus} onPress={() => setIsAdding(true)} />
+      </View>
+      <FieldError message={fieldState.error?.message} />
+      {isAdding && <NewTagSheet noun={noun} onAdd={addTag} onClose={() => setIsAdding(false)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+
+import { formatInstant } from '../../domain/format-dates';
+import type { ChefProfile } from '../../domain/models/chef-profile';
+import { useNow } from '../../hooks/use-now';
+import { useResubmitProfile } from '../../hooks/use-profile-changes';
+import { AppText } from '../shared/AppText';
+import { Button } from '../shared/Button';
+import { Card } from '../shared/Card';
+import { DetailRow } from '../shared/DetailRow';
+import { Notice } from '../shared/Notice';
+import { ProgressSteps } from '../shared/ProgressSteps';
+
+function PendingCard({ submittedAt }: { submittedAt: number }) {
+  const now = useNow();
+  return (
+    <Card label="Verification">
+      <ProgressSteps label="Verification, 1 of 3 steps done" completedCount={1} totalCount={3} />
+      <DetailRow
+        icon={Check}
+        tone="success"
+        title="Profile sent"
+        description={formatInstant(submittedAt, now)}
+      />
+      <DetailRow
+        icon={Hourglass}
+        tone="warning"
+        title="Our team is checking it"
+        description="We check your name, level and right to work."
+      />
+      <DetailRow icon={Briefcase} title="Apply for jobs" description="We’ll tell you as soon as you can." />
+    </Card>
+  );
+}
+
+function RejectedCard({ rejectReason }: { rejectReason: string | null }) {
+  const resubmitProfile = useResubmitProfile();
+  return (
+    <Card label="Verification">
+      <Notice
+        tone="danger"
+        icon={CircleAlert}
+        title="We couldn’t verify you yet"
+        description={rejectReason ?? undefined}
+      />
+      <AppText variant="caption" color="textSecondary">
+        Replace your document or correct your details below, then send your profile again.
+      </AppText>
+      <Button
+        label="Replace document"
+        variant="secondary"
+        isCompact
+        onPress={() => router.push('/chef/edit/right-to-work')}
+      />
+      <Button
+        label="Resubmit for verification"
+        offlineLabel="Can’t resubmit offline"
+        isCompact
+        isLoading={resubmitProfile.isPending}
+        onPress={() => resubmitProfile.mutate({})}
+      />
+    </Card>
+  );
+}
+
+/** Renders nothing for a verified chef. */
+export function VerificationCard({ profile }: { profile: ChefProfile }) {
+  if (profile.verification === 'pending') return <PendingCard submittedAt={profile.submittedAt} />;
+  if (profile.verification === 'rejected') return <RejectedCard rejectReason={profile.rejectReason} />;
+  return null;
+}

@@ -1,0 +1,109 @@
+import { useLocalSearchParams } from 'expo-router';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Landmark from 'lucide-react-native/icons/landmark';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Phone from 'lucide-react-native/icons/phone';
+import User from 'lucide-react-native/icons/user';
+
+import { formatInstant } from '../../domain/format-dates';
+import { formatPhoneNumber } from '../../domain/format-phone';
+import {
+  DOCUMENT_ID_FIELDS,
+  DOCUMENT_KIND_LABELS,
+  type DocumentKind,
+} from '../../domain/models/chef-document';
+import type { ChefProfile } from '../../domain/models/chef-profile';
+import { useLiveDocument } from '../../hooks/use-live-document';
+import { useNow } from '../../hooks/use-now';
+import { openDialer } from '../../lib/external-links';
+import { ChefSummary } from '../profile/ChefSummary';
+import { DocumentPhoto } from '../profile/DocumentPhoto';
+import { ExperienceCard } from '../profile/ExperienceCard';
+import { formatTravelArea, formatWorkTerms } from '../profile/format-preferences';
+import { Card } from '../shared/Card';
+import { DetailRow } from '../shared/DetailRow';
+import { DocumentState } from '../shared/DocumentState';
+import { IconButton } from '../shared/IconButton';
+import { Notice } from '../shared/Notice';
+import { Screen } from '../shared/Screen';
+import { ScreenHeader } from '../shared/ScreenHeader';
+import { ScrollContent } from '../shared/ScrollContent';
+import { DecisionActions } from './DecisionActions';
+import { ZoomablePhoto } from './ZoomablePhoto';
+
+const TITLE = 'Review chef';
+
+function DocumentCard({ profile, kind }: { profile: ChefProfile; kind: DocumentKind }) {
+  const documentId = profile[DOCUMENT_ID_FIELDS[kind]];
+  if (documentId === null) return null;
+  const label = DOCUMENT_KIND_LABELS[kind];
+  return (
+    <Card label={label}>
+      <DocumentPhoto documentId={documentId} label={`${label}, photo`} Viewer={ZoomablePhoto} />
+    </Card>
+  );
+}
+
+function DetailsCard({ profile }: { profile: ChefProfile }) {
+  const user = useLiveDocument('users', profile.id).data;
+  const phone = user?.phone;
+  return (
+    <Card label="Details">
+      {phone && (
+        <DetailRow
+          icon={User}
+          title={formatPhoneNumber(phone)}
+          description={user.email}
+          trailing={
+            <IconButton
+              icon={Phone}
+              label={`Call ${profile.fullName}`}
+              onPress={() => void openDialer(phone)}
+            />
+          }
+        />
+      )}
+      <DetailRow icon={MapPin} title="Travels" description={formatTravelArea(profile)} />
+      <DetailRow icon={Briefcase} title="Looking for" description={formatWorkTerms(profile)} />
+      <DetailRow
+        icon={Landmark}
+        title="Bank account"
+        description={`Ending ${profile.bankAccountLastDigits}`}
+      />
+    </Card>
+  );
+}
+
+export function ChefReviewScreen() {
+  const { chefId } = useLocalSearchParams<{ chefId: string }>();
+  const live = useLiveDocument('chefProfiles', chefId);
+  const now = useNow();
+  const profile = live.data;
+  if (!profile) return <DocumentState title={TITLE} live={live} />;
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={TITLE} subtitle={`Submitted: ${formatInstant(profile.submittedAt, now)}`} />
+      }
+      footer={<DecisionActions key={chefId} profile={profile} />}
+    >
+      <ScrollContent>
+        <ChefSummary name={profile.fullName} level={profile.level} verification={profile.verification}>
+          {profile.rejectReason !== null && (
+            <Notice
+              tone="danger"
+              icon={CircleAlert}
+              title="Reason given"
+              description={profile.rejectReason}
+            />
+          )}
+        </ChefSummary>
+        <DocumentCard profile={profile} kind="right_to_work" />
+        <DetailsCard profile={profile} />
+        <ExperienceCard skills={profile.skills} cuisines={profile.cuisines} />
+        <DocumentCard profile={profile} kind="food_hygiene" />
+      </ScrollContent>
+    </Screen>
+  );
+}

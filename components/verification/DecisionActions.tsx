@@ -1,0 +1,109 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { rejectReasonField } from '../../domain/callables/chefs';
+import { LEVEL_LABELS } from '../../domain/levels';
+import type { ChefProfile } from '../../domain/models/chef-profile';
+import { hasChangedSinceReview, pickReviewedProfile } from '../../domain/verification';
+import { useDocumentPhoto } from '../../hooks/use-document-photo';
+import { useApproveChef, useRejectChef } from '../../hooks/use-verification';
+import { Button } from '../shared/Button';
+import { ConfirmDialog } from '../shared/ConfirmDialog';
+import { Notice } from '../shared/Notice';
+import { ReasonSheet } from '../shared/ReasonSheet';
+import { navigateBack } from '../shared/ScreenHeader';
+
+type Prompt = 'approve' | 'reject' | null;
+
+/**
+ * A decision names the version of the profile that the recruiter opened. The screen is live, so a
+ * later change has to be acknowledged before a decision can name it.
+ */
+export function DecisionActions({ profile }: { profile: ChefProfile }) {
+  const [reviewed, setReviewed] = useState(() => pickReviewedProfile(profile));
+  const [prompt, setPrompt] = useState<Prompt>(null);
+  const hasPhotoLoaded = useDocumentPhoto(profile.rightToWorkDocumentId).isSuccess;
+  const approveChef = useApproveChef();
+  const rejectChef = useRejectChef();
+  const request = { chefId: profile.id, reviewed };
+
+  function showPrompt(nextPrompt: Prompt) {
+    approveChef.reset();
+    rejectChef.reset();
+    setPrompt(nextPrompt);
+  }
+
+  function renderActions() {
+    if (profile.verification !== 'pending') {
+      return <Button label="Back to the queue" variant="secondary" onPress={navigateBack} />;
+    }
+    if (hasChangedSinceReview(profile, reviewed)) {
+      return (
+        <Notice
+          tone="warning"
+          icon={CircleAlert}
+          title="This profile has just changed"
+          description="Check the name, level and document again."
+        >
+          <Button
+            label="I’ve checked it again"
+            variant="secondary"
+            isCompact
+            onPress={() => setReviewed(pickReviewedProfile(profile))}
+          />
+        </Notice>
+      );
+    }
+    return (
+      <View className="flex-row gap-2">
+        <Button
+          label="Reject"
+          offlineLabel="Can’t reject offline"
+          variant="secondary"
+          className="flex-1"
+          onPress={() => showPrompt('reject')}
+        />
+        <Button
+          label="Approve"
+          offlineLabel="Can’t approve offline"
+          className="flex-1"
+          isDisabled={!hasPhotoLoaded}
+          onPress={() => showPrompt('approve')}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <>
+      {renderActions()}
+      {prompt === 'approve' && (
+        <ConfirmDialog
+          title="Approve this chef?"
+          message={`You confirm that the document shows ${reviewed.fullName}’s right to work in the UK. They can then apply for jobs up to ${LEVEL_LABELS[reviewed.level].toLowerCase()}.`}
+          confirmLabel="Approve chef"
+          offlineLabel="Can’t approve offline"
+          isLoading={approveChef.isPending}
+          errorMessage={approveChef.errorMessage}
+          onConfirm={() => approveChef.mutate(request, { onSuccess: navigateBack })}
+          onCancel={() => setPrompt(null)}
+        />
+      )}
+      {prompt === 'reject' && (
+        <ReasonSheet
+          title="Reject this chef"
+          description="The chef sees your reason and can resubmit, so say what they need to change."
+          reasonField={rejectReasonField}
+          placeholder="The photo is blurred. Please take it again in better light."
+          submitLabel="Reject chef"
+          offlineLabel="Can’t reject offline"
+          isSubmitting={rejectChef.isPending}
+          errorMessage={rejectChef.errorMessage}
+          onSubmit={(reason) => rejectChef.mutate({ ...request, reason }, { onSuccess: navigateBack })}
+          onClose={() => setPrompt(null)}
+        />
+      )}
+    </>
+  );
+}
