@@ -11,3 +11,7 @@ interface AppConfig {
 export function readAppConfig(): AppConfig {
   return Constants.expoConfig?.extra as AppConfig;
 }
+
+export function getAppVersion(): string | undefined {
+  return Constants.expoConfig?.version;
+}

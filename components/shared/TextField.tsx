@@ -11,6 +11,8 @@ export const INPUT_PRESETS = {
   email: { inputMode: 'email', autoComplete: 'email', autoCapitalize: 'none', autoCorrect: false },
   name: { autoComplete: 'name', autoCapitalize: 'words', autoCorrect: false },
   phone: { inputMode: 'tel', autoComplete: 'tel' },
+  street: { autoComplete: 'address-line1', autoCapitalize: 'words', autoCorrect: false },
+  town: { textContentType: 'addressCity', autoCapitalize: 'words', autoCorrect: false },
   postcode: { autoComplete: 'postal-code', autoCapitalize: 'characters', autoCorrect: false },
   money: { inputMode: 'decimal' },
 } satisfies Record<string, TextInputProps>;

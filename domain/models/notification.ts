@@ -35,6 +35,8 @@ export interface Notification {
   payload: NotificationPayload;
   /** The other user whose name or words the text contains. Deleting that account deletes this too. */
   subjectUserId: string | null;
+  /** The same, for a staff notification that names both a chef and a venue. */
+  secondSubjectUserId?: string;
   createdAt: number;
   readAt: number | null;
 }

@@ -1,3 +1,32 @@
+import {
+  completeClientSetupContract,
+  completeDeletionContract,
+  grantRecruiterContract,
+  removeRecruiterContract,
+  requestDeletionContract,
+  saveVenueContract,
+  updateBusinessContract,
+  withdrawDeletionContract,
+} from '../../../domain/callables/accounts';
+import { bindCallable } from '../core/callable';
 import type { Feature } from '../core/feature';
+import { completeClientSetup } from './complete-client-setup';
+import { completeDeletion } from './complete-deletion';
+import { requestDeletion, withdrawDeletion } from './deletion-request';
+import { grantRecruiter } from './grant-recruiter';
+import { removeRecruiter } from './remove-recruiter';
+import { saveVenue } from './save-venue';
+import { updateBusiness } from './update-business';
 
-export const accountsFeature: Feature = {};
+export const accountsFeature: Feature = {
+  callables: [
+    bindCallable(completeClientSetupContract, completeClientSetup),
+    bindCallable(updateBusinessContract, updateBusiness),
+    bindCallable(saveVenueContract, saveVenue),
+    bindCallable(grantRecruiterContract, grantRecruiter),
+    bindCallable(removeRecruiterContract, removeRecruiter),
+    bindCallable(requestDeletionContract, requestDeletion),
+    bindCallable(withdrawDeletionContract, withdrawDeletion),
+    bindCallable(completeDeletionContract, completeDeletion),
+  ],
+};

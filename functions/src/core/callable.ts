@@ -29,6 +29,9 @@ async function authorizeCaller(
   if (!caller || !roles.includes(caller.role)) {
     throw new RefusalError('forbidden', `User ${uid} has none of the roles: ${roles.join(', ')}`);
   }
+  if (caller.deletionStartedAt) {
+    throw new RefusalError('account_disabled', `The deletion of user ${uid} has started`);
+  }
   return caller;
 }
 

@@ -10,7 +10,8 @@ import { closeApplication, updateBooking } from './writes';
 /** The bookings of one page are closed concurrently. */
 const PAGE_SIZE = 20;
 
-function closeEndedBooking(context: ServerContext, bookingId: string): Promise<void> {
+/** Completes or expires one active booking, whatever its `endsAt`. */
+export function closeEndedBooking(context: ServerContext, bookingId: string): Promise<void> {
   return context.db.runTransaction(async (transaction) => {
     const booking = await readBooking(transaction, context, bookingId);
     if (!isBookingActive(booking)) return;

@@ -103,6 +103,7 @@ export function buildStaffNotification(
     ...content,
     id: getNotificationId(`staff_${eventName}`, application),
     payload: { screen: 'interviews' },
+    secondSubjectUserId: application.clientId,
   };
 }
 

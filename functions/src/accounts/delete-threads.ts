@@ -1,0 +1,62 @@
+import type { DocumentReference, Query } from 'firebase-admin/firestore';
+
+import type { Application } from '../../../domain/models/application';
+import { getBookingThreadId, getSupportThreadId, type Thread } from '../../../domain/models/thread';
+import type { ServerContext } from '../core/context';
+import { getCollection, iteratePages } from '../core/firestore';
+import { deleteInPages } from './batch-writes';
+
+interface DeletedParticipant {
+  userId: string;
+  /** The name that the other participant sees from now on. */
+  replacementName: string;
+}
+
+/** Closing comes first, because the rules and the delivery trigger then refuse further messages. */
+async function closeAndEmptyThread(
+  reference: DocumentReference<Thread>,
+  { userId, replacementName }: DeletedParticipant,
+  { db }: ServerContext,
+): Promise<void> {
+  const hasThread = await db.runTransaction(async (transaction) => {
+    const thread = (await transaction.get(reference)).data();
+    if (!thread) return false;
+    const participantIds = thread.participantIds.filter((id) => id !== userId);
+    const participantNames = { ...thread.participantNames, [userId]: replacementName };
+    transaction.set(reference, { ...thread, participantIds, participantNames, lastMessage: null });
+    for (const id of participantIds) {
+      transaction.delete(
+        getCollection(getCollection(db, 'users').doc(id), 'threadReadReceipts').doc(thread.id),
+      );
+    }
+    return true;
+  });
+  if (hasThread) await deleteInPages(getCollection(reference, 'messages'));
+}
+
+/**
+ * Deletes both sides' messages, since either can contain the user's details. The threads are found
+ * through `applications`, because a closed thread no longer lists the user and a repeat must find it.
+ */
+export async function emptyBookingThreads(
+  applications: Query<Application>,
+  participant: DeletedParticipant,
+  context: ServerContext,
+): Promise<void> {
+  for await (const page of iteratePages(applications)) {
+    await Promise.all(
+      page.map((application) => {
+        const { bookingId, chefId } = application.data();
+        const reference = getCollection(context.db, 'threads').doc(getBookingThreadId(bookingId, chefId));
+        return closeAndEmptyThread(reference, participant, context);
+      }),
+    );
+  }
+}
+
+export async function deleteSupportThread(userId: string, { db }: ServerContext): Promise<void> {
+  const reference = getCollection(db, 'threads').doc(getSupportThreadId(userId));
+  await reference.delete();
+  await deleteInPages(getCollection(reference, 'messages'));
+  await deleteInPages(getCollection(db, 'notifications').where('payload.threadId', '==', reference.id));
+}

@@ -1,0 +1,20 @@
+import type { BusinessRequest } from '../../../domain/callables/accounts';
+import { getSupportThreadId } from '../../../domain/models/thread';
+import type { CallerContext } from '../core/context';
+import { getCollection, requireData } from '../core/firestore';
+
+/** Issued invoices keep the name and address that they were issued with. */
+export async function updateBusiness(
+  { phone, ...business }: BusinessRequest,
+  { db, caller }: CallerContext,
+): Promise<void> {
+  const clientReference = getCollection(db, 'clients').doc(caller.id);
+  await db.runTransaction(async (transaction) => {
+    const client = requireData(await transaction.get(clientReference));
+    transaction.set(clientReference, { ...client, ...business });
+    transaction.update(getCollection(db, 'users').doc(caller.id), { phone });
+    transaction.update(getCollection(db, 'threads').doc(getSupportThreadId(caller.id)), {
+      participantNames: { [caller.id]: business.businessName },
+    });
+  });
+}

@@ -1,0 +1,79 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
+
+import { buildApplicationJob } from '../../../domain/models/application';
+import type { Booking } from '../../../domain/models/booking';
+import { buildVenueCopy, formatVenueAddress, type Venue } from '../../../domain/models/venue';
+import type { ServerContext } from '../core/context';
+import { getCollection, iteratePages, listData, requireData } from '../core/firestore';
+import { addNotification } from '../notifications/add-notification';
+
+/** Updates the booking, its applications and its threads, and tells hired chefs of a new address. */
+function updateBookingCopies(
+  venueReference: DocumentReference<Venue>,
+  bookingId: string,
+  context: ServerContext,
+): Promise<void> {
+  const { db, now } = context;
+  const bookingReference = getCollection(db, 'bookings').doc(bookingId);
+  return db.runTransaction(async (transaction) => {
+    const venueCopy = buildVenueCopy(requireData(await transaction.get(venueReference)));
+    const storedBooking = (await transaction.get(bookingReference)).data();
+    // A draft can be deleted, or moved to another venue, after the query that found it.
+    if (storedBooking?.venueId !== venueCopy.venueId) return;
+    const booking: Booking = { ...storedBooking, ...venueCopy };
+    const [applications, threads] = await Promise.all([
+      transaction.get(getCollection(db, 'applications').where('bookingId', '==', bookingId)),
+      transaction.get(getCollection(db, 'threads').where('bookingId', '==', bookingId)),
+    ]);
+
+    transaction.set(bookingReference, booking);
+    for (const { ref } of applications.docs) transaction.update(ref, { job: buildApplicationJob(booking) });
+    for (const { ref } of threads.docs) {
+      transaction.update(ref, { [`participantNames.${booking.clientId}`]: booking.venueName });
+    }
+
+    if (formatVenueAddress(booking) === formatVenueAddress(storedBooking)) return;
+    for (const { id, chefId } of listData(applications).filter(({ status }) => status === 'hired')) {
+      addNotification(transaction, context, {
+        id: `venue-address_${id}_${now}`,
+        userId: chefId,
+        type: 'booking_change',
+        title: `${booking.venueName} has a new address`,
+        body: formatVenueAddress(booking),
+        payload: { screen: 'job', bookingId },
+        subjectUserId: booking.clientId,
+      });
+    }
+  });
+}
+
+/**
+ * Copies the venue to its unfinished bookings, then to its `scheduled` shifts. A hire copies from the
+ * booking, so in this order a concurrent hire is covered by one step or the other. Each transaction
+ * reads the venue again, so concurrent edits converge on the last one.
+ */
+export async function updateVenueCopies(
+  venueReference: DocumentReference<Venue>,
+  context: ServerContext,
+): Promise<void> {
+  const { db } = context;
+  const unfinishedBookings = getCollection(db, 'bookings')
+    .where('venueId', '==', venueReference.id)
+    .where('status', 'in', ['draft', 'open', 'filled', 'in_progress']);
+  for await (const page of iteratePages(unfinishedBookings)) {
+    await Promise.all(page.map(({ id }) => updateBookingCopies(venueReference, id, context)));
+  }
+
+  const scheduledShifts = getCollection(db, 'shifts')
+    .where('venueId', '==', venueReference.id)
+    .where('status', '==', 'scheduled');
+  for await (const page of iteratePages(scheduledShifts)) {
+    await db.runTransaction(async (transaction) => {
+      const venueCopy = buildVenueCopy(requireData(await transaction.get(venueReference)));
+      const shifts = await transaction.getAll(...page.map(({ ref }) => ref));
+      for (const shift of shifts) {
+        if (shift.data()?.status === 'scheduled') transaction.update(shift.ref, { ...venueCopy });
+      }
+    });
+  }
+}
