@@ -10,3 +10,10 @@ export interface Rating {
   comment: string;
   createdAt: number;
 }
+
+export function calculateRatingScore({
+  performance,
+  punctuality,
+}: Pick<Rating, 'performance' | 'punctuality'>): number {
+  return (performance + punctuality) / 2;
+}

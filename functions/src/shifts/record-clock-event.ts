@@ -1,0 +1,90 @@
+import { deriveBookingState } from '../../../domain/booking-state';
+import type { ClockRequest } from '../../../domain/callables/shifts';
+import { calculateClockDistanceM, listClockFlags, roundClockDistanceM } from '../../../domain/clock-flags';
+import { applyClockTap, getClockRefusal } from '../../../domain/clocking';
+import { CLOCK_KIND_LABELS, describeShiftFlags } from '../../../domain/format-shift';
+import { getLondonTime } from '../../../domain/london-time';
+import type { ClockEvent, ClockRefusal } from '../../../domain/models/clock-event';
+import type { Shift } from '../../../domain/models/shift';
+import type { CallerContext } from '../core/context';
+import { getCollection, requireData } from '../core/firestore';
+import { requireOwner } from '../core/refusal';
+import { listRecruiterIds } from '../notifications/add-notification';
+import { runShiftTransaction, type ShiftTransaction } from './shift-transaction';
+
+/** Adds the event's distance and flags to `clockedShift`, if its clocked time came from this event. */
+function addClockEvidence(previousShift: Shift, clockedShift: Shift, event: ClockEvent): Shift {
+  const isClockIn = event.kind === 'clock_in';
+  const timeField = isClockIn ? 'clockInAt' : 'clockOutAt';
+  if (clockedShift[timeField] === previousShift[timeField]) return clockedShift;
+  return {
+    ...clockedShift,
+    [isClockIn ? 'clockInDistanceM' : 'clockOutDistanceM']: event.distanceM,
+    flags: [...new Set([...clockedShift.flags, ...listClockFlags(clockedShift, event)])],
+  };
+}
+
+/** It reads the booking, so it must precede the transaction's other writes. */
+async function startBooking({ transaction, context, shift }: ShiftTransaction, clockInAt: number) {
+  const reference = getCollection(context.db, 'bookings').doc(shift.bookingId);
+  const booking = requireData(await transaction.get(reference));
+  if (booking.firstClockInAt !== null) return;
+  const state = deriveBookingState({ ...booking, firstClockInAt: clockInAt }, context.now);
+  transaction.update(reference, { firstClockInAt: clockInAt, ...state });
+}
+
+function notifyClientOfClock(shiftTransaction: ShiftTransaction, clockedShift: Shift, event: ClockEvent) {
+  const isClockIn = event.kind === 'clock_in';
+  const summary = isClockIn ? 'The shift is under way' : 'The timesheet is ready to approve';
+  shiftTransaction.notifyClient(
+    {
+      event: event.kind,
+      type: 'clock',
+      title: `${clockedShift.chefName} clocked ${isClockIn ? 'in' : 'out'} at ${getLondonTime(event.occurredAt)}`,
+      body: `${[summary, ...describeShiftFlags(clockedShift)].join('. ')}.`,
+    },
+    isClockIn ? 'booking' : 'timesheet',
+  );
+}
+
+/** Stores every event for the caller's own shift. A replay returns the first result and changes nothing. */
+export function recordClockEvent(
+  request: ClockRequest,
+  context: CallerContext,
+): Promise<{ refusal: ClockRefusal | null }> {
+  const { db, caller, now } = context;
+  const eventReference = getCollection(db, 'clockEvents').doc(`${caller.id}_${request.id}`);
+  return runShiftTransaction(context, request.shiftId, async (shiftTransaction) => {
+    const { transaction, shift } = shiftTransaction;
+    requireOwner(shift.chefId, caller);
+    const storedEvent = (await transaction.get(eventReference)).data();
+    if (storedEvent) return { refusal: getClockRefusal(storedEvent.outcome) };
+
+    const { outcome, shift: tappedShift } = applyClockTap(shift, request);
+    const event: ClockEvent = {
+      ...request,
+      id: eventReference.id,
+      chefId: caller.id,
+      receivedAt: now,
+      distanceM: request.position && roundClockDistanceM(calculateClockDistanceM(shift, request.position)),
+      outcome,
+    };
+    const clockedShift = addClockEvidence(shift, tappedShift, event);
+
+    if (outcome === 'applied') {
+      if (event.kind === 'clock_in') await startBooking(shiftTransaction, event.occurredAt);
+      notifyClientOfClock(shiftTransaction, clockedShift, event);
+    }
+    if (outcome === 'needs_review') {
+      shiftTransaction.notifyStaff(await listRecruiterIds(context), {
+        event: event.kind,
+        type: 'dispute',
+        title: 'A clock time needs checking',
+        body: `${CLOCK_KIND_LABELS[event.kind]} at ${getLondonTime(event.occurredAt)}.`,
+      });
+    }
+    if (clockedShift !== shift) shiftTransaction.update(clockedShift);
+    transaction.create(eventReference, event);
+    return { refusal: getClockRefusal(outcome) };
+  });
+}

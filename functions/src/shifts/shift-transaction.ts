@@ -1,0 +1,91 @@
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+
+import { formatDate } from '../../../domain/format-dates';
+import type { Notification } from '../../../domain/models/notification';
+import type { Shift } from '../../../domain/models/shift';
+import type { CallerContext, ServerContext } from '../core/context';
+import { getCollection, requireData } from '../core/firestore';
+import { requireOwner } from '../core/refusal';
+import { addNotification, addStaffNotifications } from '../notifications/add-notification';
+
+type ShiftMessage = Pick<Notification, 'type' | 'title' | 'body'> & {
+  /** Names the change, and is part of the notification's id. */
+  event: string;
+};
+
+/** One shift as read in a transaction, with the writes that commit together with its change. */
+export class ShiftTransaction {
+  constructor(
+    readonly transaction: Transaction,
+    readonly context: ServerContext,
+    readonly shift: Shift,
+  ) {}
+
+  update(changes: Partial<Shift>): void {
+    this.transaction.update(getCollection(this.context.db, 'shifts').doc(this.shift.id), changes);
+  }
+
+  incrementShiftsCompleted(increment: 1 | -1): void {
+    const profileReference = getCollection(this.context.db, 'chefProfiles').doc(this.shift.chefId);
+    this.transaction.update(profileReference, { shiftsCompleted: FieldValue.increment(increment) });
+  }
+
+  notifyChef({ event, body, ...message }: ShiftMessage): void {
+    const { id, chefId, clientId, venueName, date } = this.shift;
+    addNotification(this.transaction, this.context, {
+      ...message,
+      id: `${this.getNotificationId(event)}_chef`,
+      body: `${venueName}, ${formatDate(date)}. ${body}`,
+      userId: chefId,
+      subjectUserId: clientId,
+      payload: { screen: 'shift', shiftId: id },
+    });
+  }
+
+  /** Opens the booking while the chef is on shift, and the timesheet afterwards. */
+  notifyClient(
+    { event, body, ...message }: ShiftMessage,
+    screen: 'booking' | 'timesheet' = 'timesheet',
+  ): void {
+    const { id, bookingId, chefId, clientId, venueName, date } = this.shift;
+    addNotification(this.transaction, this.context, {
+      ...message,
+      id: `${this.getNotificationId(event)}_client`,
+      body: `${venueName}, ${formatDate(date)}. ${body}`,
+      userId: clientId,
+      subjectUserId: chefId,
+      payload: screen === 'booking' ? { screen, bookingId } : { screen, shiftId: id },
+    });
+  }
+
+  notifyStaff(recruiterIds: string[], { event, body, ...message }: ShiftMessage): void {
+    const { id, chefId, chefName, venueName, date } = this.shift;
+    addStaffNotifications(this.transaction, this.context, recruiterIds, {
+      ...message,
+      id: this.getNotificationId(event),
+      body: `${chefName} at ${venueName}, ${formatDate(date)}. ${body}`,
+      subjectUserId: chefId,
+      payload: { screen: 'dispute', shiftId: id },
+    });
+  }
+
+  /** Includes the time, because a shift can be disputed and approved more than once. */
+  private getNotificationId(event: string): string {
+    return `${event}_${this.shift.id}_${this.context.now}`;
+  }
+}
+
+export function runShiftTransaction<Result>(
+  context: ServerContext,
+  shiftId: string,
+  operation: (shiftTransaction: ShiftTransaction) => Result | Promise<Result>,
+): Promise<Result> {
+  return context.db.runTransaction(async (transaction) => {
+    const shift = requireData(await transaction.get(getCollection(context.db, 'shifts').doc(shiftId)));
+    return operation(new ShiftTransaction(transaction, context, shift));
+  });
+}
+
+export function requireClientOrStaff(shift: Shift, caller: CallerContext['caller']): void {
+  if (caller.role !== 'recruiter') requireOwner(shift.clientId, caller);
+}

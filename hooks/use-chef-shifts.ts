@@ -1,0 +1,58 @@
+import type { Shift } from '../domain/models/shift';
+import { getCurrentShiftsStart, getDayStart, getShiftPeriod } from '../domain/shift-periods';
+import { useGateways } from '../lib/gateways/context';
+import { buildLocalShift, type LocalShift } from '../lib/local-shift';
+import { buildCurrentShiftsQuery, buildPastShiftsQuery } from '../lib/queries/shifts';
+import { useClockQueueContents } from './use-clock-queue';
+import type { LiveData } from './use-live-data';
+import { useLiveDocument } from './use-live-document';
+import { useLiveQuery, usePagedQuery, type PagedData } from './use-live-query';
+import { useNow, useToday } from './use-now';
+import { useUser } from './use-session';
+
+/** Returns yesterday's, today's and upcoming shifts. The key has no date, so they outlast days offline. */
+export function useCurrentShifts(): LiveData<LocalShift[]> {
+  const { db } = useGateways();
+  const chefId = useUser().id;
+  const queueContents = useClockQueueContents();
+  const shifts = useLiveQuery(
+    ['currentShifts', chefId],
+    buildCurrentShiftsQuery(db, chefId, getCurrentShiftsStart(useToday())),
+    { persistPriority: 'essential' },
+  );
+  return { ...shifts, data: shifts.data?.map((shift) => buildLocalShift(shift, queueContents)) };
+}
+
+/** Includes shifts that were current when last synced, so that one worked offline does not vanish at midnight. */
+export function usePastShifts(): PagedData<LocalShift> {
+  const { db } = useGateways();
+  const chefId = useUser().id;
+  const now = useNow();
+  const dayStart = getDayStart(useToday());
+  const queueContents = useClockQueueContents();
+  const currentShifts = useCurrentShifts().data ?? [];
+  const shifts = usePagedQuery(['pastShifts', chefId], (limitCount) =>
+    buildPastShiftsQuery(db, chefId, dayStart, limitCount),
+  );
+  const queriedShifts = (shifts.data ?? []).map((shift) => buildLocalShift(shift, queueContents));
+  const shiftsById = new Map([...queriedShifts, ...currentShifts].map((shift) => [shift.id, shift]));
+  const pastShifts = [...shiftsById.values()]
+    .filter((shift) => getShiftPeriod(shift, now) === 'past')
+    .sort((first, second) => second.endsAt - first.endsAt);
+  return { ...shifts, data: shifts.data || pastShifts.length > 0 ? pastShifts : undefined };
+}
+
+/** Prefers the copy among the current shifts, which is on the phone even if this screen was never opened. */
+export function useChefShift(shiftId: string): LiveData<LocalShift | null> {
+  const queueContents = useClockQueueContents();
+  const currentShift = useCurrentShifts().data?.find(({ id }) => id === shiftId);
+  const document = useLiveDocument('shifts', shiftId);
+  return {
+    ...document,
+    data: currentShift ?? (document.data && buildLocalShift(document.data, queueContents)),
+  };
+}
+
+export function useShiftRating({ id, isRated }: Shift) {
+  return useLiveDocument('ratings', isRated ? id : null).data;
+}

@@ -1,0 +1,100 @@
+import { limit, orderBy, query, where, type Firestore } from 'firebase/firestore';
+
+import type { ShiftStatus } from '../../domain/models/shift';
+import { getCollection } from './collections';
+
+/** More than the 182 shifts of the longest booking. */
+const MAX_CURRENT_SHIFT_COUNT = 200;
+/** Yesterday's, today's and the next, with one more for a shift that ended after midnight yesterday. */
+const MAX_STATUS_SHIFT_COUNT = 4;
+const UNCANCELLED_STATUSES: ShiftStatus[] = [
+  'scheduled',
+  'clocked_in',
+  'clocked_out',
+  'approved',
+  'disputed',
+  'paid',
+];
+
+export function buildCurrentShiftsQuery(db: Firestore, chefId: string, minEndsAt: number) {
+  return query(
+    getCollection(db, 'shifts'),
+    where('chefId', '==', chefId),
+    where('status', 'in', UNCANCELLED_STATUSES),
+    where('endsAt', '>=', minEndsAt),
+    orderBy('endsAt', 'asc'),
+    limit(MAX_CURRENT_SHIFT_COUNT),
+  );
+}
+
+export function buildPastShiftsQuery(db: Firestore, chefId: string, dayStart: number, limitCount: number) {
+  return query(
+    getCollection(db, 'shifts'),
+    where('chefId', '==', chefId),
+    where('endsAt', '<', dayStart),
+    orderBy('endsAt', 'desc'),
+    limit(limitCount),
+  );
+}
+
+export function buildHiredChefShiftsQuery(
+  db: Firestore,
+  { clientId, bookingId, chefId }: { clientId: string; bookingId: string; chefId: string },
+  minEndsAt: number,
+) {
+  return query(
+    getCollection(db, 'shifts'),
+    where('clientId', '==', clientId),
+    where('bookingId', '==', bookingId),
+    where('chefId', '==', chefId),
+    where('status', 'in', UNCANCELLED_STATUSES),
+    where('endsAt', '>=', minEndsAt),
+    orderBy('endsAt', 'asc'),
+    limit(MAX_STATUS_SHIFT_COUNT),
+  );
+}
+
+export function buildTimesheetsQuery(
+  db: Firestore,
+  clientId: string,
+  statuses: ShiftStatus[],
+  limitCount: number,
+) {
+  return query(
+    getCollection(db, 'shifts'),
+    where('clientId', '==', clientId),
+    where('status', 'in', statuses),
+    orderBy('endsAt', 'desc'),
+    limit(limitCount),
+  );
+}
+
+export function buildDisputesQuery(db: Firestore, limitCount: number) {
+  return query(
+    getCollection(db, 'shifts'),
+    where('status', '==', 'disputed'),
+    orderBy('endsAt', 'asc'),
+    limit(limitCount),
+  );
+}
+
+export function buildOverdueTimesheetsQuery(db: Firestore, maxClockOutAt: number, limitCount: number) {
+  return query(
+    getCollection(db, 'shifts'),
+    where('status', '==', 'clocked_out'),
+    where('clockOutAt', '<=', maxClockOutAt),
+    orderBy('clockOutAt', 'asc'),
+    limit(limitCount),
+  );
+}
+
+export function buildUnpaidShiftsQuery(db: Firestore, maxDate: string, limitCount: number) {
+  return query(
+    getCollection(db, 'shifts'),
+    where('status', '==', 'approved'),
+    where('payRunId', '==', null),
+    where('date', '<=', maxDate),
+    orderBy('date', 'desc'),
+    limit(limitCount),
+  );
+}
