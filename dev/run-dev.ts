@@ -7,6 +7,7 @@ import { parseArgs } from 'node:util';
 
 import { MINUTE_MS } from '../domain/durations';
 import { scheduledJobs } from '../functions/src/features';
+import { POSTCODE_DIRECTORY } from '../scripts/postcodes/import-postcode-files';
 import { getPortOffset, getPorts, LOOPBACK_HOST } from './environment';
 import { createDevServerContext } from './functions/gateways';
 import { seedEmulators } from './seed/seed-emulators';
@@ -16,7 +17,7 @@ import { getPreviewUrl, startMetro } from './stack/metro';
 import { requireFreePorts, SetupError } from './stack/preflight';
 import { TEST_LOGINS } from './test-logins';
 
-const IMPORTED_POSTCODE_DIRECTORY = path.resolve('functions/postcodes');
+const IMPORTED_POSTCODE_DIRECTORY = path.resolve(POSTCODE_DIRECTORY);
 
 function findLanAddress(): string {
   const addresses = Object.values(networkInterfaces()).flat();

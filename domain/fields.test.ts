@@ -1,0 +1,58 @@
+import { createNameField, emailField, idField, phoneField, rateField } from './fields';
+import { parsePoundsToPence } from './money';
+import { parsePostcode } from './postcode';
+
+test.each([
+  ['w1a0ax', 'W1A 0AX'],
+  [' sw1a  1aa ', 'SW1A 1AA'],
+  ['E8\u00a03PH', 'E8 3PH'],
+  ['EH1JS', null],
+  ['E8', null],
+  ['', null],
+])('parses the postcode %j as %j', (text, expectedPostcode) => {
+  expect(parsePostcode(text)).toBe(expectedPostcode);
+});
+
+test.each([
+  ['£16', 1600],
+  ['16.5', 1650],
+  ['16,50', 1650],
+  [' £ 16.15 ', 1615],
+  ['1,650', null],
+  ['-16', null],
+  ['1e2', null],
+  ['', null],
+])('parses the amount %j as %j pence', (text, expectedPence) => {
+  expect(parsePoundsToPence(text)).toBe(expectedPence);
+});
+
+test.each([
+  ['9.99', 'The rate must be at least £10.00 an hour'],
+  ['200.01', 'The rate can be at most £200.00 an hour'],
+  ['sixteen', 'Enter an hourly rate like £16.50'],
+])('explains why the rate %j is refused', (text, expectedMessage) => {
+  expect(rateField.safeParse(text).error.issues).toMatchObject([{ message: expectedMessage }]);
+});
+
+test.each(['07700 900123', '+44 (0)7700 900123', '+447700900123', '0044 7700-900-123'])(
+  'normalises the phone number %j',
+  (text) => {
+    expect(phoneField.parse(text)).toBe('+447700900123');
+  },
+);
+
+test.each(['0770090', '+33 6 12 34 56 78', '07700 9001ab'])('refuses the phone number %j', (text) => {
+  expect(phoneField.safeParse(text).success).toBe(false);
+});
+
+test('lower-cases and trims an email address', () => {
+  expect(emailField.parse('  Sam.O@Example.COM ')).toBe('sam.o@example.com');
+});
+
+test('keeps accents and apostrophes in a name, and collapses its spaces', () => {
+  expect(createNameField('your name').parse('  Siobhán   O’Neill ')).toBe('Siobhán O’Neill');
+});
+
+test.each(['users/other', '..', '__name__', ''])('refuses %j as a document id', (text) => {
+  expect(idField.safeParse(text).success).toBe(false);
+});
