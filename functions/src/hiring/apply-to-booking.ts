@@ -52,7 +52,8 @@ export async function applyToBooking({ bookingId }: BookingRequest, context: Cal
   const reference = getCollection(db, 'applications').doc(getApplicationId(bookingId, caller.id));
   await db.runTransaction(async (transaction) => {
     const previous = (await transaction.get(reference)).data();
-    if (previous?.closeReason === null) return;
+    const isRepeatedRequest = previous?.closeReason === null;
+    if (isRepeatedRequest) return;
     if (previous && !canReactivateApplication(previous)) {
       throw new RefusalError(
         'application_not_reactivatable',
@@ -77,8 +78,10 @@ export async function applyToBooking({ bookingId }: BookingRequest, context: Cal
       );
     }
 
-    const attemptNumber = (previous?.attemptNumber ?? 0) + 1;
-    const application = { ...buildNewApplication(booking, chef, now), attemptNumber };
+    const application = {
+      ...buildNewApplication(booking, chef, now),
+      ...(previous && { attemptNumber: previous.attemptNumber + 1, isInterviewed: previous.isInterviewed }),
+    };
     transaction.set(reference, application);
     updateBooking(transaction, context, booking, {
       pendingApplicantCount: booking.pendingApplicantCount + 1,

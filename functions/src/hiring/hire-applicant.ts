@@ -17,7 +17,7 @@ import type { CallerContext, ServerContext } from '../core/context';
 import { getCollection, listData } from '../core/firestore';
 import { RefusalError } from '../core/refusal';
 import { addNotification } from '../notifications/add-notification';
-import { buildChefNotification, buildClientNotification } from './notifications';
+import { buildClientNotification, buildHireNotification } from './notifications';
 import { hasShiftClash, listBookingApplications, readBooking, readOwnApplication } from './reads';
 import { closeApplication, removeApplicant, updateBooking } from './writes';
 
@@ -37,15 +37,16 @@ async function requireAvailableChef(
   application: Application,
   booking: Booking,
 ): Promise<void> {
-  const { id, chefId, status } = application;
+  const { id, chefId, closeReason } = application;
+  if (!isApplicationPending(application)) {
+    const reason = closeReason === 'shift_clash' ? 'applicant_shift_clash' : 'application_closed';
+    throw new RefusalError(reason, `Application ${id} has closeReason ${closeReason}`);
+  }
   if (await hasShiftClash(transaction, context, chefId, booking)) {
     throw new RefusalError(
       'applicant_shift_clash',
       `Chef ${chefId} holds a shift that overlaps booking ${booking.id}`,
     );
-  }
-  if (!isApplicationPending(application)) {
-    throw new RefusalError('application_closed', `Application ${id} has status ${status}`);
   }
   const profile = (await transaction.get(getCollection(context.db, 'chefProfiles').doc(chefId))).data();
   const user = (await transaction.get(getCollection(context.db, 'users').doc(chefId))).data();
@@ -130,7 +131,7 @@ export function hireApplicant({ applicationId }: ApplicationRequest, context: Ca
     });
     for (const shift of shifts) transaction.create(getCollection(db, 'shifts').doc(shift.id), shift);
     if (!threadSnapshot.exists) transaction.create(threadSnapshot.ref, thread);
-    addNotification(transaction, context, buildChefNotification('hired', application));
+    addNotification(transaction, context, buildHireNotification(application));
     for (const other of clashingApplications) withdrawClashingApplication(transaction, context, other);
     for (const other of unsuccessfulApplications)
       closeApplication(transaction, context, other, 'booking_filled');

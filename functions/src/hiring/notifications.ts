@@ -1,6 +1,7 @@
 import { formatBookingSummary } from '../../../domain/format-booking';
 import type { Application } from '../../../domain/models/application';
 import type { Booking } from '../../../domain/models/booking';
+import { getBookingThreadId } from '../../../domain/models/thread';
 import type { NotificationContent } from '../notifications/add-notification';
 
 type NotificationText = Pick<NotificationContent, 'type' | 'title' | 'body'>;
@@ -72,6 +73,16 @@ export function buildChefNotification(
     body: `${formatBookingSummary(application.job)}. ${body}`,
     payload: { screen: 'job', bookingId: application.bookingId },
     subjectUserId: application.clientId,
+  };
+}
+
+/** Opens the new shifts or, for a permanent role, which has none, the thread. */
+export function buildHireNotification(application: Application): NotificationContent {
+  const { bookingId, chefId, job } = application;
+  const threadId = getBookingThreadId(bookingId, chefId);
+  return {
+    ...buildChefNotification('hired', application),
+    payload: job.type === 'perm' ? { screen: 'thread', threadId } : { screen: 'shifts' },
   };
 }
 

@@ -1,0 +1,209 @@
+import { cancelBookingContract, endBookingContract } from '../../../domain/callables/hiring';
+import { closeEndedBookings } from '../../../functions/src/hiring/close-ended-bookings';
+import { createBooking } from '../../factories/bookings';
+import {
+  createApplicant,
+  createHiredChef,
+  createPostedBooking,
+  expectRefusal,
+  listNotificationTitles,
+  listShiftStatuses,
+  readHiringState,
+  startFirstShift,
+} from '../../factories/hiring';
+import { setUpTestServer } from '../../support/test-server';
+
+const server = setUpTestServer();
+
+/** Returns a booking for 12–14 January with one of two chefs hired and one applicant waiting. */
+async function createStaffedBooking() {
+  const { client, booking } = await createPostedBooking(server, {
+    type: 'long_temp',
+    startDate: '2027-01-12',
+    endDate: '2027-01-14',
+    chefsNeeded: 2,
+  });
+  const { chef: hiredChef } = await createHiredChef(server, booking);
+  const { chef: applicant } = await createApplicant(server, booking);
+  return { client, booking, hiredChef, applicant };
+}
+
+async function createStartedBooking(firstShiftStatus) {
+  const staffing = await createStaffedBooking();
+  await startFirstShift(server, staffing.booking, staffing.hiredChef, firstShiftStatus);
+  server.now = Date.parse('2027-01-12T15:00:00Z');
+  return staffing;
+}
+
+const cancelBooking = ({ client, booking }) =>
+  server.call(cancelBookingContract, client, { bookingId: booking.id });
+const endBooking = ({ client, booking }) =>
+  server.call(endBookingContract, client, { bookingId: booking.id });
+const getBooking = ({ booking }) => server.getDocument('bookings', booking.id);
+
+describe('cancelBooking', () => {
+  test('closes the booking and cancels its shifts', async () => {
+    const staffing = await createStaffedBooking();
+
+    await cancelBooking(staffing);
+
+    expect(await getBooking(staffing)).toMatchObject({
+      status: 'cancelled',
+      closeReason: 'cancelled_by_client',
+      acceptsApplications: false,
+      hiredCount: 0,
+      pendingApplicantCount: 0,
+    });
+    expect(await listShiftStatuses(server, staffing.hiredChef)).toEqual([
+      'cancelled',
+      'cancelled',
+      'cancelled',
+    ]);
+  });
+
+  test('notifies hired chefs and applicants', async () => {
+    const staffing = await createStaffedBooking();
+
+    await cancelBooking(staffing);
+
+    expect(await listNotificationTitles(server, staffing.hiredChef)).toContain('Booking cancelled');
+    expect(await listNotificationTitles(server, staffing.applicant)).toEqual(['Booking cancelled']);
+  });
+
+  test('is refused after the first clock-in', async () => {
+    await expectRefusal(cancelBooking(await createStartedBooking('clocked_in')), 'booking_started');
+  });
+});
+
+describe('endBooking', () => {
+  test('moves endsAt and completes the booking when nobody is clocked in', async () => {
+    const staffing = await createStartedBooking('clocked_out');
+
+    await endBooking(staffing);
+
+    expect(await getBooking(staffing)).toMatchObject({
+      status: 'completed',
+      closeReason: 'ended_early',
+      endsAt: Date.parse('2027-01-12T15:00:00Z'),
+      pendingApplicantCount: 0,
+    });
+  });
+
+  test('lets a chef who is clocked in finish the shift', async () => {
+    const staffing = await createStartedBooking('clocked_in');
+
+    await endBooking(staffing);
+
+    expect(await getBooking(staffing)).toMatchObject({ status: 'in_progress', acceptsApplications: false });
+    expect(await listShiftStatuses(server, staffing.hiredChef)).toEqual([
+      'clocked_in',
+      'cancelled',
+      'cancelled',
+    ]);
+  });
+
+  test('notifies hired chefs and applicants', async () => {
+    const staffing = await createStartedBooking('clocked_in');
+
+    await endBooking(staffing);
+
+    expect(await listNotificationTitles(server, staffing.hiredChef)).toContain('Booking ended early');
+    expect(await listNotificationTitles(server, staffing.applicant)).toEqual(['This job has closed']);
+  });
+
+  test('is refused before the first clock-in', async () => {
+    await expectRefusal(endBooking(await createStaffedBooking()), 'booking_not_started');
+  });
+});
+
+describe('closeEndedBookings', () => {
+  function runJobAt(now) {
+    server.now = now;
+    return closeEndedBookings(server);
+  }
+
+  test('completes an ended booking that has a hire', async () => {
+    const staffing = await createStartedBooking('clocked_out');
+
+    await runJobAt(staffing.booking.endsAt);
+
+    expect(await getBooking(staffing)).toMatchObject({
+      status: 'completed',
+      closeReason: null,
+      acceptsApplications: false,
+    });
+  });
+
+  test('declines and notifies the remaining applicants', async () => {
+    const staffing = await createStaffedBooking();
+
+    await runJobAt(staffing.booking.endsAt);
+
+    expect(await getBooking(staffing)).toMatchObject({ pendingApplicantCount: 0 });
+    expect(await server.listDocuments('applications', { chefId: staffing.applicant.id })).toMatchObject([
+      { status: 'declined' },
+    ]);
+    expect(await listNotificationTitles(server, staffing.applicant)).toEqual(['This job has closed']);
+  });
+
+  test('only stops applications while a chef is clocked in', async () => {
+    const staffing = await createStartedBooking('clocked_in');
+
+    await runJobAt(staffing.booking.endsAt);
+
+    expect(await getBooking(staffing)).toMatchObject({ status: 'in_progress', acceptsApplications: false });
+  });
+
+  test('expires an ended booking with no hire, and tells the client', async () => {
+    const posted = await createPostedBooking(server);
+
+    await runJobAt(posted.booking.endsAt);
+
+    expect(await getBooking(posted)).toMatchObject({ status: 'cancelled', closeReason: 'expired' });
+    expect(await listNotificationTitles(server, posted.client)).toEqual(['Booking expired']);
+  });
+
+  test('completes a worked booking whose chef has since left', async () => {
+    const posted = await createPostedBooking(server, { firstClockInAt: server.now, hiredCount: 0 });
+
+    await runJobAt(posted.booking.endsAt);
+
+    expect(await getBooking(posted)).toMatchObject({ status: 'completed' });
+  });
+
+  test('leaves a booking that has not ended', async () => {
+    const posted = await createPostedBooking(server);
+
+    await runJobAt(posted.booking.endsAt - 1);
+
+    expect(await getBooking(posted)).toMatchObject({ status: 'open', acceptsApplications: true });
+  });
+
+  test('leaves a draft', async () => {
+    const posted = await createPostedBooking(server, { status: 'draft' });
+
+    await runJobAt(posted.booking.endsAt);
+
+    expect(await getBooking(posted)).toMatchObject({ status: 'draft' });
+  });
+
+  test('changes nothing on a second run', async () => {
+    const { booking } = await createStartedBooking('clocked_in');
+    await createPostedBooking(server);
+    await runJobAt(booking.endsAt);
+    const stateBefore = await readHiringState(server);
+
+    await runJobAt(booking.endsAt + 1000);
+
+    expect(await readHiringState(server)).toEqual(stateBefore);
+  });
+
+  test('closes more bookings than one page holds', async () => {
+    const { venue, booking } = await createPostedBooking(server);
+    await Promise.all(Array.from({ length: 44 }, () => createBooking(server, venue)));
+
+    await runJobAt(booking.endsAt);
+
+    expect(await server.listDocuments('bookings', { closeReason: 'expired' })).toHaveLength(45);
+  });
+});
