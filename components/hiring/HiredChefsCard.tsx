@@ -20,6 +20,7 @@ import { IconButton } from '../shared/IconButton';
 import { StaleDataNotice } from '../shared/LiveList';
 import { ProgressSteps } from '../shared/ProgressSteps';
 import { SpringPressable } from '../shared/SpringPressable';
+import { ChefClockStatus } from '../shifts/ChefClockStatus';
 import { HiredChefSheet } from './HiredChefSheet';
 
 function HiredChefRow({ application, onPress }: { application: Application; onPress: () => void }) {
@@ -41,10 +42,12 @@ function HiredChefRow({ application, onPress }: { application: Application; onPr
             </AppText>
             <Icon icon={ChevronDown} size={16} color="textMuted" />
           </View>
-          {job.type === 'perm' && (
+          {job.type === 'perm' ? (
             <AppText variant="caption" color="textSecondary">
               Hired permanently
             </AppText>
+          ) : (
+            <ChefClockStatus bookingId={bookingId} chefId={chefId} />
           )}
         </View>
       </SpringPressable>
