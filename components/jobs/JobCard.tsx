@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Calendar from 'lucide-react-native/icons/calendar';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { View } from 'react-native';
@@ -25,9 +26,10 @@ interface JobCardProps {
   job: FeedJob;
   chef: MatchPreferences;
   now: number;
+  hasShiftClash: boolean;
 }
 
-export function JobCard({ job, chef, now }: JobCardProps) {
+export function JobCard({ job, chef, now, hasShiftClash }: JobCardProps) {
   const { shiftCount, grossPence } = estimateJobPay(job, now);
   return (
     <Card onPress={() => router.push(`/chef/job/${job.id}`)}>
@@ -58,6 +60,7 @@ export function JobCard({ job, chef, now }: JobCardProps) {
             <Badge key={difference} label={difference} />
           ))}
           {job.urgent && <UrgentBadge />}
+          {hasShiftClash && <Badge label="Clashes with your shift" tone="warning" icon={CalendarX} />}
         </View>
         <AppText variant="caption">
           {formatPence(grossPence)} {job.type === 'perm' ? 'a day' : 'est.'}

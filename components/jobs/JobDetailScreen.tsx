@@ -1,15 +1,17 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 
-import { isJobAvailable } from '../../domain/jobs/feed';
+import { isAcceptingApplications } from '../../domain/booking-changes';
 import { estimateJobPay } from '../../domain/jobs/job-pay';
 import type { Booking } from '../../domain/models/booking';
 import type { ChefProfile } from '../../domain/models/chef-profile';
 import { VENUE_TYPE_LABELS } from '../../domain/models/venue';
 import { formatPence } from '../../domain/money';
+import { useOwnApplication } from '../../hooks/use-applications';
 import { useChefProfile } from '../../hooks/use-chef-profile';
 import { useLiveDocument } from '../../hooks/use-live-document';
 import { useNow } from '../../hooks/use-now';
+import { ApplyAction } from '../hiring/ApplyAction';
 import { Button } from '../shared/Button';
 import { DocumentState } from '../shared/DocumentState';
 import { FooterTotal } from '../shared/FooterTotal';
@@ -27,7 +29,10 @@ function describeClosure({ closeReason, hiredCount, chefsNeeded }: Booking): str
   return hiredCount >= chefsNeeded ? 'It has been filled.' : 'It has ended.';
 }
 
+/** A job that closed because this chef was hired is still theirs, so they get no notice. */
 function UnavailableNotice({ booking }: { booking: Booking }) {
+  const { data: application } = useOwnApplication(booking.id);
+  if (application?.status === 'hired' && booking.closeReason === null) return null;
   return (
     <Notice
       tone="warning"
@@ -60,11 +65,13 @@ function JobDetail({ booking, profile }: { booking: Booking; profile: ChefProfil
         <FooterTotal
           label={booking.type === 'perm' ? 'Est. gross a day' : 'Est. gross pay'}
           value={formatPence(grossPence)}
-        />
+        >
+          <ApplyAction booking={booking} />
+        </FooterTotal>
       }
     >
       <ScrollContent>
-        {isJobAvailable(booking, now) ? (
+        {isAcceptingApplications(booking, now) ? (
           <VerificationNotice profile={profile} />
         ) : (
           <UnavailableNotice booking={booking} />

@@ -6,7 +6,12 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Shirt from 'lucide-react-native/icons/shirt';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 
-import { formatBookingDates, formatBookingTimes } from '../../domain/format-booking';
+import {
+  formatBookingDates,
+  formatBookingTimes,
+  formatBreak,
+  formatWorkingWeekdays,
+} from '../../domain/format-booking';
 import { formatCount } from '../../domain/format-text';
 import { estimateJobPay } from '../../domain/jobs/job-pay';
 import { getLondonDate } from '../../domain/london-time';
@@ -18,7 +23,7 @@ import { DetailRow } from '../shared/DetailRow';
 
 function describeHours({ breakMins, endsNextDay }: Booking, hoursPerShift: number): string {
   return [
-    breakMins > 0 ? `${breakMins} min unpaid break` : 'No break',
+    formatBreak(breakMins),
     formatCount(hoursPerShift, 'paid hour'),
     ...(endsNextDay ? ['finishes the next day'] : []),
   ].join(' · ');
@@ -38,6 +43,7 @@ export function JobTermsCard({ booking, now }: { booking: Booking; now: number }
         <DetailRow
           icon={CalendarDays}
           title={shiftCount < booking.shiftCount ? `${shiftCountText} left` : shiftCountText}
+          description={formatWorkingWeekdays(booking.workingWeekdays)}
         />
       )}
       {booking.duties !== '' && <DetailRow icon={Flame} title="Duties" description={booking.duties} />}

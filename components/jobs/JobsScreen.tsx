@@ -5,6 +5,7 @@ import { useChefProfile } from '../../hooks/use-chef-profile';
 import { useJobFeed } from '../../hooks/use-job-feed';
 import { useJobFilters } from '../../hooks/use-job-filters';
 import { useNow } from '../../hooks/use-now';
+import { useShiftClashCheck } from '../../hooks/use-shift-clash';
 import { PushPermissionNotice } from '../notifications/PushPermissionNotice';
 import { LiveList } from '../shared/LiveList';
 import { PendingState } from '../shared/PendingState';
@@ -27,6 +28,7 @@ function JobFeed({ profile }: { profile: ChefProfile }) {
   const { filters } = useJobFilters();
   const criteria = useMemo(() => ({ chef: profile, filters, now }), [profile, filters, now]);
   const feed = useJobFeed(criteria);
+  const hasShiftClash = useShiftClashCheck();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = () => setIsSheetOpen(true);
 
@@ -57,7 +59,9 @@ function JobFeed({ profile }: { profile: ChefProfile }) {
           </>
         }
         emptyState={<EmptyFeed profile={profile} criteria={criteria} onEditPreferences={openSheet} />}
-        renderItem={(job) => <JobCard job={job} chef={profile} now={now} />}
+        renderItem={(job) => (
+          <JobCard job={job} chef={profile} now={now} hasShiftClash={hasShiftClash(job)} />
+        )}
       />
       {isSheetOpen && <MatchPreferencesSheet profile={profile} onClose={() => setIsSheetOpen(false)} />}
     </Screen>

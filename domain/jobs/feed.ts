@@ -1,4 +1,5 @@
 /** Which jobs a feed shows. `buildFeedBounds` narrows the query to a superset, and `selectJobs` decides. */
+import { isAcceptingApplications } from '../booking-changes';
 import { addDays } from '../calendar';
 import { calculateBoundingBox, type BoundingBox } from '../geo';
 import { getLevelRank } from '../levels';
@@ -56,11 +57,6 @@ export function buildFeedBounds({ chef, filters, now }: FeedCriteria, radiusKm: 
   };
 }
 
-/** `acceptsApplications` stays true for a few minutes after `endsAt`, until a scheduled job clears it. */
-export function isJobAvailable(booking: Booking, now: number): boolean {
-  return booking.acceptsApplications && booking.endsAt > now;
-}
-
 function isWorkedOn(booking: Booking, date: string): boolean {
   if (booking.type === 'perm') return booking.startDate === date;
   return buildShiftSchedule(booking).some((shift) => shift.date === date);
@@ -70,7 +66,7 @@ function isJobListed(job: FeedJob, { filters, now }: FeedCriteria): boolean {
   const { isMatch, failedCriteria } = job.match;
   const isWithinReach = !failedCriteria.includes('level') && !failedCriteria.includes('distance');
   return (
-    isJobAvailable(job, now) &&
+    isAcceptingApplications(job, now) &&
     (filters.isMatchesOnly ? isMatch : isWithinReach) &&
     (filters.workType === null || getWorkType(job.type) === filters.workType) &&
     (filters.minRatePence === null || job.ratePence >= filters.minRatePence) &&

@@ -1,6 +1,7 @@
 import type { Booking } from '../models/booking';
 import { calculateScheduledHours, estimateGrossPence } from '../pay';
 import { buildScheduledShift, buildShiftSchedule } from '../schedule';
+import { listRemainingShifts } from '../shift-clash';
 
 /**
  * Returns what a chef who is hired at `now` would work and earn: the shifts that have not ended.
@@ -9,7 +10,7 @@ import { buildScheduledShift, buildShiftSchedule } from '../schedule';
 export function estimateJobPay(booking: Booking, now: number) {
   const typicalShift = buildScheduledShift(booking.startDate, booking);
   const allShifts = booking.type === 'perm' ? [typicalShift] : buildShiftSchedule(booking);
-  const remainingShifts = allShifts.filter((shift) => shift.endsAt > now);
+  const remainingShifts = listRemainingShifts(booking, now);
   const shifts = remainingShifts.length > 0 ? remainingShifts : allShifts;
   return {
     shiftCount: shifts.length,
