@@ -40,7 +40,7 @@ export interface Invoice extends Charges {
   lines: InvoiceLine[];
   hours: number;
   status: InvoiceStatus;
-  /** These three are set only while `status` is `paid`. */
+  /** These three are set while a payment stands. An invoice of £0 is `paid` without one. */
   paymentMethod: PaymentMethod | null;
   paymentRef: string | null;
   paidAt: number | null;

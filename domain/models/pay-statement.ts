@@ -1,12 +1,10 @@
 import type { ChefLevel } from '../levels';
-import type { VenueType } from './venue';
 
 /** One shift on a statement or an invoice, as it was approved. */
 export interface PayLine {
   shiftId: string;
   date: string;
   venueName: string;
-  venueType: VenueType;
   level: ChefLevel;
   hours: number;
   ratePence: number;

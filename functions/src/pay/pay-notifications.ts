@@ -1,0 +1,73 @@
+import { formatInvoiceNumber, type Invoice } from '../../../domain/models/invoice';
+import type { PayStatement } from '../../../domain/models/pay-statement';
+import { formatPence } from '../../../domain/money';
+import { formatWeek } from '../../../domain/pay-weeks';
+import type { NotificationContent } from '../notifications/add-notification';
+
+type EventText = Pick<NotificationContent, 'title' | 'body'> & { event: string };
+
+function buildStatementNotification(
+  statement: PayStatement,
+  { event, ...text }: EventText,
+): NotificationContent {
+  return {
+    id: `statement_${statement.id}_${event}`,
+    userId: statement.chefId,
+    type: 'pay',
+    ...text,
+    payload: { screen: 'statement', statementId: statement.id },
+    subjectUserId: null,
+  };
+}
+
+/** The id includes the reversal count, because an invoice can be paid and reversed more than once. */
+function buildInvoiceNotification(invoice: Invoice, { event, ...text }: EventText): NotificationContent {
+  return {
+    id: `invoice_${invoice.id}_${event}_${invoice.reversals.length}`,
+    userId: invoice.clientId,
+    type: 'pay',
+    ...text,
+    payload: { screen: 'invoice', invoiceId: invoice.id },
+    subjectUserId: null,
+  };
+}
+
+export function buildStatementIssuedNotification(statement: PayStatement): NotificationContent {
+  return buildStatementNotification(statement, {
+    event: 'issued',
+    title: 'Your statement is ready',
+    body: `${formatPence(statement.totalPence)} before tax for ${formatWeek(statement.weekStart)}.`,
+  });
+}
+
+export function buildStatementPaidNotification(statement: PayStatement): NotificationContent {
+  return buildStatementNotification(statement, {
+    event: 'paid',
+    title: 'You’ve been paid',
+    body: `Your pay for ${formatWeek(statement.weekStart)} has been sent to your bank.`,
+  });
+}
+
+export function buildInvoiceIssuedNotification(invoice: Invoice): NotificationContent {
+  return buildInvoiceNotification(invoice, {
+    event: 'issued',
+    title: `New invoice ${formatInvoiceNumber(invoice)}`,
+    body: `${formatPence(invoice.totalPence)} is due for ${formatWeek(invoice.weekStart)}.`,
+  });
+}
+
+export function buildInvoicePaidNotification(invoice: Invoice): NotificationContent {
+  return buildInvoiceNotification(invoice, {
+    event: 'paid',
+    title: 'Payment received',
+    body: `Thank you. Invoice ${formatInvoiceNumber(invoice)} for ${formatPence(invoice.totalPence)} is paid.`,
+  });
+}
+
+export function buildPaymentReversedNotification(invoice: Invoice): NotificationContent {
+  return buildInvoiceNotification(invoice, {
+    event: 'reversed',
+    title: 'A payment didn’t clear',
+    body: `Invoice ${formatInvoiceNumber(invoice)} for ${formatPence(invoice.totalPence)} is due again.`,
+  });
+}

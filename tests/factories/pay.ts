@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+
+import { buildBooking } from '../../dev/builders/bookings';
+import { buildApprovedShift, buildInvoice } from '../../dev/builders/pay';
+import { DEV_SERVER_SETTINGS } from '../../dev/server-settings';
+import { runPayRunContract } from '../../domain/callables/pay';
+import { getLondonDate } from '../../domain/london-time';
+import { getLastWeekStart } from '../../domain/pay-weeks';
+import { encryptBankDetails } from '../../functions/src/chefs/bank-encryption';
+import { createChef, createClientWithVenue, createRecruiter } from './accounts';
+
+export function getDefaultWeekStart(server) {
+  return getLastWeekStart(getLondonDate(server.now));
+}
+
+export async function createChefWithBank(server, overrides = {}, bankOverrides = {}) {
+  const chef = await createChef(server, overrides);
+  const details = {
+    accountName: 'A Okafor',
+    sortCode: '040004',
+    accountNumber: '00125678',
+    ...bankOverrides,
+  };
+  await server.saveDocument(
+    'bankAccounts',
+    encryptBankDetails({ id: chef.bankRef, chefId: chef.id }, details, DEV_SERVER_SETTINGS.bankEncryptionKey),
+  );
+  return chef;
+}
+
+/** Returns a recruiter, a chef with bank details, and a client with a venue. */
+export async function createPayParties(server) {
+  const [recruiter, chef, { client, venue }] = await Promise.all([
+    createRecruiter(server),
+    createChefWithBank(server),
+    createClientWithVenue(server),
+  ]);
+  return { recruiter, chef, client, venue };
+}
+
+/** Defaults to last Monday, 09:00–17:30 at £16 with a 30-minute break: 8 hours and £128. */
+export function buildPayableShift(server, { venue, chef }, bookingOverrides = {}, shiftOverrides = {}) {
+  const booking = buildBooking(venue, server.now, {
+    startDate: getDefaultWeekStart(server),
+    ...bookingOverrides,
+  });
+  return buildApprovedShift(booking, chef, shiftOverrides);
+}
+
+export function createPayableShift(server, parties, bookingOverrides = {}, shiftOverrides = {}) {
+  return server.saveDocument('shifts', buildPayableShift(server, parties, bookingOverrides, shiftOverrides));
+}
+
+/** Defaults to an issued invoice of £172.14. */
+export function createInvoice(server, parties, overrides = {}) {
+  return server.saveDocument('invoices', buildInvoice([buildPayableShift(server, parties)], overrides));
+}
+
+/** Runs the real pay run, by default for last week, and returns its document. */
+export async function createPayRun(server, { recruiter }, overrides = {}) {
+  const request = { payRunId: randomUUID(), weekStart: getDefaultWeekStart(server), ...overrides };
+  await server.call(runPayRunContract, recruiter, request);
+  return server.getDocument('payRuns', request.payRunId);
+}

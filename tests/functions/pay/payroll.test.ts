@@ -1,0 +1,116 @@
+import { parse } from 'csv-parse/sync';
+
+import { confirmPayrollContract, exportPayrollContract } from '../../../domain/callables/pay';
+import { createChefWithBank, createPayableShift, createPayParties, createPayRun } from '../../factories/pay';
+import { setUpTestServer } from '../../support/test-server';
+
+const server = setUpTestServer();
+let parties;
+
+beforeEach(async () => {
+  parties = await createPayParties(server);
+});
+
+async function runWeek(chef = parties.chef) {
+  await createPayableShift(server, { ...parties, chef });
+  await createPayRun(server, parties, { payRunId: 'run' });
+}
+
+const exportPayroll = () => server.call(exportPayrollContract, parties.recruiter, { payRunId: 'run' });
+const confirmPayroll = () => server.call(confirmPayrollContract, parties.recruiter, { payRunId: 'run' });
+const exportRows = async () => parse((await exportPayroll()).content, { columns: true, bom: true });
+
+describe('the export', () => {
+  test('has a row per statement, with leading zeros', async () => {
+    await runWeek();
+
+    expect(await exportRows()).toEqual([
+      {
+        Statement: 'run_1',
+        'Week starting': '2027-01-04',
+        'Chef ID': parties.chef.id,
+        Name: 'Amara Okafor',
+        'Account name': 'A Okafor',
+        'Sort code': '040004',
+        'Account number': '00125678',
+        Hours: '8.00',
+        'Gross pay': '128.00',
+        'Holiday pay': '15.45',
+        'Total before tax': '143.45',
+      },
+    ]);
+  });
+
+  test.each(['=1+1', '+1+1', '-1+1', '@SUM(A1)'])('keeps the name %s from being a formula', async (name) => {
+    await runWeek(await createChefWithBank(server, { fullName: name }, { accountName: name }));
+
+    expect(await exportRows()).toMatchObject([{ Name: `'${name}`, 'Account name': `'${name}` }]);
+  });
+
+  test('keeps quotes, commas and accents in a name', async () => {
+    await runWeek(await createChefWithBank(server, { fullName: 'Siobhán "Shiv" O’Neill, Jr' }));
+
+    expect(await exportRows()).toMatchObject([{ Name: 'Siobhán "Shiv" O’Neill, Jr' }]);
+  });
+
+  test('marks the statements sent', async () => {
+    await runWeek();
+
+    await exportPayroll();
+
+    expect(await server.listDocuments('payStatements')).toMatchObject([{ status: 'sent' }]);
+  });
+
+  test('is audited each time', async () => {
+    await runWeek();
+
+    await exportPayroll();
+    await exportPayroll();
+
+    const expectedEntry = { action: 'payroll_exported', actorId: parties.recruiter.id, targetId: 'run' };
+    expect(await server.listDocuments('auditLog')).toMatchObject([expectedEntry, expectedEntry]);
+  });
+
+  test('is refused while the run is unfinished', async () => {
+    await server.saveDocument('payRuns', { id: 'run', status: 'issuing_statements' });
+
+    await expect(exportPayroll()).rejects.toMatchObject({ reason: 'pay_run_in_progress' });
+  });
+
+  test('is refused once payment is confirmed', async () => {
+    await runWeek();
+    await exportPayroll();
+    await confirmPayroll();
+
+    await expect(exportPayroll()).rejects.toMatchObject({ reason: 'payroll_already_paid' });
+  });
+});
+
+describe('confirming payment', () => {
+  beforeEach(() => runWeek());
+
+  test('is refused before the export', async () => {
+    await expect(confirmPayroll()).rejects.toMatchObject({ reason: 'payroll_not_exported' });
+  });
+
+  test('marks the statements paid', async () => {
+    await exportPayroll();
+
+    await confirmPayroll();
+
+    expect(await server.listDocuments('payStatements')).toMatchObject([
+      { status: 'paid', paidAt: server.now },
+    ]);
+  });
+
+  test('notifies the chef once, even when it is repeated', async () => {
+    await exportPayroll();
+
+    await confirmPayroll();
+    await confirmPayroll();
+
+    expect(await server.listDocuments('notifications', { title: 'You’ve been paid' })).toMatchObject([
+      { userId: parties.chef.id },
+    ]);
+  });
+});
