@@ -1,0 +1,1 @@
+export { StaffPayScreen as default } from '../../../components/pay/staff/StaffPayScreen';

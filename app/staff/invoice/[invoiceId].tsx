@@ -1,0 +1,1 @@
+export { StaffInvoiceScreen as default } from '../../../components/pay/staff/StaffInvoiceScreen';

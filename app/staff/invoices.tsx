@@ -1,0 +1,1 @@
+export { StaffInvoicesScreen as default } from '../../components/pay/staff/StaffInvoicesScreen';

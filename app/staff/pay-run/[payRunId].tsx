@@ -1,0 +1,1 @@
+export { PayRunScreen as default } from '../../../components/pay/staff/PayRunScreen';

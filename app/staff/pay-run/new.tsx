@@ -1,0 +1,1 @@
+export { PayRunPreviewScreen as default } from '../../../components/pay/staff/PayRunPreviewScreen';

@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+
+import { HOLIDAY_PAY_LABEL, listChargeRows } from '../../domain/format-pay';
+import { formatPence } from '../../domain/money';
+import type { Charges } from '../../domain/pay';
+import { useColors } from '../../lib/theme';
+import { ReceiptRow } from '../shared/ReceiptRow';
+
+/** The rule is SVG, because iOS does not draw a dashed border on one side of a view. */
+function TotalRow({ label, totalPence }: { label: string; totalPence: number }) {
+  const colors = useColors();
+  return (
+    <View className="gap-3 pt-1">
+      <Svg aria-hidden width="100%" height={1}>
+        <Line x1={0} y1={0.5} x2="100%" y2={0.5} stroke={colors.border} strokeDasharray="4 3" />
+      </Svg>
+      <ReceiptRow label={label} value={formatPence(totalPence)} isTotal />
+    </View>
+  );
+}
+
+export function StatementBreakdown({ amounts }: { amounts: Omit<Charges, 'vatPence'> }) {
+  return (
+    <View className="gap-2">
+      <ReceiptRow label="Gross pay" value={formatPence(amounts.grossPence)} />
+      <ReceiptRow
+        label={HOLIDAY_PAY_LABEL}
+        value={`+ ${formatPence(amounts.holidayPayPence)}`}
+        color="successText"
+      />
+      <TotalRow label="Total before tax" totalPence={amounts.totalPence} />
+    </View>
+  );
+}
+
+export function InvoiceBreakdown({ amounts }: { amounts: Charges }) {
+  return (
+    <View className="gap-2">
+      {listChargeRows(amounts).map((row) => (
+        <ReceiptRow key={row.label} {...row} />
+      ))}
+      <TotalRow label="Total with VAT" totalPence={amounts.totalPence} />
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+
+import { formatDate } from '../../../domain/format-dates';
+import { formatPence } from '../../../domain/money';
+import { sumBy } from '../../../domain/pay-documents';
+import { formatWeek, type WeeklyEarnings } from '../../../domain/pay-weeks';
+import { AppText } from '../../shared/AppText';
+import { Card } from '../../shared/Card';
+
+const MAX_BAR_HEIGHT = 72;
+const MIN_BAR_HEIGHT = 4;
+
+export function EarningsChart({ weeks }: { weeks: WeeklyEarnings[] }) {
+  const highestPence = Math.max(1, ...weeks.map((week) => week.totalPence));
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <AppText variant="subheading" role="heading" className="flex-1">
+          Last {weeks.length} weeks
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {formatPence(sumBy(weeks, (week) => week.totalPence))}
+        </AppText>
+      </View>
+      <View className="-mx-1 flex-row">
+        {weeks.map(({ weekStart, totalPence }, index) => (
+          <View
+            key={weekStart}
+            accessible
+            role="img"
+            aria-label={`${formatWeek(weekStart)}: ${formatPence(totalPence)}`}
+            className="flex-1 justify-end gap-1"
+          >
+            <View
+              className={clsx(
+                'mx-1 rounded-lg',
+                index === weeks.length - 1 ? 'bg-brandFill' : 'bg-brandBorder',
+              )}
+              style={{ height: Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * totalPence) / highestPence) }}
+            />
+            <AppText variant="caption" color="textMuted" className="text-center" maxFontSizeMultiplier={1.2}>
+              {formatDate(weekStart, 'd/M')}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}

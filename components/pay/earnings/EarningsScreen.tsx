@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import Wallet from 'lucide-react-native/icons/wallet';
+
+import { formatHours } from '../../../domain/format-text';
+import type { PayLine } from '../../../domain/models/pay-statement';
+import { formatPence } from '../../../domain/money';
+import { calculateStatementAmounts } from '../../../domain/pay-documents';
+import { listWeeklyEarnings } from '../../../domain/pay-weeks';
+import { useNextPayLines, useStatements } from '../../../hooks/use-earnings';
+import { useToday } from '../../../hooks/use-now';
+import { Button } from '../../shared/Button';
+import { EmptyState } from '../../shared/EmptyState';
+import { LiveList } from '../../shared/LiveList';
+import { Screen } from '../../shared/Screen';
+import { TabHeader } from '../../shared/TabHeader';
+import { AmountHero } from '../AmountHero';
+import { EarningsChart } from './EarningsChart';
+import { StatementCard } from './StatementCard';
+
+function NextPayHero({ lines }: { lines: PayLine[] }) {
+  const { hours, totalPence } = calculateStatementAmounts(lines);
+  return (
+    <AmountHero
+      label="Approved for the next pay run"
+      figure={formatPence(totalPence)}
+      caption={
+        lines.length > 0
+          ? `${formatHours(hours)} · includes holiday pay · before tax`
+          : 'Shifts count here once the venue approves them'
+      }
+    />
+  );
+}
+
+export function EarningsScreen() {
+  const nextPayLines = useNextPayLines();
+  const statements = useStatements();
+  const today = useToday();
+  return (
+    <Screen header={<TabHeader title="Earnings" />}>
+      <LiveList
+        list={statements}
+        header={
+          <>
+            {nextPayLines.data && <NextPayHero lines={nextPayLines.data} />}
+            {statements.data && statements.data.length > 0 && (
+              <EarningsChart weeks={listWeeklyEarnings(statements.data, today)} />
+            )}
+          </>
+        }
+        emptyState={
+          <EmptyState
+            icon={Wallet}
+            title="No statements yet"
+            description="You’re paid weekly, with holiday pay on top of your rate."
+          >
+            <Button label="Find a shift" onPress={() => router.navigate('/chef/jobs')} />
+          </EmptyState>
+        }
+        renderItem={(statement) => (
+          <StatementCard
+            statement={statement}
+            onPress={() => router.push(`/chef/statement/${statement.id}`)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import { useState } from 'react';
+
+import { formatPence } from '../../../domain/money';
+import { useInvoice } from '../../../hooks/use-invoices';
+import { Button } from '../../shared/Button';
+import { DocumentState } from '../../shared/DocumentState';
+import { FooterTotal } from '../../shared/FooterTotal';
+import { InvoiceDocument } from './InvoiceDocument';
+import { PaymentSheet } from './PaymentSheet';
+
+export function InvoiceScreen() {
+  const { invoiceId } = useLocalSearchParams<{ invoiceId: string }>();
+  const live = useInvoice(invoiceId);
+  const [isPaymentOpen, setIsPaymentOpen] = useState(false);
+  const invoice = live.data;
+  if (!invoice) return <DocumentState title="Invoice" live={live} />;
+  return (
+    <>
+      <InvoiceDocument
+        invoice={invoice}
+        onOpenShift={(shiftId) => router.push(`/client/timesheet/${shiftId}`)}
+        footer={
+          invoice.status !== 'paid' && (
+            <FooterTotal label="Amount due" value={formatPence(invoice.totalPence)}>
+              <Button
+                label="Pay"
+                icon={CreditCard}
+                offlineLabel="Can’t pay offline"
+                onPress={() => setIsPaymentOpen(true)}
+              />
+            </FooterTotal>
+          )
+        }
+      />
+      {isPaymentOpen && <PaymentSheet invoice={invoice} onClose={() => setIsPaymentOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,113 @@
+import { router } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Landmark from 'lucide-react-native/icons/landmark';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ComponentProps } from 'react';
+
+import { formatInvoiceNumber, type Invoice } from '../../../domain/models/invoice';
+import { getSupportThreadId } from '../../../domain/models/thread';
+import { formatPence } from '../../../domain/money';
+import { useAnnouncement } from '../../../hooks/use-announcement';
+import { usePayInvoice } from '../../../hooks/use-invoices';
+import { useGateways } from '../../../lib/gateways/context';
+import { callNumber } from '../../messages/call-number';
+import { Button } from '../../shared/Button';
+import { EmptyState } from '../../shared/EmptyState';
+import { ErrorNotice } from '../../shared/Notice';
+import { Sheet } from '../../shared/Sheet';
+
+const FAILURES = {
+  declined: {
+    icon: CreditCard,
+    title: 'Your card was declined',
+    description: 'You haven’t been charged. Try again, or use another card.',
+  },
+  error: {
+    icon: CircleAlert,
+    title: 'The payment didn’t go through',
+    description: 'The card provider had a problem, so this invoice is still unpaid.',
+  },
+};
+
+interface PaymentSheetProps {
+  invoice: Invoice;
+  onClose: () => void;
+}
+
+function PaymentResult(resultProps: ComponentProps<typeof EmptyState>) {
+  useAnnouncement(resultProps.title);
+  return <EmptyState {...resultProps} />;
+}
+
+function CardPaymentUnavailable({ invoice, onClose }: PaymentSheetProps) {
+  const { supportPhone } = useGateways();
+  function callSupport() {
+    onClose();
+    callNumber(supportPhone);
+  }
+  function openSupportThread() {
+    onClose();
+    router.push(`/thread/${getSupportThreadId(invoice.clientId)}`);
+  }
+  return (
+    <PaymentResult
+      icon={Landmark}
+      tone="info"
+      title="Card payment isn’t available yet"
+      description={`Our team will help you pay by bank transfer. Quote ${formatInvoiceNumber(invoice)}.`}
+    >
+      <Button label="Message the team" icon={MessageCircle} onPress={openSupportThread} />
+      <Button label={`Call ${supportPhone}`} icon={Phone} variant="secondary" onPress={callSupport} />
+    </PaymentResult>
+  );
+}
+
+function PaymentStep({ invoice, onClose }: PaymentSheetProps) {
+  const { CardForm } = useGateways();
+  const payment = usePayInvoice();
+  const outcome = invoice.status === 'paid' ? 'paid' : payment.data?.outcome;
+  if (outcome === 'paid') {
+    return (
+      <PaymentResult
+        icon={CircleCheck}
+        tone="success"
+        title={`${formatPence(invoice.totalPence)} paid`}
+        description="Thank you. There’s nothing more to pay on this invoice."
+      >
+        <Button label="Done" onPress={onClose} />
+      </PaymentResult>
+    );
+  }
+  if (!CardForm || outcome === 'not_configured') {
+    return <CardPaymentUnavailable invoice={invoice} onClose={onClose} />;
+  }
+  if (outcome) {
+    return (
+      <PaymentResult {...FAILURES[outcome]} tone="danger">
+        <Button label="Try again" offlineLabel="Can’t pay offline" onPress={payment.reset} />
+      </PaymentResult>
+    );
+  }
+  return (
+    <>
+      <ErrorNotice message={payment.errorMessage} />
+      <CardForm
+        invoiceId={invoice.id}
+        totalPence={invoice.totalPence}
+        isPaying={payment.isPending}
+        onSubmit={() => payment.mutate({ invoiceId: invoice.id })}
+      />
+    </>
+  );
+}
+
+export function PaymentSheet({ invoice, onClose }: PaymentSheetProps) {
+  return (
+    <Sheet title={`Pay ${formatInvoiceNumber(invoice)}`} onClose={onClose}>
+      <PaymentStep invoice={invoice} onClose={onClose} />
+    </Sheet>
+  );
+}

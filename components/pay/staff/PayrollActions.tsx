@@ -1,0 +1,51 @@
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+
+import { formatCount } from '../../../domain/format-text';
+import type { PayRun } from '../../../domain/models/pay-run';
+import { useConfirmPayroll, useExportPayroll } from '../../../hooks/use-pay-runs';
+import { Button } from '../../shared/Button';
+import { ConfirmDialog } from '../../shared/ConfirmDialog';
+
+function ConfirmPayrollDialog({ payRun, onClose }: { payRun: PayRun; onClose: () => void }) {
+  const confirmPayroll = useConfirmPayroll();
+  return (
+    <ConfirmDialog
+      title="Has the money been sent?"
+      message={`We’ll mark ${formatCount(payRun.statementTotals.documentCount, 'statement')} as paid and tell the chefs. The payroll file can’t be exported after this.`}
+      confirmLabel="Yes, mark as paid"
+      offlineLabel="Can’t confirm offline"
+      isLoading={confirmPayroll.isPending}
+      errorMessage={confirmPayroll.errorMessage}
+      onConfirm={() => confirmPayroll.mutate({ payRunId: payRun.id }, { onSuccess: onClose })}
+      onCancel={onClose}
+    />
+  );
+}
+
+/** The footer of a run that is `issued` or `exported`. */
+export function PayrollActions({ payRun }: { payRun: PayRun }) {
+  const exportPayroll = useExportPayroll();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const isExported = payRun.status === 'exported';
+  return (
+    <>
+      {isExported && (
+        <Button
+          label="Confirm payment"
+          offlineLabel="Can’t confirm offline"
+          onPress={() => setIsConfirming(true)}
+        />
+      )}
+      <Button
+        label={isExported ? 'Export again' : 'Export payroll file'}
+        variant={isExported ? 'secondary' : 'primary'}
+        icon={Share}
+        offlineLabel="Can’t export offline"
+        isLoading={exportPayroll.isPending}
+        onPress={() => exportPayroll.mutate(payRun.id)}
+      />
+      {isConfirming && <ConfirmPayrollDialog payRun={payRun} onClose={() => setIsConfirming(false)} />}
+    </>
+  );
+}

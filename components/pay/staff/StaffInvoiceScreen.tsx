@@ -1,0 +1,83 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState } from 'react';
+
+import { reversePaymentSchema } from '../../../domain/callables/pay';
+import { useInvoice, useReversePayment } from '../../../hooks/use-invoices';
+import { Button } from '../../shared/Button';
+import { DocumentState } from '../../shared/DocumentState';
+import { ReasonSheet } from '../../shared/ReasonSheet';
+import { InvoiceDocument } from '../invoices/InvoiceDocument';
+import { BankTransferSheet } from './BankTransferSheet';
+
+interface ReversalSheetProps {
+  invoiceId: string;
+  paidAt: number;
+  onClose: () => void;
+}
+
+function ReversalSheet({ invoiceId, paidAt, onClose }: ReversalSheetProps) {
+  const reversePayment = useReversePayment();
+  return (
+    <ReasonSheet
+      title="Payment reversed?"
+      description="Use this when the bank has taken the money back. The invoice becomes payable again, and the client sees your reason."
+      reasonField={reversePaymentSchema.shape.reason}
+      placeholder="The bank recalled the payment."
+      submitLabel="Mark as failed"
+      offlineLabel="Can’t save offline"
+      isSubmitting={reversePayment.isPending}
+      errorMessage={reversePayment.errorMessage}
+      onSubmit={(reason) => reversePayment.mutate({ invoiceId, paidAt, reason }, { onSuccess: onClose })}
+      onClose={onClose}
+    />
+  );
+}
+
+export function StaffInvoiceScreen() {
+  const { invoiceId } = useLocalSearchParams<{ invoiceId: string }>();
+  const live = useInvoice(invoiceId);
+  const [isRecordingTransfer, setIsRecordingTransfer] = useState(false);
+  const [paidAtToReverse, setPaidAtToReverse] = useState<number | null>(null);
+  const invoice = live.data;
+  if (!invoice) return <DocumentState title="Invoice" live={live} />;
+  const footer =
+    invoice.status === 'paid' ? (
+      invoice.paidAt !== null && (
+        <Button
+          label="Record a reversal"
+          variant="secondary"
+          icon={Undo2}
+          offlineLabel="Can’t record offline"
+          onPress={() => setPaidAtToReverse(invoice.paidAt)}
+        />
+      )
+    ) : (
+      <Button
+        label="Record a bank transfer"
+        icon={Landmark}
+        offlineLabel="Can’t record offline"
+        onPress={() => setIsRecordingTransfer(true)}
+      />
+    );
+  return (
+    <>
+      <InvoiceDocument
+        invoice={invoice}
+        footer={footer}
+        onOpenShift={(shiftId) => router.push(`/staff/dispute/${shiftId}`)}
+      />
+      {isRecordingTransfer && (
+        <BankTransferSheet invoice={invoice} onClose={() => setIsRecordingTransfer(false)} />
+      )}
+      {paidAtToReverse !== null && (
+        <ReversalSheet
+          invoiceId={invoiceId}
+          paidAt={paidAtToReverse}
+          onClose={() => setPaidAtToReverse(null)}
+        />
+      )}
+    </>
+  );
+}

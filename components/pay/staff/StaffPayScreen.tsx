@@ -1,0 +1,126 @@
+import { router } from 'expo-router';
+import Banknote from 'lucide-react-native/icons/banknote';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Scale from 'lucide-react-native/icons/scale';
+
+import { formatWorkSummary } from '../../../domain/format-pay';
+import { isPayRunStep, type PayRun } from '../../../domain/models/pay-run';
+import { formatWeek, getLastWeekStart } from '../../../domain/pay-weeks';
+import { useDisputeCount } from '../../../hooks/use-disputes';
+import { useAllUnpaidInvoiceCount } from '../../../hooks/use-invoices';
+import { useToday } from '../../../hooks/use-now';
+import { usePayRuns } from '../../../hooks/use-pay-runs';
+import { Badge } from '../../shared/Badge';
+import { Button } from '../../shared/Button';
+import { formatBadgeCount } from '../../shared/CountBadge';
+import { EmptyState } from '../../shared/EmptyState';
+import { LiveList } from '../../shared/LiveList';
+import { MenuGroup, MenuRow } from '../../shared/MenuGroup';
+import { Screen } from '../../shared/Screen';
+import { SectionHeading } from '../../shared/SectionHeading';
+import { TabHeader } from '../../shared/TabHeader';
+import { AmountCard } from '../AmountCard';
+import { AmountHero } from '../AmountHero';
+import { PAY_RUN_BADGES } from '../pay-badges';
+
+function openPayRun({ id }: PayRun): void {
+  router.push(`/staff/pay-run/${id}`);
+}
+
+function NextRunHero({ payRuns }: { payRuns: PayRun[] }) {
+  const weekStart = getLastWeekStart(useToday());
+  const unfinishedRun = payRuns.find(({ status }) => isPayRunStep(status));
+  if (unfinishedRun) {
+    return (
+      <AmountHero
+        gradient="accent"
+        label="Pay run under way"
+        figure={formatWeek(unfinishedRun.weekStart)}
+        caption="It has to finish before another can start"
+      >
+        <Button
+          label="See progress"
+          variant="onBrandHero"
+          className="pt-3"
+          onPress={() => openPayRun(unfinishedRun)}
+        />
+      </AmountHero>
+    );
+  }
+  const hasRun = payRuns.some((payRun) => payRun.weekStart === weekStart);
+  return (
+    <AmountHero
+      label="Last week"
+      figure={formatWeek(weekStart)}
+      caption={hasRun ? 'Run it again for shifts approved since' : 'This week hasn’t been run yet'}
+    >
+      <Button
+        label="Preview pay run"
+        variant="onBrandHero"
+        className="pt-3"
+        onPress={() => router.push('/staff/pay-run/new')}
+      />
+    </AmountHero>
+  );
+}
+
+function QueueMenu() {
+  const disputeCount = useDisputeCount();
+  const unpaidCount = useAllUnpaidInvoiceCount();
+  return (
+    <MenuGroup>
+      <MenuRow
+        icon={Scale}
+        tone="warning"
+        title="Disputes"
+        description="Unpaid until resolved"
+        trailing={
+          disputeCount > 0 && <Badge label={`${formatBadgeCount(disputeCount)} open`} tone="danger" />
+        }
+        onPress={() => router.push('/staff/disputes')}
+      />
+      <MenuRow
+        icon={ReceiptText}
+        tone="info"
+        title="Invoices"
+        description="Transfers and reversals"
+        trailing={unpaidCount > 0 && <Badge label={`${formatBadgeCount(unpaidCount)} unpaid`} tone="info" />}
+        onPress={() => router.push('/staff/invoices')}
+      />
+    </MenuGroup>
+  );
+}
+
+export function StaffPayScreen() {
+  const payRuns = usePayRuns();
+  return (
+    <Screen header={<TabHeader title="Pay" />}>
+      <LiveList
+        list={payRuns}
+        header={
+          <>
+            {payRuns.data && <NextRunHero payRuns={payRuns.data} />}
+            <QueueMenu />
+            <SectionHeading title="Pay runs" />
+          </>
+        }
+        emptyState={
+          <EmptyState
+            icon={Banknote}
+            title="No pay runs yet"
+            description="Preview last week to issue the first statements and invoices."
+          />
+        }
+        renderItem={(payRun) => (
+          <AmountCard
+            title={formatWeek(payRun.weekStart)}
+            description={`Run ${payRun.number}\n${formatWorkSummary(payRun.shiftCount, payRun.statementTotals.hours, payRun.isSupplementary)}`}
+            amountPence={payRun.statementTotals.totalPence}
+            badge={PAY_RUN_BADGES[payRun.status]}
+            onPress={() => openPayRun(payRun)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
