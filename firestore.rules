@@ -8,6 +8,11 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid == uid;
     }
 
+    // For retained records and a user's own writes: an ID token outlives its deleted account by up to an hour.
+    function isExistingUser(uid) {
+      return isUser(uid) && exists(/databases/$(database)/documents/users/$(uid));
+    }
+
     function hasRole(role) {
       return request.auth != null && request.auth.token.get('role', null) == role;
     }
@@ -42,7 +47,7 @@ service cloud.firestore {
 
       match /pushTokens/{tokenId} {
         allow read, delete: if isUser(uid);
-        allow create, update: if isUser(uid)
+        allow create, update: if isExistingUser(uid)
           && hasExactlyFields(['id', 'token', 'updatedAt'])
           && request.resource.data.id == tokenId
           && isText(request.resource.data.token, 4096)
@@ -51,7 +56,7 @@ service cloud.firestore {
 
       match /threadReadReceipts/{threadId} {
         allow read: if isUser(uid);
-        allow create, update: if isUser(uid)
+        allow create, update: if isExistingUser(uid)
           && hasExactlyFields(['id', 'unreadCount', 'lastReceivedAt', 'readUntil'])
           && request.resource.data.id == threadId
           && request.resource.data.unreadCount == 0
@@ -70,10 +75,10 @@ service cloud.firestore {
     }
 
     match /documents/{documentId} {
-      allow read: if isUser(resource.data.chefId) || isStaff();
+      allow read: if isExistingUser(resource.data.chefId) || isStaff();
 
       match /files/{fileId} {
-        allow get: if isUser(resource.data.chefId) || isStaff();
+        allow get: if isExistingUser(resource.data.chefId) || isStaff();
       }
     }
 
@@ -108,11 +113,11 @@ service cloud.firestore {
     }
 
     match /payStatements/{statementId} {
-      allow read: if isUser(resource.data.chefId) || isStaff();
+      allow read: if isExistingUser(resource.data.chefId) || isStaff();
     }
 
     match /invoices/{invoiceId} {
-      allow read: if isUser(resource.data.clientId) || isStaff();
+      allow read: if isExistingUser(resource.data.clientId) || isStaff();
     }
 
     match /payRuns/{payRunId} {
@@ -166,7 +171,7 @@ service cloud.firestore {
       allow read: if isUser(resource.data.chefId) || isStaff();
       allow create: if hasRole('chef')
         && hasExactlyFields(['id', 'chefId', 'moduleId', 'completedAt'])
-        && isUser(request.resource.data.chefId)
+        && isExistingUser(request.resource.data.chefId)
         && request.resource.data.id == completionId
         && completionId == request.auth.uid + '_' + request.resource.data.moduleId
         && request.resource.data.completedAt is int

@@ -29,7 +29,10 @@ function updateBookingCopies(
     transaction.set(bookingReference, booking);
     for (const { ref } of applications.docs) transaction.update(ref, { job: buildApplicationJob(booking) });
     for (const { ref } of threads.docs) {
-      transaction.update(ref, { [`participantNames.${booking.clientId}`]: booking.venueName });
+      transaction.update(ref, {
+        [`participantNames.${booking.clientId}`]: booking.venueName,
+        venueType: booking.venueType,
+      });
     }
 
     if (formatVenueAddress(booking) === formatVenueAddress(storedBooking)) return;

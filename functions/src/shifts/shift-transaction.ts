@@ -59,12 +59,13 @@ export class ShiftTransaction {
   }
 
   notifyStaff(recruiterIds: string[], { event, body, ...message }: ShiftMessage): void {
-    const { id, chefId, chefName, venueName, date } = this.shift;
+    const { id, chefId, clientId, chefName, venueName, date } = this.shift;
     addStaffNotifications(this.transaction, this.context, recruiterIds, {
       ...message,
       id: this.getNotificationId(event),
       body: `${chefName} at ${venueName}, ${formatDate(date)}. ${body}`,
       subjectUserId: chefId,
+      secondSubjectUserId: clientId,
       payload: { screen: 'dispute', shiftId: id },
     });
   }

@@ -1,0 +1,1 @@
+export { ClientSetupScreen as default } from '../../components/accounts/ClientSetupScreen';

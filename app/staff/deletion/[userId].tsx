@@ -1,0 +1,1 @@
+export { DeletionScreen as default } from '../../../components/deletions/DeletionScreen';

@@ -1,0 +1,1 @@
+export { DeletionsScreen as default } from '../../components/deletions/DeletionsScreen';

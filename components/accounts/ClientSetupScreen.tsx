@@ -1,0 +1,97 @@
+import { useState } from 'react';
+
+import { businessSchema, type VenueValues } from '../../domain/callables/accounts';
+import { useCompleteClientSetup } from '../../hooks/use-client';
+import { useSchemaForm } from '../../hooks/use-schema-form';
+import { useUser } from '../../hooks/use-session';
+import { buildEmptyVenueValues, useVenueForm } from '../../hooks/use-venue-form';
+import { Button } from '../shared/Button';
+import { Card } from '../shared/Card';
+import { LeaveSetupDialog } from '../shared/LeaveSetupDialog';
+import { StepScreen } from '../shared/StepScreen';
+import { BillingFields, BusinessNameField, ContactFields } from './BusinessFields';
+import { SetupVenuesStep } from './SetupVenuesStep';
+
+const BUSINESS_STEPS = [
+  {
+    heading: 'What’s your business called?',
+    description: 'Four short steps, then you can post your first booking.',
+    Fields: BusinessNameField,
+    fieldNames: ['businessName'],
+  },
+  {
+    heading: 'Who should we talk to?',
+    description: 'The person our team calls about bookings and candidates.',
+    Fields: ContactFields,
+    fieldNames: ['contactName', 'phone'],
+  },
+  {
+    heading: 'Where do invoices go?',
+    description: 'You get one a week, for the hours you’ve approved.',
+    Fields: BillingFields,
+    fieldNames: ['billingEmail', 'billingAddress', 'billingTown', 'billingPostcode'],
+  },
+] as const;
+
+export function ClientSetupScreen() {
+  const form = useSchemaForm(businessSchema, {
+    businessName: '',
+    contactName: '',
+    phone: '',
+    billingEmail: useUser().email,
+    billingAddress: '',
+    billingTown: '',
+    billingPostcode: '',
+  });
+  const [emptyVenueValues] = useState(buildEmptyVenueValues);
+  const venueForm = useVenueForm(emptyVenueValues);
+  const [venues, setVenues] = useState<VenueValues[]>([]);
+  const [stepIndex, setStepIndex] = useState(0);
+  const [isLeaving, setIsLeaving] = useState(false);
+  const completeSetup = useCompleteClientSetup();
+
+  const progress = {
+    title: 'Set up your business',
+    stepNumber: stepIndex + 1,
+    stepCount: BUSINESS_STEPS.length + 1,
+  };
+  const showPreviousStep = () => (stepIndex === 0 ? setIsLeaving(true) : setStepIndex(stepIndex - 1));
+  const step = BUSINESS_STEPS[stepIndex];
+
+  if (!step) {
+    return (
+      <SetupVenuesStep
+        progress={progress}
+        venueForm={venueForm}
+        venues={venues}
+        onChangeVenues={setVenues}
+        isSubmitting={completeSetup.isPending || completeSetup.isSuccess}
+        errorMessage={completeSetup.errorMessage}
+        onBack={showPreviousStep}
+        onSubmit={() => completeSetup.mutate({ business: form.getValues(), venues })}
+      />
+    );
+  }
+
+  const { heading, description, Fields, fieldNames } = step;
+  async function showNextStep() {
+    // A touched field is validated on every change, so its error clears as the user corrects it.
+    for (const name of fieldNames) form.setValue(name, form.getValues(name), { shouldTouch: true });
+    if (await form.trigger(fieldNames, { shouldFocus: true })) setStepIndex(stepIndex + 1);
+  }
+
+  return (
+    <StepScreen
+      {...progress}
+      heading={heading}
+      description={description}
+      onBack={showPreviousStep}
+      footer={<Button label="Continue" onPress={() => void showNextStep()} />}
+    >
+      <Card>
+        <Fields form={form} onDone={() => void showNextStep()} />
+      </Card>
+      {isLeaving && <LeaveSetupDialog onCancel={() => setIsLeaving(false)} />}
+    </StepScreen>
+  );
+}

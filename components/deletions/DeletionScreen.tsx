@@ -1,0 +1,106 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
+
+import { getSupportThreadId } from '../../domain/models/thread';
+import type { User } from '../../domain/models/user';
+import { useCompleteDeletion, useOutstandingItems } from '../../hooks/use-deletions';
+import { useLiveDocument } from '../../hooks/use-live-document';
+import { Button } from '../shared/Button';
+import { Card } from '../shared/Card';
+import { ConfirmDialog } from '../shared/ConfirmDialog';
+import { DocumentState } from '../shared/DocumentState';
+import { Notice } from '../shared/Notice';
+import { PendingState } from '../shared/PendingState';
+import { Screen } from '../shared/Screen';
+import { navigateBack, ScreenHeader } from '../shared/ScreenHeader';
+import { ScrollContent } from '../shared/ScrollContent';
+import { DeletionEffectsCard } from './DeletionEffectsCard';
+import { DeletionSummary } from './DeletionSummary';
+import { OutstandingCard } from './OutstandingCard';
+
+const TITLE = 'Deletion request';
+
+function CompleteDeletionDialog({ user, onClose }: { user: User; onClose: () => void }) {
+  const completeDeletion = useCompleteDeletion();
+  return (
+    <ConfirmDialog
+      title="Delete this account?"
+      message={`${user.email} will be signed out and their data removed. This can’t be undone.`}
+      confirmLabel="Delete for good"
+      offlineLabel="Can’t delete offline"
+      isDestructive
+      isLoading={completeDeletion.isPending}
+      errorMessage={completeDeletion.errorMessage}
+      onConfirm={() => completeDeletion.mutate({ userId: user.id }, { onSuccess: navigateBack })}
+      onCancel={onClose}
+    />
+  );
+}
+
+function DeletionDetail({ user, onDelete }: { user: User; onDelete: () => void }) {
+  const outstanding = useOutstandingItems(user);
+  const outstandingCount = outstanding.data?.totalCount;
+  const hasStarted = user.deletionStartedAt !== null;
+  const actionLabel = hasStarted ? 'Finish deleting' : 'Delete account';
+  return (
+    <Screen
+      header={<ScreenHeader title={TITLE} />}
+      footer={
+        <Button
+          label={outstandingCount && !hasStarted ? 'Settle these to delete' : actionLabel}
+          variant="danger"
+          offlineLabel="Can’t delete offline"
+          isDisabled={!hasStarted && outstandingCount !== 0}
+          onPress={onDelete}
+        />
+      }
+    >
+      <ScrollContent>
+        <Card>
+          <DeletionSummary user={user} outstandingCount={outstandingCount} />
+          {!hasStarted && user.hasCompletedSetup && (
+            <Button
+              label="Message"
+              icon={MessageCircle}
+              variant="secondary"
+              isCompact
+              onPress={() => router.push(`/thread/${getSupportThreadId(user.id)}`)}
+            />
+          )}
+        </Card>
+        {hasStarted && (
+          <Notice
+            tone="warning"
+            icon={TriangleAlert}
+            title="This deletion has started"
+            description="They can no longer use the app. If it has stopped, it’s safe to run again."
+          />
+        )}
+        {outstanding.data ? (
+          <OutstandingCard items={outstanding.data} accountRole={user.role} />
+        ) : (
+          <PendingState {...outstanding} />
+        )}
+        <DeletionEffectsCard accountRole={user.role} />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export function DeletionScreen() {
+  const { userId } = useLocalSearchParams<{ userId: string }>();
+  const live = useLiveDocument('users', userId);
+  // A copy of the user, because the document is deleted before the callable returns.
+  const [userToDelete, setUserToDelete] = useState<User | null>(null);
+  const requester = live.data?.deletionRequestedAt === null ? null : live.data;
+  const user = userToDelete ?? requester;
+  if (!user) return <DocumentState title={TITLE} live={{ ...live, data: requester }} />;
+  return (
+    <>
+      <DeletionDetail user={user} onDelete={() => setUserToDelete(user)} />
+      {userToDelete && <CompleteDeletionDialog user={userToDelete} onClose={() => setUserToDelete(null)} />}
+    </>
+  );
+}

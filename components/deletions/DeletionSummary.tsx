@@ -1,0 +1,49 @@
+import Check from 'lucide-react-native/icons/check';
+import { View } from 'react-native';
+
+import { countDaysBetween } from '../../domain/calendar';
+import { formatCount } from '../../domain/format-text';
+import { getLondonDate } from '../../domain/london-time';
+import type { User } from '../../domain/models/user';
+import { useAccountName } from '../../hooks/use-deletions';
+import { useToday } from '../../hooks/use-now';
+import { Avatar } from '../shared/Avatar';
+import { Badge, type BadgeProps } from '../shared/Badge';
+import { formatBadgeCount } from '../shared/CountBadge';
+import { RowLabel } from '../shared/RowLabel';
+
+/** UK GDPR allows one month to answer an erasure request. */
+const RESPONSE_DEADLINE_DAYS = 28;
+
+function getStatusBadge({ deletionStartedAt }: User, outstandingCount: number): BadgeProps {
+  if (deletionStartedAt !== null) return { tone: 'danger', label: 'Not finished' };
+  if (outstandingCount === 0) return { tone: 'success', icon: Check, label: 'Ready to delete' };
+  return { tone: 'warning', label: `${formatBadgeCount(outstandingCount)} to settle` };
+}
+
+/** `outstandingCount` is undefined while it loads. */
+export function DeletionSummary({ user, outstandingCount }: { user: User; outstandingCount?: number }) {
+  const name = useAccountName(user);
+  const today = useToday();
+  const ageInDays =
+    user.deletionRequestedAt === null ? 0 : countDaysBetween(getLondonDate(user.deletionRequestedAt), today);
+  return (
+    <>
+      <View className="flex-row items-center gap-3">
+        <Avatar name={name} />
+        <RowLabel
+          title={name}
+          titleVariant="subheading"
+          description={`${user.role === 'chef' ? 'Chef' : 'Client'} · ${user.email}`}
+        />
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <Badge
+          tone={ageInDays >= RESPONSE_DEADLINE_DAYS ? 'danger' : 'neutral'}
+          label={ageInDays > 0 ? `Asked ${formatCount(ageInDays, 'day')} ago` : 'Asked today'}
+        />
+        {outstandingCount !== undefined && <Badge {...getStatusBadge(user, outstandingCount)} />}
+      </View>
+    </>
+  );
+}

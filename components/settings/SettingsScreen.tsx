@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserX from 'lucide-react-native/icons/user-x';
+
+import { useIsOnline } from '../../hooks/use-connectivity';
+import { useUser } from '../../hooks/use-session';
+import { useSetNotificationsEnabled } from '../../hooks/use-settings';
+import { getAppVersion } from '../../lib/app-config';
+import { PushPermissionNotice } from '../notifications/PushPermissionNotice';
+import { AppText } from '../shared/AppText';
+import { Card } from '../shared/Card';
+import { MenuGroup, MenuRow } from '../shared/MenuGroup';
+import { Screen } from '../shared/Screen';
+import { ScreenHeader } from '../shared/ScreenHeader';
+import { ScrollContent } from '../shared/ScrollContent';
+import { SwitchRow } from '../shared/SwitchRow';
+import { DeletionRequestNotice } from './DeletionRequestNotice';
+import { SignOutButton } from './SignOutButton';
+
+function NotificationsCard() {
+  const { notificationsEnabled } = useUser();
+  const { mutate, isPending, variables } = useSetNotificationsEnabled();
+  const isOnline = useIsOnline();
+  return (
+    <Card>
+      <SwitchRow
+        label="Notifications"
+        hint={isOnline ? 'When off, updates still appear under the bell.' : 'Reconnect to change this.'}
+        value={isPending ? variables : notificationsEnabled}
+        isDisabled={!isOnline}
+        onChange={(isEnabled) => mutate(isEnabled)}
+      />
+      <PushPermissionNotice />
+    </Card>
+  );
+}
+
+export function SettingsScreen() {
+  const { email, role, deletionRequestedAt } = useUser();
+  return (
+    <Screen header={<ScreenHeader title="Settings" subtitle={email} />}>
+      <ScrollContent>
+        <DeletionRequestNotice />
+        <NotificationsCard />
+        <MenuGroup>
+          <MenuRow
+            icon={ShieldCheck}
+            tone="info"
+            title="Your data"
+            description="What we hold and why, and data credits"
+            onPress={() => router.push('/your-data')}
+          />
+          {role === 'recruiter' && (
+            <MenuRow
+              icon={UserX}
+              tone="danger"
+              title="Close my account"
+              description="Staff accounts are removed in Team"
+              onPress={() => router.push('/staff/team')}
+            />
+          )}
+          {role !== 'recruiter' && deletionRequestedAt === null && (
+            <MenuRow
+              icon={UserX}
+              tone="danger"
+              title="Delete my account and data"
+              description="See what’s removed and what’s kept"
+              onPress={() => router.push('/delete-account')}
+            />
+          )}
+        </MenuGroup>
+        <SignOutButton />
+        <AppText variant="caption" color="textMuted" className="pt-1 text-center">
+          Hotpass version {getAppVersion()}
+        </AppText>
+      </ScrollContent>
+    </Screen>
+  );
+}

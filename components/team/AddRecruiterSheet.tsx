@@ -1,0 +1,47 @@
+import Mail from 'lucide-react-native/icons/mail';
+
+import { grantRecruiterSchema } from '../../domain/callables/accounts';
+import { useSchemaForm } from '../../hooks/use-schema-form';
+import { useGrantRecruiter } from '../../hooks/use-team';
+import { AppText } from '../shared/AppText';
+import { Button } from '../shared/Button';
+import { FormTextField } from '../shared/FormTextField';
+import { ErrorNotice } from '../shared/Notice';
+import { Sheet } from '../shared/Sheet';
+import { INPUT_PRESETS } from '../shared/TextField';
+
+export function AddRecruiterSheet({ onClose }: { onClose: () => void }) {
+  const { control, handleSubmit } = useSchemaForm(grantRecruiterSchema, { email: '' });
+  const grantRecruiter = useGrantRecruiter();
+  const submitEmail = handleSubmit((values) => grantRecruiter.mutate(values, { onSuccess: onClose }));
+  return (
+    <Sheet
+      title="Add a recruiter"
+      onClose={onClose}
+      footer={
+        <Button
+          label="Give staff access"
+          offlineLabel="Can’t add offline"
+          isLoading={grantRecruiter.isPending}
+          onPress={submitEmail}
+        />
+      }
+    >
+      <AppText color="textSecondary">
+        They’ll be able to see chefs’ documents and run pay. They sign in with a code sent to this address, so
+        check it carefully.
+      </AppText>
+      <FormTextField
+        {...INPUT_PRESETS.email}
+        autoComplete="off"
+        control={control}
+        name="email"
+        label="Work email"
+        icon={Mail}
+        hint="It can’t already have a chef or client account."
+        returnKeyType="done"
+      />
+      <ErrorNotice message={grantRecruiter.errorMessage} />
+    </Sheet>
+  );
+}

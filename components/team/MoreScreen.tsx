@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import Settings from 'lucide-react-native/icons/settings';
+import UserX from 'lucide-react-native/icons/user-x';
+import Users from 'lucide-react-native/icons/users';
+
+import { useDeletionRequestCount } from '../../hooks/use-deletions';
+import { useUser } from '../../hooks/use-session';
+import { AppText } from '../shared/AppText';
+import { Badge } from '../shared/Badge';
+import { formatBadgeCount } from '../shared/CountBadge';
+import { HeroCard } from '../shared/HeroCard';
+import { MenuGroup, MenuRow } from '../shared/MenuGroup';
+import { Screen } from '../shared/Screen';
+import { ScrollContent } from '../shared/ScrollContent';
+import { TabHeader } from '../shared/TabHeader';
+
+export function MoreScreen() {
+  const { email } = useUser();
+  const deletionCount = useDeletionRequestCount();
+  return (
+    <Screen header={<TabHeader title="More" />}>
+      <ScrollContent>
+        <HeroCard>
+          <AppText variant="label" color="onFill">
+            Staff mode
+          </AppText>
+          <AppText variant="title" color="onFill">
+            Recruitment team
+          </AppText>
+          <AppText variant="caption" color="onFill">
+            {email}
+          </AppText>
+        </HeroCard>
+        <MenuGroup>
+          <MenuRow
+            icon={GraduationCap}
+            tone="success"
+            title="Learning modules"
+            description="Write and publish for chefs"
+            onPress={() => router.push('/staff/modules')}
+          />
+          <MenuRow
+            icon={UserX}
+            tone="warning"
+            title="Deletion requests"
+            description="Settle and complete"
+            trailing={deletionCount > 0 && <Badge tone="warning" label={formatBadgeCount(deletionCount)} />}
+            onPress={() => router.push('/staff/deletions')}
+          />
+          <MenuRow
+            icon={Users}
+            tone="info"
+            title="Team"
+            description="Add or remove recruiters"
+            onPress={() => router.push('/staff/team')}
+          />
+        </MenuGroup>
+        <MenuGroup>
+          <MenuRow
+            icon={Settings}
+            title="Settings"
+            description="Notifications, your data, sign out"
+            onPress={() => router.push('/settings')}
+          />
+        </MenuGroup>
+      </ScrollContent>
+    </Screen>
+  );
+}
