@@ -1,4 +1,6 @@
-import type { Shift } from '../domain/models/shift';
+import { router } from 'expo-router';
+
+import { getSupportThreadId } from '../domain/models/thread';
 import { getCurrentShiftsStart, getDayStart, getShiftPeriod } from '../domain/shift-periods';
 import { useGateways } from '../lib/gateways/context';
 import { buildLocalShift, type LocalShift } from '../lib/local-shift';
@@ -53,6 +55,8 @@ export function useChefShift(shiftId: string): LiveData<LocalShift | null> {
   };
 }
 
-export function useShiftRating({ id, isRated }: Shift) {
-  return useLiveDocument('ratings', isRated ? id : null).data;
+/** Returns a function that opens the user's support thread with a shift attached. */
+export function useReportProblem(): (shiftId: string) => void {
+  const threadId = getSupportThreadId(useUser().id);
+  return (shiftId) => router.push(`/thread/${threadId}?shiftId=${shiftId}`);
 }

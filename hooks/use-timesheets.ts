@@ -1,10 +1,11 @@
 import { approveTimesheetContract, rateShiftContract } from '../domain/callables/shifts';
 import { MAX_BADGE_COUNT } from '../domain/limits';
-import type { ShiftStatus } from '../domain/models/shift';
+import type { Shift, ShiftStatus } from '../domain/models/shift';
 import { getCurrentShiftsStart } from '../domain/shift-periods';
 import { useGateways } from '../lib/gateways/context';
 import { buildHiredChefShiftsQuery, buildTimesheetsQuery } from '../lib/queries/shifts';
 import { useCallable } from './use-callable';
+import { useLiveDocument } from './use-live-document';
 import { useLiveQuery, usePagedQuery } from './use-live-query';
 import { useToday } from './use-now';
 import { useUser } from './use-session';
@@ -49,4 +50,8 @@ export function useApproveTimesheet() {
 
 export function useRateShift() {
   return useCallable(rateShiftContract, { successMessage: 'Thanks for your rating', errorDisplay: 'inline' });
+}
+
+export function useShiftRating({ id, isRated }: Shift) {
+  return useLiveDocument('ratings', isRated ? id : null).data;
 }

@@ -4,11 +4,16 @@ import Search from 'lucide-react-native/icons/search';
 import User from 'lucide-react-native/icons/user';
 import Wallet from 'lucide-react-native/icons/wallet';
 
+import { useCurrentShifts } from '../../hooks/use-chef-shifts';
+import { OnShiftBar } from '../shifts/OnShiftBar';
 import { RoleTabs } from './RoleTabs';
 
 export function ChefTabs() {
+  // Subscribed on every tab, so that the shifts are on the phone before it loses signal.
+  const shifts = useCurrentShifts().data ?? [];
   return (
     <RoleTabs
+      renderAccessory={(activeName) => activeName !== 'shifts' && <OnShiftBar shifts={shifts} />}
       tabs={[
         { name: 'jobs', label: 'Jobs', icon: Search },
         { name: 'shifts', label: 'Shifts', icon: CalendarClock },

@@ -5,7 +5,8 @@ import { createOptionalTextField, createRequiredTextField, idField, positionFiel
 import { CLOCK_KINDS, type ClockEvent, type ClockRefusal } from '../models/clock-event';
 import type { CallableContract } from './contract';
 
-export const MAX_RATING_SCORE = 5;
+export const RATING_SCORES = [1, 2, 3, 4, 5];
+export const MAX_RATING_SCORE = RATING_SCORES.length;
 export const MAX_CORRECTED_BREAK_MINS = 960;
 
 const instantField = z.int().min(0).max(Date.UTC(9999, 0));

@@ -1,0 +1,1 @@
+export { TimesheetScreen as default } from '../../../components/timesheets/TimesheetScreen';

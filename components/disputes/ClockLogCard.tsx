@@ -1,0 +1,62 @@
+import LogIn from 'lucide-react-native/icons/log-in';
+import LogOut from 'lucide-react-native/icons/log-out';
+
+import type { ClockLogEntry } from '../../domain/callables/shifts';
+import { formatInstant } from '../../domain/format-dates';
+import { CLOCK_KIND_LABELS, formatClockDistance } from '../../domain/format-shift';
+import type { ClockOutcome } from '../../domain/models/clock-event';
+import type { Shift } from '../../domain/models/shift';
+import { useClockLog } from '../../hooks/use-disputes';
+import { useNow } from '../../hooks/use-now';
+import { AppText } from '../shared/AppText';
+import { Button } from '../shared/Button';
+import { Card } from '../shared/Card';
+import { DetailRow } from '../shared/DetailRow';
+import { ErrorNotice } from '../shared/Notice';
+import { Skeleton } from '../shared/Skeleton';
+
+const OUTCOME_LABELS: Record<ClockOutcome, string> = {
+  applied: 'Accepted',
+  duplicate: 'Repeat, ignored',
+  needs_review: 'For you to check',
+  clock_in_too_early: 'Refused as too early',
+  clock_in_too_late: 'Refused as too late',
+  not_clocked_in: 'Refused with no clock-in',
+};
+
+function ClockLogRow({ entry, now }: { entry: ClockLogEntry; now: number }) {
+  const { kind, occurredAt, receivedAt, distanceM, outcome } = entry;
+  const location = distanceM === null ? 'no location' : formatClockDistance(distanceM);
+  return (
+    <DetailRow
+      icon={kind === 'clock_in' ? LogIn : LogOut}
+      tone={outcome === 'applied' ? 'success' : 'warning'}
+      title={`${CLOCK_KIND_LABELS[kind]} · ${formatInstant(occurredAt, now)}`}
+      description={`${OUTCOME_LABELS[outcome]} · ${location}\nReceived: ${formatInstant(receivedAt, now)}`}
+    />
+  );
+}
+
+/** Every tap that the server received for the shift, including those that did not change it. */
+export function ClockLogCard({ shift }: { shift: Shift }) {
+  const { data: entries, isLoading, isError, isPaused, refetch } = useClockLog(shift);
+  const now = useNow();
+  if (isLoading) return <Skeleton cardCount={1} />;
+  return (
+    <Card label="Taps from the chef’s phone">
+      {entries?.map((entry) => (
+        <ClockLogRow key={entry.id} entry={entry} now={now} />
+      ))}
+      {entries?.length === 0 && (
+        <AppText color="textSecondary">None received. A phone without signal may still send some.</AppText>
+      )}
+      {isPaused && <AppText color="textSecondary">These will load when you’re back online.</AppText>}
+      {isError && (
+        <>
+          <ErrorNotice message="We couldn’t load the taps." />
+          <Button label="Retry" variant="secondary" isCompact onPress={() => void refetch()} />
+        </>
+      )}
+    </Card>
+  );
+}

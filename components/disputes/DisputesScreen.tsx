@@ -1,0 +1,112 @@
+import { router } from 'expo-router';
+import Scale from 'lucide-react-native/icons/scale';
+import { useState, type ReactNode } from 'react';
+
+import type { Shift } from '../../domain/models/shift';
+import { useDisputes, useOverdueTimesheets, useUnpaidShifts } from '../../hooks/use-disputes';
+import type { PagedData } from '../../hooks/use-live-query';
+import { useToday } from '../../hooks/use-now';
+import { AppText } from '../shared/AppText';
+import { Button } from '../shared/Button';
+import { DateTimeField } from '../shared/DateTimeField';
+import { EmptyState } from '../shared/EmptyState';
+import { LiveList } from '../shared/LiveList';
+import { Screen } from '../shared/Screen';
+import { navigateBack, ScreenHeader } from '../shared/ScreenHeader';
+import { SegmentedControl } from '../shared/SegmentedControl';
+import { TimesheetCard } from '../timesheets/TimesheetCard';
+
+interface ShiftQueueProps {
+  shifts: PagedData<Shift>;
+  header?: ReactNode;
+  emptyTitle: string;
+  emptyDescription: string;
+}
+
+function ShiftQueue({ shifts, header, emptyTitle, emptyDescription }: ShiftQueueProps) {
+  const today = useToday();
+  return (
+    <LiveList
+      list={shifts}
+      header={header}
+      emptyState={
+        <EmptyState icon={Scale} tone="success" title={emptyTitle} description={emptyDescription}>
+          <Button label="Go back" variant="secondary" onPress={navigateBack} />
+        </EmptyState>
+      }
+      renderItem={(shift) => (
+        <TimesheetCard
+          shift={shift}
+          today={today}
+          onPress={() => router.push(`/staff/dispute/${shift.id}`)}
+        />
+      )}
+    />
+  );
+}
+
+function UnpaidShiftQueue() {
+  const today = useToday();
+  const [maxDate, setMaxDate] = useState(today);
+  return (
+    <ShiftQueue
+      shifts={useUnpaidShifts(maxDate)}
+      header={
+        <DateTimeField
+          mode="date"
+          label="Shifts on or before"
+          hint="An approved shift can be reopened until it’s in a pay run."
+          value={maxDate}
+          maximumDate={today}
+          onChange={setMaxDate}
+        />
+      }
+      emptyTitle="No unpaid shifts"
+      emptyDescription="Every approved shift up to this date is in a pay run."
+    />
+  );
+}
+
+export function DisputesScreen() {
+  const [segment, setSegment] = useState<'disputed' | 'overdue' | 'unpaid'>('disputed');
+  const disputes = useDisputes();
+  const overdueTimesheets = useOverdueTimesheets();
+  return (
+    <Screen
+      header={
+        <ScreenHeader title="Disputes">
+          <SegmentedControl
+            segments={[
+              { value: 'disputed', label: 'Open', count: disputes.data?.length },
+              { value: 'overdue', label: 'Overdue', count: overdueTimesheets.data?.length },
+              { value: 'unpaid', label: 'Approved' },
+            ]}
+            value={segment}
+            onChange={setSegment}
+          />
+        </ScreenHeader>
+      }
+    >
+      {segment === 'disputed' && (
+        <ShiftQueue
+          shifts={disputes}
+          emptyTitle="No open disputes"
+          emptyDescription="Disputed hours and missed clock-outs appear here, oldest first."
+        />
+      )}
+      {segment === 'overdue' && (
+        <ShiftQueue
+          shifts={overdueTimesheets}
+          header={
+            <AppText variant="caption" color="textSecondary">
+              Timesheets that a venue has left for over 48 hours.
+            </AppText>
+          }
+          emptyTitle="Nothing overdue"
+          emptyDescription="Venues are up to date with their timesheets."
+        />
+      )}
+      {segment === 'unpaid' && <UnpaidShiftQueue />}
+    </Screen>
+  );
+}

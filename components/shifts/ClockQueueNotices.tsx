@@ -1,0 +1,75 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { View } from 'react-native';
+
+import { CLOCK_KIND_LABELS } from '../../domain/format-shift';
+import { getLondonTime } from '../../domain/london-time';
+import type { ClockTap } from '../../domain/models/clock-event';
+import { useAnnouncement } from '../../hooks/use-announcement';
+import { useClockQueueContents, useDismissClockRefusal } from '../../hooks/use-clock-queue';
+import { useReportProblem } from '../../hooks/use-chef-shifts';
+import { retryClockStorage, useClockQueueStore } from '../../stores/clock-queue-store';
+import { Button } from '../shared/Button';
+import { Notice } from '../shared/Notice';
+
+function formatTap({ kind, occurredAt }: ClockTap): string {
+  return `${CLOCK_KIND_LABELS[kind]} at ${getLondonTime(occurredAt)}`;
+}
+
+function StorageErrorNotice() {
+  const failedTap = useClockQueueStore((state) => state.failedTap);
+  const title = failedTap ? `${formatTap(failedTap)} isn’t saved` : 'Your phone’s storage isn’t working';
+  useAnnouncement(title);
+  return (
+    <Notice
+      tone="danger"
+      icon={CircleAlert}
+      title={title}
+      description={
+        failedTap
+          ? 'Free up some storage on your phone, then try again. We’ll keep the time.'
+          : 'Clocking in and out needs it. Free up some storage, then try again.'
+      }
+    >
+      <Button label="Try again" variant="secondary" isCompact onPress={() => void retryClockStorage()} />
+    </Notice>
+  );
+}
+
+/** Shows storage failures and the taps that the server refused. */
+export function ClockQueueNotices() {
+  const hasStorageError = useClockQueueStore((state) => state.hasStorageError);
+  const { refused } = useClockQueueContents();
+  const dismissRefusal = useDismissClockRefusal();
+  const reportProblem = useReportProblem();
+  useAnnouncement(refused.at(-1)?.message);
+  return (
+    <>
+      {hasStorageError && <StorageErrorNotice />}
+      {refused.map((event) => (
+        <Notice
+          key={event.id}
+          tone="danger"
+          icon={CircleAlert}
+          title={`${formatTap(event)} wasn’t accepted`}
+          description={event.message}
+        >
+          <View className="flex-row gap-2">
+            <Button
+              label="Report a problem"
+              variant="secondary"
+              isCompact
+              className="flex-1"
+              onPress={() => reportProblem(event.shiftId)}
+            />
+            <Button
+              label="Dismiss"
+              variant="secondary"
+              isCompact
+              onPress={() => dismissRefusal.mutate(event.id)}
+            />
+          </View>
+        </Notice>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+
+import type { LocalShift } from '../../lib/local-shift';
+import { Card } from '../shared/Card';
+import { VenueTile } from '../shared/VenueTile';
+import { ShiftProgress } from './ShiftProgress';
+import { formatShiftHours, ShiftSummaryRow } from './ShiftSummaryRow';
+
+export function ShiftCard({ shift, now }: { shift: LocalShift; now: number }) {
+  return (
+    <Card onPress={() => router.push(`/chef/shift/${shift.id}`)}>
+      <ShiftSummaryRow
+        shift={shift}
+        leading={<VenueTile type={shift.venueType} />}
+        title={shift.venueName}
+        description={formatShiftHours(shift)}
+      />
+      <ShiftProgress shift={shift} now={now} />
+    </Card>
+  );
+}

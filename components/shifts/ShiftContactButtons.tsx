@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Navigation from 'lucide-react-native/icons/navigation';
+import { View } from 'react-native';
+
+import type { Shift } from '../../domain/models/shift';
+import { getBookingThreadId } from '../../domain/models/thread';
+import { useAction } from '../../hooks/use-callable';
+import { openDirections } from '../../lib/external-links';
+import { Button } from '../shared/Button';
+
+export function openBookingThread({ bookingId, chefId }: Shift): void {
+  router.push(`/thread/${getBookingThreadId(bookingId, chefId)}`);
+}
+
+export function ShiftContactButtons({ shift }: { shift: Shift }) {
+  const directions = useAction(openDirections);
+  const buttonProps = { variant: 'secondary', isCompact: true, className: 'grow' } as const;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        {...buttonProps}
+        label="Message"
+        icon={MessageCircle}
+        onPress={() => openBookingThread(shift)}
+      />
+      <Button
+        {...buttonProps}
+        label="Directions"
+        icon={Navigation}
+        onPress={() => directions.mutate(shift)}
+      />
+    </View>
+  );
+}

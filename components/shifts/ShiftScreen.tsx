@@ -1,0 +1,107 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { View } from 'react-native';
+
+import { formatRelativeDate, formatTimeRange } from '../../domain/format-dates';
+import { LEVEL_LABELS } from '../../domain/levels';
+import { getLondonDate } from '../../domain/london-time';
+import { formatVenueAddress } from '../../domain/models/venue';
+import { getShiftPeriod, isShiftUnfinished } from '../../domain/shift-periods';
+import { useChefShift, useReportProblem } from '../../hooks/use-chef-shifts';
+import { useNow } from '../../hooks/use-now';
+import { Card } from '../shared/Card';
+import { DetailRow } from '../shared/DetailRow';
+import { DocumentState } from '../shared/DocumentState';
+import { MenuGroup, MenuRow } from '../shared/MenuGroup';
+import { Screen } from '../shared/Screen';
+import { ScreenHeader } from '../shared/ScreenHeader';
+import { ScrollContent } from '../shared/ScrollContent';
+import { VenueMap } from '../shared/VenueMap';
+import { VenueTile } from '../shared/VenueTile';
+import { ClockCard } from './ClockCard';
+import { ClockQueueNotices } from './ClockQueueNotices';
+import { DisputeNotice } from './DisputeNotice';
+import { ShiftContactButtons } from './ShiftContactButtons';
+import { ShiftPayCard } from './ShiftPayCard';
+import { ShiftProgress } from './ShiftProgress';
+import { ShiftRatingCard } from './ShiftRatingCard';
+import { CLOCKING_OFFLINE_MESSAGE } from './ShiftsScreen';
+import { formatShiftHours, ShiftSummaryRow } from './ShiftSummaryRow';
+import { ShiftTimeline } from './ShiftTimeline';
+
+export function ShiftScreen() {
+  const { shiftId } = useLocalSearchParams<{ shiftId: string }>();
+  const live = useChefShift(shiftId);
+  const now = useNow();
+  const reportProblem = useReportProblem();
+  const shift = live.data;
+  if (!shift) return <DocumentState title="Shift" live={live} />;
+  const hasClockCard = isShiftUnfinished(shift, now) && getShiftPeriod(shift, now) !== 'upcoming';
+  const day = formatRelativeDate(shift.date, getLondonDate(now));
+  return (
+    <Screen
+      offlineMessage={hasClockCard ? CLOCKING_OFFLINE_MESSAGE : undefined}
+      header={
+        <ScreenHeader
+          title={shift.venueName}
+          subtitle={`${day} · ${formatTimeRange(shift.startsAt, shift.endsAt)}`}
+        />
+      }
+    >
+      <ScrollContent>
+        <ClockQueueNotices />
+        {hasClockCard ? (
+          <ClockCard shift={shift} />
+        ) : (
+          <Card>
+            <ShiftSummaryRow
+              shift={shift}
+              leading={<VenueTile type={shift.venueType} />}
+              title={LEVEL_LABELS[shift.level]}
+              description={formatShiftHours(shift)}
+            />
+            <ShiftProgress shift={shift} now={now} />
+          </Card>
+        )}
+        <DisputeNotice shift={shift} />
+        <Card isFlush>
+          <VenueMap position={shift} radiusM={shift.geofenceM} />
+          <View className="gap-3 p-4">
+            <DetailRow icon={MapPin} title={shift.venueName} description={formatVenueAddress(shift)} />
+            <ShiftContactButtons shift={shift} />
+          </View>
+        </Card>
+        <ShiftTimeline shift={shift} />
+        <ShiftPayCard shift={shift} audience="chef" />
+        <ShiftRatingCard shift={shift} label="The venue’s rating" />
+        <MenuGroup>
+          {shift.statementId !== null && (
+            <MenuRow
+              icon={Wallet}
+              tone="success"
+              title="Pay statement"
+              onPress={() => router.push(`/chef/statement/${shift.statementId}`)}
+            />
+          )}
+          <MenuRow
+            icon={ChefHat}
+            tone="brand"
+            title="Job details"
+            description="Duties and dress code"
+            onPress={() => router.push(`/chef/job/${shift.bookingId}`)}
+          />
+          <MenuRow
+            icon={LifeBuoy}
+            tone="warning"
+            title="Report a problem"
+            description="Message the Hotpass team"
+            onPress={() => reportProblem(shift.id)}
+          />
+        </MenuGroup>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { formatShiftTimes } from '../../domain/format-shift';
+import { formatHours } from '../../domain/format-text';
+import type { Shift } from '../../domain/models/shift';
+import { formatPence } from '../../domain/money';
+import { AppText } from '../shared/AppText';
+import { RowLabel } from '../shared/RowLabel';
+import { getShiftPay } from './shift-status';
+
+/** Returns `07:00–11:02 · 4.00 h`. */
+export function formatShiftHours(shift: Shift): string {
+  const times = formatShiftTimes(shift);
+  return shift.hours === null ? times : `${times} · ${formatHours(shift.hours)}`;
+}
+
+interface ShiftSummaryRowProps {
+  shift: Shift;
+  leading: ReactNode;
+  title: string;
+  description: string;
+}
+
+/** The first row of a shift's card, ending with its gross pay. */
+export function ShiftSummaryRow({ shift, leading, title, description }: ShiftSummaryRowProps) {
+  const pay = getShiftPay(shift);
+  return (
+    <View className="flex-row items-center gap-3">
+      {leading}
+      <RowLabel title={title} titleVariant="subheading" description={description} />
+      {pay && (
+        <View className="items-end">
+          <AppText variant="heading">{formatPence(pay.grossPence)}</AppText>
+          {pay.isEstimate && (
+            <AppText variant="caption" color="textMuted">
+              estimate
+            </AppText>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+
+import { Button } from '../shared/Button';
+
+interface ApprovalButtonsProps {
+  /** Completes each button's accessibility label, where a list has several. */
+  subject?: string;
+  isApproving: boolean;
+  onApprove: () => void;
+  onDispute: () => void;
+}
+
+export function ApprovalButtons({ subject, isApproving, onApprove, onDispute }: ApprovalButtonsProps) {
+  const sharedProps = { isCompact: subject !== undefined, offlineLabel: 'Offline', className: 'flex-1' };
+  return (
+    <View className="flex-row gap-2">
+      <Button
+        {...sharedProps}
+        label="Dispute"
+        accessibilityLabel={subject && `Dispute ${subject}`}
+        variant="secondary"
+        isDisabled={isApproving}
+        onPress={onDispute}
+      />
+      <Button
+        {...sharedProps}
+        label="Approve"
+        accessibilityLabel={subject && `Approve ${subject}`}
+        isLoading={isApproving}
+        onPress={onApprove}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+
+import { describeDispute } from '../../domain/format-shift';
+import type { Shift } from '../../domain/models/shift';
+import { AppText } from '../shared/AppText';
+import { Card } from '../shared/Card';
+import { Divider } from '../shared/Divider';
+import { SpringPressable } from '../shared/SpringPressable';
+import { ShiftFlags } from '../shifts/ShiftFlags';
+import { TimesheetSummary } from './TimesheetSummary';
+
+interface TimesheetCardProps {
+  shift: Shift;
+  today: string;
+  onPress: () => void;
+  /** Buttons, shown below the part that opens the timesheet. */
+  actions?: ReactNode;
+}
+
+export function TimesheetCard({ shift, today, onPress, actions }: TimesheetCardProps) {
+  return (
+    <Card>
+      <SpringPressable onPress={onPress} pressedScale={0.98} className="gap-3">
+        <TimesheetSummary shift={shift} today={today} />
+        <ShiftFlags shift={shift} />
+        {shift.status === 'disputed' && (
+          <>
+            <Divider />
+            <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+              {describeDispute(shift)}
+            </AppText>
+          </>
+        )}
+      </SpringPressable>
+      {actions}
+    </Card>
+  );
+}

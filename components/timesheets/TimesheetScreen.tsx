@@ -1,0 +1,78 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+
+import { LEVEL_LABELS } from '../../domain/levels';
+import { useReportProblem } from '../../hooks/use-chef-shifts';
+import { useLiveDocument } from '../../hooks/use-live-document';
+import { useToday } from '../../hooks/use-now';
+import { Card } from '../shared/Card';
+import { DocumentState } from '../shared/DocumentState';
+import { MenuGroup, MenuRow } from '../shared/MenuGroup';
+import { Screen } from '../shared/Screen';
+import { ScreenHeader } from '../shared/ScreenHeader';
+import { ScrollContent } from '../shared/ScrollContent';
+import { DisputeNotice } from '../shifts/DisputeNotice';
+import { openBookingThread } from '../shifts/ShiftContactButtons';
+import { ShiftPayCard } from '../shifts/ShiftPayCard';
+import { ShiftRatingCard } from '../shifts/ShiftRatingCard';
+import { ShiftTimeline } from '../shifts/ShiftTimeline';
+import { TimesheetSummary } from './TimesheetSummary';
+import { useTimesheetReview } from './use-timesheet-review';
+
+export function TimesheetScreen() {
+  const { shiftId } = useLocalSearchParams<{ shiftId: string }>();
+  const live = useLiveDocument('shifts', shiftId);
+  const today = useToday();
+  const reportProblem = useReportProblem();
+  const { renderActions, renderSheet } = useTimesheetReview('footer');
+  const shift = live.data;
+  if (!shift) return <DocumentState title="Timesheet" live={live} />;
+  return (
+    <Screen
+      header={<ScreenHeader title="Timesheet" subtitle={LEVEL_LABELS[shift.level]} />}
+      footer={renderActions(shift)}
+    >
+      <ScrollContent>
+        <Card>
+          <TimesheetSummary shift={shift} today={today} />
+        </Card>
+        <DisputeNotice shift={shift} />
+        <ShiftTimeline shift={shift} />
+        <ShiftPayCard shift={shift} audience="client" />
+        <ShiftRatingCard shift={shift} label="Your rating" />
+        <MenuGroup>
+          {shift.invoiceId !== null && (
+            <MenuRow
+              icon={ReceiptText}
+              tone="success"
+              title="Invoice"
+              onPress={() => router.push(`/client/invoice/${shift.invoiceId}`)}
+            />
+          )}
+          <MenuRow
+            icon={MessageCircle}
+            tone="info"
+            title={`Message ${shift.chefName}`}
+            onPress={() => openBookingThread(shift)}
+          />
+          <MenuRow
+            icon={CalendarDays}
+            tone="brand"
+            title="Booking"
+            onPress={() => router.push(`/client/booking/${shift.bookingId}`)}
+          />
+          <MenuRow
+            icon={LifeBuoy}
+            tone="warning"
+            title="Report a problem"
+            onPress={() => reportProblem(shift.id)}
+          />
+        </MenuGroup>
+      </ScrollContent>
+      {renderSheet()}
+    </Screen>
+  );
+}

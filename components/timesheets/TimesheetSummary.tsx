@@ -1,0 +1,35 @@
+import Clock from 'lucide-react-native/icons/clock';
+import { View } from 'react-native';
+
+import { formatRelativeDate } from '../../domain/format-dates';
+import type { Shift } from '../../domain/models/shift';
+import { Avatar } from '../shared/Avatar';
+import { Badge, type BadgeProps } from '../shared/Badge';
+import { MetaItem } from '../shared/MetaItem';
+import { STATUS_BADGES } from '../shifts/shift-status';
+import { formatShiftHours, ShiftSummaryRow } from '../shifts/ShiftSummaryRow';
+
+/** A client's word for `paid` is Invoiced: the chef's pay does not wait for the invoice. */
+const TIMESHEET_BADGES: Record<Shift['status'], BadgeProps> = {
+  ...STATUS_BADGES,
+  clocked_out: { label: 'To approve', tone: 'warning' },
+  paid: { ...STATUS_BADGES.paid, label: 'Invoiced' },
+};
+
+/** The chef, venue, date, times, pay and status of a shift, for clients and staff. */
+export function TimesheetSummary({ shift, today }: { shift: Shift; today: string }) {
+  return (
+    <>
+      <ShiftSummaryRow
+        shift={shift}
+        leading={<Avatar name={shift.chefName} />}
+        title={shift.chefName}
+        description={`${formatRelativeDate(shift.date, today)} · ${shift.venueName}`}
+      />
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <MetaItem icon={Clock} text={formatShiftHours(shift)} />
+        <Badge {...TIMESHEET_BADGES[shift.status]} />
+      </View>
+    </>
+  );
+}
