@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
+import FileBadge from 'lucide-react-native/icons/file-badge';
+import IdCard from 'lucide-react-native/icons/id-card';
+import Landmark from 'lucide-react-native/icons/landmark';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import User from 'lucide-react-native/icons/user';
+import { useState } from 'react';
+
+import { formatPhoneNumber } from '../../domain/format-phone';
+import { formatCount } from '../../domain/format-text';
+import { LEVEL_LABELS } from '../../domain/levels';
+import { DOCUMENT_KIND_LABELS } from '../../domain/models/chef-document';
+import type { ChefProfile } from '../../domain/models/chef-profile';
+import { useUser } from '../../hooks/use-session';
+import { MatchPreferencesSheet } from '../jobs/MatchPreferencesSheet';
+import { MenuGroup, MenuRow } from '../shared/MenuGroup';
+import { SectionHeading } from '../shared/SectionHeading';
+import { formatTravelArea, formatWorkTerms } from './format-preferences';
+
+/** The rows that lead to editing each part of the profile. */
+export function ProfileMenu({ profile }: { profile: ChefProfile }) {
+  const { phone } = useUser();
+  const [isEditingPreferences, setIsEditingPreferences] = useState(false);
+  const experienceParts = [
+    LEVEL_LABELS[profile.level],
+    formatCount(profile.cuisines.length, 'cuisine'),
+    formatCount(profile.skills.length, 'skill'),
+  ];
+  return (
+    <>
+      <SectionHeading title="Your details" />
+      <MenuGroup>
+        <MenuRow
+          icon={User}
+          tone="info"
+          title="Name and phone"
+          description={formatPhoneNumber(phone ?? '')}
+          onPress={() => router.push('/chef/edit/details')}
+        />
+        <MenuRow
+          icon={ChefHat}
+          tone="brand"
+          title="Level and skills"
+          description={experienceParts.join(' · ')}
+          onPress={() => router.push('/chef/edit/experience')}
+        />
+        <MenuRow
+          icon={MapPin}
+          tone="accent"
+          title="What you’re looking for"
+          description={`${formatTravelArea(profile)}\n${formatWorkTerms(profile)}`}
+          onPress={() => setIsEditingPreferences(true)}
+        />
+        <MenuRow
+          icon={Landmark}
+          tone="success"
+          title="Bank account"
+          description={`Ending ${profile.bankAccountLastDigits}`}
+          onPress={() => router.push('/chef/edit/bank')}
+        />
+      </MenuGroup>
+      <SectionHeading title="Documents" />
+      <MenuGroup>
+        <MenuRow
+          icon={IdCard}
+          tone="info"
+          title={DOCUMENT_KIND_LABELS.right_to_work}
+          description={profile.verification === 'verified' ? 'Checked by our team' : 'View or replace'}
+          onPress={() => router.push('/chef/edit/right-to-work')}
+        />
+        <MenuRow
+          icon={FileBadge}
+          tone="warning"
+          title={DOCUMENT_KIND_LABELS.food_hygiene}
+          description={profile.foodHygieneDocumentId === null ? 'Optional. Add one to stand out' : 'On file'}
+          onPress={() => router.push('/chef/edit/certificate')}
+        />
+      </MenuGroup>
+      {isEditingPreferences && (
+        <MatchPreferencesSheet profile={profile} onClose={() => setIsEditingPreferences(false)} />
+      )}
+    </>
+  );
+}
