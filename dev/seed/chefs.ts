@@ -1,3 +1,92 @@
-import type { ServerContext } from '../../functions/src/core/context';
+/** Seed data: the verification queue, then the documents and public profile of every chef seeded so far. */
+import { readFile } from 'node:fs/promises';
 
-export async function seedChefs(_context: ServerContext): Promise<void> {}
+import { HOUR_MS, MINUTE_MS } from '../../domain/durations';
+import type { ChefProfile } from '../../domain/models/chef-profile';
+import { addDocument } from '../../functions/src/chefs/document-store';
+import { refreshPublicChefProfile } from '../../functions/src/chefs/public-profile';
+import type { ServerContext } from '../../functions/src/core/context';
+import { getCollection, listData } from '../../functions/src/core/firestore';
+import { buildChefProfile } from '../builders/accounts';
+import { buildEarlierRatings } from './chef-reviews';
+import { saveChef, saveDocuments } from './writers';
+
+const SPECIMEN_PATH = 'dev/seed/specimen-passport.jpg';
+
+function buildUnverifiedChefs(now: number): ChefProfile[] {
+  const chefs: Partial<ChefProfile>[] = [
+    {
+      id: 'ifeoma',
+      fullName: 'Ifeoma Adeyemi',
+      level: 'cdp',
+      cuisines: ['West African', 'Modern British'],
+      skills: ['Grill', 'Sauces', 'Breakfast'],
+      workTypes: ['temp', 'perm'],
+      submittedAt: now - 27 * HOUR_MS,
+    },
+    {
+      id: 'bartholomew',
+      fullName: 'Bartholomew Llewellyn-Papadopoulos de la Fuente',
+      level: 'head',
+      postcode: 'M1 1AE',
+      lat: 53.483,
+      lng: -2.231,
+      minRatePence: 2400,
+      cuisines: ['Mediterranean'],
+      skills: ['Menu planning', 'Banqueting'],
+      submittedAt: now - 5 * HOUR_MS,
+    },
+    {
+      id: 'yuki',
+      fullName: 'Yuki Morimoto',
+      level: 'demi',
+      postcode: 'SE1 7PB',
+      lat: 51.503,
+      lng: -0.119,
+      cuisines: ['Japanese'],
+      skills: ['Fish', 'Larder'],
+      submittedAt: now - 25 * MINUTE_MS,
+    },
+    {
+      id: 'declan',
+      fullName: 'Declan Marsh',
+      level: 'commis',
+      minRatePence: 1300,
+      verification: 'rejected',
+      rejectReason:
+        'Glare hides the expiry date on your passport. Please take the photo again without the flash.',
+      submittedAt: now - 20 * HOUR_MS,
+    },
+  ];
+  return chefs.map((chef) => buildChefProfile({ verification: 'pending', ...chef }));
+}
+
+function saveRightToWorkDocuments(
+  { db }: ServerContext,
+  chefs: ChefProfile[],
+  jpegBytes: Buffer,
+): Promise<void> {
+  return db.runTransaction((transaction) => {
+    for (const { id, rightToWorkDocumentId, submittedAt } of chefs) {
+      addDocument(
+        transaction,
+        { db, now: submittedAt },
+        { id: rightToWorkDocumentId, chefId: id, kind: 'right_to_work', jpegBytes },
+      );
+    }
+    return Promise.resolve();
+  });
+}
+
+export async function seedChefs(context: ServerContext): Promise<void> {
+  const { db, now } = context;
+  const profiles = getCollection(db, 'chefProfiles');
+  await Promise.all([
+    ...buildUnverifiedChefs(now).map((chef) => saveChef(context, chef)),
+    profiles.doc('callum').update({ submittedAt: now - 2 * HOUR_MS }),
+    saveDocuments(context, 'ratings', buildEarlierRatings(now)),
+  ]);
+  const chefs = listData(await profiles.get());
+  await saveRightToWorkDocuments(context, chefs, await readFile(SPECIMEN_PATH));
+  await Promise.all(chefs.map(({ id }) => refreshPublicChefProfile(context, id)));
+}
