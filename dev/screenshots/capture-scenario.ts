@@ -1,0 +1,92 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
+
+import { createDevServerContext } from '../functions/gateways';
+import { openPhonePage, PHONE_VIEWPORT } from '../stack/browser';
+import { loadFirestoreRules } from '../stack/emulator-api';
+import { getPreviewUrl } from '../stack/metro';
+import { findAccessibilityViolations } from './accessibility';
+import type { Scenario } from './scenario';
+
+type StorageState = BrowserContextOptions['storageState'];
+
+/** Time for layout, images and transitions to finish. */
+const SETTLE_DELAY_MS = 400;
+const DENY_READS_RULES = `service cloud.firestore { match /databases/{database}/documents/users/{uid} { allow read; } }`;
+
+const storageStates = new Map<string, StorageState>();
+
+/** Signs in once per user, and returns the browser storage with that session and no cached data. */
+async function getSignedInStorage(browser: Browser, userId: string): Promise<StorageState> {
+  if (!storageStates.has(userId)) {
+    const page = await openPhonePage(browser);
+    await page.goto(getPreviewUrl());
+    await page.evaluate((uid) => window.hotpass.signIn(uid), userId);
+    await page.waitForFunction((uid) => localStorage.getItem('hotpass.session')?.includes(uid), userId);
+    const { origins } = await page.context().storageState();
+    await page.context().close();
+    for (const origin of origins)
+      origin.localStorage = origin.localStorage.filter(({ name }) => !name.startsWith('hotpass.cache'));
+    storageStates.set(userId, { cookies: [], origins });
+  }
+  return storageStates.get(userId);
+}
+
+async function waitUntilSettled(page: Page, { state }: Scenario): Promise<void> {
+  await page.getByRole('button').first().waitFor();
+  if (state !== 'loading')
+    await page
+      .getByRole('progressbar', { name: 'Loading', exact: true })
+      .first()
+      .waitFor({ state: 'hidden' });
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+}
+
+async function openScenario(page: Page, scenario: Scenario): Promise<void> {
+  if (scenario.state === 'loading') await page.route('**/google.firestore.v1.Firestore/**', () => undefined);
+  await page.goto(getPreviewUrl() + scenario.path);
+  await waitUntilSettled(page, scenario);
+  if (scenario.state === 'offline')
+    await page.evaluate(() => window.hotpass.gateways.connectivity.setOnline(false));
+  await scenario.prepare?.(page, createDevServerContext());
+  await waitUntilSettled(page, scenario);
+}
+
+/** Writes one PNG per width and theme, and returns the page errors and accessibility violations found. */
+export async function captureScenario(
+  browser: Browser,
+  scenario: Scenario,
+  widths: number[],
+): Promise<string[]> {
+  const { name, userId, state, height = PHONE_VIEWPORT.height } = scenario;
+  const storageState = userId ? await getSignedInStorage(browser, userId) : undefined;
+  const page = await openPhonePage(browser, {
+    storageState,
+    viewport: { width: PHONE_VIEWPORT.width, height },
+  });
+  const problems = new Set<string>();
+  page.on('pageerror', (error) => problems.add(`page error: ${error.message}`));
+  try {
+    if (state === 'error') await loadFirestoreRules(DENY_READS_RULES);
+    await openScenario(page, scenario);
+    for (const width of widths) {
+      for (const colorScheme of ['light', 'dark'] as const) {
+        await page.setViewportSize({ width, height });
+        await page.emulateMedia({ colorScheme });
+        await page.waitForTimeout(SETTLE_DELAY_MS / 2);
+        const widthSuffix = width === PHONE_VIEWPORT.width ? '' : `.${width}`;
+        await page.screenshot({ path: `screenshots/${name}${widthSuffix}.${colorScheme}.png` });
+        if (width === widths[0])
+          for (const violation of await findAccessibilityViolations(page)) problems.add(violation);
+      }
+    }
+  } catch (error) {
+    problems.add(String(error));
+    await page.screenshot({ path: `screenshots/${name}.failed.png` });
+  } finally {
+    await page.context().close();
+    if (state === 'error') await loadFirestoreRules(await readFile('firestore.rules', 'utf8'));
+  }
+  return [...problems];
+}
