@@ -54,12 +54,12 @@ export function setUpRules() {
 
   afterAll(() => environment.cleanup());
 
-  /** Runs `operation(db)` as each actor in turn, and returns those whom the rules allow. */
+  /** Runs `operation(db, actor)` as each actor in turn, and returns those whom the rules allow. */
   async function listAllowedActors(operation) {
     const allowedActors = [];
     for (const actor of ACTORS) {
       try {
-        await operation(databases.get(actor));
+        await operation(databases.get(actor), actor);
         allowedActors.push(actor);
       } catch (error) {
         if (error.code !== 'permission-denied') throw error;
