@@ -12,14 +12,22 @@ async function requestEmulator(
   if (!response.ok) throw new Error(`${method} ${url} returned ${response.status}: ${responseText}`);
 }
 
+/**
+ * The emulator keeps the listeners of a stream that closed at sign-out or on going offline. When a
+ * deletion denies one of them, it deletes the documents and then returns 500 ("Stream is already
+ * completed"). The second request confirms the deletion, and reports any other failure.
+ */
+function clearFirestore(projectId: string): Promise<void> {
+  const path = `/emulator/v1/projects/${projectId}/databases/(default)/documents`;
+  return requestEmulator('firestore', 'DELETE', path).catch(() =>
+    requestEmulator('firestore', 'DELETE', path),
+  );
+}
+
 /** Deletes every document and account of `projectId`. */
 export async function clearEmulators(projectId = DEV_PROJECT_ID): Promise<void> {
   await Promise.all([
-    requestEmulator(
-      'firestore',
-      'DELETE',
-      `/emulator/v1/projects/${projectId}/databases/(default)/documents`,
-    ),
+    clearFirestore(projectId),
     requestEmulator('auth', 'DELETE', `/emulator/v1/projects/${projectId}/accounts`),
   ]);
 }
