@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { PassThrough } from 'node:stream';
+import { PassThrough, Transform } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
 
@@ -78,11 +78,13 @@ function parseRow(cells: string[], columns: Columns): PostcodeRow | null {
 }
 
 async function readRecords(filePath: string, onRecord: (cells: string[]) => void): Promise<void> {
-  const textStream = (
-    filePath.toLowerCase().endsWith('.gz') ? createGunzip() : new PassThrough()
-  ).setEncoding('utf8');
+  const decompressor = filePath.toLowerCase().endsWith('.gz') ? createGunzip() : new PassThrough();
   // The parser takes one kind of line end per file, and a joined file can have several.
-  const lines = textStream.map((text: string) => text.replaceAll('\r', '\n'));
+  const lines = new Transform({
+    decodeStrings: false,
+    encoding: 'utf8',
+    transform: (text: string, _encoding, callback) => callback(null, text.replaceAll('\r', '\n')),
+  });
   const parsing = new Promise((resolve, reject) => {
     // `skipEmptyLines` keeps empty rows out of the delimiter detection.
     Papa.parse<string[]>(lines, {
@@ -92,9 +94,8 @@ async function readRecords(filePath: string, onRecord: (cells: string[]) => void
       error: reject,
     });
   });
-  await Promise.all([parsing, pipeline(createReadStream(filePath), textStream)]).finally(() =>
-    textStream.destroy(),
-  );
+  const reading = pipeline(createReadStream(filePath), decompressor.setEncoding('utf8'), lines);
+  await Promise.all([parsing, reading]).finally(() => lines.destroy());
 }
 
 /** Streams a CSV or gzipped CSV file into `onRow`, and returns the number of rows that it dropped. */
