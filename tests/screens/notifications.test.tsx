@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { DAY_MS } from '../../domain/durations';
 import { buildNotification } from '../../functions/src/notifications/add-notification';
@@ -62,4 +62,51 @@ test('points to the phone settings when permission is denied', async () => {
   });
 
   expect(await screen.findByRole('button', { name: 'Open phone settings' })).toBeOnTheScreen();
+});
+
+test('the bell shows the unread count', async () => {
+  const chef = await createChef(server);
+  await createNotification(chef, { id: 'unread' });
+  await createNotification(chef, { id: 'read', readAt: server.now });
+
+  await renderApp({ user: chef });
+
+  expect(await screen.findByRole('button', { name: 'Notifications, 1 unread' })).toBeOnTheScreen();
+});
+
+test('a notification that arrives while the app is open shows a banner that opens its screen', async () => {
+  const chef = await createChef(server);
+  await createNotification(chef, { id: 'earlier', title: 'Earlier', createdAt: server.now - DAY_MS });
+  await renderApp({ user: chef });
+  await screen.findByRole('button', { name: 'Notifications, 1 unread' });
+
+  await createNotification(chef);
+  await press(/You’re hired/);
+
+  await waitFor(() => expect(screen).toHavePathname('/chef/shifts'));
+});
+
+test('a tapped push opens its screen', async () => {
+  const { push } = await renderApp({ user: await createChef(server) });
+
+  await act(async () => push.openPush({ screen: 'applications' }));
+
+  await waitFor(() => expect(screen).toHavePathname('/chef/applications'));
+});
+
+test('granting permission stores the device’s push token', async () => {
+  const chef = await createChef(server);
+  await renderApp({
+    user: chef,
+    path: '/notifications',
+    configureGateways: ({ push }) => (push.permission = 'undetermined'),
+  });
+
+  await press('Turn on alerts');
+
+  await waitFor(async () =>
+    expect(await server.listDocuments(`users/${chef.id}/pushTokens`)).toMatchObject([
+      { token: 'stand-in-push-token' },
+    ]),
+  );
 });
