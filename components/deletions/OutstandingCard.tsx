@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Wallet from 'lucide-react-native/icons/wallet';
+import { View } from 'react-native';
 
 import { formatDate } from '../../domain/format-dates';
 import { MAX_BADGE_COUNT } from '../../domain/limits';
@@ -10,9 +12,11 @@ import type { ShiftStatus } from '../../domain/models/shift';
 import type { Role } from '../../domain/models/user';
 import { formatPence } from '../../domain/money';
 import type { OutstandingItems } from '../../hooks/use-deletions';
+import { useUser } from '../../hooks/use-session';
 import { AppText } from '../shared/AppText';
 import { Card } from '../shared/Card';
-import { DetailRow } from '../shared/DetailRow';
+import { DetailRow, type DetailRowProps } from '../shared/DetailRow';
+import { MenuRow } from '../shared/MenuGroup';
 import { Notice } from '../shared/Notice';
 
 const SHIFT_BLOCKERS: Partial<Record<ShiftStatus, string>> = {
@@ -23,10 +27,42 @@ const SHIFT_BLOCKERS: Partial<Record<ShiftStatus, string>> = {
   disputed: 'Dispute to be resolved',
 };
 
+interface OutstandingRow extends DetailRowProps {
+  id: string;
+  /** The screen on which staff settle the item. */
+  staffPath: string;
+}
+
+function buildRows({ statements, invoices, shifts }: OutstandingItems, accountRole: Role): OutstandingRow[] {
+  return [
+    ...statements.map(({ id, payRunId, totalPence, weekStart }) => ({
+      id: `statement-${id}`,
+      icon: Wallet,
+      title: `Statement for ${formatPence(totalPence)}`,
+      description: `Week of ${formatDate(weekStart, 'd MMM')}, not paid yet`,
+      staffPath: `/staff/pay-run/${payRunId}`,
+    })),
+    ...invoices.map((invoice) => ({
+      id: `invoice-${invoice.id}`,
+      icon: ReceiptText,
+      title: `Invoice ${formatInvoiceNumber(invoice)}`,
+      description: `${formatPence(invoice.totalPence)} is due`,
+      staffPath: `/staff/invoice/${invoice.id}`,
+    })),
+    ...shifts.map(({ id, date, status, venueName, chefName }) => ({
+      id: `shift-${id}`,
+      icon: CalendarClock,
+      title: `${formatDate(date)} · ${accountRole === 'chef' ? venueName : chefName}`,
+      description: SHIFT_BLOCKERS[status],
+      staffPath: `/staff/dispute/${id}`,
+    })),
+  ];
+}
+
 /** Lists what must be settled before the account of a chef or client can be deleted. */
 export function OutstandingCard({ items, accountRole }: { items: OutstandingItems; accountRole: Role }) {
-  const { shifts, statements, invoices, totalCount } = items;
-  if (totalCount === 0) {
+  const isStaff = useUser().role === 'recruiter';
+  if (items.totalCount === 0) {
     return (
       <Notice
         tone="success"
@@ -38,34 +74,16 @@ export function OutstandingCard({ items, accountRole }: { items: OutstandingItem
   }
   return (
     <Card label="To settle first">
-      {statements.map(({ id, totalPence, weekStart }) => (
-        <DetailRow
-          key={id}
-          icon={Wallet}
-          tone="warning"
-          title={`Statement for ${formatPence(totalPence)}`}
-          description={`Week of ${formatDate(weekStart, 'd MMM')}, not paid yet`}
-        />
-      ))}
-      {invoices.map((invoice) => (
-        <DetailRow
-          key={invoice.id}
-          icon={ReceiptText}
-          tone="warning"
-          title={`Invoice ${formatInvoiceNumber(invoice)}`}
-          description={`${formatPence(invoice.totalPence)} is due`}
-        />
-      ))}
-      {shifts.map(({ id, date, status, venueName, chefName }) => (
-        <DetailRow
-          key={id}
-          icon={CalendarClock}
-          tone={status === 'disputed' ? 'danger' : 'warning'}
-          title={`${formatDate(date)} · ${accountRole === 'chef' ? venueName : chefName}`}
-          description={SHIFT_BLOCKERS[status]}
-        />
-      ))}
-      {totalCount > MAX_BADGE_COUNT && (
+      {buildRows(items, accountRole).map(({ id, staffPath, ...row }) =>
+        isStaff ? (
+          <View key={id} className="-mx-4 -my-1.5">
+            <MenuRow {...row} tone="warning" onPress={() => router.push(staffPath)} />
+          </View>
+        ) : (
+          <DetailRow key={id} {...row} tone="warning" />
+        ),
+      )}
+      {items.totalCount > MAX_BADGE_COUNT && (
         <AppText variant="caption" color="textMuted">
           Any others appear here as these are settled.
         </AppText>

@@ -2,6 +2,7 @@ import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactNode } from 'react';
 
 import { disputeTimesheetContract } from '../../domain/callables/shifts';
+import { DELETED_CHEF_NAME } from '../../domain/deletion';
 import { formatDate } from '../../domain/format-dates';
 import type { Shift } from '../../domain/models/shift';
 import { useApproveTimesheet } from '../../hooks/use-timesheets';
@@ -41,6 +42,7 @@ export function useTimesheetReview(placement: 'list' | 'footer') {
         />
       );
     }
+    if (shift.chefName === DELETED_CHEF_NAME) return null;
     if (shift.isRated || (shift.status !== 'approved' && shift.status !== 'paid')) return null;
     return (
       <Button
