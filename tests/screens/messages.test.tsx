@@ -1,9 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { signOut } from 'firebase/auth';
 
-import { buildMessage } from '../../dev/builders/messages';
-import { runWithoutTriggers } from '../../dev/stack/emulator-api';
 import { getSupportThreadId } from '../../domain/models/thread';
 import { useMessageStore } from '../../stores/message-store';
 import { createChef, createRecruiter } from '../factories/accounts';
@@ -147,22 +145,4 @@ test('lists unanswered support threads first, and leaves out those without a mes
       'Chef Answered',
     ]),
   );
-});
-
-test('reads a thread of 5,000 messages one page at a time', async () => {
-  const { chef, client, thread } = await createBookingThread(server);
-  const batch = server.db.batch();
-  for (let number = 1; number <= 5000; number += 1) {
-    const message = buildMessage(client.id, server.now - 5000 + number, { text: `Message ${number}` });
-    batch.create(server.db.doc(`threads/${thread.id}/messages/${number}`), message);
-  }
-  await runWithoutTriggers(() => batch.commit());
-  const getList = () => screen.getByLabelText('Conversation');
-
-  await renderApp({ user: chef, path: `/thread/${thread.id}` });
-  await screen.findByText('Message 5000');
-  expect(getList().props.data).toHaveLength(30);
-
-  fireEvent(getList(), 'endReached');
-  await waitFor(() => expect(getList().props.data).toHaveLength(60));
 });

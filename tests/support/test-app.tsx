@@ -21,10 +21,11 @@ setLogLevel('silent');
 
 /**
  * Returns `server`, a test server on the project that the Functions emulator serves (so triggers fire
- * and the time is real), and `renderApp`, which renders the real routes against it.
+ * and the time is real), and `renderApp`, which renders the real routes against it. With another
+ * `projectId`, no trigger or callable runs and the user has no role claim.
  */
-export function setUpTestApp() {
-  const server = setUpTestServer({ projectId: DEV_PROJECT_ID, getStartTime: () => Date.now() });
+export function setUpTestApp({ projectId = DEV_PROJECT_ID } = {}) {
+  const server = setUpTestServer({ projectId, getStartTime: () => Date.now() });
   let activeGateways = null;
 
   async function stopApp() {
@@ -43,7 +44,7 @@ export function setUpTestApp() {
   async function renderApp({ user = null, path = '/', configureGateways = () => {} } = {}) {
     await stopApp();
     const gateways = createStandInGateways(
-      connectToEmulators({ persistence: inMemoryPersistence, appName: randomUUID() }),
+      connectToEmulators({ persistence: inMemoryPersistence, projectId, appName: randomUUID() }),
     );
     activeGateways = gateways;
     if (user) await signInAsUser(gateways.auth, user.id);

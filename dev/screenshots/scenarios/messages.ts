@@ -1,0 +1,62 @@
+import type { Page } from 'playwright-core';
+
+import { addDays } from '../../../domain/calendar';
+import { getLondonDate } from '../../../domain/london-time';
+import { buildStateScenarios, type Scenario } from '../scenario';
+
+const messages: Scenario = { name: 'messages-chef', userId: 'amara', path: '/chef/messages' };
+const inbox: Scenario = { name: 'messages-inbox', userId: 'grace', path: '/staff/support' };
+const thread: Scenario = { name: 'messages-thread', userId: 'amara', path: '/thread/private-dinner_amara' };
+
+function writeDraft(page: Page, text: string): Promise<void> {
+  return page.getByRole('textbox', { name: 'Message' }).fill(text);
+}
+
+async function sendWithoutSignal(page: Page): Promise<void> {
+  await page.route('**/google.firestore.v1.Firestore/Write/**', () => undefined);
+  await writeDraft(page, 'Great, I’ll be there at quarter to three.');
+  await page.getByRole('button', { name: 'Send' }).click();
+  await page.getByText('Sending…').waitFor();
+}
+
+export const scenarios: Scenario[] = [
+  messages,
+  ...buildStateScenarios(messages),
+  { ...messages, name: 'messages-chef-empty', userId: 'hannah' },
+  { name: 'messages-client', userId: 'priya', path: '/client/messages' },
+  { name: 'messages-client-empty', userId: 'owen', path: '/client/messages' },
+  inbox,
+  ...buildStateScenarios(inbox),
+  thread,
+  { ...thread, name: 'messages-thread-loading', state: 'loading' },
+  { ...thread, name: 'messages-thread-error', state: 'error' },
+  {
+    ...thread,
+    name: 'messages-thread-offline',
+    state: 'offline',
+    prepare: (page) => writeDraft(page, 'On the Tube, there in ten'),
+  },
+  { ...thread, name: 'messages-thread-sending', prepare: sendWithoutSignal },
+  {
+    ...thread,
+    name: 'messages-thread-failed',
+    async prepare(page) {
+      await sendWithoutSignal(page);
+      await page.reload();
+      await page.getByText('Not sent').waitFor();
+    },
+  },
+  {
+    ...thread,
+    name: 'messages-thread-too-long',
+    prepare: (page) => writeDraft(page, 'Lamb rump, hispi cabbage, salsa verde. '.repeat(53)),
+  },
+  { name: 'messages-support', userId: 'amara', path: '/thread/support_amara' },
+  { name: 'messages-support-empty', userId: 'hannah', path: '/thread/support_hannah' },
+  { name: 'messages-support-staff', userId: 'grace', path: '/thread/support_maximilian' },
+  {
+    name: 'messages-report-problem',
+    userId: 'tomasz',
+    path: `/thread/support_tomasz?shiftId=supper-club_tomasz_${addDays(getLondonDate(Date.now()), 72)}`,
+  },
+];
