@@ -8,7 +8,8 @@ export const PHONE_VIEWPORT = { width: 390, height: 844 };
 const NAVIGATION_TIMEOUT_MS = 300_000;
 
 export async function launchBrowser(): Promise<Browser> {
-  const executablePath = process.env.CHROMIUM_PATH ?? findExecutable('chromium');
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? findExecutable('chromium-headless-shell') ?? findExecutable('chromium');
   if (!executablePath) throw new SetupError('chromium is not on PATH: install it, or set CHROMIUM_PATH.');
   const browser = await chromium.launch({
     executablePath,
