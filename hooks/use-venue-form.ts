@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { venueSchema, type VenueValues } from '../domain/callables/accounts';
 import type { Position } from '../domain/geo';
@@ -40,6 +41,8 @@ export function useVenueForm(defaultValues: VenueValues) {
         form.setFocus('postcode');
         void lookup.retry();
       } else if (isPinConfirmationRequired) {
+        // The keyboard would cover the pin.
+        Keyboard.dismiss();
         form.setError('pin', { message: REFUSAL_MESSAGES.venue_pin_unconfirmed });
       } else {
         onValid(values);

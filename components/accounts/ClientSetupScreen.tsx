@@ -10,6 +10,7 @@ import { Card } from '../shared/Card';
 import { LeaveSetupDialog } from '../shared/LeaveSetupDialog';
 import { StepScreen } from '../shared/StepScreen';
 import { BillingFields, BusinessNameField, ContactFields } from './BusinessFields';
+import { HowItWorksCard } from './HowItWorksCard';
 import { SetupVenuesStep } from './SetupVenuesStep';
 
 const BUSINESS_STEPS = [
@@ -91,6 +92,7 @@ export function ClientSetupScreen() {
       <Card>
         <Fields form={form} onDone={() => void showNextStep()} />
       </Card>
+      {stepIndex === 0 && <HowItWorksCard />}
       {isLeaving && <LeaveSetupDialog onCancel={() => setIsLeaving(false)} />}
     </StepScreen>
   );

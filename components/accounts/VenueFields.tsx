@@ -63,7 +63,7 @@ export function VenueFields({ venueForm }: { venueForm: VenueForm }) {
               {...INPUT_PRESETS.postcode}
               ref={ref}
               label="Postcode"
-              hint={lookup.isFetching ? 'Finding it on the map…' : undefined}
+              hint={lookup.isFetching ? 'Finding it on the map…' : lookup.position && 'Check the pin below.'}
               error={fieldState.error?.message ?? lookup.errorMessage}
               returnKeyType="done"
               value={value}

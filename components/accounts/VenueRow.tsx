@@ -17,7 +17,7 @@ export function VenueRow({ venue, trailing }: VenueRowProps) {
       <RowLabel
         title={venue.name}
         titleVariant="subheading"
-        description={`${venue.address}, ${venue.town}, ${venue.postcode}`}
+        description={`${venue.address}\n${venue.town}, ${venue.postcode}`}
       />
       {trailing}
     </View>

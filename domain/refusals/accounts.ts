@@ -1,5 +1,5 @@
 export const accountRefusals = {
-  venue_pin_unconfirmed: 'Confirm that the pin is on your venue.',
+  venue_pin_unconfirmed: 'Confirm the pin under the postcode first.',
   venue_limit_reached: 'You’ve reached the limit of 50 venues.',
   email_has_account: 'That email already has a chef or client account. Use a different one.',
   last_recruiter: 'The last recruiter can’t be removed. Add another one first.',

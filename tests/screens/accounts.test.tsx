@@ -7,6 +7,7 @@ import { buildApprovedShift } from '../../dev/builders/pay';
 import { saveHire } from '../../dev/seed/hire-writer';
 import { completeDeletionContract, requestDeletionContract } from '../../domain/callables/accounts';
 import { DAY_MS } from '../../domain/durations';
+import { EMPTY_CLOCK_QUEUE, getClockQueueKey } from '../../lib/clock-queue-format';
 import { createChef, createClientWithVenue, createRecruiter, createUser } from '../factories/accounts';
 import { createBooking, createShift } from '../factories/bookings';
 import { press, setUpTestApp, typeText } from '../support/test-app';
@@ -71,7 +72,7 @@ describe('a venue whose postcode is imprecise', () => {
 
     await press('Save venue');
 
-    expect(await screen.findByText('Confirm that the pin is on your venue.')).toBeOnTheScreen();
+    expect(await screen.findByText('Confirm the pin under the postcode first.')).toBeOnTheScreen();
   });
 
   test('can be pinned at the device’s position without a map', async () => {
@@ -117,6 +118,24 @@ describe('settings', () => {
 
     await screen.findByRole('button', { name: 'Email me a code' });
     await waitFor(async () => expect(await listLeftovers()).toHaveLength(0));
+  });
+
+  test('warns before signing out with an unsent clock time', async () => {
+    const chef = await createChef(server);
+    const event = { id: 'tap', shiftId: 'shift', kind: 'clock_out', occurredAt: server.now, position: null };
+    await AsyncStorage.setItem(
+      getClockQueueKey(chef.id),
+      JSON.stringify({ ...EMPTY_CLOCK_QUEUE, pending: [event] }),
+    );
+    await renderApp({
+      user: chef,
+      path: '/settings',
+      configureGateways: ({ connectivity }) => connectivity.setOnline(false),
+    });
+
+    await press('Sign out');
+
+    expect(await screen.findByText('1 clock time not sent yet')).toBeOnTheScreen();
   });
 
   test('a deletion request can be sent and withdrawn', async () => {

@@ -45,4 +45,14 @@ export const scenarios: Scenario[] = [
   { ...readyDeletion, name: 'deletions-confirm', prepare: createButtonPress('Delete account') },
   { ...readyDeletion, name: 'deletions-blocked', path: '/staff/deletion/dmitri' },
   { ...readyDeletion, name: 'deletions-unfinished', path: '/staff/deletion/kwame' },
+  {
+    ...deletions,
+    name: 'deletions-empty',
+    // It withdraws the seeded requests, so it follows every scenario that shows one.
+    async prepare(page, { db }) {
+      const requests = await db.collection('users').where('deletionRequestedAt', '>', 0).get();
+      await Promise.all(requests.docs.map(({ ref }) => ref.update({ deletionRequestedAt: null })));
+      await page.getByText('No deletion requests').waitFor();
+    },
+  },
 ];

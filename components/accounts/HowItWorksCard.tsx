@@ -1,0 +1,31 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+
+import { Card } from '../shared/Card';
+import { DetailRow } from '../shared/DetailRow';
+
+export function HowItWorksCard() {
+  return (
+    <Card label="How Hotpass works">
+      <DetailRow
+        icon={CalendarPlus}
+        tone="brand"
+        title="Post a booking"
+        description="One shift, long-term cover or a permanent role"
+      />
+      <DetailRow
+        icon={ChefHat}
+        tone="info"
+        title="Choose your chef"
+        description="Every applicant is verified by our team"
+      />
+      <DetailRow
+        icon={ClipboardCheck}
+        tone="success"
+        title="Approve the hours"
+        description="We pay the chef and invoice you weekly"
+      />
+    </Card>
+  );
+}
