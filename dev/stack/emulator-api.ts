@@ -24,20 +24,6 @@ function clearFirestore(projectId: string): Promise<void> {
   );
 }
 
-/** The emulator fails a clear once for each listener whose stream closed while it was being registered. */
-async function clearFirestore(projectId: string, remainingAttemptCount = 5): Promise<void> {
-  try {
-    await requestEmulator(
-      'firestore',
-      'DELETE',
-      `/emulator/v1/projects/${projectId}/databases/(default)/documents`,
-    );
-  } catch (error) {
-    if (remainingAttemptCount === 1) throw error;
-    await clearFirestore(projectId, remainingAttemptCount - 1);
-  }
-}
-
 /** Deletes every document and account of `projectId`. */
 export async function clearEmulators(projectId = DEV_PROJECT_ID): Promise<void> {
   await Promise.all([
