@@ -1,5 +1,6 @@
 import Phone from 'lucide-react-native/icons/phone';
 
+import { formatPhoneNumber } from '../../domain/format-phone';
 import { useAction } from '../../hooks/use-callable';
 import { useLiveDocument } from '../../hooks/use-live-document';
 import { openDialer } from '../../lib/external-links';
@@ -10,10 +11,9 @@ export function CallChefButton({ chefId }: { chefId: string }) {
   const phone = useLiveDocument('users', chefId).data?.phone;
   const call = useAction(openDialer);
   if (!phone) return null;
-  const nationalNumber = phone.replace(/^\+44(\d{4})/, '0$1 ');
   return (
     <Button
-      label={`Call ${nationalNumber}`}
+      label={`Call ${formatPhoneNumber(phone)}`}
       variant="secondary"
       icon={Phone}
       onPress={() => call.mutate(phone)}

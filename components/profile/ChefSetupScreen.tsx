@@ -14,7 +14,7 @@ import { useSchemaForm } from '../../hooks/use-schema-form';
 import { getErrorMessage, getRefusalReason } from '../../lib/callable-client';
 import { MatchPreferenceFields } from '../jobs/MatchPreferenceFields';
 import { Button } from '../shared/Button';
-import { Card } from '../shared/Card';
+import { FieldError } from '../shared/Field';
 import { LeaveSetupDialog } from '../shared/LeaveSetupDialog';
 import { ErrorNotice } from '../shared/Notice';
 import { StepScreen } from '../shared/StepScreen';
@@ -54,13 +54,11 @@ const DEFAULT_PREFERENCES: MatchPreferenceValues = {
 function PreferenceFields({ control }: { control: Control<z.input<typeof preferencesFormSchema>> }) {
   const { field, formState } = useController({ control, name: 'preferences' });
   return (
-    <Card>
-      <MatchPreferenceFields
-        values={field.value}
-        errors={formState.errors.preferences ?? {}}
-        onChange={field.onChange}
-      />
-    </Card>
+    <MatchPreferenceFields
+      values={field.value}
+      errors={formState.errors.preferences ?? {}}
+      onChange={field.onChange}
+    />
   );
 }
 
@@ -77,6 +75,8 @@ export function ChefSetupScreen() {
   const [isLeaving, setIsLeaving] = useState(false);
   const completeSetup = useCompleteChefSetup();
   const isSubmitting = completeSetup.isPending || completeSetup.isSuccess;
+  // The skills are below the fold, so the footer repeats their error.
+  const skillsError = forms.experience.formState.errors.skills?.message;
   const stepIndex = STEP_NAMES.indexOf(stepName);
   const nextStepName = STEP_NAMES[stepIndex + 1];
 
@@ -124,7 +124,10 @@ export function ChefSetupScreen() {
       onBack={showPreviousStep}
       footer={
         nextStepName ? (
-          <Button label="Continue" onPress={forms[stepName].handleSubmit(() => showStep(nextStepName))} />
+          <>
+            {stepName === 'experience' && <FieldError message={skillsError} />}
+            <Button label="Continue" onPress={forms[stepName].handleSubmit(() => showStep(nextStepName))} />
+          </>
         ) : (
           <>
             <ErrorNotice message={completeSetup.errorMessage} />

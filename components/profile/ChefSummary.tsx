@@ -12,9 +12,12 @@ import { Badge, type BadgeProps } from '../shared/Badge';
 import { Card } from '../shared/Card';
 import { StatStrip } from '../shared/StatStrip';
 
+/** A longer name is set smaller, so that it does not break inside a word. */
+const MAX_TITLE_NAME_LENGTH = 24;
+
 const VERIFICATION_BADGES: Record<Verification, BadgeProps> = {
   none: { label: 'Not verified' },
-  pending: { label: 'Verification pending', tone: 'warning', icon: Clock },
+  pending: { label: 'Pending', tone: 'warning', icon: Clock },
   verified: { label: 'Verified', tone: 'success', icon: Check },
   rejected: { label: 'Not approved', tone: 'danger', icon: CircleAlert },
 };
@@ -33,7 +36,7 @@ export function ChefSummary({ name, level, verification, children }: ChefSummary
       <View className="flex-row items-center gap-4">
         <Avatar name={name} isLarge />
         <View className="flex-1 gap-1">
-          <AppText variant="title" role="heading">
+          <AppText variant={name.length > MAX_TITLE_NAME_LENGTH ? 'subheading' : 'title'} role="heading">
             {name}
           </AppText>
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">

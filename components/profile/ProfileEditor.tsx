@@ -65,6 +65,7 @@ export function ProfileEditor<Values extends FieldValues>({
           <Button
             label="Save"
             offlineLabel="Can’t save offline"
+            isDisabled={!isDirty}
             isLoading={isPending || isSuccess}
             onPress={submitForm}
           />

@@ -4,18 +4,19 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { formatDate } from '../../domain/format-dates';
 import { useLiveDocument } from '../../hooks/use-live-document';
 import { Badge } from '../shared/Badge';
 import { Card } from '../shared/Card';
 import { DetailRow } from '../shared/DetailRow';
 import { DocumentState } from '../shared/DocumentState';
+import { RatingCard } from '../shared/RatingCard';
 import { Screen } from '../shared/Screen';
 import { ScreenHeader } from '../shared/ScreenHeader';
 import { ScrollContent } from '../shared/ScrollContent';
 import { SectionHeading } from '../shared/SectionHeading';
 import { ChefStats, ChefSummary } from './ChefSummary';
 import { ExperienceCard } from './ExperienceCard';
-import { ReviewCard } from './ReviewCard';
 
 /** The screen that clients see. It reads only the public projection, in the chef's own preview too. */
 export function PublicProfile({
@@ -56,7 +57,7 @@ export function PublicProfile({
         )}
         <SectionHeading title={chef.ratingCount > recentReviews.length ? 'Recent reviews' : 'Reviews'} />
         {recentReviews.map((review, index) => (
-          <ReviewCard key={index} review={review} />
+          <RatingCard key={index} label={formatDate(`${review.month}-01`, 'MMMM yyyy')} rating={review} />
         ))}
         {recentReviews.length === 0 && (
           <Card>

@@ -6,7 +6,7 @@ import { Notice } from '../shared/Notice';
 import { PhotoField } from './PhotoField';
 
 export const RIGHT_TO_WORK_GUIDANCE =
-  'Add the photo page of your British or Irish passport, or your Home Office share code.';
+  'Add the photo page of your British or Irish passport, or a screenshot of your Home Office share code.';
 
 export function RightToWorkFields(props: {
   control: Control<DocumentPhotoInput>;

@@ -53,10 +53,16 @@ export function TagPicker({ control, name, label, noun, suggestions }: TagPicker
   const [options, setOptions] = useState(() => [...new Set([...suggestions, ...field.value])]);
   const [isAdding, setIsAdding] = useState(false);
 
+  function changeTags(tags: string[]) {
+    field.onChange(tags);
+    // Chips have no focus to lose, and the form validates a field only after its blur.
+    field.onBlur();
+  }
+
   function addTag(text: string) {
     const tag = options.find((option) => option.toLowerCase() === text.toLowerCase()) ?? text;
     setOptions(removeDuplicateTags([...options, tag]));
-    field.onChange(removeDuplicateTags([...field.value, tag]));
+    changeTags(removeDuplicateTags([...field.value, tag]));
     setIsAdding(false);
   }
 
@@ -67,7 +73,7 @@ export function TagPicker({ control, name, label, noun, suggestions }: TagPicker
         options={options}
         getLabel={String}
         values={field.value}
-        onChange={field.onChange}
+        onChange={changeTags}
       />
       <View className="-mb-1 -mt-2 items-start">
         <Chip label={`Add a ${noun}`} icon={Plus} onPress={() => setIsAdding(true)} />

@@ -30,7 +30,7 @@ function PendingCard({ submittedAt }: { submittedAt: number }) {
         icon={Hourglass}
         tone="warning"
         title="Our team is checking it"
-        description="We check your name, level and right to work."
+        description="Your name, level and right to work."
       />
       <DetailRow icon={Briefcase} title="Apply for jobs" description="We’ll tell you as soon as you can." />
     </Card>

@@ -2,12 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Landmark from 'lucide-react-native/icons/landmark';
+import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Phone from 'lucide-react-native/icons/phone';
-import User from 'lucide-react-native/icons/user';
 
 import { formatInstant } from '../../domain/format-dates';
-import { formatPhoneNumber } from '../../domain/format-phone';
 import {
   DOCUMENT_ID_FIELDS,
   DOCUMENT_KIND_LABELS,
@@ -16,7 +14,7 @@ import {
 import type { ChefProfile } from '../../domain/models/chef-profile';
 import { useLiveDocument } from '../../hooks/use-live-document';
 import { useNow } from '../../hooks/use-now';
-import { openDialer } from '../../lib/external-links';
+import { CallChefButton } from '../interviews/CallChefButton';
 import { ChefSummary } from '../profile/ChefSummary';
 import { DocumentPhoto } from '../profile/DocumentPhoto';
 import { ExperienceCard } from '../profile/ExperienceCard';
@@ -24,7 +22,6 @@ import { formatTravelArea, formatWorkTerms } from '../profile/format-preferences
 import { Card } from '../shared/Card';
 import { DetailRow } from '../shared/DetailRow';
 import { DocumentState } from '../shared/DocumentState';
-import { IconButton } from '../shared/IconButton';
 import { Notice } from '../shared/Notice';
 import { Screen } from '../shared/Screen';
 import { ScreenHeader } from '../shared/ScreenHeader';
@@ -47,23 +44,9 @@ function DocumentCard({ profile, kind }: { profile: ChefProfile; kind: DocumentK
 
 function DetailsCard({ profile }: { profile: ChefProfile }) {
   const user = useLiveDocument('users', profile.id).data;
-  const phone = user?.phone;
   return (
     <Card label="Details">
-      {phone && (
-        <DetailRow
-          icon={User}
-          title={formatPhoneNumber(phone)}
-          description={user.email}
-          trailing={
-            <IconButton
-              icon={Phone}
-              label={`Call ${profile.fullName}`}
-              onPress={() => void openDialer(phone)}
-            />
-          }
-        />
-      )}
+      {user && <DetailRow icon={Mail} title="Email" description={user.email} />}
       <DetailRow icon={MapPin} title="Travels" description={formatTravelArea(profile)} />
       <DetailRow icon={Briefcase} title="Looking for" description={formatWorkTerms(profile)} />
       <DetailRow
@@ -71,6 +54,7 @@ function DetailsCard({ profile }: { profile: ChefProfile }) {
         title="Bank account"
         description={`Ending ${profile.bankAccountLastDigits}`}
       />
+      <CallChefButton chefId={profile.id} />
     </Card>
   );
 }

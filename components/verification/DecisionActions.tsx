@@ -6,6 +6,7 @@ import { rejectReasonField } from '../../domain/callables/chefs';
 import { LEVEL_LABELS } from '../../domain/levels';
 import type { ChefProfile } from '../../domain/models/chef-profile';
 import { hasChangedSinceReview, pickReviewedProfile } from '../../domain/verification';
+import { useIsOnline } from '../../hooks/use-connectivity';
 import { useDocumentPhoto } from '../../hooks/use-document-photo';
 import { useApproveChef, useRejectChef } from '../../hooks/use-verification';
 import { Button } from '../shared/Button';
@@ -23,6 +24,7 @@ type Prompt = 'approve' | 'reject' | null;
 export function DecisionActions({ profile }: { profile: ChefProfile }) {
   const [reviewed, setReviewed] = useState(() => pickReviewedProfile(profile));
   const [prompt, setPrompt] = useState<Prompt>(null);
+  const isOnline = useIsOnline();
   const hasPhotoLoaded = useDocumentPhoto(profile.rightToWorkDocumentId).isSuccess;
   const approveChef = useApproveChef();
   const rejectChef = useRejectChef();
@@ -57,16 +59,17 @@ export function DecisionActions({ profile }: { profile: ChefProfile }) {
     }
     return (
       <View className="flex-row gap-2">
-        <Button
-          label="Reject"
-          offlineLabel="Can’t reject offline"
-          variant="secondary"
-          className="flex-1"
-          onPress={() => showPrompt('reject')}
-        />
+        {isOnline && (
+          <Button
+            label="Reject"
+            variant="secondary"
+            className="flex-1"
+            onPress={() => showPrompt('reject')}
+          />
+        )}
         <Button
           label="Approve"
-          offlineLabel="Can’t approve offline"
+          offlineLabel="Can’t approve or reject offline"
           className="flex-1"
           isDisabled={!hasPhotoLoaded}
           onPress={() => showPrompt('approve')}

@@ -1,12 +1,12 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { MAX_MODULE_COUNT } from '../../../domain/callables/learning';
 import { buildPublicChefProfile } from '../../../domain/models/chef-profile';
 import type { LearningModule } from '../../../domain/models/learning';
 import type { ServerContext } from '../core/context';
 import { getCollection, listData } from '../core/firestore';
 
 const MAX_REVIEW_COUNT = 10;
-const MAX_MODULE_COUNT = 100;
 
 async function listCompletedModules(
   transaction: Transaction,

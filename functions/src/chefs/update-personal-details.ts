@@ -1,5 +1,6 @@
 import type { CallerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
+import { RefusalError } from '../core/refusal';
 import { listRecruiterIds } from '../notifications/add-notification';
 import { readProfile, saveProfileChanges } from './profile-store';
 
@@ -12,6 +13,13 @@ export async function updatePersonalDetails(
   const recruiterIds = await listRecruiterIds(context);
   await db.runTransaction(async (transaction) => {
     const profile = await readProfile(transaction, context, caller.id);
+    // Otherwise the trigger could copy the new name after the deletion has replaced the copies.
+    if (caller.deletionRequestedAt !== null && fullName !== profile.fullName) {
+      throw new RefusalError(
+        'deletion_requested',
+        `Chef ${caller.id} cannot change fullName during a deletion request`,
+      );
+    }
     saveProfileChanges(transaction, context, profile, { fullName }, recruiterIds);
     transaction.update(getCollection(db, 'users').doc(caller.id), { phone });
   });

@@ -29,6 +29,12 @@ test('returns a verified chef to pending when the name changes', async () => {
   });
 });
 
+test('refuses a name change while a deletion request is open', async () => {
+  const chef = await createChef(server, {}, { deletionRequestedAt: server.now });
+
+  await expect(updateDetails(chef, 'Amara Bello')).rejects.toMatchObject({ reason: 'deletion_requested' });
+});
+
 test('keeps a chef verified when only the phone number changes', async () => {
   const chef = await createChef(server);
 

@@ -1,0 +1,45 @@
+import Star from 'lucide-react-native/icons/star';
+import { View } from 'react-native';
+
+import { MAX_RATING_SCORE, RATING_SCORES } from '../../domain/callables/shifts';
+import type { Rating } from '../../domain/models/rating';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon } from './Icon';
+
+function ScoreRow({ label, score }: { label: string; score: number }) {
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${label}: ${score} out of ${MAX_RATING_SCORE}`}
+      className="flex-row items-center gap-1"
+    >
+      <AppText className="flex-1">{label}</AppText>
+      {RATING_SCORES.map((star) => (
+        <Icon
+          key={star}
+          icon={Star}
+          size={18}
+          color={star <= score ? 'ratingStar' : 'borderControl'}
+          isFilled={star <= score}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface RatingCardProps {
+  label: string;
+  rating: Pick<Rating, 'performance' | 'punctuality' | 'comment'>;
+}
+
+export function RatingCard({ label, rating }: RatingCardProps) {
+  return (
+    <Card label={label}>
+      <ScoreRow label="Performance" score={rating.performance} />
+      <ScoreRow label="Punctuality" score={rating.punctuality} />
+      {rating.comment !== '' && <AppText color="textSecondary">“{rating.comment}”</AppText>}
+    </Card>
+  );
+}
