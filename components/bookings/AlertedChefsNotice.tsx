@@ -1,21 +1,27 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 
 import { canRaiseRate } from '../../domain/booking-state';
+import { SECOND_MS } from '../../domain/durations';
 import { formatChefCount } from '../../domain/match-count';
 import type { Booking } from '../../domain/models/booking';
+import { useNow } from '../../hooks/use-now';
 import { Notice } from '../shared/Notice';
 
+/** A trigger sends the alerts after posting. Until it finishes, a count of 0 is not yet a result. */
+const ALERT_GRACE_PERIOD_MS = 15 * SECOND_MS;
+
 export function AlertedChefsNotice({ booking }: { booking: Booking }) {
+  const { alertedChefCount, postedAt } = booking;
+  const now = useNow(ALERT_GRACE_PERIOD_MS);
+  if (alertedChefCount === 0 && postedAt !== null && now < postedAt + ALERT_GRACE_PERIOD_MS) {
+    return <Notice tone="neutral" icon={BellRing} title="Alerting matching chefs…" />;
+  }
   return (
     <Notice
-      tone={booking.alertedChefCount === 0 ? 'neutral' : 'success'}
+      tone={alertedChefCount === 0 ? 'neutral' : 'success'}
       icon={BellRing}
-      title={`We’ve alerted ${formatChefCount(booking.alertedChefCount)} matching chefs`}
-      description={
-        canRaiseRate(booking)
-          ? 'Raise the rate and we’ll alert any more who then match.'
-          : 'Other chefs nearby can see it too.'
-      }
+      title={`We’ve alerted ${formatChefCount(alertedChefCount)} matching chefs`}
+      description={canRaiseRate(booking) ? 'A higher rate can reach more.' : undefined}
     />
   );
 }

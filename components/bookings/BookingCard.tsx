@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import Users from 'lucide-react-native/icons/users';
-import Zap from 'lucide-react-native/icons/zap';
 import { View } from 'react-native';
 
 import { formatBookingDates, formatBookingLength, formatBookingTimes } from '../../domain/format-booking';
@@ -10,8 +9,8 @@ import { formatCount } from '../../domain/format-text';
 import { LEVEL_LABELS } from '../../domain/levels';
 import type { Booking } from '../../domain/models/booking';
 import { formatPence } from '../../domain/money';
+import { UrgentBadge } from '../jobs/JobBadges';
 import { AppText } from '../shared/AppText';
-import { Badge } from '../shared/Badge';
 import { Card } from '../shared/Card';
 import { Divider } from '../shared/Divider';
 import { MetaItem } from '../shared/MetaItem';
@@ -25,14 +24,17 @@ function formatStaffing({ status, hiredCount, chefsNeeded }: Booking): string {
     : `${hiredCount} of ${chefsNeeded} hired`;
 }
 
-function ApplicantCount({ booking: { pendingApplicantCount } }: { booking: Booking }) {
-  return pendingApplicantCount === 0 ? (
-    <AppText variant="caption" color="textMuted">
-      No applicants yet
-    </AppText>
-  ) : (
-    <AppText variant="captionStrong" color="brandText">
-      {formatCount(pendingApplicantCount, 'applicant')}
+function FooterText({ booking }: { booking: Booking }) {
+  if (booking.pendingApplicantCount > 0) {
+    return (
+      <AppText variant="captionStrong" color="brandText">
+        {formatCount(booking.pendingApplicantCount, 'applicant')}
+      </AppText>
+    );
+  }
+  return (
+    <AppText variant="caption" color="textSecondary">
+      {formatBookingLength(booking)}
     </AppText>
   );
 }
@@ -49,11 +51,11 @@ export function BookingCard({ booking, today }: { booking: Booking; today: strin
         <RowLabel
           titleVariant="subheading"
           title={LEVEL_LABELS[booking.level]}
-          description={`${booking.venueName} · ${formatBookingLength(booking)}`}
+          description={booking.venueName}
         />
         <View className="items-end">
-          <AppText variant="heading">{formatPence(booking.ratePence)}</AppText>
-          <AppText variant="caption" color="textMuted">
+          <AppText variant="title">{formatPence(booking.ratePence)}</AppText>
+          <AppText variant="caption" color="textMuted" className="-mt-1">
             an hour
           </AppText>
         </View>
@@ -67,9 +69,9 @@ export function BookingCard({ booking, today }: { booking: Booking; today: strin
       <View className="flex-row flex-wrap items-center gap-2">
         <View className="grow flex-row gap-2">
           <BookingStatusBadge booking={booking} />
-          {booking.urgent && booking.acceptsApplications && <Badge label="Urgent" tone="accent" icon={Zap} />}
+          {booking.urgent && booking.acceptsApplications && <UrgentBadge />}
         </View>
-        {booking.acceptsApplications && <ApplicantCount booking={booking} />}
+        <FooterText booking={booking} />
       </View>
     </Card>
   );

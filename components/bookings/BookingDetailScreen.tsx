@@ -1,4 +1,4 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 
 import { estimateBookingCost } from '../../domain/booking-cost';
 import { isBookingActive } from '../../domain/booking-state';
@@ -51,9 +51,7 @@ function BookingDetail({ booking }: { booking: Booking }) {
 export function BookingDetailScreen() {
   const { bookingId } = useLocalSearchParams<{ bookingId: string }>();
   const live = useLiveDocument('bookings', bookingId);
-  if (!live.data) return <DocumentState title="Booking" live={live} />;
-  if (live.data.status !== 'draft') return <BookingDetail booking={live.data} />;
-  // Just after a draft is posted, the cached copy can still be the draft.
-  if (!live.isSynced) return <DocumentState title="Booking" live={live} />;
-  return <Redirect href={`/client/booking/new?draftId=${bookingId}`} />;
+  // Only posting a draft leads here with one, and the listener then delivers the posted booking.
+  if (!live.data || live.data.status === 'draft') return <DocumentState title="Booking" live={live} />;
+  return <BookingDetail booking={live.data} />;
 }

@@ -5,7 +5,6 @@ import Flame from 'lucide-react-native/icons/flame';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Shirt from 'lucide-react-native/icons/shirt';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
-import Zap from 'lucide-react-native/icons/zap';
 
 import {
   formatBookingDates,
@@ -17,7 +16,7 @@ import {
 import type { Booking } from '../../domain/models/booking';
 import { formatVenueAddress } from '../../domain/models/venue';
 import { formatPence } from '../../domain/money';
-import { Badge } from '../shared/Badge';
+import { UrgentBadge } from '../jobs/JobBadges';
 import { Card } from '../shared/Card';
 import { DetailRow } from '../shared/DetailRow';
 
@@ -37,7 +36,7 @@ export function BookingTermsCard({ booking }: { booking: Booking }) {
         icon={Calendar}
         title={formatBookingDates(booking)}
         description={formatPattern(booking)}
-        trailing={booking.urgent && <Badge label="Urgent" tone="accent" icon={Zap} />}
+        trailing={booking.urgent && <UrgentBadge />}
       />
       <DetailRow
         icon={Clock}

@@ -9,7 +9,7 @@ import { EmptyState } from '../shared/EmptyState';
 
 const FIRST_BOOKING_CONTENT = {
   icon: ChefHat,
-  title: 'No bookings – post your first one',
+  title: 'No bookings –\npost your first one',
   description: 'Tell us who you need and when. You choose who to hire.',
 };
 

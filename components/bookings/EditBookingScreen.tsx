@@ -74,7 +74,7 @@ function EditBookingForm({ booking }: { booking: Booking }) {
           )}
           <BookingDetailsCard />
           <AppText variant="caption" color="textMuted" className="px-4 text-center">
-            Need different dates, times or chefs? Post a new booking.
+            For other changes, post a new booking.
           </AppText>
         </ScrollContent>
       </Screen>

@@ -41,7 +41,7 @@ function SchedulePreview({ schedule, now }: { schedule: BookingSchedule; now: nu
         tone="info"
         icon={Briefcase}
         title={`Listed for ${PERMANENT_LISTING_DAYS} days`}
-        description="Give the typical hours. You employ the chef directly, so there are no timesheets or invoices."
+        description="Give the typical hours. A permanent hire has no shifts or timesheets in the app."
       />
     );
   }

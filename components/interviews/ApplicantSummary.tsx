@@ -1,6 +1,5 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
-import Zap from 'lucide-react-native/icons/zap';
 import { View } from 'react-native';
 
 import { formatBookingDates, formatBookingTimes } from '../../domain/format-booking';
@@ -10,6 +9,7 @@ import type { Application } from '../../domain/models/application';
 import { formatPence } from '../../domain/money';
 import { ApplicantHeading, MATCHED_BADGE } from '../hiring/ApplicantCard';
 import { SHORTLISTED_BADGE } from '../hiring/application-status';
+import { UrgentBadge } from '../jobs/JobBadges';
 import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
 import { MetaItem } from '../shared/MetaItem';
@@ -29,10 +29,10 @@ export function ApplicantSummary({ application, today }: { application: Applicat
         </View>
       </View>
       <View className="flex-row flex-wrap gap-2">
-        {job.urgent && <Badge label="Urgent" tone="accent" icon={Zap} />}
-        {isSameDayJob(job, today) && <Badge label="Needed today" tone="warning" icon={Clock} />}
+        {job.urgent && <UrgentBadge />}
+        {isSameDayJob(job, today) && <Badge label="Same day" tone="warning" icon={Clock} />}
         {status === 'shortlisted' && <Badge {...SHORTLISTED_BADGE} />}
-        {isMatch ? <Badge {...MATCHED_BADGE} /> : <Badge label="Not a full match" />}
+        {isMatch ? <Badge {...MATCHED_BADGE} /> : <Badge label="Not matched" />}
       </View>
     </>
   );

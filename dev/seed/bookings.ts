@@ -38,7 +38,7 @@ function buildOpenBookings(now: number): Booking[] {
       chefsNeeded: 2,
       ratePence: 1550,
       duties: 'Breakfast buffet and room service for up to 140 guests.',
-      alertedChefCount: 11,
+      alertedChefCount: 19,
     }),
     buildBooking(wrenAndAnchor, now, {
       id: 'booking-permanent',

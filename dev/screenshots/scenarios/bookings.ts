@@ -1,0 +1,86 @@
+import type { Page } from 'playwright-core';
+
+import { buildStateScenarios, type Scenario } from '../scenario';
+
+const list: Scenario = { name: 'bookings', userId: 'priya', path: '/client/bookings' };
+const form: Scenario = { name: 'bookings-new', userId: 'priya', path: '/client/booking/new' };
+const draft: Scenario = { ...form, name: 'bookings-draft', path: '/client/booking/new?draftId=booking-draft' };
+const detail: Scenario = { name: 'bookings-detail', userId: 'priya', path: '/client/booking/booking-open' };
+const edit: Scenario = { name: 'bookings-edit', userId: 'priya', path: '/client/booking/edit/booking-open' };
+
+const clickButton = (page: Page, name: string) => page.getByRole('button', { name }).first().click();
+const selectSegment = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+const waitForMatchCount = (page: Page) => page.getByText('verified chefs match').waitFor();
+const fillRate = (page: Page, rate: string) => page.getByRole('textbox', { name: 'Hourly rate' }).fill(rate);
+
+async function enterRate(page: Page, rate: string): Promise<void> {
+  await fillRate(page, rate);
+  await waitForMatchCount(page);
+}
+
+const listScenarios: Scenario[] = [
+  list,
+  ...buildStateScenarios(list),
+  { ...list, name: 'bookings-empty', userId: 'owen' },
+  ...['Booked', 'Past', 'Drafts'].map((segment) => ({
+    ...list,
+    name: `bookings-${segment.toLowerCase()}`,
+    prepare: (page: Page) => selectSegment(page, segment),
+  })),
+];
+
+const formScenarios: Scenario[] = [
+  form,
+  ...buildStateScenarios(form),
+  { ...form, name: 'bookings-new-one-venue', userId: 'owen', prepare: (page) => enterRate(page, '£12.00') },
+  { ...form, name: 'bookings-new-venues', prepare: (page) => clickButton(page, 'Change') },
+  {
+    ...form,
+    name: 'bookings-new-long-term',
+    path: '/client/booking/new?repeatId=booking-long-term',
+    height: 1500,
+    prepare: waitForMatchCount,
+  },
+  {
+    ...form,
+    name: 'bookings-new-permanent',
+    path: '/client/booking/new?repeatId=booking-permanent',
+    height: 1500,
+    prepare: waitForMatchCount,
+  },
+  {
+    ...form,
+    name: 'bookings-new-invalid',
+    path: '/client/booking/new?repeatId=booking-open',
+    async prepare(page) {
+      await page.getByRole('switch', { name: 'Finishes the next day' }).click();
+      await fillRate(page, '9');
+      await clickButton(page, 'Post booking');
+    },
+  },
+  {
+    ...form,
+    name: 'bookings-new-failed',
+    async prepare(page) {
+      await page.route(/\/(postBooking|countMatchingChefs)$/, (route) => route.abort());
+      await fillRate(page, '18');
+      await clickButton(page, 'Post booking');
+      await page.getByText('We couldn’t count matching chefs').scrollIntoViewIfNeeded();
+    },
+  },
+  { ...draft, height: 1900, prepare: waitForMatchCount },
+  { ...draft, name: 'bookings-draft-delete', prepare: (page) => clickButton(page, 'Delete draft') },
+];
+
+const detailScenarios: Scenario[] = [
+  { ...detail, height: 1200 },
+  ...buildStateScenarios(detail),
+  { ...detail, name: 'bookings-detail-long-term', path: '/client/booking/booking-long-term', height: 1200 },
+  { ...detail, name: 'bookings-detail-expired', path: '/client/booking/booking-expired' },
+  { ...detail, name: 'bookings-detail-missing', path: '/client/booking/missing' },
+  { ...detail, name: 'bookings-detail-menu', prepare: (page) => clickButton(page, 'Manage booking') },
+  { ...edit, prepare: waitForMatchCount },
+  { ...edit, name: 'bookings-edit-hired', path: '/client/booking/edit/hiring-partly-hired' },
+];
+
+export const scenarios: Scenario[] = [...listScenarios, ...formScenarios, ...detailScenarios];
