@@ -35,7 +35,7 @@ export function Chip({
       onPress={onPress}
       containerClassName="max-w-full py-1"
       className={clsx(
-        'min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3',
+        'min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-2.5',
         isSelected ? 'border-brandBorder bg-brandTint' : 'border-border bg-surface',
       )}
     >
