@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
@@ -10,9 +9,10 @@ import { getLondonDate } from '../../domain/london-time';
 import type { Application, Interview } from '../../domain/models/application';
 import { useToday } from '../../hooks/use-now';
 import { useApplicantInterview } from '../../hooks/use-staffing';
+import { MatchedBadge } from '../jobs/JobBadges';
 import { AppText } from '../shared/AppText';
 import { Avatar } from '../shared/Avatar';
-import { Badge, type BadgeProps } from '../shared/Badge';
+import { Badge } from '../shared/Badge';
 import { Button } from '../shared/Button';
 import { Card } from '../shared/Card';
 import { IconButton } from '../shared/IconButton';
@@ -21,9 +21,7 @@ import { RowLabel } from '../shared/RowLabel';
 import { SHORTLISTED_BADGE } from './application-status';
 
 const MAX_BADGE_COUNT_PER_CARD = 3;
-export const MATCHED_BADGE: BadgeProps = { label: 'Matched', tone: 'success', icon: Check };
-
-interface ApplicantCardProps {
+export interface ApplicantCardProps {
   application: Application;
   onHire: () => void;
   onDecline: () => void;
@@ -36,12 +34,20 @@ function formatApplicantSummary({ chefLevel, distanceKm, shiftsCompleted }: Appl
   return parts.join(' · ');
 }
 
-function listBadges({ status, isMatch, chefSkills }: Application): BadgeProps[] {
-  return [
-    ...(status === 'shortlisted' ? [SHORTLISTED_BADGE] : []),
-    ...(isMatch ? [MATCHED_BADGE] : []),
-    ...chefSkills.map((label) => ({ label })),
-  ].slice(0, MAX_BADGE_COUNT_PER_CARD);
+/** Skills fill the badge count that the shortlist and the match leave. */
+function ApplicantBadges({ application: { status, isMatch, chefSkills } }: { application: Application }) {
+  const isShortlisted = status === 'shortlisted';
+  const skills = chefSkills.slice(0, MAX_BADGE_COUNT_PER_CARD - Number(isShortlisted) - Number(isMatch));
+  if (!isShortlisted && !isMatch && skills.length === 0) return null;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {isShortlisted && <Badge {...SHORTLISTED_BADGE} />}
+      {isMatch && <MatchedBadge />}
+      {skills.map((skill) => (
+        <Badge key={skill} label={skill} />
+      ))}
+    </View>
+  );
 }
 
 function InterviewNote({ interview }: { interview: Interview }) {
@@ -76,34 +82,27 @@ export function ApplicantHeading({ application }: { application: Application }) 
 export function ApplicantCard({ application, onHire, onDecline }: ApplicantCardProps) {
   const { chefId, chefName } = application;
   const interview = useApplicantInterview(application);
-  const badges = listBadges(application);
   return (
     <Card>
       <ApplicantHeading application={application} />
-      {badges.length > 0 && (
-        <View className="flex-row flex-wrap gap-2">
-          {badges.map((badge, index) => (
-            <Badge key={index} {...badge} />
-          ))}
-        </View>
-      )}
+      <ApplicantBadges application={application} />
       {interview && <InterviewNote interview={interview} />}
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         <IconButton icon={X} label={`Decline ${chefName}`} onPress={onDecline} />
         <Button
           label="View profile"
           accessibilityLabel={`View profile of ${chefName}`}
           variant="secondary"
           isCompact
-          className="min-w-[122px] flex-1"
+          className="grow"
           onPress={() => router.push(`/client/chef/${chefId}`)}
         />
         <Button
           label="Hire"
           accessibilityLabel={`Hire ${chefName}`}
-          offlineLabel="Offline"
+          offlineLabel="Go online to hire"
           isCompact
-          className="flex-1"
+          className="grow-[6]"
           onPress={onHire}
         />
       </View>

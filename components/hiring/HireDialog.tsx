@@ -19,7 +19,7 @@ function describeHire(booking: Booking, now: number): string {
   if (booking.type === 'perm') return `A permanent role at ${rateText}. You’ll agree the details by message.`;
   const shifts = listRemainingShifts(booking, now);
   const dates = formatBookingDates({ ...booking, startDate: shifts[0]?.date ?? booking.startDate });
-  return `${formatCount(shifts.length, 'shift')} at ${rateText}: ${dates}, ${formatBookingTimes(booking)}.`;
+  return `${dates}, ${formatBookingTimes(booking)}. ${formatCount(shifts.length, 'shift')} at ${rateText}.`;
 }
 
 export function HireDialog({ booking, application, onClose }: HireDialogProps) {

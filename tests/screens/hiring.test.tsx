@@ -106,7 +106,7 @@ describe('a client', () => {
 
     await setOnline(gateways, false);
 
-    expect(screen.getByRole('button', { name: 'Offline' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Go online to hire' })).toBeDisabled();
   });
 
   test('releases a hired chef', async () => {

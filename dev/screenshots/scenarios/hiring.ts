@@ -58,4 +58,5 @@ export const scenarios: Scenario[] = [
   buildBookingScenario('cancel', 'hiring-filled', {
     prepare: pressButtons('Manage booking', /^Cancel booking/),
   }),
+  buildBookingScenario('end', 'on-shift', { prepare: pressButtons('Manage booking', /^End early/) }),
 ];
