@@ -1,0 +1,86 @@
+/** Writes a seeded shift, and takes it through its life with the real handlers. */
+import { MINUTE_MS } from '../../domain/durations';
+import { getLondonDate, getLondonTime } from '../../domain/london-time';
+import type { Booking } from '../../domain/models/booking';
+import type { ChefProfile } from '../../domain/models/chef-profile';
+import type { ClockKind } from '../../domain/models/clock-event';
+import type { Shift } from '../../domain/models/shift';
+import type { Role } from '../../domain/models/user';
+import type { Venue } from '../../domain/models/venue';
+import type { Interval } from '../../domain/schedule';
+import type { CallerContext, ServerContext } from '../../functions/src/core/context';
+import { recordClockEvent } from '../../functions/src/shifts/record-clock-event';
+import { buildUser } from '../builders/accounts';
+import { buildBooking, buildShift } from '../builders/bookings';
+import { saveHire } from './hire-writer';
+
+const METRES_PER_DEGREE = 111_195;
+
+export interface SeedTap {
+  /** Minutes after the booked start or end. */
+  offsetMins: number;
+  /** Null for a tap without a position. */
+  distanceM?: number | null;
+  syncDelayMins?: number;
+}
+
+export interface SeedShift extends Interval {
+  bookingId: string;
+  chef: ChefProfile;
+  venue: Venue;
+  booking?: Partial<Booking>;
+  clockIn?: SeedTap;
+  clockOut?: SeedTap;
+}
+
+export function buildCallerContext(
+  context: ServerContext,
+  id: string,
+  role: Role,
+  now: number,
+): CallerContext {
+  return { ...context, now, caller: buildUser({ id, role }) };
+}
+
+/** Returns the schedule fields of a one-shift booking that covers exactly `interval`. */
+export function buildIntervalTerms({ startsAt, endsAt }: Interval): Partial<Booking> {
+  const startDate = getLondonDate(startsAt);
+  return {
+    startDate,
+    shiftStart: getLondonTime(startsAt),
+    shiftEnd: getLondonTime(endsAt),
+    endsNextDay: getLondonDate(endsAt) !== startDate,
+    startsAt,
+    endsAt,
+  };
+}
+
+async function recordSeedTap(context: ServerContext, shift: Shift, kind: ClockKind, tap: SeedTap) {
+  const { offsetMins, distanceM = 15, syncDelayMins = 0 } = tap;
+  const occurredAt = (kind === 'clock_in' ? shift.startsAt : shift.endsAt) + offsetMins * MINUTE_MS;
+  const sentAt = occurredAt + syncDelayMins * MINUTE_MS;
+  const position =
+    distanceM === null ? null : { lat: shift.lat + distanceM / METRES_PER_DEGREE, lng: shift.lng };
+  await recordClockEvent(
+    { id: `${shift.id}-${kind}`, shiftId: shift.id, kind, occurredAt, sentAt, position },
+    buildCallerContext(context, shift.chefId, 'chef', sentAt),
+  );
+}
+
+/** The shift's id is `<bookingId>-<chefId>`, so that it is the same on any date. */
+export async function saveSeedShift(context: ServerContext, seed: SeedShift): Promise<void> {
+  const { bookingId, chef, venue, startsAt, endsAt, clockIn, clockOut } = seed;
+  const booking = buildBooking(venue, Math.min(context.now, startsAt) - 600 * MINUTE_MS, {
+    id: bookingId,
+    ...buildIntervalTerms(seed),
+    ratePence: 1950,
+    hiredCount: 1,
+    status: endsAt < context.now ? 'completed' : 'filled',
+    ...seed.booking,
+  });
+  const status = booking.status === 'cancelled' ? 'cancelled' : 'scheduled';
+  const shift = buildShift(booking, chef, { id: `${bookingId}-${chef.id}`, startsAt, endsAt, status });
+  await saveHire(context, booking, chef, [shift]);
+  if (clockIn) await recordSeedTap(context, shift, 'clock_in', clockIn);
+  if (clockOut) await recordSeedTap(context, shift, 'clock_out', clockOut);
+}
