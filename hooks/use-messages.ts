@@ -62,7 +62,7 @@ export function useMessages(threadId: string): PagedData<ThreadMessage> {
       sentAt: createdAt,
       status,
     }));
-  return { ...stored, data: data && [...unstoredMessages, ...data] };
+  return { ...stored, data: unstoredMessages.length > 0 ? [...unstoredMessages, ...(data ?? [])] : data };
 }
 
 /** Returns a function that sends a message, or sends it again when given its `outboxId`. */

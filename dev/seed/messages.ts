@@ -1,15 +1,17 @@
 import { addDays } from '../../domain/calendar';
+import { DELETED_CHEF_NAME } from '../../domain/deletion';
 import { DAY_MS } from '../../domain/durations';
 import { getLondonDate } from '../../domain/london-time';
 import type { ChefProfile } from '../../domain/models/chef-profile';
 import type { Shift } from '../../domain/models/shift';
-import { getBookingThreadId, getSupportThreadId } from '../../domain/models/thread';
+import { buildBookingThread, getBookingThreadId, getSupportThreadId } from '../../domain/models/thread';
 import type { Venue } from '../../domain/models/venue';
 import type { ServerContext } from '../../functions/src/core/context';
 import { buildBooking, buildShift } from '../builders/bookings';
 import { saveConversation } from './conversation-writer';
 import { SEED_CHEFS, SEED_VENUES } from './core-accounts';
 import { saveHire } from './hire-writer';
+import { saveDocuments } from './writers';
 
 const HOUR_MINUTES = 60;
 const DAY_MINUTES = 24 * HOUR_MINUTES;
@@ -37,6 +39,19 @@ function getThreadId({ bookingId, chefId }: Shift): string {
   return getBookingThreadId(bookingId, chefId);
 }
 
+/** The thread that remains after a chef's account is deleted. */
+async function saveClosedThread(context: ServerContext): Promise<void> {
+  const hiredAt = context.now - 40 * DAY_MS;
+  const booking = buildBooking(SEED_VENUES.copperLarder, hiredAt, {
+    id: 'closed',
+    status: 'completed',
+    hiredCount: 1,
+  });
+  const thread = buildBookingThread(booking, { chefId: 'deleted', chefName: DELETED_CHEF_NAME }, hiredAt);
+  await saveDocuments(context, 'bookings', [booking]);
+  await saveDocuments(context, 'threads', [{ ...thread, participantIds: [booking.clientId] }]);
+}
+
 export async function seedMessages(context: ServerContext): Promise<void> {
   const { amara, tomasz, maximilian } = SEED_CHEFS;
   const { copperLarder, marloweHouse } = SEED_VENUES;
@@ -47,6 +62,7 @@ export async function seedMessages(context: ServerContext): Promise<void> {
     saveDistantHire(context, { id: 'awards-banquet', venue: marloweHouse, chef: maximilian, daysAhead: 80 }),
   ]);
 
+  await saveClosedThread(context);
   await saveConversation(
     context,
     getThreadId(dinner),

@@ -13,7 +13,7 @@ export interface Thread {
   bookingId: string | null;
   venueType: VenueType | null;
   subject: string;
-  /** `text` is a one-line preview, and is empty once the sender's account is deleted. */
+  /** `text` is a one-line preview. */
   lastMessage: { senderId: string; text: string } | null;
   /** Null for a booking thread, and for a support thread without a message. */
   supportStatus: 'unanswered' | 'answered' | null;
@@ -24,7 +24,7 @@ export interface Thread {
 /** `threads/{id}/messages/{id}`. `ServerTime` is the SDK's Firestore timestamp. */
 export interface Message<ServerTime = { toMillis(): number }> {
   senderId: string;
-  /** Empty once the sender's account is deleted. */
+  /** Empty only if it has been removed: the rules refuse an empty message. */
   text: string;
   shiftId: string | null;
   /** The id of the sender's outbox entry, by which the app recognises a delivered message after a restart. */

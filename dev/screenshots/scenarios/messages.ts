@@ -51,6 +51,7 @@ export const scenarios: Scenario[] = [
     name: 'messages-thread-too-long',
     prepare: (page) => writeDraft(page, 'Lamb rump, hispi cabbage, salsa verde. '.repeat(53)),
   },
+  { name: 'messages-thread-closed', userId: 'priya', path: '/thread/closed_deleted' },
   { name: 'messages-support', userId: 'amara', path: '/thread/support_amara' },
   { name: 'messages-support-empty', userId: 'hannah', path: '/thread/support_hannah' },
   { name: 'messages-support-staff', userId: 'grace', path: '/thread/support_maximilian' },
