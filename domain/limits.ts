@@ -7,7 +7,7 @@ export const MAX_RADIUS_KM = 100;
 export const MAX_SHIFT_HOURS = 16;
 export const MAX_VENUE_COUNT = 50;
 /** A Firestore document holds at most 1 MiB. */
-export const MAX_PHOTO_BYTE_COUNT = 900_000;
+const MAX_PHOTO_BYTE_COUNT = 900_000;
 export const MAX_PHOTO_BASE64_LENGTH = (MAX_PHOTO_BYTE_COUNT / 3) * 4;
 /** A count above this shows as `9+`, so the query behind a badge needs a limit of only 10. */
 export const MAX_BADGE_COUNT = 9;

@@ -1,5 +1,5 @@
 /** A smaller count could let a client locate a chef's home by moving a venue's pin. */
-export const MIN_DISCLOSED_CHEF_COUNT = 5;
+const MIN_DISCLOSED_CHEF_COUNT = 5;
 /** Counting stops above this, which bounds the documents read. */
 export const MAX_EXACT_COUNT = 50;
 

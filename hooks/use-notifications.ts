@@ -30,7 +30,7 @@ export function useUnreadNotifications() {
   );
 }
 
-export function useMarkNotificationRead() {
+function useMarkNotificationRead() {
   const { db, getCurrentTime } = useGateways();
   return useAction((id: string) =>
     updateDoc(getDocumentReference(db, 'notifications', id), { readAt: getCurrentTime() }),

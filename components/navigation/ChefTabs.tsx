@@ -5,12 +5,14 @@ import User from 'lucide-react-native/icons/user';
 import Wallet from 'lucide-react-native/icons/wallet';
 
 import { useCurrentShifts } from '../../hooks/use-chef-shifts';
+import { useUnreadThreadCount } from '../../hooks/use-threads';
 import { OnShiftBar } from '../shifts/OnShiftBar';
 import { RoleTabs } from './RoleTabs';
 
 export function ChefTabs() {
   // Subscribed on every tab, so that the shifts are on the phone before it loses signal.
   const shifts = useCurrentShifts().data ?? [];
+  const unreadThreadCount = useUnreadThreadCount();
   return (
     <RoleTabs
       renderAccessory={(activeName) => activeName !== 'shifts' && <OnShiftBar shifts={shifts} />}
@@ -18,7 +20,7 @@ export function ChefTabs() {
         { name: 'jobs', label: 'Jobs', icon: Search },
         { name: 'shifts', label: 'Shifts', icon: CalendarClock },
         { name: 'earnings', label: 'Earnings', icon: Wallet },
-        { name: 'messages', label: 'Messages', icon: MessageCircle },
+        { name: 'messages', label: 'Messages', icon: MessageCircle, count: unreadThreadCount },
         { name: 'profile', label: 'Profile', icon: User },
       ]}
     />

@@ -4,16 +4,24 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Store from 'lucide-react-native/icons/store';
 
+import { useBookingsWithApplicantsCount } from '../../hooks/use-bookings';
+import { useUnpaidInvoiceCount } from '../../hooks/use-invoices';
+import { useUnreadThreadCount } from '../../hooks/use-threads';
+import { useTimesheetCount } from '../../hooks/use-timesheets';
 import { RoleTabs } from './RoleTabs';
 
 export function ClientTabs() {
+  const bookingCount = useBookingsWithApplicantsCount();
+  const timesheetCount = useTimesheetCount();
+  const invoiceCount = useUnpaidInvoiceCount();
+  const unreadThreadCount = useUnreadThreadCount();
   return (
     <RoleTabs
       tabs={[
-        { name: 'bookings', label: 'Bookings', icon: CalendarDays },
-        { name: 'timesheets', label: 'Timesheets', icon: ClipboardCheck },
-        { name: 'invoices', label: 'Invoices', icon: ReceiptText },
-        { name: 'messages', label: 'Messages', icon: MessageCircle },
+        { name: 'bookings', label: 'Bookings', icon: CalendarDays, count: bookingCount },
+        { name: 'timesheets', label: 'Timesheets', icon: ClipboardCheck, count: timesheetCount },
+        { name: 'invoices', label: 'Invoices', icon: ReceiptText, count: invoiceCount },
+        { name: 'messages', label: 'Messages', icon: MessageCircle, count: unreadThreadCount },
         { name: 'account', label: 'Account', icon: Store },
       ]}
     />

@@ -4,17 +4,27 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
+import { useDeletionRequestCount } from '../../hooks/use-deletions';
+import { useDisputeCount } from '../../hooks/use-disputes';
+import { useInterviewCount } from '../../hooks/use-interview-queue';
+import { useUnansweredThreadCount } from '../../hooks/use-threads';
+import { usePendingChefCount } from '../../hooks/use-verification';
 import { RoleTabs } from './RoleTabs';
 
 export function StaffTabs() {
+  const pendingChefCount = usePendingChefCount();
+  const interviewCount = useInterviewCount();
+  const unansweredThreadCount = useUnansweredThreadCount();
+  const disputeCount = useDisputeCount();
+  const deletionRequestCount = useDeletionRequestCount();
   return (
     <RoleTabs
       tabs={[
-        { name: 'verify', label: 'Verify', icon: ShieldCheck },
-        { name: 'interviews', label: 'Interviews', icon: PhoneCall },
-        { name: 'support', label: 'Support', icon: LifeBuoy },
-        { name: 'pay', label: 'Pay', icon: Banknote },
-        { name: 'more', label: 'More', icon: LayoutGrid },
+        { name: 'verify', label: 'Verify', icon: ShieldCheck, count: pendingChefCount },
+        { name: 'interviews', label: 'Interviews', icon: PhoneCall, count: interviewCount },
+        { name: 'support', label: 'Support', icon: LifeBuoy, count: unansweredThreadCount },
+        { name: 'pay', label: 'Pay', icon: Banknote, count: disputeCount },
+        { name: 'more', label: 'More', icon: LayoutGrid, count: deletionRequestCount },
       ]}
     />
   );

@@ -5,6 +5,8 @@
 import { readdirSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
+import type { Browser } from 'playwright-core';
+
 import { createEmulatorAdminApp } from '../admin-app';
 import { seedEmulators } from '../seed/seed-emulators';
 import { startBackend, switchToIsolatedPorts } from '../stack/backend';
@@ -15,6 +17,8 @@ import { startMetro } from '../stack/metro';
 import { captureScenario } from './capture-scenario';
 import type { Scenario } from './scenario';
 
+const PAGE_COUNT = 3;
+
 async function loadScenarios(): Promise<Scenario[]> {
   const modules = await Promise.all(
     readdirSync('dev/screenshots/scenarios').map(
@@ -22,6 +26,28 @@ async function loadScenarios(): Promise<Scenario[]> {
     ),
   );
   return modules.flatMap((module) => module.scenarios);
+}
+
+/** Captures `scenarios` in `pageCount` pages at once, and returns how many had a problem. */
+async function captureAll(
+  browser: Browser,
+  scenarios: Scenario[],
+  widths: number[],
+  pageCount: number,
+): Promise<number> {
+  const remainingScenarios = scenarios.values();
+  let failureCount = 0;
+  async function captureRemaining(): Promise<void> {
+    for (const scenario of remainingScenarios) {
+      const problems = await captureScenario(browser, scenario, widths);
+      if (problems.length > 0) failureCount += 1;
+      console.log(
+        [`${problems.length > 0 ? 'FAIL' : 'ok  '} ${scenario.name}`, ...problems].join('\n       '),
+      );
+    }
+  }
+  await Promise.all(Array.from({ length: pageCount }, captureRemaining));
+  return failureCount;
 }
 
 runScript(async () => {
@@ -39,16 +65,25 @@ runScript(async () => {
     createEmulatorAdminApp();
   } else {
     switchToIsolatedPorts();
-    await Promise.all([startBackend(), startMetro('preview')]);
+    await Promise.all([startBackend(), startMetro('preview', { isOptimized: true })]);
   }
   await seedEmulators();
 
-  let failureCount = 0;
-  for (const scenario of scenarios) {
-    const problems = await captureScenario(browser, scenario, options.widths.split(',').map(Number));
-    if (problems.length > 0) failureCount += 1;
-    console.log([`${problems.length > 0 ? 'FAIL' : 'ok  '} ${scenario.name}`, ...problems].join('\n       '));
-  }
+  const widths = options.widths.split(',').map(Number);
+  // An error scenario replaces the rules for every page, so those run alone.
+  const failureCount =
+    (await captureAll(
+      browser,
+      scenarios.filter(({ state }) => state !== 'error'),
+      widths,
+      PAGE_COUNT,
+    )) +
+    (await captureAll(
+      browser,
+      scenarios.filter(({ state }) => state === 'error'),
+      widths,
+      1,
+    ));
   console.log(`${scenarios.length - failureCount} passed, ${failureCount} failed`);
   return failureCount > 0 ? 1 : 0;
 });

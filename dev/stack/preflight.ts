@@ -14,7 +14,7 @@ export function requireExecutable(name: string, installHint: string): void {
   if (!findExecutable(name)) throw new SetupError(`${name} is not on PATH: ${installHint}.`);
 }
 
-export async function isPortFree(host: string, port: number): Promise<boolean> {
+async function isPortFree(host: string, port: number): Promise<boolean> {
   const server = createServer().listen(port, host);
   try {
     await once(server, 'listening');

@@ -8,7 +8,7 @@ export const CODE_LIFETIME_MINUTES = 10;
 export const RESEND_INTERVAL_SECONDS = 30;
 
 /** Accepts `123456`, `123 456` and `123-456`. */
-export function parseSignInCode(text: string): string | null {
+function parseSignInCode(text: string): string | null {
   const digits = text.replace(/[\s-]/g, '');
   return /^\d+$/.test(digits) && digits.length === CODE_LENGTH ? digits : null;
 }

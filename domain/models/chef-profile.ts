@@ -35,7 +35,7 @@ export interface ChefProfile extends MatchPreferences, BoundingBox {
   bankAccountLastDigits: string;
 }
 
-export interface PublicReview {
+interface PublicReview {
   performance: number;
   punctuality: number;
   comment: string;

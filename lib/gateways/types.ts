@@ -76,7 +76,7 @@ export interface DateTimePickerProps {
   onDismiss: () => void;
 }
 
-export interface DateTimePickerGateway {
+interface DateTimePickerGateway {
   /** A `dialog` picker opens itself and reports once. An `inline` one is put in a sheet and reports every change. */
   presentation: 'dialog' | 'inline';
   Picker: ComponentType<DateTimePickerProps>;

@@ -56,10 +56,10 @@ test('a chef’s link to a staff screen leads to Jobs', async () => {
 
 test('an offline restart shows the stored list, marked offline', async () => {
   const chef = await createChef(server);
-  await createBooking(server, (await createClientWithVenue(server)).venue);
+  const booking = await createBooking(server, (await createClientWithVenue(server)).venue);
   await renderApp({ user: chef });
   await waitFor(async () =>
-    expect(await AsyncStorage.getItem(`hotpass.cache.${chef.id}`)).toContain('The Copper Larder'),
+    expect(await AsyncStorage.getItem(`hotpass.cache.${chef.id}`)).toContain(booking.duties),
   );
 
   await renderApp({ user: chef, configureGateways: ({ connectivity }) => connectivity.setOnline(false) });

@@ -16,7 +16,7 @@ const ROLE_CLAIMS = {
 };
 
 /** Each name except `signedOut` is also that user's uid. */
-export const ACTORS = [...Object.keys(ROLE_CLAIMS), 'signedOut'];
+const ACTORS = [...Object.keys(ROLE_CLAIMS), 'signedOut'];
 
 /** Loads the real firestore.rules into a project of its own, which holds only the users before each test. */
 export function setUpRules() {
