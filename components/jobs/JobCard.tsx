@@ -19,8 +19,9 @@ import { Card } from '../shared/Card';
 import { Divider } from '../shared/Divider';
 import { MetaItem } from '../shared/MetaItem';
 import { RowLabel } from '../shared/RowLabel';
+import { UrgentBadge } from '../shared/UrgentBadge';
 import { VenueTile } from '../shared/VenueTile';
-import { MatchedBadge, UrgentBadge } from './JobBadges';
+import { MatchedBadge } from './MatchedBadge';
 
 interface JobCardProps {
   job: FeedJob;

@@ -8,8 +8,8 @@ import { calculateHolidayPayPence } from '../../domain/pay';
 import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
 import { Card } from '../shared/Card';
+import { UrgentBadge } from '../shared/UrgentBadge';
 import { VenueMap } from '../shared/VenueMap';
-import { UrgentBadge } from './JobBadges';
 
 export function JobSummaryCard({ booking, shiftCount }: { booking: Booking; shiftCount: number }) {
   const { lat, lng, type } = booking;

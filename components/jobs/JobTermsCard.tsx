@@ -21,23 +21,16 @@ import { Button } from '../shared/Button';
 import { Card } from '../shared/Card';
 import { DetailRow } from '../shared/DetailRow';
 
-function describeHours({ breakMins, endsNextDay }: Booking, hoursPerShift: number): string {
-  return [
-    formatBreak(breakMins),
-    formatCount(hoursPerShift, 'paid hour'),
-    ...(endsNextDay ? ['finishes the next day'] : []),
-  ].join(' · ');
-}
-
 export function JobTermsCard({ booking, now }: { booking: Booking; now: number }) {
   const { shiftCount, hoursPerShift } = estimateJobPay(booking, now);
+  const timesText = formatBookingTimes(booking) + (booking.endsNextDay ? ' next day' : '');
   const shiftCountText = formatCount(shiftCount, 'shift');
   return (
     <Card>
       <DetailRow
         icon={Clock}
-        title={`${formatBookingDates(booking, getLondonDate(now))}, ${formatBookingTimes(booking)}`}
-        description={describeHours(booking, hoursPerShift)}
+        title={`${formatBookingDates(booking, getLondonDate(now))}, ${timesText}`}
+        description={`${formatBreak(booking.breakMins)} · ${formatCount(hoursPerShift, 'paid hour')}`}
       />
       {booking.type === 'long_temp' && (
         <DetailRow

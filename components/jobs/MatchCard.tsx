@@ -16,7 +16,7 @@ import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
 import { Card } from '../shared/Card';
 import { Icon } from '../shared/Icon';
-import { MatchedBadge } from './JobBadges';
+import { MatchedBadge } from './MatchedBadge';
 
 const CRITERION_LABELS: Record<MatchCriterion, string> = {
   level: 'Level',

@@ -1,11 +1,19 @@
 /** The text that explains a match to a chef. */
-import { LEVEL_LABELS, type ChefLevel } from '../levels';
+import type { ChefLevel } from '../levels';
 import { formatCappedCount } from '../match-count';
 import type { MatchCriterion, MatchJob, MatchPreferences, MatchResult } from '../matching';
 import { formatPence } from '../money';
 import { getWorkType } from '../work-types';
 
 const DISTANCE_PRECISION_KM = 0.1;
+
+const LEVEL_NOUNS: Record<ChefLevel, string> = {
+  commis: 'commis',
+  demi: 'demi',
+  cdp: 'CDP',
+  sous: 'sous chef',
+  head: 'head chef',
+};
 
 /** Rounds to 0.1 km, except that a distance beyond `radiusKm` never rounds down to it. */
 export function formatJobDistance(distanceKm: number, radiusKm: number): string {
@@ -23,8 +31,11 @@ export function formatJobCount(count: number, singular = 'job', plural = 'jobs')
   return `${formatCappedCount(count)} ${count === 1 ? singular : plural}`;
 }
 
-function formatLevelNoun(level: ChefLevel): string {
-  return level === 'cdp' ? 'CDP' : LEVEL_LABELS[level].toLowerCase();
+function describeLevel(jobLevel: ChefLevel, chefLevel: ChefLevel): string {
+  const requirement = `Needs a ${LEVEL_NOUNS[jobLevel]}`;
+  return jobLevel === chefLevel
+    ? `${requirement}, like you`
+    : `${requirement}. You’re a ${LEVEL_NOUNS[chefLevel]}`;
 }
 
 function describeRate(ratePence: number, minRatePence: number): string {
@@ -43,7 +54,7 @@ export function describeCriteria(
   const distanceText = formatJobDistance(distanceKm, chef.radiusKm);
   const [workText, otherWorkText] = job.type === 'perm' ? ['Permanent', 'temp'] : ['Temporary', 'permanent'];
   return {
-    level: `Needs a ${formatLevelNoun(job.level)}. You’re a ${formatLevelNoun(chef.level)}`,
+    level: describeLevel(job.level, chef.level),
     distance: `${distanceText}, ${failedCriteria.includes('distance') ? 'outside' : 'inside'} your ${chef.radiusKm} km`,
     workType: failedCriteria.includes('workType')
       ? `${workText}. You asked for ${otherWorkText}`
