@@ -3,7 +3,6 @@ import Building from 'lucide-react-native/icons/building';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Plus from 'lucide-react-native/icons/plus';
-import Settings from 'lucide-react-native/icons/settings';
 import { View } from 'react-native';
 
 import { formatCount } from '../../domain/format-text';
@@ -16,6 +15,7 @@ import { useClient } from '../../hooks/use-client';
 import { useUser } from '../../hooks/use-session';
 import { useVenues } from '../../hooks/use-venues';
 import { DeletionRequestNotice } from '../settings/DeletionRequestNotice';
+import { SettingsRow } from '../settings/SettingsRow';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
 import { Card } from '../shared/Card';
@@ -102,12 +102,7 @@ export function AccountScreen() {
             description="Message the recruitment team"
             onPress={() => router.push(`/thread/${getSupportThreadId(userId)}`)}
           />
-          <MenuRow
-            icon={Settings}
-            title="Settings"
-            description="Notifications, your data, sign out"
-            onPress={() => router.push('/settings')}
-          />
+          <SettingsRow />
         </MenuGroup>
         {venues.data ? <VenueList venues={venues.data} /> : <PendingState {...venues} />}
       </ScrollContent>

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import Settings from 'lucide-react-native/icons/settings';
 import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
 
 import { useDeletionRequestCount } from '../../hooks/use-deletions';
 import { useUser } from '../../hooks/use-session';
+import { SettingsRow } from '../settings/SettingsRow';
 import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
 import { formatBadgeCount } from '../shared/CountBadge';
@@ -57,12 +57,7 @@ export function MoreScreen() {
           />
         </MenuGroup>
         <MenuGroup>
-          <MenuRow
-            icon={Settings}
-            title="Settings"
-            description="Notifications, your data, sign out"
-            onPress={() => router.push('/settings')}
-          />
+          <SettingsRow />
         </MenuGroup>
       </ScrollContent>
     </Screen>
