@@ -9,7 +9,7 @@ import { formatCount } from '../../domain/format-text';
 import { LEVEL_LABELS } from '../../domain/levels';
 import type { Booking } from '../../domain/models/booking';
 import { formatPence } from '../../domain/money';
-import { UrgentBadge } from '../jobs/JobBadges';
+import { UrgentBadge } from '../shared/UrgentBadge';
 import { AppText } from '../shared/AppText';
 import { Card } from '../shared/Card';
 import { Divider } from '../shared/Divider';

@@ -16,7 +16,7 @@ import {
 import type { Booking } from '../../domain/models/booking';
 import { formatVenueAddress } from '../../domain/models/venue';
 import { formatPence } from '../../domain/money';
-import { UrgentBadge } from '../jobs/JobBadges';
+import { UrgentBadge } from '../shared/UrgentBadge';
 import { Card } from '../shared/Card';
 import { DetailRow } from '../shared/DetailRow';
 

@@ -9,7 +9,7 @@ import { getLondonDate } from '../../domain/london-time';
 import type { Application, Interview } from '../../domain/models/application';
 import { useToday } from '../../hooks/use-now';
 import { useApplicantInterview } from '../../hooks/use-staffing';
-import { MatchedBadge } from '../jobs/JobBadges';
+import { MatchedBadge } from '../jobs/MatchedBadge';
 import { AppText } from '../shared/AppText';
 import { Avatar } from '../shared/Avatar';
 import { Badge } from '../shared/Badge';

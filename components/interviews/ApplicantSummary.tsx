@@ -7,9 +7,10 @@ import { isSameDayJob } from '../../domain/interview-queue';
 import { LEVEL_LABELS } from '../../domain/levels';
 import type { Application } from '../../domain/models/application';
 import { formatPence } from '../../domain/money';
-import { ApplicantHeading, MATCHED_BADGE } from '../hiring/ApplicantCard';
+import { ApplicantHeading } from '../hiring/ApplicantCard';
+import { MatchedBadge } from '../jobs/MatchedBadge';
 import { SHORTLISTED_BADGE } from '../hiring/application-status';
-import { UrgentBadge } from '../jobs/JobBadges';
+import { UrgentBadge } from '../shared/UrgentBadge';
 import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
 import { MetaItem } from '../shared/MetaItem';
@@ -32,7 +33,7 @@ export function ApplicantSummary({ application, today }: { application: Applicat
         {job.urgent && <UrgentBadge />}
         {isSameDayJob(job, today) && <Badge label="Same day" tone="warning" icon={Clock} />}
         {status === 'shortlisted' && <Badge {...SHORTLISTED_BADGE} />}
-        {isMatch ? <Badge {...MATCHED_BADGE} /> : <Badge label="Not matched" />}
+        {isMatch ? <MatchedBadge /> : <Badge label="Not matched" />}
       </View>
     </>
   );
