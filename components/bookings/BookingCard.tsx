@@ -8,12 +8,12 @@ import { formatBookingDates, formatBookingLength, formatBookingTimes } from '../
 import { formatCount } from '../../domain/format-text';
 import { LEVEL_LABELS } from '../../domain/levels';
 import type { Booking } from '../../domain/models/booking';
-import { formatPence } from '../../domain/money';
 import { UrgentBadge } from '../shared/UrgentBadge';
 import { AppText } from '../shared/AppText';
 import { Card } from '../shared/Card';
 import { Divider } from '../shared/Divider';
 import { MetaItem } from '../shared/MetaItem';
+import { RateFigure } from '../shared/RateFigure';
 import { RowLabel } from '../shared/RowLabel';
 import { VenueTile } from '../shared/VenueTile';
 import { BookingStatusBadge } from './BookingStatusBadge';
@@ -53,12 +53,7 @@ export function BookingCard({ booking, today }: { booking: Booking; today: strin
           title={LEVEL_LABELS[booking.level]}
           description={booking.venueName}
         />
-        <View className="items-end">
-          <AppText variant="title">{formatPence(booking.ratePence)}</AppText>
-          <AppText variant="caption" color="textMuted" className="-mt-1">
-            an hour
-          </AppText>
-        </View>
+        <RateFigure ratePence={booking.ratePence} />
       </View>
       <View className="flex-row flex-wrap gap-x-3 gap-y-1">
         <MetaItem icon={Calendar} text={formatBookingDates(booking, today)} />

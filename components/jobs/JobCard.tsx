@@ -18,6 +18,7 @@ import { Badge } from '../shared/Badge';
 import { Card } from '../shared/Card';
 import { Divider } from '../shared/Divider';
 import { MetaItem } from '../shared/MetaItem';
+import { RateFigure } from '../shared/RateFigure';
 import { RowLabel } from '../shared/RowLabel';
 import { UrgentBadge } from '../shared/UrgentBadge';
 import { VenueTile } from '../shared/VenueTile';
@@ -41,12 +42,7 @@ export function JobCard({ job, chef, now, hasShiftClash }: JobCardProps) {
           titleVariant="subheading"
           description={`${LEVEL_LABELS[job.level]} · ${formatBookingLength({ type: job.type, shiftCount })}`}
         />
-        <View className="items-end">
-          <AppText variant="title">{formatPence(job.ratePence)}</AppText>
-          <AppText variant="caption" color="textMuted" className="-mt-1">
-            an hour
-          </AppText>
-        </View>
+        <RateFigure ratePence={job.ratePence} />
       </View>
       <View className="flex-row flex-wrap gap-x-3.5 gap-y-1">
         <MetaItem icon={Calendar} text={formatBookingDates(job, getLondonDate(now))} />
