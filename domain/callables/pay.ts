@@ -28,7 +28,7 @@ export interface PayrollFile {
   content: string;
 }
 
-export type PaymentOutcome = 'paid' | 'declined' | 'error' | 'not_configured';
+export type PayInvoiceOutcome = 'paid' | 'declined' | 'error' | 'not_configured';
 
 const previewPayRunSchema = z.object({ weekStart: weekStartField });
 const runPayRunSchema = z.object({ payRunId: payRunIdField, weekStart: weekStartField });
@@ -76,7 +76,7 @@ export const confirmPayrollContract: CallableContract<typeof payRunSchema, void>
   timeoutSeconds: BATCH_TIMEOUT_SECONDS,
 };
 
-export const payInvoiceContract: CallableContract<typeof payInvoiceSchema, { outcome: PaymentOutcome }> = {
+export const payInvoiceContract: CallableContract<typeof payInvoiceSchema, { outcome: PayInvoiceOutcome }> = {
   name: 'payInvoice',
   access: ['client'],
   schema: payInvoiceSchema,

@@ -62,7 +62,7 @@ function PayableSummary({ preview }: { preview: PayRunPreview }) {
         icon={CheckCheck}
         tone="success"
         title="Nothing to pay"
-        description="No approved shift is waiting, up to the end of this week."
+        description="No approved shift is waiting up to that Sunday."
       >
         <Button label="Go back" variant="secondary" onPress={navigateBack} />
       </EmptyState>

@@ -52,7 +52,7 @@ function NextRunHero({ payRuns }: { payRuns: PayRun[] }) {
     <AmountHero
       label="Last week"
       figure={formatWeek(weekStart)}
-      caption={hasRun ? 'Run it again for shifts approved since' : 'This week hasn’t been run yet'}
+      caption={hasRun ? 'Run it again for shifts approved since' : 'Pay hasn’t been run for it yet'}
     >
       <Button
         label="Preview pay run"

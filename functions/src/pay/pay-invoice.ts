@@ -1,6 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 
-import type { PaymentOutcome } from '../../../domain/callables/pay';
+import type { PayInvoiceOutcome } from '../../../domain/callables/pay';
 import { PAYMENT_LOCK_MS, type Invoice } from '../../../domain/models/invoice';
 import type { CallerContext, ServerContext } from '../core/context';
 import { getCollection, requireData } from '../core/firestore';
@@ -33,7 +33,7 @@ async function chargeCard(invoiceId: string, { gateways }: ServerContext): Promi
 export async function payInvoice(
   { invoiceId }: { invoiceId: string },
   context: CallerContext,
-): Promise<{ outcome: PaymentOutcome }> {
+): Promise<{ outcome: PayInvoiceOutcome }> {
   const invoice = await lockInvoice(invoiceId, context);
   if (invoice.status === 'paid') return { outcome: 'paid' };
 
