@@ -29,9 +29,12 @@ function PayLineRow({ line, text, onPress }: { line: PayLine; text: LineText; on
   return (
     <SpringPressable onPress={onPress} pressedScale={0.98} className="gap-0.5">
       <View className="flex-row gap-3">
-        <RowLabel {...text} />
+        <RowLabel title={text.title} />
         <AppText variant="button">{formatPence(line.grossPence)}</AppText>
       </View>
+      <AppText variant="caption" color="textSecondary">
+        {text.description}
+      </AppText>
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <AppText variant="caption" color="textSecondary">
           {formatDate(line.date, 'EEE d MMM yyyy')}

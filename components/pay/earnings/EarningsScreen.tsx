@@ -15,7 +15,7 @@ import { Screen } from '../../shared/Screen';
 import { TabHeader } from '../../shared/TabHeader';
 import { AmountHero } from '../AmountHero';
 import { EarningsChart } from './EarningsChart';
-import { StatementCard } from './StatementCard';
+import { CompactStatementCard, StatementCard } from './StatementCard';
 
 function NextPayHero({ lines }: { lines: PayLine[] }) {
   const { hours, totalPence } = calculateStatementAmounts(lines);
@@ -57,12 +57,10 @@ export function EarningsScreen() {
             <Button label="Find a shift" onPress={() => router.navigate('/chef/jobs')} />
           </EmptyState>
         }
-        renderItem={(statement) => (
-          <StatementCard
-            statement={statement}
-            onPress={() => router.push(`/chef/statement/${statement.id}`)}
-          />
-        )}
+        renderItem={(statement, index) => {
+          const Row = index === 0 ? StatementCard : CompactStatementCard;
+          return <Row statement={statement} onPress={() => router.push(`/chef/statement/${statement.id}`)} />;
+        }}
       />
     </Screen>
   );

@@ -42,8 +42,8 @@ function PaymentNotice({ invoice }: { invoice: Invoice }) {
     <Notice
       tone="danger"
       icon={CircleAlert}
-      title={`The payment was reversed on ${formatFullDateAt(reversal.reversedAt)}`}
-      description={reversal.reason}
+      title="The payment was reversed"
+      description={`${formatFullDateAt(reversal.reversedAt)}\n${reversal.reason}`}
     />
   );
 }

@@ -56,7 +56,7 @@ function CardPaymentUnavailable({ invoice, onClose }: PaymentSheetProps) {
     <PaymentResult
       icon={Landmark}
       tone="info"
-      title="Card payment isn’t available yet"
+      title="We can’t take cards yet"
       description={`Our team will help you pay by bank transfer. Quote ${formatInvoiceNumber(invoice)}.`}
     >
       <Button label="Message the team" icon={MessageCircle} onPress={openSupportThread} />

@@ -97,6 +97,7 @@ export function StaffPayScreen() {
     <Screen header={<TabHeader title="Pay" />}>
       <LiveList
         list={payRuns}
+        maintainVisibleContentPosition={{ disabled: true }}
         header={
           <>
             {payRuns.data && <NextRunHero payRuns={payRuns.data} />}
