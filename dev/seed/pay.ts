@@ -1,3 +1,97 @@
-import type { ServerContext } from '../../functions/src/core/context';
+/** Seed data: six weeks of statements and invoices, issued and settled by the real handlers. */
+import { HOUR_MS } from '../../domain/durations';
+import { getLondonInstant } from '../../domain/london-time';
+import { formatInvoiceNumber } from '../../domain/models/invoice';
+import type { CallerContext, ServerContext } from '../../functions/src/core/context';
+import { getCollection, listData } from '../../functions/src/core/firestore';
+import { confirmPayroll } from '../../functions/src/pay/confirm-payroll';
+import { exportPayroll } from '../../functions/src/pay/export-payroll';
+import { payInvoice } from '../../functions/src/pay/pay-invoice';
+import { recordBankTransfer } from '../../functions/src/pay/record-bank-transfer';
+import { reversePayment } from '../../functions/src/pay/reverse-payment';
+import { runPayRun } from '../../functions/src/pay/run-pay-run';
+import { buildUser } from '../builders/accounts';
+import {
+  EVENTS_CLIENT,
+  EVENTS_VENUE,
+  getPastWeekStart,
+  saveWork,
+  SUPPLEMENTARY_WORK,
+  UNPAID_WORK,
+  WEEKLY_WORK,
+} from './pay-work';
+import { saveClient, saveDocuments } from './writers';
 
-export async function seedPay(_context: ServerContext): Promise<void> {}
+const SETTLED_WEEKS_AGO = [7, 6, 5, 4, 3];
+const REVERSED_WEEKS_AGO = 3;
+const LATEST_WEEKS_AGO = 2;
+
+/** Returns the recruiter's context at 10:00 on the Monday after the week, plus `delayMs`. */
+function buildRunContext(context: ServerContext, weeksAgo: number, delayMs = 0): CallerContext {
+  const now = getLondonInstant(getPastWeekStart(context.now, weeksAgo - 1), '10:00') + delayMs;
+  return { ...context, now, caller: buildUser({ id: 'grace', role: 'recruiter' }) };
+}
+
+async function runWeek(context: ServerContext, weeksAgo: number, payRunId: string, delayMs = 0) {
+  const weekStart = getPastWeekStart(context.now, weeksAgo);
+  await runPayRun({ payRunId, weekStart }, buildRunContext(context, weeksAgo, delayMs));
+}
+
+async function payChefs(context: CallerContext, payRunId: string): Promise<void> {
+  await exportPayroll({ payRunId }, context);
+  await confirmPayroll({ payRunId }, context);
+}
+
+/** The events client pays by bank transfer, and every other client by card. */
+async function payInvoices(context: CallerContext, payRunId: string): Promise<void> {
+  const invoices = await getCollection(context.db, 'invoices').where('payRunId', '==', payRunId).get();
+  for (const invoice of listData(invoices)) {
+    const { id: invoiceId, clientId } = invoice;
+    if (clientId === EVENTS_CLIENT.id) {
+      await recordBankTransfer({ invoiceId, paymentRef: formatInvoiceNumber(invoice) }, context);
+    } else {
+      await payInvoice({ invoiceId }, { ...context, caller: buildUser({ id: clientId, role: 'client' }) });
+    }
+  }
+}
+
+async function markPayNotificationsRead(context: ServerContext): Promise<void> {
+  const notifications = await getCollection(context.db, 'notifications').where('type', '==', 'pay').get();
+  await saveDocuments(
+    context,
+    'notifications',
+    listData(notifications).map((notification) => ({ ...notification, readAt: context.now })),
+  );
+}
+
+export async function seedPay(context: ServerContext): Promise<void> {
+  await Promise.all([
+    saveClient(context, EVENTS_CLIENT),
+    saveDocuments(context, 'venues', [EVENTS_VENUE]),
+    ...WEEKLY_WORK.map((work) => saveWork(context, work)),
+  ]);
+  for (const weeksAgo of SETTLED_WEEKS_AGO) {
+    const payRunId = `week-${weeksAgo}`;
+    const settlementContext = buildRunContext(context, weeksAgo, 72 * HOUR_MS);
+    await runWeek(context, weeksAgo, payRunId);
+    await Promise.all([payChefs(settlementContext, payRunId), payInvoices(settlementContext, payRunId)]);
+  }
+  await reversePayment(
+    {
+      invoiceId: `week-${REVERSED_WEEKS_AGO}_1`,
+      paidAt: buildRunContext(context, REVERSED_WEEKS_AGO, 72 * HOUR_MS).now,
+      reason: 'Your bank recalled the card payment.',
+    },
+    buildRunContext(context, LATEST_WEEKS_AGO),
+  );
+
+  const latestRunId = `week-${LATEST_WEEKS_AGO}`;
+  await runWeek(context, LATEST_WEEKS_AGO, latestRunId);
+  await exportPayroll({ payRunId: latestRunId }, buildRunContext(context, LATEST_WEEKS_AGO, HOUR_MS));
+  await saveWork(context, SUPPLEMENTARY_WORK);
+  await runWeek(context, LATEST_WEEKS_AGO, `${latestRunId}-extra`, 48 * HOUR_MS);
+  await Promise.all([
+    ...UNPAID_WORK.map((work) => saveWork(context, work)),
+    markPayNotificationsRead(context),
+  ]);
+}

@@ -1,0 +1,148 @@
+import type { Page } from 'playwright-core';
+
+import { HOUR_MS } from '../../../domain/durations';
+import { EMPTY_TOTALS } from '../../../domain/pay-documents';
+import type { ServerContext } from '../../../functions/src/core/context';
+import { getCollection, requireData } from '../../../functions/src/core/firestore';
+import { buildStateScenarios, type Scenario } from '../scenario';
+
+const earnings: Scenario = { name: 'pay-earnings', userId: 'amara', path: '/chef/earnings' };
+const statement: Scenario = { name: 'pay-statement', userId: 'amara', path: '/chef/statement/week-2_1' };
+const invoices: Scenario = { name: 'pay-invoices', userId: 'priya', path: '/client/invoices' };
+const invoice: Scenario = { name: 'pay-invoice', userId: 'priya', path: '/client/invoice/week-2_1' };
+const staffPay: Scenario = { name: 'pay-staff', userId: 'grace', path: '/staff/pay' };
+const preview: Scenario = { name: 'pay-preview', userId: 'grace', path: '/staff/pay-run/new' };
+const exportedRun: Scenario = { name: 'pay-run-exported', userId: 'grace', path: '/staff/pay-run/week-2' };
+const unfinishedRun: Scenario = { ...exportedRun, path: '/staff/pay-run/unfinished' };
+const staffInvoices: Scenario = { name: 'pay-staff-invoices', userId: 'grace', path: '/staff/invoices' };
+
+function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function payWithCard(page: Page, lastDigits: string, expectedText: RegExp): Promise<void> {
+  await pressButton(page, 'Pay');
+  await page.getByRole('radio', { name: lastDigits }).click();
+  await pressButton(page, /^Pay £/);
+  await page.getByRole('heading', { name: expectedText }).waitFor();
+}
+
+/** Pays the seeded invoice, and restores it when the page closes. */
+async function payAndRestore(page: Page, { db }: ServerContext): Promise<void> {
+  const reference = getCollection(db, 'invoices').doc('week-2_1');
+  const unpaidInvoice = requireData(await reference.get());
+  const notification = getCollection(db, 'notifications').doc('invoice_week-2_1_paid_0');
+  page.on('close', () => db.batch().set(reference, unpaidInvoice).delete(notification).commit());
+  await payWithCard(page, '4242', /paid$/);
+}
+
+/** Saves a run that is part of the way through its statements, until the page closes. */
+async function saveUnfinishedRun(page: Page, { db, now }: ServerContext, leaseMs: number): Promise<void> {
+  const payRuns = getCollection(db, 'payRuns');
+  const latestRun = requireData(await payRuns.doc('week-2-extra').get());
+  const reference = payRuns.doc('unfinished');
+  await reference.set({
+    ...latestRun,
+    id: reference.id,
+    number: latestRun.number + 1,
+    isSupplementary: false,
+    status: 'issuing_statements',
+    shiftCount: 1240,
+    statementTotals: { ...latestRun.statementTotals, shiftCount: 497, hours: 3976, totalPence: 8_243_420 },
+    invoiceTotals: EMPTY_TOTALS,
+    leaseExpiresAt: now + leaseMs,
+  });
+  page.on('close', () => reference.delete());
+  await page.getByText(/^Step 2|under way$/).waitFor();
+}
+
+async function stepWeeks(page: Page, buttonName: string, weekCount: number): Promise<void> {
+  for (let index = 0; index < weekCount; index += 1) await pressButton(page, buttonName);
+}
+
+export const scenarios: Scenario[] = [
+  earnings,
+  ...buildStateScenarios(earnings),
+  { ...earnings, name: 'pay-earnings-empty', userId: 'hannah' },
+  { ...statement, height: 1000 },
+  { ...statement, name: 'pay-statement-paid', path: '/chef/statement/week-4_1' },
+  { ...statement, name: 'pay-statement-missing', path: '/chef/statement/missing' },
+
+  invoices,
+  ...buildStateScenarios(invoices),
+  { ...invoices, name: 'pay-invoices-empty', userId: 'owen' },
+  { ...invoice, height: 1400 },
+  { ...invoice, name: 'pay-invoice-offline', state: 'offline' },
+  { ...invoice, name: 'pay-invoice-paid', path: '/client/invoice/week-4_1' },
+  { ...invoice, name: 'pay-invoice-failed', path: '/client/invoice/week-3_1' },
+  { ...invoice, name: 'pay-card-form', prepare: (page) => pressButton(page, 'Pay') },
+  { ...invoice, name: 'pay-card-declined', prepare: (page) => payWithCard(page, '0002', /declined$/) },
+  { ...invoice, name: 'pay-card-error', prepare: (page) => payWithCard(page, '0119', /go through$/) },
+  { ...invoice, name: 'pay-card-paid', prepare: payAndRestore },
+  {
+    ...invoice,
+    name: 'pay-card-unavailable',
+    async prepare(page) {
+      await page.evaluate(() => void Object.assign(window.hotpass.gateways, { CardForm: null }));
+      await pressButton(page, 'Pay');
+    },
+  },
+
+  staffPay,
+  ...buildStateScenarios(staffPay),
+  {
+    ...staffPay,
+    name: 'pay-staff-running',
+    prepare: (page, server) => saveUnfinishedRun(page, server, HOUR_MS),
+  },
+  { ...preview, height: 1300 },
+  { ...preview, name: 'pay-preview-offline', state: 'offline' },
+  { ...preview, name: 'pay-preview-supplementary', prepare: (page) => stepWeeks(page, 'Previous week', 1) },
+  { ...preview, name: 'pay-preview-empty', prepare: (page) => stepWeeks(page, 'Previous week', 2) },
+  { ...preview, name: 'pay-preview-confirm', prepare: (page) => pressButton(page, 'Run pay') },
+  {
+    ...preview,
+    name: 'pay-preview-confirm-current-week',
+    async prepare(page) {
+      await stepWeeks(page, 'Next week', 1);
+      await pressButton(page, 'Run pay');
+    },
+  },
+  {
+    ...unfinishedRun,
+    name: 'pay-run-progress',
+    prepare: (page, server) => saveUnfinishedRun(page, server, HOUR_MS),
+  },
+  {
+    ...unfinishedRun,
+    name: 'pay-run-interrupted',
+    prepare: (page, server) => saveUnfinishedRun(page, server, -HOUR_MS),
+  },
+  { ...exportedRun, name: 'pay-run-issued', path: '/staff/pay-run/week-2-extra' },
+  { ...exportedRun, height: 1300 },
+  { ...exportedRun, name: 'pay-run-confirm', prepare: (page) => pressButton(page, 'Confirm payment') },
+  { ...exportedRun, name: 'pay-run-paid', path: '/staff/pay-run/week-3' },
+
+  staffInvoices,
+  {
+    ...staffInvoices,
+    name: 'pay-staff-invoices-paid',
+    prepare: (page) => page.getByRole('tab', { name: 'Paid', exact: true }).click(),
+  },
+  { ...staffInvoices, name: 'pay-staff-invoice', path: '/staff/invoice/week-2_2' },
+  {
+    ...staffInvoices,
+    name: 'pay-staff-invoice-transfer',
+    path: '/staff/invoice/week-2_2',
+    async prepare(page) {
+      await pressButton(page, 'Record a bank transfer');
+      await pressButton(page, 'Mark as paid');
+    },
+  },
+  {
+    ...staffInvoices,
+    name: 'pay-staff-invoice-reversal',
+    path: '/staff/invoice/week-3_2',
+    prepare: (page) => pressButton(page, 'Record a reversal'),
+  },
+];
