@@ -8,7 +8,6 @@ import { View } from 'react-native';
 import { formatRelativeDate, formatTimeRange } from '../../domain/format-dates';
 import { LEVEL_LABELS } from '../../domain/levels';
 import { getLondonDate } from '../../domain/london-time';
-import { formatVenueAddress } from '../../domain/models/venue';
 import { getShiftPeriod, isShiftUnfinished } from '../../domain/shift-periods';
 import { useChefShift, useReportProblem } from '../../hooks/use-chef-shifts';
 import { useNow } from '../../hooks/use-now';
@@ -70,7 +69,11 @@ export function ShiftScreen() {
         <Card isFlush>
           <VenueMap position={shift} radiusM={shift.geofenceM} />
           <View className="gap-3 p-4">
-            <DetailRow icon={MapPin} title={shift.venueName} description={formatVenueAddress(shift)} />
+            <DetailRow
+              icon={MapPin}
+              title={shift.venueAddress}
+              description={`${shift.venueTown}, ${shift.venuePostcode}`}
+            />
             <ShiftContactButtons shift={shift} />
           </View>
         </Card>

@@ -62,7 +62,7 @@ export function ShiftTimeline({ shift }: { shift: Shift }) {
                 <View
                   className={clsx(
                     'h-5 w-5 items-center justify-center rounded-full',
-                    isComplete ? 'bg-successFill' : 'border-2 border-skeleton',
+                    isComplete ? 'bg-successFill' : 'border border-borderControl',
                   )}
                 >
                   {isComplete && <Icon icon={Check} size={13} color="onFill" />}

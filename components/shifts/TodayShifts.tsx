@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Send from 'lucide-react-native/icons/send';
+import FileText from 'lucide-react-native/icons/file-text';
 
 import { canClockIn, canClockOut } from '../../domain/clocking';
-import { formatInstant } from '../../domain/format-dates';
+import { formatInstant, formatTimeRange } from '../../domain/format-dates';
 import { getShiftPeriod, isShiftUnfinished } from '../../domain/shift-periods';
 import { useCurrentShifts } from '../../hooks/use-chef-shifts';
 import { useIsOnline } from '../../hooks/use-connectivity';
@@ -53,7 +53,7 @@ function TodayContent({ shifts }: { shifts: LocalShift[] }) {
           description={
             nextShift
               ? `Next: ${formatInstant(nextShift.startsAt, now)} at ${nextShift.venueName}.`
-              : 'When a venue hires you, you’ll clock in and out here.'
+              : 'Once you’re hired, you’ll clock in here.'
           }
         >
           <Button label="Find a job" onPress={() => router.navigate('/chef/jobs')} />
@@ -78,7 +78,7 @@ function TodayContent({ shifts }: { shifts: LocalShift[] }) {
           <MenuRow
             icon={ClipboardList}
             title="Shift details"
-            description={latestClockShift.venueName}
+            description={`${latestClockShift.venueName} · ${formatTimeRange(latestClockShift.startsAt, latestClockShift.endsAt)}`}
             onPress={() => router.push(`/chef/shift/${latestClockShift.id}`)}
           />
         )}
@@ -91,7 +91,7 @@ function TodayContent({ shifts }: { shifts: LocalShift[] }) {
 export function ApplicationsRow() {
   return (
     <MenuRow
-      icon={Send}
+      icon={FileText}
       tone="info"
       title="My applications"
       description="Jobs you’ve applied for"

@@ -55,7 +55,7 @@ export function TimesheetScreen() {
           <MenuRow
             icon={MessageCircle}
             tone="info"
-            title={`Message ${shift.chefName}`}
+            title="Message the chef"
             onPress={() => openBookingThread(shift)}
           />
           <MenuRow
