@@ -39,7 +39,7 @@ function listSteps(shift: Shift, now: number): TimelineStep[] {
     buildStep('Clock-out', shift.clockOutAt, shift.clockOutDistanceM),
     ...(correctionStep ? [correctionStep] : []),
     ...(status === 'cancelled'
-      ? [{ title: 'Cancelled', isComplete: true }]
+      ? []
       : [buildStep('Approval', shift.approvedAt), { title: 'Pay run', isComplete: status === 'paid' }]),
   ];
 }
