@@ -3,7 +3,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { View } from 'react-native';
 
-import { formatBookingDates, formatBookingLength, formatBookingTimes } from '../../domain/format-booking';
+import { formatBookingDates, formatBookingTimes } from '../../domain/format-booking';
 import { LEVEL_LABELS } from '../../domain/levels';
 import { getLondonDate } from '../../domain/london-time';
 import type { Application } from '../../domain/models/application';
@@ -37,11 +37,7 @@ export function ApplicationCard({ application, now, onWithdraw }: ApplicationCar
       >
         <View className="flex-row items-center gap-3">
           <VenueTile type={job.venueType} />
-          <RowLabel
-            title={job.venueName}
-            titleVariant="subheading"
-            description={`${LEVEL_LABELS[job.level]} · ${formatBookingLength(job)}`}
-          />
+          <RowLabel title={job.venueName} titleVariant="subheading" description={LEVEL_LABELS[job.level]} />
           <Badge {...badge} />
         </View>
         <View className="flex-row flex-wrap gap-x-3 gap-y-1">
