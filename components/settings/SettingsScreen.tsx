@@ -25,7 +25,7 @@ function NotificationsCard() {
     <Card>
       <SwitchRow
         label="Notifications"
-        hint={isOnline ? 'When off, updates still appear under the bell.' : 'Reconnect to change this.'}
+        hint={isOnline ? 'The bell still lists every update.' : 'Reconnect to change this.'}
         value={isPending ? variables : notificationsEnabled}
         isDisabled={!isOnline}
         onChange={(isEnabled) => mutate(isEnabled)}
@@ -47,7 +47,7 @@ export function SettingsScreen() {
             icon={ShieldCheck}
             tone="info"
             title="Your data"
-            description="What we hold and why, and data credits"
+            description="What we hold, why, and credits"
             onPress={() => router.push('/your-data')}
           />
           {role === 'recruiter' && (
