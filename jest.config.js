@@ -53,5 +53,10 @@ module.exports = {
       displayName: 'screens',
       testMatch: ['<rootDir>/tests/{screens,acceptance}/**/*.test.tsx'],
     },
+    {
+      ...createScreensProject('android'),
+      displayName: 'android',
+      testMatch: ['<rootDir>/tests/screens/routes.test.tsx'],
+    },
   ],
 };

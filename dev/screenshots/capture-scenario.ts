@@ -1,45 +1,22 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
+import type { Browser, Page } from 'playwright-core';
 
 import { createDevServerContext } from '../functions/gateways';
 import { openPhonePage, PHONE_VIEWPORT } from '../stack/browser';
 import { loadFirestoreRules } from '../stack/emulator-api';
 import { getPreviewUrl } from '../stack/metro';
+import { getSignedInStorage, waitForContent } from '../stack/preview-session';
 import { findAccessibilityViolations } from './accessibility';
 import type { Scenario } from './scenario';
-
-type StorageState = BrowserContextOptions['storageState'];
 
 /** Time for layout, images and transitions to finish. */
 const SETTLE_DELAY_MS = 400;
 const DENY_READS_RULES = `service cloud.firestore { match /databases/{database}/documents/users/{uid} { allow read; } }`;
 
-const storageStates = new Map<string, StorageState>();
-
-/** Signs in once per user, and returns the browser storage with that session and no cached data. */
-async function getSignedInStorage(browser: Browser, userId: string): Promise<StorageState> {
-  if (!storageStates.has(userId)) {
-    const page = await openPhonePage(browser);
-    await page.goto(getPreviewUrl());
-    await page.evaluate((uid) => window.hotpass.signIn(uid), userId);
-    await page.waitForFunction((uid) => localStorage.getItem('hotpass.session')?.includes(uid), userId);
-    const { origins } = await page.context().storageState();
-    await page.context().close();
-    for (const origin of origins)
-      origin.localStorage = origin.localStorage.filter(({ name }) => !name.startsWith('hotpass.cache'));
-    storageStates.set(userId, { cookies: [], origins });
-  }
-  return storageStates.get(userId);
-}
-
 async function waitUntilSettled(page: Page, { state }: Scenario): Promise<void> {
-  await page.getByRole('button').first().waitFor();
-  if (state !== 'loading')
-    await page
-      .getByRole('progressbar', { name: 'Loading', exact: true })
-      .first()
-      .waitFor({ state: 'hidden' });
+  if (state === 'loading') await page.getByRole('button').first().waitFor();
+  else await waitForContent(page);
   await page.waitForTimeout(SETTLE_DELAY_MS);
 }
 

@@ -35,7 +35,8 @@ class StandInSharing {
 
 /** Gateways for the browser preview and screen tests. Their public fields control what they return. */
 export function createStandInGateways(firebase: FirebaseConnection) {
-  return {
+  const clock = { offsetMs: 0 };
+  const gateways = {
     ...firebase,
     connectivity: new StandInConnectivity(firebase.db),
     location: new StandInLocation(),
@@ -46,8 +47,9 @@ export function createStandInGateways(firebase: FirebaseConnection) {
     MapView: StandInMap,
     CardForm: createStandInCardForm(firebase.functions),
     supportPhone: '020 7946 0123',
-    getCurrentTime: () => Date.now(),
+    getCurrentTime: () => Date.now() + clock.offsetMs,
   } satisfies AppGateways;
+  return { ...gateways, clock };
 }
 
 export type StandInGateways = ReturnType<typeof createStandInGateways>;

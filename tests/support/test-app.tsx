@@ -24,8 +24,8 @@ setLogLevel('silent');
  * and the time is real), and `renderApp`, which renders the real routes against it. With another
  * `projectId`, no trigger or callable runs and the user has no role claim.
  */
-export function setUpTestApp({ projectId = DEV_PROJECT_ID } = {}) {
-  const server = setUpTestServer({ projectId, getStartTime: () => Date.now() });
+export function setUpTestApp({ projectId = DEV_PROJECT_ID, isClearedBeforeEach = true } = {}) {
+  const server = setUpTestServer({ projectId, isClearedBeforeEach, getStartTime: () => Date.now() });
   let activeGateways = null;
 
   async function stopApp() {

@@ -34,6 +34,7 @@ function createFakeGateways(getCurrentTime) {
 export function setUpTestServer({
   projectId = `demo-${randomUUID().slice(0, 8)}`,
   getStartTime = () => DEFAULT_NOW,
+  isClearedBeforeEach = true,
 } = {}) {
   const app = createEmulatorAdminApp(projectId, randomUUID());
   const server = {
@@ -68,7 +69,7 @@ export function setUpTestServer({
   beforeEach(async () => {
     server.now = getStartTime();
     server.gateways = createFakeGateways(() => server.now);
-    await clearEmulators(projectId);
+    if (isClearedBeforeEach) await clearEmulators(projectId);
   });
 
   afterAll(async () => {

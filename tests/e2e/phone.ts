@@ -1,0 +1,80 @@
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { openPhonePage } from '../../dev/stack/browser';
+import { getPreviewUrl } from '../../dev/stack/metro';
+import { formatDate } from '../../domain/format-dates';
+
+const STEP_TIMEOUT_MS = 60_000;
+
+/** One person's phone: a browser page with its own storage, driven by roles, labels and text. */
+export class Phone {
+  pageErrors = [];
+
+  constructor(page, email) {
+    this.page = page;
+    this.email = email;
+    page.setDefaultTimeout(STEP_TIMEOUT_MS);
+    page.on('pageerror', (error) => this.pageErrors.push(error.message));
+  }
+
+  static async open(browser, email) {
+    const phone = new Phone(await openPhonePage(browser), email);
+    await phone.page.goto(getPreviewUrl());
+    return phone;
+  }
+
+  /** Screens lower in the stack stay in the DOM, so this takes the last visible match. */
+  findControl(name, role = 'button') {
+    return this.page.getByRole(role, { name, exact: true }).filter({ visible: true }).last();
+  }
+
+  findText(text) {
+    return this.page.getByText(text).filter({ visible: true }).last();
+  }
+
+  /** Presses each button in turn. */
+  async press(...names) {
+    for (const name of names) await this.findControl(name).click();
+  }
+
+  choose(name, role = 'radio') {
+    return this.findControl(name, role).click();
+  }
+
+  openTab(label) {
+    return this.choose(new RegExp(`^${label}\\b`), 'tab');
+  }
+
+  /** Types each value into the text field with that label. */
+  async fill(valuesByLabel) {
+    for (const [label, value] of Object.entries(valuesByLabel))
+      await this.findControl(label, 'textbox').fill(value);
+  }
+
+  waitForText(text) {
+    return this.findText(text).waitFor();
+  }
+
+  async pickDate(label, date) {
+    await this.press(new RegExp(`^${label},`));
+    await this.choose(formatDate(date, 'd MMMM yyyy'));
+    await this.press('Done');
+  }
+
+  async pickTime(label, time) {
+    await this.press(new RegExp(`^${label},`));
+    await this.choose(`Hour ${time.slice(0, 2)}`);
+    await this.choose(`Minute ${time.slice(3)}`);
+    await this.press('Done');
+  }
+
+  /** Signs in with the code that the test SMTP server received. */
+  async signIn(roleName) {
+    if (roleName) await this.choose(new RegExp(`^${roleName}`));
+    await this.fill({ Email: this.email });
+    await this.press('Email me a code');
+    await this.waitForText('Enter your code');
+    const mails = await getFirestore().collection('devMail').where('to', '==', this.email).get();
+    await this.fill({ 'Six-digit code': mails.docs[0].get('subject').slice(0, 6) });
+  }
+}
