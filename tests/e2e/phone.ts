@@ -13,7 +13,7 @@ export class Phone {
   constructor(page, email) {
     this.page = page;
     this.email = email;
-    page.setDefaultTimeout(STEP_TIMEOUT_MS);
+    page.context().setDefaultTimeout(STEP_TIMEOUT_MS);
     page.on('pageerror', (error) => this.pageErrors.push(error.message));
   }
 
