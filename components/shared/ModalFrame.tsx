@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Modal, Pressable, View } from 'react-native';
+import { createContext, use, useLayoutEffect, useState, type ReactNode } from 'react';
+import { Keyboard, Modal, Platform, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,27 +10,70 @@ interface ModalFrameProps {
   children: ReactNode;
 }
 
-/** Dims the screen and keeps its content above the keyboard. Android's back button and the scrim close it. */
-export function ModalFrame({ label, alignment, onClose, children }: ModalFrameProps) {
+type SetOverlay = (overlay: ReactNode) => void;
+
+/** Sets what the enclosing modal draws over its own content. Null outside a modal. */
+const OverlayContext = createContext<SetOverlay | null>(null);
+
+function Scrim({ alignment, onClose, children }: ModalFrameProps) {
   const { top } = useSafeAreaInsets();
+  return (
+    <View className="flex-1 bg-scrim">
+      <Pressable accessible={false} tabIndex={-1} className="absolute inset-0" onPress={onClose} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={{ flex: 1, justifyContent: alignment, paddingTop: top + 12, pointerEvents: 'box-none' }}
+      >
+        {children}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+function NativeModal(props: ModalFrameProps) {
+  const [overlay, setOverlay] = useState<ReactNode>(null);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      aria-label={label}
-      onRequestClose={onClose}
+      aria-label={props.label}
+      onRequestClose={props.onClose}
     >
-      <View className="flex-1 bg-scrim">
-        <Pressable accessible={false} tabIndex={-1} className="absolute inset-0" onPress={onClose} />
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={{ flex: 1, justifyContent: alignment, paddingTop: top + 12, pointerEvents: 'box-none' }}
-        >
-          {children}
-        </KeyboardAvoidingView>
-      </View>
+      <OverlayContext value={setOverlay}>
+        <Scrim {...props} />
+      </OverlayContext>
+      {overlay}
     </Modal>
+  );
+}
+
+/**
+ * Draws a nested frame inside the enclosing native modal. When two native modals unmount together,
+ * iOS can dismiss only the inner one, and the outer one then blocks every touch.
+ */
+function NestedModal({ setOverlay, ...props }: ModalFrameProps & { setOverlay: SetOverlay }) {
+  useLayoutEffect(() => {
+    setOverlay(
+      <View aria-modal aria-label={props.label} className="absolute inset-0">
+        <Scrim {...props} />
+      </View>,
+    );
+  });
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () => setOverlay(null);
+  }, [setOverlay]);
+  return null;
+}
+
+/** Dims the screen and keeps its content above the keyboard. Android's back button and the scrim close it. */
+export function ModalFrame(props: ModalFrameProps) {
+  const setOverlay = use(OverlayContext);
+  return setOverlay && Platform.OS === 'ios' ? (
+    <NestedModal {...props} setOverlay={setOverlay} />
+  ) : (
+    <NativeModal {...props} />
   );
 }
