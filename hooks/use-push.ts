@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 
 import { useGateways } from '../lib/gateways/context';
@@ -28,6 +28,28 @@ export function useRequestPushPermission() {
   });
 }
 
+/**
+ * Opens the screen of a tapped push. On a cold start it waits for the index route's redirect,
+ * which would otherwise replace that screen.
+ */
+function usePushNavigation(): void {
+  const { push } = useGateways();
+  const isRedirecting = usePathname() === '/';
+  const pendingPathRef = useRef<string | null>(null);
+  useEffect(() => {
+    function openPendingPath() {
+      if (isRedirecting || pendingPathRef.current === null) return;
+      router.navigate(pendingPathRef.current);
+      pendingPathRef.current = null;
+    }
+    openPendingPath();
+    return push.onReceive((payload) => {
+      pendingPathRef.current = getNotificationPath(payload);
+      openPendingPath();
+    });
+  }, [push, isRedirecting]);
+}
+
 /** Keeps the device's token stored while permission is granted, and opens the screen of a tapped push. */
 export function usePushSync(): void {
   const gateways = useGateways();
@@ -52,8 +74,5 @@ export function usePushSync(): void {
     retry: 3,
   });
 
-  useEffect(
-    () => gateways.push.onReceive((payload) => router.navigate(getNotificationPath(payload))),
-    [gateways],
-  );
+  usePushNavigation();
 }
