@@ -19,7 +19,13 @@ function createExpoConfig({ assetDirectory, extra, googleMapsApiKey }) {
       package: APP_ID,
       adaptiveIcon: { foregroundImage: `${assetDirectory}/logo-mark.png`, backgroundColor: fills.brandFill },
       allowBackup: false,
-      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+      // Dependencies declare these. WRITE_EXTERNAL_STORAGE stays: the camera needs it on Android 9 and earlier.
+      blockedPermissions: [
+        'android.permission.ACCESS_WIFI_STATE',
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.RECEIVE_BOOT_COMPLETED',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
     },
     plugins: [
       'expo-router',
