@@ -34,9 +34,7 @@ function ProgressHero({ modules }: { modules: ChefModule[] }) {
         />
       </View>
       <AppText variant="caption" color="onFill">
-        {isFinished
-          ? 'You have every badge. Nice work.'
-          : 'Each one adds a badge that venues see on your profile.'}
+        {isFinished ? 'You have every badge. Nice work.' : 'Each one adds a badge to your profile.'}
       </AppText>
     </HeroCard>
   );

@@ -83,7 +83,7 @@ export function Composer({ threadId, initialShiftId, onSend }: ComposerProps) {
       <View className="flex-row items-end gap-2">
         <View
           className={clsx(
-            'min-h-12 flex-1 justify-center rounded-hero border bg-surface px-4',
+            'min-h-12 flex-1 justify-center rounded-hero border bg-surface px-4 py-2',
             errorMessage ? 'border-dangerText' : 'border-borderControl',
           )}
         >
@@ -94,7 +94,7 @@ export function Composer({ threadId, initialShiftId, onSend }: ComposerProps) {
             placeholderTextColor={colors.textMuted}
             value={text}
             onChangeText={(nextText) => saveDraft(threadId, { text: nextText, shiftId })}
-            className="px-0 py-3"
+            className="px-0 py-1"
             style={{
               fontFamily,
               fontSize,

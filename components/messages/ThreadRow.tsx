@@ -55,13 +55,10 @@ export function ThreadRow({ thread, unreadCount = 0 }: { thread: Thread; unreadC
   const today = useToday();
   const unsentPreview = useUnsentPreview(thread.id);
   const isUnread = unreadCount > 0;
-  const name = getCounterpartName(thread, user.id);
-  const subtitle = getThreadSubtitle(thread, user.role);
   const preview = unsentPreview ?? formatLastMessage(thread, user.id);
   const storedPreviewColor = isUnread ? 'textPrimary' : 'textSecondary';
   return (
     <SpringPressable
-      aria-label={`${name}${isUnread ? `, ${unreadCount} unread` : ''}. ${subtitle}. ${preview}`}
       onPress={() => router.push(`/thread/${thread.id}`)}
       pressedScale={0.98}
       className="flex-row items-center gap-3 p-4"
@@ -70,7 +67,7 @@ export function ThreadRow({ thread, unreadCount = 0 }: { thread: Thread; unreadC
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">
           <AppText variant="subheading" numberOfLines={1} className="flex-1">
-            {name}
+            {getCounterpartName(thread, user.id)}
           </AppText>
           {thread.lastMessage && (
             <AppText
@@ -82,7 +79,7 @@ export function ThreadRow({ thread, unreadCount = 0 }: { thread: Thread; unreadC
           )}
         </View>
         <AppText variant="caption" color="textMuted" numberOfLines={1}>
-          {subtitle}
+          {getThreadSubtitle(thread, user.role)}
         </AppText>
         <View className="flex-row items-center gap-2">
           <AppText
@@ -93,7 +90,11 @@ export function ThreadRow({ thread, unreadCount = 0 }: { thread: Thread; unreadC
           >
             {preview}
           </AppText>
-          <CountBadge count={unreadCount} />
+          {isUnread && (
+            <View accessible role="img" aria-label={`${unreadCount} unread`}>
+              <CountBadge count={unreadCount} />
+            </View>
+          )}
         </View>
       </View>
     </SpringPressable>

@@ -44,7 +44,7 @@ function EmptyThread({ thread }: { thread: Thread }) {
       title="No messages"
       description={
         isThreadClosed(thread)
-          ? 'There’s nothing left to read here.'
+          ? 'This conversation was deleted with the account.'
           : 'Say hello, or ask what you need to know before the day.'
       }
     />

@@ -24,3 +24,9 @@ export function downloadFile({ name, mimeType, content }: SharedFile): Promise<v
   Object.assign(document.createElement('a'), { href, download: name }).click();
   return Promise.resolve();
 }
+
+/** A multiline input grows with its text on a phone. A browser's textarea keeps two rows by default. */
+export function enableGrowingInputs(): void {
+  const textContent = 'textarea { field-sizing: content; }';
+  document.head.append(Object.assign(document.createElement('style'), { textContent }));
+}

@@ -6,7 +6,7 @@ import { connectToEmulators, signInAsUser } from '../emulator-connection';
 import { DevPanel } from '../panel/DevPanel';
 import { DeviceControls } from '../panel/DeviceControls';
 import { createStandInGateways } from '../stand-ins/stand-in-gateways';
-import { downloadFile, renderSamplePhoto } from './browser-device';
+import { downloadFile, enableGrowingInputs, renderSamplePhoto } from './browser-device';
 import type { PreviewControls } from './preview-controls';
 
 const firebase = connectToEmulators({ persistence: browserLocalPersistence, host: window.location.hostname });
@@ -20,6 +20,7 @@ const controls: PreviewControls = {
   navigate: (path) => router.navigate(path),
 };
 window.hotpass = controls;
+enableGrowingInputs();
 
 registerApp(gateways, ({ children }) => (
   <DevPanel

@@ -9,7 +9,7 @@ test('check 10: a client’s message reaches the hired chef as a push and in the
   const { chef, client, thread } = await createBookingThread(server);
   await renderApp({ user: client, path: '/client/messages' });
 
-  await press(/^Amara O\./);
+  await press(/Amara O\./);
   await typeText('Message', 'Use the green door.');
   await press('Send');
 

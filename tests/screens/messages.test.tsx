@@ -39,8 +39,9 @@ test('opening a thread clears its unread count and its notification', async () =
   const { chef, client, thread } = await createBookingThread(server);
   await createMessage(server, thread.id, client);
   await renderApp({ user: chef, path: '/chef/messages' });
+  await screen.findByLabelText('1 unread');
 
-  await press(/^The Copper Larder, 1 unread/);
+  await press(/The Copper Larder/);
 
   await waitFor(async () => expect((await getReadReceipt(server, chef, thread.id)).unreadCount).toBe(0));
   await waitFor(async () =>
