@@ -1,10 +1,13 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BottomClearanceContext } from '../../hooks/use-bottom-clearance';
 import { TabBar, type Tab } from '../shared/TabBar';
+
+/** Below this width, five labels fit only if the bar comes closer to the screen's edges. */
+const NARROW_WIDTH = 360;
 
 interface RoleTabsProps {
   tabs: Tab[];
@@ -14,6 +17,7 @@ interface RoleTabsProps {
 
 export function RoleTabs({ tabs, renderAccessory }: RoleTabsProps) {
   const bottom = Math.max(useSafeAreaInsets().bottom, 16);
+  const sideInset = useWindowDimensions().width < NARROW_WIDTH ? 6 : 16;
   const [barHeight, setBarHeight] = useState(0);
   return (
     <BottomClearanceContext value={bottom + barHeight}>
@@ -23,8 +27,8 @@ export function RoleTabs({ tabs, renderAccessory }: RoleTabsProps) {
           const activeName = state.routes[state.index]?.name;
           return (
             <View
-              className="absolute inset-x-4 gap-2"
-              style={{ bottom }}
+              className="absolute gap-2"
+              style={{ bottom, left: sideInset, right: sideInset }}
               onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
             >
               {renderAccessory?.(activeName)}

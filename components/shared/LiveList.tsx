@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useBottomClearance } from '../../hooks/use-bottom-clearance';
@@ -11,10 +11,9 @@ import { Button } from './Button';
 import { Notice } from './Notice';
 import { PendingState } from './PendingState';
 
-interface LiveListProps<Item> extends Pick<
-  FlashListProps<Item>,
-  'getItemType' | 'maintainVisibleContentPosition' | 'onScroll'
-> {
+const TOP_THRESHOLD = 40;
+
+interface LiveListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'onScroll'> {
   list: LiveData<Item[]> & { hasMore?: boolean; loadMore?: () => void };
   /** Rows are recycled, so a row keeps no state of its own. */
   renderItem: (item: Item, index: number) => ReactElement;
@@ -42,17 +41,23 @@ export function LiveList<Item extends { id: string }>({
   renderItem,
   emptyState,
   header,
-  ...listProps
+  getItemType,
+  onScroll,
 }: LiveListProps<Item>) {
   const colors = useColors();
   const isOnline = useIsOnline();
   const paddingBottom = useBottomClearance();
+  const [isAtTop, setIsAtTop] = useState(true);
   const isStale = isOnline && list.isError && list.data !== undefined;
   return (
     <FlashList
       // At the top, a new first row is shown; further down, the visible rows stay where they are.
-      maintainVisibleContentPosition={{ autoscrollToTopThreshold: 40 }}
-      {...listProps}
+      maintainVisibleContentPosition={{ disabled: isAtTop }}
+      onScroll={(event) => {
+        setIsAtTop(event.nativeEvent.contentOffset.y < TOP_THRESHOLD);
+        onScroll?.(event);
+      }}
+      getItemType={getItemType}
       data={list.data ?? []}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => <View className="px-4 pb-3">{renderItem(item, index)}</View>}

@@ -1,5 +1,5 @@
 import { createContext, use, useLayoutEffect, useState, type ReactNode } from 'react';
-import { Keyboard, Modal, Platform, Pressable, View } from 'react-native';
+import { Keyboard, Modal, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,7 +10,7 @@ interface ModalFrameProps {
   children: ReactNode;
 }
 
-type SetOverlay = (overlay: ReactNode) => void;
+type SetOverlay = (overlay: ModalFrameProps | null) => void;
 
 /** Sets what the enclosing modal draws over its own content. Null outside a modal. */
 const OverlayContext = createContext<SetOverlay | null>(null);
@@ -31,20 +31,26 @@ function Scrim({ alignment, onClose, children }: ModalFrameProps) {
 }
 
 function NativeModal(props: ModalFrameProps) {
-  const [overlay, setOverlay] = useState<ReactNode>(null);
+  const [overlay, setOverlay] = useState<ModalFrameProps | null>(null);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      aria-label={props.label}
-      onRequestClose={props.onClose}
+      aria-label={(overlay ?? props).label}
+      onRequestClose={(overlay ?? props).onClose}
     >
       <OverlayContext value={setOverlay}>
-        <Scrim {...props} />
+        <View aria-hidden={overlay !== null} className="flex-1">
+          <Scrim {...props} />
+        </View>
       </OverlayContext>
-      {overlay}
+      {overlay && (
+        <View className="absolute inset-0">
+          <Scrim {...overlay} />
+        </View>
+      )}
     </Modal>
   );
 }
@@ -54,13 +60,7 @@ function NativeModal(props: ModalFrameProps) {
  * iOS can dismiss only the inner one, and the outer one then blocks every touch.
  */
 function NestedModal({ setOverlay, ...props }: ModalFrameProps & { setOverlay: SetOverlay }) {
-  useLayoutEffect(() => {
-    setOverlay(
-      <View aria-modal aria-label={props.label} className="absolute inset-0">
-        <Scrim {...props} />
-      </View>,
-    );
-  });
+  useLayoutEffect(() => setOverlay(props));
   useLayoutEffect(() => {
     Keyboard.dismiss();
     return () => setOverlay(null);
@@ -71,9 +71,5 @@ function NestedModal({ setOverlay, ...props }: ModalFrameProps & { setOverlay: S
 /** Dims the screen and keeps its content above the keyboard. Android's back button and the scrim close it. */
 export function ModalFrame(props: ModalFrameProps) {
   const setOverlay = use(OverlayContext);
-  return setOverlay && Platform.OS === 'ios' ? (
-    <NestedModal {...props} setOverlay={setOverlay} />
-  ) : (
-    <NativeModal {...props} />
-  );
+  return setOverlay ? <NestedModal {...props} setOverlay={setOverlay} /> : <NativeModal {...props} />;
 }

@@ -27,7 +27,7 @@ export function TabBar({ tabs, activeName, onSelect }: TabBarProps) {
   return (
     <View
       role="tablist"
-      className="min-h-[68px] flex-row rounded-full border border-border bg-surface px-2"
+      className="min-h-[68px] flex-row rounded-full border border-border bg-surface px-1.5"
       style={SHADOWS.floating}
     >
       {tabs.map(({ name, label, icon, count = 0 }) => {
@@ -49,9 +49,6 @@ export function TabBar({ tabs, activeName, onSelect }: TabBarProps) {
               )}
             >
               <Icon icon={icon} color={isActive ? 'onFill' : 'textMuted'} />
-              <View className="absolute -right-1 -top-1.5">
-                <CountBadge count={count} />
-              </View>
             </View>
             <AppText
               variant="badge"
@@ -62,6 +59,9 @@ export function TabBar({ tabs, activeName, onSelect }: TabBarProps) {
             >
               {label}
             </AppText>
+            <View className="absolute left-1/2 top-1 ml-2">
+              <CountBadge count={count} />
+            </View>
           </SpringPressable>
         );
       })}

@@ -28,6 +28,11 @@ async function loadScenarios(): Promise<Scenario[]> {
   return modules.flatMap((module) => module.scenarios);
 }
 
+/** A scenario that replaces the rules, or whose `prepare` takes the server, affects every page: it runs alone. */
+function isExclusive({ state, prepare }: Scenario): boolean {
+  return state === 'error' || prepare?.length === 2;
+}
+
 /** Captures `scenarios` in `pageCount` pages at once, and returns how many had a problem. */
 async function captureAll(
   browser: Browser,
@@ -70,20 +75,10 @@ runScript(async () => {
   await seedEmulators();
 
   const widths = options.widths.split(',').map(Number);
-  // An error scenario replaces the rules for every page, so those run alone.
+  const concurrentScenarios = scenarios.filter((scenario) => !isExclusive(scenario));
   const failureCount =
-    (await captureAll(
-      browser,
-      scenarios.filter(({ state }) => state !== 'error'),
-      widths,
-      PAGE_COUNT,
-    )) +
-    (await captureAll(
-      browser,
-      scenarios.filter(({ state }) => state === 'error'),
-      widths,
-      1,
-    ));
+    (await captureAll(browser, concurrentScenarios, widths, PAGE_COUNT)) +
+    (await captureAll(browser, scenarios.filter(isExclusive), widths, 1));
   console.log(`${scenarios.length - failureCount} passed, ${failureCount} failed`);
   return failureCount > 0 ? 1 : 0;
 });

@@ -97,7 +97,6 @@ export function StaffPayScreen() {
     <Screen header={<TabHeader title="Pay" />}>
       <LiveList
         list={payRuns}
-        maintainVisibleContentPosition={{ disabled: true }}
         header={
           <>
             {payRuns.data && <NextRunHero payRuns={payRuns.data} />}
