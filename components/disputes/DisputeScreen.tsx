@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { LEVEL_LABELS } from '../../domain/levels';
 import type { Shift } from '../../domain/models/shift';
 import { getSupportThreadId } from '../../domain/models/thread';
+import { useCanReopenShift } from '../../hooks/use-can-reopen-shift';
 import { useLiveDocument } from '../../hooks/use-live-document';
 import { useToday } from '../../hooks/use-now';
 import { useApproveTimesheet } from '../../hooks/use-timesheets';
@@ -29,13 +30,14 @@ import { CANCEL_ACTION, DISPUTE_ACTION, REOPEN_ACTION } from './staff-actions';
 export function DisputeScreen() {
   const { shiftId } = useLocalSearchParams<{ shiftId: string }>();
   const live = useLiveDocument('shifts', shiftId);
+  const canReopen = useCanReopenShift(live.data);
   const today = useToday();
   const approveTimesheet = useApproveTimesheet();
   const [action, setAction] = useState<ShiftReasonAction | null>(null);
   const openSupportThread = (userId: string) =>
     router.push(`/thread/${getSupportThreadId(userId)}?shiftId=${shiftId}`);
 
-  function renderFooter({ status, payRunId }: Shift): ReactNode {
+  function renderFooter({ status }: Shift): ReactNode {
     if (status === 'clocked_out') {
       return (
         <ApprovalButtons
@@ -45,7 +47,7 @@ export function DisputeScreen() {
         />
       );
     }
-    if (status !== 'approved' || payRunId !== null) return null;
+    if (!canReopen) return null;
     return (
       <Button
         label="Return to disputed"

@@ -184,6 +184,27 @@ describe('returning to disputed', () => {
     expect(await getProfile(chef)).toMatchObject({ shiftsCompleted: 0 });
   });
 
+  test('accepts a cancelled shift, and keeps the count', async () => {
+    const { chef, shift } = await createTimesheet(server, { status: 'cancelled' });
+
+    await sendReason(reopenShiftContract, await createRecruiter(server), shift);
+
+    expect(await getShift(shift)).toMatchObject({ status: 'disputed' });
+    expect(await getProfile(chef)).toMatchObject({ shiftsCompleted: 0 });
+  });
+
+  test.each([
+    ['that starts in the future', { startsAt: Date.parse('2027-02-01T09:00Z') }, 'shift_not_started'],
+    ['of a deleted chef', { chefId: 'deleted' }, 'shift_account_deleted'],
+    ['of a deleted client', { clientId: 'deleted' }, 'shift_account_deleted'],
+  ])('refuses a cancelled shift %s', async (_, overrides, reason) => {
+    const { shift } = await createTimesheet(server, { status: 'cancelled', ...overrides });
+
+    await expect(sendReason(reopenShiftContract, await createRecruiter(server), shift)).rejects.toMatchObject(
+      { reason },
+    );
+  });
+
   test('refuses a shift that a pay run has claimed', async () => {
     const { shift } = await createTimesheet(server, { status: 'approved', payRunId: 'run' });
 
