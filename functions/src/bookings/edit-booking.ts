@@ -3,7 +3,6 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { canRaiseRate, isBookingActive } from '../../../domain/booking-state';
 import type { EditBookingRequest } from '../../../domain/callables/bookings';
 import { formatBookingSummary } from '../../../domain/format-booking';
-import { evaluateMatch } from '../../../domain/matching';
 import { buildApplicationJob, PENDING_APPLICATION_STATUSES } from '../../../domain/models/application';
 import type { Booking } from '../../../domain/models/booking';
 import { formatPence } from '../../../domain/money';
@@ -28,7 +27,10 @@ function requireEditable(booking: Booking, ratePence: number): void {
   }
 }
 
-/** Copies the new rate of `booking` to its pending applications, and tells those chefs. */
+/**
+ * Copies the new rate of `booking` to its pending applications, and tells those chefs. `isMatch` keeps
+ * its value, because a change would reveal the chef's `minRatePence` to the client.
+ */
 async function applyRateToApplicants(transaction: Transaction, context: CallerContext, booking: Booking) {
   const { db, now } = context;
   const applications = await listBookingApplications(
@@ -37,21 +39,14 @@ async function applyRateToApplicants(transaction: Transaction, context: CallerCo
     booking.id,
     PENDING_APPLICATION_STATUSES,
   );
-  const applicants = await Promise.all(
-    applications.map(async ({ id, chefId }) => ({
-      applicationId: id,
-      chef: requireData(await transaction.get(getCollection(db, 'chefProfiles').doc(chefId))),
-    })),
-  );
-  for (const { applicationId, chef } of applicants) {
+  for (const { id: applicationId, chefId } of applications) {
     transaction.update(getCollection(db, 'applications').doc(applicationId), {
       job: buildApplicationJob(booking),
-      isMatch: evaluateMatch(chef, booking).isMatch,
       updatedAt: now,
     });
     addNotification(transaction, context, {
       id: `rate-raised_${applicationId}_${booking.ratePence}`,
-      userId: chef.id,
+      userId: chefId,
       type: 'booking_change',
       title: `The rate is now ${formatPence(booking.ratePence)} an hour`,
       body: `You applied for ${formatBookingSummary(booking)}.`,
