@@ -35,7 +35,7 @@ async function closeAndEmptyThread(
 }
 
 /**
- * Deletes both sides' messages, since either can contain the user's details. The threads are found
+ * Deletes both sides' messages, since either can contain the user's details. The threads are found first
  * through `applications`, because a closed thread no longer lists the user and a repeat must find it.
  */
 export async function emptyBookingThreads(
@@ -51,6 +51,14 @@ export async function emptyBookingThreads(
         return closeAndEmptyThread(reference, participant, context);
       }),
     );
+  }
+
+  // The other participant's earlier deletion can have removed the application. It also deleted the messages.
+  const remainingThreads = getCollection(context.db, 'threads')
+    .where('kind', '==', 'booking')
+    .where('participantIds', 'array-contains', participant.userId);
+  for await (const page of iteratePages(remainingThreads)) {
+    await Promise.all(page.map(({ ref }) => closeAndEmptyThread(ref, participant, context)));
   }
 }
 

@@ -156,6 +156,15 @@ describe('a deleted client', () => {
     expect(await searchDatabase(Object.keys(expectedCollections))).toEqual(expectedCollections);
   });
 
+  test('is removed from a thread whose application the chef’s deletion removed', async () => {
+    await deleteAccount(CHEF);
+
+    await deleteAccount(CLIENT);
+
+    expect(await server.getDocument('threads', 'withdrawn_chef')).toMatchObject({ participantIds: [] });
+    expect(await searchDatabase(['Medlar'])).toEqual({ Medlar: ['invoices', 'payStatements'] });
+  });
+
   test('has no draft and no active booking', async () => {
     await deleteAccount(CLIENT);
 
