@@ -7,13 +7,14 @@ import type { CallerContext } from '../core/context';
 import { RefusalError } from '../core/refusal';
 import { approvePeriod } from './approve-period';
 import { runShiftTransaction } from './shift-transaction';
+import { startBooking } from './start-booking';
 
 /** Resolves a dispute by approving `correction`. The clocked times stay beside it. */
 export function correctShift(
   { shiftId, note, ...correction }: CorrectionRequest,
   context: CallerContext,
 ): Promise<void> {
-  return runShiftTransaction(context, shiftId, (shiftTransaction) => {
+  return runShiftTransaction(context, shiftId, async (shiftTransaction) => {
     const { shift } = shiftTransaction;
     if (shift.approvedAt !== null && isDeepStrictEqual(shift.correction, correction)) return;
     if (shift.status !== 'disputed') {
@@ -26,6 +27,7 @@ export function correctShift(
         `clockInAt ${clockInAt} or clockOutAt ${clockOutAt} is over 24 hours from shift ${shiftId}`,
       );
     }
+    await startBooking(shiftTransaction, clockInAt);
     shiftTransaction.update({ correction, resolutionNote: note });
     approvePeriod(shiftTransaction, correction);
     shiftTransaction.notifyClient({

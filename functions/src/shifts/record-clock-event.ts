@@ -1,4 +1,3 @@
-import { deriveBookingState } from '../../../domain/booking-state';
 import type { ClockRequest } from '../../../domain/callables/shifts';
 import { calculateClockDistanceM, listClockFlags, roundClockDistanceM } from '../../../domain/clock-flags';
 import { applyClockTap, getClockRefusal } from '../../../domain/clocking';
@@ -7,10 +6,11 @@ import { getLondonTime } from '../../../domain/london-time';
 import type { ClockEvent, ClockRefusal } from '../../../domain/models/clock-event';
 import type { Shift } from '../../../domain/models/shift';
 import type { CallerContext } from '../core/context';
-import { getCollection, requireData } from '../core/firestore';
+import { getCollection } from '../core/firestore';
 import { requireOwner } from '../core/refusal';
 import { listRecruiterIds } from '../notifications/add-notification';
 import { runShiftTransaction, type ShiftTransaction } from './shift-transaction';
+import { startBooking } from './start-booking';
 
 /** Adds the event's distance and flags to `clockedShift`, if its clocked time came from this event. */
 function addClockEvidence(previousShift: Shift, clockedShift: Shift, event: ClockEvent): Shift {
@@ -22,15 +22,6 @@ function addClockEvidence(previousShift: Shift, clockedShift: Shift, event: Cloc
     [isClockIn ? 'clockInDistanceM' : 'clockOutDistanceM']: event.distanceM,
     flags: [...new Set([...clockedShift.flags, ...listClockFlags(clockedShift, event)])],
   };
-}
-
-/** It reads the booking, so it must precede the transaction's other writes. */
-async function startBooking({ transaction, context, shift }: ShiftTransaction, clockInAt: number) {
-  const reference = getCollection(context.db, 'bookings').doc(shift.bookingId);
-  const booking = requireData(await transaction.get(reference));
-  if (booking.firstClockInAt !== null) return;
-  const state = deriveBookingState({ ...booking, firstClockInAt: clockInAt }, context.now);
-  transaction.update(reference, { firstClockInAt: clockInAt, ...state });
 }
 
 function notifyClientOfClock(shiftTransaction: ShiftTransaction, clockedShift: Shift, event: ClockEvent) {

@@ -7,7 +7,7 @@ import {
   reopenShiftContract,
 } from '../../../domain/callables/shifts';
 import { createClient, createRecruiter } from '../../factories/accounts';
-import { createTimesheet } from '../../factories/shifts';
+import { createHiredShift, createTimesheet } from '../../factories/shifts';
 import { setUpTestServer } from '../../support/test-server';
 
 const server = setUpTestServer();
@@ -119,6 +119,20 @@ describe('resolving', () => {
       grossPence: 9200,
       correction: CORRECTION,
       clockOutAt: Date.parse('2027-01-04T17:30Z'),
+    });
+  });
+
+  test('starts a booking that has no clock-in', async () => {
+    const { booking, shift } = await createHiredShift(server, {
+      booking: { type: 'long_temp', startDate: '2027-01-04', endDate: '2027-01-15' },
+      shift: DISPUTED,
+    });
+
+    await correct(await createRecruiter(server), shift);
+
+    expect(await server.getDocument('bookings', booking.id)).toMatchObject({
+      status: 'in_progress',
+      firstClockInAt: Date.parse('2027-01-04T09:00Z'),
     });
   });
 

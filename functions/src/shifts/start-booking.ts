@@ -1,0 +1,15 @@
+import { deriveBookingState } from '../../../domain/booking-state';
+import { getCollection, requireData } from '../core/firestore';
+import type { ShiftTransaction } from './shift-transaction';
+
+/** Sets `firstClockInAt` if it is null. It reads the booking, so it must precede the transaction's writes. */
+export async function startBooking(
+  { transaction, context, shift }: ShiftTransaction,
+  clockInAt: number,
+): Promise<void> {
+  const reference = getCollection(context.db, 'bookings').doc(shift.bookingId);
+  const booking = requireData(await transaction.get(reference));
+  if (booking.firstClockInAt !== null) return;
+  const state = deriveBookingState({ ...booking, firstClockInAt: clockInAt }, context.now);
+  transaction.update(reference, { firstClockInAt: clockInAt, ...state });
+}
