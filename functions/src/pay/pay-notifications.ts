@@ -49,10 +49,11 @@ export function buildStatementPaidNotification(statement: PayStatement): Notific
 }
 
 export function buildInvoiceIssuedNotification(invoice: Invoice): NotificationContent {
+  const amountText = invoice.totalPence === 0 ? 'Nothing' : formatPence(invoice.totalPence);
   return buildInvoiceNotification(invoice, {
     event: 'issued',
     title: `New invoice ${formatInvoiceNumber(invoice)}`,
-    body: `${formatPence(invoice.totalPence)} is due for ${formatWeek(invoice.weekStart)}.`,
+    body: `${amountText} is due for ${formatWeek(invoice.weekStart)}.`,
   });
 }
 

@@ -94,6 +94,16 @@ describe('a run', () => {
     expect(await server.listDocuments('invoices')).toMatchObject([{ totalPence: 0, status: 'paid' }]);
   });
 
+  test('tells the client that nothing is due on an invoice of £0', async () => {
+    await createPayableShift(server, parties, {}, { hours: 0 });
+
+    await createPayRun(server, parties);
+
+    expect(await server.listDocuments('notifications', { userId: parties.client.id })).toMatchObject([
+      { body: 'Nothing is due for 4–10 January.' },
+    ]);
+  });
+
   test('refuses a week without approved shifts', async () => {
     await expect(createPayRun(server, parties)).rejects.toMatchObject({ reason: 'pay_run_empty' });
   });
