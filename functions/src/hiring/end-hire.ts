@@ -6,7 +6,7 @@ import type { ServerContext } from '../core/context';
 import { getCollection, listData } from '../core/firestore';
 import { RefusalError } from '../core/refusal';
 import { addNotification } from '../notifications/add-notification';
-import { buildChefNotification } from './notifications';
+import { buildVacancyNotification } from './notifications';
 import { listUnstartedShifts, readBooking } from './reads';
 import { cancelShifts, closeApplication, updateBooking } from './writes';
 
@@ -52,6 +52,6 @@ export async function endHire(
   cancelShifts(transaction, context, shifts);
   updateBooking(transaction, context, booking, { hiredCount: booking.hiredCount - 1 });
   for (const other of reactivatableApplications) {
-    addNotification(transaction, context, buildChefNotification('vacancy_reopened', other));
+    addNotification(transaction, context, buildVacancyNotification(other, application));
   }
 }

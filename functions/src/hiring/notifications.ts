@@ -86,6 +86,15 @@ export function buildHireNotification(application: Application): NotificationCon
   };
 }
 
+/** The id includes `endedHire`, because a booking can reopen more than once for the same `application`. */
+export function buildVacancyNotification(
+  application: Application,
+  endedHire: Application,
+): NotificationContent {
+  const notification = buildChefNotification('vacancy_reopened', application);
+  return { ...notification, id: getNotificationId(notification.id, endedHire) };
+}
+
 /** Tells the client about the application's chef. `body` follows the job's summary. */
 export function buildClientNotification(
   eventName: string,

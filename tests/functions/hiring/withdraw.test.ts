@@ -128,6 +128,20 @@ describe('a hire', () => {
     expect(await listNotificationTitles(server, hire.otherChef)).toContain('This job is open again');
   });
 
+  test('tells earlier applicants each time that the job reopens', async () => {
+    const hire = await createThreeDayHire();
+    await withdrawFromHire(hire);
+
+    await withdrawFromHire(await createHiredChef(server, hire.booking));
+
+    expect(
+      await server.listDocuments('notifications', {
+        userId: hire.otherChef.id,
+        title: 'This job is open again',
+      }),
+    ).toHaveLength(2);
+  });
+
   test('cannot be withdrawn from with a blank reason', async () => {
     await expectRefusal(withdrawFromHire(await createThreeDayHire(), '  '), 'invalid_request');
   });
