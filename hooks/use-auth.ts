@@ -1,6 +1,7 @@
 import { signInWithCustomToken, signOut } from 'firebase/auth';
 import type * as z from 'zod';
 
+import { discardUnfinishedAccountContract } from '../domain/callables/accounts';
 import { requestCodeContract, verifyCodeContract } from '../domain/callables/auth';
 import { SECOND_MS } from '../domain/durations';
 import { invokeCallable } from '../lib/callable-client';
@@ -23,6 +24,18 @@ export function useSignIn() {
     async (request: z.input<typeof verifyCodeContract.schema>) => {
       const { token } = await invokeCallable(functions, verifyCodeContract, request);
       await signInWithCustomToken(auth, token);
+    },
+    { errorDisplay: 'inline' },
+  );
+}
+
+/** An account without completed setup has no push token, so this signs out without `useSignOut`. */
+export function useDiscardUnfinishedAccount() {
+  const { auth, functions } = useGateways();
+  return useAction<void, void>(
+    async () => {
+      await invokeCallable(functions, discardUnfinishedAccountContract, {});
+      await signOut(auth);
     },
     { errorDisplay: 'inline' },
   );

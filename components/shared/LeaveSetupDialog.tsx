@@ -1,9 +1,27 @@
-import { useSignOut } from '../../hooks/use-auth';
+import { useDiscardUnfinishedAccount, useSignOut } from '../../hooks/use-auth';
+import { useIsOnline } from '../../hooks/use-connectivity';
 import { ConfirmDialog } from './ConfirmDialog';
 
-/** The way out of account setup, which has no screen to go back to. */
+/** The way out of account setup, which has no screen to go back to. Offline, it only signs out. */
 export function LeaveSetupDialog({ onCancel }: { onCancel: () => void }) {
+  const isOnline = useIsOnline();
+  const discardAccount = useDiscardUnfinishedAccount();
   const signOut = useSignOut();
+  if (isOnline) {
+    return (
+      <ConfirmDialog
+        title="Leave setup?"
+        message="We’ll remove this unfinished account and what you’ve entered. You can start again with the same email, as a chef or a client."
+        confirmLabel="Remove and sign out"
+        cancelLabel="Keep going"
+        isDestructive
+        isLoading={discardAccount.isPending}
+        errorMessage={discardAccount.errorMessage}
+        onConfirm={() => discardAccount.mutate()}
+        onCancel={onCancel}
+      />
+    );
+  }
   return (
     <ConfirmDialog
       title="Sign out and finish later?"

@@ -78,6 +78,12 @@ export const removeRecruiterContract: CallableContract<typeof userIdSchema, void
   timeoutSeconds: 120,
 };
 
+export const discardUnfinishedAccountContract: CallableContract<typeof emptySchema, void> = {
+  name: 'discardUnfinishedAccount',
+  access: ['chef', 'client'],
+  schema: emptySchema,
+};
+
 export const requestDeletionContract: CallableContract<typeof emptySchema, void> = {
   name: 'requestDeletion',
   access: ['chef', 'client'],

@@ -1,6 +1,7 @@
 import {
   completeClientSetupContract,
   completeDeletionContract,
+  discardUnfinishedAccountContract,
   grantRecruiterContract,
   removeRecruiterContract,
   requestDeletionContract,
@@ -13,6 +14,7 @@ import type { Feature } from '../core/feature';
 import { completeClientSetup } from './complete-client-setup';
 import { completeDeletion } from './complete-deletion';
 import { requestDeletion, withdrawDeletion } from './deletion-request';
+import { discardUnfinishedAccount } from './discard-unfinished-account';
 import { grantRecruiter } from './grant-recruiter';
 import { removeRecruiter } from './remove-recruiter';
 import { saveVenue } from './save-venue';
@@ -25,6 +27,7 @@ export const accountsFeature: Feature = {
     bindCallable(saveVenueContract, saveVenue),
     bindCallable(grantRecruiterContract, grantRecruiter),
     bindCallable(removeRecruiterContract, removeRecruiter),
+    bindCallable(discardUnfinishedAccountContract, discardUnfinishedAccount),
     bindCallable(requestDeletionContract, requestDeletion),
     bindCallable(withdrawDeletionContract, withdrawDeletion),
     bindCallable(completeDeletionContract, completeDeletion),
