@@ -27,6 +27,8 @@ export interface FeedBounds extends BoundingBox {
   minRatePence: number;
   startsBefore: number;
   endsAfter: number;
+  /** Bounds `endsAt` or `startsAt`, because a permanent role's listing can expire before its start date. */
+  startsOrEndsFrom: number;
 }
 
 const getDayStart = (date: string) => getLondonInstant(date, '00:00');
@@ -45,15 +47,14 @@ export function buildFeedBounds({ chef, filters, now }: FeedCriteria, radiusKm: 
       (!filters.isMatchesOnly || chef.workTypes.includes(getWorkType(type))),
   );
   const today = getLondonDate(now);
-  // A permanent role's `endsAt` is when its listing expires, which can precede its start date.
-  const earliestEndDate = bookingTypes.includes('perm') ? today : (filters.date ?? today);
   return {
     ...calculateBoundingBox(chef, radiusKm),
     bookingTypes,
     maxLevelRank: getLevelRank(chef.level),
     minRatePence: Math.max(filters.minRatePence ?? 0, filters.isMatchesOnly ? chef.minRatePence : 0),
     startsBefore: filters.date === null ? Number.MAX_SAFE_INTEGER : getDayStart(addDays(filters.date, 1)),
-    endsAfter: getDayStart(earliestEndDate),
+    endsAfter: getDayStart(today),
+    startsOrEndsFrom: getDayStart(filters.date ?? today),
   };
 }
 

@@ -1,4 +1,4 @@
-import { getDocsFromServer, limit, orderBy, query, where, type Firestore } from 'firebase/firestore';
+import { and, getDocsFromServer, limit, or, orderBy, query, where, type Firestore } from 'firebase/firestore';
 
 import { buildFeedBounds, type FeedBounds, type FeedCriteria } from '../../domain/jobs/feed';
 import type { Booking } from '../../domain/models/booking';
@@ -13,6 +13,7 @@ function buildFeedConstraints(bounds: FeedBounds) {
     where('ratePence', '>=', bounds.minRatePence),
     where('startsAt', '<', bounds.startsBefore),
     where('endsAt', '>', bounds.endsAfter),
+    or(where('endsAt', '>', bounds.startsOrEndsFrom), where('startsAt', '>=', bounds.startsOrEndsFrom)),
     where('lat', '>=', bounds.minLat),
     where('lat', '<=', bounds.maxLat),
     where('lng', '>=', bounds.minLng),
@@ -23,7 +24,7 @@ function buildFeedConstraints(bounds: FeedBounds) {
 function buildSoonestJobsQuery(db: Firestore, bounds: FeedBounds, limitCount: number) {
   return query(
     getCollection(db, 'bookings'),
-    ...buildFeedConstraints(bounds),
+    and(...buildFeedConstraints(bounds)),
     orderBy('startsAt', 'asc'),
     orderBy('lat', 'asc'),
     orderBy('lng', 'asc'),
@@ -37,7 +38,7 @@ function buildSoonestJobsQuery(db: Firestore, bounds: FeedBounds, limitCount: nu
 function buildBestPaidJobsQuery(db: Firestore, bounds: FeedBounds, limitCount: number) {
   return query(
     getCollection(db, 'bookings'),
-    ...buildFeedConstraints(bounds),
+    and(...buildFeedConstraints(bounds)),
     orderBy('ratePence', 'desc'),
     orderBy('startsAt', 'asc'),
     orderBy('lat', 'asc'),
@@ -52,7 +53,7 @@ function buildBestPaidJobsQuery(db: Firestore, bounds: FeedBounds, limitCount: n
 function buildNearestJobsQuery(db: Firestore, bounds: FeedBounds) {
   return query(
     getCollection(db, 'bookings'),
-    ...buildFeedConstraints(bounds),
+    and(...buildFeedConstraints(bounds)),
     orderBy('lat', 'asc'),
     orderBy('lng', 'asc'),
     orderBy('startsAt', 'asc'),

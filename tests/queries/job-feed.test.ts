@@ -142,6 +142,17 @@ test('the date filter finds a permanent role that starts after its listing expir
   expect(listIds(await fetchJobs(buildFeedCriteria({ date: '2027-07-01' })))).toEqual(['summer']);
 });
 
+test('the date filter does not read a temp job that ends before that date', async () => {
+  await saveDocuments(server, 'bookings', [
+    buildJob('earlier', { startDate: '2027-01-12' }),
+    buildJob('on-date', { startDate: '2027-01-20' }),
+  ]);
+
+  const bookings = await fetchFeedWindow(db, buildFeedCriteria({ date: '2027-01-20' }), 30);
+
+  expect(listIds(bookings)).toEqual(['on-date']);
+});
+
 test('the feed is empty when the filter excludes the chef’s only work type', async () => {
   await saveDocuments(server, 'bookings', [buildJob('permanent', { type: 'perm' })]);
 
