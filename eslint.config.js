@@ -35,7 +35,7 @@ const restrictImports = (packages, message) => ({
 
 module.exports = defineConfig([
   globalIgnores([
-    'dist',
+    '**/dist',
     '**/.expo',
     '.emulators',
     'functions/lib',

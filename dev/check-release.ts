@@ -2,7 +2,8 @@
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { parseEnv } from 'node:util';
+
+import { EXPO_COMMAND, getExpoEnvironment } from './stack/metro';
 
 const MAX_ANDROID_BYTE_COUNT = 9_500_000;
 const NON_PRODUCT_SOURCE_PATTERN = /^\/?(dev|tests|benchmarks)\//;
@@ -16,15 +17,10 @@ function readJson<Value>(filePath: string): Value {
 }
 
 function buildRelease(): void {
-  const env = {
-    ...process.env,
-    ...parseEnv(readFileSync('.env.example', 'utf8')),
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
-  };
+  const env = { ...process.env, ...getExpoEnvironment() };
   rmSync('dist', { recursive: true, force: true });
   const exportArgs = ['export', '--platform', 'android', '--platform', 'ios', '--source-maps'];
-  execFileSync('node_modules/.bin/expo', exportArgs, { env, stdio: ['ignore', 'ignore', 'inherit'] });
+  execFileSync(EXPO_COMMAND, exportArgs, { env, stdio: ['ignore', 'ignore', 'inherit'] });
   execFileSync('npm', ['run', '--silent', 'build:functions', '--', '--metafile=dist/functions.json'], {
     stdio: 'inherit',
   });

@@ -9,6 +9,7 @@ import { DEV_PROJECT_ID, getPortOffset, getPorts, LOOPBACK_HOST } from './enviro
 interface ConnectionOptions {
   persistence: Persistence;
   host?: string;
+  portOffset?: number;
   projectId?: string;
   appName?: string;
 }
@@ -16,10 +17,11 @@ interface ConnectionOptions {
 export function connectToEmulators({
   persistence,
   host = LOOPBACK_HOST,
+  portOffset = getPortOffset(),
   projectId = DEV_PROJECT_ID,
   appName,
 }: ConnectionOptions): FirebaseConnection {
-  const ports = getPorts(getPortOffset());
+  const ports = getPorts(portOffset);
   const connection = connectFirebase({ projectId, apiKey: 'demo-api-key' }, persistence, appName);
   connectAuthEmulator(connection.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(connection.db, host, ports.firestore);

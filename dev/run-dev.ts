@@ -59,7 +59,7 @@ runScript(async () => {
   });
   await Promise.all([
     startMetro('preview'),
-    !options['preview-only'] && startMetro('phone', { lanAddress }),
+    !options['preview-only'] && startMetro('phone', lanAddress),
     !options['no-seed'] && seedEmulators(),
   ]);
 

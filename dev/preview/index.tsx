@@ -3,13 +3,19 @@ import { browserLocalPersistence } from 'firebase/auth';
 
 import { registerApp } from '../../register-app';
 import { connectToEmulators, signInAsUser } from '../emulator-connection';
+import { getPorts } from '../environment';
 import { DevPanel } from '../panel/DevPanel';
 import { DeviceControls } from '../panel/DeviceControls';
 import { createStandInGateways } from '../stand-ins/stand-in-gateways';
 import { downloadFile, enableGrowingInputs, renderSamplePhoto } from './browser-device';
 import type { PreviewControls } from './preview-controls';
 
-const firebase = connectToEmulators({ persistence: browserLocalPersistence, host: window.location.hostname });
+const firebase = connectToEmulators({
+  persistence: browserLocalPersistence,
+  host: window.location.hostname,
+  // Read from the address, because a production build would keep an inlined variable in Metro's cache.
+  portOffset: Number(window.location.port) - getPorts(0).previewMetro,
+});
 const gateways = createStandInGateways(firebase);
 gateways.photos.pickPhoto = renderSamplePhoto;
 if (!navigator.webdriver) gateways.sharing.shareFile = downloadFile;

@@ -13,7 +13,7 @@ import { startBackend, switchToIsolatedPorts } from '../stack/backend';
 import { launchBrowser, PHONE_VIEWPORT } from '../stack/browser';
 import { setEmulatorEnvironment } from '../stack/emulators';
 import { runScript } from '../stack/lifecycle';
-import { startMetro } from '../stack/metro';
+import { servePreviewBuild } from '../stack/metro';
 import { captureScenario } from './capture-scenario';
 import type { Scenario } from './scenario';
 
@@ -70,7 +70,7 @@ runScript(async () => {
     createEmulatorAdminApp();
   } else {
     switchToIsolatedPorts();
-    await Promise.all([startBackend(), startMetro('preview', { isOptimized: true })]);
+    await Promise.all([startBackend(), servePreviewBuild()]);
   }
   await seedEmulators();
 

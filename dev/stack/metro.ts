@@ -1,45 +1,58 @@
 import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import { parseEnv } from 'node:util';
 
-import { getPortOffset, getPorts, LOOPBACK_HOST } from '../environment';
-import { requireFreePorts } from './preflight';
-import { startService } from './service';
+import { context as createBuildContext } from 'esbuild';
 
-interface MetroOptions {
-  lanAddress?: string;
-  /** Serves a minified production-mode bundle, which browser automation loads several times faster. */
-  isOptimized?: boolean;
+import { getPortOffset, getPorts, LOOPBACK_HOST } from '../environment';
+import { addCleanup } from './lifecycle';
+import { requireFreePorts } from './preflight';
+import { runCommand, startService } from './service';
+
+/** Expo runs from the repository root, where Tailwind's config is. */
+export const EXPO_COMMAND = 'node_modules/.bin/expo';
+
+/** NativeWind evaluates the root app.config.js, so the dev apps need its variables too, although they use none. */
+export function getExpoEnvironment(): Record<string, string> {
+  return {
+    ...parseEnv(readFileSync('.env.example', 'utf8')),
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_UNSTABLE_HEADLESS: '1',
+  };
 }
 
-/** Starts Metro for one of the Expo roots in dev/. It runs from the repository root, where Tailwind's config is. */
-export async function startMetro(
-  target: 'phone' | 'preview',
-  { lanAddress, isOptimized = false }: MetroOptions = {},
-): Promise<void> {
+/** Starts Metro for one of the Expo roots in dev/. */
+export async function startMetro(target: 'phone' | 'preview', lanAddress?: string): Promise<void> {
   const port = getPorts(getPortOffset())[`${target}Metro`];
-  await requireFreePorts(LOOPBACK_HOST, [port]);
   await startService({
     name: `metro-${target}`,
-    command: 'node_modules/.bin/expo',
-    args: [
-      'start',
-      `dev/${target}`,
-      '--port',
-      String(port),
-      '--host',
-      lanAddress ? 'lan' : 'localhost',
-      ...(isOptimized ? ['--no-dev', '--minify'] : []),
-    ],
+    command: EXPO_COMMAND,
+    args: ['start', `dev/${target}`, '--port', String(port), '--host', lanAddress ? 'lan' : 'localhost'],
     env: {
-      // NativeWind evaluates the root app.config.js, which requires these. The dev apps do not use them.
-      ...parseEnv(readFileSync('.env.example', 'utf8')),
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_UNSTABLE_HEADLESS: '1',
+      ...getExpoEnvironment(),
       REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress ?? LOOPBACK_HOST,
       NODE_OPTIONS: '--dns-result-order=ipv4first',
     },
     readyPattern: /Waiting on/,
+  });
+}
+
+/** Serves a production build of the preview, which browser automation loads several times faster than Metro's. */
+export async function servePreviewBuild(): Promise<void> {
+  const port = getPorts(getPortOffset()).previewMetro;
+  await requireFreePorts(LOOPBACK_HOST, [port]);
+  const outputDirectory = path.resolve('dev/preview/dist', String(port));
+  const args = ['export', '--platform', 'web', '--output-dir', outputDirectory, 'dev/preview'];
+  const exitCode = await runCommand(EXPO_COMMAND, args, { env: getExpoEnvironment(), isQuiet: true });
+  if (exitCode !== 0) throw new Error(`expo export exited with code ${exitCode}`);
+  const server = await createBuildContext({ logLevel: 'error' });
+  addCleanup(() => server.dispose());
+  await server.serve({
+    host: LOOPBACK_HOST,
+    port,
+    servedir: outputDirectory,
+    fallback: path.join(outputDirectory, 'index.html'),
   });
 }
 

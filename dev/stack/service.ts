@@ -54,9 +54,16 @@ export function startService({ name, command, args, env, readyPattern }: Service
   });
 }
 
-/** Runs a command on this terminal and returns its exit code. */
-export async function runCommand(command: string, args: string[]): Promise<number> {
-  const child = spawn(command, args, { stdio: 'inherit' });
+/** Runs a command on this terminal and returns its exit code. `isQuiet` hides its standard output. */
+export async function runCommand(
+  command: string,
+  args: string[],
+  { env, isQuiet = false }: { env?: Record<string, string>; isQuiet?: boolean } = {},
+): Promise<number> {
+  const child = spawn(command, args, {
+    env: { ...process.env, ...env },
+    stdio: ['inherit', isQuiet ? 'ignore' : 'inherit', 'inherit'],
+  });
   addCleanup(() => child.kill('SIGINT'));
   const [exitCode] = (await once(child, 'exit')) as [number | null];
   return exitCode ?? 1;

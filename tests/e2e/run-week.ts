@@ -5,7 +5,7 @@ import { DEV_PROJECT_ID } from '../../dev/environment';
 import { startBackend, switchToIsolatedPorts } from '../../dev/stack/backend';
 import { launchBrowser } from '../../dev/stack/browser';
 import { runScript } from '../../dev/stack/lifecycle';
-import { startMetro } from '../../dev/stack/metro';
+import { servePreviewBuild } from '../../dev/stack/metro';
 import { runCommand } from '../../dev/stack/service';
 import { Phone } from './phone';
 import { WEEK_STEPS } from './week-steps';
@@ -19,11 +19,7 @@ const EMAILS = {
 
 runScript(async () => {
   switchToIsolatedPorts();
-  const [browser] = await Promise.all([
-    launchBrowser(),
-    startBackend(),
-    startMetro('preview', { isOptimized: true }),
-  ]);
+  const [browser] = await Promise.all([launchBrowser(), startBackend(), servePreviewBuild()]);
   const grantArgs = ['--project', DEV_PROJECT_ID, '--email', EMAILS.recruiter];
   assert.equal(await runCommand('npm', ['run', '--silent', 'recruiter:grant', '--', ...grantArgs]), 0);
 

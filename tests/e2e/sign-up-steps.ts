@@ -1,5 +1,7 @@
 import { MAX_RADIUS_KM, MIN_RADIUS_KM } from '../../domain/limits';
 
+const SLIDER_THUMB_SIZE = 24;
+
 export async function signUpClient(client) {
   await client.signIn('I need chefs');
   await client.fill({ 'Business name': 'Quince Tree Ltd' });
@@ -27,7 +29,9 @@ async function setRadius(chef, radiusKm) {
   const slider = chef.findControl('Travel up to', 'slider');
   const { width, height } = await slider.boundingBox();
   const fraction = (radiusKm - MIN_RADIUS_KM) / (MAX_RADIUS_KM - MIN_RADIUS_KM);
-  await slider.click({ position: { x: width * fraction, y: height / 2 } });
+  await slider.click({
+    position: { x: SLIDER_THUMB_SIZE / 2 + (width - SLIDER_THUMB_SIZE) * fraction, y: height / 2 },
+  });
   await chef.waitForText(new RegExp(`^${radiusKm} km$`));
 }
 
