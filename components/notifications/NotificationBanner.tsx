@@ -24,7 +24,7 @@ export function NotificationBanner() {
   if (!notification || isAlreadyVisible) return null;
   return (
     <TopOverlay announcement={`${notification.title}. ${notification.body}`} onTimeout={dismiss}>
-      <View className="rounded-card" style={SHADOWS.floating}>
+      <View role="status" className="rounded-card" style={SHADOWS.floating}>
         <NotificationCard
           notification={notification}
           onPress={() => {

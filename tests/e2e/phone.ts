@@ -23,9 +23,14 @@ export class Phone {
     return phone;
   }
 
-  /** Screens lower in the stack stay in the DOM, so this takes the last visible match. */
+  /** Screens lower in the stack stay in the DOM, so this takes the last visible match outside the notification banner. */
   findControl(name, role = 'button') {
-    return this.page.getByRole(role, { name, exact: true }).filter({ visible: true }).last();
+    const outsideBanner = this.page.locator(':not([role="status"] *)');
+    return this.page
+      .getByRole(role, { name, exact: true })
+      .and(outsideBanner)
+      .filter({ visible: true })
+      .last();
   }
 
   findText(text) {

@@ -83,7 +83,7 @@ export const WEEK_STEPS = {
     await client.fill({ Message: 'Use the green door.' });
     await client.press('Send');
     await chef.openTab('Messages');
-    await chef.press(/^The Medlar Room, 1 unread/);
+    await chef.press(/^The Medlar Room.*1 unread/);
     await chef.findControl('Message', 'textbox').waitFor();
     await chef.waitForText('Use the green door.');
     await chef.press('Back');
