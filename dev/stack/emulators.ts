@@ -1,6 +1,7 @@
-import { rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
 
-import { context as createBuildContext } from 'esbuild';
+import { context as createBuildContext, type BuildResult } from 'esbuild';
 
 import baseConfig from '../../firebase.dev.json';
 import { DEV_PROJECT_ID, getPortOffset, getPorts, LOOPBACK_HOST, type Ports } from '../environment';
@@ -18,6 +19,15 @@ export function setEmulatorEnvironment(): void {
   process.env.METADATA_SERVER_DETECTION = 'none';
 }
 
+/** Every running stack restarts its functions when the bundle is written, so an identical one is not. */
+function writeChangedFiles({ outputFiles = [] }: BuildResult): void {
+  for (const { path, text } of outputFiles) {
+    if (existsSync(path) && readFileSync(path, 'utf8') === text) continue;
+    mkdirSync(dirname(path), { recursive: true });
+    writeFileSync(path, text);
+  }
+}
+
 async function buildAndWatchFunctions(): Promise<void> {
   const build = await createBuildContext({
     entryPoints: ['dev/functions/index.ts'],
@@ -25,6 +35,8 @@ async function buildAndWatchFunctions(): Promise<void> {
     bundle: true,
     platform: 'node',
     packages: 'external',
+    write: false,
+    plugins: [{ name: 'write-changed-files', setup: (pluginBuild) => pluginBuild.onEnd(writeChangedFiles) }],
   });
   addCleanup(() => build.dispose());
   await build.rebuild();
