@@ -68,7 +68,7 @@ export const SEED_CHEFS = {
   }),
 };
 
-export const SEED_CLIENTS = {
+const SEED_CLIENTS = {
   priya: buildClient({ id: 'priya', billingEmail: 'accounts@copperlarder.example' }),
   owen: buildClient({
     id: 'owen',

@@ -16,7 +16,7 @@ import { saveHire } from './hire-writer';
 
 const METRES_PER_DEGREE = 111_195;
 
-export interface SeedTap {
+interface SeedTap {
   /** Minutes after the booked start or end. */
   offsetMins: number;
   /** Null for a tap without a position. */

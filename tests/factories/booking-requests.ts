@@ -1,5 +1,5 @@
 /** Defaults to Tuesday 12 January 2027, 09:00–17:30: the day after the test server's time. */
-export function buildSchedule(overrides = {}) {
+function buildSchedule(overrides = {}) {
   return {
     type: 'temp_shift',
     startDate: '2027-01-12',

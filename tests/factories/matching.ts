@@ -9,7 +9,7 @@ const KM_PER_DEGREE = (6371 * Math.PI) / 180;
 const HOME = buildChefProfile();
 
 /** Returns the position `distanceKm` due north of the default chef's home. */
-export function getPositionFromHome(distanceKm) {
+function getPositionFromHome(distanceKm) {
   return { lat: HOME.lat + distanceKm / KM_PER_DEGREE, lng: HOME.lng };
 }
 

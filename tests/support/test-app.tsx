@@ -10,7 +10,6 @@ import { setLogLevel, terminate } from 'firebase/firestore';
 import { connectToEmulators, signInAsUser } from '../../dev/emulator-connection';
 import { DEV_PROJECT_ID } from '../../dev/environment';
 import { createStandInGateways } from '../../dev/stand-ins/stand-in-gateways';
-import { formatDate } from '../../domain/format-dates';
 import { GatewaysContext } from '../../lib/gateways/context';
 import { useSessionStore } from '../../stores/session-store';
 import { hideToast } from '../../stores/toast-store';
@@ -81,13 +80,6 @@ export async function press(name, role = 'button') {
 export async function typeText(label, text) {
   const input = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(input, text));
-}
-
-/** `date` must be in the calendar page that the field opens on. */
-export async function pickDate(label, date) {
-  await press(new RegExp(`^${label},`));
-  await press(formatDate(date, 'd MMMM yyyy'), 'radio');
-  await press('Done');
 }
 
 export async function pickTime(label, time) {
