@@ -32,5 +32,5 @@ test('check 8: a clock-out in airplane mode is queued, and syncs with its origin
   await setOnline(gateways, true);
 
   await waitForShift(server, shift, { status: 'clocked_out', clockOutAt: tappedAt, flags: ['late_sync'] });
-  await waitFor(() => expect(screen.queryByText('Waiting to sync')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Waiting to sync')).not.toBeOnTheScreen());
 });

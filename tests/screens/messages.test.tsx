@@ -107,7 +107,7 @@ test('offers no retry for an interrupted message that the server has stored', as
 
   await createMessage(server, thread.id, chef, { text: 'Running late', outboxId: 'entry' });
 
-  await waitFor(() => expect(screen.queryByText('Not sent')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Not sent')).not.toBeOnTheScreen());
   expect(screen.getAllByText('Running late')).toHaveLength(1);
 });
 

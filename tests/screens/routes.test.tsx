@@ -60,7 +60,7 @@ test.each(ROUTE_FILES)('renders %s with seed data', async (fileName) => {
   const path = await buildPath(fileName);
 
   await renderApp({ user: userId && { id: userId }, path });
-  await waitFor(() => expect(screen.queryAllByLabelText('Loading')).toHaveLength(0));
+  await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
 
   expect(screen).toHavePathname(path);
   expect(screen.queryByText(/^(We couldn’t (load|find)|Something went wrong)/)).toBeNull();

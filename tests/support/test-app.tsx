@@ -54,7 +54,7 @@ export function setUpTestApp({ projectId = DEV_PROJECT_ID, isClearedBeforeEach =
       wrapper: ({ children }) => <GatewaysContext value={gateways}>{children}</GatewaysContext>,
     });
     jest.useRealTimers();
-    await waitFor(() => expect(screen.queryAllByRole('button')).not.toHaveLength(0));
+    await waitFor(() => expect(screen.queryAllByRole('button').length).toBeGreaterThan(0));
     return gateways;
   }
 
