@@ -1,3 +1,11 @@
+const NO_BREAK_SPACE = '\u00a0';
+const WORD_JOINER = '\u2060';
+
+/** Returns `text` with no line break opportunity at a space or an en dash. For display only. */
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, NO_BREAK_SPACE).replace(/–/g, `–${WORD_JOINER}`);
+}
+
 /** Returns `1 shift` or `12 shifts`. */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;

@@ -5,6 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 
 import type { PostcodePosition } from '../../domain/callables/postcodes';
+import { preventLineBreaks } from '../../domain/format-text';
 import { calculateDistanceKm, type Position } from '../../domain/geo';
 import { DEFAULT_GEOFENCE_M } from '../../domain/models/venue';
 import { useRequestPosition } from '../../hooks/use-current-position';
@@ -42,7 +43,7 @@ function DistantPinNotice({
     <Notice
       tone="warning"
       icon={TriangleAlert}
-      title={`The pin is ${Math.round(offsetKm)} km from ${postcodePosition.postcode}`}
+      title={`The pin is ${Math.round(offsetKm)} km from ${preventLineBreaks(postcodePosition.postcode)}`}
       description="Check that it’s on your venue."
     >
       <Button label="Move it back to the postcode" variant="secondary" isCompact onPress={onReset} />

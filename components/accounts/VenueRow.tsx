@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { preventLineBreaks } from '../../domain/format-text';
 import type { Venue } from '../../domain/models/venue';
 import { RowLabel } from '../shared/RowLabel';
 import { VenueTile } from '../shared/VenueTile';
@@ -17,7 +18,7 @@ export function VenueRow({ venue, trailing }: VenueRowProps) {
       <RowLabel
         title={venue.name}
         titleVariant="subheading"
-        description={`${venue.address}\n${venue.town}, ${venue.postcode}`}
+        description={`${venue.address}\n${venue.town}, ${preventLineBreaks(venue.postcode)}`}
       />
       {trailing}
     </View>

@@ -60,7 +60,7 @@ export function VerifyCodeScreen() {
   return (
     <AuthLayout
       headline="Check your email"
-      tagline={`We’ve sent a code to ${email}. It works for ${CODE_LIFETIME_MINUTES} minutes.`}
+      tagline={`We’ve sent a code to ${email}.\nIt works for ${CODE_LIFETIME_MINUTES} minutes.`}
     >
       <AppText variant="heading" role="heading">
         Enter your code

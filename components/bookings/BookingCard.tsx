@@ -8,6 +8,7 @@ import { formatBookingDates, formatBookingLength, formatBookingTimes } from '../
 import { formatCount } from '../../domain/format-text';
 import { LEVEL_LABELS } from '../../domain/levels';
 import type { Booking } from '../../domain/models/booking';
+import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
 import { UrgentBadge } from '../shared/UrgentBadge';
 import { AppText } from '../shared/AppText';
 import { Card } from '../shared/Card';
@@ -40,6 +41,7 @@ function FooterText({ booking }: { booking: Booking }) {
 }
 
 export function BookingCard({ booking, today }: { booking: Booking; today: string }) {
+  const isNarrowScreen = useIsNarrowScreen();
   const path =
     booking.status === 'draft'
       ? `/client/booking/new?draftId=${booking.id}`
@@ -47,7 +49,7 @@ export function BookingCard({ booking, today }: { booking: Booking; today: strin
   return (
     <Card onPress={() => router.push(path)}>
       <View className="flex-row items-center gap-3">
-        <VenueTile type={booking.venueType} />
+        {!isNarrowScreen && <VenueTile type={booking.venueType} />}
         <RowLabel
           titleVariant="subheading"
           title={LEVEL_LABELS[booking.level]}

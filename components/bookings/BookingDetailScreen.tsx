@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { estimateBookingCost } from '../../domain/booking-cost';
 import { isBookingActive } from '../../domain/booking-state';
 import { formatBookingDates, formatBookingTimes } from '../../domain/format-booking';
+import { preventLineBreaks } from '../../domain/format-text';
 import { LEVEL_LABELS } from '../../domain/levels';
 import type { Booking } from '../../domain/models/booking';
 import { formatPence } from '../../domain/money';
@@ -25,7 +26,7 @@ function BookingDetail({ booking }: { booking: Booking }) {
   const today = useToday();
   const isActive = isBookingActive(booking);
   const hasEstimate = isActive && booking.type !== 'perm' && booking.closeReason === null;
-  const subtitle = `${formatBookingDates(booking, today)} · ${formatBookingTimes(booking)} · ${formatPence(booking.ratePence)}/h`;
+  const subtitle = `${formatBookingDates(booking, today)} · ${preventLineBreaks(formatBookingTimes(booking))} · ${formatPence(booking.ratePence)}/h`;
   return (
     <Screen
       header={

@@ -13,6 +13,7 @@ import {
   formatBreak,
   formatWorkingWeekdays,
 } from '../../domain/format-booking';
+import { preventLineBreaks } from '../../domain/format-text';
 import type { Booking } from '../../domain/models/booking';
 import { formatVenueAddress } from '../../domain/models/venue';
 import { formatPence } from '../../domain/money';
@@ -29,9 +30,10 @@ function formatPattern(booking: Booking): string {
 
 export function BookingTermsCard({ booking }: { booking: Booking }) {
   const { duties, dressCode, notes } = booking;
+  const address = formatVenueAddress({ ...booking, venuePostcode: preventLineBreaks(booking.venuePostcode) });
   return (
     <Card>
-      <DetailRow icon={MapPin} title={booking.venueName} description={formatVenueAddress(booking)} />
+      <DetailRow icon={MapPin} title={booking.venueName} description={address} />
       <DetailRow
         icon={Calendar}
         title={formatBookingDates(booking)}

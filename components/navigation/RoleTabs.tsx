@@ -1,13 +1,11 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BottomClearanceContext } from '../../hooks/use-bottom-clearance';
+import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
 import { TabBar, type Tab } from '../shared/TabBar';
-
-/** Below this width, five labels fit only if the bar comes closer to the screen's edges. */
-const NARROW_WIDTH = 360;
 
 interface RoleTabsProps {
   tabs: Tab[];
@@ -17,7 +15,8 @@ interface RoleTabsProps {
 
 export function RoleTabs({ tabs, renderAccessory }: RoleTabsProps) {
   const bottom = Math.max(useSafeAreaInsets().bottom, 16);
-  const sideInset = useWindowDimensions().width < NARROW_WIDTH ? 6 : 16;
+  // On a narrow screen, five labels fit only with a smaller inset.
+  const sideInset = useIsNarrowScreen() ? 6 : 16;
   const [barHeight, setBarHeight] = useState(0);
   return (
     <BottomClearanceContext value={bottom + barHeight}>

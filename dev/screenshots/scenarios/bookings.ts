@@ -1,10 +1,16 @@
 import type { Page } from 'playwright-core';
 
+import type { ServerContext } from '../../../functions/src/core/context';
+import { getCollection, requireData } from '../../../functions/src/core/firestore';
 import { buildStateScenarios, type Scenario } from '../scenario';
 
 const list: Scenario = { name: 'bookings', userId: 'priya', path: '/client/bookings' };
 const form: Scenario = { name: 'bookings-new', userId: 'priya', path: '/client/booking/new' };
-const draft: Scenario = { ...form, name: 'bookings-draft', path: '/client/booking/new?draftId=booking-draft' };
+const draft: Scenario = {
+  ...form,
+  name: 'bookings-draft',
+  path: '/client/booking/new?draftId=booking-draft',
+};
 const detail: Scenario = { name: 'bookings-detail', userId: 'priya', path: '/client/booking/booking-open' };
 const edit: Scenario = { name: 'bookings-edit', userId: 'priya', path: '/client/booking/edit/booking-open' };
 
@@ -18,6 +24,16 @@ async function enterRate(page: Page, rate: string): Promise<void> {
   await waitForMatchCount(page);
 }
 
+/** Gives `owen` one draft and no other booking, until the page closes. */
+async function saveOnlyDraft(page: Page, { db }: ServerContext): Promise<void> {
+  const bookings = getCollection(db, 'bookings');
+  const seededDraft = requireData(await bookings.doc('booking-draft').get());
+  const reference = bookings.doc('only-draft');
+  await reference.set({ ...seededDraft, id: reference.id, clientId: 'owen' });
+  page.on('close', () => reference.delete());
+  await page.getByText('No open bookings').waitFor();
+}
+
 const listScenarios: Scenario[] = [
   list,
   ...buildStateScenarios(list),
@@ -27,12 +43,34 @@ const listScenarios: Scenario[] = [
     name: `bookings-${segment.toLowerCase()}`,
     prepare: (page: Page) => selectSegment(page, segment),
   })),
+  // `beatrice` has one booking, which is filled.
+  ...['Open', 'Past', 'Drafts'].map((segment) => ({
+    ...list,
+    name: `bookings-${segment.toLowerCase()}-empty`,
+    userId: 'beatrice',
+    prepare: (page: Page) => selectSegment(page, segment),
+  })),
+  {
+    ...list,
+    name: 'bookings-booked-empty',
+    userId: 'owen',
+    async prepare(page, server) {
+      await saveOnlyDraft(page, server);
+      await selectSegment(page, 'Booked');
+    },
+  },
 ];
 
 const formScenarios: Scenario[] = [
   form,
   ...buildStateScenarios(form),
-  { ...form, name: 'bookings-new-one-venue', userId: 'owen', prepare: (page) => enterRate(page, '£12.00') },
+  {
+    ...form,
+    name: 'bookings-new-one-venue',
+    userId: 'owen',
+    height: 1200,
+    prepare: (page) => enterRate(page, '£12.00'),
+  },
   { ...form, name: 'bookings-new-venues', prepare: (page) => clickButton(page, 'Change') },
   {
     ...form,
@@ -52,6 +90,7 @@ const formScenarios: Scenario[] = [
     ...form,
     name: 'bookings-new-invalid',
     path: '/client/booking/new?repeatId=booking-open',
+    height: 1200,
     async prepare(page) {
       await page.getByRole('switch', { name: 'Finishes the next day' }).click();
       await fillRate(page, '9');

@@ -1,7 +1,27 @@
+import type { Page } from 'playwright-core';
+
+import { PENDING_APPLICATION_STATUSES } from '../../../domain/models/application';
+import type { ServerContext } from '../../../functions/src/core/context';
+import { getCollection, listData } from '../../../functions/src/core/firestore';
+import { saveDocuments } from '../../seed/writers';
 import { buildStateScenarios, type Scenario } from '../scenario';
 
 const queue: Scenario = { name: 'interviews', userId: 'grace', path: '/staff/interviews' };
-const log: Scenario = { name: 'interviews-log', userId: 'grace', path: '/staff/interview/hiring-urgent_maximilian' };
+const log: Scenario = {
+  name: 'interviews-log',
+  userId: 'grace',
+  path: '/staff/interview/hiring-urgent_maximilian',
+};
+
+/** Deletes the pending applications, and restores them when the page closes. */
+async function clearQueue(page: Page, server: ServerContext): Promise<void> {
+  const snapshot = await getCollection(server.db, 'applications')
+    .where('status', 'in', PENDING_APPLICATION_STATUSES)
+    .get();
+  page.on('close', () => saveDocuments(server, 'applications', listData(snapshot)));
+  await Promise.all(snapshot.docs.map(({ ref }) => ref.delete()));
+  await page.getByText('Nobody to call').waitFor();
+}
 
 export const scenarios: Scenario[] = [
   queue,
@@ -10,6 +30,15 @@ export const scenarios: Scenario[] = [
     ...queue,
     name: 'interviews-interviewed',
     prepare: (page) => page.getByRole('tab', { name: 'Interviewed' }).click(),
+  },
+  { ...queue, name: 'interviews-empty', prepare: clearQueue },
+  {
+    ...queue,
+    name: 'interviews-interviewed-empty',
+    async prepare(page, server) {
+      await clearQueue(page, server);
+      await page.getByRole('tab', { name: 'Interviewed' }).click();
+    },
   },
   log,
   ...buildStateScenarios(log),
