@@ -48,8 +48,10 @@ export async function captureScenario(
     if (state === 'error') await loadFirestoreRules(DENY_READS_RULES);
     await openScenario(page, scenario);
     for (const width of widths) {
+      await page.setViewportSize({ width, height });
+      // A render caused by the resize can make `useColorScheme` miss a simultaneous `colorScheme` change.
+      await page.waitForTimeout(SETTLE_DELAY_MS);
       for (const colorScheme of ['light', 'dark'] as const) {
-        await page.setViewportSize({ width, height });
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(SETTLE_DELAY_MS / 2);
         const widthSuffix = width === PHONE_VIEWPORT.width ? '' : `.${width}`;
