@@ -19,13 +19,14 @@ const { amara, tomasz, leila, maximilian } = SEED_CHEFS;
 const { copperLarder, marloweHouse, wrenAndAnchor } = SEED_VENUES;
 const EVENING = { shiftStart: '17:00', shiftEnd: '23:30' };
 
-type ApplicationState = Pick<Application, 'status'> & Partial<Pick<Application, 'closeReason'>>;
+type ApplicationState = Pick<Application, 'status'> &
+  Partial<Pick<Application, 'closeReason'>> & { interviewNote?: string };
 
 interface SeedBooking {
   venue: Venue;
   terms: Partial<Booking>;
   hiredChefs?: ChefProfile[];
-  applicants?: (ApplicationState & { chef: ChefProfile; interviewNote?: string })[];
+  applicants?: (ApplicationState & { chef: ChefProfile })[];
 }
 
 function listClientBookings(today: string): SeedBooking[] {
@@ -107,7 +108,10 @@ function listClientBookings(today: string): SeedBooking[] {
 function listChefBookings(today: string): SeedBooking[] {
   const variants: (Omit<SeedBooking, 'venue' | 'applicants'> & { state: ApplicationState })[] = [
     { terms: { id: 'hiring-applied' }, state: { status: 'applied' } },
-    { terms: { id: 'hiring-shortlisted' }, state: { status: 'shortlisted' } },
+    {
+      terms: { id: 'hiring-shortlisted' },
+      state: { status: 'shortlisted', interviewNote: 'Strong on sauces and fish. Free all that week.' },
+    },
     { terms: { id: 'hiring-declined' }, state: { status: 'declined', closeReason: 'declined_by_client' } },
     {
       terms: { id: 'hiring-missed' },

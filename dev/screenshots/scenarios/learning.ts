@@ -1,4 +1,17 @@
+import type { Page } from 'playwright-core';
+
+import type { ServerContext } from '../../../functions/src/core/context';
+import { getCollection, listData } from '../../../functions/src/core/firestore';
+import { saveDocuments } from '../../seed/writers';
 import { buildStateScenarios, type Scenario } from '../scenario';
+
+/** Other scenarios show the modules, so they are restored when the page closes. */
+async function deleteModulesUntilClose(page: Page, server: ServerContext) {
+  const snapshot = await getCollection(server.db, 'modules').get();
+  page.once('close', () => void saveDocuments(server, 'modules', listData(snapshot)));
+  await Promise.all(snapshot.docs.map(({ ref }) => ref.delete()));
+  await page.getByText('No modules yet').waitFor();
+}
 
 const learning: Scenario = { name: 'learning', userId: 'amara', path: '/chef/learning' };
 const unreadModule: Scenario = {
@@ -13,6 +26,7 @@ const editModule: Scenario = { name: 'learning-edit', userId: 'grace', path: '/s
 export const scenarios: Scenario[] = [
   learning,
   ...buildStateScenarios(learning),
+  { ...learning, name: 'learning-empty', prepare: deleteModulesUntilClose },
   { ...learning, name: 'learning-finished', userId: 'tomasz' },
   unreadModule,
   { ...unreadModule, name: 'learning-module-offline', state: 'offline' },
@@ -20,6 +34,7 @@ export const scenarios: Scenario[] = [
   { ...unreadModule, name: 'learning-module-unpublished', path: '/chef/module/costing' },
   staffModules,
   ...buildStateScenarios(staffModules),
+  { ...staffModules, name: 'learning-staff-empty', prepare: deleteModulesUntilClose },
   newModule,
   {
     ...newModule,
