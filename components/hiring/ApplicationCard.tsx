@@ -38,29 +38,31 @@ export function ApplicationCard({ application, now, onWithdraw }: ApplicationCar
         <View className="flex-row items-center gap-3">
           <VenueTile type={job.venueType} />
           <RowLabel title={job.venueName} titleVariant="subheading" description={LEVEL_LABELS[job.level]} />
-          <Badge {...badge} />
+          <AppText variant="captionStrong">{formatPence(job.ratePence)}/h</AppText>
         </View>
         <View className="flex-row flex-wrap gap-x-3 gap-y-1">
           <MetaItem icon={Calendar} text={formatBookingDates(job, getLondonDate(now))} />
           <MetaItem icon={Clock} text={formatBookingTimes(job)} />
-          <AppText variant="captionStrong">{formatPence(job.ratePence)}/h</AppText>
         </View>
       </SpringPressable>
       <Divider />
-      <View className="flex-row items-center gap-2">
-        <AppText variant="caption" color="textSecondary" className="flex-1">
+      <View className="gap-2">
+        <View className="flex-row items-center justify-between gap-2">
+          <Badge {...badge} />
+          {canWithdrawApplication(application, now) && (
+            <Button
+              label="Withdraw"
+              accessibilityLabel={`Withdraw from ${job.venueName}`}
+              variant="text"
+              isCompact
+              className="-my-3 -mr-4"
+              onPress={onWithdraw}
+            />
+          )}
+        </View>
+        <AppText variant="caption" color="textSecondary">
           {description}
         </AppText>
-        {canWithdrawApplication(application, now) && (
-          <Button
-            label="Withdraw"
-            accessibilityLabel={`Withdraw from ${job.venueName}`}
-            variant="text"
-            isCompact
-            className="-my-3 -mr-4"
-            onPress={onWithdraw}
-          />
-        )}
       </View>
     </Card>
   );

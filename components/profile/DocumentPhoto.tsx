@@ -59,7 +59,7 @@ export function PhotoMessage({
   return (
     <PhotoFrame>
       <Icon icon={icon} size={40} color="textMuted" />
-      <AppText variant="caption" color="textSecondary" className="px-6 text-center">
+      <AppText variant="caption" color="textSecondary" className="max-w-[256px] px-6 text-center">
         {text}
       </AppText>
       {children}

@@ -22,11 +22,8 @@ import { formatTravelArea, formatWorkTerms } from './format-preferences';
 export function ProfileMenu({ profile }: { profile: ChefProfile }) {
   const { phone } = useUser();
   const [isEditingPreferences, setIsEditingPreferences] = useState(false);
-  const experienceParts = [
-    LEVEL_LABELS[profile.level],
-    formatCount(profile.cuisines.length, 'cuisine'),
-    formatCount(profile.skills.length, 'skill'),
-  ];
+  const cuisineCountText = formatCount(profile.cuisines.length, 'cuisine');
+  const skillCountText = formatCount(profile.skills.length, 'skill');
   return (
     <>
       <SectionHeading title="Your details" />
@@ -42,7 +39,7 @@ export function ProfileMenu({ profile }: { profile: ChefProfile }) {
           icon={ChefHat}
           tone="brand"
           title="Level and skills"
-          description={experienceParts.join(' · ')}
+          description={`${LEVEL_LABELS[profile.level]}\n${cuisineCountText} · ${skillCountText}`}
           onPress={() => router.push('/chef/edit/experience')}
         />
         <MenuRow
@@ -73,7 +70,7 @@ export function ProfileMenu({ profile }: { profile: ChefProfile }) {
           icon={FileBadge}
           tone="warning"
           title={DOCUMENT_KIND_LABELS.food_hygiene}
-          description={profile.foodHygieneDocumentId === null ? 'Optional. Add one to stand out' : 'On file'}
+          description={profile.foodHygieneDocumentId === null ? 'Add one to stand out' : 'On file'}
           onPress={() => router.push('/chef/edit/certificate')}
         />
       </MenuGroup>

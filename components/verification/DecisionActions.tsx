@@ -98,7 +98,7 @@ export function DecisionActions({ profile }: { profile: ChefProfile }) {
           title="Reject this chef"
           description="The chef sees your reason and can resubmit, so say what they need to change."
           reasonField={rejectReasonField}
-          placeholder="The photo is blurred. Please take it again in better light."
+          placeholder="For example: the photo is blurred, so please take it again"
           submitLabel="Reject chef"
           offlineLabel="Can’t reject offline"
           isSubmitting={rejectChef.isPending}
