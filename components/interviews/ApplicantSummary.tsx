@@ -1,3 +1,4 @@
+import Banknote from 'lucide-react-native/icons/banknote';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { View } from 'react-native';
@@ -26,7 +27,7 @@ export function ApplicantSummary({ application, today }: { application: Applicat
         <View className="flex-row flex-wrap gap-x-3 gap-y-1">
           <MetaItem icon={Calendar} text={formatBookingDates(job, today)} />
           <MetaItem icon={Clock} text={formatBookingTimes(job)} />
-          <AppText variant="caption" color="textSecondary">{`${formatPence(job.ratePence)}/h`}</AppText>
+          <MetaItem icon={Banknote} text={`${formatPence(job.ratePence)}/h`} />
         </View>
       </View>
       <View className="flex-row flex-wrap gap-2">
