@@ -31,7 +31,7 @@ export function ModuleCard({
         <IconTile icon={isComplete ? Award : BookOpen} tone={isComplete ? 'success' : 'brand'} isLarge />
         <View className="flex-1 gap-0.5">
           <AppText variant="subheading">{title}</AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={3}>
             {getModuleSummary(body)}
           </AppText>
         </View>

@@ -99,7 +99,7 @@ function ModuleEditor({ moduleId, stored }: { moduleId: string; stored: Learning
                 control={control}
                 name="title"
                 label="Title"
-                placeholder="Knife care"
+                placeholder="For example: Knife care"
                 hint="This is also the name of the badge."
               />
               <FormTextField

@@ -47,7 +47,7 @@ export function ModuleScreen() {
           <Button
             label="Mark as complete"
             icon={Check}
-            offlineLabel="Reconnect to mark as complete"
+            offlineLabel="Reconnect to complete"
             isLoading={completeModule.isPending}
             onPress={() => completeModule.mutate(moduleId)}
           />
