@@ -11,17 +11,14 @@ import { Button } from '../shared/Button';
 import { FieldError } from '../shared/Field';
 import { Icon } from '../shared/Icon';
 import { ShiftAttachment } from './ShiftAttachment';
-import { REMOVED_MESSAGE_TEXT } from './thread-text';
 
 const APPEARANCES = {
   own: { className: 'border-brandFill bg-brandFill', color: 'onFill' },
   other: { className: 'border-border bg-surface', color: 'textPrimary' },
   failed: { className: 'border-dangerBorder bg-dangerTint', color: 'textPrimary' },
-  removed: { className: 'border-dashed border-borderControl', color: 'textMuted' },
 } as const;
 
-function getAppearance({ text, status }: ThreadMessage, isOwnSide: boolean) {
-  if (text === '') return APPEARANCES.removed;
+function getAppearance({ status }: ThreadMessage, isOwnSide: boolean) {
   if (status === 'failed') return APPEARANCES.failed;
   return isOwnSide ? APPEARANCES.own : APPEARANCES.other;
 }
@@ -46,7 +43,7 @@ export function MessageBubble({ message, isOwnSide, senderName }: MessageBubbleP
         )}
       >
         <AppText selectable color={color} accessibilityHint={`From ${senderName}`}>
-          {message.text || REMOVED_MESSAGE_TEXT}
+          {message.text}
         </AppText>
       </View>
     </View>

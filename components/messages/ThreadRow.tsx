@@ -16,7 +16,7 @@ import { CountBadge } from '../shared/CountBadge';
 import { IconTile } from '../shared/IconTile';
 import { SpringPressable } from '../shared/SpringPressable';
 import { VenueTile } from '../shared/VenueTile';
-import { getThreadSubtitle, REMOVED_MESSAGE_TEXT } from './thread-text';
+import { getThreadSubtitle } from './thread-text';
 
 function formatActivityTime(instant: number, today: string): string {
   const date = getLondonDate(instant);
@@ -28,7 +28,7 @@ function formatLastMessage(thread: Thread, userId: string): string {
   if (isThreadClosed(thread)) return 'This account has been closed';
   if (!thread.lastMessage) return thread.kind === 'support' ? 'Ask us anything' : 'Say hello';
   const { senderId, text } = thread.lastMessage;
-  return `${senderId === userId ? 'You: ' : ''}${text || REMOVED_MESSAGE_TEXT}`;
+  return `${senderId === userId ? 'You: ' : ''}${text}`;
 }
 
 /** Returns what the user has left unsent in the thread, or null. */

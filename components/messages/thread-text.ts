@@ -1,8 +1,6 @@
 import type { Thread } from '../../domain/models/thread';
 import type { Role } from '../../domain/models/user';
 
-export const REMOVED_MESSAGE_TEXT = 'Message removed';
-
 /** A support thread's subject is its user's account type, which only staff need. */
 export function getThreadSubtitle({ kind, subject }: Thread, role: Role): string {
   return kind === 'support' && role !== 'recruiter' ? 'Help from our recruiters' : subject;

@@ -24,7 +24,6 @@ export interface Thread {
 /** `threads/{id}/messages/{id}`. `ServerTime` is the SDK's Firestore timestamp. */
 export interface Message<ServerTime = { toMillis(): number }> {
   senderId: string;
-  /** Empty only if it has been removed: the rules refuse an empty message. */
   text: string;
   shiftId: string | null;
   /** The id of the sender's outbox entry, by which the app recognises a delivered message after a restart. */
