@@ -13,6 +13,7 @@ import { LEVEL_LABELS } from '../../domain/levels';
 import { getLondonDate } from '../../domain/london-time';
 import type { MatchPreferences } from '../../domain/matching';
 import { formatPence } from '../../domain/money';
+import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
 import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
 import { Card } from '../shared/Card';
@@ -33,10 +34,11 @@ interface JobCardProps {
 
 export function JobCard({ job, chef, now, hasShiftClash }: JobCardProps) {
   const { shiftCount, grossPence } = estimateJobPay(job, now);
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Card onPress={() => router.push(`/chef/job/${job.id}`)}>
       <View className="flex-row items-center gap-3">
-        <VenueTile type={job.venueType} />
+        {!isNarrowScreen && <VenueTile type={job.venueType} />}
         <RowLabel
           title={job.venueName}
           titleVariant="subheading"
@@ -50,16 +52,14 @@ export function JobCard({ job, chef, now, hasShiftClash }: JobCardProps) {
         <MetaItem icon={MapPin} text={formatJobDistance(job.match.distanceKm, chef.radiusKm)} />
       </View>
       <Divider />
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1 flex-row flex-wrap gap-2">
-          {job.match.isMatch && <MatchedBadge />}
-          {listDifferences(chef, job, job.match).map((difference) => (
-            <Badge key={difference} label={difference} />
-          ))}
-          {job.urgent && <UrgentBadge />}
-          {hasShiftClash && <Badge label="Clashes with your shift" tone="warning" icon={CalendarX} />}
-        </View>
-        <AppText variant="caption">
+      <View className="flex-row flex-wrap items-center gap-2">
+        {job.match.isMatch && <MatchedBadge />}
+        {listDifferences(chef, job, job.match).map((difference) => (
+          <Badge key={difference} label={difference} />
+        ))}
+        {job.urgent && <UrgentBadge />}
+        {hasShiftClash && <Badge label="Clashes with your shift" tone="warning" icon={CalendarX} />}
+        <AppText variant="caption" className="ml-auto">
           {formatPence(grossPence)} {job.type === 'perm' ? 'a day' : 'est.'}
         </AppText>
       </View>

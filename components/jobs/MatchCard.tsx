@@ -11,6 +11,7 @@ import {
   type MatchJob,
   type MatchPreferences,
 } from '../../domain/matching';
+import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
 import { TONES } from '../../lib/theme';
 import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
@@ -27,6 +28,7 @@ const CRITERION_LABELS: Record<MatchCriterion, string> = {
 
 function CriterionRow({ label, description, isMet }: { label: string; description: string; isMet: boolean }) {
   const { color, tintClass } = TONES[isMet ? 'success' : 'warning'];
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <View
       accessible
@@ -37,12 +39,14 @@ function CriterionRow({ label, description, isMet }: { label: string; descriptio
       <View className={clsx('h-6 w-6 items-center justify-center rounded-full', tintClass)}>
         <Icon icon={isMet ? Check : X} size={14} color={color} />
       </View>
-      <AppText variant="button" className="min-w-[72px]">
-        {label}
-      </AppText>
-      <AppText variant="caption" color={isMet ? 'textSecondary' : color} className="flex-1">
-        {description}
-      </AppText>
+      <View className={clsx('flex-1', !isNarrowScreen && 'flex-row items-center gap-2')}>
+        <AppText variant="button" className="min-w-[72px]">
+          {label}
+        </AppText>
+        <AppText variant="caption" color={isMet ? 'textSecondary' : color} className="shrink">
+          {description}
+        </AppText>
+      </View>
     </View>
   );
 }

@@ -9,7 +9,13 @@ import { Icon } from './Icon';
 export function Wordmark({ isOnFill = false }: { isOnFill?: boolean }) {
   const variant = isOnFill ? 'title' : 'heading';
   return (
-    <View accessible role="heading" aria-label="Hotpass" className="flex-row items-center gap-2">
+    <View
+      accessible
+      role="heading"
+      aria-label="Hotpass"
+      // In a header with too little width, the name wraps to a clipped second line and only the logo shows.
+      className={clsx('flex-row items-center gap-2', !isOnFill && 'h-8 flex-wrap overflow-hidden')}
+    >
       <View
         className={clsx(
           'items-center justify-center overflow-hidden',
