@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
 import { formatDate, formatTimeRange } from '../../domain/format-dates';
 import type { Shift } from '../../domain/models/shift';
+import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
 import { useLiveDocument } from '../../hooks/use-live-document';
 import { useUser } from '../../hooks/use-session';
 import { getNotificationPath } from '../../lib/routes';
@@ -37,6 +38,7 @@ export function ShiftSummary({
 export function ShiftAttachment({ shiftId }: { shiftId: string }) {
   const { role } = useUser();
   const { data: shift } = useLiveDocument('shifts', shiftId);
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <SpringPressable
       disabled={shift === null}
@@ -47,7 +49,7 @@ export function ShiftAttachment({ shiftId }: { shiftId: string }) {
     >
       <ShiftSummary
         shift={shift}
-        trailing={shift && <Icon icon={ChevronRight} size={18} color="textMuted" />}
+        trailing={shift && !isNarrowScreen && <Icon icon={ChevronRight} size={18} color="textMuted" />}
       />
     </SpringPressable>
   );

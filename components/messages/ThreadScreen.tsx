@@ -70,7 +70,7 @@ function Conversation({ thread, shiftId }: { thread: Thread; shiftId: string | n
     >
       <Screen
         header={<ThreadHeader thread={thread} />}
-        offlineMessage="Offline. Your draft is kept until you can send it."
+        offlineMessage="Offline. Your draft is kept for later."
       >
         {isOnline && messages.isError && messages.data && (
           <View className="px-4 pt-3">

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { formatRelativeDate } from '../../domain/format-dates';
 import { getLondonDate } from '../../domain/london-time';
+import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
 import {
   useMarkAllNotificationsRead,
   useNotifications,
@@ -21,14 +22,15 @@ import { PushPermissionNotice } from './PushPermissionNotice';
 
 function MarkAllReadButton() {
   const markAllRead = useMarkAllNotificationsRead();
+  const isNarrowScreen = useIsNarrowScreen();
   if (!useUnreadNotifications().data?.length) return null;
   return (
     <Button
-      label="Mark all read"
+      label={isNarrowScreen ? 'Mark read' : 'Mark all read'}
       offlineLabel="Offline"
       variant="text"
       isCompact
-      className="-mr-3"
+      className="-mx-4"
       isLoading={markAllRead.isPending}
       onPress={() => markAllRead.mutate()}
     />

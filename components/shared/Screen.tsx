@@ -34,7 +34,7 @@ export function Screen({
   header,
   children,
   footer,
-  offlineMessage = 'Offline. Showing what’s saved on your phone.',
+  offlineMessage = 'Offline. Showing what’s on your phone.',
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const footerPadding = Math.max(insets.bottom, 12);
