@@ -1,5 +1,8 @@
 import type { Page } from 'playwright-core';
 
+import { CLOCK_OUT_GRACE_MS, NO_CLOCK_OUT_DISPUTE } from '../../../domain/clocking';
+import type { ServerContext } from '../../../functions/src/core/context';
+import { getCollection, requireData } from '../../../functions/src/core/firestore';
 import { getClockQueueKey, type ClockQueueContents } from '../../../lib/clock-queue-format';
 import { buildStateScenarios, type Scenario } from '../scenario';
 
@@ -25,7 +28,13 @@ async function failStorageWrites(page: Page): Promise<void> {
 }
 
 async function storeRefusedTap(page: Page, occurredAt: number): Promise<void> {
-  const event = { id: 'refused', shiftId: 'tomorrow-amara', kind: 'clock_in', occurredAt, position: null } as const;
+  const event = {
+    id: 'refused',
+    shiftId: 'tomorrow-amara',
+    kind: 'clock_in',
+    occurredAt,
+    position: null,
+  } as const;
   const refused = [{ ...event, message: 'Clock-in opens 30 minutes before the shift starts.' }];
   const contents: ClockQueueContents = { version: 1, pending: [], accepted: [], refused };
   const entry = { key: getClockQueueKey('amara'), text: JSON.stringify(contents) };
@@ -33,13 +42,43 @@ async function storeRefusedTap(page: Page, occurredAt: number): Promise<void> {
   await page.reload();
 }
 
+/** Disputes the seeded clocked-in shift for a missing clock-out, and restores it when the page closes. */
+async function disputeMissingClockOut(page: Page, { db, now }: ServerContext): Promise<void> {
+  const reference = getCollection(db, 'shifts').doc('on-shift-tomasz');
+  const shift = requireData(await reference.get());
+  page.on('close', () => reference.set(shift));
+  await page.evaluate(
+    (offsetMs) => (window.hotpass.gateways.clock.offsetMs = offsetMs),
+    shift.endsAt + CLOCK_OUT_GRACE_MS - now,
+  );
+  // useNow reads the clock again on an AppState change.
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await reference.update(NO_CLOCK_OUT_DISPUTE);
+  await page.getByText('Still clocked in', { exact: true }).waitFor();
+}
+
 const today: Scenario = { name: 'shifts-today', userId: 'amara', path: '/chef/shifts' };
 const past: Scenario = { name: 'shifts-past', userId: 'amara', path: '/chef/shifts?period=past' };
-const detail: Scenario = { name: 'shifts-detail', userId: 'amara', path: '/chef/shift/clock-in-now-amara', height: 1400 };
+const detail: Scenario = {
+  name: 'shifts-detail',
+  userId: 'amara',
+  path: '/chef/shift/clock-in-now-amara',
+  height: 1400,
+};
 const timesheets: Scenario = { name: 'timesheets', userId: 'priya', path: '/client/timesheets' };
-const timesheet: Scenario = { name: 'timesheet', userId: 'priya', path: '/client/timesheet/overdue-maximilian', height: 1250 };
+const timesheet: Scenario = {
+  name: 'timesheet',
+  userId: 'priya',
+  path: '/client/timesheet/overdue-maximilian',
+  height: 1250,
+};
 const disputes: Scenario = { name: 'disputes', userId: 'grace', path: '/staff/disputes' };
-const dispute: Scenario = { name: 'dispute', userId: 'grace', path: '/staff/dispute/left-early-amara', height: 1700 };
+const dispute: Scenario = {
+  name: 'dispute',
+  userId: 'grace',
+  path: '/staff/dispute/left-early-amara',
+  height: 1700,
+};
 
 export const scenarios: Scenario[] = [
   ...[today, past, detail, timesheets, timesheet, disputes, dispute].flatMap((scenario) => [
@@ -50,10 +89,21 @@ export const scenarios: Scenario[] = [
   { ...today, name: 'shifts-today-before-window', userId: 'leila' },
   { ...today, name: 'shifts-on-shift', userId: 'tomasz' },
   { ...today, name: 'shifts-on-shift-bar', userId: 'tomasz', path: '/chef/earnings' },
+  { ...today, name: 'shifts-still-clocked-in', userId: 'tomasz', prepare: disputeMissingClockOut },
   { ...today, name: 'shifts-confirm-clock-out', userId: 'tomasz', prepare: pressInOrder('Clock out') },
   { ...today, name: 'shifts-unsent-clock-in', state: 'offline', prepare: pressInOrder('Clock in') },
-  { ...today, name: 'shifts-unsent-clock-out', userId: 'tomasz', state: 'offline', prepare: pressInOrder('Clock out', 'Yes, clock out') },
-  { ...today, name: 'shifts-storage-failure', prepare: (page) => failStorageWrites(page).then(() => pressInOrder('Clock in')(page)) },
+  {
+    ...today,
+    name: 'shifts-unsent-clock-out',
+    userId: 'tomasz',
+    state: 'offline',
+    prepare: pressInOrder('Clock out', 'Yes, clock out'),
+  },
+  {
+    ...today,
+    name: 'shifts-storage-failure',
+    prepare: (page) => failStorageWrites(page).then(() => pressInOrder('Clock in')(page)),
+  },
   { ...today, name: 'shifts-refused-tap', prepare: (page, { now }) => storeRefusedTap(page, now) },
   { ...today, name: 'shifts-upcoming', path: '/chef/shifts?period=upcoming' },
   { ...today, name: 'shifts-upcoming-empty', userId: 'hannah', path: '/chef/shifts?period=upcoming' },
@@ -68,11 +118,21 @@ export const scenarios: Scenario[] = [
   { ...timesheets, name: 'timesheets-disputed', prepare: pressInOrder('Disputed') },
   { ...timesheets, name: 'timesheets-approved', prepare: pressInOrder('Approved') },
   { ...timesheets, name: 'timesheets-dispute-sheet', prepare: pressInOrder(/^Dispute /) },
-  { ...timesheets, name: 'timesheets-rating-sheet', path: '/client/timesheet/unrated-tomasz', prepare: pressInOrder('Rate this shift', 'Performance, 4 stars', 'Send rating') },
+  {
+    ...timesheets,
+    name: 'timesheets-rating-sheet',
+    path: '/client/timesheet/unrated-tomasz',
+    prepare: pressInOrder('Rate this shift', 'Performance, 4 stars', 'Send rating'),
+  },
   { ...timesheet, name: 'timesheet-rated', path: '/client/timesheet/rated-amara' },
   { ...disputes, name: 'disputes-overdue', prepare: pressInOrder(/^Overdue/) },
   { ...disputes, name: 'disputes-approved', prepare: pressInOrder('Approved') },
-  { ...dispute, name: 'dispute-forgotten-clock-out', path: '/staff/dispute/forgot-clock-out-tomasz', prepare: pressInOrder('Approve these times') },
+  {
+    ...dispute,
+    name: 'dispute-forgotten-clock-out',
+    path: '/staff/dispute/forgot-clock-out-tomasz',
+    prepare: pressInOrder('Approve these times'),
+  },
   { ...dispute, name: 'dispute-cancel-sheet', height: undefined, prepare: pressInOrder('Cancel the shift') },
   { ...dispute, name: 'dispute-overdue', path: '/staff/dispute/overdue-maximilian', height: 1400 },
   { ...dispute, name: 'dispute-resolved', path: '/staff/dispute/corrected-amara', height: 1400 },
