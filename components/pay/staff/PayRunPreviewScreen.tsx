@@ -62,7 +62,7 @@ function PayableSummary({ preview }: { preview: PayRunPreview }) {
         icon={CheckCheck}
         tone="success"
         title="Nothing to pay"
-        description="No approved shift is waiting up to that Sunday."
+        description="There are no approved shifts left to pay for this week or earlier."
       >
         <Button label="Go back" variant="secondary" onPress={navigateBack} />
       </EmptyState>
@@ -110,7 +110,7 @@ export function PayRunPreviewScreen() {
           <FooterTotal label="To chefs" value={formatPence(preview.statementTotals.totalPence)}>
             <Button
               label="Run pay"
-              offlineLabel="Can’t run pay offline"
+              offlineLabel="You’re offline"
               isLoading={isFetching}
               onPress={() => setIsConfirming(true)}
             />

@@ -37,7 +37,7 @@ function PayrollNotice({ exportedAt, paidAt }: PayRun) {
         tone="warning"
         icon={Clock}
         title={`Exported on ${formatFullDateAt(exportedAt)}`}
-        description="Confirm payment once the money has been sent."
+        description="Confirm payment once the money is sent."
       />
     );
   }

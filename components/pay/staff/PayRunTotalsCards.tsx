@@ -5,12 +5,13 @@ import { StatStrip } from '../../shared/StatStrip';
 import { InvoiceBreakdown, StatementBreakdown } from '../Breakdown';
 
 export function PayRunTotalsCards({ statementTotals, invoiceTotals }: PayRunTotals) {
+  const { shiftCount, documentCount: chefCount } = statementTotals;
   return (
     <>
       <StatStrip
         stats={[
-          { label: 'Shifts', value: String(statementTotals.shiftCount) },
-          { label: 'Chefs', value: String(statementTotals.documentCount) },
+          { label: shiftCount === 1 ? 'Shift' : 'Shifts', value: String(shiftCount) },
+          { label: chefCount === 1 ? 'Chef' : 'Chefs', value: String(chefCount) },
           { label: 'Hours', value: statementTotals.hours.toFixed(2) },
         ]}
       />
