@@ -47,7 +47,7 @@ export function SettingsScreen() {
             icon={ShieldCheck}
             tone="info"
             title="Your data"
-            description="What we hold, why, and credits"
+            description="What we hold and why"
             onPress={() => router.push('/your-data')}
           />
           {role === 'recruiter' && (

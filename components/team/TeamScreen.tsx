@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { formatDate } from '../../domain/format-dates';
 import { getLondonDate } from '../../domain/london-time';
 import type { User } from '../../domain/models/user';
+import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
 import { useUser } from '../../hooks/use-session';
 import { useRecruiters, useRemoveRecruiter } from '../../hooks/use-team';
 import { Avatar } from '../shared/Avatar';
@@ -44,10 +45,11 @@ function RecruiterCard({ recruiter, onRemove }: { recruiter: User; onRemove: (()
   const { id, email, createdAt } = recruiter;
   const addedText = `Added ${formatDate(getLondonDate(createdAt), 'd MMM yyyy')}`;
   const isSelf = id === useUser().id;
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Card>
       <View className="flex-row items-center gap-3">
-        <Avatar name={email} />
+        {!isNarrowScreen && <Avatar name={email} />}
         <RowLabel title={email} description={isSelf ? `You · ${addedText}` : addedText} />
         {onRemove && <IconButton icon={UserMinus} label={`Remove ${email}`} onPress={onRemove} />}
       </View>
