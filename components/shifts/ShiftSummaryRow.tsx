@@ -5,6 +5,7 @@ import { formatShiftTimes } from '../../domain/format-shift';
 import { formatHours } from '../../domain/format-text';
 import type { Shift } from '../../domain/models/shift';
 import { formatPence } from '../../domain/money';
+import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
 import { AppText } from '../shared/AppText';
 import { RowLabel } from '../shared/RowLabel';
 import { getShiftPay } from './shift-status';
@@ -17,6 +18,7 @@ export function formatShiftHours(shift: Shift): string {
 
 interface ShiftSummaryRowProps {
   shift: Shift;
+  /** Omitted on a narrow screen, where the title needs the width. */
   leading: ReactNode;
   title: string;
   description: string;
@@ -24,10 +26,11 @@ interface ShiftSummaryRowProps {
 
 /** The first row of a shift's card, ending with its gross pay. */
 export function ShiftSummaryRow({ shift, leading, title, description }: ShiftSummaryRowProps) {
+  const isNarrowScreen = useIsNarrowScreen();
   const pay = getShiftPay(shift);
   return (
     <View className="flex-row items-center gap-3">
-      {leading}
+      {!isNarrowScreen && leading}
       <RowLabel title={title} titleVariant="subheading" description={description} />
       {pay && (
         <View className="items-end">

@@ -78,7 +78,7 @@ function TodayContent({ shifts }: { shifts: LocalShift[] }) {
           <MenuRow
             icon={ClipboardList}
             title="Shift details"
-            description={`${latestClockShift.venueName} · ${formatTimeRange(latestClockShift.startsAt, latestClockShift.endsAt)}`}
+            description={`${formatTimeRange(latestClockShift.startsAt, latestClockShift.endsAt)} · ${latestClockShift.venueName}`}
             onPress={() => router.push(`/chef/shift/${latestClockShift.id}`)}
           />
         )}
