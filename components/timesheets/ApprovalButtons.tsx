@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useIsOnline } from '../../hooks/use-connectivity';
 import { Button } from '../shared/Button';
 
 interface ApprovalButtonsProps {
@@ -11,20 +12,24 @@ interface ApprovalButtonsProps {
 }
 
 export function ApprovalButtons({ subject, isApproving, onApprove, onDispute }: ApprovalButtonsProps) {
-  const sharedProps = { isCompact: subject !== undefined, offlineLabel: 'Offline', className: 'flex-1' };
+  const isOnline = useIsOnline();
+  const sharedProps = { isCompact: subject !== undefined, className: 'flex-1' };
   return (
     <View className="flex-row gap-2">
-      <Button
-        {...sharedProps}
-        label="Dispute"
-        accessibilityLabel={subject && `Dispute ${subject}`}
-        variant="secondary"
-        isDisabled={isApproving}
-        onPress={onDispute}
-      />
+      {isOnline && (
+        <Button
+          {...sharedProps}
+          label="Dispute"
+          accessibilityLabel={subject && `Dispute ${subject}`}
+          variant="secondary"
+          isDisabled={isApproving}
+          onPress={onDispute}
+        />
+      )}
       <Button
         {...sharedProps}
         label="Approve"
+        offlineLabel="Reconnect to review"
         accessibilityLabel={subject && `Approve ${subject}`}
         isLoading={isApproving}
         onPress={onApprove}
