@@ -1,6 +1,6 @@
 /** `npm run check:release`: builds the production app and functions, and fails if either holds dev code. */
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { EXPO_COMMAND, getExpoEnvironment } from './stack/metro';
@@ -16,11 +16,13 @@ function readJson<Value>(filePath: string): Value {
   return JSON.parse(readFileSync(filePath, 'utf8')) as Value;
 }
 
-function buildRelease(): void {
+function exportApp(args: string[]): void {
   const env = { ...process.env, ...getExpoEnvironment() };
-  rmSync('dist', { recursive: true, force: true });
-  const exportArgs = ['export', '--platform', 'android', '--platform', 'ios', '--source-maps'];
-  execFileSync(EXPO_COMMAND, exportArgs, { env, stdio: ['ignore', 'ignore', 'inherit'] });
+  execFileSync(EXPO_COMMAND, ['export', ...args], { env, stdio: ['ignore', 'ignore', 'inherit'] });
+}
+
+function buildRelease(): void {
+  exportApp(['--platform', 'android', '--platform', 'ios', '--source-maps']);
   execFileSync('npm', ['run', '--silent', 'build:functions', '--', '--metafile=dist/functions.json'], {
     stdio: 'inherit',
   });
@@ -38,7 +40,9 @@ function listBundledSources(): Record<string, string[]> {
   };
 }
 
+/** Exports again without source maps, which would move debug data out of the bytecode and understate it. */
 function measureAndroidByteCount(): number {
+  exportApp(['--platform', 'android']);
   const { bundle, assets } = readJson<ExportMetadata>('dist/metadata.json').fileMetadata.android;
   const filePaths = new Set([bundle, ...assets.map((asset) => asset.path)]);
   return [...filePaths].reduce((total, filePath) => total + statSync(path.join('dist', filePath)).size, 0);

@@ -1,10 +1,7 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Browser, Page } from 'playwright-core';
 
 import { createDevServerContext } from '../functions/gateways';
 import { openPhonePage, PHONE_VIEWPORT } from '../stack/browser';
-import { loadFirestoreRules } from '../stack/emulator-api';
 import { getPreviewUrl } from '../stack/metro';
 import { getSignedInStorage, waitForContent } from '../stack/preview-session';
 import { findAccessibilityViolations } from './accessibility';
@@ -12,7 +9,6 @@ import type { Scenario } from './scenario';
 
 /** Time for layout, images and transitions to finish. */
 const SETTLE_DELAY_MS = 400;
-const DENY_READS_RULES = `service cloud.firestore { match /databases/{database}/documents/users/{uid} { allow read; } }`;
 
 async function waitUntilSettled(page: Page, { state }: Scenario): Promise<void> {
   if (state === 'loading') await page.getByRole('button').first().waitFor();
@@ -21,7 +17,8 @@ async function waitUntilSettled(page: Page, { state }: Scenario): Promise<void> 
 }
 
 async function openScenario(page: Page, scenario: Scenario): Promise<void> {
-  if (scenario.state === 'loading') await page.route('**/google.firestore.v1.Firestore/**', () => undefined);
+  if (scenario.state === 'loading' || scenario.state === 'error')
+    await page.route('**/google.firestore.v1.Firestore/**', () => undefined);
   await page.goto(getPreviewUrl() + scenario.path);
   await waitUntilSettled(page, scenario);
   if (scenario.state === 'offline')
@@ -45,7 +42,6 @@ export async function captureScenario(
   const problems = new Set<string>();
   page.on('pageerror', (error) => problems.add(`page error: ${error.message}`));
   try {
-    if (state === 'error') await loadFirestoreRules(DENY_READS_RULES);
     await openScenario(page, scenario);
     for (const width of widths) {
       await page.setViewportSize({ width, height });
@@ -65,7 +61,6 @@ export async function captureScenario(
     await page.screenshot({ path: `screenshots/${name}.failed.png` });
   } finally {
     await page.context().close();
-    if (state === 'error') await loadFirestoreRules(await readFile('firestore.rules', 'utf8'));
   }
   return [...problems];
 }

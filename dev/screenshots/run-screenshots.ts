@@ -28,9 +28,9 @@ async function loadScenarios(): Promise<Scenario[]> {
   return modules.flatMap((module) => module.scenarios);
 }
 
-/** A scenario that replaces the rules, or whose `prepare` takes the server, affects every page: it runs alone. */
-function isExclusive({ state, prepare }: Scenario): boolean {
-  return state === 'error' || prepare?.length === 2;
+/** A scenario whose `prepare` takes the server can change what other pages show, so it runs alone. */
+function isExclusive({ prepare }: Scenario): boolean {
+  return prepare?.length === 2;
 }
 
 /** Captures `scenarios` in `pageCount` pages at once, and returns how many had a problem. */

@@ -9,7 +9,7 @@ export interface Scenario {
   /** The seeded account to sign in as. Omit it for a signed-out screen. */
   userId?: string;
   path: string;
-  /** `loading` stalls Firestore, `error` denies every read, and `offline` disconnects after the screen loads. */
+  /** `loading` stalls Firestore, `error` stalls it until the app's timeout, and `offline` disconnects after the screen loads. */
   state?: 'loading' | 'error' | 'offline';
   /** A taller viewport, to show a whole scrolling screen. */
   height?: number;

@@ -1,13 +1,8 @@
 import { DEV_PROJECT_ID, getPortOffset, getPorts, LOOPBACK_HOST, type Ports } from '../environment';
 
-async function requestEmulator(
-  portName: keyof Ports,
-  method: string,
-  path: string,
-  body?: unknown,
-): Promise<void> {
+async function requestEmulator(portName: keyof Ports, method: string, path: string): Promise<void> {
   const url = `http://${LOOPBACK_HOST}:${getPorts(getPortOffset())[portName]}${path}`;
-  const response = await fetch(url, { method, body: JSON.stringify(body), headers: { connection: 'close' } });
+  const response = await fetch(url, { method, headers: { connection: 'close' } });
   const responseText = await response.text();
   if (!response.ok) throw new Error(`${method} ${url} returned ${response.status}: ${responseText}`);
 }
@@ -30,11 +25,6 @@ export async function clearEmulators(projectId = DEV_PROJECT_ID): Promise<void> 
     clearFirestore(projectId),
     requestEmulator('auth', 'DELETE', `/emulator/v1/projects/${projectId}/accounts`),
   ]);
-}
-
-export function loadFirestoreRules(content: string, projectId = DEV_PROJECT_ID): Promise<void> {
-  const body = { rules: { files: [{ content }] } };
-  return requestEmulator('firestore', 'PUT', `/emulator/v1/projects/${projectId}:securityRules`, body);
 }
 
 /** Runs `action` while Firestore triggers are off, for bulk writes that must have no side effects. */
