@@ -27,6 +27,11 @@ export function getSignedInStorage(browser: Browser, userId: string): Promise<St
   return storageState;
 }
 
+/** Call it after reseeding, which ends every session. */
+export function clearSignedInStorage(): void {
+  storageStates.clear();
+}
+
 /** Waits until the screen has rendered and shows no skeleton. */
 export async function waitForContent(page: Page): Promise<void> {
   await page.getByRole('button').first().waitFor();
