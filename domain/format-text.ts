@@ -8,7 +8,7 @@ export function preventLineBreaks(text: string): string {
 
 /** Returns `1 shift` or `12 shifts`. */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+  return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
 }
 
 /** Returns `8.00 h`. */
