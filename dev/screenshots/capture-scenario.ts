@@ -33,7 +33,7 @@ export async function captureScenario(
   scenario: Scenario,
   widths: number[],
 ): Promise<string[]> {
-  const { name, userId, state, height = PHONE_VIEWPORT.height } = scenario;
+  const { name, userId, height = PHONE_VIEWPORT.height } = scenario;
   const storageState = userId ? await getSignedInStorage(browser, userId) : undefined;
   const page = await openPhonePage(browser, {
     storageState,
