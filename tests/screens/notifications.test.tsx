@@ -71,7 +71,10 @@ test('the bell shows the unread count', async () => {
 
   await renderApp({ user: chef });
 
-  expect(await screen.findByRole('button', { name: 'Notifications, 1 unread' })).toBeOnTheScreen();
+  // Jobs replaces its header when the profile loads, so the bell is found and checked in one step.
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Notifications, 1 unread' })).toBeOnTheScreen(),
+  );
 });
 
 test('a notification that arrives while the app is open shows a banner that opens its screen', async () => {
