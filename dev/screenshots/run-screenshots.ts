@@ -28,11 +28,6 @@ async function loadScenarios(): Promise<Scenario[]> {
   return modules.flatMap((module) => module.scenarios);
 }
 
-/** A scenario whose `prepare` takes the server can change what other pages show, so it runs alone. */
-function isExclusive({ prepare }: Scenario): boolean {
-  return prepare?.length === 2;
-}
-
 /** Captures `scenarios` in `pageCount` pages at once, and returns how many had a problem. */
 async function captureAll(
   browser: Browser,
@@ -75,10 +70,11 @@ runScript(async () => {
   await seedEmulators();
 
   const widths = options.widths.split(',').map(Number);
-  const concurrentScenarios = scenarios.filter((scenario) => !isExclusive(scenario));
+  const concurrentScenarios = scenarios.filter(({ isExclusive }) => !isExclusive);
+  const exclusiveScenarios = scenarios.filter(({ isExclusive }) => isExclusive);
   const failureCount =
     (await captureAll(browser, concurrentScenarios, widths, PAGE_COUNT)) +
-    (await captureAll(browser, scenarios.filter(isExclusive), widths, 1));
+    (await captureAll(browser, exclusiveScenarios, widths, 1));
   console.log(`${scenarios.length - failureCount} passed, ${failureCount} failed`);
   return failureCount > 0 ? 1 : 0;
 });

@@ -13,7 +13,9 @@ export interface Scenario {
   state?: 'loading' | 'error' | 'offline';
   /** A taller viewport, to show a whole scrolling screen. */
   height?: number;
-  /** Steps to take before the capture. They must not change data that another scenario shows. */
+  /** Runs with no other page open. Required when `prepare` changes server data, which it restores on `close`. */
+  isExclusive?: boolean;
+  /** Steps to take before the capture. */
   prepare?: (page: Page, server: ServerContext) => Promise<unknown>;
 }
 
@@ -24,4 +26,18 @@ export function buildStateScenarios(scenario: Scenario): Scenario[] {
     name: `${scenario.name}-${state}`,
     state,
   }));
+}
+
+/** Presses the first button, tab or radio named `name`. */
+export function pressControl(page: Page, name: string | RegExp): Promise<void> {
+  const options = { name, exact: true };
+  const control = page.getByRole('button', options).or(page.getByRole('tab', options));
+  return control.or(page.getByRole('radio', options)).first().click();
+}
+
+/** Returns a `prepare` function that presses each of `names` in order. */
+export function createPressSteps(...names: (string | RegExp)[]): (page: Page) => Promise<void> {
+  return async (page) => {
+    for (const name of names) await pressControl(page, name);
+  };
 }

@@ -53,6 +53,7 @@ const listScenarios: Scenario[] = [
   {
     ...list,
     name: 'bookings-booked-empty',
+    isExclusive: true,
     userId: 'owen',
     async prepare(page, server) {
       await saveOnlyDraft(page, server);

@@ -117,7 +117,7 @@ export const scenarios: Scenario[] = [
 
   queue,
   ...buildStateScenarios(queue),
-  { ...queue, name: 'chefs-queue-empty', prepare: emptyQueueUntilClose },
+  { ...queue, name: 'chefs-queue-empty', isExclusive: true, prepare: emptyQueueUntilClose },
   { ...review, height: 1200 },
   ...buildStateScenarios(review),
   {

@@ -1,15 +1,6 @@
-import type { Page } from 'playwright-core';
-
-import { buildStateScenarios, type Scenario } from '../scenario';
+import { buildStateScenarios, createPressSteps, pressControl, type Scenario } from '../scenario';
 
 const applications: Scenario = { name: 'hiring-applications', userId: 'amara', path: '/chef/applications' };
-
-/** Returns a `prepare` step that presses the first button with each name in turn. */
-function pressButtons(...names: (string | RegExp)[]) {
-  return async (page: Page) => {
-    for (const name of names) await page.getByRole('button', { name, exact: true }).first().click();
-  };
-}
 
 function buildJobScenario(name: string, bookingId: string, overrides: Partial<Scenario> = {}): Scenario {
   return { name: `hiring-job-${name}`, userId: 'amara', path: `/chef/job/${bookingId}`, ...overrides };
@@ -37,26 +28,26 @@ export const scenarios: Scenario[] = [
   buildJobScenario('offline', 'hiring-urgent', { state: 'offline' }),
   buildJobScenario('clash', 'hiring-clash', {
     async prepare(page) {
-      await pressButtons('Apply')(page);
+      await pressControl(page, 'Apply');
       await page.getByText(/overlaps your shift at/).waitFor();
     },
   }),
-  buildJobScenario('withdraw', 'hiring-applied', { prepare: pressButtons('Withdraw') }),
+  buildJobScenario('withdraw', 'hiring-applied', { prepare: createPressSteps('Withdraw') }),
   buildJobScenario('withdraw-hired', 'hiring-filled', {
-    prepare: pressButtons('Withdraw', 'Withdraw from job'),
+    prepare: createPressSteps('Withdraw', 'Withdraw from job'),
   }),
   buildBookingScenario('applicants', 'hiring-urgent', { height: 1100 }),
   buildBookingScenario('partly-hired', 'hiring-partly-hired'),
   buildBookingScenario('filled', 'hiring-filled'),
   buildBookingScenario('offline', 'hiring-partly-hired', { state: 'offline' }),
-  buildBookingScenario('hire', 'hiring-partly-hired', { prepare: pressButtons('Hire Tomasz K.') }),
-  buildBookingScenario('decline', 'hiring-partly-hired', { prepare: pressButtons('Decline Tomasz K.') }),
-  buildBookingScenario('chef-menu', 'hiring-filled', { prepare: pressButtons(/^Amara O\./) }),
+  buildBookingScenario('hire', 'hiring-partly-hired', { prepare: createPressSteps('Hire Tomasz K.') }),
+  buildBookingScenario('decline', 'hiring-partly-hired', { prepare: createPressSteps('Decline Tomasz K.') }),
+  buildBookingScenario('chef-menu', 'hiring-filled', { prepare: createPressSteps(/^Amara O\./) }),
   buildBookingScenario('release', 'hiring-filled', {
-    prepare: pressButtons(/^Amara O\./, /^Release from booking/),
+    prepare: createPressSteps(/^Amara O\./, /^Release from booking/),
   }),
   buildBookingScenario('cancel', 'hiring-filled', {
-    prepare: pressButtons('Manage booking', /^Cancel booking/),
+    prepare: createPressSteps('Manage booking', /^Cancel booking/),
   }),
-  buildBookingScenario('end', 'on-shift', { prepare: pressButtons('Manage booking', /^End early/) }),
+  buildBookingScenario('end', 'on-shift', { prepare: createPressSteps('Manage booking', /^End early/) }),
 ];

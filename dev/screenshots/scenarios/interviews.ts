@@ -31,10 +31,11 @@ export const scenarios: Scenario[] = [
     name: 'interviews-interviewed',
     prepare: (page) => page.getByRole('tab', { name: 'Interviewed' }).click(),
   },
-  { ...queue, name: 'interviews-empty', prepare: clearQueue },
+  { ...queue, name: 'interviews-empty', isExclusive: true, prepare: clearQueue },
   {
     ...queue,
     name: 'interviews-interviewed-empty',
+    isExclusive: true,
     async prepare(page, server) {
       await clearQueue(page, server);
       await page.getByRole('tab', { name: 'Interviewed' }).click();

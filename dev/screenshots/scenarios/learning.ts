@@ -26,7 +26,7 @@ const editModule: Scenario = { name: 'learning-edit', userId: 'grace', path: '/s
 export const scenarios: Scenario[] = [
   learning,
   ...buildStateScenarios(learning),
-  { ...learning, name: 'learning-empty', prepare: deleteModulesUntilClose },
+  { ...learning, name: 'learning-empty', isExclusive: true, prepare: deleteModulesUntilClose },
   { ...learning, name: 'learning-finished', userId: 'tomasz' },
   unreadModule,
   { ...unreadModule, name: 'learning-module-offline', state: 'offline' },
@@ -34,7 +34,7 @@ export const scenarios: Scenario[] = [
   { ...unreadModule, name: 'learning-module-unpublished', path: '/chef/module/costing' },
   staffModules,
   ...buildStateScenarios(staffModules),
-  { ...staffModules, name: 'learning-staff-empty', prepare: deleteModulesUntilClose },
+  { ...staffModules, name: 'learning-staff-empty', isExclusive: true, prepare: deleteModulesUntilClose },
   newModule,
   {
     ...newModule,

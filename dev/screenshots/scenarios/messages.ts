@@ -37,7 +37,7 @@ export const scenarios: Scenario[] = [
   { name: 'messages-client-empty', userId: 'owen', path: '/client/messages' },
   inbox,
   ...buildStateScenarios(inbox),
-  { ...inbox, name: 'messages-inbox-empty', prepare: clearInboxAndRestore },
+  { ...inbox, name: 'messages-inbox-empty', isExclusive: true, prepare: clearInboxAndRestore },
   thread,
   { ...thread, name: 'messages-thread-loading', state: 'loading' },
   { ...thread, name: 'messages-thread-error', state: 'error' },

@@ -21,6 +21,7 @@ export const scenarios: Scenario[] = [
   { ...notifications, name: 'notifications-empty', userId: 'hannah' },
   {
     name: 'notifications-banner',
+    isExclusive: true,
     userId: 'leila',
     path: '/chef/jobs',
     async prepare(page, server) {

@@ -4,7 +4,7 @@ import { HOUR_MS } from '../../../domain/durations';
 import { EMPTY_TOTALS } from '../../../domain/pay-documents';
 import type { ServerContext } from '../../../functions/src/core/context';
 import { getCollection, requireData } from '../../../functions/src/core/firestore';
-import { buildStateScenarios, type Scenario } from '../scenario';
+import { buildStateScenarios, createPressSteps, pressControl, type Scenario } from '../scenario';
 
 const earnings: Scenario = { name: 'pay-earnings', userId: 'amara', path: '/chef/earnings' };
 const statement: Scenario = { name: 'pay-statement', userId: 'amara', path: '/chef/statement/week-2_1' };
@@ -16,14 +16,10 @@ const exportedRun: Scenario = { name: 'pay-run-exported', userId: 'grace', path:
 const unfinishedRun: Scenario = { ...exportedRun, path: '/staff/pay-run/unfinished' };
 const staffInvoices: Scenario = { name: 'pay-staff-invoices', userId: 'grace', path: '/staff/invoices' };
 
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function payWithCard(page: Page, lastDigits: string, expectedText: RegExp): Promise<void> {
-  await pressButton(page, 'Pay');
+  await pressControl(page, 'Pay');
   await page.getByRole('radio', { name: lastDigits }).click();
-  await pressButton(page, /^Pay £/);
+  await pressControl(page, /^Pay £/);
   await page.getByRole('heading', { name: expectedText }).waitFor();
 }
 
@@ -57,7 +53,7 @@ async function saveUnfinishedRun(page: Page, { db, now }: ServerContext, leaseMs
 }
 
 async function stepWeeks(page: Page, buttonName: string, weekCount: number): Promise<void> {
-  for (let index = 0; index < weekCount; index += 1) await pressButton(page, buttonName);
+  for (let index = 0; index < weekCount; index += 1) await pressControl(page, buttonName);
 }
 
 export const scenarios: Scenario[] = [
@@ -75,16 +71,16 @@ export const scenarios: Scenario[] = [
   { ...invoice, name: 'pay-invoice-offline', state: 'offline' },
   { ...invoice, name: 'pay-invoice-paid', path: '/client/invoice/week-4_1' },
   { ...invoice, name: 'pay-invoice-failed', path: '/client/invoice/week-3_1' },
-  { ...invoice, name: 'pay-card-form', prepare: (page) => pressButton(page, 'Pay') },
+  { ...invoice, name: 'pay-card-form', prepare: createPressSteps('Pay') },
   { ...invoice, name: 'pay-card-declined', prepare: (page) => payWithCard(page, '0002', /declined$/) },
   { ...invoice, name: 'pay-card-error', prepare: (page) => payWithCard(page, '0119', /go through$/) },
-  { ...invoice, name: 'pay-card-paid', prepare: payAndRestore },
+  { ...invoice, name: 'pay-card-paid', isExclusive: true, prepare: payAndRestore },
   {
     ...invoice,
     name: 'pay-card-unavailable',
     async prepare(page) {
       await page.evaluate(() => void Object.assign(window.hotpass.gateways, { CardForm: null }));
-      await pressButton(page, 'Pay');
+      await pressControl(page, 'Pay');
     },
   },
 
@@ -93,34 +89,37 @@ export const scenarios: Scenario[] = [
   {
     ...staffPay,
     name: 'pay-staff-running',
+    isExclusive: true,
     prepare: (page, server) => saveUnfinishedRun(page, server, HOUR_MS),
   },
   { ...preview, height: 1300 },
   { ...preview, name: 'pay-preview-offline', state: 'offline' },
   { ...preview, name: 'pay-preview-supplementary', prepare: (page) => stepWeeks(page, 'Previous week', 1) },
   { ...preview, name: 'pay-preview-empty', prepare: (page) => stepWeeks(page, 'Previous week', 2) },
-  { ...preview, name: 'pay-preview-confirm', prepare: (page) => pressButton(page, 'Run pay') },
+  { ...preview, name: 'pay-preview-confirm', prepare: createPressSteps('Run pay') },
   {
     ...preview,
     name: 'pay-preview-confirm-current-week',
     async prepare(page) {
       await stepWeeks(page, 'Next week', 1);
-      await pressButton(page, 'Run pay');
+      await pressControl(page, 'Run pay');
     },
   },
   {
     ...unfinishedRun,
     name: 'pay-run-progress',
+    isExclusive: true,
     prepare: (page, server) => saveUnfinishedRun(page, server, HOUR_MS),
   },
   {
     ...unfinishedRun,
     name: 'pay-run-interrupted',
+    isExclusive: true,
     prepare: (page, server) => saveUnfinishedRun(page, server, -HOUR_MS),
   },
   { ...exportedRun, name: 'pay-run-issued', path: '/staff/pay-run/week-2-extra' },
   { ...exportedRun, height: 1300 },
-  { ...exportedRun, name: 'pay-run-confirm', prepare: (page) => pressButton(page, 'Confirm payment') },
+  { ...exportedRun, name: 'pay-run-confirm', prepare: createPressSteps('Confirm payment') },
   { ...exportedRun, name: 'pay-run-paid', path: '/staff/pay-run/week-3' },
 
   staffInvoices,
@@ -135,14 +134,14 @@ export const scenarios: Scenario[] = [
     name: 'pay-staff-invoice-transfer',
     path: '/staff/invoice/week-2_2',
     async prepare(page) {
-      await pressButton(page, 'Record a bank transfer');
-      await pressButton(page, 'Mark as paid');
+      await pressControl(page, 'Record a bank transfer');
+      await pressControl(page, 'Mark as paid');
     },
   },
   {
     ...staffInvoices,
     name: 'pay-staff-invoice-reversal',
     path: '/staff/invoice/week-3_2',
-    prepare: (page) => pressButton(page, 'Record a reversal'),
+    prepare: createPressSteps('Record a reversal'),
   },
 ];

@@ -1,9 +1,4 @@
-import type { Page } from 'playwright-core';
-
-import { buildStateScenarios, type Scenario } from '../scenario';
-
-const createButtonPress = (name: string) => (page: Page) =>
-  page.getByRole('button', { name, exact: true }).click();
+import { buildStateScenarios, createPressSteps, type Scenario } from '../scenario';
 
 const settings: Scenario = { name: 'settings', userId: 'amara', path: '/settings' };
 const deleteAccount: Scenario = { name: 'settings-delete', userId: 'hannah', path: '/delete-account' };
@@ -16,19 +11,19 @@ export const scenarios: Scenario[] = [
   { ...settings, name: 'settings-offline', state: 'offline' },
   { ...settings, name: 'settings-staff', userId: 'grace' },
   { ...settings, name: 'settings-deletion-requested', userId: 'dmitri' },
-  { ...settings, name: 'settings-sign-out', prepare: createButtonPress('Sign out') },
+  { ...settings, name: 'settings-sign-out', prepare: createPressSteps('Sign out') },
   { name: 'settings-data', userId: 'amara', path: '/your-data', height: 1040 },
   deleteAccount,
   {
     ...deleteAccount,
     name: 'settings-delete-confirm',
-    prepare: createButtonPress('Ask to delete my account'),
+    prepare: createPressSteps('Ask to delete my account'),
   },
   { ...deleteAccount, name: 'settings-delete-requested', userId: 'beatrice', height: 1000 },
   { name: 'team-more', userId: 'grace', path: '/staff/more' },
   team,
   ...buildStateScenarios(team),
-  { ...team, name: 'team-remove', prepare: createButtonPress('Remove noor@example.com') },
+  { ...team, name: 'team-remove', prepare: createPressSteps('Remove noor@example.com') },
   {
     ...team,
     name: 'team-add-refused',
@@ -42,15 +37,16 @@ export const scenarios: Scenario[] = [
   deletions,
   ...buildStateScenarios(deletions),
   readyDeletion,
-  { ...readyDeletion, name: 'deletions-confirm', prepare: createButtonPress('Delete account') },
+  { ...readyDeletion, name: 'deletions-confirm', prepare: createPressSteps('Delete account') },
   { ...readyDeletion, name: 'deletions-blocked', path: '/staff/deletion/dmitri' },
   { ...readyDeletion, name: 'deletions-unfinished', path: '/staff/deletion/kwame' },
   {
     ...deletions,
     name: 'deletions-empty',
-    // It withdraws the seeded requests, so it follows every scenario that shows one.
+    isExclusive: true,
     async prepare(page, { db }) {
       const requests = await db.collection('users').where('deletionRequestedAt', '>', 0).get();
+      page.on('close', () => Promise.all(requests.docs.map((user) => user.ref.set(user.data()))));
       await Promise.all(requests.docs.map(({ ref }) => ref.update({ deletionRequestedAt: null })));
       await page.getByText('No deletion requests').waitFor();
     },

@@ -4,18 +4,7 @@ import { CLOCK_OUT_GRACE_MS, NO_CLOCK_OUT_DISPUTE } from '../../../domain/clocki
 import type { ServerContext } from '../../../functions/src/core/context';
 import { getCollection, requireData } from '../../../functions/src/core/firestore';
 import { getClockQueueKey, type ClockQueueContents } from '../../../lib/clock-queue-format';
-import { buildStateScenarios, type Scenario } from '../scenario';
-
-/** Returns a step that presses each named button, tab or radio in turn. */
-function pressInOrder(...names: (string | RegExp)[]) {
-  return async (page: Page) => {
-    for (const name of names) {
-      const options = { name, exact: true };
-      const control = page.getByRole('button', options).or(page.getByRole('tab', options));
-      await control.or(page.getByRole('radio', options)).first().click();
-    }
-  };
-}
+import { buildStateScenarios, createPressSteps, type Scenario } from '../scenario';
 
 async function failStorageWrites(page: Page): Promise<void> {
   await page.evaluate(`{
@@ -89,20 +78,26 @@ export const scenarios: Scenario[] = [
   { ...today, name: 'shifts-today-before-window', userId: 'leila' },
   { ...today, name: 'shifts-on-shift', userId: 'tomasz' },
   { ...today, name: 'shifts-on-shift-bar', userId: 'tomasz', path: '/chef/earnings' },
-  { ...today, name: 'shifts-still-clocked-in', userId: 'tomasz', prepare: disputeMissingClockOut },
-  { ...today, name: 'shifts-confirm-clock-out', userId: 'tomasz', prepare: pressInOrder('Clock out') },
-  { ...today, name: 'shifts-unsent-clock-in', state: 'offline', prepare: pressInOrder('Clock in') },
+  {
+    ...today,
+    name: 'shifts-still-clocked-in',
+    isExclusive: true,
+    userId: 'tomasz',
+    prepare: disputeMissingClockOut,
+  },
+  { ...today, name: 'shifts-confirm-clock-out', userId: 'tomasz', prepare: createPressSteps('Clock out') },
+  { ...today, name: 'shifts-unsent-clock-in', state: 'offline', prepare: createPressSteps('Clock in') },
   {
     ...today,
     name: 'shifts-unsent-clock-out',
     userId: 'tomasz',
     state: 'offline',
-    prepare: pressInOrder('Clock out', 'Yes, clock out'),
+    prepare: createPressSteps('Clock out', 'Yes, clock out'),
   },
   {
     ...today,
     name: 'shifts-storage-failure',
-    prepare: (page) => failStorageWrites(page).then(() => pressInOrder('Clock in')(page)),
+    prepare: (page) => failStorageWrites(page).then(() => createPressSteps('Clock in')(page)),
   },
   { ...today, name: 'shifts-refused-tap', prepare: (page, { now }) => storeRefusedTap(page, now) },
   { ...today, name: 'shifts-upcoming', path: '/chef/shifts?period=upcoming' },
@@ -115,25 +110,30 @@ export const scenarios: Scenario[] = [
   { name: 'shifts-client-on-site', userId: 'priya', path: '/client/booking/on-shift' },
   { name: 'shifts-client-off-site', userId: 'priya', path: '/client/booking/off-site' },
   { ...timesheets, name: 'timesheets-empty', userId: 'owen' },
-  { ...timesheets, name: 'timesheets-disputed', prepare: pressInOrder('Disputed') },
-  { ...timesheets, name: 'timesheets-approved', prepare: pressInOrder('Approved') },
-  { ...timesheets, name: 'timesheets-dispute-sheet', prepare: pressInOrder(/^Dispute /) },
+  { ...timesheets, name: 'timesheets-disputed', prepare: createPressSteps('Disputed') },
+  { ...timesheets, name: 'timesheets-approved', prepare: createPressSteps('Approved') },
+  { ...timesheets, name: 'timesheets-dispute-sheet', prepare: createPressSteps(/^Dispute /) },
   {
     ...timesheets,
     name: 'timesheets-rating-sheet',
     path: '/client/timesheet/unrated-tomasz',
-    prepare: pressInOrder('Rate this shift', 'Performance, 4 stars', 'Send rating'),
+    prepare: createPressSteps('Rate this shift', 'Performance, 4 stars', 'Send rating'),
   },
   { ...timesheet, name: 'timesheet-rated', path: '/client/timesheet/rated-amara' },
-  { ...disputes, name: 'disputes-overdue', prepare: pressInOrder(/^Overdue/) },
-  { ...disputes, name: 'disputes-approved', prepare: pressInOrder('Approved') },
+  { ...disputes, name: 'disputes-overdue', prepare: createPressSteps(/^Overdue/) },
+  { ...disputes, name: 'disputes-approved', prepare: createPressSteps('Approved') },
   {
     ...dispute,
     name: 'dispute-forgotten-clock-out',
     path: '/staff/dispute/forgot-clock-out-tomasz',
-    prepare: pressInOrder('Approve these times'),
+    prepare: createPressSteps('Approve these times'),
   },
-  { ...dispute, name: 'dispute-cancel-sheet', height: undefined, prepare: pressInOrder('Cancel the shift') },
+  {
+    ...dispute,
+    name: 'dispute-cancel-sheet',
+    height: undefined,
+    prepare: createPressSteps('Cancel the shift'),
+  },
   { ...dispute, name: 'dispute-overdue', path: '/staff/dispute/overdue-maximilian', height: 1400 },
   { ...dispute, name: 'dispute-resolved', path: '/staff/dispute/corrected-amara', height: 1400 },
 ];
