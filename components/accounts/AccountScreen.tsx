@@ -104,7 +104,7 @@ export function AccountScreen() {
           />
           <SettingsRow />
         </MenuGroup>
-        {venues.data ? <VenueList venues={venues.data} /> : <PendingState {...venues} />}
+        {venues.data ? <VenueList venues={venues.data} /> : <PendingState {...venues} skeleton="rows" />}
       </ScrollContent>
     </Screen>
   );

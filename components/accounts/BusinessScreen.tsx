@@ -59,5 +59,9 @@ function BusinessForm({ client: { id, ownerUserId, ...business } }: { client: Cl
 
 export function BusinessScreen() {
   const client = useClient();
-  return client.data ? <BusinessForm client={client.data} /> : <DocumentState title={TITLE} live={client} />;
+  return client.data ? (
+    <BusinessForm client={client.data} />
+  ) : (
+    <DocumentState title={TITLE} live={client} skeleton="form" />
+  );
 }

@@ -8,7 +8,7 @@ export function EditVenueScreen() {
   const { venueId } = useLocalSearchParams<{ venueId: string }>();
   const venues = useVenues();
   const venue = venues.data && (venues.data.find(({ id }) => id === venueId) ?? null);
-  if (!venue) return <DocumentState title="Edit venue" live={{ ...venues, data: venue }} />;
+  if (!venue) return <DocumentState title="Edit venue" live={{ ...venues, data: venue }} skeleton="form" />;
   const { id, name, type, address, town, postcode, lat, lng } = venue;
   return (
     <VenueEditor

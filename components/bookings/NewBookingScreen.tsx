@@ -42,8 +42,9 @@ export function NewBookingScreen() {
   const now = useNow();
   const [bookingId] = useState(randomUUID);
 
-  if (!venues.data) return <DocumentState title="New booking" live={venues} />;
-  if (sourceId !== null && !source.data) return <DocumentState title="New booking" live={source} />;
+  if (!venues.data) return <DocumentState title="New booking" live={venues} skeleton="form" />;
+  if (sourceId !== null && !source.data)
+    return <DocumentState title="New booking" live={source} skeleton="form" />;
   const [firstVenue] = venues.data;
   if (!firstVenue) return <NoVenueScreen />;
 

@@ -81,7 +81,7 @@ function DeletionDetail({ user, onDelete }: { user: User; onDelete: () => void }
         {outstanding.data ? (
           <OutstandingCard items={outstanding.data} accountRole={user.role} />
         ) : (
-          <PendingState {...outstanding} />
+          <PendingState {...outstanding} skeleton="section" />
         )}
         <DeletionEffectsCard accountRole={user.role} />
       </ScrollContent>

@@ -41,7 +41,7 @@ function ClockLogRow({ entry, now }: { entry: ClockLogEntry; now: number }) {
 export function ClockLogCard({ shift }: { shift: Shift }) {
   const { data: entries, isLoading, isError, isPaused, refetch } = useClockLog(shift);
   const now = useNow();
-  if (isLoading) return <Skeleton cardCount={1} />;
+  if (isLoading) return <Skeleton shape="section" />;
   return (
     <Card label="Taps from the chef’s phone">
       {entries?.map((entry) => (

@@ -126,6 +126,6 @@ export function NewModuleScreen() {
 export function EditModuleScreen() {
   const { moduleId } = useLocalSearchParams<{ moduleId: string }>();
   const stored = useLiveDocument('modules', moduleId);
-  if (!stored.data) return <DocumentState title="Edit module" live={stored} />;
+  if (!stored.data) return <DocumentState title="Edit module" live={stored} skeleton="form" />;
   return <ModuleEditor moduleId={moduleId} stored={stored.data} />;
 }

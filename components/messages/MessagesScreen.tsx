@@ -37,6 +37,7 @@ export function MessagesScreen() {
             )}
           </>
         }
+        skeleton="rows"
         emptyState={
           <EmptyState icon={MessageCircle} title="No messages" description={description}>
             <Button label={action} variant="secondary" onPress={() => router.navigate(getStartPath(user))} />

@@ -19,6 +19,7 @@ export function SupportInboxScreen() {
     <Screen header={<TabHeader title="Support" />}>
       <LiveList
         list={inbox}
+        skeleton="rows"
         emptyState={
           <EmptyState
             icon={LifeBuoy}

@@ -81,7 +81,11 @@ function Conversation({ thread, shiftId }: { thread: Thread; shiftId: string | n
           <MessageList ref={listRef} thread={thread} messages={messages} />
         ) : (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow justify-center p-4">
-            {messages.data ? <EmptyThread thread={thread} /> : <PendingState {...messages} />}
+            {messages.data ? (
+              <EmptyThread thread={thread} />
+            ) : (
+              <PendingState {...messages} skeleton="thread" />
+            )}
           </ScrollView>
         )}
         <View className="border-t border-border bg-surface px-4 pt-3" style={{ paddingBottom }}>
@@ -112,7 +116,7 @@ function Conversation({ thread, shiftId }: { thread: Thread; shiftId: string | n
 export function ThreadScreen() {
   const { threadId, shiftId } = useLocalSearchParams<{ threadId: string; shiftId?: string }>();
   const thread = useLiveDocument('threads', threadId);
-  if (!thread.data) return <DocumentState title="Messages" live={thread} />;
+  if (!thread.data) return <DocumentState title="Messages" live={thread} skeleton="thread" />;
   return (
     <Conversation key={threadId} thread={thread.data} shiftId={idField.safeParse(shiftId).data ?? null} />
   );

@@ -46,6 +46,7 @@ export function NotificationsScreen() {
       <LiveList
         list={notifications}
         header={<PushPermissionNotice />}
+        skeleton="rows"
         emptyState={
           <EmptyState
             icon={Bell}

@@ -70,7 +70,11 @@ export function ProfileScreen() {
         {profile.data ? (
           <ProfileContent profile={profile.data} />
         ) : (
-          <PendingState isError={profile.isError || profile.data === null} retry={profile.retry} />
+          <PendingState
+            isError={profile.isError || profile.data === null}
+            retry={profile.retry}
+            skeleton="profile"
+          />
         )}
       </ScrollContent>
     </Screen>

@@ -30,7 +30,7 @@ export function PublicProfile({
 }) {
   const live = useLiveDocument('publicChefProfiles', chefId);
   const chef = live.data;
-  if (!chef) return <DocumentState title={title} live={live} />;
+  if (!chef) return <DocumentState title={title} live={live} skeleton="profile" />;
   const { recentReviews, completedModules, hasFoodHygieneCertificate } = chef;
   return (
     <Screen header={<ScreenHeader title={title} />}>

@@ -8,6 +8,7 @@ import { PendingState } from './PendingState';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 import { ScrollContent } from './ScrollContent';
+import type { SkeletonShape } from './SkeletonShapes';
 
 export function NotFoundState() {
   return (
@@ -22,11 +23,19 @@ export function NotFoundState() {
   );
 }
 
+interface DocumentStateProps {
+  title: string;
+  live: LiveData<unknown>;
+  skeleton?: SkeletonShape;
+}
+
 /** The whole screen for a detail route whose document is loading, failed or missing. */
-export function DocumentState({ title, live }: { title: string; live: LiveData<unknown> }) {
+export function DocumentState({ title, live, skeleton = 'detail' }: DocumentStateProps) {
   return (
     <Screen header={<ScreenHeader title={title} />}>
-      <ScrollContent>{live.data === null ? <NotFoundState /> : <PendingState {...live} />}</ScrollContent>
+      <ScrollContent>
+        {live.data === null ? <NotFoundState /> : <PendingState {...live} skeleton={skeleton} />}
+      </ScrollContent>
     </Screen>
   );
 }

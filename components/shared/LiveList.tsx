@@ -10,6 +10,7 @@ import { useColors } from '../../lib/theme';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { PendingState } from './PendingState';
+import type { SkeletonShape } from './SkeletonShapes';
 
 const TOP_THRESHOLD = 40;
 
@@ -20,6 +21,7 @@ interface LiveListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' |
   emptyState: ReactElement;
   /** Scrolls with the list, in every state. */
   header?: ReactNode;
+  skeleton?: SkeletonShape;
 }
 
 export function StaleDataNotice({ retry }: { retry: () => void }) {
@@ -41,6 +43,7 @@ export function LiveList<Item extends { id: string }>({
   renderItem,
   emptyState,
   header,
+  skeleton,
   getItemType,
   onScroll,
 }: LiveListProps<Item>) {
@@ -73,7 +76,11 @@ export function LiveList<Item extends { id: string }>({
           <View />
         </View>
       }
-      ListEmptyComponent={<View className="px-4">{list.data ? emptyState : <PendingState {...list} />}</View>}
+      ListEmptyComponent={
+        <View className="px-4">
+          {list.data ? emptyState : <PendingState {...list} skeleton={skeleton} />}
+        </View>
+      }
       ListFooterComponent={
         list.hasMore && isOnline ? (
           <ActivityIndicator aria-label="Loading more" color={colors.brandText} />

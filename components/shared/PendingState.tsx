@@ -5,9 +5,16 @@ import { useIsOnline } from '../../hooks/use-connectivity';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
+import type { SkeletonShape } from './SkeletonShapes';
+
+interface PendingStateProps {
+  isError: boolean;
+  retry: () => void;
+  skeleton?: SkeletonShape;
+}
 
 /** What a screen shows while it has no data: offline, an error with Retry, or a skeleton. */
-export function PendingState({ isError, retry }: { isError: boolean; retry: () => void }) {
+export function PendingState({ isError, retry, skeleton }: PendingStateProps) {
   if (!useIsOnline()) {
     return (
       <EmptyState
@@ -18,7 +25,7 @@ export function PendingState({ isError, retry }: { isError: boolean; retry: () =
       />
     );
   }
-  if (!isError) return <Skeleton />;
+  if (!isError) return <Skeleton shape={skeleton} />;
   return (
     <EmptyState
       icon={CloudAlert}

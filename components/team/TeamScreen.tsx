@@ -76,6 +76,7 @@ export function TeamScreen() {
     >
       <LiveList
         list={recruiters}
+        skeleton="rows"
         emptyState={
           <EmptyState icon={Users} title="No recruiters" description="Add one by their work email." />
         }

@@ -64,7 +64,7 @@ export function ChefReviewScreen() {
   const live = useLiveDocument('chefProfiles', chefId);
   const now = useNow();
   const profile = live.data;
-  if (!profile) return <DocumentState title={TITLE} live={live} />;
+  if (!profile) return <DocumentState title={TITLE} live={live} skeleton="profile" />;
   return (
     <Screen
       header={

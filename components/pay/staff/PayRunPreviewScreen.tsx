@@ -125,7 +125,7 @@ export function PayRunPreviewScreen() {
             <WaitingShifts {...preview} />
           </>
         ) : (
-          <PendingState isError={isError && !isFetching} retry={() => void refetch()} />
+          <PendingState isError={isError && !isFetching} retry={() => void refetch()} skeleton="detail" />
         )}
       </ScrollContent>
       {isConfirming && preview && (

@@ -57,6 +57,7 @@ function PayRunSummary({ payRun, header }: { payRun: PayRun; header: ReactElemen
     <Screen header={header} footer={payRun.status !== 'paid' && <PayrollActions payRun={payRun} />}>
       <LiveList
         list={statements}
+        skeleton="rows"
         header={
           <>
             <PayrollNotice {...payRun} />

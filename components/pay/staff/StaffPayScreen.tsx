@@ -97,6 +97,7 @@ export function StaffPayScreen() {
     <Screen header={<TabHeader title="Pay" />}>
       <LiveList
         list={payRuns}
+        skeleton="rows"
         header={
           <>
             {payRuns.data && <NextRunHero payRuns={payRuns.data} />}
