@@ -4,10 +4,15 @@ import { MINUTE_MS } from './durations';
 import { formatTimeRange } from './format-dates';
 import { MAX_SHIFT_HOURS } from './limits';
 import { getLondonTime } from './london-time';
-import type { ClockKind } from './models/clock-event';
+import type { ClockKind, ClockTap } from './models/clock-event';
 import type { Shift, ShiftFlag } from './models/shift';
 
 export const CLOCK_KIND_LABELS: Record<ClockKind, string> = { clock_in: 'Clock-in', clock_out: 'Clock-out' };
+
+/** Returns `Clock-in at 16:58`. */
+export function formatClockTap({ kind, occurredAt }: ClockTap): string {
+  return `${CLOCK_KIND_LABELS[kind]} at ${getLondonTime(occurredAt)}`;
+}
 
 /** Returns `3 h 12 min` or `12 min`, rounded down and never negative. */
 export function formatDuration(durationMs: number): string {
@@ -43,7 +48,7 @@ function describeFlag(flag: ShiftFlag, shift: Shift): string[] {
       );
     case 'location_unavailable':
       return taps.flatMap(({ action, distanceM }) =>
-        distanceM === null ? `${action} without a location` : [],
+        distanceM === null ? `${action} without a reliable location` : [],
       );
     case 'late_sync':
       return ['Sent more than 15 minutes after the tap'];

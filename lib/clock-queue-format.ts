@@ -1,6 +1,6 @@
 /**
  * The stored form of the clock queue. Queued events are wages, so every later release must read
- * version 1: add a new version beside this schema and convert to it, and never edit this one.
+ * version 1. It can gain optional fields; any other change needs a new version beside it, and a conversion.
  */
 import * as z from 'zod';
 
@@ -9,7 +9,7 @@ const eventSchema = z.object({
   shiftId: z.string(),
   kind: z.enum(['clock_in', 'clock_out']),
   occurredAt: z.number(),
-  position: z.object({ lat: z.number(), lng: z.number() }).nullable(),
+  position: z.object({ lat: z.number(), lng: z.number(), accuracyM: z.number().optional() }).nullable(),
 });
 
 const version1Schema = z.object({

@@ -1,4 +1,5 @@
 import type { ClockRequest } from '../domain/callables/shifts';
+import { MINUTE_MS } from '../domain/durations';
 import { calculateBackoffMs } from './backoff';
 import {
   getClockQueueKey,
@@ -10,6 +11,8 @@ import type { LocationGateway } from './gateways/types';
 import { requestPosition } from './request-position';
 
 const MAX_ACCEPTED_EVENT_COUNT = 10;
+/** A later position, as after the app was suspended, does not show where the tap was made. */
+const MAX_POSITION_DELAY_MS = 2 * MINUTE_MS;
 
 export type ShiftTap = Omit<QueuedClockEvent, 'position'>;
 
@@ -60,7 +63,7 @@ export class ClockQueue {
       if ([...contents.pending, ...contents.accepted].some(isSameTap)) return contents;
       return { ...contents, pending: [...contents.pending, { ...tap, position: null }] };
     });
-    if (pending.some(({ id }) => id === tap.id)) void this.attachPosition(tap.id);
+    if (pending.some(({ id }) => id === tap.id)) void this.attachPosition(tap);
   }
 
   /** Loads the queue and sends what it can. It never rejects: a failure schedules another flush. */
@@ -91,10 +94,12 @@ export class ClockQueue {
     clearTimeout(this.retryTimer);
   }
 
-  private async attachPosition(eventId: string): Promise<void> {
+  private async attachPosition({ id: eventId, occurredAt }: ShiftTap): Promise<void> {
+    const { location, getCurrentTime } = this.options;
     this.idsAwaitingPosition.add(eventId);
-    const result = await requestPosition(this.options.location);
-    const position = result.status === 'found' ? result.position : null;
+    const result = await requestPosition(location);
+    const isUsable = result.status === 'found' && getCurrentTime() - occurredAt <= MAX_POSITION_DELAY_MS;
+    const position = isUsable ? { ...result.position, accuracyM: result.accuracyM } : null;
     // `onStorageError` reports a failed write, and the event is then sent without a position.
     await Promise.allSettled([
       this.updateContents((contents) => ({

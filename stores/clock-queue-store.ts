@@ -1,7 +1,9 @@
 import { create } from 'zustand';
 
+import { formatClockTap } from '../domain/format-shift';
 import type { ClockQueue, ShiftTap } from '../lib/clock-queue';
 import { EMPTY_CLOCK_QUEUE, type ClockQueueContents } from '../lib/clock-queue-format';
+import { showToast } from './toast-store';
 
 interface ClockQueueState {
   /** The signed-in user's queue. */
@@ -30,6 +32,7 @@ export async function saveClockTap(tap: ShiftTap): Promise<void> {
   try {
     await getClockQueue().enqueue(tap);
     useClockQueueStore.setState({ hasStorageError: false, failedTap: null });
+    showToast(`${formatClockTap(tap)} saved`);
   } catch {
     useClockQueueStore.setState({ hasStorageError: true, failedTap: tap });
   }

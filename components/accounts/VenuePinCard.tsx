@@ -25,6 +25,7 @@ const MAX_EXPECTED_OFFSET_KM = { unit: 1, district: 15, area: 80 };
 const LOCATION_ERRORS = {
   found: null,
   denied: 'Location is off for Hotpass. Allow it in your phone’s settings.',
+  inaccurate: 'That position is too rough. Turn on precise location for Hotpass, or try near a window.',
   unavailable: 'We couldn’t find your position. Try again near a door or window.',
 };
 

@@ -26,7 +26,7 @@ const OUTCOME_LABELS: Record<ClockOutcome, string> = {
 
 function ClockLogRow({ entry, now }: { entry: ClockLogEntry; now: number }) {
   const { kind, occurredAt, receivedAt, distanceM, outcome } = entry;
-  const location = distanceM === null ? 'no location' : formatClockDistance(distanceM);
+  const location = distanceM === null ? 'no reliable location' : formatClockDistance(distanceM);
   return (
     <DetailRow
       icon={kind === 'clock_in' ? LogIn : LogOut}

@@ -1,9 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { View } from 'react-native';
 
-import { CLOCK_KIND_LABELS } from '../../domain/format-shift';
-import { getLondonTime } from '../../domain/london-time';
-import type { ClockTap } from '../../domain/models/clock-event';
+import { formatClockTap } from '../../domain/format-shift';
 import { useAnnouncement } from '../../hooks/use-announcement';
 import { useClockQueueContents, useDismissClockRefusal } from '../../hooks/use-clock-queue';
 import { useReportProblem } from '../../hooks/use-chef-shifts';
@@ -11,13 +9,9 @@ import { retryClockStorage, useClockQueueStore } from '../../stores/clock-queue-
 import { Button } from '../shared/Button';
 import { Notice } from '../shared/Notice';
 
-function formatTap({ kind, occurredAt }: ClockTap): string {
-  return `${CLOCK_KIND_LABELS[kind]} at ${getLondonTime(occurredAt)}`;
-}
-
 function StorageErrorNotice() {
   const failedTap = useClockQueueStore((state) => state.failedTap);
-  const title = failedTap ? `${formatTap(failedTap)} isn’t saved` : 'Your phone’s storage isn’t working';
+  const title = failedTap ? `${formatClockTap(failedTap)} isn’t saved` : 'Your phone’s storage isn’t working';
   useAnnouncement(title);
   return (
     <Notice
@@ -50,7 +44,7 @@ export function ClockQueueNotices() {
           key={event.id}
           tone="danger"
           icon={CircleAlert}
-          title={`${formatTap(event)} wasn’t accepted`}
+          title={`${formatClockTap(event)} wasn’t accepted`}
           description={event.message}
         >
           <View className="flex-row gap-2">

@@ -6,9 +6,11 @@ import { SwitchRow } from '../../components/shared/SwitchRow';
 import type { LocationResult } from '../../lib/gateways/types';
 import { DEFAULT_POSITION, type StandInGateways } from '../stand-ins/stand-in-gateways';
 
+const DISTANT_POSITION = { ...DEFAULT_POSITION, lat: DEFAULT_POSITION.lat + 0.018 };
 const LOCATIONS = {
-  'The Copper Larder': { status: 'found', position: DEFAULT_POSITION },
-  '2 km north': { status: 'found', position: { ...DEFAULT_POSITION, lat: DEFAULT_POSITION.lat + 0.018 } },
+  'The Copper Larder': { status: 'found', position: DEFAULT_POSITION, accuracyM: 10 },
+  '2 km north': { status: 'found', position: DISTANT_POSITION, accuracyM: 10 },
+  Approximate: { status: 'found', position: DISTANT_POSITION, accuracyM: 3000 },
   Denied: { status: 'denied' },
 } satisfies Record<string, LocationResult>;
 

@@ -16,7 +16,8 @@ import { StandInMap } from './StandInMap';
 export const DEFAULT_POSITION = { lat: 51.511, lng: -0.119 };
 
 class StandInLocation {
-  result: LocationResult = { status: 'found', position: DEFAULT_POSITION };
+  result: LocationResult = { status: 'found', position: DEFAULT_POSITION, accuracyM: 10 };
+  requestAccess = () => Promise.resolve(this.result.status !== 'denied');
   getPosition = () => Promise.resolve(this.result);
   setResult(result: LocationResult): void {
     this.result = result;

@@ -17,7 +17,7 @@ const recordClockEventSchema = shiftIdSchema.extend({
   kind: z.enum(CLOCK_KINDS),
   occurredAt: instantField,
   sentAt: instantField,
-  position: positionField.nullable(),
+  position: positionField.extend({ accuracyM: z.number().min(0).optional() }).nullable(),
 });
 
 export type ClockRequest = z.output<typeof recordClockEventSchema>;

@@ -9,6 +9,11 @@ export interface ClockTap {
   occurredAt: number;
 }
 
+export interface ClockPosition extends Position {
+  /** The device's radius of uncertainty. Earlier releases do not send it, and their positions count as exact. */
+  accuracyM?: number;
+}
+
 export type ClockRefusal = 'clock_in_too_early' | 'clock_in_too_late' | 'not_clocked_in';
 
 /**
@@ -25,8 +30,8 @@ export interface ClockEvent extends ClockTap {
   /** The device's time when it sent the request. */
   sentAt: number;
   receivedAt: number;
-  position: Position | null;
-  /** From `roundClockDistanceM`. */
+  position: ClockPosition | null;
+  /** From `getClockDistanceM`. */
   distanceM: number | null;
   outcome: ClockOutcome;
 }

@@ -1,14 +1,26 @@
-import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import {
+  Accuracy,
+  enableNetworkProviderAsync,
+  getCurrentPositionAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
 
 import type { LocationGateway } from './types';
 
 export const expoLocationGateway: LocationGateway = {
-  async getPosition() {
+  async requestAccess() {
     const { granted } = await requestForegroundPermissionsAsync();
-    if (!granted) return { status: 'denied' };
+    // Android's dialog for turning location on. Otherwise `getCurrentPositionAsync` would show it.
+    if (granted) await enableNetworkProviderAsync();
+    return granted;
+  },
+
+  async getPosition() {
     // The default accuracy is about 100 m, which is half of a geofence.
     const { coords, mocked } = await getCurrentPositionAsync({ accuracy: Accuracy.High });
-    if (mocked) return { status: 'unavailable' };
-    return { status: 'found', position: { lat: coords.latitude, lng: coords.longitude } };
+    const { latitude: lat, longitude: lng, accuracy: accuracyM } = coords;
+    // iOS reports invalid coordinates with a negative accuracy.
+    if (mocked || accuracyM === null || accuracyM < 0) return { status: 'unavailable' };
+    return { status: 'found', position: { lat, lng }, accuracyM };
   },
 };

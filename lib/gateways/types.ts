@@ -19,10 +19,14 @@ export interface ConnectivityGateway {
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
 }
 
-export type LocationResult = { status: 'found'; position: Position } | { status: 'denied' | 'unavailable' };
+/** `accuracyM` is the radius of uncertainty. It is kilometres when the user allows only approximate location. */
+export type LocationResult =
+  { status: 'found'; position: Position; accuracyM: number } | { status: 'denied' | 'unavailable' };
 
+/** A prompt can be left open and a position can stay pending indoors, so callers use `requestPosition`. */
 export interface LocationGateway {
-  /** Asks for permission if needed. It can stay pending indoors, so callers use `requestPosition`. */
+  /** Shows the system's prompts if needed. Resolves with false when permission is denied. */
+  requestAccess(): Promise<boolean>;
   getPosition(): Promise<LocationResult>;
 }
 

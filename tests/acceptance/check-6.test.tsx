@@ -11,7 +11,11 @@ test('check 6: a clock-in 2 km from the venue is recorded and flagged for the cl
   const { chef, client, booking, shift } = await createShiftStartingIn(server, 10);
   await server.saveDocument('applications', buildApplication(booking, chef, { status: 'hired' }));
   const { location } = await renderApp({ user: chef, path: '/chef/shifts' });
-  location.setResult({ status: 'found', position: { lat: shift.lat + 0.018, lng: shift.lng } });
+  location.setResult({
+    status: 'found',
+    position: { lat: shift.lat + 0.018, lng: shift.lng },
+    accuracyM: 10,
+  });
 
   await press('Clock in');
 

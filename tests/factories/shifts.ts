@@ -66,3 +66,14 @@ export function sendTap(server, shift, kind, time, { receivedAt = Date.parse(tim
     },
   );
 }
+
+/** The taps default to the booked times of `createHiredShift`: 2027-01-12, 09:00–17:30. */
+export function createClockSteps(server) {
+  return {
+    getShift: ({ id }) => server.getDocument('shifts', id),
+    clockIn: (shift, time = '2027-01-12T09:00Z', options) =>
+      sendTap(server, shift, 'clock_in', time, options),
+    clockOut: (shift, time = '2027-01-12T17:30Z', options) =>
+      sendTap(server, shift, 'clock_out', time, options),
+  };
+}

@@ -12,7 +12,8 @@ export class ClockQueueDevice {
   isStorageFull = false;
   /** What happens to each following request: `request_lost`, `response_lost` or `refused`. */
   requestFaults = [];
-  getPosition = async () => ({ status: 'found', position: VENUE_POSITION });
+  requestAccess = async () => true;
+  getPosition = async () => ({ status: 'found', position: VENUE_POSITION, accuracyM: 10 });
   /** Milliseconds that each storage operation and each leg of a request takes. */
   latencyMs = 0;
 
@@ -52,7 +53,7 @@ export class ClockQueueDevice {
         getItem: (key) => runStorageOperation(() => this.storedItems.get(key) ?? null),
         setItem: (key, value) => runStorageOperation(() => this.writeItem(key, value)),
       },
-      location: { getPosition: () => this.getPosition() },
+      location: { requestAccess: () => this.requestAccess(), getPosition: () => this.getPosition() },
       getCurrentTime: () => Date.now(),
       isOnline: () => this.isOnline,
       sendEvent: (request) => this.sendEvent(request),

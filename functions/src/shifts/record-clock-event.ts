@@ -1,7 +1,7 @@
 import type { ClockRequest } from '../../../domain/callables/shifts';
-import { calculateClockDistanceM, listClockFlags, roundClockDistanceM } from '../../../domain/clock-flags';
+import { getClockDistanceM, listClockFlags } from '../../../domain/clock-flags';
 import { applyClockTap, getClockRefusal } from '../../../domain/clocking';
-import { CLOCK_KIND_LABELS, describeShiftFlags } from '../../../domain/format-shift';
+import { describeShiftFlags, formatClockTap } from '../../../domain/format-shift';
 import { getLondonTime } from '../../../domain/london-time';
 import type { ClockEvent, ClockRefusal } from '../../../domain/models/clock-event';
 import type { Shift } from '../../../domain/models/shift';
@@ -57,7 +57,7 @@ export function recordClockEvent(
       id: eventReference.id,
       chefId: caller.id,
       receivedAt: now,
-      distanceM: request.position && roundClockDistanceM(calculateClockDistanceM(shift, request.position)),
+      distanceM: getClockDistanceM(shift, request.position),
       outcome,
     };
     const clockedShift = addClockEvidence(shift, tappedShift, event);
@@ -71,7 +71,7 @@ export function recordClockEvent(
         event: event.kind,
         type: 'dispute',
         title: 'A clock time needs checking',
-        body: `${CLOCK_KIND_LABELS[event.kind]} at ${getLondonTime(event.occurredAt)}.`,
+        body: `${formatClockTap(event)}.`,
       });
     }
     if (clockedShift !== shift) shiftTransaction.update(clockedShift);
