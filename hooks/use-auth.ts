@@ -1,32 +1,47 @@
+import { randomUUID } from 'expo-crypto';
 import { signInWithCustomToken, signOut } from 'firebase/auth';
-import type * as z from 'zod';
+import { useState } from 'react';
 
 import { discardUnfinishedAccountContract } from '../domain/callables/accounts';
-import { requestCodeContract, verifyCodeContract } from '../domain/callables/auth';
+import { requestCodeContract, verifyCodeContract, type VerifyCodeRequest } from '../domain/callables/auth';
 import { SECOND_MS } from '../domain/durations';
 import { invokeCallable } from '../lib/callable-client';
 import { useGateways } from '../lib/gateways/context';
 import { deletePushToken } from '../lib/push-token';
+import { waitWithTimeout } from '../lib/timeout';
+import { useSessionStore } from '../stores/session-store';
 import { useAction, useCallable } from './use-callable';
 import { useIsOnline } from './use-connectivity';
 import { useUser } from './use-session';
 
+const SIGN_IN_TIMEOUT_MS = 15 * SECOND_MS;
 const TOKEN_REMOVAL_TIMEOUT_MS = 3 * SECOND_MS;
 
 export function useRequestCode() {
   return useCallable(requestCodeContract, { errorDisplay: 'inline' });
 }
 
-/** On success the session loads and the route guards leave the sign-in screens. */
+function waitForSession(): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = useSessionStore.subscribe(({ user }) => {
+      if (!user) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
+/** One timeout covers the code check, the sign-in and the session's load. The route guards then leave the screen. */
 export function useSignIn() {
   const { auth, functions } = useGateways();
-  return useAction(
-    async (request: z.input<typeof verifyCodeContract.schema>) => {
-      const { token } = await invokeCallable(functions, verifyCodeContract, request);
-      await signInWithCustomToken(auth, token);
-    },
-    { errorDisplay: 'inline' },
-  );
+  const [requestId] = useState(() => randomUUID());
+  async function signIn(request: VerifyCodeRequest) {
+    const { token } = await invokeCallable(functions, verifyCodeContract, { ...request, requestId });
+    await Promise.all([signInWithCustomToken(auth, token), waitForSession()]);
+  }
+  return useAction((request: VerifyCodeRequest) => waitWithTimeout(signIn(request), SIGN_IN_TIMEOUT_MS), {
+    errorDisplay: 'inline',
+  });
 }
 
 /** An account without completed setup has no push token, so this signs out without `useSignOut`. */
@@ -41,13 +56,6 @@ export function useDiscardUnfinishedAccount() {
   );
 }
 
-function waitWithTimeout(promise: Promise<unknown>, timeoutMs: number): Promise<void> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(resolve, timeoutMs);
-    void promise.then(() => resolve(clearTimeout(timer)));
-  });
-}
-
 /**
  * Stops this device's pushes and signs out, which clears the user's cache. Signing out must work
  * without a connection, so the token is both deleted and invalidated, and neither step can block it.
@@ -58,7 +66,7 @@ export function useSignOut() {
   const isOnline = useIsOnline();
   return useAction<void, void>(async () => {
     const removals = [gateways.push.unregister(), ...(isOnline ? [deletePushToken(gateways, userId)] : [])];
-    await waitWithTimeout(Promise.allSettled(removals), TOKEN_REMOVAL_TIMEOUT_MS);
+    await waitWithTimeout(Promise.allSettled(removals), TOKEN_REMOVAL_TIMEOUT_MS).catch(() => undefined);
     await signOut(gateways.auth);
   });
 }

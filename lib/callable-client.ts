@@ -5,6 +5,7 @@ import type * as z from 'zod';
 import type { CallableContract } from '../domain/callables/contract';
 import { SECOND_MS } from '../domain/durations';
 import { REFUSAL_MESSAGES, type RefusalReason } from '../domain/refusals';
+import { TimeoutError } from './timeout';
 
 const DEFAULT_TIMEOUT_SECONDS = 15;
 
@@ -25,14 +26,18 @@ export function getRefusalReason(error: unknown): RefusalReason | null {
   return (error.details as { reason?: RefusalReason } | undefined)?.reason ?? null;
 }
 
+function isTimeout(error: unknown): boolean {
+  return error instanceof FunctionsError
+    ? error.code === 'functions/deadline-exceeded'
+    : error instanceof TimeoutError;
+}
+
 /** Returns the user text for any failed request. */
 export function getErrorMessage(error: unknown): string {
   const reason = getRefusalReason(error);
   if (reason && reason in REFUSAL_MESSAGES) return REFUSAL_MESSAGES[reason];
   // A network failure arrives as `functions/internal`, so connectivity is what identifies it.
   if (!onlineManager.isOnline()) return 'You’re offline. Reconnect and try again.';
-  if (error instanceof FunctionsError && error.code === 'functions/deadline-exceeded') {
-    return 'That took too long. Check your signal and try again.';
-  }
+  if (isTimeout(error)) return 'That took too long. Check your signal and try again.';
   return 'Something went wrong. Please try again.';
 }

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { TextInput, View } from 'react-native';
 
-import { CODE_LENGTH } from '../../domain/callables/auth';
+import { CODE_LENGTH, readCodeInput } from '../../domain/callables/auth';
 import { AppText } from '../shared/AppText';
 
 interface CodeInputProps {
@@ -34,7 +34,7 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps) {
       <TextInput
         aria-label="Six-digit code"
         value={code}
-        onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+        onChangeText={(text) => onChange(readCodeInput(text, code))}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

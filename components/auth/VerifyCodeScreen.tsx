@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -11,6 +11,7 @@ import {
 import { SECOND_MS } from '../../domain/durations';
 import { useRequestCode, useSignIn } from '../../hooks/use-auth';
 import { useNow } from '../../hooks/use-now';
+import { getRefusalReason } from '../../lib/callable-client';
 import { showToast } from '../../stores/toast-store';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
@@ -44,11 +45,12 @@ function ResendButton({ email, onSent }: { email: string; onSent: () => void }) 
   );
 }
 
-export function VerifyCodeScreen() {
-  const { email, role } = useLocalSearchParams<{ email: string; role: SignUpRole }>();
+function CodeForm({ email, role }: { email: string; role: SignUpRole }) {
   const [code, setCode] = useState('');
   const signIn = useSignIn();
   const isBusy = signIn.isPending || signIn.isSuccess;
+  // Only a request that failed is worth repeating: a refused code would use up another attempt.
+  const isRefused = getRefusalReason(signIn.error) !== null;
 
   function changeCode(nextCode: string) {
     if (isBusy || nextCode === code) return;
@@ -59,18 +61,18 @@ export function VerifyCodeScreen() {
 
   return (
     <AuthLayout
-      headline="Check your email"
+      headline={'Check your\nemail'}
       tagline={`We’ve sent a code to ${email}.\nIt works for ${CODE_LIFETIME_MINUTES} minutes.`}
     >
       <AppText variant="heading" role="heading">
         Enter your code
       </AppText>
-      <CodeInput code={code} hasError={signIn.isError} onChange={changeCode} />
+      <CodeInput code={code} hasError={isRefused} onChange={changeCode} />
       <FieldError message={signIn.errorMessage} />
       <Button
-        label={signIn.isError ? 'Try again' : 'Sign in'}
+        label={signIn.isError && !isRefused ? 'Try again' : 'Sign in'}
         offlineLabel="Can't sign in offline"
-        isDisabled={code.length < CODE_LENGTH}
+        isDisabled={code.length < CODE_LENGTH || isRefused}
         isLoading={isBusy}
         onPress={() => signIn.mutate({ email, role, code })}
       />
@@ -80,4 +82,9 @@ export function VerifyCodeScreen() {
       </View>
     </AuthLayout>
   );
+}
+
+export function VerifyCodeScreen() {
+  const { email, role } = useLocalSearchParams<{ email?: string; role?: SignUpRole }>();
+  return email && role ? <CodeForm email={email} role={role} /> : <Redirect href="/welcome" />;
 }

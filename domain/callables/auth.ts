@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { createParsedField, emailField } from '../fields';
+import { createParsedField, emailField, idField } from '../fields';
 import type { CallableContract } from './contract';
 
 export const CODE_LENGTH = 6;
@@ -13,15 +13,25 @@ function parseSignInCode(text: string): string | null {
   return /^\d+$/.test(digits) && digits.length === CODE_LENGTH ? digits : null;
 }
 
+/** Returns the code after an edit. The input has no visible caret, so digits that overflow it start a new code. */
+export function readCodeInput(inputText: string, previousCode: string): string {
+  const digits = inputText.replace(/\D/g, '');
+  const startIndex = digits.length > CODE_LENGTH && digits.startsWith(previousCode) ? previousCode.length : 0;
+  return digits.slice(startIndex, startIndex + CODE_LENGTH);
+}
+
 export const requestCodeSchema = z.object({ email: emailField });
 
 const verifyCodeSchema = z.object({
   email: emailField,
   code: createParsedField(parseSignInCode, 'Enter the six-digit code'),
   role: z.enum(['chef', 'client']),
+  /** Random, and the same for a retry. It lets the request that used the code be repeated. */
+  requestId: idField.optional(),
 });
 
-export type SignUpRole = z.output<typeof verifyCodeSchema>['role'];
+export type VerifyCodeRequest = z.output<typeof verifyCodeSchema>;
+export type SignUpRole = VerifyCodeRequest['role'];
 
 export const requestCodeContract: CallableContract<typeof requestCodeSchema, void> = {
   name: 'requestCode',

@@ -2,6 +2,8 @@
 export interface SignInCode {
   /** Null once the code has been used. */
   codeHash: string | null;
+  /** An HMAC of the code and the `requestId` that used it. Absent until then. */
+  requestHash?: string | null;
   expiresAt: number;
   /** Wrong entries against the current code. */
   attemptCount: number;

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createChef, createClientWithVenue } from '../factories/accounts';
+import { createChef, createClientWithVenue, createUser } from '../factories/accounts';
 import { createBooking } from '../factories/bookings';
 import { press, setOnline, setUpTestApp, typeText } from '../support/test-app';
 
@@ -14,6 +14,16 @@ async function requestCode(email) {
   await screen.findByText('Enter your code');
   const [mail] = await server.listDocuments('devMail');
   return mail.subject.slice(0, 6);
+}
+
+/** The next request reaches the server, but the app gets a network error. */
+function dropNextResponse() {
+  const sendRequest = globalThis.fetch;
+  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (...request) => {
+    fetchSpy.mockRestore();
+    await sendRequest(...request);
+    throw new TypeError('Network request failed');
+  });
 }
 
 test('a returning client reaches Bookings even after choosing chef', async () => {
@@ -32,6 +42,27 @@ test('a wrong code shows an inline error', async () => {
   await typeText('Six-digit code', code === '000000' ? '000001' : '000000');
 
   expect(await screen.findByText('That code isn’t right. Check the email and try again.')).toBeOnTheScreen();
+});
+
+test('a retry signs in when the first response was lost', async () => {
+  await renderApp();
+  const code = await requestCode('sam@example.com');
+  dropNextResponse();
+  await typeText('Six-digit code', code);
+
+  await press('Try again');
+
+  await waitFor(() => expect(screen).toHavePathname('/setup/chef'));
+});
+
+test('leaving setup removes the unfinished account and returns to Welcome', async () => {
+  await renderApp({ user: await createUser(server, { phone: null, hasCompletedSetup: false }) });
+  await press('Back');
+
+  await press('Remove and sign out');
+
+  await screen.findByText('Get started');
+  await waitFor(async () => expect((await server.auth.listUsers()).users).toEqual([]));
 });
 
 test('sign-in is disabled offline and says why', async () => {

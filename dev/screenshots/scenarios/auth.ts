@@ -1,4 +1,16 @@
-import type { Scenario } from '../scenario';
+import type { Page } from 'playwright-core';
+
+import { pressControl, type Scenario } from '../scenario';
+
+async function submitEmail(page: Page, email: string): Promise<void> {
+  await page.getByLabel('Email', { exact: true }).fill(email);
+  await pressControl(page, 'Email me a code');
+}
+
+async function stallCodeRequest(page: Page): Promise<void> {
+  await page.route('**/requestCode', () => undefined);
+  await submitEmail(page, 'sam@example.com');
+}
 
 const welcome: Scenario = { name: 'auth-welcome', path: '/welcome' };
 const verifyCode: Scenario = { name: 'auth-code', path: '/verify-code?email=sam@example.com&role=chef' };
@@ -6,21 +18,14 @@ const verifyCode: Scenario = { name: 'auth-code', path: '/verify-code?email=sam@
 export const scenarios: Scenario[] = [
   welcome,
   { ...welcome, name: 'auth-welcome-offline', state: 'offline' },
+  { ...welcome, name: 'auth-welcome-invalid', prepare: (page) => submitEmail(page, 'sam@example') },
+  { ...welcome, name: 'auth-welcome-sending', prepare: stallCodeRequest },
   {
     ...welcome,
-    name: 'auth-welcome-invalid',
+    name: 'auth-welcome-timeout',
     async prepare(page) {
-      await page.getByLabel('Email', { exact: true }).fill('sam@example');
-      await page.getByRole('button', { name: 'Email me a code' }).click();
-    },
-  },
-  {
-    ...welcome,
-    name: 'auth-welcome-sending',
-    async prepare(page) {
-      await page.route('**/requestCode', () => undefined);
-      await page.getByLabel('Email', { exact: true }).fill('sam@example.com');
-      await page.getByRole('button', { name: 'Email me a code' }).click();
+      await stallCodeRequest(page);
+      await page.getByText('That took too long').waitFor();
     },
   },
   verifyCode,
@@ -30,6 +35,15 @@ export const scenarios: Scenario[] = [
     async prepare(page) {
       await page.getByLabel('Six-digit code').fill('123456');
       await page.getByRole('alert').waitFor();
+    },
+  },
+  {
+    ...verifyCode,
+    name: 'auth-code-timeout',
+    async prepare(page) {
+      await page.route('**/verifyCode', () => undefined);
+      await page.getByLabel('Six-digit code').fill('123456');
+      await page.getByText('That took too long').waitFor();
     },
   },
   { name: 'not-found', userId: 'amara', path: '/no-such-screen' },

@@ -1,6 +1,6 @@
 import { timingSafeEqual } from 'node:crypto';
 
-import type { SignUpRole } from '../../../domain/callables/auth';
+import type { SignUpRole, VerifyCodeRequest } from '../../../domain/callables/auth';
 import { buildNewUser, type User } from '../../../domain/models/user';
 import type { RefusalReason } from '../../../domain/refusals';
 import type { ServerContext } from '../core/context';
@@ -11,23 +11,35 @@ import { getSignInCodeReference, hashCode, isLockedOut, listRecentFailures } fro
 
 const MAX_ATTEMPTS_PER_CODE = 5;
 
+function isSameHash(first?: string | null, second?: string | null): boolean {
+  if (!first || !second) return false;
+  return timingSafeEqual(Buffer.from(first), Buffer.from(second));
+}
+
 /** Returns the refusal instead of throwing it: a throw would roll back the count of failed attempts. */
-function consumeCode(context: ServerContext, email: string, code: string): Promise<RefusalReason | null> {
+function consumeCode(
+  context: ServerContext,
+  { email, code, requestId }: VerifyCodeRequest,
+): Promise<RefusalReason | null> {
   const { db, now } = context;
   const reference = getSignInCodeReference(context, email);
+  const requestHash = requestId ? hashCode(context, email, `${code}:${requestId}`) : null;
   return db.runTransaction(async (transaction) => {
     const state = (await transaction.get(reference)).data();
     if (isLockedOut(state, now)) return 'sign_in_locked';
-    if (!state?.codeHash || now > state.expiresAt) return 'code_expired';
+    if (!state || now > state.expiresAt) return 'code_expired';
+    // A timeout does not cancel a request, so its retry can find that the code has been used.
+    if (isSameHash(state.requestHash, requestHash)) return null;
+    if (state.codeHash === null) return 'code_expired';
     if (state.attemptCount >= MAX_ATTEMPTS_PER_CODE) return 'code_attempts_exceeded';
-    if (!timingSafeEqual(Buffer.from(state.codeHash), Buffer.from(hashCode(context, email, code)))) {
+    if (!isSameHash(state.codeHash, hashCode(context, email, code))) {
       transaction.update(reference, {
         attemptCount: state.attemptCount + 1,
         failureTimes: [...listRecentFailures(state, now), now],
       });
       return 'code_incorrect';
     }
-    transaction.update(reference, { codeHash: null });
+    transaction.update(reference, { codeHash: null, requestHash });
     return null;
   });
 }
@@ -50,12 +62,12 @@ async function findOrCreateUser(
 }
 
 export async function verifyCode(
-  { email, code, role }: { email: string; code: string; role: SignUpRole },
+  request: VerifyCodeRequest,
   context: ServerContext,
 ): Promise<{ token: string }> {
-  const refusalReason = await consumeCode(context, email, code);
+  const refusalReason = await consumeCode(context, request);
   if (refusalReason) throw new RefusalError(refusalReason, `The sign-in code was refused: ${refusalReason}`);
-  const user = await findOrCreateUser(context, email, role);
+  const user = await findOrCreateUser(context, request.email, request.role);
   // The claim goes on the user and not in the token, whose claims would override later changes.
   await context.auth.setCustomUserClaims(user.id, { role: user.role });
   return { token: await context.auth.createCustomToken(user.id) };

@@ -121,6 +121,28 @@ describe('verifyCode', () => {
     await expectRefusal(verifyCode(code), 'code_expired');
   });
 
+  test('accepts a repeat of the request that used the code', async () => {
+    const code = await requestCode();
+    await verifyCode(code, { requestId: 'first' });
+
+    expect(await verifyCode(code, { requestId: 'first' })).toEqual({ token: expect.any(String) });
+  });
+
+  test('refuses a used code from another request', async () => {
+    const code = await requestCode();
+    await verifyCode(code, { requestId: 'first' });
+
+    await expectRefusal(verifyCode(code, { requestId: 'second' }), 'code_expired');
+  });
+
+  test('refuses a repeated request after 10 minutes', async () => {
+    const code = await requestCode();
+    await verifyCode(code, { requestId: 'first' });
+    server.now += 10 * MINUTE_MS + 1;
+
+    await expectRefusal(verifyCode(code, { requestId: 'first' }), 'code_expired');
+  });
+
   test('refuses a code that a resend replaced', async () => {
     const firstCode = await requestCode();
     server.now += MINUTE_MS;
