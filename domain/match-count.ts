@@ -1,3 +1,6 @@
+import type { MatchCount } from './callables/match-count';
+import { formatPence } from './money';
+
 /** A smaller count could let a client locate a chef's home by moving a venue's pin. */
 const MIN_DISCLOSED_CHEF_COUNT = 5;
 /** Counting stops above this, which bounds the documents read. */
@@ -18,4 +21,15 @@ export function formatChefCount(chefCount: number): string {
   return chefCount < MIN_DISCLOSED_CHEF_COUNT
     ? `fewer than ${MIN_DISCLOSED_CHEF_COUNT}`
     : formatCappedCount(chefCount);
+}
+
+/** Returns `7 at £17.00 · 10 at £18.00`, for the rates in `counts` that reach more chefs than the one before. */
+export function describeHigherRates(counts: MatchCount[]): string {
+  const increases = counts.filter(
+    ({ chefCount }, index) => chefCount > (counts[index - 1]?.chefCount ?? Infinity),
+  );
+  if (increases.length === 0) return 'It’s the same at £1 and £2 more.';
+  return increases
+    .map(({ chefCount, ratePence }) => `${formatChefCount(chefCount)} at ${formatPence(ratePence)}`)
+    .join(' · ');
 }

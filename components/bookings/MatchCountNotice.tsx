@@ -1,10 +1,9 @@
 import Users from 'lucide-react-native/icons/users';
 import type * as z from 'zod';
 
-import type { MatchCount, matchCountSchema } from '../../domain/callables/match-count';
+import type { matchCountSchema } from '../../domain/callables/match-count';
 import { rateField } from '../../domain/fields';
-import { formatChefCount } from '../../domain/match-count';
-import { formatPence } from '../../domain/money';
+import { describeHigherRates, formatChefCount } from '../../domain/match-count';
 import { useIsOnline } from '../../hooks/use-connectivity';
 import { useMatchingChefCounts } from '../../hooks/use-matching-chef-counts';
 import { Button } from '../shared/Button';
@@ -12,13 +11,6 @@ import { Notice } from '../shared/Notice';
 
 function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
-function formatHigherRateCounts(counts: MatchCount[]): string {
-  const parts = counts.map(
-    ({ chefCount, ratePence }) => `${formatChefCount(chefCount)} at ${formatPence(ratePence)}`,
-  );
-  return capitalizeText(parts.join(' · '));
 }
 
 function PendingCountNotice({ description }: { description: string }) {
@@ -29,14 +21,14 @@ function PendingCountNotice({ description }: { description: string }) {
 export function MatchCountNotice(terms: z.input<typeof matchCountSchema>) {
   const isOnline = useIsOnline();
   const { counts = [], isError, retry } = useMatchingChefCounts(terms);
-  const [count, ...higherRateCounts] = counts;
+  const [count] = counts;
   if (count) {
     return (
       <Notice
         tone={count.chefCount === 0 ? 'warning' : 'success'}
         icon={Users}
         title={capitalizeText(`${formatChefCount(count.chefCount)} verified chefs match`)}
-        description={formatHigherRateCounts(higherRateCounts)}
+        description={describeHigherRates(counts)}
       />
     );
   }
