@@ -1,10 +1,5 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import {
-  launchCameraAsync,
-  launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
-  type ImagePickerAsset,
-} from 'expo-image-picker';
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 
 import { MAX_PHOTO_BASE64_LENGTH } from '../../domain/limits';
 import type { PhotoGateway, PhotoResult } from './types';
@@ -16,10 +11,13 @@ const ENCODINGS = [
   { maxSideLength: 1200, compress: 0.5 },
 ];
 
-async function encodeWithinLimit({ uri, width, height }: ImagePickerAsset): Promise<PhotoResult> {
+async function encodeWithinLimit(uri: string): Promise<PhotoResult> {
+  // The picker reports a size of 0 when the system does not provide one, so the decoded image's size is used.
+  const original = await ImageManipulator.manipulate(uri).renderAsync();
+  const { width, height } = original;
   for (const { maxSideLength, compress } of ENCODINGS) {
     const scale = Math.min(1, maxSideLength / Math.max(width, height));
-    const image = await ImageManipulator.manipulate(uri)
+    const image = await ImageManipulator.manipulate(original)
       .resize({ width: Math.round(width * scale) })
       .renderAsync();
     const { base64 } = await image.saveAsync({ format: SaveFormat.JPEG, compress, base64: true });
@@ -34,6 +32,6 @@ export const expoPhotoGateway: PhotoGateway = {
     if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return { status: 'denied' };
     const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
     const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
-    return asset ? encodeWithinLimit(asset) : { status: 'cancelled' };
+    return asset ? encodeWithinLimit(asset.uri) : { status: 'cancelled' };
   },
 };
