@@ -12,6 +12,7 @@ import {
   type DocumentKind,
 } from '../../domain/models/chef-document';
 import type { ChefProfile } from '../../domain/models/chef-profile';
+import { useInitialData } from '../../hooks/use-initial-data';
 import { useLiveDocument } from '../../hooks/use-live-document';
 import { useNow } from '../../hooks/use-now';
 import { CallChefButton } from '../interviews/CallChefButton';
@@ -62,6 +63,7 @@ function DetailsCard({ profile }: { profile: ChefProfile }) {
 export function ChefReviewScreen() {
   const { chefId } = useLocalSearchParams<{ chefId: string }>();
   const live = useLiveDocument('chefProfiles', chefId);
+  const openedProfile = useInitialData(live).data;
   const now = useNow();
   const profile = live.data;
   if (!profile) return <DocumentState title={TITLE} live={live} skeleton="profile" />;
@@ -70,7 +72,7 @@ export function ChefReviewScreen() {
       header={
         <ScreenHeader title={TITLE} subtitle={`Submitted: ${formatInstant(profile.submittedAt, now)}`} />
       }
-      footer={<DecisionActions key={chefId} profile={profile} />}
+      footer={openedProfile && <DecisionActions profile={profile} openedProfile={openedProfile} />}
     >
       <ScrollContent>
         <ChefSummary name={profile.fullName} level={profile.level} verification={profile.verification}>

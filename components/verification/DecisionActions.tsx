@@ -17,12 +17,18 @@ import { navigateBack } from '../shared/ScreenHeader';
 
 type Prompt = 'approve' | 'reject' | null;
 
+interface DecisionActionsProps {
+  profile: ChefProfile;
+  /** The first copy from the server. A cached copy can be that of an earlier submission. */
+  openedProfile: ChefProfile;
+}
+
 /**
  * A decision names the version of the profile that the recruiter opened. The screen is live, so a
  * later change has to be acknowledged before a decision can name it.
  */
-export function DecisionActions({ profile }: { profile: ChefProfile }) {
-  const [reviewed, setReviewed] = useState(() => pickReviewedProfile(profile));
+export function DecisionActions({ profile, openedProfile }: DecisionActionsProps) {
+  const [reviewed, setReviewed] = useState(() => pickReviewedProfile(openedProfile));
   const [prompt, setPrompt] = useState<Prompt>(null);
   const isOnline = useIsOnline();
   const hasPhotoLoaded = useDocumentPhoto(profile.rightToWorkDocumentId).isSuccess;

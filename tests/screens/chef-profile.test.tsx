@@ -118,6 +118,20 @@ describe('verification', () => {
     await waitForProfile(chef, { verification: 'rejected', rejectReason: 'The photo is blurred.' });
   });
 
+  test('offers Approve at once for a resubmitted profile whose earlier version is cached', async () => {
+    const chef = await createPendingChef(server);
+    await renderApp({ user: await createRecruiter(server) });
+    await press(/Amara Okafor/);
+    await screen.findByRole('button', { name: 'Approve' });
+    await press('Back');
+    await server.saveDocument('chefProfiles', { ...chef, fullName: 'Amara Bello', submittedAt: server.now });
+
+    await press(/Amara Bello/);
+
+    await press('Approve');
+    await screen.findByText(/the document shows Amara Bello’s right to work/);
+  });
+
   test('hides Approve when the profile changes during the review', async () => {
     const chef = await createPendingChef(server);
     await renderApp({ user: await createRecruiter(server), path: `/staff/verification/${chef.id}` });
