@@ -2,6 +2,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { HOUR_MS, MINUTE_MS } from '../../domain/durations';
+import { DOCUMENT_ID_FIELDS, DOCUMENT_KINDS, type DocumentKind } from '../../domain/models/chef-document';
 import type { ChefProfile } from '../../domain/models/chef-profile';
 import { addDocument } from '../../functions/src/chefs/document-store';
 import { refreshPublicChefProfile } from '../../functions/src/chefs/public-profile';
@@ -11,7 +12,10 @@ import { buildChefProfile } from '../builders/accounts';
 import { buildEarlierRatings } from './chef-reviews';
 import { saveChef, saveDocuments } from './writers';
 
-const SPECIMEN_PATH = 'dev/seed/specimen-passport.jpg';
+const SPECIMEN_PATHS: Record<DocumentKind, string> = {
+  right_to_work: 'dev/seed/specimen-passport.jpg',
+  food_hygiene: 'dev/seed/specimen-certificate.jpg',
+};
 
 function buildUnverifiedChefs(now: number): ChefProfile[] {
   const chefs: Partial<ChefProfile>[] = [
@@ -22,6 +26,7 @@ function buildUnverifiedChefs(now: number): ChefProfile[] {
       cuisines: ['West African', 'Modern British'],
       skills: ['Grill', 'Sauces', 'Breakfast'],
       workTypes: ['temp', 'perm'],
+      foodHygieneDocumentId: 'food-hygiene-ifeoma',
       submittedAt: now - 27 * HOUR_MS,
     },
     {
@@ -61,20 +66,19 @@ function buildUnverifiedChefs(now: number): ChefProfile[] {
   return chefs.map((chef) => buildChefProfile({ verification: 'pending', ...chef }));
 }
 
-function saveRightToWorkDocuments(
+/** Writes the document of `kind` that each profile refers to. */
+function saveSpecimenDocuments(
   { db }: ServerContext,
   chefs: ChefProfile[],
-  jpegBytes: Buffer,
+  kind: DocumentKind,
 ): Promise<void> {
-  return db.runTransaction((transaction) => {
-    for (const { id, rightToWorkDocumentId, submittedAt } of chefs) {
-      addDocument(
-        transaction,
-        { db, now: submittedAt },
-        { id: rightToWorkDocumentId, chefId: id, kind: 'right_to_work', jpegBytes },
-      );
+  return db.runTransaction(async (transaction) => {
+    const jpegBytes = await readFile(SPECIMEN_PATHS[kind]);
+    for (const chef of chefs) {
+      const id = chef[DOCUMENT_ID_FIELDS[kind]];
+      if (id === null) continue;
+      addDocument(transaction, { db, now: chef.submittedAt }, { id, chefId: chef.id, kind, jpegBytes });
     }
-    return Promise.resolve();
   });
 }
 
@@ -84,9 +88,10 @@ export async function seedChefs(context: ServerContext): Promise<void> {
   await Promise.all([
     ...buildUnverifiedChefs(now).map((chef) => saveChef(context, chef)),
     profiles.doc('callum').update({ submittedAt: now - 2 * HOUR_MS }),
+    profiles.doc('tomasz').update({ foodHygieneDocumentId: 'food-hygiene-tomasz' }),
     saveDocuments(context, 'ratings', buildEarlierRatings(now)),
   ]);
   const chefs = listData(await profiles.get());
-  await saveRightToWorkDocuments(context, chefs, await readFile(SPECIMEN_PATH));
+  await Promise.all(DOCUMENT_KINDS.map((kind) => saveSpecimenDocuments(context, chefs, kind)));
   await Promise.all(chefs.map(({ id }) => refreshPublicChefProfile(context, id)));
 }

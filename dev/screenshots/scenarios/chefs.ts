@@ -3,12 +3,11 @@ import type { Page } from 'playwright-core';
 import type { Verification } from '../../../domain/models/chef-profile';
 import type { ServerContext } from '../../../functions/src/core/context';
 import { getCollection } from '../../../functions/src/core/firestore';
-import { buildStateScenarios, type Scenario } from '../scenario';
+import { buildStateScenarios, createPressSteps, pressControl, type Scenario } from '../scenario';
 
-const pressButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const fillField = (page: Page, label: string, text: string) =>
   page.getByLabel(label, { exact: true }).fill(text);
-const takePhoto = (page: Page) => pressButton(page, 'Take a photo with the camera');
+const takePhoto = (page: Page) => pressControl(page, 'Take a photo with the camera');
 
 async function failPhoto(page: Page, status: 'denied' | 'too_large') {
   await page.evaluate((failure) => {
@@ -52,7 +51,7 @@ function buildSetupScenario(
     async prepare(page) {
       for (const fillStep of STEP_FILLERS.slice(0, stepNumber - 1)) {
         await fillStep(page);
-        await pressButton(page, 'Continue');
+        await pressControl(page, 'Continue');
       }
       await prepareStep?.(page);
     },
@@ -71,20 +70,21 @@ async function emptyQueueUntilClose(page: Page, { db }: ServerContext) {
 
 const profile: Scenario = { name: 'chefs-profile', userId: 'amara', path: '/chef/profile' };
 const details: Scenario = { name: 'chefs-edit-details', userId: 'amara', path: '/chef/edit/details' };
+const certificate: Scenario = { name: 'chefs-certificate', userId: 'tomasz', path: '/chef/edit/certificate' };
 const publicProfile: Scenario = { name: 'chefs-public', userId: 'priya', path: '/client/chef/tomasz' };
 const queue: Scenario = { name: 'chefs-queue', userId: 'grace', path: '/staff/verify' };
 const review: Scenario = { name: 'chefs-review', userId: 'grace', path: '/staff/verification/ifeoma' };
 
 export const scenarios: Scenario[] = [
   buildSetupScenario('1-details', 1),
-  buildSetupScenario('1-invalid', 1, (page) => pressButton(page, 'Continue')),
-  buildSetupScenario('1-leave', 1, (page) => pressButton(page, 'Back')),
+  buildSetupScenario('1-invalid', 1, createPressSteps('Continue')),
+  buildSetupScenario('1-leave', 1, createPressSteps('Back')),
   { ...buildSetupScenario('2-experience', 2), height: 1050 },
-  buildSetupScenario('2-invalid', 2, (page) => pressButton(page, 'Continue')),
-  buildSetupScenario('2-new-skill', 2, (page) => pressButton(page, 'Add a skill')),
+  buildSetupScenario('2-invalid', 2, createPressSteps('Continue')),
+  buildSetupScenario('2-new-skill', 2, createPressSteps('Add a skill')),
   buildSetupScenario('3-preferences', 3),
   buildSetupScenario('4-photo', 4),
-  buildSetupScenario('4-missing', 4, (page) => pressButton(page, 'Continue')),
+  buildSetupScenario('4-missing', 4, createPressSteps('Continue')),
   buildSetupScenario('4-denied', 4, (page) => failPhoto(page, 'denied')),
   buildSetupScenario('4-too-large', 4, (page) => failPhoto(page, 'too_large')),
   buildSetupScenario('5-bank', 5),
@@ -102,13 +102,15 @@ export const scenarios: Scenario[] = [
     name: 'chefs-edit-details-confirm',
     async prepare(page) {
       await fillField(page, 'Full name', 'Amara Bello');
-      await pressButton(page, 'Save');
+      await pressControl(page, 'Save');
     },
   },
   { name: 'chefs-edit-experience', userId: 'amara', path: '/chef/edit/experience' },
   { name: 'chefs-edit-bank', userId: 'amara', path: '/chef/edit/bank' },
   { name: 'chefs-edit-right-to-work', userId: 'amara', path: '/chef/edit/right-to-work' },
   { name: 'chefs-edit-certificate', userId: 'amara', path: '/chef/edit/certificate' },
+  certificate,
+  { ...certificate, name: 'chefs-certificate-remove', prepare: createPressSteps('Remove certificate') },
 
   { ...publicProfile, height: 1100 },
   ...buildStateScenarios(publicProfile),
@@ -118,22 +120,19 @@ export const scenarios: Scenario[] = [
   queue,
   ...buildStateScenarios(queue),
   { ...queue, name: 'chefs-queue-empty', isExclusive: true, prepare: emptyQueueUntilClose },
-  { ...review, height: 1200 },
+  { ...review, height: 1600 },
   ...buildStateScenarios(review),
   {
     ...review,
     name: 'chefs-review-zoomed',
     path: '/staff/verification/bartholomew',
-    prepare: (page) => pressButton(page, 'Zoom in'),
+    prepare: createPressSteps('Zoom in'),
   },
-  { ...review, name: 'chefs-review-approve', prepare: (page) => pressButton(page, 'Approve') },
+  { ...review, name: 'chefs-review-approve', prepare: createPressSteps('Approve') },
   {
     ...review,
     name: 'chefs-review-reject',
-    async prepare(page) {
-      await pressButton(page, 'Reject');
-      await pressButton(page, 'Reject chef');
-    },
+    prepare: createPressSteps('Reject', 'Reject chef'),
   },
   { ...review, name: 'chefs-review-decided', path: '/staff/verification/declan' },
 ];
