@@ -1,7 +1,8 @@
-import { hashKey } from '@tanstack/react-query';
+import { hashKey, useQueryClient } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 
-import { pickMatchPreferences, type FeedCriteria, type FeedJob } from '../domain/jobs/feed';
+import { pickMatchPreferences, selectJobs, type FeedCriteria, type FeedJob } from '../domain/jobs/feed';
+import { DEFAULT_JOB_FILTERS } from '../domain/jobs/filters';
 import {
   buildFeedPage,
   chooseNextWindowSize,
@@ -9,8 +10,11 @@ import {
   getInitialWindowSize,
   type FeedPage,
 } from '../domain/jobs/paging';
+import type { Booking } from '../domain/models/booking';
 import { useGateways } from '../lib/gateways/context';
 import { buildJobFeedQuery } from '../lib/queries/jobs';
+import { useIsOnline } from './use-connectivity';
+import { getDocumentKey } from './use-live-document';
 import { useLiveQuery, type PagedData } from './use-live-query';
 
 const EMPTY_FEED: PagedData<FeedJob> = {
@@ -21,6 +25,22 @@ const EMPTY_FEED: PagedData<FeedJob> = {
   retry: () => undefined,
   loadMore: () => undefined,
 };
+
+/** The key has no date, so that yesterday's copy is still found offline. */
+function getFeedKey({ chef, filters }: Pick<FeedCriteria, 'chef' | 'filters'>) {
+  return ['jobFeed', pickMatchPreferences(chef), filters];
+}
+
+/** Offline, applies the filters to the cached unfiltered feed. That copy is partial, so it cannot show that a feed is empty. */
+function useOfflineJobs(criteria: FeedCriteria): FeedJob[] | undefined {
+  const isOnline = useIsOnline();
+  const unfilteredKey = getFeedKey({ chef: criteria.chef, filters: DEFAULT_JOB_FILTERS });
+  const { data: bookings } = useLiveQuery<Booking>(unfilteredKey, null);
+  return useMemo(() => {
+    const jobs = bookings && !isOnline ? selectJobs(bookings, criteria) : [];
+    return jobs.length > 0 ? jobs : undefined;
+  }, [bookings, criteria, isOnline]);
+}
 
 /**
  * Returns the jobs to show. A feed restarts from its smallest window, so the last full page stays
@@ -40,8 +60,7 @@ function useVisibleJobs(keyHash: string, page: FeedPage | undefined): FeedJob[] 
 /** Returns the live feed for memoized `criteria`: one listener, whose window doubles while the list is too short. */
 export function useJobFeed(criteria: FeedCriteria): PagedData<FeedJob> {
   const { db } = useGateways();
-  // The key has no date, so that yesterday's copy is still found offline.
-  const key = ['jobFeed', pickMatchPreferences(criteria.chef), criteria.filters];
+  const key = getFeedKey(criteria);
   const keyHash = hashKey(key);
   const initialPaging = {
     keyHash,
@@ -62,6 +81,7 @@ export function useJobFeed(criteria: FeedCriteria): PagedData<FeedJob> {
     [bookings, criteria, windowSize],
   );
   const jobs = useVisibleJobs(keyHash, page);
+  const offlineJobs = useOfflineJobs(criteria);
 
   const isPageCurrent = page !== undefined && status.isSynced && windowSize === paging.windowSize;
   const nextWindowSize = isPageCurrent ? chooseNextWindowSize(page, paging.requiredCount) : null;
@@ -70,11 +90,17 @@ export function useJobFeed(criteria: FeedCriteria): PagedData<FeedJob> {
   if (!query) return EMPTY_FEED;
   return {
     ...status,
-    data: jobs,
+    data: jobs ?? offlineJobs,
     hasMore: jobs !== undefined && page?.nextWindowSize !== null,
     loadMore() {
       const requiredCount = (jobs?.length ?? 0) + 1;
       if (requiredCount > paging.requiredCount) setPaging({ ...paging, requiredCount });
     },
   };
+}
+
+/** Returns a function that caches a listed job for Job detail, which then opens without a skeleton, and offline. */
+export function useCacheJob(): (job: FeedJob) => void {
+  const queryClient = useQueryClient();
+  return (job) => void queryClient.setQueryData<Booking>(getDocumentKey('bookings', job.id), job);
 }

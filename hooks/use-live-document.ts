@@ -7,6 +7,10 @@ import { getDocumentReference } from '../lib/queries/collections';
 import type { PersistPriority } from '../lib/query-cache';
 import { useLiveData, type LiveData, type LiveSource } from './use-live-data';
 
+export function getDocumentKey(collectionName: CollectionName, id: string | null) {
+  return ['document', collectionName, id];
+}
+
 /** `data` is null for a missing or unreadable document: the rules deny both alike. A null `id` subscribes to nothing. */
 export function useLiveDocument<Name extends CollectionName>(
   collectionName: Name,
@@ -30,5 +34,5 @@ export function useLiveDocument<Name extends CollectionName>(
           },
     [db, collectionName, id],
   );
-  return useLiveData(['document', collectionName, id], source, persistPriority);
+  return useLiveData(getDocumentKey(collectionName, id), source, persistPriority);
 }

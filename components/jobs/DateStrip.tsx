@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { addDays, listDates } from '../../domain/calendar';
@@ -12,6 +12,8 @@ import { Icon } from '../shared/Icon';
 import { SpringPressable } from '../shared/SpringPressable';
 
 const STRIP_DAY_COUNT = 7;
+/** The days that fit beside "Any day" on a 320-point screen. */
+const VISIBLE_DAY_COUNT = 4;
 
 interface DateCellProps {
   label: string;
@@ -73,6 +75,14 @@ export function DateStrip({
   const lastStripDate = addDays(today, STRIP_DAY_COUNT - 1);
   const laterDate = value !== null && value > lastStripDate ? value : null;
   const anyDayColor = value === null ? 'brandText' : 'textSecondary';
+
+  const isValueNearEnd = value !== null && value >= addDays(today, VISIBLE_DAY_COUNT);
+  const scrollToValue = useCallback(() => {
+    if (isValueNearEnd) scrollViewRef.current?.scrollToEnd();
+    else scrollViewRef.current?.scrollTo({ x: 0 });
+  }, [isValueNearEnd]);
+  useEffect(scrollToValue, [scrollToValue]);
+
   return (
     <View role="radiogroup" aria-label="Date" className="-mx-4">
       <ScrollView
@@ -80,9 +90,7 @@ export function DateStrip({
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="grow gap-1 px-4"
-        onContentSizeChange={() =>
-          laterDate !== null && scrollViewRef.current?.scrollToEnd({ animated: false })
-        }
+        onContentSizeChange={scrollToValue}
       >
         <DateCell label="Any day" isSelected={value === null} onPress={() => onChange(null)}>
           <AppText variant="button" color={anyDayColor}>

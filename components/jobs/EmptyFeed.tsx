@@ -2,9 +2,12 @@ import ChefHat from 'lucide-react-native/icons/chef-hat';
 
 import { buildMatchPreferenceValues } from '../../domain/callables/matching';
 import type { FeedCriteria } from '../../domain/jobs/feed';
-import { describeSuggestion, formatEmptyFeedTitle } from '../../domain/jobs/format-suggestion';
+import {
+  describeNoOpenJobs,
+  describeSuggestion,
+  UNKNOWN_CAUSE_TEXT,
+} from '../../domain/jobs/format-suggestion';
 import { changesPreferences, type FeedSuggestion } from '../../domain/jobs/suggestion';
-import { MAX_RADIUS_KM } from '../../domain/limits';
 import type { ChefProfile } from '../../domain/models/chef-profile';
 import { useJobFilters } from '../../hooks/use-job-filters';
 import { useFeedSuggestion } from '../../hooks/use-job-search';
@@ -17,11 +20,6 @@ interface EmptyFeedProps {
   profile: ChefProfile;
   criteria: FeedCriteria;
   onEditPreferences: () => void;
-}
-
-function describeNextAlert({ verification }: ChefProfile): string {
-  const alertText = verification === 'verified' ? 'We’ll alert you' : 'Once you’re verified, we’ll alert you';
-  return `Nothing is open at your level within ${MAX_RADIUS_KM} km. ${alertText} as soon as a match is posted.`;
 }
 
 export function EmptyFeed({ profile, criteria, onEditPreferences }: EmptyFeedProps) {
@@ -41,10 +39,7 @@ export function EmptyFeed({ profile, criteria, onEditPreferences }: EmptyFeedPro
     return (
       <EmptyState
         icon={ChefHat}
-        title={formatEmptyFeedTitle()}
-        description={
-          suggestion === null ? describeNextAlert(profile) : 'A wider search may turn up more jobs.'
-        }
+        {...(suggestion === null ? describeNoOpenJobs(profile) : UNKNOWN_CAUSE_TEXT)}
       >
         <Button label={editLabel} variant="secondary" onPress={onEditPreferences} />
       </EmptyState>

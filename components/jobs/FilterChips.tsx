@@ -1,16 +1,10 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import {
-  CLEARED_FILTERS,
-  DEFAULT_JOB_FILTERS,
-  hasActiveFilter,
-  type JobFilters,
-} from '../../domain/jobs/filters';
-import { formatShortRate } from '../../domain/jobs/format-match';
+import { DEFAULT_JOB_FILTERS, type JobFilters } from '../../domain/jobs/filters';
+import { formatRateFilter } from '../../domain/jobs/format-match';
 import { WORK_TYPE_LABELS, WORK_TYPES } from '../../domain/work-types';
 import { useJobFilters } from '../../hooks/use-job-filters';
 import { Chip } from '../shared/Chip';
@@ -27,18 +21,10 @@ export function FilterChips() {
   }
   const sortLabel = SORT_OPTIONS[filters.sortKey].title;
   const isSortChanged = filters.sortKey !== DEFAULT_JOB_FILTERS.sortKey;
-  const rateLabel = filters.minRatePence === null ? null : `${formatShortRate(filters.minRatePence)}+`;
+  const rateLabel = filters.minRatePence === null ? null : formatRateFilter(filters.minRatePence);
   return (
     <View className="-mx-4 -mb-1 -mt-2">
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-2 px-4">
-        {(hasActiveFilter(filters) || isSortChanged) && (
-          <Chip
-            label="Clear"
-            accessibilityLabel="Clear filters"
-            icon={X}
-            onPress={() => updateFilters({ ...CLEARED_FILTERS, sortKey: DEFAULT_JOB_FILTERS.sortKey })}
-          />
-        )}
         <Chip
           label={sortLabel}
           accessibilityLabel={`Sort by, ${sortLabel}`}

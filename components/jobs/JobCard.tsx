@@ -14,6 +14,7 @@ import { getLondonDate } from '../../domain/london-time';
 import type { MatchPreferences } from '../../domain/matching';
 import { formatPence } from '../../domain/money';
 import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
+import { useCacheJob } from '../../hooks/use-job-feed';
 import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
 import { Card } from '../shared/Card';
@@ -35,8 +36,13 @@ interface JobCardProps {
 export function JobCard({ job, chef, now, hasShiftClash }: JobCardProps) {
   const { shiftCount, grossPence } = estimateJobPay(job, now);
   const isNarrowScreen = useIsNarrowScreen();
+  const cacheJob = useCacheJob();
+  function openJob() {
+    cacheJob(job);
+    router.push(`/chef/job/${job.id}`);
+  }
   return (
-    <Card onPress={() => router.push(`/chef/job/${job.id}`)}>
+    <Card onPress={openJob}>
       <View className="flex-row items-center gap-3">
         {!isNarrowScreen && <VenueTile type={job.venueType} />}
         <RowLabel

@@ -32,7 +32,8 @@ function describeClosure({ closeReason, hiredCount, chefsNeeded }: Booking): str
 /** A job that closed because this chef was hired is still theirs, so they get no notice. */
 function UnavailableNotice({ booking }: { booking: Booking }) {
   const { data: application } = useOwnApplication(booking.id);
-  if (application?.status === 'hired' && booking.closeReason === null) return null;
+  const mayBeHired = application === undefined || application?.status === 'hired';
+  if (mayBeHired && booking.closeReason === null) return null;
   return (
     <Notice
       tone="warning"

@@ -7,6 +7,7 @@ import { useJobFilters } from '../../hooks/use-job-filters';
 import { useNow } from '../../hooks/use-now';
 import { useShiftClashCheck } from '../../hooks/use-shift-clash';
 import { PushPermissionNotice } from '../notifications/PushPermissionNotice';
+import { DeletionRequestNotice } from '../settings/DeletionRequestNotice';
 import { LiveList } from '../shared/LiveList';
 import { PendingState } from '../shared/PendingState';
 import { Screen } from '../shared/Screen';
@@ -14,6 +15,7 @@ import { ScrollContent } from '../shared/ScrollContent';
 import { TabHeader } from '../shared/TabHeader';
 import { EmptyFeed } from './EmptyFeed';
 import { FilterChips } from './FilterChips';
+import { FilterSummary } from './FilterSummary';
 import { JobCard } from './JobCard';
 import { JobsHeader } from './JobsHeader';
 import { MatchPreferencesSheet } from './MatchPreferencesSheet';
@@ -54,6 +56,8 @@ function JobFeed({ profile }: { profile: ChefProfile }) {
         header={
           <>
             <FilterChips />
+            <FilterSummary />
+            <DeletionRequestNotice />
             <VerificationNotice profile={profile} />
             <PushPermissionNotice isDenialHidden />
           </>

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -41,6 +42,8 @@ export function MatchPreferencesSheet({ profile, onClose }: { profile: ChefProfi
       onSuccess() {
         updateFilters(CLEARED_FILTERS);
         onClose();
+        // The Profile tab opens this sheet too.
+        if (matchCount) router.navigate('/chef/jobs');
       },
     }),
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { rateField } from '../../domain/fields';
-import { formatShortRate } from '../../domain/jobs/format-match';
+import { formatRateFilter, formatShortRate } from '../../domain/jobs/format-match';
 import { formatPence } from '../../domain/money';
 import { Button } from '../shared/Button';
 import { ChipSelect } from '../shared/ChipSelect';
@@ -48,7 +48,7 @@ export function RateFilterSheet({ minRatePence, onChange, onClose }: RateFilterS
       <ChipSelect
         label="Common rates"
         options={PRESET_RATES_PENCE}
-        getLabel={(presetPence) => `${formatShortRate(presetPence)}+`}
+        getLabel={formatRateFilter}
         value={ratePence}
         onChange={(presetPence) => setRateText(formatPence(presetPence))}
       />

@@ -20,10 +20,6 @@ export const DEFAULT_JOB_FILTERS: JobFilters = {
   ...CLEARED_FILTERS,
 };
 
-export function hasActiveFilter({ date, minRatePence, workType }: JobFilters): boolean {
-  return date !== null || minRatePence !== null || workType !== null;
-}
-
 export function dropPastDate(filters: JobFilters, today: string): JobFilters {
   return filters.date !== null && filters.date < today ? { ...filters, date: null } : filters;
 }

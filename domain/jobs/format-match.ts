@@ -26,6 +26,11 @@ export function formatShortRate(ratePence: number): string {
   return formatPence(ratePence).replace(/\.00$/, '');
 }
 
+/** Returns `£18+`. */
+export function formatRateFilter(minRatePence: number): string {
+  return `${formatShortRate(minRatePence)}+`;
+}
+
 /** Returns `1 job`, `50 jobs` or `50+ jobs`. */
 export function formatJobCount(count: number, singular = 'job', plural = 'jobs'): string {
   return `${formatCappedCount(count)} ${count === 1 ? singular : plural}`;

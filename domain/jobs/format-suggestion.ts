@@ -1,5 +1,16 @@
+import { MAX_RADIUS_KM } from '../limits';
+import type { ChefProfile } from '../models/chef-profile';
 import { formatJobCount, formatShortRate } from './format-match';
 import type { FeedSuggestion, Relaxation } from './suggestion';
+
+const EMPTY_FEED_TITLE = 'No jobs match yet';
+const formatEmptyFeedTitle = (advice: string) => `${EMPTY_FEED_TITLE} –\n${advice}`;
+
+/** The empty feed's text when the search for a suggestion has failed or is waiting for a connection. */
+export const UNKNOWN_CAUSE_TEXT = {
+  title: formatEmptyFeedTitle('widen your radius'),
+  description: 'A wider search may turn up more jobs.',
+};
 
 interface SuggestionText {
   /** Completes "No jobs match yet – …". */
@@ -55,6 +66,14 @@ export function describeSuggestion(suggestion: FeedSuggestion) {
   };
 }
 
-export function formatEmptyFeedTitle(advice = 'widen your radius'): string {
-  return `No jobs match yet –\n${advice}`;
+/** Returns the empty feed's text when no change of filters or preferences would list a job. */
+export function describeNoOpenJobs(profile: Pick<ChefProfile, 'verification' | 'receivesJobAlerts'>) {
+  const causeText = `Nothing is open at your level within ${MAX_RADIUS_KM} km.`;
+  const alertText = profile.verification === 'verified' ? 'We’ll' : 'Once you’re verified, we’ll';
+  return {
+    title: EMPTY_FEED_TITLE,
+    description: profile.receivesJobAlerts
+      ? `${causeText} ${alertText} alert you as soon as a match is posted.`
+      : causeText,
+  };
 }

@@ -1,6 +1,6 @@
 import { buildFeedCriteria, buildJob } from '../../tests/factories/matching';
 import { selectJobs } from './feed';
-import { describeSuggestion } from './format-suggestion';
+import { describeNoOpenJobs, describeSuggestion } from './format-suggestion';
 import { suggestFeedChange } from './suggestion';
 
 function suggestChange(jobs, filters = {}) {
@@ -73,4 +73,20 @@ test('suggests nothing when every job is too senior or too far', async () => {
   expect(
     await suggestChange([buildJob('head', { level: 'head' }), buildJob('far', { distanceKm: 101 })]),
   ).toBeNull();
+});
+
+describe('when no change would help', () => {
+  test('promises an alert and does not advise a wider radius', () => {
+    expect(describeNoOpenJobs({ verification: 'verified', receivesJobAlerts: true })).toEqual({
+      title: 'No jobs match yet',
+      description:
+        'Nothing is open at your level within 100 km. We’ll alert you as soon as a match is posted.',
+    });
+  });
+
+  test('promises no alert to a chef whose alerts have stopped', () => {
+    expect(describeNoOpenJobs({ verification: 'verified', receivesJobAlerts: false }).description).toBe(
+      'Nothing is open at your level within 100 km.',
+    );
+  });
 });

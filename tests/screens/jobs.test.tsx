@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { FlashList } from '@shopify/flash-list';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { disableNetwork } from 'firebase/firestore';
 
 import { saveDocuments } from '../../dev/seed/writers';
 import { addDays } from '../../domain/calendar';
@@ -10,7 +11,7 @@ import { getLondonDate } from '../../domain/london-time';
 import { useJobFilterStore } from '../../stores/job-filter-store';
 import { createChef } from '../factories/accounts';
 import { buildJob } from '../factories/matching';
-import { press, setUpTestApp, typeText } from '../support/test-app';
+import { press, setOnline, setUpTestApp, typeText } from '../support/test-app';
 
 const { server, renderApp } = setUpTestApp();
 
@@ -35,8 +36,7 @@ function fillJob(job) {
 
 async function renderJobs(chefOverrides = {}) {
   const chef = await createChef(server, chefOverrides);
-  await renderApp({ user: chef, path: '/chef/jobs' });
-  return chef;
+  return renderApp({ user: chef, path: '/chef/jobs' });
 }
 
 /** The list renders only the rows in view, so whole-list checks read its data. */
@@ -130,6 +130,29 @@ describe('saved filters', () => {
     await renderJobs();
 
     expect(await screen.findByRole('checkbox', { name: 'Permanent' })).not.toBeChecked();
+  });
+});
+
+describe('offline', () => {
+  beforeEach(async () => {
+    await createJob('Saltmarsh');
+    await createJob('Millrace', { ratePence: 1350 });
+    const gateways = await renderJobs();
+    await screen.findByText('Millrace');
+    await disableNetwork(gateways.db);
+    await setOnline(gateways, false);
+  });
+
+  test('a filter applies to the cached jobs', async () => {
+    await press('Matches only', 'tab');
+
+    await waitForJobs(['Saltmarsh']);
+  });
+
+  test('a cached job opens', async () => {
+    await press(/^Saltmarsh/);
+
+    await screen.findByText('Why it fits you');
   });
 });
 

@@ -1,19 +1,13 @@
 import type { Page } from 'playwright-core';
 
-import { buildStateScenarios, type Scenario } from '../scenario';
+import { buildStateScenarios, createPressSteps, pressControl, type Scenario } from '../scenario';
 
 const jobs: Scenario = { name: 'jobs', userId: 'amara', path: '/chef/jobs' };
 const jobDetail: Scenario = { name: 'job-detail', userId: 'amara', path: '/chef/job/job-urgent' };
 
-const clickButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).click();
 const waitForButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).waitFor();
-const showMatchesOnly = (page: Page) => page.getByRole('tab', { name: 'Matches only' }).click();
-const openPreferences = (page: Page) => clickButton(page, /^What you’re looking for/);
-
-async function pickLaterDate(page: Page): Promise<void> {
-  await page.getByRole('radio', { name: 'Later date' }).click();
-  await clickButton(page, 'Done');
-}
+const showMatchesOnly = createPressSteps('Matches only');
+const openPreferences = createPressSteps(/^What you’re looking for/);
 
 export const scenarios: Scenario[] = [
   jobs,
@@ -31,16 +25,12 @@ export const scenarios: Scenario[] = [
   {
     ...jobs,
     name: 'jobs-filtered',
-    async prepare(page) {
-      await clickButton(page, /^Sort by/);
-      await page.getByRole('radio', { name: /^Nearest/ }).click();
-      await clickButton(page, /^Rate/);
-      await clickButton(page, /^Show jobs/);
-      await pickLaterDate(page);
-    },
+    prepare: createPressSteps(/^Sort by/, /^Nearest/, /^Rate/, /^Show jobs/, 'Later date', 'Done'),
   },
-  { ...jobs, name: 'jobs-sort-sheet', prepare: (page) => clickButton(page, /^Sort by/) },
-  { ...jobs, name: 'jobs-rate-sheet', prepare: (page) => clickButton(page, /^Rate/) },
+  { ...jobs, name: 'jobs-offline-filtered', state: 'offline', prepare: showMatchesOnly },
+  { ...jobs, name: 'jobs-deletion-requested', userId: 'dmitri' },
+  { ...jobs, name: 'jobs-sort-sheet', prepare: createPressSteps(/^Sort by/) },
+  { ...jobs, name: 'jobs-rate-sheet', prepare: createPressSteps(/^Rate/) },
   {
     ...jobs,
     name: 'jobs-empty-radius',
@@ -76,7 +66,7 @@ export const scenarios: Scenario[] = [
       await page.getByLabel('Home postcode').fill('E8');
       await page.getByLabel('Minimum rate', { exact: true }).fill('9');
       await page.getByRole('dialog').getByRole('checkbox', { name: 'Temp' }).click();
-      await clickButton(page, 'Save');
+      await pressControl(page, 'Save');
     },
   },
   jobDetail,
