@@ -14,6 +14,8 @@ interface ChipProps {
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
   accessibilityLabel?: string;
+  /** Grows to fill its row or cell, and includes the gap to its neighbours in its touch target. */
+  isStretched?: boolean;
 }
 
 /** A 36-high pill inside a 44-high touch target, so wrapped rows need only a horizontal gap. */
@@ -25,6 +27,7 @@ export function Chip({
   icon,
   trailingIcon,
   accessibilityLabel,
+  isStretched = false,
 }: ChipProps) {
   const color = isSelected ? 'brandText' : 'textPrimary';
   return (
@@ -33,9 +36,10 @@ export function Chip({
       aria-label={accessibilityLabel ?? label}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
-      containerClassName="max-w-full py-1"
+      containerClassName={clsx('max-w-full py-1', isStretched && 'grow px-0.5')}
       className={clsx(
-        'min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-2.5',
+        'min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border',
+        isStretched ? 'px-1' : 'min-w-11 px-2.5',
         isSelected ? 'border-brandBorder bg-brandTint' : 'border-border bg-surface',
       )}
     >

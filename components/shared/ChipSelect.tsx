@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import { Chip } from './Chip';
@@ -9,6 +10,13 @@ interface ChipSelectProps<Value> {
   getLabel: (option: Value) => string;
 }
 
+interface SingleSelectionProps<Value> {
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+  /** Fits a few short options into one full-width row. They wrap only when text is enlarged. */
+  isJustified?: boolean;
+}
+
 /** Chips of which one is selected. */
 export function ChipSelect<Value extends string | number>({
   label,
@@ -16,15 +24,21 @@ export function ChipSelect<Value extends string | number>({
   getLabel,
   value,
   onChange,
-}: ChipSelectProps<Value> & { value: Value | null | undefined; onChange: (value: Value) => void }) {
+  isJustified = false,
+}: ChipSelectProps<Value> & SingleSelectionProps<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} className="-my-1 flex-row flex-wrap gap-x-1.5">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={clsx('-my-1 flex-row flex-wrap', isJustified ? '-mx-0.5' : 'gap-x-1.5')}
+    >
       {options.map((option) => (
         <Chip
           key={option}
           role="radio"
           label={getLabel(option)}
           isSelected={option === value}
+          isStretched={isJustified}
           onPress={() => onChange(option)}
         />
       ))}

@@ -106,6 +106,10 @@ function FieldsCard() {
   );
 }
 
+function HeroBlock() {
+  return <View className="h-[110px] rounded-hero bg-skeleton" />;
+}
+
 function Exchange() {
   return (
     <View className="gap-3">
@@ -123,6 +127,7 @@ export const SKELETON_SHAPES = {
   section: [SectionCard],
   detail: [SummaryCard, SectionCard, SectionCard],
   profile: [ProfileCard, StatsCard, MenuCard],
+  hero: [HeroBlock],
   form: [FieldsCard, FieldsCard],
   thread: [Exchange, Exchange],
 };
