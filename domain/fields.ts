@@ -4,6 +4,7 @@
  */
 import * as z from 'zod';
 
+import { preventLineBreaks } from './format-text';
 import { CHEF_LEVELS } from './levels';
 import {
   MAX_NAME_LENGTH,
@@ -67,7 +68,10 @@ export const emailField = z
   .max(MAX_EMAIL_LENGTH, 'That email address is too long')
   .pipe(z.email('Enter an email address like you@example.com'));
 
-export const phoneField = createParsedField(parseUkPhoneNumber, 'Enter a UK phone number like 07700 900123');
+export const phoneField = createParsedField(
+  parseUkPhoneNumber,
+  `Enter a UK phone number like ${preventLineBreaks('07700 900123')}`,
+);
 
 export const postcodeField = createParsedField(parsePostcode, 'Enter a full UK postcode like E8 3PH');
 
