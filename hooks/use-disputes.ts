@@ -7,9 +7,10 @@ import type { Shift } from '../domain/models/shift';
 import { invokeCallable } from '../lib/callable-client';
 import { useGateways } from '../lib/gateways/context';
 import {
+  buildClosedShiftsQuery,
   buildDisputesQuery,
   buildOverdueTimesheetsQuery,
-  buildUnpaidShiftsQuery,
+  type ClosedShiftStatus,
 } from '../lib/queries/shifts';
 import { useCallable } from './use-callable';
 import { useLiveQuery, usePagedQuery } from './use-live-query';
@@ -36,11 +37,11 @@ export function useOverdueTimesheets() {
   );
 }
 
-/** Returns approved shifts that no pay run has claimed, from `maxDate` backwards. */
-export function useUnpaidShifts(maxDate: string) {
+/** Returns the shifts with `status` that no pay run has claimed, from `maxDate` backwards. */
+export function useClosedShifts(status: ClosedShiftStatus, maxDate: string) {
   const { db } = useGateways();
-  return usePagedQuery(['unpaidShifts', maxDate], (limitCount) =>
-    buildUnpaidShiftsQuery(db, maxDate, limitCount),
+  return usePagedQuery(['closedShifts', status, maxDate], (limitCount) =>
+    buildClosedShiftsQuery(db, status, maxDate, limitCount),
   );
 }
 

@@ -3,17 +3,20 @@ import Scale from 'lucide-react-native/icons/scale';
 import { useState, type ReactNode } from 'react';
 
 import type { Shift } from '../../domain/models/shift';
-import { useDisputes, useOverdueTimesheets, useUnpaidShifts } from '../../hooks/use-disputes';
+import { useClosedShifts, useDisputes, useOverdueTimesheets } from '../../hooks/use-disputes';
 import type { PagedData } from '../../hooks/use-live-query';
 import { useToday } from '../../hooks/use-now';
+import type { ClosedShiftStatus } from '../../lib/queries/shifts';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
+import { ChipSelect } from '../shared/ChipSelect';
 import { DateTimeField } from '../shared/DateTimeField';
 import { EmptyState } from '../shared/EmptyState';
 import { LiveList } from '../shared/LiveList';
 import { Screen } from '../shared/Screen';
 import { navigateBack, ScreenHeader } from '../shared/ScreenHeader';
 import { SegmentedControl } from '../shared/SegmentedControl';
+import { STATUS_BADGES } from '../shifts/shift-status';
 import { TimesheetCard } from '../timesheets/TimesheetCard';
 
 interface ShiftQueueProps {
@@ -45,30 +48,55 @@ function ShiftQueue({ shifts, header, emptyTitle, emptyDescription }: ShiftQueue
   );
 }
 
-function UnpaidShiftQueue() {
+const CLOSED_STATUSES: ClosedShiftStatus[] = ['approved', 'cancelled'];
+
+const CLOSED_TEXTS = {
+  approved: {
+    hint: 'An approved shift can be reopened until it’s in a pay run.',
+    emptyTitle: 'No unpaid shifts',
+    emptyDescription: 'Every approved shift up to this date is in a pay run.',
+  },
+  cancelled: {
+    hint: 'Reopen a cancelled shift if the chef worked it.',
+    emptyTitle: 'No cancelled shifts',
+    emptyDescription: 'No shift up to this date has been cancelled.',
+  },
+};
+
+function ClosedShiftQueue() {
   const today = useToday();
+  const [status, setStatus] = useState<ClosedShiftStatus>('approved');
   const [maxDate, setMaxDate] = useState(today);
+  const { hint, ...emptyTexts } = CLOSED_TEXTS[status];
   return (
     <ShiftQueue
-      shifts={useUnpaidShifts(maxDate)}
+      {...emptyTexts}
+      shifts={useClosedShifts(status, maxDate)}
       header={
-        <DateTimeField
-          mode="date"
-          label="Shifts on or before"
-          hint="An approved shift can be reopened until it’s in a pay run."
-          value={maxDate}
-          maximumDate={today}
-          onChange={setMaxDate}
-        />
+        <>
+          <ChipSelect
+            label="Status"
+            options={CLOSED_STATUSES}
+            getLabel={(option) => STATUS_BADGES[option].label}
+            value={status}
+            onChange={setStatus}
+          />
+          <DateTimeField
+            mode="date"
+            label="Shifts on or before"
+            hint={hint}
+            value={maxDate}
+            maximumDate={today}
+            onChange={setMaxDate}
+          />
+        </>
       }
-      emptyTitle="No unpaid shifts"
-      emptyDescription="Every approved shift up to this date is in a pay run."
     />
   );
 }
 
 export function DisputesScreen() {
-  const [segment, setSegment] = useState<'disputed' | 'overdue' | 'unpaid'>('disputed');
+  const [segment, setSegment] = useState<'disputed' | 'overdue' | 'closed'>('disputed');
   const disputes = useDisputes();
   const overdueTimesheets = useOverdueTimesheets();
   return (
@@ -79,7 +107,7 @@ export function DisputesScreen() {
             segments={[
               { value: 'disputed', label: 'Open', count: disputes.data?.length },
               { value: 'overdue', label: 'Overdue', count: overdueTimesheets.data?.length },
-              { value: 'unpaid', label: 'Approved' },
+              { value: 'closed', label: 'Closed' },
             ]}
             value={segment}
             onChange={setSegment}
@@ -106,7 +134,7 @@ export function DisputesScreen() {
           emptyDescription="Venues are up to date with their timesheets."
         />
       )}
-      {segment === 'unpaid' && <UnpaidShiftQueue />}
+      {segment === 'closed' && <ClosedShiftQueue />}
     </Screen>
   );
 }

@@ -17,17 +17,23 @@ interface TimesheetCardProps {
   actions?: ReactNode;
 }
 
+function getStatusReason(shift: Shift): string | null {
+  if (shift.status === 'disputed') return describeDispute(shift);
+  return shift.status === 'cancelled' ? shift.resolutionNote : null;
+}
+
 export function TimesheetCard({ shift, today, onPress, actions }: TimesheetCardProps) {
+  const reason = getStatusReason(shift);
   return (
     <Card>
       <SpringPressable onPress={onPress} pressedScale={0.98} className="gap-3">
         <TimesheetSummary shift={shift} today={today} />
         <ShiftFlags shift={shift} />
-        {shift.status === 'disputed' && (
+        {reason !== null && (
           <>
             <Divider />
             <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-              {describeDispute(shift)}
+              {reason}
             </AppText>
           </>
         )}

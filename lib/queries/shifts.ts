@@ -88,10 +88,18 @@ export function buildOverdueTimesheetsQuery(db: Firestore, maxClockOutAt: number
   );
 }
 
-export function buildUnpaidShiftsQuery(db: Firestore, maxDate: string, limitCount: number) {
+/** The statuses from which staff can return a shift to `disputed`. */
+export type ClosedShiftStatus = 'approved' | 'cancelled';
+
+export function buildClosedShiftsQuery(
+  db: Firestore,
+  status: ClosedShiftStatus,
+  maxDate: string,
+  limitCount: number,
+) {
   return query(
     getCollection(db, 'shifts'),
-    where('status', '==', 'approved'),
+    where('status', '==', status),
     where('payRunId', '==', null),
     where('date', '<=', maxDate),
     orderBy('date', 'desc'),

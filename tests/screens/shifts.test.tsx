@@ -155,6 +155,23 @@ describe('staff', () => {
     await waitForShift(server, shift, { status: 'approved', hours: 5.5, resolutionNote: 'Both agree' });
   });
 
+  test('find a cancelled no-show and return it to disputed', async () => {
+    const { shift } = await createHiredShift(server, {
+      booking: { startDate: '2025-01-06', status: 'completed' },
+      shift: { status: 'cancelled', resolutionNote: 'No-show' },
+    });
+    await renderApp({ user: await createRecruiter(server), path: '/staff/disputes' });
+
+    await press('Closed', 'tab');
+    await press('Cancelled', 'radio');
+    await press(/No-show/);
+    await press('Return to disputed');
+    await typeText('Reason', 'The chef did work');
+    await press('Open dispute');
+
+    await waitForShift(server, shift, { status: 'disputed', disputeNote: 'The chef did work' });
+  });
+
   test('see a timesheet as overdue only after 48 hours', async () => {
     await createTimesheet(server, { chefName: 'Recent R.', clockOutAt: server.now - 47 * HOUR_MS });
     await createTimesheet(server, { chefName: 'Overdue O.', clockOutAt: server.now - 49 * HOUR_MS });

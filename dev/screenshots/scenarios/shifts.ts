@@ -121,7 +121,8 @@ export const scenarios: Scenario[] = [
   },
   { ...timesheet, name: 'timesheet-rated', path: '/client/timesheet/rated-amara' },
   { ...disputes, name: 'disputes-overdue', prepare: createPressSteps(/^Overdue/) },
-  { ...disputes, name: 'disputes-approved', prepare: createPressSteps('Approved') },
+  { ...disputes, name: 'disputes-approved', prepare: createPressSteps('Closed') },
+  { ...disputes, name: 'disputes-cancelled', prepare: createPressSteps('Closed', 'Cancelled') },
   {
     ...dispute,
     name: 'dispute-forgotten-clock-out',
@@ -135,5 +136,6 @@ export const scenarios: Scenario[] = [
     prepare: createPressSteps('Cancel the shift'),
   },
   { ...dispute, name: 'dispute-overdue', path: '/staff/dispute/overdue-maximilian', height: 1400 },
+  { ...dispute, name: 'dispute-cancelled', path: '/staff/dispute/no-show-leila', height: 1000 },
   { ...dispute, name: 'dispute-resolved', path: '/staff/dispute/corrected-amara', height: 1400 },
 ];

@@ -1,0 +1,147 @@
+import {
+  cancelDisputedShiftContract,
+  correctShiftContract,
+  reopenShiftContract,
+} from '../../../domain/callables/shifts';
+import { createRecruiter } from '../../factories/accounts';
+import { createHiredShift, createTimesheet } from '../../factories/shifts';
+import { setUpTestServer } from '../../support/test-server';
+
+const server = setUpTestServer();
+const DISPUTED = { status: 'disputed', disputeSource: 'client', disputeNote: 'Left early' };
+const CORRECTION = {
+  clockInAt: Date.parse('2027-01-04T09:00Z'),
+  clockOutAt: Date.parse('2027-01-04T15:00Z'),
+  breakMins: 15,
+};
+const getShift = ({ id }) => server.getDocument('shifts', id);
+const getProfile = ({ id }) => server.getDocument('chefProfiles', id);
+
+const sendAsStaff = async (contract, shift, reason = 'Wrong hours') =>
+  server.call(contract, await createRecruiter(server), { shiftId: shift.id, reason });
+const correct = (caller, shift, overrides) =>
+  server.call(correctShiftContract, caller, {
+    shiftId: shift.id,
+    ...CORRECTION,
+    note: 'Agreed',
+    ...overrides,
+  });
+
+describe('resolving', () => {
+  test('pays the corrected times and keeps the clocked ones', async () => {
+    const { shift } = await createTimesheet(server, DISPUTED);
+
+    await correct(await createRecruiter(server), shift);
+
+    expect(await getShift(shift)).toMatchObject({
+      status: 'approved',
+      hours: 5.75,
+      grossPence: 9200,
+      correction: CORRECTION,
+      clockOutAt: Date.parse('2027-01-04T17:30Z'),
+    });
+  });
+
+  test('starts a booking that has no clock-in', async () => {
+    const { booking, shift } = await createHiredShift(server, {
+      booking: { type: 'long_temp', startDate: '2027-01-04', endDate: '2027-01-15' },
+      shift: DISPUTED,
+    });
+
+    await correct(await createRecruiter(server), shift);
+
+    expect(await server.getDocument('bookings', booking.id)).toMatchObject({
+      status: 'in_progress',
+      firstClockInAt: Date.parse('2027-01-04T09:00Z'),
+    });
+  });
+
+  test('twice with the same times counts the shift once', async () => {
+    const recruiter = await createRecruiter(server);
+    const { chef, shift } = await createTimesheet(server, DISPUTED);
+
+    await correct(recruiter, shift);
+    await correct(recruiter, shift);
+
+    expect(await getProfile(chef)).toMatchObject({ shiftsCompleted: 1 });
+  });
+
+  test('refuses other times once the dispute is resolved', async () => {
+    const recruiter = await createRecruiter(server);
+    const { shift } = await createTimesheet(server, DISPUTED);
+    await correct(recruiter, shift);
+
+    await expect(correct(recruiter, shift, { breakMins: 0 })).rejects.toMatchObject({
+      reason: 'shift_not_disputed',
+    });
+  });
+
+  test.each([
+    ['2027-01-04T15:00Z', '2027-01-04T09:00Z', 'invalid_request'],
+    ['2027-01-06T09:00Z', '2027-01-06T15:00Z', 'correction_out_of_range'],
+  ])('refuses times from %s to %s as %s', async (start, end, reason) => {
+    const { shift } = await createTimesheet(server, DISPUTED);
+    const times = { clockInAt: Date.parse(start), clockOutAt: Date.parse(end) };
+
+    await expect(correct(await createRecruiter(server), shift, times)).rejects.toMatchObject({ reason });
+  });
+
+  test('by cancelling leaves nothing to pay', async () => {
+    const { shift } = await createTimesheet(server, DISPUTED);
+
+    await sendAsStaff(cancelDisputedShiftContract, shift, 'No-show');
+
+    expect(await getShift(shift)).toMatchObject({
+      status: 'cancelled',
+      grossPence: null,
+      resolutionNote: 'No-show',
+    });
+  });
+
+  test('cannot cancel an approved shift', async () => {
+    const { shift } = await createTimesheet(server, { status: 'approved' });
+
+    await expect(sendAsStaff(cancelDisputedShiftContract, shift)).rejects.toMatchObject({
+      reason: 'shift_not_disputed',
+    });
+  });
+});
+
+describe('returning to disputed', () => {
+  test('undoes the approval and its count', async () => {
+    const { chef, shift } = await createTimesheet(server, { status: 'approved', approvedAt: server.now });
+    await server.saveDocument('chefProfiles', { ...chef, shiftsCompleted: 1 });
+
+    await sendAsStaff(reopenShiftContract, shift);
+
+    expect(await getShift(shift)).toMatchObject({ status: 'disputed', approvedAt: null });
+    expect(await getProfile(chef)).toMatchObject({ shiftsCompleted: 0 });
+  });
+
+  test('accepts a cancelled shift, and keeps the count', async () => {
+    const { chef, shift } = await createTimesheet(server, { status: 'cancelled' });
+
+    await sendAsStaff(reopenShiftContract, shift);
+
+    expect(await getShift(shift)).toMatchObject({ status: 'disputed' });
+    expect(await getProfile(chef)).toMatchObject({ shiftsCompleted: 0 });
+  });
+
+  test.each([
+    ['that starts in the future', { startsAt: Date.parse('2027-02-01T09:00Z') }, 'shift_not_started'],
+    ['of a deleted chef', { chefId: 'deleted' }, 'shift_account_deleted'],
+    ['of a deleted client', { clientId: 'deleted' }, 'shift_account_deleted'],
+  ])('refuses a cancelled shift %s', async (_, overrides, reason) => {
+    const { shift } = await createTimesheet(server, { status: 'cancelled', ...overrides });
+
+    await expect(sendAsStaff(reopenShiftContract, shift)).rejects.toMatchObject({ reason });
+  });
+
+  test('refuses a shift that a pay run has claimed', async () => {
+    const { shift } = await createTimesheet(server, { status: 'approved', payRunId: 'run' });
+
+    await expect(sendAsStaff(reopenShiftContract, shift)).rejects.toMatchObject({
+      reason: 'shift_in_pay_run',
+    });
+  });
+});
