@@ -1,91 +1,54 @@
 import { clsx } from 'clsx';
 import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
-import { formatInstant, formatTimeRange } from '../../domain/format-dates';
-import { formatClockDistance } from '../../domain/format-shift';
 import type { Shift } from '../../domain/models/shift';
+import { listTimelineSteps, type TimelineStep } from '../../domain/shift-timeline';
 import { useNow } from '../../hooks/use-now';
 import { Card } from '../shared/Card';
 import { Icon } from '../shared/Icon';
 import { RowLabel } from '../shared/RowLabel';
 import { ShiftFlags } from './ShiftFlags';
 
-interface TimelineStep {
-  title: string;
-  description?: string;
-  isComplete: boolean;
-}
+const MARKERS = {
+  complete: { label: 'Done', icon: Check, className: 'bg-successFill' },
+  incomplete: { label: 'Not done', icon: null, className: 'border border-borderControl' },
+  cancelled: { label: 'Stopped', icon: X, className: 'bg-borderControl' },
+};
 
-function listSteps(shift: Shift, now: number): TimelineStep[] {
-  const { correction, status } = shift;
-  function buildStep(title: string, instant: number | null, distanceM: number | null = null): TimelineStep {
-    if (instant === null) return { title, isComplete: false };
-    const location = distanceM === null ? '' : ` · ${formatClockDistance(distanceM)}`;
-    return { title, description: formatInstant(instant, now) + location, isComplete: true };
-  }
-  const correctionStep = correction && {
-    title: 'Corrected by Hotpass',
-    description: `${formatTimeRange(correction.clockInAt, correction.clockOutAt)} · ${correction.breakMins} min break`,
-    isComplete: true,
-  };
-  return [
-    {
-      title: 'Booked',
-      description: `${formatTimeRange(shift.startsAt, shift.endsAt)} · ${shift.breakMins} min break`,
-      isComplete: true,
-    },
-    buildStep('Clock-in', shift.clockInAt, shift.clockInDistanceM),
-    buildStep('Clock-out', shift.clockOutAt, shift.clockOutDistanceM),
-    ...(correctionStep ? [correctionStep] : []),
-    ...(status === 'cancelled'
-      ? []
-      : [buildStep('Approval', shift.approvedAt), { title: 'Pay run', isComplete: status === 'paid' }]),
-  ];
+function TimelineRow({ step, nextStep }: { step: TimelineStep; nextStep: TimelineStep | undefined }) {
+  const { label, icon, className } = MARKERS[step.state];
+  const isLineComplete = step.state === 'complete' && nextStep?.state === 'complete';
+  return (
+    <View className="flex-row gap-3">
+      <View accessible role="img" aria-label={label} className="items-center">
+        <View className={clsx('h-5 w-5 items-center justify-center rounded-full', className)}>
+          {icon && <Icon icon={icon} size={13} color="onFill" />}
+        </View>
+        {nextStep && (
+          <View className={clsx('w-0.5 flex-1', isLineComplete ? 'bg-successFill' : 'bg-skeleton')} />
+        )}
+      </View>
+      <View className={clsx('flex-1 flex-row', nextStep && 'pb-3.5')}>
+        <RowLabel
+          title={step.title}
+          description={step.description}
+          titleColor={step.state === 'incomplete' ? 'textMuted' : 'textPrimary'}
+        />
+      </View>
+    </View>
+  );
 }
 
 export function ShiftTimeline({ shift }: { shift: Shift }) {
-  const steps = listSteps(shift, useNow());
+  const steps = listTimelineSteps(shift, useNow());
   return (
     <Card label="Timeline">
       <View>
-        {steps.map(({ title, description, isComplete }, index) => {
-          const nextStep = steps[index + 1];
-          return (
-            <View key={title} className="flex-row gap-3">
-              <View
-                accessible
-                role="img"
-                aria-label={isComplete ? 'Done' : 'Not done'}
-                className="items-center"
-              >
-                <View
-                  className={clsx(
-                    'h-5 w-5 items-center justify-center rounded-full',
-                    isComplete ? 'bg-successFill' : 'border border-borderControl',
-                  )}
-                >
-                  {isComplete && <Icon icon={Check} size={13} color="onFill" />}
-                </View>
-                {nextStep && (
-                  <View
-                    className={clsx(
-                      'w-0.5 flex-1',
-                      isComplete && nextStep.isComplete ? 'bg-successFill' : 'bg-skeleton',
-                    )}
-                  />
-                )}
-              </View>
-              <View className={clsx('flex-1 flex-row', nextStep && 'pb-3.5')}>
-                <RowLabel
-                  title={title}
-                  description={description}
-                  titleColor={isComplete ? 'textPrimary' : 'textMuted'}
-                />
-              </View>
-            </View>
-          );
-        })}
+        {steps.map((step, index) => (
+          <TimelineRow key={step.title} step={step} nextStep={steps[index + 1]} />
+        ))}
       </View>
       <ShiftFlags shift={shift} />
     </Card>

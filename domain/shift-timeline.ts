@@ -1,0 +1,49 @@
+import { formatInstant, formatTimeRange } from './format-dates';
+import { formatClockDistance } from './format-shift';
+import { preventLineBreaks } from './format-text';
+import type { Shift } from './models/shift';
+
+export interface TimelineStep {
+  title: string;
+  description?: string;
+  state: 'complete' | 'incomplete' | 'cancelled';
+}
+
+function buildPeriodStep(title: string, startsAt: number, endsAt: number, breakMins: number): TimelineStep {
+  const breakText = breakMins === 0 ? 'no break' : `${breakMins} min break`;
+  const description = `${formatTimeRange(startsAt, endsAt)} · ${preventLineBreaks(breakText)}`;
+  return { title, description, state: 'complete' };
+}
+
+export function listTimelineSteps(shift: Shift, now: number): TimelineStep[] {
+  function buildInstantStep(
+    title: string,
+    instant: number | null,
+    distanceM: number | null = null,
+  ): TimelineStep {
+    if (instant === null) return { title, state: 'incomplete' };
+    const location = distanceM === null ? '' : ` · ${preventLineBreaks(formatClockDistance(distanceM))}`;
+    return { title, description: formatInstant(instant, now) + location, state: 'complete' };
+  }
+  const { correction, status } = shift;
+  const steps = [
+    buildPeriodStep('Booked', shift.startsAt, shift.endsAt, shift.breakMins),
+    buildInstantStep('Clock-in', shift.clockInAt, shift.clockInDistanceM),
+    buildInstantStep('Clock-out', shift.clockOutAt, shift.clockOutDistanceM),
+  ];
+  if (status === 'cancelled') {
+    return [
+      ...steps.filter(({ state }) => state === 'complete'),
+      { title: 'Cancelled', description: 'No pay and no charge', state: 'cancelled' },
+    ];
+  }
+  if (correction) {
+    const { clockInAt, clockOutAt, breakMins } = correction;
+    steps.push(buildPeriodStep('Corrected by Hotpass', clockInAt, clockOutAt, breakMins));
+  }
+  return [
+    ...steps,
+    buildInstantStep('Approval', shift.approvedAt),
+    { title: 'Pay run', state: status === 'paid' ? 'complete' : 'incomplete' },
+  ];
+}
