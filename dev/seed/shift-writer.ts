@@ -1,4 +1,5 @@
 /** Writes a seeded shift, and takes it through its life with the real handlers. */
+import { addDays } from '../../domain/calendar';
 import { MINUTE_MS } from '../../domain/durations';
 import { getLondonDate, getLondonTime } from '../../domain/london-time';
 import type { Booking } from '../../domain/models/booking';
@@ -7,7 +8,7 @@ import type { ClockKind } from '../../domain/models/clock-event';
 import type { Shift } from '../../domain/models/shift';
 import type { Role } from '../../domain/models/user';
 import type { Venue } from '../../domain/models/venue';
-import type { Interval } from '../../domain/schedule';
+import { buildScheduledShift, type Interval } from '../../domain/schedule';
 import type { CallerContext, ServerContext } from '../../functions/src/core/context';
 import { recordClockEvent } from '../../functions/src/shifts/record-clock-event';
 import { buildUser } from '../builders/accounts';
@@ -40,6 +41,17 @@ export function buildCallerContext(
   now: number,
 ): CallerContext {
   return { ...context, now, caller: buildUser({ id, role }) };
+}
+
+export function buildDayInterval(
+  now: number,
+  dayOffset: number,
+  shiftStart = '17:00',
+  shiftEnd = '23:30',
+): Interval {
+  const date = addDays(getLondonDate(now), dayOffset);
+  const { startsAt, endsAt } = buildScheduledShift(date, { shiftStart, shiftEnd, endsNextDay: false });
+  return { startsAt, endsAt };
 }
 
 /** Returns the schedule fields of a one-shift booking that covers exactly `interval`. */

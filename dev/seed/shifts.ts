@@ -1,34 +1,16 @@
-import { addDays } from '../../domain/calendar';
 import { HOUR_MS, MINUTE_MS } from '../../domain/durations';
-import { getLondonDate } from '../../domain/london-time';
-import { buildScheduledShift, type Interval } from '../../domain/schedule';
+import type { Interval } from '../../domain/schedule';
 import type { ServerContext } from '../../functions/src/core/context';
 import { getCollection, listData } from '../../functions/src/core/firestore';
-import { approveTimesheet } from '../../functions/src/shifts/approve-timesheet';
-import { cancelDisputedShift } from '../../functions/src/shifts/cancel-disputed-shift';
-import { correctShift } from '../../functions/src/shifts/correct-shift';
-import { disputeMissedClockOuts } from '../../functions/src/shifts/dispute-missed-clock-outs';
-import { disputeTimesheet } from '../../functions/src/shifts/dispute-timesheet';
-import { rateShift } from '../../functions/src/shifts/rate-shift';
 import { SEED_CHEFS, SEED_VENUES } from './core-accounts';
-import { buildCallerContext, saveSeedShift, type SeedShift } from './shift-writer';
+import { reviewPastShifts } from './shift-reviews';
+import { buildDayInterval, saveSeedShift, type SeedShift } from './shift-writer';
 import { saveDocuments } from './writers';
 
 const { amara, tomasz, leila, maximilian } = SEED_CHEFS;
 const { copperLarder, marloweHouse, wrenAndAnchor } = SEED_VENUES;
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 const ON_TIME = { clockIn: { offsetMins: -2 }, clockOut: { offsetMins: 2 } };
-
-function buildDayInterval(
-  now: number,
-  dayOffset: number,
-  shiftStart = '17:00',
-  shiftEnd = '23:30',
-): Interval {
-  const date = addDays(getLondonDate(now), dayOffset);
-  const { startsAt, endsAt } = buildScheduledShift(date, { shiftStart, shiftEnd, endsNextDay: false });
-  return { startsAt, endsAt };
-}
 
 /** Starts `startHours` after the latest quarter hour. */
 function buildRelativeInterval(now: number, startHours: number, durationHours: number): Interval {
@@ -136,45 +118,6 @@ function listPastShifts(now: number): SeedShift[] {
     },
     { bookingId: 'no-show', chef: leila, venue: wrenAndAnchor, ...buildInterval(-6) },
   ];
-}
-
-async function reviewPastShifts(context: ServerContext): Promise<void> {
-  const client = buildCallerContext(context, 'priya', 'client', context.now - 20 * HOUR_MS);
-  const recruiter = buildCallerContext(context, 'grace', 'recruiter', context.now - 18 * HOUR_MS);
-  const { startsAt, endsAt } = buildDayInterval(context.now, -4);
-  await disputeMissedClockOuts(client);
-  await approveTimesheet({ shiftId: 'rated-amara' }, client);
-  await approveTimesheet({ shiftId: 'unrated-tomasz' }, client);
-  await rateShift(
-    {
-      shiftId: 'rated-amara',
-      performance: 5,
-      punctuality: 5,
-      comment: 'Ran the grill on a full night and left it spotless.',
-    },
-    client,
-  );
-  await disputeTimesheet(
-    {
-      shiftId: 'left-early-amara',
-      reason: 'We closed the kitchen at 22:30, so the last hour wasn’t worked.',
-    },
-    client,
-  );
-  await correctShift(
-    {
-      shiftId: 'corrected-amara',
-      clockInAt: startsAt,
-      clockOutAt: endsAt,
-      breakMins: 30,
-      note: 'The head chef confirmed a 23:30 finish.',
-    },
-    recruiter,
-  );
-  await cancelDisputedShift(
-    { shiftId: 'no-show-leila', reason: 'Leila was unwell and told the venue that morning.' },
-    recruiter,
-  );
 }
 
 async function markOldNotificationsRead(context: ServerContext): Promise<void> {

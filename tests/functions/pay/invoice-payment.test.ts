@@ -33,7 +33,7 @@ describe('a card payment', () => {
     expect(await getInvoice()).toMatchObject({
       status: 'paid',
       paymentMethod: 'card',
-      paymentRef: 'test_invoice',
+      paymentRef: 'PAY-52D6E3DE4F',
     });
   });
 
