@@ -36,7 +36,7 @@ export function RatingSheet({ shift, onClose }: { shift: Shift; onClose: () => v
       }
     >
       <AppText color="textSecondary">
-        You can rate a shift once. Other venues see the rating without your name.
+        You can rate a shift once. The chef sees your rating, and other venues see it without your name.
       </AppText>
       <StarInput control={control} name="performance" label="Performance" />
       <StarInput control={control} name="punctuality" label="Punctuality" />

@@ -31,7 +31,8 @@ export function useTimesheetReview(placement: 'list' | 'footer') {
 
   function renderActions(shift: Shift): ReactNode {
     const subject = placement === 'list' ? `${shift.chefName}, ${formatDate(shift.date)}` : undefined;
-    const openRatingSheet = () => setOpenSheet({ name: 'rating', shift });
+    // A slow approval must not replace a sheet that was opened meanwhile for another row.
+    const openRatingSheet = () => setOpenSheet((current) => current ?? { name: 'rating', shift });
     if (shift.status === 'clocked_out') {
       return (
         <ApprovalButtons

@@ -14,8 +14,9 @@ export async function confirmPayroll(
   const reference = getCollection(db, 'payRuns').doc(payRunId);
   const { status } = requireData(await reference.get());
   if (status === 'paid') return;
-  if (status !== 'exported')
+  if (status !== 'exported') {
     throw new RefusalError('payroll_not_exported', `Pay run ${payRunId} is ${status}`);
+  }
 
   await updateStatements(db, { payRunId, status: 'sent' }, (transaction, statement) => {
     transaction.update(statement.ref, { status: 'paid', paidAt: now });

@@ -6,8 +6,6 @@ import { formatPence } from '../../../domain/money';
 import { escapeHtml, renderMailHtml } from '../core/mail-layout';
 import type { Mail } from '../gateways/types';
 
-const PAYMENT_INSTRUCTIONS = 'To pay, open Invoices in the Hotpass app.';
-
 interface Row {
   label: string;
   value: string;
@@ -45,15 +43,17 @@ function renderText(rows: Row[]): string {
 /** The email is itself a complete VAT invoice. */
 export function buildInvoiceMail(invoice: Invoice, billingEmail: string): Mail {
   const heading = `VAT invoice ${formatInvoiceNumber(invoice)}`;
-  const total = `Total due: ${formatPence(invoice.totalPence)}`;
+  const isPaid = invoice.status === 'paid';
+  const total = `${isPaid ? 'Total' : 'Total due'}: ${formatPence(invoice.totalPence)}`;
+  const instructions = isPaid ? 'There’s nothing to pay.' : 'To pay, open Invoices in the Hotpass app.';
   const sections = [listDetailRows(invoice), invoice.lines.map(buildLineRow), listChargeRows(invoice)];
   return {
     to: billingEmail,
     subject: `${heading} from ${invoice.supplier.name}`,
-    text: [heading, ...sections.map(renderText), total, PAYMENT_INSTRUCTIONS].join('\n\n'),
+    text: [heading, ...sections.map(renderText), total, instructions].join('\n\n'),
     html: renderMailHtml(
       heading,
-      `${sections.map(renderTable).join('\n')}<p style="font-size:18px;font-weight:800;text-align:right">${total}</p><p>${PAYMENT_INSTRUCTIONS}</p>`,
+      `${sections.map(renderTable).join('\n')}<p style="font-size:18px;font-weight:800;text-align:right">${total}</p><p>${instructions}</p>`,
     ),
   };
 }

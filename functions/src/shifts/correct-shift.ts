@@ -34,7 +34,7 @@ export function correctShift(
       event: 'resolved',
       type: 'timesheet',
       title: 'A dispute is resolved',
-      body: `We approved ${formatTimeRange(clockInAt, clockOutAt)} for ${shift.chefName}`,
+      body: `${shift.chefName} will be paid for ${formatTimeRange(clockInAt, clockOutAt)}.`,
     });
   });
 }

@@ -40,6 +40,12 @@ test('is a complete VAT invoice', async () => {
   ]);
 });
 
+test('does not ask for payment of an invoice that is paid', async () => {
+  const { text } = await sendInvoiceMail({ status: 'paid' });
+
+  expect(text.split(/\n+/).slice(-2)).toEqual(['Total: £172.14', 'There’s nothing to pay.']);
+});
+
 test('escapes the text that users wrote', async () => {
   const { html } = await sendInvoiceMail({ customer: { name: '<b>Fish & Co</b>', address: '1 Quay' } });
 
