@@ -39,6 +39,7 @@ export const SEED_CHEFS = {
     lng: -0.076,
     cuisines: ['Middle Eastern'],
     skills: ['Pastry', 'Larder'],
+    shiftsCompleted: 2,
   }),
   maximilian: buildChefProfile({
     id: 'maximilian',
