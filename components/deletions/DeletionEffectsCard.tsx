@@ -39,6 +39,7 @@ const CLIENT_EFFECTS: DeletionEffects = {
     { icon: User, title: 'Sign-in and business details' },
     { icon: Store, title: 'Venues and drafts', description: 'Bookings that are still open are closed' },
     { icon: MessageCircle, title: 'Messages and notifications' },
+    { icon: Star, title: 'Written reviews of chefs' },
   ],
   kept: [
     {
@@ -49,7 +50,7 @@ const CLIENT_EFFECTS: DeletionEffects = {
     {
       icon: MapPin,
       title: 'Chefs’ work history',
-      description: 'Past bookings keep the venue’s address, and chefs keep their ratings.',
+      description: 'Past bookings keep the venue’s address, and chefs keep their scores.',
     },
   ],
 };

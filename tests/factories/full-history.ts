@@ -114,7 +114,7 @@ async function workAndRateShift(server, { id: shiftId, startsAt, endsAt }) {
     shiftId,
     performance: 5,
     punctuality: 4,
-    comment: 'Ysolde ran the grill.',
+    comment: FREE_TEXT,
   });
   await refreshPublicChefProfile(server, CHEF.id);
 }

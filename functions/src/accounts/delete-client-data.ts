@@ -1,5 +1,6 @@
 import { isBookingActive } from '../../../domain/booking-state';
 import { DELETED_VENUE_NAME } from '../../../domain/deletion';
+import { refreshPublicChefProfile } from '../chefs/public-profile';
 import type { ServerContext } from '../core/context';
 import { getCollection, iteratePages } from '../core/firestore';
 import { closeEndedBooking } from '../hiring/close-ended-bookings';
@@ -7,6 +8,17 @@ import { deleteInPages, writeInPages } from './batch-writes';
 import { emptyBookingThreads } from './delete-threads';
 import { retainPayRecords } from './retention';
 import type { DeletingUser } from './start-deletion';
+
+/** A comment can name its author, and the chef's public profile holds a copy. The scores stay. */
+async function removeRatingComments(clientId: string, context: ServerContext): Promise<void> {
+  const ratings = getCollection(context.db, 'ratings').where('clientId', '==', clientId);
+  const chefIds = new Set<string>();
+  await writeInPages(ratings, (batch, rating) => {
+    chefIds.add(rating.data().chefId);
+    batch.update(rating.ref, { comment: '' });
+  });
+  for (const chefId of chefIds) await refreshPublicChefProfile(context, chefId);
+}
 
 /** Past bookings and shifts keep the venue's address and position. Its name, and all free text, are removed. */
 export async function deleteClientData(
@@ -38,4 +50,5 @@ export async function deleteClientData(
   );
   await emptyBookingThreads(applications, { userId: id, replacementName: venueName }, context);
   await deleteInPages(getCollection(db, 'interviews').where('clientId', '==', id));
+  await removeRatingComments(id, context);
 }

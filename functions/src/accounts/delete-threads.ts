@@ -1,15 +1,20 @@
-import type { DocumentReference, Query } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore, Query } from 'firebase-admin/firestore';
 
 import type { Application } from '../../../domain/models/application';
 import { getBookingThreadId, getSupportThreadId, type Thread } from '../../../domain/models/thread';
 import type { ServerContext } from '../core/context';
 import { getCollection, iteratePages } from '../core/firestore';
+import { listRecruiterIds } from '../notifications/add-notification';
 import { deleteInPages } from './batch-writes';
 
 interface DeletedParticipant {
   userId: string;
   /** The name that the other participant sees from now on. */
   replacementName: string;
+}
+
+function getReadReceiptReference(db: Firestore, userId: string, threadId: string) {
+  return getCollection(getCollection(db, 'users').doc(userId), 'threadReadReceipts').doc(threadId);
 }
 
 /** Closing comes first, because the rules and the delivery trigger then refuse further messages. */
@@ -24,11 +29,7 @@ async function closeAndEmptyThread(
     const participantIds = thread.participantIds.filter((id) => id !== userId);
     const participantNames = { ...thread.participantNames, [userId]: replacementName };
     transaction.set(reference, { ...thread, participantIds, participantNames, lastMessage: null });
-    for (const id of participantIds) {
-      transaction.delete(
-        getCollection(getCollection(db, 'users').doc(id), 'threadReadReceipts').doc(thread.id),
-      );
-    }
+    for (const id of participantIds) transaction.delete(getReadReceiptReference(db, id, thread.id));
     return true;
   });
   if (hasThread) await deleteInPages(getCollection(reference, 'messages'));
@@ -62,9 +63,13 @@ export async function emptyBookingThreads(
   }
 }
 
-export async function deleteSupportThread(userId: string, { db }: ServerContext): Promise<void> {
+export async function deleteSupportThread(userId: string, context: ServerContext): Promise<void> {
+  const { db } = context;
   const reference = getCollection(db, 'threads').doc(getSupportThreadId(userId));
-  await reference.delete();
+  const batch = db.batch().delete(reference);
+  for (const id of await listRecruiterIds(context))
+    batch.delete(getReadReceiptReference(db, id, reference.id));
+  await batch.commit();
   await deleteInPages(getCollection(reference, 'messages'));
   await deleteInPages(getCollection(db, 'notifications').where('payload.threadId', '==', reference.id));
 }
