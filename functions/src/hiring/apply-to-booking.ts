@@ -2,6 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { isAcceptingApplications } from '../../../domain/booking-changes';
 import type { BookingRequest } from '../../../domain/callables/hiring';
+import { isPriorityApplication } from '../../../domain/interview-queue';
 import { LEVEL_LABELS } from '../../../domain/levels';
 import { getLondonDate } from '../../../domain/london-time';
 import {
@@ -25,7 +26,7 @@ function notifyOfApplicant(
   application: Application,
   recruiterIds: string[],
 ): void {
-  const { chefName, chefLevel, job } = application;
+  const { chefName, chefLevel } = application;
   const title = `${chefName} has applied`;
   const body = `They work as a ${LEVEL_LABELS[chefLevel].toLowerCase()}.`;
   addNotification(
@@ -33,7 +34,7 @@ function notifyOfApplicant(
     context,
     buildClientNotification('applied', application, { type: 'application', title, body }),
   );
-  if (job.urgent || job.startDate === getLondonDate(context.now)) {
+  if (isPriorityApplication(application, getLondonDate(context.now))) {
     const content = buildStaffNotification('applied', application, {
       type: 'application',
       title,

@@ -50,6 +50,11 @@ test('notifies the client of an applicant', async () => {
 test.each([
   ['an urgent booking', { urgent: true }, ['Amara O. has applied']],
   ['a same-day booking', { startDate: '2027-01-11' }, ['Amara O. has applied']],
+  [
+    'a booking that has already started',
+    { type: 'long_temp', startDate: '2027-01-10', endDate: '2027-01-14' },
+    ['Amara O. has applied'],
+  ],
   ['any other booking', {}, []],
 ])('notifies staff only when the interview cannot wait: %s', async (_, overrides, expectedTitles) => {
   const recruiter = await createRecruiter(server);
