@@ -17,11 +17,12 @@ export function BusinessNameField({ form, onDone }: BusinessFieldsProps) {
       control={form.control}
       name="businessName"
       label="Business name"
-      hint="The legal or trading name for your invoices."
+      hint="As it should appear on invoices."
       autoComplete="organization"
       autoCapitalize="words"
       autoCorrect={false}
       returnKeyType="next"
+      submitBehavior="submit"
       onSubmitEditing={onDone}
     />
   );

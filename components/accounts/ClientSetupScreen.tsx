@@ -16,7 +16,7 @@ import { SetupVenuesStep } from './SetupVenuesStep';
 const BUSINESS_STEPS = [
   {
     heading: 'What’s your business called?',
-    description: 'Four short steps, then you can post your first booking.',
+    description: 'Four short steps to your first booking.',
     Fields: BusinessNameField,
     fieldNames: ['businessName'],
   },
@@ -28,7 +28,7 @@ const BUSINESS_STEPS = [
   },
   {
     heading: 'Where do invoices go?',
-    description: 'You get one a week, for the hours you’ve approved.',
+    description: 'One a week, for the hours you approve.',
     Fields: BillingFields,
     fieldNames: ['billingEmail', 'billingAddress', 'billingTown', 'billingPostcode'],
   },

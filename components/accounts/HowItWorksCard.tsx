@@ -12,19 +12,19 @@ export function HowItWorksCard() {
         icon={CalendarPlus}
         tone="brand"
         title="Post a booking"
-        description="One shift, long-term cover or a permanent role"
+        description="One shift, long-term or permanent"
       />
       <DetailRow
         icon={ChefHat}
         tone="info"
         title="Choose your chef"
-        description="Every applicant is verified by our team"
+        description="We verify every applicant"
       />
       <DetailRow
         icon={ClipboardCheck}
         tone="success"
         title="Approve the hours"
-        description="We pay the chef and invoice you weekly"
+        description="We pay the chef and invoice you"
       />
     </Card>
   );

@@ -66,7 +66,7 @@ export function SetupVenuesStep({
         {...progress}
         key="form"
         heading="Where will chefs work?"
-        description="We match you with chefs who can travel here."
+        description="We match you with chefs nearby."
         onBack={isEditing ? closeForm : onBack}
         footer={<VenueSubmitButton venueForm={venueForm} label="Continue" onSubmit={storeVenue} />}
       >

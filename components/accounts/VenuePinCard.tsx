@@ -47,7 +47,7 @@ function DistantPinNotice({
       title={`The pin is ${Math.round(offsetKm)} km from ${preventLineBreaks(postcodePosition.postcode)}`}
       description="Check that it’s on your venue."
     >
-      <Button label="Move it back to the postcode" variant="secondary" isCompact onPress={onReset} />
+      <Button label="Reset the pin" variant="secondary" isCompact onPress={onReset} />
     </Notice>
   );
 }

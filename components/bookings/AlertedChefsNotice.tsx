@@ -20,8 +20,8 @@ export function AlertedChefsNotice({ booking }: { booking: Booking }) {
     <Notice
       tone={alertedChefCount === 0 ? 'neutral' : 'success'}
       icon={BellRing}
-      title={`We’ve alerted ${formatChefCount(alertedChefCount)} matching chefs`}
-      description={canRaiseRate(booking) ? 'A higher rate can reach more.' : undefined}
+      title={`We’ve alerted ${formatChefCount(alertedChefCount)} chefs`}
+      description={canRaiseRate(booking) ? 'A higher rate can match more.' : undefined}
     />
   );
 }

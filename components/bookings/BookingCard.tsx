@@ -8,15 +8,12 @@ import { formatBookingDates, formatBookingLength, formatBookingTimes } from '../
 import { formatCount } from '../../domain/format-text';
 import { LEVEL_LABELS } from '../../domain/levels';
 import type { Booking } from '../../domain/models/booking';
-import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
 import { UrgentBadge } from '../shared/UrgentBadge';
 import { AppText } from '../shared/AppText';
 import { Card } from '../shared/Card';
 import { Divider } from '../shared/Divider';
 import { MetaItem } from '../shared/MetaItem';
-import { RateFigure } from '../shared/RateFigure';
-import { RowLabel } from '../shared/RowLabel';
-import { VenueTile } from '../shared/VenueTile';
+import { RateHeading } from '../shared/RateHeading';
 import { BookingStatusBadge } from './BookingStatusBadge';
 
 function formatStaffing({ status, hiredCount, chefsNeeded }: Booking): string {
@@ -41,22 +38,13 @@ function FooterText({ booking }: { booking: Booking }) {
 }
 
 export function BookingCard({ booking, today }: { booking: Booking; today: string }) {
-  const isNarrowScreen = useIsNarrowScreen();
   const path =
     booking.status === 'draft'
       ? `/client/booking/new?draftId=${booking.id}`
       : `/client/booking/${booking.id}`;
   return (
     <Card onPress={() => router.push(path)}>
-      <View className="flex-row items-center gap-3">
-        {!isNarrowScreen && <VenueTile type={booking.venueType} />}
-        <RowLabel
-          titleVariant="subheading"
-          title={LEVEL_LABELS[booking.level]}
-          description={booking.venueName}
-        />
-        <RateFigure ratePence={booking.ratePence} />
-      </View>
+      <RateHeading job={booking} title={LEVEL_LABELS[booking.level]} description={booking.venueName} />
       <View className="flex-row flex-wrap gap-x-3 gap-y-1">
         <MetaItem icon={Calendar} text={formatBookingDates(booking, today)} />
         <MetaItem icon={Clock} text={formatBookingTimes(booking)} />

@@ -8,6 +8,7 @@ import { LEVEL_LABELS } from '../../domain/levels';
 import type { Booking } from '../../domain/models/booking';
 import { formatPence } from '../../domain/money';
 import { buildShiftSchedule } from '../../domain/schedule';
+import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
 import { useLiveDocument } from '../../hooks/use-live-document';
 import { useToday } from '../../hooks/use-now';
 import { BookingStaffing } from '../hiring/BookingStaffing';
@@ -26,7 +27,10 @@ function BookingDetail({ booking }: { booking: Booking }) {
   const today = useToday();
   const isActive = isBookingActive(booking);
   const hasEstimate = isActive && booking.type !== 'perm' && booking.closeReason === null;
-  const subtitle = `${formatBookingDates(booking, today)} · ${preventLineBreaks(formatBookingTimes(booking))} · ${formatPence(booking.ratePence)}/h`;
+  const scheduleText = `${formatBookingDates(booking, today)} · ${preventLineBreaks(formatBookingTimes(booking))}`;
+  const subtitle = useIsNarrowScreen()
+    ? scheduleText
+    : `${scheduleText} · ${formatPence(booking.ratePence)}/h`;
   return (
     <Screen
       header={

@@ -30,9 +30,7 @@ function BookingMenuSheet({ booking, onClose }: { booking: Booking; onClose: () 
           icon={Pencil}
           tone="info"
           title="Edit booking"
-          description={
-            canRaiseRate(booking) ? 'Raise the rate or change the details' : 'Duties, dress code and notes'
-          }
+          description={canRaiseRate(booking) ? 'Rate, duties and notes' : 'Duties and notes'}
           onPress={() => {
             onClose();
             router.push(`/client/booking/edit/${booking.id}`);
@@ -42,7 +40,7 @@ function BookingMenuSheet({ booking, onClose }: { booking: Booking; onClose: () 
           icon={Repeat}
           tone="success"
           title="Book again"
-          description="Start a new booking from this one"
+          description="Copy it to new dates"
           onPress={() => {
             onClose();
             openBookAgain(booking);
@@ -53,7 +51,7 @@ function BookingMenuSheet({ booking, onClose }: { booking: Booking; onClose: () 
             icon={CalendarX}
             tone="danger"
             title="Cancel booking"
-            description="Possible until a chef clocks in"
+            description="Until a chef clocks in"
             onPress={() => setDialog('cancel')}
           />
         )}
@@ -62,7 +60,7 @@ function BookingMenuSheet({ booking, onClose }: { booking: Booking; onClose: () 
             icon={CalendarX}
             tone="danger"
             title="End early"
-            description="Cancels the shifts that haven’t started"
+            description="Cancel remaining shifts"
             onPress={() => setDialog('end')}
           />
         )}

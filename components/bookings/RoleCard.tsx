@@ -14,6 +14,7 @@ export function RoleCard() {
     <Card label="Who do you need?">
       <ChipSelect
         label="Level"
+        isJustified
         options={CHEF_LEVELS}
         getLabel={(option) => LEVEL_SHORT_LABELS[option]}
         value={level.value}

@@ -70,6 +70,7 @@ export function ScheduleCard({ now }: { now: number }) {
     <Card label="When?">
       <ChipSelect
         label="Booking type"
+        isJustified
         options={BOOKING_TYPES}
         getLabel={(type) => TYPE_LABELS[type]}
         value={schedule.type}

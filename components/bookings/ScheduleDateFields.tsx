@@ -1,11 +1,9 @@
 import { MAX_BOOKING_DAYS, MAX_LEAD_DAYS } from '../../domain/booking-limits';
 import type { BookingSchedule, ScheduleIssue } from '../../domain/booking-schedule';
-import { addDays, ALL_WEEKDAYS, countDaysBetween } from '../../domain/calendar';
-import { formatWeekday } from '../../domain/format-booking';
+import { addDays, countDaysBetween } from '../../domain/calendar';
 import type { BookingType } from '../../domain/work-types';
-import { ChipMultiSelect } from '../shared/ChipSelect';
 import { DateTimeField } from '../shared/DateTimeField';
-import { Field } from '../shared/Field';
+import { WeekdayPicker } from './WeekdayPicker';
 
 const START_DATE_LABELS: Record<BookingType, string> = {
   temp_shift: 'Date',
@@ -54,15 +52,11 @@ export function ScheduleDateFields({ schedule, issue, today, onChange }: Schedul
             value={endDate}
             onChange={(nextEndDate) => onChange({ endDate: nextEndDate })}
           />
-          <Field label="Working days" error={getError('workingWeekdays')}>
-            <ChipMultiSelect
-              label="Working days"
-              options={ALL_WEEKDAYS}
-              getLabel={formatWeekday}
-              values={workingWeekdays}
-              onChange={(weekdays) => onChange({ workingWeekdays: weekdays })}
-            />
-          </Field>
+          <WeekdayPicker
+            weekdays={workingWeekdays}
+            error={getError('workingWeekdays')}
+            onChange={(weekdays) => onChange({ workingWeekdays: weekdays })}
+          />
         </>
       )}
     </>

@@ -7,6 +7,7 @@ import { formatCount } from '../../domain/format-text';
 import { LEVEL_LABELS } from '../../domain/levels';
 import { getLondonDate } from '../../domain/london-time';
 import type { Application, Interview } from '../../domain/models/application';
+import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
 import { useToday } from '../../hooks/use-now';
 import { useApplicantInterview } from '../../hooks/use-staffing';
 import { MatchedBadge } from '../jobs/MatchedBadge';
@@ -21,7 +22,9 @@ import { RowLabel } from '../shared/RowLabel';
 import { SHORTLISTED_BADGE } from './application-status';
 
 const MAX_BADGE_COUNT_PER_CARD = 3;
-export interface ApplicantCardProps {
+const NARROW_MAX_BADGE_COUNT_PER_CARD = 2;
+
+interface ApplicantCardProps {
   application: Application;
   onHire: () => void;
   onDecline: () => void;
@@ -37,7 +40,8 @@ function formatApplicantSummary({ chefLevel, distanceKm, shiftsCompleted }: Appl
 /** Skills fill the badge count that the shortlist and the match leave. */
 function ApplicantBadges({ application: { status, isMatch, chefSkills } }: { application: Application }) {
   const isShortlisted = status === 'shortlisted';
-  const skills = chefSkills.slice(0, MAX_BADGE_COUNT_PER_CARD - Number(isShortlisted) - Number(isMatch));
+  const maxBadgeCount = useIsNarrowScreen() ? NARROW_MAX_BADGE_COUNT_PER_CARD : MAX_BADGE_COUNT_PER_CARD;
+  const skills = chefSkills.slice(0, maxBadgeCount - Number(isShortlisted) - Number(isMatch));
   if (!isShortlisted && !isMatch && skills.length === 0) return null;
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -66,9 +70,10 @@ function InterviewNote({ interview }: { interview: Interview }) {
 
 export function ApplicantHeading({ application }: { application: Application }) {
   const { chefName, ratingAvg, ratingCount } = application;
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <View className="flex-row items-center gap-3">
-      <Avatar name={chefName} />
+      {!isNarrowScreen && <Avatar name={chefName} />}
       <RowLabel
         title={chefName}
         titleVariant="subheading"

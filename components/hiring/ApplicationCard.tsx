@@ -7,16 +7,14 @@ import { formatBookingDates, formatBookingTimes } from '../../domain/format-book
 import { LEVEL_LABELS } from '../../domain/levels';
 import { getLondonDate } from '../../domain/london-time';
 import type { Application } from '../../domain/models/application';
-import { formatPence } from '../../domain/money';
 import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
 import { Button } from '../shared/Button';
 import { Card } from '../shared/Card';
 import { Divider } from '../shared/Divider';
 import { MetaItem } from '../shared/MetaItem';
-import { RowLabel } from '../shared/RowLabel';
+import { RateHeading } from '../shared/RateHeading';
 import { SpringPressable } from '../shared/SpringPressable';
-import { VenueTile } from '../shared/VenueTile';
 import { canWithdrawApplication, describeApplication } from './application-status';
 
 interface ApplicationCardProps {
@@ -35,11 +33,7 @@ export function ApplicationCard({ application, now, onWithdraw }: ApplicationCar
         pressedScale={0.98}
         className="gap-3"
       >
-        <View className="flex-row items-center gap-3">
-          <VenueTile type={job.venueType} />
-          <RowLabel title={job.venueName} titleVariant="subheading" description={LEVEL_LABELS[job.level]} />
-          <AppText variant="captionStrong">{formatPence(job.ratePence)}/h</AppText>
-        </View>
+        <RateHeading job={job} title={job.venueName} description={LEVEL_LABELS[job.level]} />
         <View className="flex-row flex-wrap gap-x-3 gap-y-1">
           <MetaItem icon={Calendar} text={formatBookingDates(job, getLondonDate(now))} />
           <MetaItem icon={Clock} text={formatBookingTimes(job)} />

@@ -36,7 +36,7 @@ export function HiredChefSheet({
             icon={UserMinus}
             tone="danger"
             title="Release from booking"
-            description="Reopens the job to other chefs"
+            description="Reopens the job"
             onPress={() => setIsConfirming(true)}
           />
         )}

@@ -8,6 +8,7 @@ import { hasRemainingWork } from '../../domain/booking-changes';
 import type { Application } from '../../domain/models/application';
 import type { Booking } from '../../domain/models/booking';
 import { getBookingThreadId } from '../../domain/models/thread';
+import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
 import { useNow } from '../../hooks/use-now';
 import { useHiredApplications } from '../../hooks/use-staffing';
 import { BookingStatusBadge } from '../bookings/BookingStatusBadge';
@@ -25,6 +26,7 @@ import { HiredChefSheet } from './HiredChefSheet';
 
 function HiredChefRow({ application, onPress }: { application: Application; onPress: () => void }) {
   const { bookingId, chefId, chefName, job } = application;
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <View className="flex-row items-center gap-3">
       <SpringPressable
@@ -34,7 +36,7 @@ function HiredChefRow({ application, onPress }: { application: Application; onPr
         containerClassName="flex-1"
         className="flex-row items-center gap-3"
       >
-        <Avatar name={chefName} />
+        {!isNarrowScreen && <Avatar name={chefName} />}
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center gap-1">
             <AppText variant="subheading" className="shrink">

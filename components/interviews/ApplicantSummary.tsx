@@ -32,7 +32,7 @@ export function ApplicantSummary({ application, today }: { application: Applicat
       </View>
       <View className="flex-row flex-wrap gap-2">
         {job.urgent && <UrgentBadge />}
-        {isSameDayJob(job, today) && <Badge label="Same day" tone="warning" icon={Clock} />}
+        {!job.urgent && isSameDayJob(job, today) && <Badge label="Same day" tone="warning" icon={Clock} />}
         {status === 'shortlisted' && <Badge {...SHORTLISTED_BADGE} />}
         {isMatch ? <MatchedBadge /> : <Badge label="Not matched" />}
       </View>

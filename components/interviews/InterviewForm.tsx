@@ -98,7 +98,7 @@ export function InterviewForm({ application, interview }: InterviewFormProps) {
               />
               <SwitchRow
                 label="Shortlist"
-                hint="Recommend this chef to the client."
+                hint="Recommend to the client."
                 value={isShortlisted.value}
                 onChange={isShortlisted.onChange}
               />

@@ -70,7 +70,7 @@ export function InterviewsScreen() {
             stats={[
               { label: 'To call', value: formatLoadedCount(lists.waiting) },
               {
-                label: 'Urgent or today',
+                label: 'Priority',
                 color: 'accentText',
                 value: formatLoadedCount(lists.waiting, (application) =>
                   isPriorityApplication(application, today),

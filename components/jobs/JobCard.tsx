@@ -13,17 +13,14 @@ import { LEVEL_LABELS } from '../../domain/levels';
 import { getLondonDate } from '../../domain/london-time';
 import type { MatchPreferences } from '../../domain/matching';
 import { formatPence } from '../../domain/money';
-import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
 import { useCacheJob } from '../../hooks/use-job-feed';
 import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
 import { Card } from '../shared/Card';
 import { Divider } from '../shared/Divider';
 import { MetaItem } from '../shared/MetaItem';
-import { RateFigure } from '../shared/RateFigure';
-import { RowLabel } from '../shared/RowLabel';
+import { RateHeading } from '../shared/RateHeading';
 import { UrgentBadge } from '../shared/UrgentBadge';
-import { VenueTile } from '../shared/VenueTile';
 import { MatchedBadge } from './MatchedBadge';
 
 interface JobCardProps {
@@ -35,7 +32,6 @@ interface JobCardProps {
 
 export function JobCard({ job, chef, now, hasShiftClash }: JobCardProps) {
   const { shiftCount, grossPence } = estimateJobPay(job, now);
-  const isNarrowScreen = useIsNarrowScreen();
   const cacheJob = useCacheJob();
   function openJob() {
     cacheJob(job);
@@ -43,15 +39,11 @@ export function JobCard({ job, chef, now, hasShiftClash }: JobCardProps) {
   }
   return (
     <Card onPress={openJob}>
-      <View className="flex-row items-center gap-3">
-        {!isNarrowScreen && <VenueTile type={job.venueType} />}
-        <RowLabel
-          title={job.venueName}
-          titleVariant="subheading"
-          description={`${LEVEL_LABELS[job.level]} · ${formatBookingLength({ type: job.type, shiftCount })}`}
-        />
-        <RateFigure ratePence={job.ratePence} />
-      </View>
+      <RateHeading
+        job={job}
+        title={job.venueName}
+        description={`${LEVEL_LABELS[job.level]} · ${formatBookingLength({ type: job.type, shiftCount })}`}
+      />
       <View className="flex-row flex-wrap gap-x-3.5 gap-y-1">
         <MetaItem icon={Calendar} text={formatBookingDates(job, getLondonDate(now))} />
         <MetaItem icon={Clock} text={formatBookingTimes(job)} />

@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+
+import type { Booking } from '../../domain/models/booking';
+import { formatPence } from '../../domain/money';
+import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
+import { AppText } from './AppText';
+import { RowLabel } from './RowLabel';
+import { VenueTile } from './VenueTile';
+
+interface RateHeadingProps {
+  job: Pick<Booking, 'venueType' | 'ratePence'>;
+  title: string;
+  description: string;
+}
+
+/** The main row of a job's card: the venue's tile where there is room, a label and the hourly rate. */
+export function RateHeading({ job, title, description }: RateHeadingProps) {
+  const isNarrowScreen = useIsNarrowScreen();
+  return (
+    <View className="flex-row items-center gap-3">
+      {!isNarrowScreen && <VenueTile type={job.venueType} />}
+      <RowLabel title={title} titleVariant="subheading" description={description} />
+      <View className="items-end">
+        <AppText variant="title">{formatPence(job.ratePence)}</AppText>
+        <AppText variant="caption" color="textMuted" className="-mt-1">
+          an hour
+        </AppText>
+      </View>
+    </View>
+  );
+}
