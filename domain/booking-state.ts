@@ -5,7 +5,9 @@ import type { Booking, BookingStatus } from './models/booking';
 import { buildShiftSchedule, type Interval, type ScheduleTerms } from './schedule';
 
 const PERMANENT_LISTING_MS = PERMANENT_LISTING_DAYS * DAY_MS;
-const ACTIVE_STATUSES: readonly BookingStatus[] = ['open', 'filled', 'in_progress'];
+
+/** An active booking is posted, and neither completed nor cancelled. */
+export const ACTIVE_BOOKING_STATUSES: BookingStatus[] = ['open', 'filled', 'in_progress'];
 
 type BookingProgress = Pick<Booking, 'status' | 'hiredCount' | 'chefsNeeded' | 'firstClockInAt' | 'endsAt'>;
 
@@ -26,9 +28,8 @@ export function calculateBookingInterval(terms: ScheduleTerms, postedAt: number)
   return { startsAt: firstShift.startsAt, endsAt: lastShift.endsAt };
 }
 
-/** An active booking is posted, and neither completed nor cancelled. */
 export function isBookingActive({ status }: Pick<Booking, 'status'>): boolean {
-  return ACTIVE_STATUSES.includes(status);
+  return ACTIVE_BOOKING_STATUSES.includes(status);
 }
 
 /** Returns the fields to store whenever `hiredCount`, `firstClockInAt` or `endsAt` changes. */

@@ -1,8 +1,4 @@
-import {
-  completeClientSetupContract,
-  saveVenueContract,
-  updateBusinessContract,
-} from '../domain/callables/accounts';
+import { completeClientSetupContract, updateBusinessContract } from '../domain/callables/accounts';
 import { useCallable } from './use-callable';
 import { useLiveDocument } from './use-live-document';
 import { useUser } from './use-session';
@@ -19,8 +15,4 @@ export function useCompleteClientSetup() {
 
 export function useUpdateBusiness() {
   return useCallable(updateBusinessContract, { successMessage: 'Details saved', errorDisplay: 'inline' });
-}
-
-export function useSaveVenue() {
-  return useCallable(saveVenueContract, { successMessage: 'Venue saved', errorDisplay: 'inline' });
 }

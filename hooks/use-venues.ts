@@ -1,5 +1,7 @@
+import { removeVenueContract, saveVenueContract } from '../domain/callables/accounts';
 import { useGateways } from '../lib/gateways/context';
 import { buildVenuesQuery } from '../lib/queries/venues';
+import { useCallable } from './use-callable';
 import { useLiveQuery } from './use-live-query';
 import { useUser } from './use-session';
 
@@ -8,4 +10,12 @@ export function useVenues() {
   const { db } = useGateways();
   const clientId = useUser().id;
   return useLiveQuery(['venues', clientId], buildVenuesQuery(db, clientId));
+}
+
+export function useSaveVenue() {
+  return useCallable(saveVenueContract, { successMessage: 'Venue saved', errorDisplay: 'inline' });
+}
+
+export function useRemoveVenue() {
+  return useCallable(removeVenueContract, { successMessage: 'Venue removed', errorDisplay: 'inline' });
 }

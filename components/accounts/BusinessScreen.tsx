@@ -4,6 +4,7 @@ import { businessSchema } from '../../domain/callables/accounts';
 import { formatPhoneNumber } from '../../domain/format-phone';
 import type { Client } from '../../domain/models/client';
 import { useClient, useUpdateBusiness } from '../../hooks/use-client';
+import { useInitialData } from '../../hooks/use-initial-data';
 import { useSchemaForm } from '../../hooks/use-schema-form';
 import { useUser } from '../../hooks/use-session';
 import { Button } from '../shared/Button';
@@ -58,7 +59,7 @@ function BusinessForm({ client: { id, ownerUserId, ...business } }: { client: Cl
 }
 
 export function BusinessScreen() {
-  const client = useClient();
+  const client = useInitialData(useClient());
   return client.data ? (
     <BusinessForm client={client.data} />
   ) : (

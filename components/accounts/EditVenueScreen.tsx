@@ -1,12 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { useInitialData } from '../../hooks/use-initial-data';
 import { useVenues } from '../../hooks/use-venues';
 import { DocumentState } from '../shared/DocumentState';
 import { VenueEditor } from './VenueEditor';
 
 export function EditVenueScreen() {
   const { venueId } = useLocalSearchParams<{ venueId: string }>();
-  const venues = useVenues();
+  const venues = useInitialData(useVenues());
   const venue = venues.data && (venues.data.find(({ id }) => id === venueId) ?? null);
   if (!venue) return <DocumentState title="Edit venue" live={{ ...venues, data: venue }} skeleton="form" />;
   const { id, name, type, address, town, postcode, lat, lng } = venue;
@@ -15,6 +16,7 @@ export function EditVenueScreen() {
       title="Edit venue"
       subtitle="Upcoming bookings are updated too"
       defaultValues={{ id, name, type, address, town, postcode, pin: { lat, lng } }}
+      isRemovable
     />
   );
 }

@@ -8,6 +8,7 @@ import type { Venue } from '../../domain/models/venue';
 import { useDeleteBookingDraft, usePostBooking, useSaveBookingDraft } from '../../hooks/use-bookings';
 import { useNow } from '../../hooks/use-now';
 import { useSchemaForm } from '../../hooks/use-schema-form';
+import { DeletionRequestNotice } from '../settings/DeletionRequestNotice';
 import { Button } from '../shared/Button';
 import { Card } from '../shared/Card';
 import { ConfirmDialog } from '../shared/ConfirmDialog';
@@ -67,7 +68,7 @@ export function BookingForm({ venues, initialValues, isSavedDraft = false }: Boo
   return (
     <FormProvider {...form}>
       <Screen
-        offlineMessage="Offline. Reconnect to post or save this booking."
+        offlineMessage="Offline. Reconnect to post or save."
         header={
           <ScreenHeader
             title={isSavedDraft ? 'Draft booking' : 'New booking'}
@@ -92,10 +93,13 @@ export function BookingForm({ venues, initialValues, isSavedDraft = false }: Boo
         }
       >
         <ScrollContent>
+          <DeletionRequestNotice />
           {(venues.length > 1 || !venue) && <VenuePicker venues={venues} />}
           <RoleCard />
           <ScheduleCard now={now} />
-          <RateCard renderNotice={(rate) => <MatchCountNotice {...{ venueId, level, type, rate }} />} />
+          <RateCard
+            renderNotice={(rate) => venue && <MatchCountNotice {...{ venueId, level, type, rate }} />}
+          />
           <Card>
             <Controller
               control={control}
@@ -103,7 +107,7 @@ export function BookingForm({ venues, initialValues, isSavedDraft = false }: Boo
               render={({ field: { value, onChange } }) => (
                 <SwitchRow
                   label="Urgent"
-                  hint="Chefs see it marked urgent, and we interview its applicants first."
+                  hint="We flag it to chefs, and interview its applicants first."
                   value={value}
                   onChange={onChange}
                 />

@@ -4,8 +4,9 @@ import type { BookingFormValues } from '../../domain/callables/bookings';
 import { FieldError } from '../shared/Field';
 
 const FIELD_LABELS: [keyof BookingFormValues, string][] = [
+  ['venueId', 'the venue'],
   ['schedule', 'the dates and times'],
-  ['rate', 'the hourly rate'],
+  ['rate', 'the rate'],
   ['duties', 'the duties'],
   ['dressCode', 'the dress code'],
   ['notes', 'the notes'],
@@ -16,5 +17,5 @@ export function BookingFormErrorSummary() {
   const { errors, isSubmitted } = useFormState<BookingFormValues>();
   const labels = FIELD_LABELS.filter(([name]) => errors[name]).map(([, label]) => label);
   if (!isSubmitted || labels.length === 0) return null;
-  return <FieldError message={`Check ${labels.join(' and ')}.`} />;
+  return <FieldError message={`Check ${labels.join(', and ')}.`} />;
 }

@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import Store from 'lucide-react-native/icons/store';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { buildBlankValues, buildDraftValues, buildRepeatValues } from '../../domain/booking-form-values';
@@ -9,9 +8,8 @@ import { useInitialData } from '../../hooks/use-initial-data';
 import { useLiveDocument } from '../../hooks/use-live-document';
 import { useNow } from '../../hooks/use-now';
 import { useVenues } from '../../hooks/use-venues';
-import { Button } from '../shared/Button';
+import { NoVenuesState } from '../accounts/VenueList';
 import { DocumentState } from '../shared/DocumentState';
-import { EmptyState } from '../shared/EmptyState';
 import { Screen } from '../shared/Screen';
 import { ScreenHeader } from '../shared/ScreenHeader';
 import { ScrollContent } from '../shared/ScrollContent';
@@ -21,13 +19,7 @@ function NoVenueScreen() {
   return (
     <Screen header={<ScreenHeader title="New booking" />}>
       <ScrollContent>
-        <EmptyState
-          icon={Store}
-          title="Add a venue first"
-          description="Chefs are matched by how near they are."
-        >
-          <Button label="Add a venue" onPress={() => router.push('/client/venue/new')} />
-        </EmptyState>
+        <NoVenuesState />
       </ScrollContent>
     </Screen>
   );
@@ -54,7 +46,9 @@ export function NewBookingScreen() {
   }
   if (draftId === undefined) {
     const values = buildRepeatValues(source.data, bookingId, getLondonDate(now));
-    return <BookingForm venues={venues.data} initialValues={values} />;
+    // The earlier booking's venue may have been removed. The form then asks for one.
+    const venueId = venues.data.find(({ id }) => id === values.venueId)?.id ?? '';
+    return <BookingForm venues={venues.data} initialValues={{ ...values, venueId }} />;
   }
   if (source.data.status !== 'draft') return <Redirect href={`/client/booking/${draftId}`} />;
   return <BookingForm venues={venues.data} initialValues={buildDraftValues(source.data)} isSavedDraft />;

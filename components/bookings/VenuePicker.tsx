@@ -4,33 +4,38 @@ import { View } from 'react-native';
 
 import type { BookingFormValues } from '../../domain/callables/bookings';
 import type { Venue } from '../../domain/models/venue';
+import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
 import { AppText } from '../shared/AppText';
 import { Card } from '../shared/Card';
 import { ChoiceCard } from '../shared/ChoiceCard';
+import { FieldError } from '../shared/Field';
 import { RowLabel } from '../shared/RowLabel';
 import { Sheet } from '../shared/Sheet';
 import { VenueTile } from '../shared/VenueTile';
 
-const formatLocation = ({ address, town }: Venue) => `${address}, ${town}`;
-
 export function VenuePicker({ venues }: { venues: Venue[] }) {
-  const { value: venueId, onChange } = useController<BookingFormValues, 'venueId'>({ name: 'venueId' }).field;
+  const {
+    field: { value: venueId, onChange },
+    fieldState,
+  } = useController<BookingFormValues, 'venueId'>({ name: 'venueId' });
+  const isNarrowScreen = useIsNarrowScreen();
   const [isOpen, setIsOpen] = useState(false);
   const selectedVenue = venues.find(({ id }) => id === venueId);
   return (
     <>
       <Card onPress={() => setIsOpen(true)}>
         <View className="flex-row items-center gap-3">
-          <VenueTile type={selectedVenue?.type ?? 'other'} />
+          {!isNarrowScreen && <VenueTile type={selectedVenue?.type ?? 'other'} />}
           <RowLabel
             titleVariant="subheading"
-            title={selectedVenue?.name ?? 'Choose a venue'}
-            description={selectedVenue && formatLocation(selectedVenue)}
+            title={selectedVenue?.name ?? 'No venue chosen'}
+            description={selectedVenue?.address}
           />
           <AppText variant="captionStrong" color="brandText">
-            Change
+            {selectedVenue ? 'Change' : 'Choose'}
           </AppText>
         </View>
+        <FieldError message={fieldState.invalid ? 'Choose a venue' : null} />
       </Card>
       {isOpen && (
         <Sheet title="Which venue?" onClose={() => setIsOpen(false)}>
@@ -39,7 +44,7 @@ export function VenuePicker({ venues }: { venues: Venue[] }) {
               <ChoiceCard
                 key={venue.id}
                 title={venue.name}
-                description={formatLocation(venue)}
+                description={`${venue.address}, ${venue.town}`}
                 isSelected={venue.id === venueId}
                 onPress={() => {
                   onChange(venue.id);

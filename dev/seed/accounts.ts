@@ -1,4 +1,4 @@
-/** Seed data: a second recruiter, and a deletion request in each state. */
+/** Seed data: a second recruiter, a client with no venue, and a deletion request in each state. */
 import { addDays } from '../../domain/calendar';
 import { DAY_MS } from '../../domain/durations';
 import { getLondonDate } from '../../domain/london-time';
@@ -50,6 +50,7 @@ export async function seedAccounts(context: ServerContext): Promise<void> {
       context,
       buildUser({ id: 'noor', role: 'recruiter', phone: null, createdAt: now - 40 * DAY_MS }),
     ),
+    saveClient(context, buildClient({ id: 'rhys', businessName: 'Saltings Ltd', contactName: 'Rhys Bevan' })),
     seedBlockedRequests(context),
     saveChef(
       context,

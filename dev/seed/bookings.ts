@@ -5,6 +5,7 @@ import { getLondonDate } from '../../domain/london-time';
 import type { Booking } from '../../domain/models/booking';
 import { getWeekStart } from '../../domain/schedule';
 import type { ServerContext } from '../../functions/src/core/context';
+import { buildVenue } from '../builders/accounts';
 import { buildBooking } from '../builders/bookings';
 import { SEED_VENUES } from './core-accounts';
 import { saveDocuments } from './writers';
@@ -81,7 +82,13 @@ function buildDrafts(now: number): Booking[] {
 function buildClosedBookings(now: number): Booking[] {
   const today = getLondonDate(now);
   const postedAt = now - 7 * DAY_MS;
+  const removedVenue = buildVenue({ id: 'old-creamery', clientId: 'priya', name: 'The Old Creamery' });
   return [
+    buildBooking(removedVenue, postedAt, {
+      id: 'booking-removed-venue',
+      status: 'cancelled',
+      closeReason: 'cancelled_by_client',
+    }),
     buildBooking(wrenAndAnchor, postedAt, {
       id: 'booking-expired',
       status: 'cancelled',

@@ -38,6 +38,7 @@ const clientSetupSchema = z.object({
 });
 
 export const grantRecruiterSchema = z.object({ email: emailField });
+const venueIdSchema = z.object({ venueId: idField });
 const userIdSchema = z.object({ userId: idField });
 const emptySchema = z.object({});
 
@@ -63,6 +64,12 @@ export const saveVenueContract: CallableContract<typeof venueSchema, void> = {
   access: ['client'],
   schema: venueSchema,
   timeoutSeconds: 120,
+};
+
+export const removeVenueContract: CallableContract<typeof venueIdSchema, void> = {
+  name: 'removeVenue',
+  access: ['client'],
+  schema: venueIdSchema,
 };
 
 export const grantRecruiterContract: CallableContract<typeof grantRecruiterSchema, void> = {

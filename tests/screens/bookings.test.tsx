@@ -73,6 +73,42 @@ describe('client', () => {
     expect(await screen.findByText('£21.00')).toBeOnTheScreen();
   });
 
+  test('deletes an edited draft and returns to the list', async () => {
+    await createBooking(server, venue, { status: 'draft' });
+    await renderApp({ user: client });
+    await press('Drafts · 1', 'tab');
+    await press(/The Copper Larder/);
+    await typeText('Hourly rate', '21');
+
+    await press('Delete draft');
+    await press('Delete');
+
+    expect(await screen.findByText('No bookings – post your first one')).toBeOnTheScreen();
+  });
+
+  test('leaves an edited form only after choosing to discard it', async () => {
+    await renderApp({ user: client });
+    await press('New booking');
+    await typeText('Duties', 'Grill');
+    await press('Back');
+    await press('Keep editing');
+    expect(await screen.findByLabelText('Duties')).toHaveDisplayValue('Grill');
+
+    await press('Back');
+    await press('Discard');
+
+    expect(await screen.findByRole('button', { name: 'New booking' })).toBeOnTheScreen();
+  });
+
+  test('is asked for a venue when booking again at a removed one', async () => {
+    const booking = await createBooking(server, { ...venue, id: 'removed' }, { status: 'completed' });
+    await renderApp({ user: client, path: `/client/booking/new?repeatId=${booking.id}` });
+
+    await press('Post booking');
+
+    expect(await screen.findByText('Check the venue.')).toBeOnTheScreen();
+  });
+
   test('raises the rate of a posted booking', async () => {
     const booking = await createBooking(server, venue);
     await renderApp({ user: client, path: `/client/booking/${booking.id}` });

@@ -1,10 +1,8 @@
 import type { Page } from 'playwright-core';
 
-import { buildStateScenarios, type Scenario } from '../scenario';
+import { buildStateScenarios, createPressSteps, pressControl, type Scenario } from '../scenario';
 
 const VENUE_FORM_HEIGHT = 1300;
-
-const pressButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 
 async function fillFields(page: Page, valuesByLabel: Record<string, string>): Promise<void> {
   for (const [label, value] of Object.entries(valuesByLabel)) {
@@ -45,7 +43,7 @@ const setupScenarios = Object.keys(SETUP_STEPS).map((stepName, stepIndex): Scena
     for (const [index, fillStep] of Object.values(SETUP_STEPS)
       .slice(0, stepIndex + 1)
       .entries()) {
-      if (index > 0) await pressButton(page, 'Continue');
+      if (index > 0) await pressControl(page, 'Continue');
       await fillStep(page);
     }
   },
@@ -57,24 +55,25 @@ const editVenue: Scenario = { ...newVenue, name: 'accounts-venue-edit', path: '/
 
 export const scenarios: Scenario[] = [
   ...setupScenarios,
-  { ...setup, name: 'accounts-setup-invalid', prepare: (page) => pressButton(page, 'Continue') },
-  { ...setup, name: 'accounts-setup-leave', prepare: (page) => pressButton(page, 'Back') },
+  { ...setup, name: 'accounts-setup-invalid', prepare: createPressSteps('Continue') },
+  { ...setup, name: 'accounts-setup-leave', prepare: createPressSteps('Back') },
   account,
   ...buildStateScenarios(account),
   { ...account, name: 'accounts-account-deletion-requested', userId: 'beatrice' },
+  { ...account, name: 'accounts-account-no-venue', userId: 'rhys' },
   { name: 'accounts-business', userId: 'priya', path: '/client/business', height: 960 },
   {
     ...newVenue,
     name: 'accounts-venue-invalid',
     height: undefined,
-    prepare: (page) => pressButton(page, 'Save venue'),
+    prepare: createPressSteps('Save venue'),
   },
   {
     ...newVenue,
     name: 'accounts-venue-unconfirmed',
     async prepare(page) {
       await fillVenue(page, 'IV2 3BJ');
-      await pressButton(page, 'Save venue');
+      await pressControl(page, 'Save venue');
     },
   },
   {
@@ -82,16 +81,31 @@ export const scenarios: Scenario[] = [
     name: 'accounts-venue-distant-pin',
     async prepare(page) {
       await fillVenue(page, 'E8 3PH');
-      await pressButton(page, 'Use my position');
+      await pressControl(page, 'Use my position');
     },
   },
   editVenue,
   {
     ...editVenue,
+    name: 'accounts-venue-remove',
+    height: undefined,
+    prepare: createPressSteps('Remove venue'),
+  },
+  {
+    ...editVenue,
+    name: 'accounts-venue-remove-refused',
+    height: undefined,
+    async prepare(page) {
+      await createPressSteps('Remove venue', 'Remove')(page);
+      await page.getByText('This venue has a booking').waitFor();
+    },
+  },
+  {
+    ...editVenue,
     name: 'accounts-venue-location-denied',
     async prepare(page) {
       await page.evaluate(() => window.hotpass.gateways.location.setResult({ status: 'denied' }));
-      await pressButton(page, 'Use my position');
+      await pressControl(page, 'Use my position');
     },
   },
 ];

@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 
 import type { ServerContext } from '../../../functions/src/core/context';
 import { getCollection, requireData } from '../../../functions/src/core/firestore';
-import { buildStateScenarios, type Scenario } from '../scenario';
+import { buildStateScenarios, createPressSteps, pressControl, type Scenario } from '../scenario';
 
 const list: Scenario = { name: 'bookings', userId: 'priya', path: '/client/bookings' };
 const form: Scenario = { name: 'bookings-new', userId: 'priya', path: '/client/booking/new' };
@@ -14,8 +14,6 @@ const draft: Scenario = {
 const detail: Scenario = { name: 'bookings-detail', userId: 'priya', path: '/client/booking/booking-open' };
 const edit: Scenario = { name: 'bookings-edit', userId: 'priya', path: '/client/booking/edit/booking-open' };
 
-const clickButton = (page: Page, name: string) => page.getByRole('button', { name }).first().click();
-const selectSegment = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 const waitForMatchCount = (page: Page) => page.getByText('verified chefs match').waitFor();
 const fillRate = (page: Page, rate: string) => page.getByRole('textbox', { name: 'Hourly rate' }).fill(rate);
 
@@ -41,14 +39,14 @@ const listScenarios: Scenario[] = [
   ...['Booked', 'Past', 'Drafts'].map((segment) => ({
     ...list,
     name: `bookings-${segment.toLowerCase()}`,
-    prepare: (page: Page) => selectSegment(page, segment),
+    prepare: createPressSteps(new RegExp(`^${segment}`)),
   })),
   // `beatrice` has one booking, which is filled.
   ...['Open', 'Past', 'Drafts'].map((segment) => ({
     ...list,
     name: `bookings-${segment.toLowerCase()}-empty`,
     userId: 'beatrice',
-    prepare: (page: Page) => selectSegment(page, segment),
+    prepare: createPressSteps(new RegExp(`^${segment}`)),
   })),
   {
     ...list,
@@ -57,7 +55,7 @@ const listScenarios: Scenario[] = [
     userId: 'owen',
     async prepare(page, server) {
       await saveOnlyDraft(page, server);
-      await selectSegment(page, 'Booked');
+      await pressControl(page, 'Booked');
     },
   },
 ];
@@ -72,7 +70,16 @@ const formScenarios: Scenario[] = [
     height: 1200,
     prepare: (page) => enterRate(page, '£12.00'),
   },
-  { ...form, name: 'bookings-new-venues', prepare: (page) => clickButton(page, 'Change') },
+  { ...form, name: 'bookings-new-no-venue', userId: 'rhys' },
+  { ...form, name: 'bookings-new-deletion-requested', userId: 'beatrice' },
+  {
+    ...form,
+    name: 'bookings-new-removed-venue',
+    path: '/client/booking/new?repeatId=booking-removed-venue',
+    prepare: createPressSteps('Post booking'),
+  },
+  { ...form, name: 'bookings-new-discard', prepare: createPressSteps('Sous', 'Back') },
+  { ...form, name: 'bookings-new-venues', prepare: createPressSteps(/Change$/) },
   {
     ...form,
     name: 'bookings-new-long-term',
@@ -95,7 +102,7 @@ const formScenarios: Scenario[] = [
     async prepare(page) {
       await page.getByRole('switch', { name: 'Finishes the next day' }).click();
       await fillRate(page, '9');
-      await clickButton(page, 'Post booking');
+      await pressControl(page, 'Post booking');
     },
   },
   {
@@ -104,12 +111,12 @@ const formScenarios: Scenario[] = [
     async prepare(page) {
       await page.route(/\/(postBooking|countMatchingChefs)$/, (route) => route.abort());
       await fillRate(page, '18');
-      await clickButton(page, 'Post booking');
+      await pressControl(page, 'Post booking');
       await page.getByText('We couldn’t count matching chefs').scrollIntoViewIfNeeded();
     },
   },
   { ...draft, height: 1900, prepare: waitForMatchCount },
-  { ...draft, name: 'bookings-draft-delete', prepare: (page) => clickButton(page, 'Delete draft') },
+  { ...draft, name: 'bookings-draft-delete', prepare: createPressSteps('Delete draft') },
 ];
 
 const detailScenarios: Scenario[] = [
@@ -118,7 +125,7 @@ const detailScenarios: Scenario[] = [
   { ...detail, name: 'bookings-detail-long-term', path: '/client/booking/booking-long-term', height: 1200 },
   { ...detail, name: 'bookings-detail-expired', path: '/client/booking/booking-expired' },
   { ...detail, name: 'bookings-detail-missing', path: '/client/booking/missing' },
-  { ...detail, name: 'bookings-detail-menu', prepare: (page) => clickButton(page, 'Manage booking') },
+  { ...detail, name: 'bookings-detail-menu', prepare: createPressSteps('Manage booking') },
   { ...edit, prepare: waitForMatchCount },
   { ...edit, name: 'bookings-edit-hired', path: '/client/booking/edit/hiring-partly-hired' },
 ];

@@ -4,6 +4,7 @@ import {
   discardUnfinishedAccountContract,
   grantRecruiterContract,
   removeRecruiterContract,
+  removeVenueContract,
   requestDeletionContract,
   saveVenueContract,
   updateBusinessContract,
@@ -17,6 +18,7 @@ import { requestDeletion, withdrawDeletion } from './deletion-request';
 import { discardUnfinishedAccount } from './discard-unfinished-account';
 import { grantRecruiter } from './grant-recruiter';
 import { removeRecruiter } from './remove-recruiter';
+import { removeVenue } from './remove-venue';
 import { saveVenue } from './save-venue';
 import { updateBusiness } from './update-business';
 
@@ -25,6 +27,7 @@ export const accountsFeature: Feature = {
     bindCallable(completeClientSetupContract, completeClientSetup),
     bindCallable(updateBusinessContract, updateBusiness),
     bindCallable(saveVenueContract, saveVenue),
+    bindCallable(removeVenueContract, removeVenue),
     bindCallable(grantRecruiterContract, grantRecruiter),
     bindCallable(removeRecruiterContract, removeRecruiter),
     bindCallable(discardUnfinishedAccountContract, discardUnfinishedAccount),

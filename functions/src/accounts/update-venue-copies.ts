@@ -1,5 +1,6 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
 
+import { ACTIVE_BOOKING_STATUSES } from '../../../domain/booking-state';
 import { buildApplicationJob } from '../../../domain/models/application';
 import type { Booking } from '../../../domain/models/booking';
 import { buildVenueCopy, formatVenueAddress, type Venue } from '../../../domain/models/venue';
@@ -62,7 +63,7 @@ export async function updateVenueCopies(
   const { db } = context;
   const unfinishedBookings = getCollection(db, 'bookings')
     .where('venueId', '==', venueReference.id)
-    .where('status', 'in', ['draft', 'open', 'filled', 'in_progress']);
+    .where('status', 'in', ['draft', ...ACTIVE_BOOKING_STATUSES]);
   for await (const page of iteratePages(unfinishedBookings)) {
     await Promise.all(page.map(({ id }) => updateBookingCopies(venueReference, id, context)));
   }

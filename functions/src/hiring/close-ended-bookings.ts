@@ -1,4 +1,4 @@
-import { isBookingActive } from '../../../domain/booking-state';
+import { ACTIVE_BOOKING_STATUSES, isBookingActive } from '../../../domain/booking-state';
 import { PENDING_APPLICATION_STATUSES } from '../../../domain/models/application';
 import type { ServerContext } from '../core/context';
 import { getCollection, iteratePages } from '../core/firestore';
@@ -42,7 +42,7 @@ export function closeEndedBooking(context: ServerContext, bookingId: string): Pr
 /** Completes or expires each active booking whose `endsAt` has passed. One with a chef clocked in only stops accepting applications. */
 export async function closeEndedBookings(context: ServerContext): Promise<void> {
   const dueBookings = getCollection(context.db, 'bookings')
-    .where('status', 'in', ['open', 'filled', 'in_progress'])
+    .where('status', 'in', ACTIVE_BOOKING_STATUSES)
     .where('endsAt', '<=', context.now)
     .orderBy('endsAt');
   for await (const page of iteratePages(dueBookings, PAGE_SIZE)) {

@@ -1,0 +1,37 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { ACTIVE_BOOKING_STATUSES } from '../../../domain/booking-state';
+import type { BookingStatus } from '../../../domain/models/booking';
+import type { CallerContext, ServerContext } from '../core/context';
+import { getCollection } from '../core/firestore';
+import { RefusalError, requireOwner } from '../core/refusal';
+
+async function hasBooking(
+  transaction: Transaction,
+  { db }: ServerContext,
+  venueId: string,
+  statuses: BookingStatus[],
+): Promise<boolean> {
+  const query = getCollection(db, 'bookings')
+    .where('venueId', '==', venueId)
+    .where('status', 'in', statuses)
+    .limit(1);
+  return !(await transaction.get(query)).empty;
+}
+
+/** Finished bookings and shifts keep their copy of the venue. Removing a venue that no longer exists succeeds. */
+export function removeVenue({ venueId }: { venueId: string }, context: CallerContext): Promise<void> {
+  const reference = getCollection(context.db, 'venues').doc(venueId);
+  return context.db.runTransaction(async (transaction) => {
+    const venue = (await transaction.get(reference)).data();
+    if (!venue) return;
+    requireOwner(venue.clientId, context.caller);
+    if (await hasBooking(transaction, context, venueId, ACTIVE_BOOKING_STATUSES)) {
+      throw new RefusalError('venue_has_bookings', `Venue ${venueId} has an active booking`);
+    }
+    if (await hasBooking(transaction, context, venueId, ['draft'])) {
+      throw new RefusalError('venue_has_drafts', `Venue ${venueId} has a draft booking`);
+    }
+    transaction.delete(reference);
+  });
+}

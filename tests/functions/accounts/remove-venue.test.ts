@@ -1,0 +1,63 @@
+import { removeVenueContract } from '../../../domain/callables/accounts';
+import { postBookingContract } from '../../../domain/callables/bookings';
+import { createClient, createClientWithVenue, createVenue } from '../../factories/accounts';
+import { buildBookingRequest } from '../../factories/booking-requests';
+import { createBooking } from '../../factories/bookings';
+import { expectRefusal } from '../../factories/hiring';
+import { setUpTestServer } from '../../support/test-server';
+
+const server = setUpTestServer();
+let client;
+let venue;
+
+beforeEach(async () => {
+  ({ client, venue } = await createClientWithVenue(server, { id: 'venue' }));
+});
+
+const removeVenue = (caller = client) => server.call(removeVenueContract, caller, { venueId: 'venue' });
+
+test('removes a venue while another venue has an open booking', async () => {
+  await createBooking(server, await createVenue(server, client, { id: 'other-venue' }));
+
+  await removeVenue();
+
+  expect(await server.listDocuments('venues')).toMatchObject([{ id: 'other-venue' }]);
+});
+
+test.each(['completed', 'cancelled'])('leaves a %s booking with its copy of the venue', async (status) => {
+  await createBooking(server, venue, { status });
+
+  await removeVenue();
+
+  expect(await server.listDocuments('bookings')).toMatchObject([{ venueName: 'The Copper Larder' }]);
+});
+
+test.each([
+  ['open', 'venue_has_bookings'],
+  ['filled', 'venue_has_bookings'],
+  ['in_progress', 'venue_has_bookings'],
+  ['draft', 'venue_has_drafts'],
+])('refuses a venue whose booking has status %s with %s', async (status, reason) => {
+  await createBooking(server, venue, { status });
+
+  await expectRefusal(removeVenue(), reason);
+});
+
+test('refuses another client’s venue', async () => {
+  await expectRefusal(removeVenue(await createClient(server)), 'forbidden');
+});
+
+test('succeeds when repeated', async () => {
+  await removeVenue();
+
+  await expect(removeVenue()).resolves.toBeUndefined();
+});
+
+test('allows only one of a removal and a simultaneous post', async () => {
+  const results = await Promise.allSettled([
+    removeVenue(),
+    server.call(postBookingContract, client, buildBookingRequest()),
+  ]);
+
+  expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+});
