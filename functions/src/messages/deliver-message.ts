@@ -53,7 +53,7 @@ export async function deliverMessage(
   await db.runTransaction(async (transaction) => {
     const thread = (await transaction.get(threadReference)).data();
     const message = (await transaction.get(getCollection(threadReference, 'messages').doc(messageId))).data();
-    if (!thread || isThreadClosed(thread) || !message?.text) return;
+    if (!thread || isThreadClosed(thread) || !message) return;
     const { senderId, text } = message;
     const sentAt = message.sentAt.toMillis();
     const recipientIds = await listRecipientIds(thread, senderId, context);
