@@ -2,6 +2,7 @@ const { dark, fills } = require('../domain/colors.json');
 const { version } = require('../package.json');
 
 const APP_ID = 'uk.co.hotpass.app';
+const PICKER_COLOR = { light: fills.brandFill };
 
 /** Returns the Expo config that the release and dev apps share. `assetDirectory` is relative to the Expo root. */
 function createExpoConfig({ assetDirectory, extra, googleMapsApiKey }) {
@@ -29,9 +30,20 @@ function createExpoConfig({ assetDirectory, extra, googleMapsApiKey }) {
     },
     plugins: [
       'expo-router',
-      '@react-native-community/datetimepicker',
+      [
+        '@react-native-community/datetimepicker',
+        {
+          android: {
+            datePicker: { colorAccent: PICKER_COLOR },
+            timePicker: { headerBackground: PICKER_COLOR, numbersSelectorColor: PICKER_COLOR },
+          },
+        },
+      ],
       ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
-      ['expo-notifications', { icon: `${assetDirectory}/logo-mark.png`, color: fills.brandFill }],
+      [
+        'expo-notifications',
+        { icon: `${assetDirectory}/logo-mark.png`, color: fills.brandFill, defaultChannel: 'default' },
+      ],
       [
         'expo-splash-screen',
         {

@@ -1,14 +1,26 @@
+import * as z from 'zod';
+
+export const notificationPayloadSchema = z.discriminatedUnion('screen', [
+  z.object({ screen: z.enum(['job', 'booking']), bookingId: z.string() }),
+  z.object({ screen: z.enum(['shift', 'timesheet', 'dispute']), shiftId: z.string() }),
+  z.object({ screen: z.literal('statement'), statementId: z.string() }),
+  z.object({ screen: z.literal('invoice'), invoiceId: z.string() }),
+  z.object({ screen: z.literal('thread'), threadId: z.string() }),
+  z.object({
+    screen: z.enum([
+      'jobs',
+      'profile',
+      'applications',
+      'shifts',
+      'verificationQueue',
+      'interviews',
+      'deletions',
+    ]),
+  }),
+]);
+
 /** The screen that a notification opens. */
-export type NotificationPayload =
-  | { screen: 'job' | 'booking'; bookingId: string }
-  | { screen: 'shift' | 'timesheet' | 'dispute'; shiftId: string }
-  | { screen: 'statement'; statementId: string }
-  | { screen: 'invoice'; invoiceId: string }
-  | { screen: 'thread'; threadId: string }
-  | {
-      screen:
-        'jobs' | 'profile' | 'applications' | 'shifts' | 'verificationQueue' | 'interviews' | 'deletions';
-    };
+export type NotificationPayload = z.infer<typeof notificationPayloadSchema>;
 
 /** The category, which selects the icon and tone. */
 export type NotificationType =

@@ -11,12 +11,15 @@ import {
   type NotificationResponse,
 } from 'expo-notifications';
 
-import type { NotificationPayload } from '../../domain/models/notification';
+import { notificationPayloadSchema } from '../../domain/models/notification';
 import type { PushGateway } from './types';
 
 export const expoPushGateway: PushGateway = {
   async getPermission() {
-    return (await getPermissionsAsync()).status;
+    // Before its first prompt, Android 13 reports `status` as denied.
+    const { granted, canAskAgain } = await getPermissionsAsync();
+    if (granted) return 'granted';
+    return canAskAgain ? 'undetermined' : 'denied';
   },
 
   async register() {
@@ -39,7 +42,9 @@ export const expoPushGateway: PushGateway = {
   onReceive(callback) {
     function handleResponse({ notification }: NotificationResponse) {
       clearLastNotificationResponse();
-      callback(notification.request.content.data as NotificationPayload);
+      // A push that names no known screen only opens the app.
+      const payload = notificationPayloadSchema.safeParse(notification.request.content.data);
+      if (payload.success) callback(payload.data);
     }
     const launchResponse = getLastNotificationResponse();
     if (launchResponse) handleResponse(launchResponse);

@@ -49,6 +49,7 @@ export interface SharingGateway {
   shareFile(file: SharedFile): Promise<void>;
 }
 
+/** `undetermined` means that the system prompt can still be shown. */
 export type PushPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface PushGateway {
