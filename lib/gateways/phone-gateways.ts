@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { addEventListener } from '@react-native-community/netinfo';
 import Constants, { ExecutionEnvironment } from 'expo-constants';
 import { getReactNativePersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
@@ -11,6 +10,7 @@ import { expoPushGateway } from './expo-push-gateway';
 import { expoSharingGateway } from './expo-sharing-gateway';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativeMap } from './NativeMap';
+import { createNetInfoGateway } from './netinfo-gateway';
 import type { AppGateways, FirebaseConnection } from './types';
 
 export const phoneAuthPersistence = getReactNativePersistence(AsyncStorage);
@@ -23,9 +23,7 @@ export function createPhoneGateways(firebase: FirebaseConnection): AppGateways {
     isIos || hasGoogleMapsKey || Constants.executionEnvironment === ExecutionEnvironment.StoreClient;
   return {
     ...firebase,
-    connectivity: {
-      subscribe: (listener) => addEventListener(({ isConnected }) => listener(isConnected !== false)),
-    },
+    connectivity: createNetInfoGateway(firebase.db),
     location: expoLocationGateway,
     photos: expoPhotoGateway,
     sharing: expoSharingGateway,
