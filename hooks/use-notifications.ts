@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import { updateDoc } from 'firebase/firestore';
 
 import { MAX_BADGE_COUNT } from '../domain/limits';
 import type { Notification } from '../domain/models/notification';
 import { useGateways } from '../lib/gateways/context';
 import { markNotificationsRead } from '../lib/mark-notifications-read';
+import { openPath } from '../lib/open-path';
 import { getDocumentReference } from '../lib/queries/collections';
 import { buildNotificationsQuery, buildUnreadNotificationsQuery } from '../lib/queries/notifications';
 import { getNotificationPath } from '../lib/routes';
@@ -42,7 +42,7 @@ export function useOpenNotification(): (notification: Notification) => void {
   const markRead = useMarkNotificationRead();
   return ({ id, readAt, payload }) => {
     if (readAt === null) markRead.mutate(id);
-    router.navigate(getNotificationPath(payload));
+    openPath(getNotificationPath(payload));
   };
 }
 

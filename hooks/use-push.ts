@@ -1,10 +1,11 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 
 import { useGateways } from '../lib/gateways/context';
 import type { PushPermission } from '../lib/gateways/types';
+import { openPath } from '../lib/open-path';
 import { savePushToken } from '../lib/push-token';
 import { getNotificationPath } from '../lib/routes';
 import { useAction } from './use-callable';
@@ -39,7 +40,7 @@ function usePushNavigation(): void {
   useEffect(() => {
     function openPendingPath() {
       if (isRedirecting || pendingPathRef.current === null) return;
-      router.navigate(pendingPathRef.current);
+      openPath(pendingPathRef.current);
       pendingPathRef.current = null;
     }
     openPendingPath();

@@ -7,15 +7,20 @@ const HOME_PATHS: Record<Role, string> = {
   recruiter: '/staff/verify',
 };
 
-const LIST_PATHS = {
+const TAB_PATHS = {
   jobs: '/chef/jobs',
   profile: '/chef/profile',
-  applications: '/chef/applications',
   shifts: '/chef/shifts',
   verificationQueue: '/staff/verify',
   interviews: '/staff/interviews',
-  deletions: '/staff/deletions',
 };
+
+const LIST_PATHS = { ...TAB_PATHS, applications: '/chef/applications', deletions: '/staff/deletions' };
+
+/** Covers the tabs that a notification can open. */
+export function isTabPath(path: string): boolean {
+  return Object.values(TAB_PATHS).includes(path);
+}
 
 export function getStartPath(user: User | null): string {
   if (!user) return '/welcome';

@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 
 import type { LiveData } from '../../hooks/use-live-data';
+import { useOptionalUser } from '../../hooks/use-session';
+import { getStartPath } from '../../lib/routes';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { PendingState } from './PendingState';
@@ -11,6 +13,7 @@ import { ScrollContent } from './ScrollContent';
 import type { SkeletonShape } from './SkeletonShapes';
 
 export function NotFoundState() {
+  const startPath = getStartPath(useOptionalUser());
   return (
     <EmptyState
       icon={SearchX}
@@ -18,7 +21,7 @@ export function NotFoundState() {
       title="We couldn’t find that"
       description="It may have been removed."
     >
-      <Button label="Go to home" variant="secondary" onPress={() => router.dismissTo('/')} />
+      <Button label="Go to home" variant="secondary" onPress={() => router.dismissTo(startPath)} />
     </EmptyState>
   );
 }

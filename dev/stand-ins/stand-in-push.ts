@@ -6,6 +6,8 @@ export class StandInPush implements PushGateway {
   permission: PushPermission = 'granted';
   /** What the user answers to the system prompt. */
   promptAnswer: PushPermission = 'granted';
+  /** The push that started the app. */
+  launchPayload: NotificationPayload | null = null;
   private readonly callbacks = new Set<(payload: NotificationPayload) => void>();
 
   getPermission(): Promise<PushPermission> {
@@ -23,6 +25,8 @@ export class StandInPush implements PushGateway {
 
   onReceive(callback: (payload: NotificationPayload) => void): () => void {
     this.callbacks.add(callback);
+    if (this.launchPayload) callback(this.launchPayload);
+    this.launchPayload = null;
     return () => this.callbacks.delete(callback);
   }
 
