@@ -42,7 +42,10 @@ export function useMessages(threadId: string): PagedData<ThreadMessage> {
     (limitCount) => buildMessagesQuery(db, threadId, limitCount),
     { readItem: readMessage },
   );
-  const { data } = stored;
+  // The cache can hold a pending write that Firestore lost when the app stopped. Its outbox entry replaces it.
+  const isLost = ({ status, outboxId }: ThreadMessage) =>
+    status === 'sending' && outbox.some((entry) => entry.id === outboxId && entry.status === 'failed');
+  const data = stored.data?.filter((message) => !isLost(message));
 
   // The app can stop after the server has stored a message and before `addDoc` has resolved.
   useEffect(() => {

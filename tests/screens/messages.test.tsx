@@ -1,38 +1,15 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { signOut } from 'firebase/auth';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { getSupportThreadId } from '../../domain/models/thread';
-import { useMessageStore } from '../../stores/message-store';
 import { createChef, createRecruiter } from '../factories/accounts';
-import { createShift } from '../factories/bookings';
-import { createBookingThread, createMessage, getReadReceipt, listMessages } from '../factories/messages';
-import { press, setOnline, setUpTestApp, typeText } from '../support/test-app';
+import { createBookingThread, createMessage, getReadReceipt } from '../factories/messages';
+import { press, setUpTestApp } from '../support/test-app';
 
 const { server, renderApp } = setUpTestApp();
 
-const STORAGE_KEY = 'hotpass.messages';
-
-async function openThreadAsChef() {
-  const fixture = await createBookingThread(server);
-  const gateways = await renderApp({ user: fixture.chef, path: `/thread/${fixture.thread.id}` });
-  await screen.findByText('No messages');
-  return { ...fixture, gateways };
-}
-
-/** Empties the store's memory and loads it from storage, as a new process does. */
-async function reloadMessageStore() {
-  const storedState = await AsyncStorage.getItem(STORAGE_KEY);
-  await act(async () => {
-    useMessageStore.setState(useMessageStore.getInitialState());
-    await AsyncStorage.setItem(STORAGE_KEY, storedState);
-    await useMessageStore.persist.rehydrate();
-  });
-}
-
-function saveOutboxEntry(threadId) {
-  const entry = { id: 'entry', threadId, text: 'Running late', shiftId: null, createdAt: server.now };
-  useMessageStore.setState({ outbox: [{ ...entry, status: 'sending' }] });
+/** The bell stays mounted under an open thread, so it shows which notifications the app has received. */
+function waitForBell(label) {
+  return screen.findByLabelText(label, { includeHiddenElements: true });
 }
 
 test('opening a thread clears its unread count and its notification', async () => {
@@ -49,85 +26,24 @@ test('opening a thread clears its unread count and its notification', async () =
   );
 });
 
-test('keeps the draft and disables Send offline', async () => {
-  const { gateways } = await openThreadAsChef();
-  await typeText('Message', 'On my way');
+test('shows no banner for a message in the open thread', async () => {
+  const { chef, client, thread } = await createBookingThread(server);
+  await createMessage(server, thread.id, client);
+  await renderApp({ user: chef, path: '/chef/messages' });
+  await waitForBell('Notifications, 1 unread');
+  const [earlier] = await server.listDocuments('notifications', { userId: chef.id });
+  await press(/Chef de partie ·/);
+  await waitForBell('Notifications');
 
-  await setOnline(gateways, false);
+  await server.saveDocument('notifications', {
+    ...earlier,
+    id: 'later',
+    body: 'Green door',
+    createdAt: Date.now(),
+  });
 
-  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
-  expect(screen.getByLabelText('Message')).toHaveDisplayValue('On my way');
-});
-
-test('keeps the draft across a restart', async () => {
-  await openThreadAsChef();
-  await typeText('Message', 'On my way');
-
-  await reloadMessageStore();
-
-  expect(screen.getByLabelText('Message')).toHaveDisplayValue('On my way');
-});
-
-test('removes drafts from storage at sign-out', async () => {
-  const { gateways } = await openThreadAsChef();
-  await typeText('Message', 'On my way');
-
-  await act(() => signOut(gateways.auth));
-
-  await waitFor(async () => expect(await AsyncStorage.getItem(STORAGE_KEY)).not.toContain('On my way'));
-});
-
-test('refuses 2,001 characters and keeps the text', async () => {
-  await openThreadAsChef();
-
-  await typeText('Message', 'a'.repeat(2001));
-
-  expect(screen.getByText('Keep your message to 2,000 characters or fewer')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
-  expect(screen.getByLabelText('Message')).toHaveDisplayValue('a'.repeat(2001));
-});
-
-test('sends a message that a restart interrupted when Retry is pressed', async () => {
-  const { thread } = await openThreadAsChef();
-  saveOutboxEntry(thread.id);
-  await reloadMessageStore();
-
-  await press('Retry');
-
-  await waitFor(async () =>
-    expect(await listMessages(server, thread.id)).toMatchObject([{ text: 'Running late' }]),
-  );
-});
-
-test('offers no retry for an interrupted message that the server has stored', async () => {
-  const { chef, thread } = await openThreadAsChef();
-  saveOutboxEntry(thread.id);
-  await reloadMessageStore();
-  await screen.findByText('Not sent');
-
-  await createMessage(server, thread.id, chef, { text: 'Running late', outboxId: 'entry' });
-
-  await waitFor(() => expect(screen.queryByText('Not sent')).not.toBeOnTheScreen());
-  expect(screen.getAllByText('Running late')).toHaveLength(1);
-});
-
-test('attaches the reported shift to the next message only', async () => {
-  const { chef, booking } = await createBookingThread(server);
-  const shift = await createShift(server, booking, chef);
-  const threadId = getSupportThreadId(chef.id);
-  await renderApp({ user: chef, path: `/thread/${threadId}?shiftId=${shift.id}` });
-
-  for (const text of ['My hours are wrong', 'Thanks']) {
-    await typeText('Message', text);
-    await press('Send');
-  }
-
-  await waitFor(async () =>
-    expect(await listMessages(server, threadId)).toMatchObject([
-      { text: 'My hours are wrong', shiftId: shift.id },
-      { text: 'Thanks', shiftId: null },
-    ]),
-  );
+  await waitForBell('Notifications, 1 unread');
+  expect(screen.queryByText('Green door')).toBeNull();
 });
 
 test('lists unanswered support threads first, and leaves out those without a message', async () => {

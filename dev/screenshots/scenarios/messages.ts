@@ -29,6 +29,14 @@ async function clearInboxAndRestore(page: Page, { db }: ServerContext): Promise<
   await page.getByText('No messages').waitFor();
 }
 
+/** Reloads with the thread in the persisted cache and Firestore stalled, until the app's timeout. */
+async function reloadWithoutSignal(page: Page): Promise<void> {
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Any allergies in the party?'));
+  await page.route('**/google.firestore.v1.Firestore/**', () => undefined);
+  await page.reload();
+  await page.getByText('This may be out of date').waitFor();
+}
+
 export const scenarios: Scenario[] = [
   messages,
   ...buildStateScenarios(messages),
@@ -47,6 +55,7 @@ export const scenarios: Scenario[] = [
     state: 'offline',
     prepare: (page) => writeDraft(page, 'On the Tube, there in ten'),
   },
+  { ...thread, name: 'messages-thread-stale', prepare: reloadWithoutSignal },
   { ...thread, name: 'messages-thread-sending', prepare: sendWithoutSignal },
   {
     ...thread,
