@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { Fragment, type ComponentType, type PropsWithChildren } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { App } from './App';
 import type { AppGateways } from './lib/gateways/types';
@@ -12,8 +13,10 @@ export function registerApp(
 ): void {
   void preventAutoHideAsync();
   registerRootComponent(() => (
-    <Wrapper>
-      <App gateways={gateways} />
-    </Wrapper>
+    <KeyboardProvider>
+      <Wrapper>
+        <App gateways={gateways} />
+      </Wrapper>
+    </KeyboardProvider>
   ));
 }

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 import type * as z from 'zod';
 
 import type { CallableContract } from '../domain/callables/contract';
@@ -9,7 +10,7 @@ import { showToast } from '../stores/toast-store';
 interface ActionOptions {
   /** Shown as a toast on success. */
   successMessage?: string;
-  /** With `inline`, the caller shows `errorMessage`. Forms, sheets and dialogs need it: a modal covers toasts. */
+  /** With `inline`, the caller shows `errorMessage`. If it has unmounted by then, a toast is shown. */
   errorDisplay?: 'toast' | 'inline';
 }
 
@@ -18,13 +19,18 @@ export function useAction<Request, Response>(
   action: (request: Request) => Promise<Response>,
   { successMessage, errorDisplay = 'toast' }: ActionOptions = {},
 ) {
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => void (isMountedRef.current = false);
+  }, []);
   const mutation = useMutation({
     mutationFn: action,
     onSuccess() {
       if (successMessage) showToast(successMessage);
     },
     onError(error) {
-      if (errorDisplay === 'toast') showToast(getErrorMessage(error), 'danger');
+      if (errorDisplay === 'toast' || !isMountedRef.current) showToast(getErrorMessage(error), 'danger');
     },
   });
   return { ...mutation, errorMessage: mutation.error ? getErrorMessage(mutation.error) : null };

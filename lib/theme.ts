@@ -40,6 +40,9 @@ export const SHADOWS = {
 
 export const SPRING_CONFIG = { damping: 20, stiffness: 320, mass: 0.6 };
 
+/** Room below a focused input for its hint or error. */
+export const INPUT_CLEARANCE = 44;
+
 const MEDIUM = 'PlusJakartaSans_500Medium';
 const BOLD = 'PlusJakartaSans_700Bold';
 const EXTRA_BOLD = 'PlusJakartaSans_800ExtraBold';
@@ -59,3 +62,8 @@ export const TEXT_STYLES = {
   badge: { fontFamily: BOLD, fontSize: 12, lineHeight: 16 },
   label: { fontFamily: BOLD, fontSize: 12, lineHeight: 16, letterSpacing: 0.3, textTransform: 'uppercase' },
 } satisfies Record<string, TextStyle>;
+
+/** iOS offers text sizes of up to 357%, at which a heading has room for only a few letters. */
+export function getMaxFontScale(variant: keyof typeof TEXT_STYLES): number {
+  return TEXT_STYLES[variant].fontSize >= TEXT_STYLES.heading.fontSize ? 1.5 : 2;
+}

@@ -5,7 +5,18 @@ export interface Toast {
   tone: 'success' | 'danger';
 }
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+interface ToastState {
+  toast: Toast | null;
+  openModalCount: number;
+}
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, openModalCount: 0 }));
+
+/** Counts a native modal as open until the returned function is called. */
+export function registerModal(): () => void {
+  useToastStore.setState(({ openModalCount }) => ({ openModalCount: openModalCount + 1 }));
+  return () => useToastStore.setState(({ openModalCount }) => ({ openModalCount: openModalCount - 1 }));
+}
 
 export function showToast(message: string, tone: Toast['tone'] = 'success'): void {
   useToastStore.setState({ toast: { message, tone } });

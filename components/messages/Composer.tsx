@@ -8,7 +8,7 @@ import { MAX_TEXT_LENGTH } from '../../domain/limits';
 import { messageTextField } from '../../domain/threads';
 import { useIsOnline } from '../../hooks/use-connectivity';
 import { useLiveDocument } from '../../hooks/use-live-document';
-import { TEXT_STYLES, useColors } from '../../lib/theme';
+import { getMaxFontScale, TEXT_STYLES, useColors } from '../../lib/theme';
 import { saveDraft, useMessageStore, type MessageDraft } from '../../stores/message-store';
 import { AppText } from '../shared/AppText';
 import { FieldError } from '../shared/Field';
@@ -92,6 +92,7 @@ export function Composer({ threadId, initialShiftId, onSend }: ComposerProps) {
             multiline
             placeholder={shiftId === null ? 'Write a message' : 'What went wrong?'}
             placeholderTextColor={colors.textMuted}
+            maxFontSizeMultiplier={getMaxFontScale('input')}
             value={text}
             onChangeText={(nextText) => saveDraft(threadId, { text: nextText, shiftId })}
             className="px-0 py-1"

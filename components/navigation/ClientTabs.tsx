@@ -6,6 +6,7 @@ import Store from 'lucide-react-native/icons/store';
 
 import { useBookingsWithApplicantsCount } from '../../hooks/use-bookings';
 import { useUnpaidInvoiceCount } from '../../hooks/use-invoices';
+import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
 import { useUnreadThreadCount } from '../../hooks/use-threads';
 import { useTimesheetCount } from '../../hooks/use-timesheets';
 import { RoleTabs } from './RoleTabs';
@@ -15,11 +16,12 @@ export function ClientTabs() {
   const timesheetCount = useTimesheetCount();
   const invoiceCount = useUnpaidInvoiceCount();
   const unreadThreadCount = useUnreadThreadCount();
+  const timesheetsLabel = useIsNarrowScreen() ? 'Hours' : 'Timesheets';
   return (
     <RoleTabs
       tabs={[
         { name: 'bookings', label: 'Bookings', icon: CalendarDays, count: bookingCount },
-        { name: 'timesheets', label: 'Timesheets', icon: ClipboardCheck, count: timesheetCount },
+        { name: 'timesheets', label: timesheetsLabel, icon: ClipboardCheck, count: timesheetCount },
         { name: 'invoices', label: 'Invoices', icon: ReceiptText, count: invoiceCount },
         { name: 'messages', label: 'Messages', icon: MessageCircle, count: unreadThreadCount },
         { name: 'account', label: 'Account', icon: Store },

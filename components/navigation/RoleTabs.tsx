@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { Tabs } from 'expo-router/js-tabs';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -5,12 +6,28 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BottomClearanceContext } from '../../hooks/use-bottom-clearance';
 import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
+import { useColors } from '../../lib/theme';
 import { TabBar, type Tab } from '../shared/TabBar';
 
 interface RoleTabsProps {
   tabs: Tab[];
   /** Renders a bar that floats above the tabs. */
   renderAccessory?: (activeName: string | undefined) => ReactNode;
+}
+
+const FADE_HEIGHT = 48;
+
+/** Fades a list out behind the bar, so that no text shows between the bar and the screen's edge. */
+function BottomFade({ solidHeight }: { solidHeight: number }) {
+  const { background } = useColors();
+  const height = solidHeight + FADE_HEIGHT;
+  return (
+    <LinearGradient
+      colors={[`${background}00`, background]}
+      locations={[0, FADE_HEIGHT / height]}
+      style={{ position: 'absolute', bottom: 0, left: 0, right: 0, height }}
+    />
+  );
 }
 
 export function RoleTabs({ tabs, renderAccessory }: RoleTabsProps) {
@@ -25,14 +42,17 @@ export function RoleTabs({ tabs, renderAccessory }: RoleTabsProps) {
         tabBar={({ state, navigation }) => {
           const activeName = state.routes[state.index]?.name;
           return (
-            <View
-              className="absolute gap-2"
-              style={{ bottom, left: sideInset, right: sideInset }}
-              onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
-            >
-              {renderAccessory?.(activeName)}
-              <TabBar tabs={tabs} activeName={activeName} onSelect={(name) => navigation.navigate(name)} />
-            </View>
+            <>
+              <BottomFade solidHeight={bottom} />
+              <View
+                className="absolute gap-2"
+                style={{ bottom, left: sideInset, right: sideInset }}
+                onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
+              >
+                {renderAccessory?.(activeName)}
+                <TabBar tabs={tabs} activeName={activeName} onSelect={(name) => navigation.navigate(name)} />
+              </View>
+            </>
           );
         }}
       >

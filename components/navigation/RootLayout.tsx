@@ -1,23 +1,33 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { hideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { useConnectivitySync } from '../../hooks/use-connectivity';
 import { useOptionalUser, useSessionSync } from '../../hooks/use-session';
 import { FONTS } from '../../lib/fonts';
 import { createQueryClient } from '../../lib/query-cache';
+import { useColors } from '../../lib/theme';
 import { ToastHost } from '../shared/ToastHost';
 import { GuardedRoutes } from './GuardedRoutes';
 import { SignedInServices } from './SignedInServices';
+
+/** Navigators paint this theme's background behind screens, which shows during a transition. */
+function useNavigationTheme() {
+  const { background } = useColors();
+  const theme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  return useMemo(() => ({ ...theme, colors: { ...theme.colors, background } }), [theme, background]);
+}
 
 function AppShell() {
   useConnectivitySync();
   const isSessionRestored = useSessionSync();
   const user = useOptionalUser();
+  const navigationTheme = useNavigationTheme();
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
   useEffect(() => {
@@ -25,12 +35,12 @@ function AppShell() {
   }, [isReady]);
   if (!isReady) return null;
   return (
-    <>
+    <ThemeProvider value={navigationTheme}>
       <StatusBar style="auto" />
       <GuardedRoutes />
       {user?.hasCompletedSetup && <SignedInServices key={user.id} />}
       <ToastHost />
-    </>
+    </ThemeProvider>
   );
 }
 
@@ -40,11 +50,9 @@ export function RootLayout() {
   useEffect(() => () => queryClient.clear(), [queryClient]);
   return (
     <GestureHandlerRootView>
-      <KeyboardProvider>
-        <QueryClientProvider client={queryClient}>
-          <AppShell />
-        </QueryClientProvider>
-      </KeyboardProvider>
+      <QueryClientProvider client={queryClient}>
+        <AppShell />
+      </QueryClientProvider>
     </GestureHandlerRootView>
   );
 }

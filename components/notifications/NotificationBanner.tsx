@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useArrivingNotification } from '../../hooks/use-arriving-notification';
 import { useOpenNotification } from '../../hooks/use-notifications';
+import { useTransientMessage } from '../../hooks/use-transient-message';
 import { getNotificationPath } from '../../lib/routes';
 import { SHADOWS } from '../../lib/theme';
 import { TopOverlay } from '../shared/TopOverlay';
@@ -21,9 +22,11 @@ export function NotificationBanner() {
   useEffect(() => {
     if (isAlreadyVisible) dismiss();
   }, [isAlreadyVisible, dismiss]);
-  if (!notification || isAlreadyVisible) return null;
+  const isShown = notification !== null && !isAlreadyVisible;
+  useTransientMessage(isShown ? `${notification.title}. ${notification.body}` : null, dismiss);
+  if (!isShown) return null;
   return (
-    <TopOverlay announcement={`${notification.title}. ${notification.body}`} onTimeout={dismiss}>
+    <TopOverlay>
       <View role="status" className="rounded-card" style={SHADOWS.floating}>
         <NotificationCard
           notification={notification}

@@ -1,6 +1,6 @@
 import { Text, type TextProps } from 'react-native';
 
-import { TEXT_STYLES, useColors, type ColorName } from '../../lib/theme';
+import { getMaxFontScale, TEXT_STYLES, useColors, type ColorName } from '../../lib/theme';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof TEXT_STYLES;
@@ -9,5 +9,11 @@ interface AppTextProps extends TextProps {
 
 export function AppText({ variant = 'body', color = 'textPrimary', style, ...textProps }: AppTextProps) {
   const colors = useColors();
-  return <Text {...textProps} style={[TEXT_STYLES[variant], { color: colors[color] }, style]} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      {...textProps}
+      style={[TEXT_STYLES[variant], { color: colors[color] }, style]}
+    />
+  );
 }

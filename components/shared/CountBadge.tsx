@@ -15,7 +15,7 @@ export function CountBadge({ count }: { count: number }) {
       aria-hidden
       className="min-h-5 min-w-5 items-center justify-center rounded-full border-2 border-surface bg-brandFill px-1"
     >
-      <AppText variant="badge" color="onFill">
+      <AppText variant="badge" color="onFill" maxFontSizeMultiplier={1.3}>
         {formatBadgeCount(count)}
       </AppText>
     </View>

@@ -5,10 +5,16 @@ import type { DateTimePickerProps } from '../../lib/gateways/types';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 
+/** The picker shows an out-of-range value as the nearest limit, without reporting a change. */
+function clampValue({ value, minimumDate = value, maximumDate = value }: DateTimePickerProps): string {
+  if (value < minimumDate) return minimumDate;
+  return value > maximumDate ? maximumDate : value;
+}
+
 /** Asks for one date or time with the platform's picker. Mount it to open it; `onChange` or `onDismiss` ends it. */
 export function DateTimePrompt({ title, ...pickerProps }: DateTimePickerProps & { title: string }) {
   const { presentation, Picker } = useGateways().dateTimePicker;
-  const [draftValue, setDraftValue] = useState(pickerProps.value);
+  const [draftValue, setDraftValue] = useState(() => clampValue(pickerProps));
   if (presentation === 'dialog') return <Picker {...pickerProps} />;
   return (
     <Sheet

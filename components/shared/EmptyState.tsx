@@ -71,7 +71,7 @@ export function EmptyState({
       <AppText variant="heading" role="heading" className="max-w-64 self-center pt-2 text-center">
         {title}
       </AppText>
-      <AppText color="textSecondary" className="pb-2 text-center">
+      <AppText color="textSecondary" className="max-w-72 self-center pb-2 text-center">
         {description}
       </AppText>
       {children}

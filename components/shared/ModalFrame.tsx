@@ -3,6 +3,8 @@ import { Keyboard, Modal, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ModalToastHost } from './ToastHost';
+
 interface ModalFrameProps {
   label: string;
   alignment: 'center' | 'flex-end';
@@ -51,6 +53,7 @@ function NativeModal(props: ModalFrameProps) {
           <Scrim {...overlay} />
         </View>
       )}
+      <ModalToastHost />
     </Modal>
   );
 }

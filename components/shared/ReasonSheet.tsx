@@ -34,25 +34,30 @@ export function ReasonSheet({
   onSubmit,
   onClose,
 }: ReasonSheetProps) {
-  const { control, handleSubmit } = useSchemaForm(z.object({ reason: reasonField }), { reason: '' });
+  const { control, handleSubmit, formState } = useSchemaForm(z.object({ reason: reasonField }), {
+    reason: '',
+  });
   const submitReason = handleSubmit(({ reason }) => onSubmit(reason));
   return (
     <Sheet
       title={title}
       onClose={onClose}
+      hasChanges={formState.isDirty}
       footer={
-        <Button
-          label={submitLabel}
-          variant="danger"
-          isLoading={isSubmitting}
-          offlineLabel={offlineLabel}
-          onPress={submitReason}
-        />
+        <>
+          <ErrorNotice message={errorMessage} />
+          <Button
+            label={submitLabel}
+            variant="danger"
+            isLoading={isSubmitting}
+            offlineLabel={offlineLabel}
+            onPress={submitReason}
+          />
+        </>
       }
     >
       <AppText color="textSecondary">{description}</AppText>
       <FormTextField control={control} name="reason" label="Reason" placeholder={placeholder} multiline />
-      <ErrorNotice message={errorMessage} />
     </Sheet>
   );
 }

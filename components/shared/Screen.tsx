@@ -1,13 +1,15 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { use, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BottomClearanceContext } from '../../hooks/use-bottom-clearance';
+import { BottomClearanceContext, FooterHeightContext } from '../../hooks/use-bottom-clearance';
 import { useIsOnline } from '../../hooks/use-connectivity';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+
+const FOOTER_PADDING = 12;
 
 interface ScreenProps {
   header: ReactNode;
@@ -37,7 +39,10 @@ export function Screen({
   offlineMessage = 'Offline. Showing what’s on your phone.',
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
-  const footerPadding = Math.max(insets.bottom, 12);
+  const footerPadding = Math.max(insets.bottom, FOOTER_PADDING);
+  // The keyboard covers the home bar, so the footer needs no room for it then.
+  const coveredPadding = footerPadding - FOOTER_PADDING;
+  const [footerHeight, setFooterHeight] = useState(0);
   const inheritedClearance = use(BottomClearanceContext);
   return (
     <View className="flex-1 bg-background">
@@ -46,13 +51,16 @@ export function Screen({
       </View>
       <OfflineBanner message={offlineMessage} />
       <BottomClearanceContext value={footer ? 0 : inheritedClearance}>
-        <View className="flex-1">{children}</View>
+        <FooterHeightContext value={footer ? footerHeight : 0}>
+          <View className="flex-1">{children}</View>
+        </FooterHeightContext>
       </BottomClearanceContext>
       {footer && (
-        <KeyboardStickyView offset={{ opened: footerPadding - 12 }}>
+        <KeyboardStickyView offset={{ opened: coveredPadding }}>
           <View
             className="gap-2 border-t border-border bg-surface px-4 pt-3"
             style={{ paddingBottom: footerPadding }}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height - coveredPadding)}
           >
             {footer}
           </View>

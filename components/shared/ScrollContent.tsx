@@ -1,17 +1,16 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { useBottomClearance } from '../../hooks/use-bottom-clearance';
-
-/** Room for a screen footer and a field's error between the focused input and the keyboard. */
-const KEYBOARD_CLEARANCE = 120;
+import { FooterHeightContext, useBottomClearance } from '../../hooks/use-bottom-clearance';
+import { INPUT_CLEARANCE } from '../../lib/theme';
 
 /** A scrolling column of cards that keeps the focused input visible. */
 export function ScrollContent({ children }: { children: ReactNode }) {
   const paddingBottom = useBottomClearance();
+  const bottomOffset = use(FooterHeightContext) + INPUT_CLEARANCE;
   return (
-    <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} keyboardShouldPersistTaps="handled">
+    <KeyboardAwareScrollView bottomOffset={bottomOffset} keyboardShouldPersistTaps="handled">
       <View className="gap-3 px-4 pt-4" style={{ paddingBottom }}>
         {children}
       </View>

@@ -1,26 +1,43 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFocusedInputScroll } from '../../hooks/use-focused-input-scroll';
 import { AppText } from './AppText';
+import { DiscardDialog } from './DiscardGuard';
 import { IconButton } from './IconButton';
 import { ModalFrame } from './ModalFrame';
 
 interface SheetProps {
   title: string;
   onClose: () => void;
+  /** When true, closing asks before it discards what was entered. */
+  hasChanges?: boolean;
   children: ReactNode;
-  /** Stays visible while the content scrolls. */
+  /** The main action and its error. It stays visible while the content scrolls. */
   footer?: ReactNode;
 }
 
-/** A bottom sheet, open while it is mounted. iOS shows one modal at a time unless one is nested in the other. */
-export function Sheet({ title, onClose, children, footer }: SheetProps) {
-  const { bottom } = useSafeAreaInsets();
+function SheetContent({ children }: { children: ReactNode }) {
+  const { scrollRef, contentRef, scrollHandlers } = useFocusedInputScroll();
   return (
-    <ModalFrame label={title} alignment="flex-end" onClose={onClose}>
+    <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" {...scrollHandlers}>
+      <View ref={contentRef} collapsable={false} className="gap-4 px-5 py-2">
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
+/** A bottom sheet, open while it is mounted. iOS shows one modal at a time unless one is nested in the other. */
+export function Sheet({ title, onClose, hasChanges = false, children, footer }: SheetProps) {
+  const { bottom } = useSafeAreaInsets();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const requestClose = hasChanges ? () => setIsConfirmingDiscard(true) : onClose;
+  return (
+    <ModalFrame label={title} alignment="flex-end" onClose={requestClose}>
       <Animated.View entering={SlideInDown.duration(220)} style={{ flexShrink: 1 }}>
         <View className="shrink rounded-t-sheet bg-surface" style={{ paddingBottom: Math.max(bottom, 16) }}>
           <View className="mt-2.5 h-1 w-12 self-center rounded-full bg-border" />
@@ -28,14 +45,15 @@ export function Sheet({ title, onClose, children, footer }: SheetProps) {
             <AppText variant="title" role="heading" className="flex-1">
               {title}
             </AppText>
-            <IconButton icon={X} label="Close" onPress={onClose} />
+            <IconButton icon={X} label="Close" onPress={requestClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-5 py-2">
-            {children}
-          </ScrollView>
+          <SheetContent>{children}</SheetContent>
           {footer && <View className="gap-2 px-5 pt-2">{footer}</View>}
         </View>
       </Animated.View>
+      {isConfirmingDiscard && (
+        <DiscardDialog onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
+      )}
     </ModalFrame>
   );
 }

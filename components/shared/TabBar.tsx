@@ -40,7 +40,7 @@ export function TabBar({ tabs, activeName, onSelect }: TabBarProps) {
             aria-selected={isActive}
             onPress={() => onSelect(name)}
             containerClassName="shrink grow"
-            className="items-center justify-center gap-0.5 py-2"
+            className="items-center justify-center gap-0.5 px-0.5 py-2"
           >
             <View
               className={clsx(
@@ -53,6 +53,7 @@ export function TabBar({ tabs, activeName, onSelect }: TabBarProps) {
             <AppText
               variant="badge"
               color={isActive ? 'brandText' : 'textMuted'}
+              style={{ letterSpacing: -0.2 }}
               numberOfLines={1}
               adjustsFontSizeToFit
               maxFontSizeMultiplier={1.3}

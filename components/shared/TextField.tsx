@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useState, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { TEXT_STYLES, useColors } from '../../lib/theme';
+import { getMaxFontScale, TEXT_STYLES, useColors } from '../../lib/theme';
 import { Field, getInputBoxClass, type FieldProps } from './Field';
 import { Icon } from './Icon';
 
@@ -43,6 +43,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.textMuted}
+          maxFontSizeMultiplier={getMaxFontScale('input')}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           {...inputProps}
           onFocus={(event) => {

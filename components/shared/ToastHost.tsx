@@ -1,9 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect } from 'react';
 import { Pressable } from 'react-native';
 
+import { useTransientMessage } from '../../hooks/use-transient-message';
 import { SHADOWS } from '../../lib/theme';
-import { hideToast, useToastStore } from '../../stores/toast-store';
+import { hideToast, registerModal, useToastStore } from '../../stores/toast-store';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TopOverlay } from './TopOverlay';
@@ -13,12 +15,12 @@ const TOAST_STYLES = {
   danger: { icon: CircleAlert, color: 'onFill', className: 'bg-dangerFill' },
 } as const;
 
-export function ToastHost() {
+function ToastView() {
   const toast = useToastStore((state) => state.toast);
   if (!toast) return null;
   const { icon, color, className } = TOAST_STYLES[toast.tone];
   return (
-    <TopOverlay announcement={toast.message} onTimeout={hideToast}>
+    <TopOverlay>
       <Pressable
         role="alert"
         onPress={hideToast}
@@ -32,4 +34,17 @@ export function ToastHost() {
       </Pressable>
     </TopOverlay>
   );
+}
+
+/** Times and announces every toast, and draws it unless a modal does. */
+export function ToastHost() {
+  const { toast, openModalCount } = useToastStore();
+  useTransientMessage(toast?.message ?? null, hideToast);
+  return openModalCount === 0 ? <ToastView /> : null;
+}
+
+/** Draws the toast inside a native modal, which covers the app's own views. */
+export function ModalToastHost() {
+  useEffect(() => registerModal(), []);
+  return <ToastView />;
 }

@@ -1,28 +1,10 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SECOND_MS } from '../../domain/durations';
-import { useAnnouncement } from '../../hooks/use-announcement';
-
-const VISIBLE_DURATION_MS = 4 * SECOND_MS;
-
-interface TopOverlayProps {
-  /** Read out by screen readers. A new value restarts the timer. */
-  announcement: string;
-  /** A stable function. */
-  onTimeout: () => void;
-  children: ReactNode;
-}
-
-/** Shows a short-lived message over the top of the screen. */
-export function TopOverlay({ announcement, onTimeout, children }: TopOverlayProps) {
+/** Positions a toast or a banner over the top of the screen. */
+export function TopOverlay({ children }: { children: ReactNode }) {
   const { top } = useSafeAreaInsets();
-  useAnnouncement(announcement);
-  useEffect(() => {
-    const timer = setTimeout(onTimeout, VISIBLE_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [announcement, onTimeout]);
   return (
     <Animated.View
       entering={FadeInUp.duration(180)}

@@ -26,7 +26,7 @@ export function Wordmark({ isOnFill = false }: { isOnFill?: boolean }) {
         <Icon icon={ChefHat} size={isOnFill ? 26 : 18} color={isOnFill ? 'brandFill' : 'onFill'} />
       </View>
       <AppText variant={variant} color={isOnFill ? 'onFill' : 'textPrimary'} maxFontSizeMultiplier={1.3}>
-        <AppText variant={variant} color={isOnFill ? 'onFill' : 'brandText'}>
+        <AppText variant={variant} color={isOnFill ? 'onFill' : 'brandText'} maxFontSizeMultiplier={1.3}>
           Hot
         </AppText>
         pass

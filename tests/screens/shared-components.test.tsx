@@ -1,0 +1,104 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, render, renderHook, screen, waitFor, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+import { DateTimePrompt } from '../../components/shared/DateTimePrompt';
+import { Sheet } from '../../components/shared/Sheet';
+import { ToastHost } from '../../components/shared/ToastHost';
+import { useAction } from '../../hooks/use-callable';
+import { GatewaysContext } from '../../lib/gateways/context';
+import { createQueryClient } from '../../lib/query-cache';
+import { hideToast, showToast, useToastStore } from '../../stores/toast-store';
+
+const GATEWAYS = { dateTimePicker: { presentation: 'inline', Picker: () => null } };
+
+function Providers({ children }) {
+  return (
+    <GatewaysContext value={GATEWAYS}>
+      <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+        {children}
+        <ToastHost />
+      </SafeAreaInsetsContext>
+    </GatewaysContext>
+  );
+}
+
+function renderSheet(props) {
+  render(<Sheet title="Rate Amara" {...props} />, { wrapper: Providers });
+}
+
+function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+beforeEach(hideToast);
+
+test('draws a toast once, inside the open sheet', () => {
+  renderSheet();
+
+  act(() => showToast('That didn’t work', 'danger'));
+
+  expect(screen.getAllByText('That didn’t work')).toHaveLength(1);
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText('That didn’t work')).toBeOnTheScreen();
+});
+
+test('keeps a toast on screen when its sheet closes', () => {
+  renderSheet();
+  act(() => showToast('Rating sent'));
+
+  screen.rerender(<></>);
+
+  expect(screen.getByText('Rating sent')).toBeOnTheScreen();
+});
+
+test('Android’s back button asks before it closes an edited sheet', () => {
+  const onClose = jest.fn();
+  renderSheet({ hasChanges: true, onClose });
+
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  expect(onClose).not.toHaveBeenCalled();
+});
+
+test('Discard closes an edited sheet', () => {
+  const onClose = jest.fn();
+  renderSheet({ hasChanges: true, onClose });
+  pressButton('Close');
+
+  pressButton('Discard');
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('an inline picker that opens before its minimum date returns that minimum', () => {
+  const onChange = jest.fn();
+  render(
+    <DateTimePrompt
+      title="Date"
+      mode="date"
+      value="2027-01-02"
+      minimumDate="2027-01-10"
+      onChange={onChange}
+    />,
+    { wrapper: Providers },
+  );
+
+  pressButton('Done');
+
+  expect(onChange).toHaveBeenCalledWith('2027-01-10');
+});
+
+test('an inline error becomes a toast when its form has closed', async () => {
+  const queryClient = createQueryClient();
+  const failAction = () => Promise.reject(new Error('The request failed'));
+  const { result, unmount } = renderHook(() => useAction(failAction, { errorDisplay: 'inline' }), {
+    wrapper: ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>,
+  });
+  act(() => result.current.mutate());
+
+  unmount();
+
+  await waitFor(() => expect(useToastStore.getState().toast).toMatchObject({ tone: 'danger' }));
+});
