@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { buildMatchPreferenceValues, matchPreferencesSchema } from '../../domain/callables/matching';
@@ -11,7 +10,6 @@ import { useMatchCount } from '../../hooks/use-job-search';
 import { useDraftPreferences, useUpdateMatchPreferences } from '../../hooks/use-match-preferences';
 import { useSchemaForm } from '../../hooks/use-schema-form';
 import { Button } from '../shared/Button';
-import { DiscardDialog } from '../shared/DiscardGuard';
 import { ErrorNotice } from '../shared/Notice';
 import { Sheet } from '../shared/Sheet';
 import { MatchPreferenceFields } from './MatchPreferenceFields';
@@ -35,7 +33,6 @@ export function MatchPreferencesSheet({ profile, onClose }: { profile: ChefProfi
   const matchCount = useMatchCount(preferences);
   const updatePreferences = useUpdateMatchPreferences('inline');
   const { updateFilters } = useJobFilters();
-  const [isDiscardAsked, setIsDiscardAsked] = useState(false);
 
   const savePreferences = handleSubmit((request) =>
     updatePreferences.mutate(request, {
@@ -51,7 +48,8 @@ export function MatchPreferencesSheet({ profile, onClose }: { profile: ChefProfi
   return (
     <Sheet
       title="What you’re looking for"
-      onClose={() => (isDirty ? setIsDiscardAsked(true) : onClose())}
+      onClose={onClose}
+      hasChanges={isDirty}
       footer={
         <>
           <ErrorNotice message={updatePreferences.errorMessage} />
@@ -72,7 +70,6 @@ export function MatchPreferencesSheet({ profile, onClose }: { profile: ChefProfi
         }}
         onChange={(nextValues) => setValues(nextValues, { shouldDirty: true, shouldValidate: isSubmitted })}
       />
-      {isDiscardAsked && <DiscardDialog onDiscard={onClose} onCancel={() => setIsDiscardAsked(false)} />}
     </Sheet>
   );
 }

@@ -11,20 +11,25 @@ import { Sheet } from '../shared/Sheet';
 import { INPUT_PRESETS } from '../shared/TextField';
 
 export function AddRecruiterSheet({ onClose }: { onClose: () => void }) {
-  const { control, handleSubmit } = useSchemaForm(grantRecruiterSchema, { email: '' });
+  const { control, handleSubmit, formState } = useSchemaForm(grantRecruiterSchema, { email: '' });
   const grantRecruiter = useGrantRecruiter();
   const submitEmail = handleSubmit((values) => grantRecruiter.mutate(values, { onSuccess: onClose }));
   return (
     <Sheet
       title="Add a recruiter"
       onClose={onClose}
+      hasChanges={formState.isDirty}
       footer={
-        <Button
-          label="Give staff access"
-          offlineLabel="Can’t add offline"
-          isLoading={grantRecruiter.isPending}
-          onPress={submitEmail}
-        />
+        <>
+          {' '}
+          <ErrorNotice message={grantRecruiter.errorMessage} />
+          <Button
+            label="Give staff access"
+            offlineLabel="Can’t add offline"
+            isLoading={grantRecruiter.isPending}
+            onPress={submitEmail}
+          />
+        </>
       }
     >
       <AppText color="textSecondary">
@@ -41,7 +46,6 @@ export function AddRecruiterSheet({ onClose }: { onClose: () => void }) {
         hint="It can’t already have a chef or client account."
         returnKeyType="done"
       />
-      <ErrorNotice message={grantRecruiter.errorMessage} />
     </Sheet>
   );
 }

@@ -1,12 +1,9 @@
-import { useState } from 'react';
-
 import { rateShiftContract } from '../../domain/callables/shifts';
 import type { Shift } from '../../domain/models/shift';
 import { useSchemaForm } from '../../hooks/use-schema-form';
 import { useRateShift } from '../../hooks/use-timesheets';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
-import { ConfirmDialog } from '../shared/ConfirmDialog';
 import { FormTextField } from '../shared/FormTextField';
 import { ErrorNotice } from '../shared/Notice';
 import { Sheet } from '../shared/Sheet';
@@ -14,8 +11,7 @@ import { StarInput } from './StarInput';
 
 export function RatingSheet({ shift, onClose }: { shift: Shift; onClose: () => void }) {
   const rateShift = useRateShift();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const { control, handleSubmit, getValues } = useSchemaForm(rateShiftContract.schema, {
+  const { control, handleSubmit, formState } = useSchemaForm(rateShiftContract.schema, {
     shiftId: shift.id,
     performance: 0,
     punctuality: 0,
@@ -25,14 +21,19 @@ export function RatingSheet({ shift, onClose }: { shift: Shift; onClose: () => v
   return (
     <Sheet
       title={`Rate ${shift.chefName}`}
-      onClose={() => (getValues('comment') === '' ? onClose() : setIsConfirmingDiscard(true))}
+      onClose={onClose}
+      hasChanges={formState.isDirty}
       footer={
-        <Button
-          label="Send rating"
-          offlineLabel="Reconnect to rate"
-          isLoading={rateShift.isPending}
-          onPress={submitRating}
-        />
+        <>
+          {' '}
+          <ErrorNotice message={rateShift.errorMessage} />
+          <Button
+            label="Send rating"
+            offlineLabel="Reconnect to rate"
+            isLoading={rateShift.isPending}
+            onPress={submitRating}
+          />
+        </>
       }
     >
       <AppText color="textSecondary">
@@ -47,18 +48,6 @@ export function RatingSheet({ shift, onClose }: { shift: Shift; onClose: () => v
         placeholder="What were they like on the pass?"
         multiline
       />
-      <ErrorNotice message={rateShift.errorMessage} />
-      {isConfirmingDiscard && (
-        <ConfirmDialog
-          title="Discard your rating?"
-          message="You can rate this shift later from Timesheets."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingDiscard(false)}
-        />
-      )}
     </Sheet>
   );
 }

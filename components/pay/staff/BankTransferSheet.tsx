@@ -11,7 +11,7 @@ import { Sheet } from '../../shared/Sheet';
 
 export function BankTransferSheet({ invoice, onClose }: { invoice: Invoice; onClose: () => void }) {
   const recordTransfer = useRecordBankTransfer();
-  const { control, handleSubmit } = useSchemaForm(recordBankTransferSchema, {
+  const { control, handleSubmit, formState } = useSchemaForm(recordBankTransferSchema, {
     invoiceId: invoice.id,
     paymentRef: '',
   });
@@ -20,13 +20,18 @@ export function BankTransferSheet({ invoice, onClose }: { invoice: Invoice; onCl
     <Sheet
       title="Record a bank transfer"
       onClose={onClose}
+      hasChanges={formState.isDirty}
       footer={
-        <Button
-          label="Mark as paid"
-          offlineLabel="Can’t record offline"
-          isLoading={recordTransfer.isPending}
-          onPress={submitTransfer}
-        />
+        <>
+          {' '}
+          <ErrorNotice message={recordTransfer.errorMessage} />
+          <Button
+            label="Mark as paid"
+            offlineLabel="Can’t record offline"
+            isLoading={recordTransfer.isPending}
+            onPress={submitTransfer}
+          />
+        </>
       }
     >
       <AppText color="textSecondary">
@@ -43,7 +48,6 @@ export function BankTransferSheet({ invoice, onClose }: { invoice: Invoice; onCl
         returnKeyType="done"
         onSubmitEditing={() => submitTransfer()}
       />
-      <ErrorNotice message={recordTransfer.errorMessage} />
     </Sheet>
   );
 }
