@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { addDays, listDates } from '../../domain/calendar';
 import { formatDate } from '../../domain/format-dates';
@@ -15,6 +15,17 @@ const STRIP_DAY_COUNT = 7;
 /** The days that fit beside "Any day" on a 320-point screen. */
 const VISIBLE_DAY_COUNT = 4;
 
+const GUTTER = 16;
+const CELL_GAP = 4;
+const MIN_CELL_WIDTH = 44;
+
+/** Returns a width at which the screen's edge cuts a cell in half, which shows that the strip scrolls. */
+function calculateCellWidth(windowWidth: number): number {
+  const visibleWidth = windowWidth - GUTTER;
+  const wholeCellCount = Math.floor(visibleWidth / (MIN_CELL_WIDTH + CELL_GAP) - 0.5);
+  return visibleWidth / (wholeCellCount + 0.5) - CELL_GAP;
+}
+
 interface DateCellProps {
   label: string;
   isSelected: boolean;
@@ -23,6 +34,7 @@ interface DateCellProps {
 }
 
 function DateCell({ label, isSelected, onPress, children }: DateCellProps) {
+  const minWidth = calculateCellWidth(useWindowDimensions().width);
   return (
     <SpringPressable
       role="radio"
@@ -30,8 +42,9 @@ function DateCell({ label, isSelected, onPress, children }: DateCellProps) {
       aria-checked={isSelected}
       onPress={onPress}
       containerClassName="grow"
+      style={{ minWidth }}
       className={clsx(
-        'min-h-14 min-w-[46px] items-center justify-center rounded-input border px-1 py-1.5',
+        'min-h-14 items-center justify-center rounded-input border px-1 py-1.5',
         isSelected ? 'border-brandText bg-brandTint' : 'border-transparent bg-transparent',
       )}
     >
@@ -89,7 +102,7 @@ export function DateStrip({
         ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="grow gap-1 px-4"
+        contentContainerStyle={{ flexGrow: 1, gap: CELL_GAP, paddingHorizontal: GUTTER }}
         onContentSizeChange={scrollToValue}
       >
         <DateCell label="Any day" isSelected={value === null} onPress={() => onChange(null)}>

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Banknote from 'lucide-react-native/icons/banknote';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Clock from 'lucide-react-native/icons/clock';
@@ -13,15 +14,28 @@ import { LEVEL_LABELS } from '../../domain/levels';
 import { getLondonDate } from '../../domain/london-time';
 import type { MatchPreferences } from '../../domain/matching';
 import { formatPence } from '../../domain/money';
+import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
 import { useCacheJob } from '../../hooks/use-job-feed';
 import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
 import { Card } from '../shared/Card';
 import { Divider } from '../shared/Divider';
+import { Icon } from '../shared/Icon';
 import { MetaItem } from '../shared/MetaItem';
 import { RateHeading } from '../shared/RateHeading';
 import { UrgentBadge } from '../shared/UrgentBadge';
 import { MatchedBadge } from './MatchedBadge';
+
+function ShiftClashWarning() {
+  return (
+    <View className="-mt-1.5 flex-row items-center gap-1.5">
+      <Icon icon={CalendarX} size={15} color="warningText" />
+      <AppText variant="captionStrong" color="warningText" className="flex-1">
+        Clashes with your shift
+      </AppText>
+    </View>
+  );
+}
 
 interface JobCardProps {
   job: FeedJob;
@@ -32,6 +46,8 @@ interface JobCardProps {
 
 export function JobCard({ job, chef, now, hasShiftClash }: JobCardProps) {
   const { shiftCount, grossPence } = estimateJobPay(job, now);
+  const payText = `${formatPence(grossPence)} ${job.type === 'perm' ? 'a day' : 'est.'}`;
+  const isNarrowScreen = useIsNarrowScreen();
   const cacheJob = useCacheJob();
   function openJob() {
     cacheJob(job);
@@ -48,18 +64,23 @@ export function JobCard({ job, chef, now, hasShiftClash }: JobCardProps) {
         <MetaItem icon={Calendar} text={formatBookingDates(job, getLondonDate(now))} />
         <MetaItem icon={Clock} text={formatBookingTimes(job)} />
         <MetaItem icon={MapPin} text={formatJobDistance(job.match.distanceKm, chef.radiusKm)} />
+        {isNarrowScreen && <MetaItem icon={Banknote} text={payText} />}
       </View>
+      {hasShiftClash && <ShiftClashWarning />}
       <Divider />
-      <View className="flex-row flex-wrap items-center gap-2">
-        {job.match.isMatch && <MatchedBadge />}
-        {listDifferences(chef, job, job.match).map((difference) => (
-          <Badge key={difference} label={difference} />
-        ))}
-        {job.urgent && <UrgentBadge />}
-        {hasShiftClash && <Badge label="Clashes with your shift" tone="warning" icon={CalendarX} />}
-        <AppText variant="caption" className="ml-auto">
-          {formatPence(grossPence)} {job.type === 'perm' ? 'a day' : 'est.'}
-        </AppText>
+      <View className="flex-row items-start gap-2">
+        <View className="flex-1 flex-row flex-wrap gap-2">
+          {job.match.isMatch && <MatchedBadge />}
+          {listDifferences(chef, job, job.match).map((difference) => (
+            <Badge key={difference} label={difference} />
+          ))}
+          {job.urgent && <UrgentBadge />}
+        </View>
+        {!isNarrowScreen && (
+          <AppText variant="caption" className="pt-1">
+            {payText}
+          </AppText>
+        )}
       </View>
     </Card>
   );

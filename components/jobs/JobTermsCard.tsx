@@ -12,7 +12,7 @@ import {
   formatBreak,
   formatWorkingWeekdays,
 } from '../../domain/format-booking';
-import { formatCount } from '../../domain/format-text';
+import { formatCount, preventLineBreaks } from '../../domain/format-text';
 import { estimateJobPay } from '../../domain/jobs/job-pay';
 import { getLondonDate } from '../../domain/london-time';
 import type { Booking } from '../../domain/models/booking';
@@ -23,14 +23,15 @@ import { DetailRow } from '../shared/DetailRow';
 
 export function JobTermsCard({ booking, now }: { booking: Booking; now: number }) {
   const { shiftCount, hoursPerShift } = estimateJobPay(booking, now);
-  const timesText = formatBookingTimes(booking) + (booking.endsNextDay ? ' next day' : '');
+  const timesText =
+    formatBookingTimes(booking) + (booking.endsNextDay ? ` ${preventLineBreaks('next day')}` : '');
   const shiftCountText = formatCount(shiftCount, 'shift');
   return (
     <Card>
       <DetailRow
         icon={Clock}
         title={`${formatBookingDates(booking, getLondonDate(now))}, ${timesText}`}
-        description={`${formatBreak(booking.breakMins)} · ${formatCount(hoursPerShift, 'paid hour')}`}
+        description={`${formatBreak(booking.breakMins)} · ${preventLineBreaks(formatCount(hoursPerShift, 'paid hour'))}`}
       />
       {booking.type === 'long_temp' && (
         <DetailRow

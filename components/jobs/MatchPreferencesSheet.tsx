@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 
 import { buildMatchPreferenceValues, matchPreferencesSchema } from '../../domain/callables/matching';
+import { preventLineBreaks } from '../../domain/format-text';
 import { CLEARED_FILTERS } from '../../domain/jobs/filters';
 import { formatJobCount } from '../../domain/jobs/format-match';
 import type { ChefProfile } from '../../domain/models/chef-profile';
@@ -47,7 +48,7 @@ export function MatchPreferencesSheet({ profile, onClose }: { profile: ChefProfi
 
   return (
     <Sheet
-      title="What you’re looking for"
+      title={`What you’re ${preventLineBreaks('looking for')}`}
       onClose={onClose}
       hasChanges={isDirty}
       footer={

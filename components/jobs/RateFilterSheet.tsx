@@ -9,7 +9,7 @@ import { Sheet } from '../shared/Sheet';
 import { RateStepper } from './RateStepper';
 
 const INITIAL_RATE_PENCE = 1800;
-const PRESET_RATES_PENCE = [1500, INITIAL_RATE_PENCE, 2000, 2500, 3000];
+const PRESET_RATES_PENCE = [1500, INITIAL_RATE_PENCE, 2000, 2500];
 
 interface RateFilterSheetProps {
   minRatePence: number | null;

@@ -30,8 +30,8 @@ export function RateStepper({ label, value, error, onChange }: RateStepperProps)
     onChange(formatPence(Math.min(MAX_RATE_PENCE, Math.max(MIN_RATE_PENCE, nextPence))));
   return (
     <View className="gap-1.5">
-      <View className="flex-row items-center gap-1">
-        <View className="flex-1 gap-0.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-y-2">
+        <View className="gap-0.5">
           <AppText variant="label" color="textMuted">
             {label}
           </AppText>
@@ -39,32 +39,34 @@ export function RateStepper({ label, value, error, onChange }: RateStepperProps)
             Before holiday pay
           </AppText>
         </View>
-        <IconButton
-          icon={Minus}
-          label={`Decrease ${label.toLowerCase()}`}
-          isDisabled={ratePence <= MIN_RATE_PENCE}
-          onPress={() => changeRate(ratePence - RATE_STEP_PENCE)}
-        />
-        <TextInput
-          {...INPUT_PRESETS.money}
-          aria-label={label}
-          value={value}
-          placeholder="£"
-          placeholderTextColor={colors.textMuted}
-          selectTextOnFocus
-          returnKeyType="done"
-          maxFontSizeMultiplier={1.2}
-          onChangeText={onChange}
-          onBlur={() => typedPence !== null && onChange(formatPence(typedPence))}
-          className="min-h-11 w-[88px] rounded-tile p-0 text-center"
-          style={{ fontFamily, fontSize, color: error ? colors.dangerText : colors.textPrimary }}
-        />
-        <IconButton
-          icon={Plus}
-          label={`Increase ${label.toLowerCase()}`}
-          isDisabled={ratePence >= MAX_RATE_PENCE}
-          onPress={() => changeRate(ratePence + RATE_STEP_PENCE)}
-        />
+        <View className="flex-row items-center gap-1">
+          <IconButton
+            icon={Minus}
+            label={`Decrease ${label.toLowerCase()}`}
+            isDisabled={ratePence <= MIN_RATE_PENCE}
+            onPress={() => changeRate(ratePence - RATE_STEP_PENCE)}
+          />
+          <TextInput
+            {...INPUT_PRESETS.money}
+            aria-label={label}
+            value={value}
+            placeholder="£"
+            placeholderTextColor={colors.textMuted}
+            selectTextOnFocus
+            returnKeyType="done"
+            maxFontSizeMultiplier={1.2}
+            onChangeText={onChange}
+            onBlur={() => typedPence !== null && onChange(formatPence(typedPence))}
+            className="min-h-11 w-[88px] rounded-tile p-0 text-center"
+            style={{ fontFamily, fontSize, color: error ? colors.dangerText : colors.textPrimary }}
+          />
+          <IconButton
+            icon={Plus}
+            label={`Increase ${label.toLowerCase()}`}
+            isDisabled={ratePence >= MAX_RATE_PENCE}
+            onPress={() => changeRate(ratePence + RATE_STEP_PENCE)}
+          />
+        </View>
       </View>
       <FieldError message={error} />
     </View>

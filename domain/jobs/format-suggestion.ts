@@ -46,7 +46,7 @@ function describeRelaxation(relaxation: Relaxation, { chef }: FeedSuggestion): S
     },
     radius: {
       advice: 'widen your radius',
-      condition: `within ${chef.radiusKm} km of you`,
+      condition: `within ${chef.radiusKm} km`,
       actionLabel: `Widen to ${chef.radiusKm} km`,
     },
   };

@@ -159,7 +159,7 @@ describe('offline', () => {
 test('widens the radius from the empty feed in one tap', async () => {
   await createJob('Millrace', { distanceKm: 20 });
   await renderJobs();
-  await screen.findByText('1 job would match within 25 km of you.');
+  await screen.findByText('1 job would match within 25 km.');
 
   await press('Widen to 25 km');
 
