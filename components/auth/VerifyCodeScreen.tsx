@@ -61,7 +61,7 @@ function CodeForm({ email, role }: { email: string; role: SignUpRole }) {
 
   return (
     <AuthLayout
-      headline={'Check your\nemail'}
+      headline="Check your email"
       tagline={`We’ve sent a code to ${email}.\nIt works for ${CODE_LIFETIME_MINUTES} minutes.`}
     >
       <AppText variant="heading" role="heading">

@@ -14,7 +14,7 @@ function NextStepButton({ modules }: { modules: ChefModule[] }) {
   if (!nextModule) return <Button label="Done" variant="secondary" onPress={navigateBack} />;
   return (
     <Button
-      label={`Next: ${nextModule.title}`}
+      label="Next module"
       variant="secondary"
       onPress={() => router.replace(`/chef/module/${nextModule.id}`)}
     />

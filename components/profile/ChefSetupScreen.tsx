@@ -14,6 +14,7 @@ import { useSchemaForm } from '../../hooks/use-schema-form';
 import { getErrorMessage, getRefusalReason } from '../../lib/callable-client';
 import { MatchPreferenceFields } from '../jobs/MatchPreferenceFields';
 import { Button } from '../shared/Button';
+import { Card } from '../shared/Card';
 import { FieldError } from '../shared/Field';
 import { LeaveSetupDialog } from '../shared/LeaveSetupDialog';
 import { ErrorNotice } from '../shared/Notice';
@@ -34,7 +35,7 @@ const STEP_TEXTS: Record<StepName, { heading: string; description: string }> = {
   experience: { heading: 'Your cooking', description: 'This is what venues see when you apply.' },
   preferences: {
     heading: 'What you’re looking for',
-    description: 'We match jobs to these. You can change them at any time.',
+    description: 'We match jobs to your answers, which you can change at any time.',
   },
   rightToWork: { heading: 'Your right to work', description: RIGHT_TO_WORK_GUIDANCE },
   bankDetails: {
@@ -54,11 +55,13 @@ const DEFAULT_PREFERENCES: MatchPreferenceValues = {
 function PreferenceFields({ control }: { control: Control<z.input<typeof preferencesFormSchema>> }) {
   const { field, formState } = useController({ control, name: 'preferences' });
   return (
-    <MatchPreferenceFields
-      values={field.value}
-      errors={formState.errors.preferences ?? {}}
-      onChange={field.onChange}
-    />
+    <Card>
+      <MatchPreferenceFields
+        values={field.value}
+        errors={formState.errors.preferences ?? {}}
+        onChange={field.onChange}
+      />
+    </Card>
   );
 }
 
@@ -75,8 +78,9 @@ export function ChefSetupScreen() {
   const [isLeaving, setIsLeaving] = useState(false);
   const completeSetup = useCompleteChefSetup();
   const isSubmitting = completeSetup.isPending || completeSetup.isSuccess;
-  // The skills are below the fold, so the footer repeats their error.
-  const skillsError = forms.experience.formState.errors.skills?.message;
+  // The experience step is taller than the screen, so the footer repeats its first error.
+  const { level, cuisines, skills } = forms.experience.formState.errors;
+  const experienceError = level ?? cuisines ?? skills;
   const stepIndex = STEP_NAMES.indexOf(stepName);
   const nextStepName = STEP_NAMES[stepIndex + 1];
 
@@ -125,7 +129,7 @@ export function ChefSetupScreen() {
       footer={
         nextStepName ? (
           <>
-            {stepName === 'experience' && <FieldError message={skillsError} />}
+            {stepName === 'experience' && <FieldError message={experienceError?.message} />}
             <Button label="Continue" onPress={forms[stepName].handleSubmit(() => showStep(nextStepName))} />
           </>
         ) : (

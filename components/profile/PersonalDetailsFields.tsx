@@ -28,7 +28,7 @@ export function PersonalDetailsFields({ form }: { form: UseFormReturn<PersonalDe
         label="Phone number"
         icon={Phone}
         placeholder="07700 900123"
-        hint="Our recruitment team calls this number for interviews."
+        hint="We call this number for interviews."
         returnKeyType="done"
       />
     </Card>

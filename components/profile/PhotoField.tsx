@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
+import FileBadge from 'lucide-react-native/icons/file-badge';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Images from 'lucide-react-native/icons/images';
 import { useController, type Control } from 'react-hook-form';
@@ -27,6 +28,8 @@ const SOURCE_BUTTONS = [
   },
 ] as const;
 
+const DOCUMENT_ICONS = { right_to_work: IdCard, food_hygiene: FileBadge };
+
 function PickFailure({ pickPhoto }: { pickPhoto: ReturnType<typeof usePickPhoto> }) {
   if (pickPhoto.isError) return <ErrorNotice message="We couldn’t open that photo. Please try again." />;
   if (pickPhoto.data?.status === 'too_large') {
@@ -37,7 +40,7 @@ function PickFailure({ pickPhoto }: { pickPhoto: ReturnType<typeof usePickPhoto>
     <Notice
       tone="warning"
       icon={CameraOff}
-      title="Hotpass can’t use your camera"
+      title="Camera access is off"
       description="Allow it in your phone’s settings, or choose a photo from your gallery."
     >
       <Button label="Open phone settings" variant="secondary" isCompact onPress={() => void openSettings()} />
@@ -72,7 +75,12 @@ export function PhotoField({ control, kind, currentDocumentId }: PhotoFieldProps
       return <PhotoPreview jpegBase64={field.value.jpegBase64} label={`${label}, new photo`} />;
     if (currentDocumentId)
       return <DocumentPhoto documentId={currentDocumentId} label={`${label}, current photo`} />;
-    return <PhotoMessage icon={IdCard} text="Lay it flat in good light, with all four corners showing." />;
+    return (
+      <PhotoMessage
+        icon={DOCUMENT_ICONS[kind]}
+        text="Lay it flat in good light, with all four corners showing."
+      />
+    );
   }
 
   return (

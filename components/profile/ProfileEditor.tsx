@@ -76,9 +76,9 @@ export function ProfileEditor<Values extends FieldValues>({
       <DiscardGuard hasChanges={isDirty && !isSuccess} />
       {unconfirmedValues && (
         <ConfirmDialog
-          title="We’ll need to verify you again"
+          title="We’ll verify you again"
           message="You can’t apply for jobs until our team has checked this change. You keep the shifts you already have."
-          confirmLabel="Save and send for checking"
+          confirmLabel="Save and resubmit"
           offlineLabel="Can’t save offline"
           onCancel={() => setUnconfirmedValues(null)}
           onConfirm={() => {

@@ -23,7 +23,7 @@ import { VerificationCard } from './VerificationCard';
 
 function ActionTiles({ chefId }: { chefId: string }) {
   const tiles = [
-    { label: 'Public profile', icon: Eye, tone: 'info', path: '/chef/public-profile' },
+    { label: 'Public view', icon: Eye, tone: 'info', path: '/chef/public-profile' },
     { label: 'Learning', icon: GraduationCap, tone: 'success', path: '/chef/learning' },
     { label: 'Get help', icon: LifeBuoy, tone: 'brand', path: `/thread/${getSupportThreadId(chefId)}` },
   ] as const;

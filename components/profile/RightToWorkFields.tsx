@@ -19,7 +19,7 @@ export function RightToWorkFields(props: {
         tone="neutral"
         icon={Lock}
         title="Kept private"
-        description="Only you and our recruitment team can see this document."
+        description="Only you and our recruitment team can see it. Venues never do."
       />
     </>
   );

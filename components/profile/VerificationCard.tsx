@@ -30,9 +30,9 @@ function PendingCard({ submittedAt }: { submittedAt: number }) {
         icon={Hourglass}
         tone="warning"
         title="Our team is checking it"
-        description="Your name, level and right to work."
+        description="Name, level and right to work."
       />
-      <DetailRow icon={Briefcase} title="Apply for jobs" description="We’ll tell you as soon as you can." />
+      <DetailRow icon={Briefcase} title="Apply for jobs" description="As soon as you’re verified." />
     </Card>
   );
 }
@@ -48,7 +48,7 @@ function RejectedCard({ rejectReason }: { rejectReason: string | null }) {
         description={rejectReason ?? undefined}
       />
       <AppText variant="caption" color="textSecondary">
-        Replace your document or correct your details below, then send your profile again.
+        Replace your document or correct your details below, then resubmit.
       </AppText>
       <Button
         label="Replace document"

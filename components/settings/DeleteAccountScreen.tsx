@@ -63,7 +63,7 @@ function DeletionRequestView({ user }: { user: User }) {
   const stoppedActivities = role === 'chef' ? 'New applications and job alerts' : 'New bookings';
   return (
     <Screen
-      header={<ScreenHeader title="Delete my account and data" />}
+      header={<ScreenHeader title="Delete my account" />}
       footer={deletionRequestedAt === null ? <RequestButton /> : <WithdrawButton />}
     >
       <ScrollContent>

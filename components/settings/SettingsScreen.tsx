@@ -64,7 +64,7 @@ export function SettingsScreen() {
               icon={UserX}
               tone="danger"
               title="Delete my account and data"
-              description="See what’s removed and what’s kept"
+              description="What’s removed and kept"
               onPress={() => router.push('/delete-account')}
             />
           )}

@@ -90,7 +90,7 @@ export function DecisionActions({ profile, openedProfile }: DecisionActionsProps
       {prompt === 'approve' && (
         <ConfirmDialog
           title="Approve this chef?"
-          message={`You confirm that the document shows ${reviewed.fullName}’s right to work in the UK. They can then apply for jobs up to ${LEVEL_LABELS[reviewed.level].toLowerCase()}.`}
+          message={`You confirm that the document shows ${reviewed.fullName}’s right to work in the UK. They can then apply as a ${LEVEL_LABELS[reviewed.level].toLowerCase()}.`}
           confirmLabel="Approve chef"
           offlineLabel="Can’t approve offline"
           isLoading={approveChef.isPending}

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createChef, createClient, createRecruiter, createUser } from '../factories/accounts';
 import { createPendingChef, createRating } from '../factories/chefs';
+import { buildJob } from '../factories/matching';
 import {
   completeBankStep,
   completeDetailsStep,
@@ -54,9 +55,19 @@ describe('editing', () => {
     await typeText('Full name', 'Amara Bello');
 
     await press('Save');
-    await press('Save and send for checking');
+    await press('Save and resubmit');
 
     expect(await screen.findByText('Our team is checking it')).toBeOnTheScreen();
+  });
+
+  test('shows the counted matches after saving preferences', async () => {
+    await server.saveDocument('bookings', buildJob('Saltmarsh', {}, server.now));
+    await renderApp({ user: await createChef(server), path: '/chef/profile' });
+    await press(/^What you’re looking for/);
+
+    await press('Save and show 1 match');
+
+    await waitFor(() => expect(screen).toHavePathname('/chef/jobs'));
   });
 
   test('points to the phone settings when camera access is denied', async () => {
