@@ -20,14 +20,14 @@ const nodeProject = {
   },
 };
 
-/** Renders the app with a phone's Jest preset, while Firebase uses its Node build to reach the emulators. */
+/** Renders the app with a phone's Jest preset, against the emulators. */
 function createScreensProject(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
   return {
     preset: `jest-expo/${platform}`,
     testEnvironment: 'node',
     testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
-    resolver: 'react-native-worklets/jest/resolver.js',
+    resolver: '<rootDir>/tests/support/screen-resolver.js',
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     setupFiles: ['<rootDir>/tests/support/screen-setup.js'],

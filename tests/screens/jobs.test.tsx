@@ -96,8 +96,7 @@ test('loses and repeats no job when paging while bookings are added and filled',
   );
   const jobIds = jobs.map(({ id }) => id);
   await saveDocuments(server, 'bookings', jobs);
-  // Without alerts: a burst of writes while listeners start can stall the emulator's stream.
-  await renderJobs({ receivesJobAlerts: false });
+  await renderJobs();
   await waitForJobs(jobIds.slice(0, 30));
 
   await Promise.all([createJob('added'), fillJob(jobs[29])]);

@@ -1,5 +1,8 @@
 /** Test doubles for third-party native modules, as their own docs advise. Project modules are never mocked. */
 
+// Firestore sends transactions through XMLHttpRequest, which a phone has and Node does not.
+globalThis.XMLHttpRequest = require('xhr2');
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
