@@ -46,8 +46,6 @@ function AppShell() {
 
 export function RootLayout() {
   const [queryClient] = useState(createQueryClient);
-  // Clearing cancels the cache's garbage collection timers.
-  useEffect(() => () => queryClient.clear(), [queryClient]);
   return (
     <GestureHandlerRootView>
       <QueryClientProvider client={queryClient}>

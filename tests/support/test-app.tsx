@@ -13,6 +13,7 @@ import { createStandInGateways } from '../../dev/stand-ins/stand-in-gateways';
 import { GatewaysContext } from '../../lib/gateways/context';
 import { useSessionStore } from '../../stores/session-store';
 import { hideToast } from '../../stores/toast-store';
+import { clearTimeoutsAfterAll } from './pending-timeouts';
 import { setUpTestServer } from './test-server';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -25,6 +26,7 @@ setLogLevel('silent');
  */
 export function setUpTestApp({ projectId = DEV_PROJECT_ID, isClearedBeforeEach = true } = {}) {
   const server = setUpTestServer({ projectId, isClearedBeforeEach, getStartTime: () => Date.now() });
+  clearTimeoutsAfterAll();
   let activeGateways = null;
 
   async function stopApp() {
@@ -73,13 +75,15 @@ export function setUpTestApp({ projectId = DEV_PROJECT_ID, isClearedBeforeEach =
 
 /** Waits for the control to be enabled, then presses it. */
 export async function press(name, role = 'button') {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
+  const options = { name, disabled: false };
+  await screen.findByRole(role, options);
+  // A snapshot can remount the control while `findBy` resolves, so it is looked up again.
+  await act(async () => fireEvent.press(screen.getByRole(role, options)));
 }
 
 export async function typeText(label, text) {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
+  await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
 export async function pickTime(label, time) {

@@ -1,0 +1,19 @@
+/**
+ * Cancels the file's pending timeouts after its last test, as closing an app does. The query cache
+ * (14 days) and Firestore's transport (45 s) each leave some that no API cancels.
+ */
+export function clearTimeoutsAfterAll() {
+  const nodeSetTimeout = globalThis.setTimeout;
+  const timeoutIds = [];
+
+  globalThis.setTimeout = (...args) => {
+    const timeoutId = nodeSetTimeout(...args);
+    timeoutIds.push(timeoutId);
+    return timeoutId;
+  };
+
+  afterAll(() => {
+    globalThis.setTimeout = nodeSetTimeout;
+    for (const timeoutId of timeoutIds) clearTimeout(timeoutId);
+  });
+}
