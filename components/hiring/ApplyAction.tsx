@@ -53,7 +53,7 @@ export function ApplyAction({ booking }: { booking: Booking }) {
     return <ApplicationStatus application={application} now={now} />;
   }
   if (!isJobOpen)
-    return <StatusSummary badge={{ label: 'Closed' }} description="No longer taking applications" />;
+    return <StatusSummary badge={{ label: 'Closed' }} description="No longer hiring" />;
   if (profile.verification !== 'verified') {
     return (
       <StatusSummary

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import Send from 'lucide-react-native/icons/send';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 
 import { formatDate, formatTimeRange } from '../../domain/format-dates';
 import type { Booking } from '../../domain/models/booking';
@@ -43,7 +43,7 @@ export function ApplyButton({ booking, label }: { booking: Booking; label: strin
     <>
       <Button
         label={label}
-        icon={Send}
+        icon={ArrowRight}
         offlineLabel="Go online to apply"
         isLoading={apply.isPending}
         onPress={() => apply.mutate({ bookingId: booking.id }, { onError: reportApplyError })}
