@@ -31,7 +31,7 @@ export function RemoveVenueButton({ venue, onRemoved }: RemoveVenueButtonProps) 
       {isConfirming && (
         <ConfirmDialog
           title={`Remove ${venue.name}?`}
-          message="You won’t be able to book chefs here. Its past bookings, timesheets and invoices stay."
+          message="You won’t be able to book chefs here. Its past bookings and invoices stay."
           confirmLabel="Remove"
           cancelLabel="Keep venue"
           offlineLabel="Can’t remove offline"

@@ -10,23 +10,12 @@ import { REFUSAL_MESSAGES } from '../../domain/refusals';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
 import { Card } from '../shared/Card';
-import { EmptyState } from '../shared/EmptyState';
+import { DetailRow } from '../shared/DetailRow';
 import { Icon } from '../shared/Icon';
 import { SectionHeading } from '../shared/SectionHeading';
 import { VenueRow } from './VenueRow';
 
-const openNewVenue = () => router.push('/client/venue/new');
-
-export function NoVenuesState() {
-  return (
-    <EmptyState icon={Store} title="No venues" description="Add one to book chefs nearby.">
-      <Button label="Add a venue" onPress={openNewVenue} />
-    </EmptyState>
-  );
-}
-
 export function VenueList({ venues }: { venues: Venue[] }) {
-  if (venues.length === 0) return <NoVenuesState />;
   const isAtLimit = venues.length >= MAX_VENUE_COUNT;
   return (
     <>
@@ -39,7 +28,7 @@ export function VenueList({ venues }: { venues: Venue[] }) {
             variant="text"
             isCompact
             className="-mb-2.5 -mr-3 shrink"
-            onPress={openNewVenue}
+            onPress={() => router.push('/client/venue/new')}
           />
         )}
       </View>
@@ -47,6 +36,16 @@ export function VenueList({ venues }: { venues: Venue[] }) {
         <AppText variant="caption" color="textMuted">
           {REFUSAL_MESSAGES.venue_limit_reached}
         </AppText>
+      )}
+      {venues.length === 0 && (
+        <Card>
+          <DetailRow
+            icon={Store}
+            tone="brand"
+            title="No venues"
+            description="Add one to book chefs nearby."
+          />
+        </Card>
       )}
       {venues.map((venue) => (
         <Card key={venue.id} onPress={() => router.push(`/client/venue/${venue.id}`)}>

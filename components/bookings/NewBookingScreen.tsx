@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import Store from 'lucide-react-native/icons/store';
 import { useState } from 'react';
 
 import { buildBlankValues, buildDraftValues, buildRepeatValues } from '../../domain/booking-form-values';
@@ -8,8 +9,9 @@ import { useInitialData } from '../../hooks/use-initial-data';
 import { useLiveDocument } from '../../hooks/use-live-document';
 import { useNow } from '../../hooks/use-now';
 import { useVenues } from '../../hooks/use-venues';
-import { NoVenuesState } from '../accounts/VenueList';
+import { Button } from '../shared/Button';
 import { DocumentState } from '../shared/DocumentState';
+import { EmptyState } from '../shared/EmptyState';
 import { Screen } from '../shared/Screen';
 import { ScreenHeader } from '../shared/ScreenHeader';
 import { ScrollContent } from '../shared/ScrollContent';
@@ -19,7 +21,13 @@ function NoVenueScreen() {
   return (
     <Screen header={<ScreenHeader title="New booking" />}>
       <ScrollContent>
-        <NoVenuesState />
+        <EmptyState
+          icon={Store}
+          title="Add a venue first"
+          description="Chefs are matched by how near they are."
+        >
+          <Button label="Add a venue" onPress={() => router.push('/client/venue/new')} />
+        </EmptyState>
       </ScrollContent>
     </Screen>
   );

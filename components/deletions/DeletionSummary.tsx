@@ -6,6 +6,7 @@ import { formatCount } from '../../domain/format-text';
 import { getLondonDate } from '../../domain/london-time';
 import type { User } from '../../domain/models/user';
 import { useAccountName } from '../../hooks/use-deletions';
+import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
 import { useToday } from '../../hooks/use-now';
 import { Avatar } from '../shared/Avatar';
 import { Badge, type BadgeProps } from '../shared/Badge';
@@ -17,7 +18,7 @@ const RESPONSE_DEADLINE_DAYS = 28;
 
 function getStatusBadge({ deletionStartedAt }: User, outstandingCount: number): BadgeProps {
   if (deletionStartedAt !== null) return { tone: 'danger', label: 'Not finished' };
-  if (outstandingCount === 0) return { tone: 'success', icon: Check, label: 'Ready to delete' };
+  if (outstandingCount === 0) return { tone: 'success', icon: Check, label: 'Ready' };
   return { tone: 'warning', label: `${formatBadgeCount(outstandingCount)} to settle` };
 }
 
@@ -25,12 +26,13 @@ function getStatusBadge({ deletionStartedAt }: User, outstandingCount: number): 
 export function DeletionSummary({ user, outstandingCount }: { user: User; outstandingCount?: number }) {
   const name = useAccountName(user);
   const today = useToday();
+  const isNarrowScreen = useIsNarrowScreen();
   const ageInDays =
     user.deletionRequestedAt === null ? 0 : countDaysBetween(getLondonDate(user.deletionRequestedAt), today);
   return (
     <>
       <View className="flex-row items-center gap-3">
-        <Avatar name={name} />
+        {!isNarrowScreen && <Avatar name={name} />}
         <RowLabel
           title={name}
           titleVariant="subheading"

@@ -34,7 +34,7 @@ export function DeletionsScreen() {
             icon={UserCheck}
             tone="success"
             title="No deletion requests"
-            description="We’ll notify you when a chef or client asks."
+            description="We’ll notify you of new ones."
           >
             <Button label="Go back" variant="secondary" onPress={navigateBack} />
           </EmptyState>

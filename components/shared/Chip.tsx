@@ -39,7 +39,7 @@ export function Chip({
       containerClassName={clsx('max-w-full py-1', isStretched && 'grow px-0.5')}
       className={clsx(
         'min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border',
-        isStretched ? 'px-1' : 'min-w-11 px-2.5',
+        isStretched ? 'px-0.5' : 'min-w-11 px-2.5',
         isSelected ? 'border-brandBorder bg-brandTint' : 'border-border bg-surface',
       )}
     >
