@@ -46,15 +46,18 @@ export function EmptyFeed({ profile, criteria, onEditPreferences }: EmptyFeedPro
     );
   }
   const { title, description, actionLabel } = describeSuggestion(suggestion);
+  const isPreferenceChange = changesPreferences(suggestion);
   return (
     <EmptyState icon={ChefHat} title={title} description={description} dotCount={suggestion.jobCount}>
       <Button
         label={actionLabel}
         isLoading={updatePreferences.isPending}
-        offlineLabel={changesPreferences(suggestion) ? 'Can’t change this offline' : undefined}
+        offlineLabel={isPreferenceChange ? 'Can’t change this offline' : undefined}
         onPress={() => applySuggestion(suggestion)}
       />
-      <Button label={editLabel} variant="text" isCompact onPress={onEditPreferences} />
+      {isPreferenceChange && (
+        <Button label={editLabel} variant="text" isCompact onPress={onEditPreferences} />
+      )}
     </EmptyState>
   );
 }
