@@ -14,6 +14,7 @@ function createExpoConfig({ assetDirectory, extra, googleMapsApiKey }) {
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
+    primaryColor: fills.brandFill,
     icon: `${assetDirectory}/icon.png`,
     ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
     android: {

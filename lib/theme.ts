@@ -63,6 +63,9 @@ export const TEXT_STYLES = {
   label: { fontFamily: BOLD, fontSize: 12, lineHeight: 16, letterSpacing: 0.3, textTransform: 'uppercase' },
 } satisfies Record<string, TextStyle>;
 
+/** The limit for a label that cannot wrap or must share one row, such as a tab's. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
+
 /** iOS offers text sizes of up to 357%, at which a heading has room for only a few letters. */
 export function getMaxFontScale(variant: keyof typeof TEXT_STYLES): number {
   return TEXT_STYLES[variant].fontSize >= TEXT_STYLES.heading.fontSize ? 1.5 : 2;

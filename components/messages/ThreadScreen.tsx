@@ -73,7 +73,7 @@ function Conversation({ thread, shiftId }: { thread: Thread; shiftId: string | n
         offlineMessage="Offline. Your draft is kept for later."
       >
         {isOnline && messages.isError && messages.data && (
-          <View className="px-4 pt-3">
+          <View className="px-4 py-3">
             <StaleDataNotice retry={messages.retry} />
           </View>
         )}

@@ -19,7 +19,7 @@ import type { Notification, NotificationType } from '../../domain/models/notific
 import type { Tone } from '../../lib/theme';
 import { AppText } from '../shared/AppText';
 import { Card } from '../shared/Card';
-import { DetailRow } from '../shared/DetailRow';
+import { IconTile } from '../shared/IconTile';
 
 const TILES: Record<NotificationType, { icon: LucideIcon; tone: Tone }> = {
   job_alert: { icon: ChefHat, tone: 'brand' },
@@ -47,14 +47,20 @@ export function NotificationCard({
   const { type, title, body, createdAt, readAt } = notification;
   return (
     <Card onPress={onPress}>
-      <DetailRow
-        {...TILES[type]}
-        title={title}
-        description={body}
-        trailing={
-          <View className="items-end gap-2 self-start">
+      <View className="flex-row items-start gap-3">
+        <IconTile {...TILES[type]} />
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row gap-2">
+            <AppText variant="button" className="flex-1">
+              {title}
+            </AppText>
             <AppText variant="caption" color="textMuted">
               {getLondonTime(createdAt)}
+            </AppText>
+          </View>
+          <View className="flex-row items-center gap-2">
+            <AppText variant="caption" color="textSecondary" className="flex-1">
+              {body}
             </AppText>
             {readAt === null && (
               <View
@@ -65,8 +71,8 @@ export function NotificationCard({
               />
             )}
           </View>
-        }
-      />
+        </View>
+      </View>
     </Card>
   );
 }

@@ -7,11 +7,17 @@ interface AppTextProps extends TextProps {
   color?: ColorName;
 }
 
-export function AppText({ variant = 'body', color = 'textPrimary', style, ...textProps }: AppTextProps) {
+export function AppText({
+  variant = 'body',
+  color = 'textPrimary',
+  maxFontSizeMultiplier = getMaxFontScale(variant),
+  style,
+  ...textProps
+}: AppTextProps) {
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...textProps}
       style={[TEXT_STYLES[variant], { color: colors[color] }, style]}
     />

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import { formatInitials } from '../../domain/format-text';
-import { TONES } from '../../lib/theme';
+import { MAX_COMPACT_FONT_SCALE, TONES } from '../../lib/theme';
 import { AppText } from './AppText';
 
 const AVATAR_TONES = [TONES.success, TONES.info, TONES.accent, TONES.brand, TONES.warning];
@@ -21,7 +21,11 @@ export function Avatar({ name, isLarge = false }: { name: string; isLarge?: bool
         tintClass,
       )}
     >
-      <AppText variant={isLarge ? 'title' : 'subheading'} color={color} maxFontSizeMultiplier={1.3}>
+      <AppText
+        variant={isLarge ? 'title' : 'subheading'}
+        color={color}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {initials}
       </AppText>
     </View>

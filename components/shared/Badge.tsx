@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
-import { TONES, type Tone } from '../../lib/theme';
+import { MAX_COMPACT_FONT_SCALE, TONES, type Tone } from '../../lib/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -23,7 +23,12 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
       )}
     >
       {icon && <Icon icon={icon} size={13} color={color} />}
-      <AppText variant="badge" color={color} className="shrink">
+      <AppText
+        variant="badge"
+        color={color}
+        className="shrink"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {label}
       </AppText>
     </View>

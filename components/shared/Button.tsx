@@ -4,7 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { ActivityIndicator } from 'react-native';
 
 import { useIsOnline } from '../../hooks/use-connectivity';
-import { SHADOWS, useColors, type ColorName } from '../../lib/theme';
+import { MAX_COMPACT_FONT_SCALE, SHADOWS, useColors, type ColorName } from '../../lib/theme';
 import { AppText } from './AppText';
 import { GradientFill } from './GradientFill';
 import { Icon } from './Icon';
@@ -52,6 +52,7 @@ export function Button({
   const isBlockedOffline = !useIsOnline() && offlineLabel !== undefined;
   const isUnavailable = isDisabled || isBlockedOffline;
   const hasGradient = variant === 'primary' && !isUnavailable;
+  const isInlineLink = variant === 'text' && isCompact;
   const color = isUnavailable ? 'disabledText' : VARIANTS[variant].color;
   const visibleIcon = isBlockedOffline ? WifiOff : icon;
   return (
@@ -71,7 +72,12 @@ export function Button({
       {hasGradient && <GradientFill borderRadius={999} />}
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!isLoading && visibleIcon && <Icon icon={visibleIcon} size={18} color={color} />}
-      <AppText variant="button" color={color} className="shrink text-center">
+      <AppText
+        variant="button"
+        color={color}
+        className="shrink text-center"
+        maxFontSizeMultiplier={isInlineLink ? MAX_COMPACT_FONT_SCALE : undefined}
+      >
         {isBlockedOffline ? offlineLabel : label}
       </AppText>
     </SpringPressable>

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { MAX_BADGE_COUNT } from '../../domain/limits';
+import { MAX_COMPACT_FONT_SCALE } from '../../lib/theme';
 import { AppText } from './AppText';
 
 export function formatBadgeCount(count: number): string {
@@ -15,7 +16,7 @@ export function CountBadge({ count }: { count: number }) {
       aria-hidden
       className="min-h-5 min-w-5 items-center justify-center rounded-full border-2 border-surface bg-brandFill px-1"
     >
-      <AppText variant="badge" color="onFill" maxFontSizeMultiplier={1.3}>
+      <AppText variant="badge" color="onFill" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {formatBadgeCount(count)}
       </AppText>
     </View>

@@ -4,7 +4,6 @@ import { useState } from 'react';
 
 import { ConfirmDialog } from './ConfirmDialog';
 
-/** For a form in a sheet, which closes without a navigation. */
 export function DiscardDialog({ onDiscard, onCancel }: { onDiscard: () => void; onCancel: () => void }) {
   return (
     <ConfirmDialog

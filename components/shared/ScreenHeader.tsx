@@ -3,6 +3,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { MAX_COMPACT_FONT_SCALE } from '../../lib/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -34,11 +35,21 @@ export function ScreenHeader({
       <View className="flex-row items-center gap-3">
         <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />
         <View className="flex-1">
-          <AppText variant="heading" role="heading" numberOfLines={2}>
+          <AppText
+            variant="heading"
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {title}
           </AppText>
           {subtitle !== undefined && (
-            <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {subtitle}
             </AppText>
           )}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
-import { SHADOWS, SPRING_CONFIG, useColors } from '../../lib/theme';
+import { MAX_COMPACT_FONT_SCALE, SHADOWS, SPRING_CONFIG, useColors } from '../../lib/theme';
 import { AppText } from './AppText';
 import { formatBadgeCount } from './CountBadge';
 import { SpringPressable } from './SpringPressable';
@@ -57,6 +57,7 @@ export function SegmentedControl<Value extends string>({
               variant="captionStrong"
               color={segment.value === value ? 'onFill' : 'textSecondary'}
               className="text-center"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             >
               {segment.count ? `${segment.label} · ${formatBadgeCount(segment.count)}` : segment.label}
             </AppText>

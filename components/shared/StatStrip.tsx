@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
-import type { ColorName } from '../../lib/theme';
+import { MAX_COMPACT_FONT_SCALE, type ColorName } from '../../lib/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 
@@ -19,7 +19,12 @@ export function StatStrip({ stats }: { stats: { label: string; value: string; co
             <AppText variant="title" color={color} className="text-center">
               {value}
             </AppText>
-            <AppText variant="caption" color="textMuted" className="text-center">
+            <AppText
+              variant="caption"
+              color="textMuted"
+              className="text-center"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {label}
             </AppText>
           </View>

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
-import { SHADOWS } from '../../lib/theme';
+import { MAX_COMPACT_FONT_SCALE, SHADOWS } from '../../lib/theme';
 import { AppText } from './AppText';
 import { CountBadge, formatBadgeCount } from './CountBadge';
 import { Icon } from './Icon';
@@ -56,7 +56,7 @@ export function TabBar({ tabs, activeName, onSelect }: TabBarProps) {
               style={{ letterSpacing: -0.2 }}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             >
               {label}
             </AppText>

@@ -8,7 +8,7 @@ export function TopOverlay({ children }: { children: ReactNode }) {
   return (
     <Animated.View
       entering={FadeInUp.duration(180)}
-      style={{ position: 'absolute', top: top + 6, left: 16, right: 16 }}
+      style={{ position: 'absolute', top: top + 2, left: 8, right: 8 }}
     >
       {children}
     </Animated.View>

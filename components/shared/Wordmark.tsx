@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import { View } from 'react-native';
 
+import { MAX_COMPACT_FONT_SCALE } from '../../lib/theme';
 import { AppText } from './AppText';
 import { GradientFill } from './GradientFill';
 import { Icon } from './Icon';
@@ -25,8 +26,16 @@ export function Wordmark({ isOnFill = false }: { isOnFill?: boolean }) {
         {!isOnFill && <GradientFill />}
         <Icon icon={ChefHat} size={isOnFill ? 26 : 18} color={isOnFill ? 'brandFill' : 'onFill'} />
       </View>
-      <AppText variant={variant} color={isOnFill ? 'onFill' : 'textPrimary'} maxFontSizeMultiplier={1.3}>
-        <AppText variant={variant} color={isOnFill ? 'onFill' : 'brandText'} maxFontSizeMultiplier={1.3}>
+      <AppText
+        variant={variant}
+        color={isOnFill ? 'onFill' : 'textPrimary'}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
+        <AppText
+          variant={variant}
+          color={isOnFill ? 'onFill' : 'brandText'}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           Hot
         </AppText>
         pass
