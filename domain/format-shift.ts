@@ -2,6 +2,7 @@
 import { roundClockDistanceM } from './clock-flags';
 import { MINUTE_MS } from './durations';
 import { formatTimeRange } from './format-dates';
+import { preventLineBreaks } from './format-text';
 import { MAX_SHIFT_HOURS } from './limits';
 import { getLondonTime } from './london-time';
 import type { ClockKind, ClockTap } from './models/clock-event';
@@ -24,7 +25,8 @@ export function formatDuration(durationMs: number): string {
 /** Returns `about 250 m from the venue`, for a value from `roundClockDistanceM`. */
 export function formatClockDistance(distanceM: number): string {
   if (distanceM === 0) return 'at the venue';
-  return `about ${distanceM < 1000 ? `${distanceM} m` : `${distanceM / 1000} km`} from the venue`;
+  const distance = distanceM < 1000 ? `${distanceM} m` : `${distanceM / 1000} km`;
+  return `about ${preventLineBreaks(distance)} ${preventLineBreaks('from the venue')}`;
 }
 
 /** Returns the corrected times, else the clocked ones, else the booked ones. */
@@ -48,10 +50,10 @@ function describeFlag(flag: ShiftFlag, shift: Shift): string[] {
       );
     case 'location_unavailable':
       return taps.flatMap(({ action, distanceM }) =>
-        distanceM === null ? `${action} without a reliable location` : [],
+        distanceM === null ? `${action} with no reliable location` : [],
       );
     case 'late_sync':
-      return ['Sent more than 15 minutes after the tap'];
+      return ['Sent over 15 minutes after the tap'];
     case 'clock_skew':
       return ['The phone’s clock was wrong'];
     case 'max_hours_exceeded':
@@ -67,5 +69,5 @@ export function describeDispute({ disputeSource, disputeNote, clockInAt, clockOu
   if (disputeSource === 'cancelled_shift') return 'Clocked after the shift was cancelled';
   if (disputeSource !== 'no_clock_out') return disputeNote ?? '';
   if (clockInAt === null) return 'No clock-in and no clock-out';
-  return clockOutAt === null ? 'No clock-out' : 'Clocked out more than 4 hours after the end';
+  return clockOutAt === null ? 'No clock-out' : 'Clocked out over 4 hours late';
 }

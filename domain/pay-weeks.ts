@@ -31,6 +31,11 @@ export function formatWeek(weekStart: string): string {
   return formatDateRange(weekStart, weekEnd, isOneMonth ? 'MMMM' : 'MMM');
 }
 
+/** Returns `20–26 Sep`, which fits a hero card on a narrow screen. */
+export function formatShortWeek(weekStart: string): string {
+  return formatDateRange(weekStart, getWeekEnd(weekStart));
+}
+
 /**
  * Returns the totals of six consecutive weeks, oldest first. Last week and this week count only
  * once they have a statement, so that a pay run that is still to come does not show as £0.

@@ -22,7 +22,7 @@ export function listTimelineSteps(shift: Shift, now: number): TimelineStep[] {
     distanceM: number | null = null,
   ): TimelineStep {
     if (instant === null) return { title, state: 'incomplete' };
-    const location = distanceM === null ? '' : ` · ${preventLineBreaks(formatClockDistance(distanceM))}`;
+    const location = distanceM === null ? '' : ` · ${formatClockDistance(distanceM)}`;
     return { title, description: formatInstant(instant, now) + location, state: 'complete' };
   }
   const { correction, status } = shift;

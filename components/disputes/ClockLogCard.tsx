@@ -4,6 +4,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ClockLogEntry } from '../../domain/callables/shifts';
 import { formatInstant } from '../../domain/format-dates';
 import { CLOCK_KIND_LABELS, formatClockDistance } from '../../domain/format-shift';
+import { preventLineBreaks } from '../../domain/format-text';
 import type { ClockOutcome } from '../../domain/models/clock-event';
 import type { Shift } from '../../domain/models/shift';
 import { useClockLog } from '../../hooks/use-disputes';
@@ -31,7 +32,7 @@ function ClockLogRow({ entry, now }: { entry: ClockLogEntry; now: number }) {
     <DetailRow
       icon={kind === 'clock_in' ? LogIn : LogOut}
       tone={outcome === 'applied' ? 'success' : 'warning'}
-      title={`${CLOCK_KIND_LABELS[kind]} · ${formatInstant(occurredAt, now)}`}
+      title={`${CLOCK_KIND_LABELS[kind]} · ${preventLineBreaks(formatInstant(occurredAt, now))}`}
       description={`${OUTCOME_LABELS[outcome]} · ${location}\nReceived: ${formatInstant(receivedAt, now)}`}
     />
   );

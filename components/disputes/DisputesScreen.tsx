@@ -127,7 +127,7 @@ export function DisputesScreen() {
           shifts={overdueTimesheets}
           header={
             <AppText variant="caption" color="textSecondary">
-              Timesheets that a venue has left for over 48 hours.
+              Left by the venue for over 48 hours.
             </AppText>
           }
           emptyTitle="Nothing overdue"

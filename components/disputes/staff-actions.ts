@@ -9,7 +9,7 @@ export const CANCEL_ACTION: ShiftReasonAction = {
   contract: cancelDisputedShiftContract,
   title: 'Cancel this shift?',
   description: 'The chef won’t be paid and the venue won’t be charged. Both can read your reason.',
-  placeholder: 'For example, the venue confirmed a no-show',
+  placeholder: 'For example, a confirmed no-show',
   submitLabel: 'Cancel without pay',
   successMessage: 'Shift cancelled',
 };

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { Shift } from '../../domain/models/shift';
 import { getBookingThreadId } from '../../domain/models/thread';
 import { useAction } from '../../hooks/use-callable';
+import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
 import { openDirections } from '../../lib/external-links';
 import { Button } from '../shared/Button';
 
@@ -15,19 +16,20 @@ export function openBookingThread({ bookingId, chefId }: Shift): void {
 
 export function ShiftContactButtons({ shift }: { shift: Shift }) {
   const directions = useAction(openDirections);
+  const hasIcons = !useIsNarrowScreen();
   const buttonProps = { variant: 'secondary', isCompact: true, className: 'grow' } as const;
   return (
     <View className="flex-row flex-wrap gap-2">
       <Button
         {...buttonProps}
         label="Message"
-        icon={MessageCircle}
+        icon={hasIcons ? MessageCircle : undefined}
         onPress={() => openBookingThread(shift)}
       />
       <Button
         {...buttonProps}
         label="Directions"
-        icon={Navigation}
+        icon={hasIcons ? Navigation : undefined}
         onPress={() => directions.mutate(shift)}
       />
     </View>

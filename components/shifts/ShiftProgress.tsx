@@ -21,7 +21,7 @@ export function ShiftProgress({ shift, now }: { shift: LocalShift; now: number }
         totalCount={SHIFT_STEP_COUNT}
       />
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <AppText variant="caption" color="textSecondary" className="shrink">
+        <AppText variant="caption" color="textSecondary" className="min-w-32 flex-1">
           {describeNextStep(shift, now)}
         </AppText>
         <View className="flex-row flex-wrap gap-1.5">

@@ -6,6 +6,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { View } from 'react-native';
 
 import { formatRelativeDate, formatTimeRange } from '../../domain/format-dates';
+import { preventLineBreaks } from '../../domain/format-text';
 import { LEVEL_LABELS } from '../../domain/levels';
 import { getLondonDate } from '../../domain/london-time';
 import { getShiftPeriod, isShiftUnfinished } from '../../domain/shift-periods';
@@ -72,7 +73,7 @@ export function ShiftScreen() {
             <DetailRow
               icon={MapPin}
               title={shift.venueAddress}
-              description={`${shift.venueTown}, ${shift.venuePostcode}`}
+              description={`${shift.venueTown}, ${preventLineBreaks(shift.venuePostcode)}`}
             />
             <ShiftContactButtons shift={shift} />
           </View>

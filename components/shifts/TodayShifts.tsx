@@ -4,7 +4,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileText from 'lucide-react-native/icons/file-text';
 
 import { canClockIn, canClockOut } from '../../domain/clocking';
-import { formatInstant, formatTimeRange } from '../../domain/format-dates';
+import { formatInstant } from '../../domain/format-dates';
 import { getShiftPeriod, isShiftUnfinished } from '../../domain/shift-periods';
 import { useCurrentShifts } from '../../hooks/use-chef-shifts';
 import { useIsOnline } from '../../hooks/use-connectivity';
@@ -78,7 +78,7 @@ function TodayContent({ shifts }: { shifts: LocalShift[] }) {
           <MenuRow
             icon={ClipboardList}
             title="Shift details"
-            description={`${formatTimeRange(latestClockShift.startsAt, latestClockShift.endsAt)} · ${latestClockShift.venueName}`}
+            description={latestClockShift.venueName}
             onPress={() => router.push(`/chef/shift/${latestClockShift.id}`)}
           />
         )}
@@ -106,7 +106,7 @@ export function TodayShifts() {
   return (
     <ScrollContent>
       <ClockQueueNotices />
-      {shifts.data ? <TodayContent shifts={shifts.data} /> : <PendingState {...shifts} />}
+      {shifts.data ? <TodayContent shifts={shifts.data} /> : <PendingState {...shifts} skeleton="hero" />}
       {shifts.data && shifts.isError && isOnline && <StaleDataNotice retry={shifts.retry} />}
     </ScrollContent>
   );

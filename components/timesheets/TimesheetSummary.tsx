@@ -2,7 +2,10 @@ import Clock from 'lucide-react-native/icons/clock';
 import { View } from 'react-native';
 
 import { formatRelativeDate } from '../../domain/format-dates';
+import { preventLineBreaks } from '../../domain/format-text';
 import type { Shift } from '../../domain/models/shift';
+import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
+import { AppText } from '../shared/AppText';
 import { Avatar } from '../shared/Avatar';
 import { Badge, type BadgeProps } from '../shared/Badge';
 import { MetaItem } from '../shared/MetaItem';
@@ -18,16 +21,24 @@ const TIMESHEET_BADGES: Record<Shift['status'], BadgeProps> = {
 
 /** The chef, venue, date, times, pay and status of a shift, for clients and staff. */
 export function TimesheetSummary({ shift, today }: { shift: Shift; today: string }) {
+  const isNarrowScreen = useIsNarrowScreen();
+  const hoursText = formatShiftHours(shift);
   return (
     <>
       <ShiftSummaryRow
         shift={shift}
         leading={<Avatar name={shift.chefName} />}
-        title={shift.chefName}
+        title={preventLineBreaks(shift.chefName)}
         description={`${formatRelativeDate(shift.date, today)} · ${shift.venueName}`}
       />
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <MetaItem icon={Clock} text={formatShiftHours(shift)} />
+        {isNarrowScreen ? (
+          <AppText variant="caption" color="textSecondary">
+            {hoursText}
+          </AppText>
+        ) : (
+          <MetaItem icon={Clock} text={hoursText} />
+        )}
         <Badge {...TIMESHEET_BADGES[shift.status]} />
       </View>
     </>

@@ -13,7 +13,7 @@ import { ShiftReasonSheet, type ShiftReasonAction } from './ShiftReasonSheet';
 
 const DISPUTE_ACTION: ShiftReasonAction = {
   contract: disputeTimesheetContract,
-  title: 'Dispute this timesheet',
+  title: 'Dispute the hours',
   description: 'The Hotpass team will check the hours with you both. The chef can read your reason.',
   placeholder: 'For example, left at 21:00 and not 23:00',
   submitLabel: 'Send dispute',

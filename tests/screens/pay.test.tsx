@@ -57,7 +57,7 @@ describe('a client', () => {
 
     await setOnline(gateways, false);
 
-    expect(screen.getByRole('button', { name: 'Can’t pay offline' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'You’re offline' })).toBeDisabled();
   });
 
   test('is pointed to the team when no provider is configured', async () => {

@@ -1,17 +1,19 @@
 import { router } from 'expo-router';
 import Wallet from 'lucide-react-native/icons/wallet';
 
-import { formatHours } from '../../../domain/format-text';
+import { formatHours, preventLineBreaks } from '../../../domain/format-text';
 import type { PayLine } from '../../../domain/models/pay-statement';
 import { formatPence } from '../../../domain/money';
 import { calculateStatementAmounts } from '../../../domain/pay-documents';
 import { listWeeklyEarnings } from '../../../domain/pay-weeks';
+import { useIsOnline } from '../../../hooks/use-connectivity';
 import { useNextPayLines, useStatements } from '../../../hooks/use-earnings';
 import { useToday } from '../../../hooks/use-now';
 import { Button } from '../../shared/Button';
 import { EmptyState } from '../../shared/EmptyState';
 import { LiveList } from '../../shared/LiveList';
 import { Screen } from '../../shared/Screen';
+import { Skeleton } from '../../shared/Skeleton';
 import { TabHeader } from '../../shared/TabHeader';
 import { AmountHero } from '../AmountHero';
 import { EarningsChart } from './EarningsChart';
@@ -25,7 +27,7 @@ function NextPayHero({ lines }: { lines: PayLine[] }) {
       figure={formatPence(totalPence)}
       caption={
         lines.length > 0
-          ? `${formatHours(hours)} · includes holiday pay · before tax`
+          ? `${formatHours(hours)} · includes holiday pay · ${preventLineBreaks('before tax')}`
           : 'Shifts count here once the venue approves them'
       }
     />
@@ -36,13 +38,16 @@ export function EarningsScreen() {
   const nextPayLines = useNextPayLines();
   const statements = useStatements();
   const today = useToday();
+  const isNextPayLoading = useIsOnline() && !nextPayLines.data && !nextPayLines.isError;
   return (
     <Screen header={<TabHeader title="Earnings" />}>
       <LiveList
         list={statements}
+        skeleton="section"
         header={
           <>
             {nextPayLines.data && <NextPayHero lines={nextPayLines.data} />}
+            {isNextPayLoading && <Skeleton shape="hero" />}
             {statements.data && statements.data.length > 0 && (
               <EarningsChart weeks={listWeeklyEarnings(statements.data, today)} />
             )}
@@ -54,7 +59,7 @@ export function EarningsScreen() {
             title="No statements yet"
             description="You’re paid weekly, with holiday pay on top of your rate."
           >
-            <Button label="Find a shift" onPress={() => router.navigate('/chef/jobs')} />
+            <Button label="Find a job" onPress={() => router.navigate('/chef/jobs')} />
           </EmptyState>
         }
         renderItem={(statement, index) => {

@@ -27,7 +27,7 @@ export function InvoiceScreen() {
               <Button
                 label="Pay"
                 icon={CreditCard}
-                offlineLabel="Can’t pay offline"
+                offlineLabel="You’re offline"
                 onPress={() => setIsPaymentOpen(true)}
               />
             </FooterTotal>

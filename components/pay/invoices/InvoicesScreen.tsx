@@ -51,6 +51,7 @@ export function InvoicesScreen() {
     <Screen header={<TabHeader title="Invoices" />}>
       <LiveList
         list={invoices}
+        skeleton="rows"
         header={hasInvoices && unpaidInvoices && <AmountDueHero unpaidInvoices={unpaidInvoices} />}
         emptyState={
           <EmptyState

@@ -27,7 +27,7 @@ const FAILURES = {
   },
   error: {
     icon: CircleAlert,
-    title: 'The payment didn’t go through',
+    title: 'The payment failed',
     description: 'The card provider had a problem, so this invoice is still unpaid.',
   },
 };

@@ -18,7 +18,7 @@ export function BankTransferSheet({ invoice, onClose }: { invoice: Invoice; onCl
   const submitTransfer = handleSubmit((values) => recordTransfer.mutate(values, { onSuccess: onClose }));
   return (
     <Sheet
-      title="Record a bank transfer"
+      title="Record a transfer"
       onClose={onClose}
       hasChanges={formState.isDirty}
       footer={

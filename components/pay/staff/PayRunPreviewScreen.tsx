@@ -83,7 +83,7 @@ function PayableSummary({ preview }: { preview: PayRunPreview }) {
         <Notice
           tone="neutral"
           icon={History}
-          title={`Includes ${formatCount(preview.lateShiftCount, 'shift')} from earlier weeks`}
+          title={`Includes ${formatCount(preview.lateShiftCount, 'earlier shift')}`}
         />
       )}
     </>

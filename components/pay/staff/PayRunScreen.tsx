@@ -36,8 +36,8 @@ function PayrollNotice({ exportedAt, paidAt }: PayRun) {
       <Notice
         tone="warning"
         icon={Clock}
-        title={`Exported on ${formatFullDateAt(exportedAt)}`}
-        description="Confirm payment once the money is sent."
+        title="Confirm once chefs are paid"
+        description={`Exported on ${formatFullDateAt(exportedAt)}`}
       />
     );
   }

@@ -5,14 +5,16 @@ import { StatStrip } from '../../shared/StatStrip';
 import { InvoiceBreakdown, StatementBreakdown } from '../Breakdown';
 
 export function PayRunTotalsCards({ statementTotals, invoiceTotals }: PayRunTotals) {
-  const { shiftCount, documentCount: chefCount } = statementTotals;
+  const { shiftCount, documentCount: chefCount, hours } = statementTotals;
+  // A third of a narrow screen fits six characters.
+  const maximumFractionDigits = hours < 1000 ? 2 : 0;
   return (
     <>
       <StatStrip
         stats={[
-          { label: shiftCount === 1 ? 'Shift' : 'Shifts', value: String(shiftCount) },
-          { label: chefCount === 1 ? 'Chef' : 'Chefs', value: String(chefCount) },
-          { label: 'Hours', value: statementTotals.hours.toFixed(2) },
+          { label: shiftCount === 1 ? 'Shift' : 'Shifts', value: shiftCount.toLocaleString('en-GB') },
+          { label: chefCount === 1 ? 'Chef' : 'Chefs', value: chefCount.toLocaleString('en-GB') },
+          { label: 'Hours', value: hours.toLocaleString('en-GB', { maximumFractionDigits }) },
         ]}
       />
       <Card label={`To chefs · ${formatCount(statementTotals.documentCount, 'statement')}`}>

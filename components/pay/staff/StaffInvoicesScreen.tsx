@@ -38,6 +38,7 @@ export function StaffInvoicesScreen() {
       <LiveList
         key={filter}
         list={invoices}
+        skeleton="rows"
         emptyState={
           <EmptyState icon={ReceiptText} {...EMPTY_TEXT[filter]}>
             <Button label="Go back" variant="secondary" onPress={navigateBack} />

@@ -5,7 +5,7 @@ import Scale from 'lucide-react-native/icons/scale';
 
 import { formatWorkSummary } from '../../../domain/format-pay';
 import { isPayRunStep, type PayRun } from '../../../domain/models/pay-run';
-import { formatWeek, getLastWeekStart } from '../../../domain/pay-weeks';
+import { formatShortWeek, formatWeek, getLastWeekStart } from '../../../domain/pay-weeks';
 import { useDisputeCount } from '../../../hooks/use-disputes';
 import { useAllUnpaidInvoiceCount } from '../../../hooks/use-invoices';
 import { useToday } from '../../../hooks/use-now';
@@ -35,7 +35,7 @@ function NextRunHero({ payRuns }: { payRuns: PayRun[] }) {
       <AmountHero
         gradient="accent"
         label="Pay run under way"
-        figure={formatWeek(unfinishedRun.weekStart)}
+        figure={formatShortWeek(unfinishedRun.weekStart)}
         caption="It has to finish before another can start"
       >
         <Button
@@ -51,7 +51,7 @@ function NextRunHero({ payRuns }: { payRuns: PayRun[] }) {
   return (
     <AmountHero
       label="Last week"
-      figure={formatWeek(weekStart)}
+      figure={formatShortWeek(weekStart)}
       caption={hasRun ? 'Run it again for shifts approved since' : 'Pay hasn’t been run for it yet'}
     >
       <Button
@@ -75,7 +75,7 @@ function QueueMenu() {
         title="Disputes"
         description="Unpaid until resolved"
         trailing={
-          disputeCount > 0 && <Badge label={`${formatBadgeCount(disputeCount)} open`} tone="danger" />
+          disputeCount > 0 && <Badge label={`${formatBadgeCount(disputeCount)} waiting`} tone="danger" />
         }
         onPress={() => router.push('/staff/disputes')}
       />

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { formatCount } from '../../../domain/format-text';
+import { formatCount, preventLineBreaks } from '../../../domain/format-text';
 import type { PayRunTotals } from '../../../domain/models/pay-run';
 import { formatWeek } from '../../../domain/pay-weeks';
 import { usePayRun, useRunPayRun } from '../../../hooks/use-pay-runs';
@@ -26,11 +26,15 @@ export function StartPayRunDialog({ weekStart, isCurrentWeek, totals, onCancel }
     if (hasStarted) router.replace(`/staff/pay-run/${payRunId}`);
   }, [hasStarted, payRunId]);
 
-  const statements = formatCount(totals.statementTotals.documentCount, 'statement');
-  const invoices = formatCount(totals.invoiceTotals.documentCount, 'invoice');
+  const statements = preventLineBreaks(formatCount(totals.statementTotals.documentCount, 'statement'));
+  const invoices = preventLineBreaks(formatCount(totals.invoiceTotals.documentCount, 'invoice'));
   return (
     <ConfirmDialog
-      title={isCurrentWeek ? 'Run pay before the week is over?' : `Run pay for ${formatWeek(weekStart)}?`}
+      title={
+        isCurrentWeek
+          ? 'Run pay before the week is over?'
+          : `Run pay for ${preventLineBreaks(formatWeek(weekStart))}?`
+      }
       message={`${isCurrentWeek ? CURRENT_WEEK_WARNING : ''}This issues ${statements} and ${invoices}. Their amounts can’t be changed afterwards.`}
       confirmLabel="Start pay run"
       offlineLabel="Can’t run pay offline"

@@ -26,8 +26,8 @@ export function WaitingShifts({ waitingShifts, unapprovedCount, disputedCount }:
               key={id}
               icon={isDisputed ? Scale : Clock}
               tone={isDisputed ? 'danger' : 'warning'}
-              title={`${chefName} · ${isDisputed ? 'Disputed' : 'Not approved'}`}
-              description={`${formatDate(date)} · ${venueName}`}
+              title={chefName}
+              description={`${isDisputed ? 'Disputed' : 'Not approved'} · ${formatDate(date)}\n${venueName}`}
               onPress={() => router.push(`/staff/dispute/${id}`)}
             />
           );

@@ -73,7 +73,7 @@ export const scenarios: Scenario[] = [
   { ...invoice, name: 'pay-invoice-failed', path: '/client/invoice/week-3_1' },
   { ...invoice, name: 'pay-card-form', prepare: createPressSteps('Pay') },
   { ...invoice, name: 'pay-card-declined', prepare: (page) => payWithCard(page, '0002', /declined$/) },
-  { ...invoice, name: 'pay-card-error', prepare: (page) => payWithCard(page, '0119', /go through$/) },
+  { ...invoice, name: 'pay-card-error', prepare: (page) => payWithCard(page, '0119', /failed$/) },
   { ...invoice, name: 'pay-card-paid', isExclusive: true, prepare: payAndRestore },
   {
     ...invoice,
