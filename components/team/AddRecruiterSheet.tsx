@@ -21,7 +21,6 @@ export function AddRecruiterSheet({ onClose }: { onClose: () => void }) {
       hasChanges={formState.isDirty}
       footer={
         <>
-          {' '}
           <ErrorNotice message={grantRecruiter.errorMessage} />
           <Button
             label="Give staff access"

@@ -25,7 +25,6 @@ export function RatingSheet({ shift, onClose }: { shift: Shift; onClose: () => v
       hasChanges={formState.isDirty}
       footer={
         <>
-          {' '}
           <ErrorNotice message={rateShift.errorMessage} />
           <Button
             label="Send rating"

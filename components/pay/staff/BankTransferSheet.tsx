@@ -23,7 +23,6 @@ export function BankTransferSheet({ invoice, onClose }: { invoice: Invoice; onCl
       hasChanges={formState.isDirty}
       footer={
         <>
-          {' '}
           <ErrorNotice message={recordTransfer.errorMessage} />
           <Button
             label="Mark as paid"
