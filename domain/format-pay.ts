@@ -1,6 +1,6 @@
 /** Text that the statement and invoice screens share with the invoice email. */
 import { formatDate } from './format-dates';
-import { formatCount, formatHours } from './format-text';
+import { formatCount, formatHours, preventLineBreaks } from './format-text';
 import { getLondonDate } from './london-time';
 import type { PayLine } from './models/pay-statement';
 import { formatPence } from './money';
@@ -19,7 +19,7 @@ export function formatFullDateAt(instant: number): string {
 
 /** Returns `4 shifts · 32.00 h`, or `1 extra shift · 8.00 h` for a supplementary document. */
 export function formatWorkSummary(shiftCount: number, hours: number, isSupplementary = false): string {
-  return `${formatCount(shiftCount, isSupplementary ? 'extra shift' : 'shift')} · ${formatHours(hours)}`;
+  return `${formatCount(shiftCount, isSupplementary ? 'extra shift' : 'shift')} · ${preventLineBreaks(formatHours(hours))}`;
 }
 
 /** Returns `8.00 h × £16.00`. */

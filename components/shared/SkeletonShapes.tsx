@@ -128,6 +128,7 @@ export const SKELETON_SHAPES = {
   detail: [SummaryCard, SectionCard, SectionCard],
   profile: [ProfileCard, StatsCard, MenuCard],
   hero: [HeroBlock],
+  dashboard: [HeroBlock, MenuCard],
   form: [FieldsCard, FieldsCard],
   thread: [Exchange, Exchange],
 };

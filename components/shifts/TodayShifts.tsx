@@ -106,7 +106,11 @@ export function TodayShifts() {
   return (
     <ScrollContent>
       <ClockQueueNotices />
-      {shifts.data ? <TodayContent shifts={shifts.data} /> : <PendingState {...shifts} skeleton="hero" />}
+      {shifts.data ? (
+        <TodayContent shifts={shifts.data} />
+      ) : (
+        <PendingState {...shifts} skeleton="dashboard" />
+      )}
       {shifts.data && shifts.isError && isOnline && <StaleDataNotice retry={shifts.retry} />}
     </ScrollContent>
   );

@@ -58,7 +58,7 @@ export function describeNextStep(shift: LocalShift, now: number): string {
     case 'approved':
       return 'In the next pay run';
     case 'disputed':
-      return 'Our team is checking the hours';
+      return 'Hours under review';
     case 'paid':
       return 'On your pay statement';
     case 'cancelled':

@@ -68,10 +68,21 @@ describe('a venue whose postcode is imprecise', () => {
     expect(await screen.findByText('Confirm the pin under the postcode first.')).toBeOnTheScreen();
   });
 
+  test('is not pinned at an approximate position', async () => {
+    await renderNewVenue((gateways) =>
+      gateways.location.setResult({ status: 'found', position: { lat: 57.48, lng: -4.23 }, accuracyM: 3000 }),
+    );
+
+    await press('Use my position');
+
+    await screen.findByText(/^That position is too rough/);
+    expect(screen.queryByText('Pin set')).toBeNull();
+  });
+
   test('can be pinned at the device’s position without a map', async () => {
     await renderNewVenue((gateways) => {
       gateways.MapView = null;
-      gateways.location.setResult({ status: 'found', position: { lat: 57.48, lng: -4.23 } });
+      gateways.location.setResult({ status: 'found', position: { lat: 57.48, lng: -4.23 }, accuracyM: 10 });
     });
 
     await press('Use my position');
