@@ -43,6 +43,8 @@ export async function captureScenario(
   page.on('pageerror', (error) => problems.add(`page error: ${error.message}`));
   try {
     await openScenario(page, scenario);
+    // The error boundary handles a render error, so it raises no `pageerror`.
+    if (await page.getByRole('button', { name: 'Reload' }).isVisible()) problems.add('crash screen');
     for (const width of widths) {
       await page.setViewportSize({ width, height });
       // A render caused by the resize can make `useColorScheme` miss a simultaneous `colorScheme` change.
