@@ -23,7 +23,7 @@ async function storeCode(context: ServerContext, email: string, code: string): P
       throw new RefusalError('sign_in_locked', 'The address reached its daily failure limit');
     if (sendTimes.some((time) => time > now - RESEND_INTERVAL_SECONDS * SECOND_MS)) {
       throw new RefusalError(
-        'code_resend_too_soon',
+        state?.codeHash === null ? 'code_used_recently' : 'code_resend_too_soon',
         `A code was sent in the last ${RESEND_INTERVAL_SECONDS} s`,
       );
     }

@@ -56,6 +56,12 @@ describe('requestCode', () => {
     await expectRefusal(requestCode(), 'code_resend_too_soon');
   });
 
+  test('names the used code when a second send follows a sign-in within 30 seconds', async () => {
+    await verifyCode(await requestCode());
+
+    await expectRefusal(requestCode(), 'code_used_recently');
+  });
+
   test('refuses a sixth send in an hour', async () => {
     await requestSpacedCodes(5);
 
