@@ -22,7 +22,7 @@ export function useFocusedInputScroll() {
   }
 
   const scrollHandlers = {
-    onFocus: ({ target }) => (inputRef.current = target),
+    onFocus: ({ target, currentTarget }) => (inputRef.current = target === currentTarget ? null : target),
     onBlur: () => (inputRef.current = null),
     onLayout({ nativeEvent }) {
       viewportHeightRef.current = nativeEvent.layout.height;

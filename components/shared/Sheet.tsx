@@ -23,7 +23,7 @@ interface SheetProps {
 function SheetContent({ children }: { children: ReactNode }) {
   const { scrollRef, contentRef, scrollHandlers } = useFocusedInputScroll();
   return (
-    <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" {...scrollHandlers}>
+    <ScrollView tabIndex={0} ref={scrollRef} keyboardShouldPersistTaps="handled" {...scrollHandlers}>
       <View ref={contentRef} collapsable={false} className="gap-4 px-5 py-2">
         {children}
       </View>

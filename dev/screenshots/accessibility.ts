@@ -1,13 +1,10 @@
 import axe from 'axe-core';
 import type { Page } from 'playwright-core';
 
-/** A phone scrolls by touch, so this rule about keyboard access to scroll views does not apply. */
-const AXE_OPTIONS = { rules: { 'scrollable-region-focusable': { enabled: false } } };
-
 /** Returns a line for each serious or critical axe violation on the page. */
 export async function findAccessibilityViolations(page: Page): Promise<string[]> {
   await page.evaluate(`if (!window.axe) { ${axe.source} }`);
-  const { violations } = await page.evaluate<axe.AxeResults>(`axe.run(${JSON.stringify(AXE_OPTIONS)})`);
+  const { violations } = await page.evaluate<axe.AxeResults>('axe.run()');
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(
