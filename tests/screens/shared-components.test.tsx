@@ -28,6 +28,13 @@ function renderSheet(props) {
   render(<Sheet title="Rate Amara" {...props} />, { wrapper: Providers });
 }
 
+function renderAction(action, options) {
+  const queryClient = createQueryClient();
+  return renderHook(() => useAction(action, options), {
+    wrapper: ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>,
+  });
+}
+
 function pressButton(name) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
@@ -91,14 +98,27 @@ test('an inline picker that opens before its minimum date returns that minimum',
 });
 
 test('an inline error becomes a toast when its form has closed', async () => {
-  const queryClient = createQueryClient();
   const failAction = () => Promise.reject(new Error('The request failed'));
-  const { result, unmount } = renderHook(() => useAction(failAction, { errorDisplay: 'inline' }), {
-    wrapper: ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>,
-  });
+  const { result, unmount } = renderAction(failAction, { errorDisplay: 'inline' });
   act(() => result.current.mutate());
 
   unmount();
 
   await waitFor(() => expect(useToastStore.getState().toast).toMatchObject({ tone: 'danger' }));
+});
+
+test.each([
+  { name: 'once for a double tap', requests: [{ id: 'a' }, { id: 'a' }], callCount: 1 },
+  { name: 'for each change of a switch', requests: [true, false, true], callCount: 3 },
+])('an action runs $name', async ({ requests, callCount }) => {
+  let resolveResponse;
+  const response = new Promise((resolve) => (resolveResponse = resolve));
+  const action = jest.fn(() => response);
+  const { result } = renderAction(action);
+
+  await act(async () => requests.forEach((request) => result.current.mutate(request)));
+  resolveResponse();
+
+  await waitFor(() => expect(result.current.isSuccess).toBe(true));
+  expect(action).toHaveBeenCalledTimes(callCount);
 });
