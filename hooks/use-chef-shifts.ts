@@ -58,5 +58,5 @@ export function useChefShift(shiftId: string): LiveData<LocalShift | null> {
 /** Returns a function that opens the user's support thread with a shift attached. */
 export function useReportProblem(): (shiftId: string) => void {
   const threadId = getSupportThreadId(useUser().id);
-  return (shiftId) => router.push(`/thread/${threadId}?shiftId=${shiftId}`);
+  return (shiftId) => router.navigate(`/thread/${threadId}?shiftId=${shiftId}`);
 }

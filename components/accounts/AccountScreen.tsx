@@ -55,14 +55,14 @@ export function AccountScreen() {
             tone="info"
             title="Business details"
             description="Contact and billing"
-            onPress={() => router.push('/client/business')}
+            onPress={() => router.navigate('/client/business')}
           />
           <MenuRow
             icon={LifeBuoy}
             tone="success"
             title="Help"
             description="Message our team"
-            onPress={() => router.push(`/thread/${getSupportThreadId(userId)}`)}
+            onPress={() => router.navigate(`/thread/${getSupportThreadId(userId)}`)}
           />
           <SettingsRow />
         </MenuGroup>

@@ -28,7 +28,7 @@ export function VenueList({ venues }: { venues: Venue[] }) {
             variant="text"
             isCompact
             className="-mb-2.5 -mr-3 shrink"
-            onPress={() => router.push('/client/venue/new')}
+            onPress={() => router.navigate('/client/venue/new')}
           />
         )}
       </View>
@@ -48,7 +48,7 @@ export function VenueList({ venues }: { venues: Venue[] }) {
         </Card>
       )}
       {venues.map((venue) => (
-        <Card key={venue.id} onPress={() => router.push(`/client/venue/${venue.id}`)}>
+        <Card key={venue.id} onPress={() => router.navigate(`/client/venue/${venue.id}`)}>
           <VenueRow venue={venue} trailing={<Icon icon={ChevronRight} size={18} color="textMuted" />} />
         </Card>
       ))}

@@ -28,7 +28,7 @@ export function WelcomeScreen() {
         // A timeout does not cancel the request, so a retry can find that a code has just been sent.
         if (error && getRefusalReason(error) !== 'code_resend_too_soon') return;
         requestCode.reset();
-        router.push({
+        router.navigate({
           pathname: '/verify-code',
           params: { email: requestCodeSchema.parse(values).email, role },
         });

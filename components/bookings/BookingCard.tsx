@@ -43,7 +43,7 @@ export function BookingCard({ booking, today }: { booking: Booking; today: strin
       ? `/client/booking/new?draftId=${booking.id}`
       : `/client/booking/${booking.id}`;
   return (
-    <Card onPress={() => router.push(path)}>
+    <Card onPress={() => router.navigate(path)}>
       <RateHeading job={booking} title={LEVEL_LABELS[booking.level]} description={booking.venueName} />
       <View className="flex-row flex-wrap gap-x-3 gap-y-1">
         <MetaItem icon={Calendar} text={formatBookingDates(booking, today)} />

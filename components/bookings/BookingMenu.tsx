@@ -16,7 +16,7 @@ import { MenuGroup, MenuRow } from '../shared/MenuGroup';
 import { Sheet } from '../shared/Sheet';
 
 export function openBookAgain({ id }: Booking): void {
-  router.push(`/client/booking/new?repeatId=${id}`);
+  router.navigate(`/client/booking/new?repeatId=${id}`);
 }
 
 function BookingMenuSheet({ booking, onClose }: { booking: Booking; onClose: () => void }) {
@@ -33,7 +33,7 @@ function BookingMenuSheet({ booking, onClose }: { booking: Booking; onClose: () 
           description={canRaiseRate(booking) ? 'Rate, duties and notes' : 'Duties and notes'}
           onPress={() => {
             onClose();
-            router.push(`/client/booking/edit/${booking.id}`);
+            router.navigate(`/client/booking/edit/${booking.id}`);
           }}
         />
         <MenuRow

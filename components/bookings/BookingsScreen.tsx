@@ -15,7 +15,7 @@ import { TabHeader } from '../shared/TabHeader';
 import { BookingCard } from './BookingCard';
 import { BookingsEmptyState } from './BookingsEmptyState';
 
-const openNewBooking = () => router.push('/client/booking/new');
+const openNewBooking = () => router.navigate('/client/booking/new');
 
 function NewBookingHero() {
   return (

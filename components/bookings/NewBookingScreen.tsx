@@ -26,7 +26,7 @@ function NoVenueScreen() {
           title="Add a venue first"
           description="Chefs are matched by how near they are."
         >
-          <Button label="Add a venue" onPress={() => router.push('/client/venue/new')} />
+          <Button label="Add a venue" onPress={() => router.navigate('/client/venue/new')} />
         </EmptyState>
       </ScrollContent>
     </Screen>

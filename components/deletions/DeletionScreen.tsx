@@ -66,7 +66,7 @@ function DeletionDetail({ user, onDelete }: { user: User; onDelete: () => void }
               icon={MessageCircle}
               variant="secondary"
               isCompact
-              onPress={() => router.push(`/thread/${getSupportThreadId(user.id)}`)}
+              onPress={() => router.navigate(`/thread/${getSupportThreadId(user.id)}`)}
             />
           )}
         </Card>

@@ -14,7 +14,7 @@ import { DeletionSummary } from './DeletionSummary';
 function DeletionRequestCard({ user }: { user: User }) {
   const outstandingCount = useOutstandingItems(user).data?.totalCount;
   return (
-    <Card onPress={() => router.push(`/staff/deletion/${user.id}`)}>
+    <Card onPress={() => router.navigate(`/staff/deletion/${user.id}`)}>
       <DeletionSummary user={user} outstandingCount={outstandingCount} />
     </Card>
   );

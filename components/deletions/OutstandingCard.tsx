@@ -77,7 +77,7 @@ export function OutstandingCard({ items, accountRole }: { items: OutstandingItem
       {buildRows(items, accountRole).map(({ id, staffPath, ...row }) =>
         isStaff ? (
           <View key={id} className="-mx-4 -my-1.5">
-            <MenuRow {...row} tone="warning" onPress={() => router.push(staffPath)} />
+            <MenuRow {...row} tone="warning" onPress={() => router.navigate(staffPath)} />
           </View>
         ) : (
           <DetailRow key={id} {...row} tone="warning" />

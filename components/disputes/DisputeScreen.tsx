@@ -35,7 +35,7 @@ export function DisputeScreen() {
   const approveTimesheet = useApproveTimesheet();
   const [action, setAction] = useState<ShiftReasonAction | null>(null);
   const openSupportThread = (userId: string) =>
-    router.push(`/thread/${getSupportThreadId(userId)}?shiftId=${shiftId}`);
+    router.navigate(`/thread/${getSupportThreadId(userId)}?shiftId=${shiftId}`);
 
   function renderFooter({ status }: Shift): ReactNode {
     if (status === 'clocked_out') {

@@ -41,7 +41,7 @@ function ShiftQueue({ shifts, header, emptyTitle, emptyDescription }: ShiftQueue
         <TimesheetCard
           shift={shift}
           today={today}
-          onPress={() => router.push(`/staff/dispute/${shift.id}`)}
+          onPress={() => router.navigate(`/staff/dispute/${shift.id}`)}
         />
       )}
     />

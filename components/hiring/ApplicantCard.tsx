@@ -100,7 +100,7 @@ export function ApplicantCard({ application, onHire, onDecline }: ApplicantCardP
           variant="secondary"
           isCompact
           className="grow"
-          onPress={() => router.push(`/client/chef/${chefId}`)}
+          onPress={() => router.navigate(`/client/chef/${chefId}`)}
         />
         <Button
           label="Hire"

@@ -29,7 +29,7 @@ export function ApplicationCard({ application, now, onWithdraw }: ApplicationCar
   return (
     <Card>
       <SpringPressable
-        onPress={() => router.push(`/chef/job/${bookingId}`)}
+        onPress={() => router.navigate(`/chef/job/${bookingId}`)}
         pressedScale={0.98}
         className="gap-3"
       >

@@ -25,7 +25,7 @@ export function HiredChefSheet({
   const shiftsText = job.type === 'perm' ? '' : 'Shifts they haven’t started will be cancelled. ';
   function openProfile() {
     onClose();
-    router.push(`/client/chef/${chefId}`);
+    router.navigate(`/client/chef/${chefId}`);
   }
   return (
     <Sheet title={chefName} onClose={onClose}>

@@ -56,7 +56,7 @@ function HiredChefRow({ application, onPress }: { application: Application; onPr
       <IconButton
         icon={MessageCircle}
         label={`Message ${chefName}`}
-        onPress={() => router.push(`/thread/${getBookingThreadId(bookingId, chefId)}`)}
+        onPress={() => router.navigate(`/thread/${getBookingThreadId(bookingId, chefId)}`)}
       />
     </View>
   );

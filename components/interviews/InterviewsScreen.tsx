@@ -90,7 +90,7 @@ export function InterviewsScreen() {
           </EmptyState>
         }
         renderItem={(application) => (
-          <Card onPress={() => router.push(`/staff/interview/${application.id}`)}>
+          <Card onPress={() => router.navigate(`/staff/interview/${application.id}`)}>
             <ApplicantSummary application={application} today={today} />
           </Card>
         )}

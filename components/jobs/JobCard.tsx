@@ -51,7 +51,7 @@ export function JobCard({ job, chef, now, hasShiftClash }: JobCardProps) {
   const cacheJob = useCacheJob();
   function openJob() {
     cacheJob(job);
-    router.push(`/chef/job/${job.id}`);
+    router.navigate(`/chef/job/${job.id}`);
   }
   return (
     <Card onPress={openJob}>

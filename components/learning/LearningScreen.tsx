@@ -63,7 +63,7 @@ export function LearningScreen() {
               learningModule={learningModule}
               badge={isComplete ? COMPLETED_BADGE : OPEN_BADGE}
               isComplete={isComplete}
-              onPress={() => router.push(`/chef/module/${learningModule.id}`)}
+              onPress={() => router.navigate(`/chef/module/${learningModule.id}`)}
             />
           );
         }}

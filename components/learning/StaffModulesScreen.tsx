@@ -33,7 +33,9 @@ export function StaffModulesScreen() {
   return (
     <Screen
       header={<ScreenHeader title="Learning modules" />}
-      footer={<Button label="Write a module" icon={Plus} onPress={() => router.push('/staff/module/new')} />}
+      footer={
+        <Button label="Write a module" icon={Plus} onPress={() => router.navigate('/staff/module/new')} />
+      }
     >
       <LiveList
         list={modules}
@@ -49,7 +51,7 @@ export function StaffModulesScreen() {
           <ModuleCard
             learningModule={learningModule}
             badge={learningModule.isPublished ? PUBLISHED_BADGE : DRAFT_BADGE}
-            onPress={() => router.push(`/staff/module/${learningModule.id}`)}
+            onPress={() => router.navigate(`/staff/module/${learningModule.id}`)}
           />
         )}
       />

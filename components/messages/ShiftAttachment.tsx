@@ -42,7 +42,7 @@ export function ShiftAttachment({ shiftId }: { shiftId: string }) {
   return (
     <SpringPressable
       disabled={shift === null}
-      onPress={() => router.push(getNotificationPath({ screen: SHIFT_SCREENS[role], shiftId }))}
+      onPress={() => router.navigate(getNotificationPath({ screen: SHIFT_SCREENS[role], shiftId }))}
       pressedScale={0.98}
       containerClassName="w-[85%]"
       className="rounded-card border border-border bg-surface p-3"

@@ -26,7 +26,7 @@ function ThreadAction({ thread }: { thread: Thread }) {
   const { bookingId } = thread;
   if (bookingId !== null) {
     const path = getNotificationPath({ screen: role === 'chef' ? 'job' : 'booking', bookingId });
-    return <IconButton icon={CalendarDays} label="View booking" onPress={() => router.push(path)} />;
+    return <IconButton icon={CalendarDays} label="View booking" onPress={() => router.navigate(path)} />;
   }
   if (role === 'recruiter') return <CallParticipantButton thread={thread} />;
   return <IconButton icon={Phone} label="Call us" onPress={() => callNumber(supportPhone)} />;

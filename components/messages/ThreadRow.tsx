@@ -59,7 +59,7 @@ export function ThreadRow({ thread, unreadCount = 0 }: { thread: Thread; unreadC
   const storedPreviewColor = isUnread ? 'textPrimary' : 'textSecondary';
   return (
     <SpringPressable
-      onPress={() => router.push(`/thread/${thread.id}`)}
+      onPress={() => router.navigate(`/thread/${thread.id}`)}
       pressedScale={0.98}
       className="flex-row items-center gap-3 p-4"
     >

@@ -9,6 +9,11 @@ export function NotificationBell() {
   const unreadCount = useUnreadNotifications().data?.length ?? 0;
   const label = unreadCount > 0 ? `Notifications, ${formatBadgeCount(unreadCount)} unread` : 'Notifications';
   return (
-    <IconButton icon={Bell} label={label} count={unreadCount} onPress={() => router.push('/notifications')} />
+    <IconButton
+      icon={Bell}
+      label={label}
+      count={unreadCount}
+      onPress={() => router.navigate('/notifications')}
+    />
   );
 }

@@ -33,14 +33,14 @@ export function ProfileMenu({ profile }: { profile: ChefProfile }) {
           tone="info"
           title="Name and phone"
           description={formatPhoneNumber(phone ?? '')}
-          onPress={() => router.push('/chef/edit/details')}
+          onPress={() => router.navigate('/chef/edit/details')}
         />
         <MenuRow
           icon={ChefHat}
           tone="brand"
           title="Level and skills"
           description={`${LEVEL_LABELS[profile.level]}\n${cuisineCountText} · ${skillCountText}`}
-          onPress={() => router.push('/chef/edit/experience')}
+          onPress={() => router.navigate('/chef/edit/experience')}
         />
         <MenuRow
           icon={MapPin}
@@ -54,7 +54,7 @@ export function ProfileMenu({ profile }: { profile: ChefProfile }) {
           tone="success"
           title="Bank account"
           description={`Ending ${profile.bankAccountLastDigits}`}
-          onPress={() => router.push('/chef/edit/bank')}
+          onPress={() => router.navigate('/chef/edit/bank')}
         />
       </MenuGroup>
       <SectionHeading title="Documents" />
@@ -64,14 +64,14 @@ export function ProfileMenu({ profile }: { profile: ChefProfile }) {
           tone="info"
           title={DOCUMENT_KIND_LABELS.right_to_work}
           description={profile.verification === 'verified' ? 'Checked by our team' : 'View or replace'}
-          onPress={() => router.push('/chef/edit/right-to-work')}
+          onPress={() => router.navigate('/chef/edit/right-to-work')}
         />
         <MenuRow
           icon={FileBadge}
           tone="warning"
           title={DOCUMENT_KIND_LABELS.food_hygiene}
           description={profile.foodHygieneDocumentId === null ? 'Add one to stand out' : 'On file'}
-          onPress={() => router.push('/chef/edit/certificate')}
+          onPress={() => router.navigate('/chef/edit/certificate')}
         />
       </MenuGroup>
       {isEditingPreferences && (

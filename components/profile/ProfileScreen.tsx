@@ -32,7 +32,7 @@ function ActionTiles({ chefId }: { chefId: string }) {
       {tiles.map(({ label, icon, tone, path }) => (
         <SpringPressable
           key={label}
-          onPress={() => router.push(path)}
+          onPress={() => router.navigate(path)}
           containerClassName="flex-1"
           className="items-center gap-2 rounded-card border border-border bg-surface px-1 py-3"
           style={SHADOWS.card}
@@ -62,7 +62,7 @@ function ProfileContent({ profile }: { profile: ChefProfile }) {
 export function ProfileScreen() {
   const profile = useChefProfile();
   const settingsButton = (
-    <IconButton icon={Settings} label="Settings" onPress={() => router.push('/settings')} />
+    <IconButton icon={Settings} label="Settings" onPress={() => router.navigate('/settings')} />
   );
   return (
     <Screen header={<TabHeader title="Profile" action={settingsButton} />}>

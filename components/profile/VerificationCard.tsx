@@ -54,7 +54,7 @@ function RejectedCard({ rejectReason }: { rejectReason: string | null }) {
         label="Replace document"
         variant="secondary"
         isCompact
-        onPress={() => router.push('/chef/edit/right-to-work')}
+        onPress={() => router.navigate('/chef/edit/right-to-work')}
       />
       <Button
         label="Resubmit for verification"

@@ -22,7 +22,7 @@ export function DeletionRequestNotice() {
         label="View or withdraw"
         variant="secondary"
         isCompact
-        onPress={() => router.push('/delete-account')}
+        onPress={() => router.navigate('/delete-account')}
       />
     </Notice>
   );

@@ -9,7 +9,7 @@ export function SettingsRow() {
       icon={Settings}
       title="Settings"
       description="Notifications, your data, sign out"
-      onPress={() => router.push('/settings')}
+      onPress={() => router.navigate('/settings')}
     />
   );
 }

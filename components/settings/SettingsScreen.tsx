@@ -48,7 +48,7 @@ export function SettingsScreen() {
             tone="info"
             title="Your data"
             description="What we hold and why"
-            onPress={() => router.push('/your-data')}
+            onPress={() => router.navigate('/your-data')}
           />
           {role === 'recruiter' && (
             <MenuRow
@@ -56,7 +56,7 @@ export function SettingsScreen() {
               tone="danger"
               title="Close my account"
               description="Staff accounts are removed in Team"
-              onPress={() => router.push('/staff/team')}
+              onPress={() => router.navigate('/staff/team')}
             />
           )}
           {role !== 'recruiter' && deletionRequestedAt === null && (
@@ -65,7 +65,7 @@ export function SettingsScreen() {
               tone="danger"
               title="Delete my account and data"
               description="What’s removed and kept"
-              onPress={() => router.push('/delete-account')}
+              onPress={() => router.navigate('/delete-account')}
             />
           )}
         </MenuGroup>

@@ -8,7 +8,7 @@ import { formatShiftHours, ShiftSummaryRow } from './ShiftSummaryRow';
 
 export function ShiftCard({ shift, now }: { shift: LocalShift; now: number }) {
   return (
-    <Card onPress={() => router.push(`/chef/shift/${shift.id}`)}>
+    <Card onPress={() => router.navigate(`/chef/shift/${shift.id}`)}>
       <ShiftSummaryRow
         shift={shift}
         leading={<VenueTile type={shift.venueType} />}

@@ -11,7 +11,7 @@ import { openDirections } from '../../lib/external-links';
 import { Button } from '../shared/Button';
 
 export function openBookingThread({ bookingId, chefId }: Shift): void {
-  router.push(`/thread/${getBookingThreadId(bookingId, chefId)}`);
+  router.navigate(`/thread/${getBookingThreadId(bookingId, chefId)}`);
 }
 
 export function ShiftContactButtons({ shift }: { shift: Shift }) {

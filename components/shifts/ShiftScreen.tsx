@@ -87,7 +87,7 @@ export function ShiftScreen() {
               icon={Wallet}
               tone="success"
               title="Pay statement"
-              onPress={() => router.push(`/chef/statement/${shift.statementId}`)}
+              onPress={() => router.navigate(`/chef/statement/${shift.statementId}`)}
             />
           )}
           <MenuRow
@@ -95,7 +95,7 @@ export function ShiftScreen() {
             tone="brand"
             title="Job details"
             description="Duties and dress code"
-            onPress={() => router.push(`/chef/job/${shift.bookingId}`)}
+            onPress={() => router.navigate(`/chef/job/${shift.bookingId}`)}
           />
           <MenuRow
             icon={LifeBuoy}

@@ -79,7 +79,7 @@ function TodayContent({ shifts }: { shifts: LocalShift[] }) {
             icon={ClipboardList}
             title="Shift details"
             description={latestClockShift.venueName}
-            onPress={() => router.push(`/chef/shift/${latestClockShift.id}`)}
+            onPress={() => router.navigate(`/chef/shift/${latestClockShift.id}`)}
           />
         )}
         <ApplicationsRow />
@@ -95,7 +95,7 @@ export function ApplicationsRow() {
       tone="info"
       title="My applications"
       description="Jobs you’ve applied for"
-      onPress={() => router.push('/chef/applications')}
+      onPress={() => router.navigate('/chef/applications')}
     />
   );
 }

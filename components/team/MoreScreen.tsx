@@ -38,7 +38,7 @@ export function MoreScreen() {
             tone="success"
             title="Learning modules"
             description="Write and publish for chefs"
-            onPress={() => router.push('/staff/modules')}
+            onPress={() => router.navigate('/staff/modules')}
           />
           <MenuRow
             icon={UserX}
@@ -46,14 +46,14 @@ export function MoreScreen() {
             title="Deletion requests"
             description="Settle and complete"
             trailing={deletionCount > 0 && <Badge tone="warning" label={formatBadgeCount(deletionCount)} />}
-            onPress={() => router.push('/staff/deletions')}
+            onPress={() => router.navigate('/staff/deletions')}
           />
           <MenuRow
             icon={Users}
             tone="info"
             title="Team"
             description="Add or remove recruiters"
-            onPress={() => router.push('/staff/team')}
+            onPress={() => router.navigate('/staff/team')}
           />
         </MenuGroup>
         <MenuGroup>

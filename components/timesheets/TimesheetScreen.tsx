@@ -49,7 +49,7 @@ export function TimesheetScreen() {
               icon={ReceiptText}
               tone="success"
               title="Invoice"
-              onPress={() => router.push(`/client/invoice/${shift.invoiceId}`)}
+              onPress={() => router.navigate(`/client/invoice/${shift.invoiceId}`)}
             />
           )}
           <MenuRow
@@ -62,7 +62,7 @@ export function TimesheetScreen() {
             icon={CalendarDays}
             tone="brand"
             title="Booking"
-            onPress={() => router.push(`/client/booking/${shift.bookingId}`)}
+            onPress={() => router.navigate(`/client/booking/${shift.bookingId}`)}
           />
           <MenuRow
             icon={LifeBuoy}

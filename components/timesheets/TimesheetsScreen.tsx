@@ -66,7 +66,7 @@ export function TimesheetsScreen() {
           <TimesheetCard
             shift={shift}
             today={today}
-            onPress={() => router.push(`/client/timesheet/${shift.id}`)}
+            onPress={() => router.navigate(`/client/timesheet/${shift.id}`)}
             actions={renderActions(shift)}
           />
         )}

@@ -51,7 +51,7 @@ function QueueStats({ chefs, hasMore, now }: { chefs: ChefProfile[]; hasMore: bo
 
 function PendingChefCard({ chef, now }: { chef: ChefProfile; now: number }) {
   return (
-    <Card onPress={() => router.push(`/staff/verification/${chef.id}`)}>
+    <Card onPress={() => router.navigate(`/staff/verification/${chef.id}`)}>
       <View className="flex-row items-center gap-3">
         <Avatar name={chef.fullName} />
         <RowLabel

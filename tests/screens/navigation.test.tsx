@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createChef } from '../factories/accounts';
@@ -36,4 +36,16 @@ test('an unknown link offers the way home', async () => {
 
   await waitFor(() => expect(screen).toHavePathname('/chef/jobs'));
   expect(router.canDismiss()).toBe(false);
+});
+
+test('a double tap opens a screen once', async () => {
+  await renderApp({ user: await createChef(server) });
+  await screen.findByRole('button', { name: 'Notifications' });
+  const bell = screen.getByRole('button', { name: 'Notifications' });
+  fireEvent.press(bell);
+  fireEvent.press(bell);
+
+  await press('Back');
+
+  await waitFor(() => expect(screen).toHavePathname('/chef/jobs'));
 });

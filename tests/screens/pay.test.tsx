@@ -1,7 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { DEV_MAIL_COLLECTION } from '../../dev/dev-collections';
+import { getLondonDate } from '../../domain/london-time';
 import { EMPTY_TOTALS } from '../../domain/pay-documents';
+import { getWeekStart } from '../../domain/schedule';
 import {
   createInvoice,
   createPayableShift,
@@ -109,6 +111,15 @@ describe('staff', () => {
     await press('Run pay');
 
     expect(screen.getByText('Run pay before the week is over?')).toBeOnTheScreen();
+  });
+
+  test('see last week as covered by a run for this week', async () => {
+    await createPayableShift(server, parties);
+    await createPayRun(server, parties, { weekStart: getWeekStart(getLondonDate(server.now)) });
+
+    await renderApp({ user: parties.recruiter, path: '/staff/pay' });
+
+    await waitFor(() => expect(screen.getByText('Run it again for shifts approved since')).toBeOnTheScreen());
   });
 
   test('resume an interrupted run', async () => {

@@ -64,7 +64,9 @@ export function EarningsScreen() {
         }
         renderItem={(statement, index) => {
           const Row = index === 0 ? StatementCard : CompactStatementCard;
-          return <Row statement={statement} onPress={() => router.push(`/chef/statement/${statement.id}`)} />;
+          return (
+            <Row statement={statement} onPress={() => router.navigate(`/chef/statement/${statement.id}`)} />
+          );
         }}
       />
     </Screen>

@@ -49,7 +49,7 @@ export function StatementScreen() {
         <PayLinesCard
           lines={statement.lines}
           describeLine={({ venueName, level }) => ({ title: venueName, description: LEVEL_LABELS[level] })}
-          onOpenShift={(shiftId) => router.push(`/chef/shift/${shiftId}`)}
+          onOpenShift={(shiftId) => router.navigate(`/chef/shift/${shiftId}`)}
         />
         <AppText variant="caption" color="textMuted" className="px-4 text-center">
           This isn’t a payslip. Tax and National Insurance come off before the money reaches your bank.

@@ -20,7 +20,7 @@ export function InvoiceScreen() {
     <>
       <InvoiceDocument
         invoice={invoice}
-        onOpenShift={(shiftId) => router.push(`/client/timesheet/${shiftId}`)}
+        onOpenShift={(shiftId) => router.navigate(`/client/timesheet/${shiftId}`)}
         footer={
           invoice.status !== 'paid' && (
             <FooterTotal label="Amount due" value={formatPence(invoice.totalPence)}>

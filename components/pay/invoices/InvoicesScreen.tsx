@@ -18,7 +18,7 @@ import { AmountHero } from '../AmountHero';
 import { INVOICE_BADGES } from '../pay-badges';
 
 function openInvoice({ id }: Invoice): void {
-  router.push(`/client/invoice/${id}`);
+  router.navigate(`/client/invoice/${id}`);
 }
 
 function AmountDueHero({ unpaidInvoices }: { unpaidInvoices: Invoice[] }) {

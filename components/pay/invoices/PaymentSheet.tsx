@@ -50,7 +50,7 @@ function CardPaymentUnavailable({ invoice, onClose }: PaymentSheetProps) {
   }
   function openSupportThread() {
     onClose();
-    router.push(`/thread/${getSupportThreadId(invoice.clientId)}`);
+    router.navigate(`/thread/${getSupportThreadId(invoice.clientId)}`);
   }
   return (
     <PaymentResult

@@ -66,7 +66,7 @@ export function StaffInvoiceScreen() {
       <InvoiceDocument
         invoice={invoice}
         footer={footer}
-        onOpenShift={(shiftId) => router.push(`/staff/dispute/${shiftId}`)}
+        onOpenShift={(shiftId) => router.navigate(`/staff/dispute/${shiftId}`)}
       />
       {isRecordingTransfer && (
         <BankTransferSheet invoice={invoice} onClose={() => setIsRecordingTransfer(false)} />

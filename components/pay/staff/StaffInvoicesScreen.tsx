@@ -50,7 +50,7 @@ export function StaffInvoicesScreen() {
             description={`${formatInvoiceNumber(invoice)}\n${formatFullDate(invoice.issueDate)}`}
             amountPence={invoice.totalPence}
             badge={INVOICE_BADGES[invoice.status]}
-            onPress={() => router.push(`/staff/invoice/${invoice.id}`)}
+            onPress={() => router.navigate(`/staff/invoice/${invoice.id}`)}
           />
         )}
       />

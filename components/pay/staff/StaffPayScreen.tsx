@@ -24,7 +24,7 @@ import { AmountHero } from '../AmountHero';
 import { PAY_RUN_BADGES } from '../pay-badges';
 
 function openPayRun({ id }: PayRun): void {
-  router.push(`/staff/pay-run/${id}`);
+  router.navigate(`/staff/pay-run/${id}`);
 }
 
 function NextRunHero({ payRuns }: { payRuns: PayRun[] }) {
@@ -47,7 +47,8 @@ function NextRunHero({ payRuns }: { payRuns: PayRun[] }) {
       </AmountHero>
     );
   }
-  const hasRun = payRuns.some((payRun) => payRun.weekStart === weekStart);
+  // A run also collects the shifts of every earlier week.
+  const hasRun = payRuns.some((payRun) => payRun.weekStart >= weekStart);
   return (
     <AmountHero
       label="Last week"
@@ -58,7 +59,7 @@ function NextRunHero({ payRuns }: { payRuns: PayRun[] }) {
         label="Preview pay run"
         variant="onBrandHero"
         className="pt-3"
-        onPress={() => router.push('/staff/pay-run/new')}
+        onPress={() => router.navigate('/staff/pay-run/new')}
       />
     </AmountHero>
   );
@@ -77,7 +78,7 @@ function QueueMenu() {
         trailing={
           disputeCount > 0 && <Badge label={`${formatBadgeCount(disputeCount)} waiting`} tone="danger" />
         }
-        onPress={() => router.push('/staff/disputes')}
+        onPress={() => router.navigate('/staff/disputes')}
       />
       <MenuRow
         icon={ReceiptText}
@@ -85,7 +86,7 @@ function QueueMenu() {
         title="Invoices"
         description="Transfers and reversals"
         trailing={unpaidCount > 0 && <Badge label={`${formatBadgeCount(unpaidCount)} unpaid`} tone="info" />}
-        onPress={() => router.push('/staff/invoices')}
+        onPress={() => router.navigate('/staff/invoices')}
       />
     </MenuGroup>
   );

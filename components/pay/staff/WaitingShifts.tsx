@@ -28,7 +28,7 @@ export function WaitingShifts({ waitingShifts, unapprovedCount, disputedCount }:
               tone={isDisputed ? 'danger' : 'warning'}
               title={chefName}
               description={`${isDisputed ? 'Disputed' : 'Not approved'} · ${formatDate(date)}\n${venueName}`}
-              onPress={() => router.push(`/staff/dispute/${id}`)}
+              onPress={() => router.navigate(`/staff/dispute/${id}`)}
             />
           );
         })}
