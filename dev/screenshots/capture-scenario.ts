@@ -5,7 +5,7 @@ import { openPhonePage, PHONE_VIEWPORT } from '../stack/browser';
 import { getPreviewUrl } from '../stack/metro';
 import { getSignedInStorage, waitForContent } from '../stack/preview-session';
 import { findAccessibilityViolations } from './accessibility';
-import type { Scenario } from './scenario';
+import type { Scenario, ScenarioServer } from './scenario';
 
 /** Time for layout, images and transitions to finish. */
 const SETTLE_DELAY_MS = 400;
@@ -16,14 +16,14 @@ async function waitUntilSettled(page: Page, { state }: Scenario): Promise<void> 
   await page.waitForTimeout(SETTLE_DELAY_MS);
 }
 
-async function openScenario(page: Page, scenario: Scenario): Promise<void> {
+async function openScenario(page: Page, scenario: Scenario, server: ScenarioServer): Promise<void> {
   if (scenario.state === 'loading' || scenario.state === 'error')
     await page.route('**/google.firestore.v1.Firestore/**', () => undefined);
   await page.goto(getPreviewUrl() + scenario.path);
   await waitUntilSettled(page, scenario);
   if (scenario.state === 'offline')
     await page.evaluate(() => window.hotpass.gateways.connectivity.setOnline(false));
-  await scenario.prepare?.(page, createDevServerContext());
+  await scenario.prepare?.(page, server);
   await waitUntilSettled(page, scenario);
 }
 
@@ -39,10 +39,14 @@ export async function captureScenario(
     storageState,
     viewport: { width: PHONE_VIEWPORT.width, height },
   });
+  const restoreSteps: (() => Promise<unknown>)[] = [];
   const problems = new Set<string>();
   page.on('pageerror', (error) => problems.add(`page error: ${error.message}`));
   try {
-    await openScenario(page, scenario);
+    await openScenario(page, scenario, {
+      ...createDevServerContext(),
+      addRestoreStep: (restore) => restoreSteps.push(restore),
+    });
     // The error boundary handles a render error, so it raises no `pageerror`.
     if (await page.getByRole('button', { name: 'Reload' }).isVisible()) problems.add('crash screen');
     for (const width of widths) {
@@ -63,6 +67,7 @@ export async function captureScenario(
     await page.screenshot({ path: `screenshots/${name}.failed.png` });
   } finally {
     await page.context().close();
+    for (const restore of restoreSteps) await restore();
   }
   return [...problems];
 }

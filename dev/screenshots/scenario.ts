@@ -2,6 +2,11 @@ import type { Page } from 'playwright-core';
 
 import type { ServerContext } from '../../functions/src/core/context';
 
+export interface ScenarioServer extends ServerContext {
+  /** Registers a step that undoes a change to server data after the capture. */
+  addRestoreStep: (restore: () => Promise<unknown>) => void;
+}
+
 /** One screen in one state. Each file in scenarios/ exports an array of these as `scenarios`. */
 export interface Scenario {
   /** The file name, starting with the feature: `jobs-empty`. */
@@ -13,10 +18,10 @@ export interface Scenario {
   state?: 'loading' | 'error' | 'offline';
   /** A taller viewport, to show a whole scrolling screen. */
   height?: number;
-  /** Runs with no other page open. Required when `prepare` changes server data, which it restores on `close`. */
+  /** Runs with no other page open. Required when `prepare` changes server data. */
   isExclusive?: boolean;
   /** Steps to take before the capture. */
-  prepare?: (page: Page, server: ServerContext) => Promise<unknown>;
+  prepare?: (page: Page, server: ScenarioServer) => Promise<unknown>;
 }
 
 /** Returns the loading, error and offline variants of `scenario`. */

@@ -1,8 +1,13 @@
 import type { Page } from 'playwright-core';
 
-import type { ServerContext } from '../../../functions/src/core/context';
 import { getCollection, requireData } from '../../../functions/src/core/firestore';
-import { buildStateScenarios, createPressSteps, pressControl, type Scenario } from '../scenario';
+import {
+  buildStateScenarios,
+  createPressSteps,
+  pressControl,
+  type Scenario,
+  type ScenarioServer,
+} from '../scenario';
 
 const list: Scenario = { name: 'bookings', userId: 'priya', path: '/client/bookings' };
 const form: Scenario = { name: 'bookings-new', userId: 'priya', path: '/client/booking/new' };
@@ -22,13 +27,13 @@ async function enterRate(page: Page, rate: string): Promise<void> {
   await waitForMatchCount(page);
 }
 
-/** Gives `owen` one draft and no other booking, until the page closes. */
-async function saveOnlyDraft(page: Page, { db }: ServerContext): Promise<void> {
+/** Gives `owen` one draft and no other booking. */
+async function saveOnlyDraft(page: Page, { db, addRestoreStep }: ScenarioServer): Promise<void> {
   const bookings = getCollection(db, 'bookings');
   const seededDraft = requireData(await bookings.doc('booking-draft').get());
   const reference = bookings.doc('only-draft');
   await reference.set({ ...seededDraft, id: reference.id, clientId: 'owen' });
-  page.on('close', () => reference.delete());
+  addRestoreStep(() => reference.delete());
   await page.getByText('No open bookings').waitFor();
 }
 

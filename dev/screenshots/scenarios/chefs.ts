@@ -1,9 +1,14 @@
 import type { Page } from 'playwright-core';
 
 import type { Verification } from '../../../domain/models/chef-profile';
-import type { ServerContext } from '../../../functions/src/core/context';
 import { getCollection } from '../../../functions/src/core/firestore';
-import { buildStateScenarios, createPressSteps, pressControl, type Scenario } from '../scenario';
+import {
+  buildStateScenarios,
+  createPressSteps,
+  pressControl,
+  type Scenario,
+  type ScenarioServer,
+} from '../scenario';
 
 const fillField = (page: Page, label: string, text: string) =>
   page.getByLabel(label, { exact: true }).fill(text);
@@ -59,11 +64,11 @@ function buildSetupScenario(
 }
 
 /** Other scenarios show the pending chefs, so they return to the queue when the page closes. */
-async function emptyQueueUntilClose(page: Page, { db }: ServerContext) {
+async function emptyQueue(page: Page, { db, addRestoreStep }: ScenarioServer) {
   const pendingChefs = await getCollection(db, 'chefProfiles').where('verification', '==', 'pending').get();
   const setVerification = (verification: Verification) =>
     Promise.all(pendingChefs.docs.map(({ ref }) => ref.update({ verification })));
-  page.once('close', () => void setVerification('pending'));
+  addRestoreStep(() => setVerification('pending'));
   await setVerification('none');
   await page.getByText('Nobody’s waiting').waitFor();
 }
@@ -119,7 +124,7 @@ export const scenarios: Scenario[] = [
 
   queue,
   ...buildStateScenarios(queue),
-  { ...queue, name: 'chefs-queue-empty', isExclusive: true, prepare: emptyQueueUntilClose },
+  { ...queue, name: 'chefs-queue-empty', isExclusive: true, prepare: emptyQueue },
   { ...review, height: 1600 },
   ...buildStateScenarios(review),
   {

@@ -1,10 +1,9 @@
 import type { Page } from 'playwright-core';
 
 import { PENDING_APPLICATION_STATUSES } from '../../../domain/models/application';
-import type { ServerContext } from '../../../functions/src/core/context';
 import { getCollection, listData } from '../../../functions/src/core/firestore';
 import { saveDocuments } from '../../seed/writers';
-import { buildStateScenarios, type Scenario } from '../scenario';
+import { buildStateScenarios, type Scenario, type ScenarioServer } from '../scenario';
 
 const queue: Scenario = { name: 'interviews', userId: 'grace', path: '/staff/interviews' };
 const log: Scenario = {
@@ -14,11 +13,11 @@ const log: Scenario = {
 };
 
 /** Deletes the pending applications, and restores them when the page closes. */
-async function clearQueue(page: Page, server: ServerContext): Promise<void> {
+async function clearQueue(page: Page, server: ScenarioServer): Promise<void> {
   const snapshot = await getCollection(server.db, 'applications')
     .where('status', 'in', PENDING_APPLICATION_STATUSES)
     .get();
-  page.on('close', () => saveDocuments(server, 'applications', listData(snapshot)));
+  server.addRestoreStep(() => saveDocuments(server, 'applications', listData(snapshot)));
   await Promise.all(snapshot.docs.map(({ ref }) => ref.delete()));
   await page.getByText('Nobody to call').waitFor();
 }

@@ -1,14 +1,13 @@
 import type { Page } from 'playwright-core';
 
-import type { ServerContext } from '../../../functions/src/core/context';
 import { getCollection, listData } from '../../../functions/src/core/firestore';
 import { saveDocuments } from '../../seed/writers';
-import { buildStateScenarios, type Scenario } from '../scenario';
+import { buildStateScenarios, type Scenario, type ScenarioServer } from '../scenario';
 
 /** Other scenarios show the modules, so they are restored when the page closes. */
-async function deleteModulesUntilClose(page: Page, server: ServerContext) {
+async function deleteModules(page: Page, server: ScenarioServer) {
   const snapshot = await getCollection(server.db, 'modules').get();
-  page.once('close', () => void saveDocuments(server, 'modules', listData(snapshot)));
+  server.addRestoreStep(() => saveDocuments(server, 'modules', listData(snapshot)));
   await Promise.all(snapshot.docs.map(({ ref }) => ref.delete()));
   await page.getByText('No modules yet').waitFor();
 }
@@ -26,7 +25,7 @@ const editModule: Scenario = { name: 'learning-edit', userId: 'grace', path: '/s
 export const scenarios: Scenario[] = [
   learning,
   ...buildStateScenarios(learning),
-  { ...learning, name: 'learning-empty', isExclusive: true, prepare: deleteModulesUntilClose },
+  { ...learning, name: 'learning-empty', isExclusive: true, prepare: deleteModules },
   { ...learning, name: 'learning-finished', userId: 'tomasz' },
   unreadModule,
   { ...unreadModule, name: 'learning-module-offline', state: 'offline' },
@@ -34,7 +33,7 @@ export const scenarios: Scenario[] = [
   { ...unreadModule, name: 'learning-module-unpublished', path: '/chef/module/costing' },
   staffModules,
   ...buildStateScenarios(staffModules),
-  { ...staffModules, name: 'learning-staff-empty', isExclusive: true, prepare: deleteModulesUntilClose },
+  { ...staffModules, name: 'learning-staff-empty', isExclusive: true, prepare: deleteModules },
   newModule,
   {
     ...newModule,

@@ -2,9 +2,8 @@ import type { Page } from 'playwright-core';
 
 import { addDays } from '../../../domain/calendar';
 import { getLondonDate } from '../../../domain/london-time';
-import type { ServerContext } from '../../../functions/src/core/context';
 import { getCollection } from '../../../functions/src/core/firestore';
-import { buildStateScenarios, type Scenario } from '../scenario';
+import { buildStateScenarios, type Scenario, type ScenarioServer } from '../scenario';
 
 const messages: Scenario = { name: 'messages-chef', userId: 'amara', path: '/chef/messages' };
 const inbox: Scenario = { name: 'messages-inbox', userId: 'grace', path: '/staff/support' };
@@ -22,9 +21,9 @@ async function sendWithoutSignal(page: Page): Promise<void> {
 }
 
 /** Removes every thread from the support inbox, and restores the threads when the page closes. */
-async function clearInboxAndRestore(page: Page, { db }: ServerContext): Promise<void> {
+async function clearInbox(page: Page, { db, addRestoreStep }: ScenarioServer): Promise<void> {
   const { docs } = await getCollection(db, 'threads').where('supportStatus', '!=', null).get();
-  page.once('close', () => void Promise.all(docs.map((thread) => thread.ref.set(thread.data()))));
+  addRestoreStep(() => Promise.all(docs.map((thread) => thread.ref.set(thread.data()))));
   await Promise.all(docs.map(({ ref }) => ref.update({ supportStatus: null })));
   await page.getByText('No messages').waitFor();
 }
@@ -45,7 +44,7 @@ export const scenarios: Scenario[] = [
   { name: 'messages-client-empty', userId: 'owen', path: '/client/messages' },
   inbox,
   ...buildStateScenarios(inbox),
-  { ...inbox, name: 'messages-inbox-empty', isExclusive: true, prepare: clearInboxAndRestore },
+  { ...inbox, name: 'messages-inbox-empty', isExclusive: true, prepare: clearInbox },
   thread,
   { ...thread, name: 'messages-thread-loading', state: 'loading' },
   { ...thread, name: 'messages-thread-error', state: 'error' },

@@ -2,9 +2,14 @@ import type { Page } from 'playwright-core';
 
 import { HOUR_MS } from '../../../domain/durations';
 import { EMPTY_TOTALS } from '../../../domain/pay-documents';
-import type { ServerContext } from '../../../functions/src/core/context';
 import { getCollection, requireData } from '../../../functions/src/core/firestore';
-import { buildStateScenarios, createPressSteps, pressControl, type Scenario } from '../scenario';
+import {
+  buildStateScenarios,
+  createPressSteps,
+  pressControl,
+  type Scenario,
+  type ScenarioServer,
+} from '../scenario';
 
 const earnings: Scenario = { name: 'pay-earnings', userId: 'amara', path: '/chef/earnings' };
 const statement: Scenario = { name: 'pay-statement', userId: 'amara', path: '/chef/statement/week-2_1' };
@@ -24,16 +29,20 @@ async function payWithCard(page: Page, lastDigits: string, expectedText: RegExp)
 }
 
 /** Pays the seeded invoice, and restores it when the page closes. */
-async function payAndRestore(page: Page, { db }: ServerContext): Promise<void> {
+async function payInvoice(page: Page, { db, addRestoreStep }: ScenarioServer): Promise<void> {
   const reference = getCollection(db, 'invoices').doc('week-2_1');
   const unpaidInvoice = requireData(await reference.get());
   const notification = getCollection(db, 'notifications').doc('invoice_week-2_1_paid_0');
-  page.on('close', () => db.batch().set(reference, unpaidInvoice).delete(notification).commit());
+  addRestoreStep(() => db.batch().set(reference, unpaidInvoice).delete(notification).commit());
   await payWithCard(page, '4242', /paid$/);
 }
 
-/** Saves a run that is part of the way through its statements, until the page closes. */
-async function saveUnfinishedRun(page: Page, { db, now }: ServerContext, leaseMs: number): Promise<void> {
+/** Saves a run that is part of the way through its statements. */
+async function saveUnfinishedRun(
+  page: Page,
+  { db, now, addRestoreStep }: ScenarioServer,
+  leaseMs: number,
+): Promise<void> {
   const payRuns = getCollection(db, 'payRuns');
   const latestRun = requireData(await payRuns.doc('week-2-extra').get());
   const reference = payRuns.doc('unfinished');
@@ -48,7 +57,7 @@ async function saveUnfinishedRun(page: Page, { db, now }: ServerContext, leaseMs
     invoiceTotals: EMPTY_TOTALS,
     leaseExpiresAt: now + leaseMs,
   });
-  page.on('close', () => reference.delete());
+  addRestoreStep(() => reference.delete());
   await page.getByText(/^Step 2|under way$/).waitFor();
 }
 
@@ -74,7 +83,7 @@ export const scenarios: Scenario[] = [
   { ...invoice, name: 'pay-card-form', prepare: createPressSteps('Pay') },
   { ...invoice, name: 'pay-card-declined', prepare: (page) => payWithCard(page, '0002', /declined$/) },
   { ...invoice, name: 'pay-card-error', prepare: (page) => payWithCard(page, '0119', /failed$/) },
-  { ...invoice, name: 'pay-card-paid', isExclusive: true, prepare: payAndRestore },
+  { ...invoice, name: 'pay-card-paid', isExclusive: true, prepare: payInvoice },
   {
     ...invoice,
     name: 'pay-card-unavailable',

@@ -44,9 +44,9 @@ export const scenarios: Scenario[] = [
     ...deletions,
     name: 'deletions-empty',
     isExclusive: true,
-    async prepare(page, { db }) {
+    async prepare(page, { db, addRestoreStep }) {
       const requests = await db.collection('users').where('deletionRequestedAt', '>', 0).get();
-      page.on('close', () => Promise.all(requests.docs.map((user) => user.ref.set(user.data()))));
+      addRestoreStep(() => Promise.all(requests.docs.map((user) => user.ref.set(user.data()))));
       await Promise.all(requests.docs.map(({ ref }) => ref.update({ deletionRequestedAt: null })));
       await page.getByText('No deletion requests').waitFor();
     },

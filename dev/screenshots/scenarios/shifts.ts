@@ -1,10 +1,9 @@
 import type { Page } from 'playwright-core';
 
 import { CLOCK_OUT_GRACE_MS, NO_CLOCK_OUT_DISPUTE } from '../../../domain/clocking';
-import type { ServerContext } from '../../../functions/src/core/context';
 import { getCollection, requireData } from '../../../functions/src/core/firestore';
 import { getClockQueueKey, type ClockQueueContents } from '../../../lib/clock-queue-format';
-import { buildStateScenarios, createPressSteps, type Scenario } from '../scenario';
+import { buildStateScenarios, createPressSteps, type Scenario, type ScenarioServer } from '../scenario';
 
 async function failStorageWrites(page: Page): Promise<void> {
   await page.evaluate(`{
@@ -32,10 +31,13 @@ async function storeRefusedTap(page: Page, occurredAt: number): Promise<void> {
 }
 
 /** Disputes the seeded clocked-in shift for a missing clock-out, and restores it when the page closes. */
-async function disputeMissingClockOut(page: Page, { db, now }: ServerContext): Promise<void> {
+async function disputeMissingClockOut(
+  page: Page,
+  { db, now, addRestoreStep }: ScenarioServer,
+): Promise<void> {
   const reference = getCollection(db, 'shifts').doc('on-shift-tomasz');
   const shift = requireData(await reference.get());
-  page.on('close', () => reference.set(shift));
+  addRestoreStep(() => reference.set(shift));
   await page.evaluate(
     (offsetMs) => (window.hotpass.gateways.clock.offsetMs = offsetMs),
     shift.endsAt + CLOCK_OUT_GRACE_MS - now,
