@@ -40,6 +40,8 @@ const PARAMETER_SOURCES = {
   venueId: ['venues', { clientId: 'priya' }],
 };
 
+const QUERY_STRINGS = { '/verify-code': '?email=sam@example.com&role=chef' };
+
 async function buildPath(fileName) {
   const path = `/${fileName.replace(/\(\w+\)\/|\.tsx$/g, '')}`;
   const [placeholder, parameterName] = /\[(\w+)]/.exec(path) ?? [];
@@ -59,7 +61,7 @@ test.each(ROUTE_FILES)('renders %s with seed data', async (fileName) => {
   const [, userId] = Object.entries(USER_IDS).find(([prefix]) => fileName.startsWith(prefix));
   const path = await buildPath(fileName);
 
-  await renderApp({ user: userId && { id: userId }, path });
+  await renderApp({ user: userId && { id: userId }, path: path + (QUERY_STRINGS[path] ?? '') });
   await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
 
   expect(screen).toHavePathname(path);
