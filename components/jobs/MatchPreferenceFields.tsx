@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import type { MatchPreferenceValues } from '../../domain/callables/matching';
 import { WORK_TYPE_LABELS, WORK_TYPES } from '../../domain/work-types';
+import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
 import { toggleValue } from '../shared/ChipSelect';
 import { ChoiceCard } from '../shared/ChoiceCard';
 import { Field } from '../shared/Field';
@@ -23,6 +24,7 @@ interface MatchPreferenceFieldsProps {
 
 /** The inputs of `matchPreferencesSchema`, as a controlled component. */
 export function MatchPreferenceFields({ values, errors, onChange }: MatchPreferenceFieldsProps) {
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <View className="gap-4">
       <TextField
@@ -48,7 +50,7 @@ export function MatchPreferenceFields({ values, errors, onChange }: MatchPrefere
             <ChoiceCard
               key={workType}
               role="checkbox"
-              className="min-w-[168px] flex-1"
+              className={isNarrowScreen ? 'w-full' : 'min-w-[168px] flex-1'}
               icon={WORK_TYPE_ICONS[workType]}
               title={WORK_TYPE_LABELS[workType]}
               isSelected={values.workTypes.includes(workType)}
