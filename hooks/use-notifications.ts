@@ -1,12 +1,17 @@
+import { useMutation } from '@tanstack/react-query';
 import { updateDoc } from 'firebase/firestore';
 
 import { MAX_BADGE_COUNT } from '../domain/limits';
-import type { Notification } from '../domain/models/notification';
+import type { Notification, NotificationPayload } from '../domain/models/notification';
 import { useGateways } from '../lib/gateways/context';
 import { markNotificationsRead } from '../lib/mark-notifications-read';
 import { openPath } from '../lib/open-path';
 import { getDocumentReference } from '../lib/queries/collections';
-import { buildNotificationsQuery, buildUnreadNotificationsQuery } from '../lib/queries/notifications';
+import {
+  buildNotificationsQuery,
+  buildUnreadNotificationsQuery,
+  buildUnreadPayloadQuery,
+} from '../lib/queries/notifications';
 import { getNotificationPath } from '../lib/routes';
 import { useAction } from './use-callable';
 import { useLiveQuery, usePagedQuery } from './use-live-query';
@@ -44,6 +49,21 @@ export function useOpenNotification(): (notification: Notification) => void {
     if (readAt === null) markRead.mutate(id);
     openPath(getNotificationPath(payload));
   };
+}
+
+/** A push has no notification id, so this marks those with its `payload`. It waits for a connection. */
+export function useMarkPushRead(): (payload: NotificationPayload) => void {
+  const { db, getCurrentTime } = useGateways();
+  const userId = useUser().id;
+  return useMutation({
+    mutationFn: (payload: NotificationPayload) =>
+      markNotificationsRead(
+        (limitCount) => buildUnreadPayloadQuery(db, { userId, payload }, limitCount),
+        getCurrentTime(),
+      ),
+    networkMode: 'online',
+    retry: 3,
+  }).mutate;
 }
 
 export function useMarkAllNotificationsRead() {

@@ -9,6 +9,7 @@ import { openPath } from '../lib/open-path';
 import { savePushToken } from '../lib/push-token';
 import { getNotificationPath } from '../lib/routes';
 import { useAction } from './use-callable';
+import { useMarkPushRead } from './use-notifications';
 import { useUser } from './use-session';
 
 const PERMISSION_KEY = ['pushPermission'];
@@ -35,6 +36,7 @@ export function useRequestPushPermission() {
  */
 function usePushNavigation(): void {
   const { push } = useGateways();
+  const markPushRead = useMarkPushRead();
   const isRedirecting = usePathname() === '/';
   const pendingPathRef = useRef<string | null>(null);
   useEffect(() => {
@@ -45,10 +47,11 @@ function usePushNavigation(): void {
     }
     openPendingPath();
     return push.onReceive((payload) => {
+      markPushRead(payload);
       pendingPathRef.current = getNotificationPath(payload);
       openPendingPath();
     });
-  }, [push, isRedirecting]);
+  }, [push, isRedirecting, markPushRead]);
 }
 
 /** Keeps the device's token stored while permission is granted, and opens the screen of a tapped push. */

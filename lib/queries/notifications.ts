@@ -1,5 +1,6 @@
 import { limit, orderBy, query, where, type Firestore } from 'firebase/firestore';
 
+import type { Notification } from '../../domain/models/notification';
 import { getCollection } from './collections';
 
 export function buildNotificationsQuery(db: Firestore, userId: string, limitCount: number) {
@@ -17,6 +18,20 @@ export function buildUnreadNotificationsQuery(db: Firestore, userId: string, lim
     where('userId', '==', userId),
     where('readAt', '==', null),
     orderBy('createdAt', 'desc'),
+    limit(limitCount),
+  );
+}
+
+export function buildUnreadPayloadQuery(
+  db: Firestore,
+  { userId, payload }: Pick<Notification, 'userId' | 'payload'>,
+  limitCount: number,
+) {
+  return query(
+    getCollection(db, 'notifications'),
+    where('userId', '==', userId),
+    where('readAt', '==', null),
+    where('payload', '==', payload),
     limit(limitCount),
   );
 }

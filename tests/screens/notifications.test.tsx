@@ -97,6 +97,19 @@ test('a tapped push opens its screen', async () => {
   await waitFor(() => expect(screen).toHavePathname('/chef/applications'));
 });
 
+test('a tapped push marks only the notifications for its screen as read', async () => {
+  const chef = await createChef(server);
+  await createNotification(chef, { id: 'tapped', payload: { screen: 'shift', shiftId: 'first' } });
+  await createNotification(chef, { id: 'other', payload: { screen: 'shift', shiftId: 'second' } });
+  const { push } = await renderApp({ user: chef });
+
+  await act(async () => push.openPush({ shiftId: 'first', screen: 'shift' }));
+
+  await waitFor(async () =>
+    expect(await server.listDocuments('notifications', { readAt: null })).toMatchObject([{ id: 'other' }]),
+  );
+});
+
 test('granting permission stores the device’s push token', async () => {
   const chef = await createChef(server);
   await renderApp({
