@@ -3,6 +3,7 @@ import { Keyboard, Modal, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ModalToastHost } from './ToastHost';
 
 interface ModalFrameProps {
@@ -28,6 +29,7 @@ function Scrim({ alignment, onClose, children }: ModalFrameProps) {
       >
         {children}
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </View>
   );
 }

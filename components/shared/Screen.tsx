@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomClearanceContext, FooterHeightContext } from '../../hooks/use-bottom-clearance';
 import { useIsOnline } from '../../hooks/use-connectivity';
 import { AppText } from './AppText';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Icon } from './Icon';
 
 const FOOTER_PADDING = 12;
@@ -63,6 +64,7 @@ export function Screen({
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height - coveredPadding)}
           >
             {footer}
+            <DoubleTapGuard />
           </View>
         </KeyboardStickyView>
       )}

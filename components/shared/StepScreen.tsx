@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { BackHandler } from 'react-native';
 
 import { AppText } from './AppText';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ProgressSteps } from './ProgressSteps';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
@@ -43,7 +44,12 @@ export function StepScreen({
   return (
     <Screen
       offlineMessage="Offline. Reconnect to finish setting up."
-      footer={footer}
+      footer={
+        <>
+          {footer}
+          <DoubleTapGuard key={stepNumber} />
+        </>
+      }
       header={
         <ScreenHeader title={title} subtitle={progressText} onBack={onBack}>
           <ProgressSteps
