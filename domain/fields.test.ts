@@ -41,9 +41,16 @@ test.each(['07700 900123', '+44 (0)7700 900123', '+447700900123', '0044 7700-900
   },
 );
 
-test.each(['0770090', '+33 6 12 34 56 78', '07700 9001ab'])('refuses the phone number %j', (text) => {
-  expect(phoneField.safeParse(text).success).toBe(false);
+test('accepts a ten-digit landline number', () => {
+  expect(phoneField.parse('016977 3456')).toBe('+44169773456');
 });
+
+test.each(['0770090', '07700 90012', '020 7946 012', '+33 6 12 34 56 78', '07700 9001ab'])(
+  'refuses the phone number %j',
+  (text) => {
+    expect(phoneField.safeParse(text).success).toBe(false);
+  },
+);
 
 test('lower-cases and trims an email address', () => {
   expect(emailField.parse('  Sam.O@Example.COM ')).toBe('sam.o@example.com');

@@ -18,7 +18,8 @@ import { formatPence, parsePoundsToPence } from './money';
 import { parsePostcode } from './postcode';
 
 const MAX_EMAIL_LENGTH = 254;
-const UK_PHONE_PATTERN = /^(?:(?:\+44|0044|44)0?|0)([1-9]\d{8,9})$/;
+/** After its prefix a number has ten digits. Only some that start with 1 or 800 have nine. */
+const UK_PHONE_PATTERN = /^(?:(?:\+44|0044|44)0?|0)([1-9]\d{9}|1\d{8}|800\d{6})$/;
 
 /** Builds a text field whose value is the result of `parseText`; null is reported with `message`. */
 export function createParsedField<Value>(parseText: (text: string) => Value | null, message: string) {
