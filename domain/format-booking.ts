@@ -37,7 +37,8 @@ export function formatBookingLength({ type, shiftCount }: Pick<Booking, 'type' |
 export function formatBookingSummary(
   booking: Pick<Booking, 'level' | 'venueName' | 'type' | 'startDate' | 'endDate'>,
 ): string {
-  return `${LEVEL_LABELS[booking.level]} at ${booking.venueName}, ${formatBookingDates(booking)}`;
+  const datesText = formatBookingDates(booking).replace(/^From/, 'from');
+  return `${LEVEL_LABELS[booking.level]} at ${booking.venueName}, ${datesText}`;
 }
 
 /** Returns `Mon` for ISO weekday 1. */
