@@ -1,6 +1,7 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
 
 import { ACTIVE_BOOKING_STATUSES } from '../../../domain/booking-state';
+import { formatBookingSummary } from '../../../domain/format-booking';
 import { buildApplicationJob } from '../../../domain/models/application';
 import type { Booking } from '../../../domain/models/booking';
 import { buildVenueCopy, formatVenueAddress, type Venue } from '../../../domain/models/venue';
@@ -8,7 +9,7 @@ import type { ServerContext } from '../core/context';
 import { getCollection, iteratePages, listData, requireData } from '../core/firestore';
 import { addNotification } from '../notifications/add-notification';
 
-/** Updates the booking, its applications and its threads, and tells hired chefs of a new address. */
+/** Updates the booking, its applications and its threads, and tells hired chefs and pending applicants of a new address. */
 function updateBookingCopies(
   venueReference: DocumentReference<Venue>,
   bookingId: string,
@@ -37,13 +38,13 @@ function updateBookingCopies(
     }
 
     if (formatVenueAddress(booking) === formatVenueAddress(storedBooking)) return;
-    for (const { id, chefId } of listData(applications).filter(({ status }) => status === 'hired')) {
+    for (const { id, chefId } of listData(applications).filter(({ closeReason }) => closeReason === null)) {
       addNotification(transaction, context, {
         id: `venue-address_${id}_${now}`,
         userId: chefId,
         type: 'booking_change',
         title: `${booking.venueName} has a new address`,
-        body: formatVenueAddress(booking),
+        body: `${formatBookingSummary(booking)}. It’s now at ${formatVenueAddress(booking)}.`,
         payload: { screen: 'job', bookingId },
         subjectUserId: booking.clientId,
       });

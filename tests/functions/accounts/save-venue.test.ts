@@ -1,4 +1,5 @@
 import { buildVenue } from '../../../dev/builders/accounts';
+import { buildApplication } from '../../../dev/builders/applications';
 import { buildBooking, buildShift } from '../../../dev/builders/bookings';
 import { saveHire } from '../../../dev/seed/hire-writer';
 import { saveDocuments } from '../../../dev/seed/writers';
@@ -164,9 +165,31 @@ describe('an edit', () => {
     await saveVenue(client);
 
     expect(await server.listDocuments('notifications')).toMatchObject([
-      { userId: 'chef', body: '9 Orchard Passage, Covent Garden, WC2R 0EZ' },
+      {
+        userId: 'chef',
+        body: expect.stringMatching(
+          /^Chef de partie at The Medlar Room, .* It’s now at 9 Orchard Passage, Covent Garden, WC2R 0EZ\.$/,
+        ),
+      },
     ]);
   });
+
+  test.each([
+    ['applied', null, 1],
+    ['withdrawn', 'withdrawn_by_chef', 0],
+  ])(
+    'an application with status %s and closeReason %s gets %i address notifications',
+    async (status, closeReason, count) => {
+      const { client, venue } = await createClientWithVenue(server, { id: 'venue' });
+      const booking = await server.saveDocument('bookings', buildBooking(venue, server.now));
+      const chef = await createChef(server);
+      await server.saveDocument('applications', buildApplication(booking, chef, { status, closeReason }));
+
+      await saveVenue(client);
+
+      expect(await server.listDocuments('notifications')).toHaveLength(count);
+    },
+  );
 
   test('sends no notification when only the name changes', async () => {
     const { client, venue } = await createHire();
