@@ -1,4 +1,5 @@
 import { PERMANENT_LISTING_DAYS } from './booking-limits';
+import { getClockInOpensAt } from './clocking';
 import { DAY_MS } from './durations';
 import { getLondonInstant } from './london-time';
 import type { Booking, BookingStatus } from './models/booking';
@@ -26,6 +27,19 @@ export function calculateBookingInterval(terms: ScheduleTerms, postedAt: number)
     throw new RangeError(`No working date from startDate ${terms.startDate} to endDate ${terms.endDate}`);
   }
   return { startsAt: firstShift.startsAt, endsAt: lastShift.endsAt };
+}
+
+/** Returns the fields of a booking that ends at `now`. It keeps the shifts whose clock-in has opened. */
+export function truncateSchedule(
+  terms: ScheduleTerms,
+  now: number,
+): Pick<Booking, 'endsAt' | 'endDate' | 'shiftCount'> {
+  const keptShifts = buildShiftSchedule(terms).filter((shift) => getClockInOpensAt(shift) <= now);
+  return {
+    endsAt: now,
+    endDate: keptShifts.at(-1)?.date ?? terms.startDate,
+    shiftCount: Math.max(keptShifts.length, 1),
+  };
 }
 
 export function isBookingActive({ status }: Pick<Booking, 'status'>): boolean {

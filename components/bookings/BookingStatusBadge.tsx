@@ -15,6 +15,6 @@ const STATUS_BADGES: Record<BookingStatus, BadgeProps> = {
 export function BookingStatusBadge({ booking }: { booking: Pick<Booking, 'status' | 'closeReason'> }) {
   const { status, closeReason } = booking;
   if (closeReason === 'expired') return <Badge label="Expired" />;
-  if (closeReason === 'ended_early' && status === 'completed') return <Badge label="Ended early" />;
+  if (closeReason === 'ended_early') return <Badge label="Ended early" />;
   return <Badge {...STATUS_BADGES[status]} />;
 }

@@ -23,9 +23,7 @@ import { DetailRow } from '../shared/DetailRow';
 
 function formatPattern(booking: Booking): string {
   const length = formatBookingLength(booking);
-  return booking.type === 'long_temp'
-    ? `${length} · ${formatWorkingWeekdays(booking.workingWeekdays)}`
-    : length;
+  return booking.shiftCount > 1 ? `${length} · ${formatWorkingWeekdays(booking.workingWeekdays)}` : length;
 }
 
 export function BookingTermsCard({ booking }: { booking: Booking }) {

@@ -26,6 +26,7 @@ import { VerificationNotice } from './VerificationNotice';
 
 function describeClosure({ closeReason, hiredCount, chefsNeeded }: Booking): string {
   if (closeReason === 'cancelled_by_client') return 'The venue cancelled it.';
+  if (closeReason === 'ended_early') return 'The venue ended it early.';
   return hiredCount >= chefsNeeded ? 'It has been filled.' : 'It has ended.';
 }
 

@@ -33,7 +33,7 @@ export function JobTermsCard({ booking, now }: { booking: Booking; now: number }
         title={`${formatBookingDates(booking, getLondonDate(now))}, ${timesText}`}
         description={`${formatBreak(booking.breakMins)} · ${preventLineBreaks(formatCount(hoursPerShift, 'paid hour'))}`}
       />
-      {booking.type === 'long_temp' && (
+      {booking.shiftCount > 1 && (
         <DetailRow
           icon={CalendarDays}
           title={shiftCount < booking.shiftCount ? `${shiftCountText} left` : shiftCountText}

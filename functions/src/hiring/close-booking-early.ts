@@ -1,5 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { truncateSchedule } from '../../../domain/booking-state';
 import { PENDING_APPLICATION_STATUSES, type Application } from '../../../domain/models/application';
 import type { Booking } from '../../../domain/models/booking';
 import type { ServerContext } from '../core/context';
@@ -32,7 +33,7 @@ function writeCancellation(
   }
 }
 
-/** Moves `endsAt` to now. While a chef is clocked in, completion is left to `closeEndedBookings`. */
+/** Ends the schedule now. While a chef is clocked in, completion is left to `closeEndedBookings`. */
 function writeEarlyEnd(
   transaction: Transaction,
   context: ServerContext,
@@ -40,10 +41,11 @@ function writeEarlyEnd(
   staffing: BookingStaffing,
 ): void {
   const { db, now } = context;
+  const scheduleEnd = truncateSchedule(booking, now);
   updateBooking(transaction, context, booking, {
+    ...scheduleEnd,
     status: staffing.isChefClockedIn ? 'in_progress' : 'completed',
     closeReason: 'ended_early',
-    endsAt: now,
     pendingApplicantCount: 0,
   });
   for (const application of staffing.pendingApplications) {
@@ -51,7 +53,7 @@ function writeEarlyEnd(
   }
   for (const application of staffing.hiredApplications) {
     transaction.update(getCollection(db, 'applications').doc(application.id), {
-      job: { ...application.job, endsAt: now },
+      job: { ...application.job, ...scheduleEnd },
       updatedAt: now,
     });
     addNotification(transaction, context, buildChefNotification('booking_ended', application));

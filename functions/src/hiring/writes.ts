@@ -20,7 +20,10 @@ const CLOSED_STATUSES: Record<ApplicationCloseReason, 'declined' | 'withdrawn'> 
 };
 
 type BookingChanges = Partial<
-  Pick<Booking, 'status' | 'closeReason' | 'hiredCount' | 'pendingApplicantCount' | 'endsAt'>
+  Pick<
+    Booking,
+    'status' | 'closeReason' | 'hiredCount' | 'pendingApplicantCount' | 'endsAt' | 'endDate' | 'shiftCount'
+  >
 >;
 
 /** Writes `changes` with the `status` and `acceptsApplications` that follow from them. */

@@ -89,6 +89,14 @@ describe('endBooking', () => {
     });
   });
 
+  test('drops the cancelled days from the booking’s dates and shift count', async () => {
+    const staffing = await createStartedBooking('clocked_in');
+
+    await endBooking(staffing);
+
+    expect(await getBooking(staffing)).toMatchObject({ endDate: '2027-01-12', shiftCount: 1 });
+  });
+
   test('lets a chef who is clocked in finish the shift', async () => {
     const staffing = await createStartedBooking('clocked_in');
 
