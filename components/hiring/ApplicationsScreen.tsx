@@ -3,6 +3,7 @@ import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 
 import {
+  APPLICATION_STATUSES,
   PENDING_APPLICATION_STATUSES,
   type Application,
   type ApplicationStatus,
@@ -27,10 +28,7 @@ const SEGMENTS = [
 type Segment = (typeof SEGMENTS)[number]['value'];
 
 const FILTERS: Record<Segment, { statuses: ApplicationStatus[]; emptyTitle: string }> = {
-  all: {
-    statuses: [...PENDING_APPLICATION_STATUSES, 'hired', 'declined', 'withdrawn'],
-    emptyTitle: 'No applications yet',
-  },
+  all: { statuses: APPLICATION_STATUSES, emptyTitle: 'No applications yet' },
   waiting: { statuses: PENDING_APPLICATION_STATUSES, emptyTitle: 'Nothing waiting on a venue' },
   hired: { statuses: ['hired'], emptyTitle: 'No hires yet' },
 };

@@ -13,9 +13,11 @@ import { estimateJobPay } from '../../domain/jobs/job-pay';
 import { LEVEL_LABELS } from '../../domain/levels';
 import { getLondonDate } from '../../domain/london-time';
 import type { MatchPreferences } from '../../domain/matching';
+import { canReactivateApplication, type Application } from '../../domain/models/application';
 import { formatPence } from '../../domain/money';
 import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
 import { useCacheJob } from '../../hooks/use-job-feed';
+import { describeApplication } from '../hiring/application-status';
 import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
 import { Card } from '../shared/Card';
@@ -42,11 +44,14 @@ interface JobCardProps {
   chef: MatchPreferences;
   now: number;
   hasShiftClash: boolean;
+  /** The chef's application to this job, if there is one. */
+  application: Application | undefined;
 }
 
-export function JobCard({ job, chef, now, hasShiftClash }: JobCardProps) {
+export function JobCard({ job, chef, now, hasShiftClash, application }: JobCardProps) {
   const { shiftCount, grossPence } = estimateJobPay(job, now);
   const payText = `${formatPence(grossPence)} ${job.type === 'perm' ? 'a day' : 'est.'}`;
+  const hasApplied = application !== undefined && !canReactivateApplication(application);
   const isNarrowScreen = useIsNarrowScreen();
   const cacheJob = useCacheJob();
   function openJob() {
@@ -70,11 +75,12 @@ export function JobCard({ job, chef, now, hasShiftClash }: JobCardProps) {
       <Divider />
       <View className="flex-row items-start gap-2">
         <View className="flex-1 flex-row flex-wrap gap-2">
+          {hasApplied && <Badge {...describeApplication(application, now).badge} />}
           {job.match.isMatch && <MatchedBadge />}
           {listDifferences(chef, job, job.match).map((difference) => (
             <Badge key={difference} label={difference} />
           ))}
-          {job.urgent && <UrgentBadge />}
+          {job.urgent && !hasApplied && <UrgentBadge />}
         </View>
         {!isNarrowScreen && (
           <AppText variant="caption" className="pt-1">

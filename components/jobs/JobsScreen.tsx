@@ -1,6 +1,8 @@
 import { useMemo, useState } from 'react';
 
+import { APPLICATION_STATUSES } from '../../domain/models/application';
 import type { ChefProfile } from '../../domain/models/chef-profile';
+import { useApplications } from '../../hooks/use-applications';
 import { useChefProfile } from '../../hooks/use-chef-profile';
 import { useJobFeed } from '../../hooks/use-job-feed';
 import { useJobFilters } from '../../hooks/use-job-filters';
@@ -31,6 +33,7 @@ function JobFeed({ profile }: { profile: ChefProfile }) {
   const criteria = useMemo(() => ({ chef: profile, filters, now }), [profile, filters, now]);
   const feed = useJobFeed(criteria);
   const hasShiftClash = useShiftClashCheck();
+  const { data: recentApplications } = useApplications(APPLICATION_STATUSES);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = () => setIsSheetOpen(true);
 
@@ -64,7 +67,13 @@ function JobFeed({ profile }: { profile: ChefProfile }) {
         }
         emptyState={<EmptyFeed profile={profile} criteria={criteria} onEditPreferences={openSheet} />}
         renderItem={(job) => (
-          <JobCard job={job} chef={profile} now={now} hasShiftClash={hasShiftClash(job)} />
+          <JobCard
+            job={job}
+            chef={profile}
+            now={now}
+            hasShiftClash={hasShiftClash(job)}
+            application={recentApplications?.find(({ bookingId }) => bookingId === job.id)}
+          />
         )}
       />
       {isSheetOpen && <MatchPreferencesSheet profile={profile} onClose={() => setIsSheetOpen(false)} />}

@@ -17,6 +17,14 @@ export type ApplicationCloseReason =
   | 'withdrawn_by_chef'
   | 'released_by_client';
 
+export const APPLICATION_STATUSES: ApplicationStatus[] = [
+  'applied',
+  'shortlisted',
+  'hired',
+  'declined',
+  'withdrawn',
+];
+
 /** The statuses that a booking's `pendingApplicantCount` counts. */
 export const PENDING_APPLICATION_STATUSES: ApplicationStatus[] = ['applied', 'shortlisted'];
 

@@ -17,6 +17,15 @@ describe('a chef', () => {
     expect(screen.queryByRole('button', { name: 'Apply' })).toBeNull();
   });
 
+  test('sees in the feed which job they have applied for', async () => {
+    const { booking } = await createPostedBooking(server);
+    const { chef } = await createApplicant(server, booking);
+
+    await renderApp({ user: chef, path: '/chef/jobs' });
+
+    await screen.findByText('Applied');
+  });
+
   test('cannot apply offline', async () => {
     const { booking } = await createPostedBooking(server);
     const gateways = await renderApp({ user: await createChef(server), path: `/chef/job/${booking.id}` });
