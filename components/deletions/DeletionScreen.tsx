@@ -1,6 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 
 import { getSupportThreadId } from '../../domain/models/thread';
@@ -11,6 +13,7 @@ import { Button } from '../shared/Button';
 import { Card } from '../shared/Card';
 import { ConfirmDialog } from '../shared/ConfirmDialog';
 import { DocumentState } from '../shared/DocumentState';
+import { EmptyState } from '../shared/EmptyState';
 import { Notice } from '../shared/Notice';
 import { PendingState } from '../shared/PendingState';
 import { Screen } from '../shared/Screen';
@@ -21,6 +24,30 @@ import { DeletionSummary } from './DeletionSummary';
 import { OutstandingCard } from './OutstandingCard';
 
 const TITLE = 'Deletion request';
+const OUTCOMES = {
+  withdrawn: {
+    icon: Undo2,
+    title: 'This request was withdrawn',
+    description: 'They’re keeping their account.',
+  },
+  completed: {
+    icon: UserX,
+    title: 'This account has been deleted',
+    description: 'There’s nothing more to do.',
+  },
+};
+
+function ClosedRequest({ outcome }: { outcome: keyof typeof OUTCOMES }) {
+  return (
+    <Screen header={<ScreenHeader title={TITLE} />}>
+      <ScrollContent>
+        <EmptyState {...OUTCOMES[outcome]} tone="neutral">
+          <Button label="Go back" variant="secondary" onPress={navigateBack} />
+        </EmptyState>
+      </ScrollContent>
+    </Screen>
+  );
+}
 
 function CompleteDeletionDialog({ user, onClose }: { user: User; onClose: () => void }) {
   const completeDeletion = useCompleteDeletion();
@@ -94,9 +121,13 @@ export function DeletionScreen() {
   const live = useLiveDocument('users', userId);
   // A copy of the user, because the document is deleted before the callable returns.
   const [userToDelete, setUserToDelete] = useState<User | null>(null);
-  const requester = live.data?.deletionRequestedAt === null ? null : live.data;
-  const user = userToDelete ?? requester;
-  if (!user) return <DocumentState title={TITLE} live={{ ...live, data: requester }} />;
+  const isWithdrawn = live.data?.deletionRequestedAt === null;
+  const user = isWithdrawn ? null : (userToDelete ?? live.data);
+  if (!user) {
+    // A cached user can be older than the request.
+    if (!live.isSynced) return <DocumentState title={TITLE} live={{ ...live, data: undefined }} />;
+    return <ClosedRequest outcome={isWithdrawn ? 'withdrawn' : 'completed'} />;
+  }
   return (
     <>
       <DeletionDetail user={user} onDelete={() => setUserToDelete(user)} />

@@ -31,12 +31,13 @@ function formatLastMessage(thread: Thread, userId: string): string {
   return `${senderId === userId ? 'You: ' : ''}${text}`;
 }
 
-/** Returns what the user has left unsent in the thread, or null. */
-function useUnsentPreview(threadId: string): string | null {
+/** Returns what the user has left unsent in the thread, or null. A closed thread has no composer to clear it. */
+function useUnsentPreview(thread: Thread): string | null {
   return useMessageStore(({ drafts, outbox }) => {
-    const failedEntry = outbox.find((entry) => entry.threadId === threadId && entry.status === 'failed');
+    if (isThreadClosed(thread)) return null;
+    const failedEntry = outbox.find((entry) => entry.threadId === thread.id && entry.status === 'failed');
     if (failedEntry) return `Not sent: ${failedEntry.text}`;
-    const draft = drafts[threadId];
+    const draft = drafts[thread.id];
     return draft ? `Draft: ${draft.text}` : null;
   });
 }
@@ -53,7 +54,7 @@ function CounterpartPicture({ thread }: { thread: Thread }) {
 export function ThreadRow({ thread, unreadCount = 0 }: { thread: Thread; unreadCount?: number }) {
   const user = useUser();
   const today = useToday();
-  const unsentPreview = useUnsentPreview(thread.id);
+  const unsentPreview = useUnsentPreview(thread);
   const isUnread = unreadCount > 0;
   const preview = unsentPreview ?? formatLastMessage(thread, user.id);
   const storedPreviewColor = isUnread ? 'textPrimary' : 'textSecondary';

@@ -18,7 +18,7 @@ interface ConfirmDialogProps {
   errorMessage?: string | null;
 }
 
-/** A question with two answers, open while it is mounted. */
+/** A question with two answers, open while it is mounted. A request that has been sent cannot be cancelled. */
 export function ConfirmDialog({
   title,
   message,
@@ -49,7 +49,7 @@ export function ConfirmDialog({
             offlineLabel={offlineLabel}
             onPress={onConfirm}
           />
-          <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+          <Button label={cancelLabel} variant="secondary" isDisabled={isLoading} onPress={onCancel} />
         </ScrollView>
       </View>
     </ModalFrame>

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildBooking } from '../../dev/builders/bookings';
@@ -6,6 +6,7 @@ import { buildApprovedShift } from '../../dev/builders/pay';
 import { saveHire } from '../../dev/seed/hire-writer';
 import { completeDeletionContract, requestDeletionContract } from '../../domain/callables/accounts';
 import { DAY_MS } from '../../domain/durations';
+import { saveDraft } from '../../stores/message-store';
 import { createChef, createClientWithVenue, createRecruiter } from '../factories/accounts';
 import { createBooking, createShift } from '../factories/bookings';
 import { press, setUpTestApp } from '../support/test-app';
@@ -22,6 +23,20 @@ describe('deletion', () => {
 
     expect(await screen.findByText('Waiting for the next pay run')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Settle these to delete' })).toBeDisabled();
+  });
+
+  test('says that a request was withdrawn', async () => {
+    const chef = await createChef(server);
+
+    await renderApp({ user: await createRecruiter(server), path: `/staff/deletion/${chef.id}` });
+
+    await waitFor(() => expect(screen.getByText('This request was withdrawn')).toBeOnTheScreen());
+  });
+
+  test('says that a request was completed', async () => {
+    await renderApp({ user: await createRecruiter(server), path: '/staff/deletion/deleted-user' });
+
+    await waitFor(() => expect(screen.getByText('This account has been deleted')).toBeOnTheScreen());
   });
 
   test('returns to an empty queue once completed', async () => {
@@ -69,6 +84,16 @@ describe('after a deletion', () => {
 
       expect(await screen.findAllByText(expectedName)).not.toHaveLength(0);
     }
+  });
+
+  test('the closed thread’s row no longer shows a draft', async () => {
+    const { client } = await deletePartyToPaidShift('chef');
+    await renderApp({ user: client, path: '/client/messages' });
+    await screen.findByText('Former chef');
+
+    await act(async () => saveDraft('booking_chef', { text: 'Are you free?', shiftId: null }));
+
+    expect(screen.getByText('This account has been closed')).toBeOnTheScreen();
   });
 
   test('the client is not asked to rate the deleted chef', async () => {

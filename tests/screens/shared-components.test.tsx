@@ -3,6 +3,7 @@ import { act, fireEvent, render, renderHook, screen, waitFor, within } from '@te
 import { Modal } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { ConfirmDialog } from '../../components/shared/ConfirmDialog';
 import { DateTimePrompt } from '../../components/shared/DateTimePrompt';
 import { Sheet } from '../../components/shared/Sheet';
 import { ToastHost } from '../../components/shared/ToastHost';
@@ -77,6 +78,14 @@ test('Discard closes an edited sheet', () => {
   pressButton('Discard');
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a dialog disables its cancel button once the request is sent', () => {
+  render(<ConfirmDialog title="Delete this account?" confirmLabel="Delete for good" isLoading />, {
+    wrapper: Providers,
+  });
+
+  expect(screen.getByRole('button', { name: 'Not now' })).toBeDisabled();
 });
 
 test('an inline picker that opens before its minimum date returns that minimum', () => {
