@@ -7,11 +7,18 @@ interface ApprovalButtonsProps {
   /** Completes each button's accessibility label, where a list has several. */
   subject?: string;
   isApproving: boolean;
+  isDisabled?: boolean;
   onApprove: () => void;
   onDispute: () => void;
 }
 
-export function ApprovalButtons({ subject, isApproving, onApprove, onDispute }: ApprovalButtonsProps) {
+export function ApprovalButtons({
+  subject,
+  isApproving,
+  isDisabled = false,
+  onApprove,
+  onDispute,
+}: ApprovalButtonsProps) {
   const isOnline = useIsOnline();
   const sharedProps = { isCompact: subject !== undefined, className: 'flex-1' };
   return (
@@ -22,7 +29,7 @@ export function ApprovalButtons({ subject, isApproving, onApprove, onDispute }: 
           label="Dispute"
           accessibilityLabel={subject && `Dispute ${subject}`}
           variant="secondary"
-          isDisabled={isApproving}
+          isDisabled={isApproving || isDisabled}
           onPress={onDispute}
         />
       )}
@@ -32,6 +39,7 @@ export function ApprovalButtons({ subject, isApproving, onApprove, onDispute }: 
         offlineLabel="Reconnect to review"
         accessibilityLabel={subject && `Approve ${subject}`}
         isLoading={isApproving}
+        isDisabled={isDisabled}
         onPress={onApprove}
       />
     </View>

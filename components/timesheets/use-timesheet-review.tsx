@@ -34,10 +34,13 @@ export function useTimesheetReview(placement: 'list' | 'footer') {
     // A slow approval must not replace a sheet that was opened meanwhile for another row.
     const openRatingSheet = () => setOpenSheet((current) => current ?? { name: 'rating', shift });
     if (shift.status === 'clocked_out') {
+      const isApproving = approveTimesheet.isPending && approveTimesheet.variables.shiftId === shift.id;
       return (
         <ApprovalButtons
           subject={subject}
-          isApproving={approveTimesheet.isPending && approveTimesheet.variables.shiftId === shift.id}
+          isApproving={isApproving}
+          // The approved row can leave before the response arrives, which moves this one under a second tap.
+          isDisabled={approveTimesheet.isPending && !isApproving}
           onApprove={() => approveTimesheet.mutate({ shiftId: shift.id }, { onSuccess: openRatingSheet })}
           onDispute={() => setOpenSheet({ name: 'dispute', shift })}
         />

@@ -126,6 +126,20 @@ describe('a client', () => {
     expect(await screen.findByRole('heading', { name: 'Rate Amara O.' })).toBeOnTheScreen();
   });
 
+  test('cannot approve the next timesheet while an approval is pending', async () => {
+    const { client, shift } = await createTimesheet(server);
+    await server.saveDocument('shifts', { ...shift, id: 'next', date: '2027-01-05' });
+    const { auth } = await renderApp({ user: client, path: '/client/timesheets' });
+    const nextButton = { name: 'Approve Amara O., Tue 5 Jan' };
+    await screen.findByRole('button', nextButton);
+    // The request waits for its ID token, so it stays pending.
+    jest.spyOn(auth.currentUser, 'getIdToken').mockReturnValue(new Promise(() => {}));
+
+    await press('Approve Amara O., Mon 4 Jan');
+
+    await waitFor(() => expect(screen.getByRole('button', nextButton)).toBeDisabled());
+  });
+
   test('disputes a timesheet with a reason', async () => {
     const { client, shift } = await createTimesheet(server);
     await renderApp({ user: client, path: '/client/timesheets' });
