@@ -52,8 +52,7 @@ export function ApplyAction({ booking }: { booking: Booking }) {
   if (application && !(isJobOpen && canReactivateApplication(application))) {
     return <ApplicationStatus application={application} now={now} />;
   }
-  if (!isJobOpen)
-    return <StatusSummary badge={{ label: 'Closed' }} description="No longer hiring" />;
+  if (!isJobOpen) return <StatusSummary badge={{ label: 'Closed' }} description="No longer hiring" />;
   if (profile.verification !== 'verified') {
     return (
       <StatusSummary
