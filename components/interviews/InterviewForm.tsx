@@ -1,6 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import { useEffect } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 
 import { logInterviewSchema } from '../../domain/callables/interviews';
 import { getLondonDate, getLondonTime } from '../../domain/london-time';
@@ -41,6 +41,7 @@ export function InterviewForm({ application, interview }: InterviewFormProps) {
   const date = useController({ control, name: 'date' }).field;
   const time = useController({ control, name: 'time' }).field;
   const isShortlisted = useController({ control, name: 'isShortlisted' }).field;
+  const note = useWatch({ control, name: 'note' });
   const logInterview = useLogInterview();
   const isPending = isApplicationPending(application);
 
@@ -121,6 +122,11 @@ export function InterviewForm({ application, interview }: InterviewFormProps) {
               />
             </Card>
           </>
+        )}
+        {!isPending && formState.dirtyFields.note && (
+          <Card label="Your note, not saved">
+            <AppText selectable>{note}</AppText>
+          </Card>
         )}
         {!isPending && interview && (
           <Card label="Interview note">

@@ -176,4 +176,15 @@ describe('recruiter', () => {
     expect(await screen.findByText('Nobody to call')).toBeOnTheScreen();
     expect(await server.getDocument('applications', application.id)).toMatchObject({ status: 'shortlisted' });
   });
+
+  test('keeps an unsaved note on screen when the chef is hired meanwhile', async () => {
+    const application = await createApplicant('Ann Lee', { leadDayCount: 1 });
+    await renderApp({ user: await createRecruiter(server), path: `/staff/interview/${application.id}` });
+    await typeText('Interview note', 'Five years on grill.');
+
+    await server.saveDocument('applications', { ...application, status: 'hired' });
+
+    await screen.findByText('This chef has been hired');
+    expect(screen.getByText('Five years on grill.')).toBeOnTheScreen();
+  });
 });
