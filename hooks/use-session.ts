@@ -1,9 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { onAuthStateChanged, signOut } from 'firebase/auth';
+import { onAuthStateChanged, signOut, type Auth } from 'firebase/auth';
 import { onSnapshot, type DocumentSnapshot } from 'firebase/firestore';
 import { useEffect, useState } from 'react';
 
 import type { User } from '../domain/models/user';
+import { REFUSAL_MESSAGES } from '../domain/refusals';
 import { useGateways } from '../lib/gateways/context';
 import type { FirebaseConnection } from '../lib/gateways/types';
 import { subscribeWithBackoff } from '../lib/live-subscription';
@@ -11,6 +12,7 @@ import { getDocumentReference } from '../lib/queries/collections';
 import { clearUserCache, persistUserCache } from '../lib/query-cache';
 import { clearMessageStore } from '../stores/message-store';
 import { useSessionStore } from '../stores/session-store';
+import { showToast } from '../stores/toast-store';
 
 export function useOptionalUser(): User | null {
   return useSessionStore((state) => state.user);
@@ -23,6 +25,13 @@ export function useUser(): User {
   return user;
 }
 
+/** A user who leaves setup removes their own account, and needs no explanation. */
+function endRemovedSession(auth: Auth): void {
+  if (useSessionStore.getState().user?.hasCompletedSetup)
+    showToast(REFUSAL_MESSAGES.account_disabled, 'danger');
+  void signOut(auth);
+}
+
 /** Copies `users/{uid}` into the session store, and signs out if the account is removed. */
 function subscribeToAccount({ auth, db }: FirebaseConnection, uid: string): () => void {
   return subscribeWithBackoff<DocumentSnapshot<User>>(
@@ -31,7 +40,7 @@ function subscribeToAccount({ auth, db }: FirebaseConnection, uid: string): () =
     {
       next(snapshot) {
         if (snapshot.exists()) useSessionStore.setState({ user: snapshot.data() });
-        else void signOut(auth);
+        else endRemovedSession(auth);
       },
       // The stored session stays valid while the listener resubscribes.
       error: () => undefined,

@@ -98,3 +98,12 @@ test('an offline restart shows the stored list, marked offline', async () => {
   expect(await screen.findByText('The Copper Larder')).toBeOnTheScreen();
   expect(screen.getByText(/^Offline\./)).toBeOnTheScreen();
 });
+
+test('says why the session ended when the account is removed', async () => {
+  const chef = await createChef(server);
+  await renderApp({ user: chef });
+
+  await server.db.doc(`users/${chef.id}`).delete();
+
+  expect(await screen.findByText('This account has been closed.')).toBeOnTheScreen();
+});
