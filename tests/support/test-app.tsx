@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readdirSync } from 'node:fs';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanup, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -18,6 +19,11 @@ import { setUpTestServer } from './test-server';
 
 configure({ asyncUtilTimeout: 20_000 });
 setLogLevel('silent');
+
+// With an empty Jest cache, transforming the app takes minutes. Here that counts against no test's timeout.
+for (const fileName of readdirSync('app', { recursive: true })) {
+  if (fileName.endsWith('.tsx')) jest.requireActual(`../../app/${fileName}`);
+}
 
 /**
  * Returns `server`, a test server on the project that the Functions emulator serves (so triggers fire
