@@ -43,7 +43,6 @@ export function ContactFields({ form, onDone }: BusinessFieldsProps) {
         control={form.control}
         name="phone"
         label="Phone"
-        placeholder="07700 900123"
         hint="Only the recruitment team sees this."
         returnKeyType="done"
         onSubmitEditing={onDone}

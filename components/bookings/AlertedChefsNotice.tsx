@@ -21,7 +21,7 @@ export function AlertedChefsNotice({ booking }: { booking: Booking }) {
       tone={alertedChefCount === 0 ? 'neutral' : 'success'}
       icon={BellRing}
       title={`We’ve alerted ${formatChefCount(alertedChefCount)} chefs`}
-      description={canRaiseRate(booking) ? 'A higher rate can match more.' : undefined}
+      description={canRaiseRate(booking) ? 'A higher rate may match more.' : undefined}
     />
   );
 }

@@ -8,6 +8,7 @@ import type { Venue } from '../../domain/models/venue';
 import { useDeleteBookingDraft, usePostBooking, useSaveBookingDraft } from '../../hooks/use-bookings';
 import { useNow } from '../../hooks/use-now';
 import { useSchemaForm } from '../../hooks/use-schema-form';
+import { useUser } from '../../hooks/use-session';
 import { DeletionRequestNotice } from '../settings/DeletionRequestNotice';
 import { Button } from '../shared/Button';
 import { Card } from '../shared/Card';
@@ -36,6 +37,7 @@ interface BookingFormProps {
 export function BookingForm({ venues, initialValues, isSavedDraft = false }: BookingFormProps) {
   const { bookingId } = initialValues;
   const now = useNow();
+  const hasRequestedDeletion = useUser().deletionRequestedAt !== null;
   const form = useSchemaForm<BookingFormValues>(createBookingFormSchema(now), initialValues);
   const { control, handleSubmit, formState } = form;
   const [venueId, level, type] = useWatch({ control, name: ['venueId', 'level', 'schedule.type'] });
@@ -85,7 +87,7 @@ export function BookingForm({ venues, initialValues, isSavedDraft = false }: Boo
                 label="Post booking"
                 offlineLabel="Can’t post offline"
                 isLoading={post.isPending}
-                isDisabled={saveDraft.isPending}
+                isDisabled={saveDraft.isPending || hasRequestedDeletion}
                 onPress={handleSubmit((values) => post.mutate(values))}
               />
             </FormCostTotal>

@@ -68,13 +68,13 @@ function EditBookingForm({ booking }: { booking: Booking }) {
               <DetailRow
                 icon={Lock}
                 title={`${formatPence(ratePence)} an hour`}
-                description="The rate is fixed once a chef is hired. We’ll tell your chefs about any other change."
+                description="The rate is fixed once a chef is hired. We’ll tell your chefs if you change the details below."
               />
             </Card>
           )}
           <BookingDetailsCard />
           <AppText variant="caption" color="textMuted" className="px-4 text-center">
-            For other changes, post a new booking.
+            To change the dates, times or role, post a new booking.
           </AppText>
         </ScrollContent>
       </Screen>

@@ -61,6 +61,7 @@ export function RateCard({ renderNotice }: { renderNotice: (rate: string) => Rea
           placeholder="£0.00"
           returnKeyType="done"
           selectTextOnFocus
+          isInvalid={fieldState.invalid}
           value={rate}
           onChangeText={onChange}
           onBlur={formatOnBlur}

@@ -97,6 +97,7 @@ export function ScheduleCard({ now }: { now: number }) {
           isLabelHidden
           className="flex-1"
           mode="time"
+          isInvalid={issue?.field === 'shiftEnd'}
           value={schedule.shiftEnd}
           onChange={(shiftEnd) => updateSchedule({ shiftEnd })}
         />

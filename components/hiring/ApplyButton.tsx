@@ -43,7 +43,7 @@ export function ApplyButton({ booking, label }: { booking: Booking; label: strin
     <>
       <Button
         label={label}
-        icon={ArrowRight}
+        trailingIcon={ArrowRight}
         offlineLabel="Go online to apply"
         isLoading={apply.isPending}
         onPress={() => apply.mutate({ bookingId: booking.id }, { onError: reportApplyError })}

@@ -27,7 +27,6 @@ export function PersonalDetailsFields({ form }: { form: UseFormReturn<PersonalDe
         name="phone"
         label="Phone number"
         icon={Phone}
-        placeholder="07700 900123"
         hint="We call this number for interviews."
         returnKeyType="done"
       />

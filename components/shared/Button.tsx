@@ -24,6 +24,7 @@ interface ButtonProps {
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   icon?: LucideIcon;
+  trailingIcon?: LucideIcon;
   /** 44 high instead of 52, for actions inside a card. */
   isCompact?: boolean;
   isLoading?: boolean;
@@ -41,6 +42,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
+  trailingIcon,
   isCompact = false,
   isLoading = false,
   isDisabled = false,
@@ -80,6 +82,9 @@ export function Button({
       >
         {isBlockedOffline ? offlineLabel : label}
       </AppText>
+      {trailingIcon && !isLoading && !isBlockedOffline && (
+        <Icon icon={trailingIcon} size={18} color={color} />
+      )}
     </SpringPressable>
   );
 }

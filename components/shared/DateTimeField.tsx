@@ -19,6 +19,7 @@ export function DateTimeField({
   minimumDate,
   maximumDate,
   onChange,
+  isInvalid = false,
   ...fieldProps
 }: DateTimeFieldProps) {
   const [isOpen, setIsOpen] = useState(false);
@@ -28,7 +29,7 @@ export function DateTimeField({
       <SpringPressable
         aria-label={`${fieldProps.label}, ${text}`}
         pressedScale={0.98}
-        className={getInputBoxClass({ hasError: Boolean(fieldProps.error) })}
+        className={getInputBoxClass({ hasError: isInvalid || Boolean(fieldProps.error) })}
         onPress={() => {
           Keyboard.dismiss();
           setIsOpen(true);

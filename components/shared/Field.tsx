@@ -13,6 +13,8 @@ export interface FieldProps {
   isLabelHidden?: boolean;
   hint?: string;
   error?: string | null;
+  /** Marks the control as invalid where the parent shows the message. */
+  isInvalid?: boolean;
   /** Positions the field in its parent. */
   className?: string;
 }

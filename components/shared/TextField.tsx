@@ -27,6 +27,7 @@ export function TextField({
   isLabelHidden,
   hint,
   error,
+  isInvalid = false,
   className,
   icon,
   onFocus,
@@ -38,7 +39,7 @@ export function TextField({
   const { fontFamily, fontSize } = TEXT_STYLES.input;
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} className={className}>
-      <View className={getInputBoxClass({ hasError: Boolean(error), isFocused })}>
+      <View className={getInputBoxClass({ hasError: isInvalid || Boolean(error), isFocused })}>
         {icon && <Icon icon={icon} size={18} color="textSecondary" />}
         <TextInput
           aria-label={label}

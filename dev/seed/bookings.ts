@@ -25,7 +25,7 @@ function buildOpenBookings(now: number): Booking[] {
       urgent: true,
       duties: 'Fish section for a private party of 70. Prep is done.',
       notes: 'Use the staff door on Saffron Passage. Staff meal at 17:30.',
-      alertedChefCount: 23,
+      alertedChefCount: 20,
     }),
     buildBooking(marloweHouse, now, {
       id: 'booking-long-term',
