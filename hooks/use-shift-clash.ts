@@ -11,7 +11,7 @@ import { useLiveQuery } from './use-live-query';
 import { useNow } from './use-now';
 import { useUser } from './use-session';
 
-type HeldShift = Pick<Shift, 'bookingId' | 'venueName' | 'date' | 'startsAt' | 'endsAt'>;
+export type HeldShift = Pick<Shift, 'bookingId' | 'venueName' | 'date' | 'startsAt' | 'endsAt'>;
 
 /** Keeps the persisted cache small: a chef can hold hundreds of shifts. */
 function readHeldShift(document: QueryDocumentSnapshot<Shift>): HeldShift {

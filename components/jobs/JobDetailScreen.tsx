@@ -12,6 +12,7 @@ import { useChefProfile } from '../../hooks/use-chef-profile';
 import { useLiveDocument } from '../../hooks/use-live-document';
 import { useNow } from '../../hooks/use-now';
 import { ApplyAction } from '../hiring/ApplyAction';
+import { ShiftClashNotice } from '../hiring/ShiftClash';
 import { Button } from '../shared/Button';
 import { DocumentState } from '../shared/DocumentState';
 import { FooterTotal } from '../shared/FooterTotal';
@@ -74,7 +75,10 @@ function JobDetail({ booking, profile }: { booking: Booking; profile: ChefProfil
     >
       <ScrollContent>
         {isAcceptingApplications(booking, now) ? (
-          <VerificationNotice profile={profile} />
+          <>
+            <VerificationNotice profile={profile} />
+            <ShiftClashNotice booking={booking} />
+          </>
         ) : (
           <UnavailableNotice booking={booking} />
         )}

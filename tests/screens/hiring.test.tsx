@@ -1,12 +1,23 @@
 import { screen } from '@testing-library/react-native';
 
 import { createChef } from '../factories/accounts';
+import { createBooking } from '../factories/bookings';
 import { createApplicant, createHiredChef, createPostedBooking, updateDocument } from '../factories/hiring';
 import { press, setOnline, setUpTestApp, typeText } from '../support/test-app';
 
 const { server, renderApp } = setUpTestApp();
 
 describe('a chef', () => {
+  test('is warned on a job that overlaps a held shift', async () => {
+    const { venue, booking } = await createPostedBooking(server);
+    const { chef } = await createHiredChef(server, booking);
+    const overlappingBooking = await createBooking(server, venue);
+
+    await renderApp({ user: chef, path: `/chef/job/${overlappingBooking.id}` });
+
+    expect(await screen.findByText('Clashes with your shift')).toBeOnTheScreen();
+  });
+
   test('sees the application’s status in place of Apply after applying', async () => {
     const { booking } = await createPostedBooking(server);
     await renderApp({ user: await createChef(server), path: `/chef/job/${booking.id}` });
