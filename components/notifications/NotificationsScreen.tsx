@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { formatRelativeDate } from '../../domain/format-dates';
 import { getLondonDate } from '../../domain/london-time';
+import { useIsOnline } from '../../hooks/use-connectivity';
 import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
 import {
   useMarkAllNotificationsRead,
@@ -23,11 +24,12 @@ import { PushPermissionNotice } from './PushPermissionNotice';
 function MarkAllReadButton() {
   const markAllRead = useMarkAllNotificationsRead();
   const isNarrowScreen = useIsNarrowScreen();
+  const isOnline = useIsOnline();
   if (!useUnreadNotifications().data?.length) return null;
   return (
     <Button
       label={isNarrowScreen ? 'Mark read' : 'Mark all read'}
-      offlineLabel="Offline"
+      isDisabled={!isOnline}
       variant="text"
       isCompact
       className="-mx-4"

@@ -25,7 +25,9 @@ function NotificationsCard() {
     <Card>
       <SwitchRow
         label="Notifications"
-        hint={isOnline ? 'The bell still lists every update.' : 'Reconnect to change this.'}
+        hint={
+          isOnline ? 'Alerts on your phone. The bell always lists every update.' : 'Reconnect to change this.'
+        }
         value={isPending ? variables : notificationsEnabled}
         isDisabled={!isOnline}
         onChange={(isEnabled) => mutate(isEnabled)}

@@ -1,5 +1,5 @@
 import { recordBankTransferSchema } from '../../../domain/callables/pay';
-import { formatInvoiceNumber, type Invoice } from '../../../domain/models/invoice';
+import type { Invoice } from '../../../domain/models/invoice';
 import { formatPence } from '../../../domain/money';
 import { useRecordBankTransfer } from '../../../hooks/use-invoices';
 import { useSchemaForm } from '../../../hooks/use-schema-form';
@@ -41,7 +41,6 @@ export function BankTransferSheet({ invoice, onClose }: { invoice: Invoice; onCl
         name="paymentRef"
         label="Reference"
         hint="As it appears on the bank statement"
-        placeholder={formatInvoiceNumber(invoice)}
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="done"

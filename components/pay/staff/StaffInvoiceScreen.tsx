@@ -24,7 +24,7 @@ function ReversalSheet({ invoiceId, paidAt, onClose }: ReversalSheetProps) {
       title="Payment reversed?"
       description="Use this when the bank has taken the money back. The invoice becomes payable again, and the client sees your reason."
       reasonField={reversePaymentSchema.shape.reason}
-      placeholder="The bank recalled the payment."
+      placeholder="For example, the bank recalled the payment"
       submitLabel="Mark as failed"
       offlineLabel="Can’t save offline"
       isSubmitting={reversePayment.isPending}
