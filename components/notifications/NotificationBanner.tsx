@@ -10,6 +10,9 @@ import { SHADOWS } from '../../lib/theme';
 import { TopOverlay } from '../shared/TopOverlay';
 import { NotificationCard } from './NotificationCard';
 
+/** These screens show the notified change prominently, so a banner would repeat it. */
+const BANNER_SUPPRESSING_SCREENS = ['thread', 'invoice'];
+
 /** Shows a notification that arrives while the app is open, unless its content is already on screen. */
 export function NotificationBanner() {
   const { notification, dismiss } = useArrivingNotification();
@@ -18,7 +21,8 @@ export function NotificationBanner() {
   const isAlreadyVisible =
     notification !== null &&
     (pathname === '/notifications' ||
-      (notification.type === 'message' && pathname === getNotificationPath(notification.payload)));
+      (BANNER_SUPPRESSING_SCREENS.includes(notification.payload.screen) &&
+        pathname === getNotificationPath(notification.payload)));
   useEffect(() => {
     if (isAlreadyVisible) dismiss();
   }, [isAlreadyVisible, dismiss]);
