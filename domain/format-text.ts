@@ -13,7 +13,7 @@ export function formatCount(count: number, singular: string, plural = `${singula
 
 /** Returns `8.00 h`. */
 export function formatHours(hours: number): string {
-  return `${hours.toFixed(2)} h`;
+  return `${hours.toLocaleString('en-GB', { minimumFractionDigits: 2, maximumFractionDigits: 2 })} h`;
 }
 
 function splitName(name: string): { firstName: string; lastInitial: string } {

@@ -16,3 +16,11 @@ test('a cancelled shift ends with Cancelled, after the steps that happened', () 
     'Cancelled',
   ]);
 });
+
+test('a corrected shift describes its missing clock-out as not recorded', () => {
+  const correction = { clockInAt: shift.startsAt, clockOutAt: shift.endsAt, breakMins: 30 };
+
+  const steps = listTimelineSteps({ ...shift, status: 'approved', correction }, 0);
+
+  expect(steps).toContainEqual({ title: 'Clock-out', description: 'Not recorded', state: 'incomplete' });
+});

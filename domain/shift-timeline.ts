@@ -26,10 +26,14 @@ export function listTimelineSteps(shift: Shift, now: number): TimelineStep[] {
     return { title, description: formatInstant(instant, now) + location, state: 'complete' };
   }
   const { correction, status } = shift;
+  function buildClockStep(title: string, instant: number | null, distanceM: number | null): TimelineStep {
+    const step = buildInstantStep(title, instant, distanceM);
+    return instant === null && correction ? { ...step, description: 'Not recorded' } : step;
+  }
   const steps = [
     buildPeriodStep('Booked', shift.startsAt, shift.endsAt, shift.breakMins),
-    buildInstantStep('Clock-in', shift.clockInAt, shift.clockInDistanceM),
-    buildInstantStep('Clock-out', shift.clockOutAt, shift.clockOutDistanceM),
+    buildClockStep('Clock-in', shift.clockInAt, shift.clockInDistanceM),
+    buildClockStep('Clock-out', shift.clockOutAt, shift.clockOutDistanceM),
   ];
   if (status === 'cancelled') {
     return [

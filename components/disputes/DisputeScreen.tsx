@@ -50,7 +50,7 @@ export function DisputeScreen() {
     if (!canReopen) return null;
     return (
       <Button
-        label="Return to disputed"
+        label="Reopen this shift"
         variant="secondary"
         offlineLabel="Reconnect to reopen"
         onPress={() => setAction(REOPEN_ACTION)}

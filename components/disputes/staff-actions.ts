@@ -27,5 +27,5 @@ export const DISPUTE_ACTION: ShiftReasonAction = {
 export const REOPEN_ACTION: ShiftReasonAction = {
   ...DISPUTE_ACTION,
   contract: reopenShiftContract,
-  title: 'Return to disputed',
+  title: 'Reopen this shift',
 };

@@ -1,11 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { View } from 'react-native';
 
+import { formatDate } from '../../domain/format-dates';
 import { formatClockTap } from '../../domain/format-shift';
 import { useAnnouncement } from '../../hooks/use-announcement';
 import { useClockQueueContents, useDismissClockRefusal } from '../../hooks/use-clock-queue';
-import { useReportProblem } from '../../hooks/use-chef-shifts';
+import { useChefShift, useReportProblem } from '../../hooks/use-chef-shifts';
 import { retryClockStorage, useClockQueueStore } from '../../stores/clock-queue-store';
+import type { ClockQueueContents } from '../../lib/clock-queue-format';
 import { Button } from '../shared/Button';
 import { Notice } from '../shared/Notice';
 
@@ -29,40 +31,47 @@ function StorageErrorNotice() {
   );
 }
 
+function RefusedTapNotice({ event }: { event: ClockQueueContents['refused'][number] }) {
+  const shift = useChefShift(event.shiftId).data;
+  const dismissRefusal = useDismissClockRefusal();
+  const reportProblem = useReportProblem();
+  const shiftText = shift ? `${shift.venueName}, ${formatDate(shift.date)}. ` : '';
+  return (
+    <Notice
+      tone="danger"
+      icon={CircleAlert}
+      title={`${formatClockTap(event)} wasn’t accepted`}
+      description={shiftText + event.message}
+    >
+      <View className="flex-row gap-2">
+        <Button
+          label="Report a problem"
+          variant="secondary"
+          isCompact
+          className="flex-1"
+          onPress={() => reportProblem(event.shiftId)}
+        />
+        <Button
+          label="Dismiss"
+          variant="secondary"
+          isCompact
+          onPress={() => dismissRefusal.mutate(event.id)}
+        />
+      </View>
+    </Notice>
+  );
+}
+
 /** Shows storage failures and the taps that the server refused. */
 export function ClockQueueNotices() {
   const hasStorageError = useClockQueueStore((state) => state.hasStorageError);
   const { refused } = useClockQueueContents();
-  const dismissRefusal = useDismissClockRefusal();
-  const reportProblem = useReportProblem();
   useAnnouncement(refused.at(-1)?.message);
   return (
     <>
       {hasStorageError && <StorageErrorNotice />}
       {refused.map((event) => (
-        <Notice
-          key={event.id}
-          tone="danger"
-          icon={CircleAlert}
-          title={`${formatClockTap(event)} wasn’t accepted`}
-          description={event.message}
-        >
-          <View className="flex-row gap-2">
-            <Button
-              label="Report a problem"
-              variant="secondary"
-              isCompact
-              className="flex-1"
-              onPress={() => reportProblem(event.shiftId)}
-            />
-            <Button
-              label="Dismiss"
-              variant="secondary"
-              isCompact
-              onPress={() => dismissRefusal.mutate(event.id)}
-            />
-          </View>
-        </Notice>
+        <RefusedTapNotice key={event.id} event={event} />
       ))}
     </>
   );

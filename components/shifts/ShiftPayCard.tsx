@@ -3,6 +3,7 @@ import type { Shift } from '../../domain/models/shift';
 import { formatPence } from '../../domain/money';
 import { calculateInvoiceAmounts, calculateStatementAmounts } from '../../domain/pay-documents';
 import { InvoiceBreakdown, StatementBreakdown } from '../pay/Breakdown';
+import { AppText } from '../shared/AppText';
 import { Card } from '../shared/Card';
 import { Divider } from '../shared/Divider';
 import { ReceiptRow } from '../shared/ReceiptRow';
@@ -16,6 +17,9 @@ export function ShiftPayCard({ shift, audience }: { shift: Shift; audience: 'che
   return (
     <Card label={pay.isEstimate ? `Estimated ${subject}` : `Hours and ${subject}`}>
       <ReceiptRow label={`Hours at ${formatPence(shift.ratePence)}`} value={formatHours(pay.hours)} />
+      <AppText variant="caption" color="textMuted" className="-mt-2">
+        After the break, to the nearest 15 minutes
+      </AppText>
       <Divider />
       {audience === 'chef' ? (
         <StatementBreakdown amounts={calculateStatementAmounts([pay])} />

@@ -63,16 +63,6 @@ function TodayContent({ shifts }: { shifts: LocalShift[] }) {
         <ClockCard key={shift.id} shift={shift} />
       ))}
       {latestClockShift && <ShiftContactButtons shift={latestClockShift} />}
-      <ShiftSection
-        title="Later today"
-        shifts={unfinishedShifts.filter((shift) => !clockShifts.includes(shift))}
-        now={now}
-      />
-      <ShiftSection
-        title="Earlier today"
-        shifts={todayShifts.filter((shift) => !unfinishedShifts.includes(shift)).reverse()}
-        now={now}
-      />
       <MenuGroup>
         {latestClockShift && (
           <MenuRow
@@ -84,6 +74,16 @@ function TodayContent({ shifts }: { shifts: LocalShift[] }) {
         )}
         <ApplicationsRow />
       </MenuGroup>
+      <ShiftSection
+        title="Later today"
+        shifts={unfinishedShifts.filter((shift) => !clockShifts.includes(shift))}
+        now={now}
+      />
+      <ShiftSection
+        title="Earlier today"
+        shifts={todayShifts.filter((shift) => !unfinishedShifts.includes(shift)).reverse()}
+        now={now}
+      />
     </>
   );
 }

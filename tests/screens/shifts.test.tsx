@@ -179,7 +179,7 @@ describe('staff', () => {
     await press('Closed', 'tab');
     await press('Cancelled', 'radio');
     await press(/No-show/);
-    await press('Return to disputed');
+    await press('Reopen this shift');
     await typeText('Reason', 'The chef did work');
     await press('Open dispute');
 

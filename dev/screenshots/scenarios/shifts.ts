@@ -30,7 +30,7 @@ async function storeRefusedTap(page: Page, occurredAt: number): Promise<void> {
   await page.reload();
 }
 
-/** Disputes the seeded clocked-in shift for a missing clock-out, and restores it when the page closes. */
+/** Disputes the seeded clocked-in shift for a missing clock-out. */
 async function disputeMissingClockOut(
   page: Page,
   { db, now, addRestoreStep }: ScenarioServer,
