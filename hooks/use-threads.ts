@@ -6,12 +6,12 @@ import { AppState } from 'react-native';
 import { MAX_BADGE_COUNT } from '../domain/limits';
 import { useGateways } from '../lib/gateways/context';
 import { markNotificationsRead } from '../lib/mark-notifications-read';
+import { buildUnreadPayloadQuery } from '../lib/queries/notifications';
 import {
   buildBookingThreadsQuery,
   buildSupportInboxQuery,
   buildUnansweredThreadsQuery,
   buildUnreadReceiptsQuery,
-  buildUnreadThreadNotificationsQuery,
 } from '../lib/queries/threads';
 import { saveReadReceipt } from '../lib/read-receipt';
 import { useLiveQuery, usePagedQuery } from './use-live-query';
@@ -76,7 +76,8 @@ export function useMarkThreadRead(threadId: string, readUntil: number | null): v
       if (readUntil === null) return null;
       await saveReadReceipt(db, { userId, threadId, readUntil });
       await markNotificationsRead(
-        (limitCount) => buildUnreadThreadNotificationsQuery(db, { userId, threadId }, limitCount),
+        (limitCount) =>
+          buildUnreadPayloadQuery(db, { userId, payload: { screen: 'thread', threadId } }, limitCount),
         getCurrentTime(),
       );
       return readUntil;

@@ -50,17 +50,3 @@ export function buildUnreadReceiptsQuery(db: Firestore, userId: string, limitCou
     limit(limitCount),
   );
 }
-
-export function buildUnreadThreadNotificationsQuery(
-  db: Firestore,
-  { userId, threadId }: { userId: string; threadId: string },
-  limitCount: number,
-) {
-  return query(
-    getCollection(db, 'notifications'),
-    where('userId', '==', userId),
-    where('readAt', '==', null),
-    where('payload.threadId', '==', threadId),
-    limit(limitCount),
-  );
-}

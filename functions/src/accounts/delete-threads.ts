@@ -1,20 +1,17 @@
-import type { DocumentReference, Firestore, Query } from 'firebase-admin/firestore';
+import type { DocumentReference, Query } from 'firebase-admin/firestore';
 
 import type { Application } from '../../../domain/models/application';
 import { getBookingThreadId, getSupportThreadId, type Thread } from '../../../domain/models/thread';
 import type { ServerContext } from '../core/context';
 import { getCollection, iteratePages } from '../core/firestore';
 import { listRecruiterIds } from '../notifications/add-notification';
+import { getReadReceiptReference } from '../messages/read-receipts';
 import { deleteInPages } from './batch-writes';
 
 interface DeletedParticipant {
   userId: string;
   /** The name that the other participant sees from now on. */
   replacementName: string;
-}
-
-function getReadReceiptReference(db: Firestore, userId: string, threadId: string) {
-  return getCollection(getCollection(db, 'users').doc(userId), 'threadReadReceipts').doc(threadId);
 }
 
 /** Closing comes first, because the rules and the delivery trigger then refuse further messages. */

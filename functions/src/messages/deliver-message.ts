@@ -10,6 +10,7 @@ import {
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 import { buildNotification, listRecruiterIds } from '../notifications/add-notification';
+import { getReadReceiptReference } from './read-receipts';
 
 async function listRecipientIds(thread: Thread, senderId: string, context: ServerContext): Promise<string[]> {
   const isForStaff = thread.kind === 'support' && thread.participantIds.includes(senderId);
@@ -23,9 +24,7 @@ async function readDeliveryState(
   { threadId, messageId, userId }: { threadId: string; messageId: string; userId: string },
 ) {
   const notificationReference = getCollection(db, 'notifications').doc(`message_${messageId}_${userId}`);
-  const receiptReference = getCollection(getCollection(db, 'users').doc(userId), 'threadReadReceipts').doc(
-    threadId,
-  );
+  const receiptReference = getReadReceiptReference(db, userId, threadId);
   const [notification, receipt] = await Promise.all([
     transaction.get(notificationReference),
     transaction.get(receiptReference),
