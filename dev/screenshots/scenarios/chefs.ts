@@ -63,7 +63,7 @@ function buildSetupScenario(
   };
 }
 
-/** Other scenarios show the pending chefs, so they return to the queue when the page closes. */
+/** Other scenarios show the pending chefs, so they return to the queue after the capture. */
 async function emptyQueue(page: Page, { db, addRestoreStep }: ScenarioServer) {
   const pendingChefs = await getCollection(db, 'chefProfiles').where('verification', '==', 'pending').get();
   const setVerification = (verification: Verification) =>

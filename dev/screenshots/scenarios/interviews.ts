@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import { PENDING_APPLICATION_STATUSES } from '../../../domain/models/application';
-import { getCollection, listData } from '../../../functions/src/core/firestore';
+import { getCollection, listData, requireData } from '../../../functions/src/core/firestore';
 import { saveDocuments } from '../../seed/writers';
 import { buildStateScenarios, type Scenario, type ScenarioServer } from '../scenario';
 
@@ -12,7 +12,7 @@ const log: Scenario = {
   path: '/staff/interview/hiring-urgent_maximilian',
 };
 
-/** Deletes the pending applications, and restores them when the page closes. */
+/** Deletes the pending applications, and restores them after the capture. */
 async function clearQueue(page: Page, server: ScenarioServer): Promise<void> {
   const snapshot = await getCollection(server.db, 'applications')
     .where('status', 'in', PENDING_APPLICATION_STATUSES)
@@ -41,6 +41,19 @@ export const scenarios: Scenario[] = [
     },
   },
   log,
+  {
+    ...log,
+    name: 'interviews-log-unsaved-note',
+    isExclusive: true,
+    async prepare(page, { db, addRestoreStep }) {
+      await page.getByLabel('Interview note', { exact: true }).fill('Five years on grill.');
+      const reference = getCollection(db, 'applications').doc('hiring-urgent_maximilian');
+      const application = requireData(await reference.get());
+      addRestoreStep(() => reference.set(application));
+      await reference.update({ status: 'hired' });
+      await page.getByText('This chef has been hired').waitFor();
+    },
+  },
   ...buildStateScenarios(log),
   {
     ...log,

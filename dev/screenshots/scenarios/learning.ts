@@ -4,7 +4,7 @@ import { getCollection, listData } from '../../../functions/src/core/firestore';
 import { saveDocuments } from '../../seed/writers';
 import { buildStateScenarios, type Scenario, type ScenarioServer } from '../scenario';
 
-/** Other scenarios show the modules, so they are restored when the page closes. */
+/** Other scenarios show the modules, so they are restored after the capture. */
 async function deleteModules(page: Page, server: ScenarioServer) {
   const snapshot = await getCollection(server.db, 'modules').get();
   server.addRestoreStep(() => saveDocuments(server, 'modules', listData(snapshot)));

@@ -20,7 +20,7 @@ async function sendWithoutSignal(page: Page): Promise<void> {
   await page.getByText('Sending…').waitFor();
 }
 
-/** Removes every thread from the support inbox, and restores the threads when the page closes. */
+/** Removes every thread from the support inbox, and restores the threads after the capture. */
 async function clearInbox(page: Page, { db, addRestoreStep }: ScenarioServer): Promise<void> {
   const { docs } = await getCollection(db, 'threads').where('supportStatus', '!=', null).get();
   addRestoreStep(() => Promise.all(docs.map((thread) => thread.ref.set(thread.data()))));

@@ -28,7 +28,7 @@ async function payWithCard(page: Page, lastDigits: string, expectedText: RegExp)
   await page.getByRole('heading', { name: expectedText }).waitFor();
 }
 
-/** Pays the seeded invoice, and restores it when the page closes. */
+/** Pays the seeded invoice, and restores it after the capture. */
 async function payInvoice(page: Page, { db, addRestoreStep }: ScenarioServer): Promise<void> {
   const reference = getCollection(db, 'invoices').doc('week-2_1');
   const unpaidInvoice = requireData(await reference.get());

@@ -38,6 +38,8 @@ export const scenarios: Scenario[] = [
   ...buildStateScenarios(deletions),
   readyDeletion,
   { ...readyDeletion, name: 'deletions-confirm', prepare: createPressSteps('Delete account') },
+  { ...readyDeletion, name: 'deletions-withdrawn', path: '/staff/deletion/amara' },
+  { ...readyDeletion, name: 'deletions-completed', path: '/staff/deletion/deleted-user' },
   { ...readyDeletion, name: 'deletions-blocked', path: '/staff/deletion/dmitri' },
   { ...readyDeletion, name: 'deletions-unfinished', path: '/staff/deletion/kwame' },
   {

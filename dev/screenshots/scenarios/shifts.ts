@@ -3,7 +3,13 @@ import type { Page } from 'playwright-core';
 import { CLOCK_OUT_GRACE_MS, NO_CLOCK_OUT_DISPUTE } from '../../../domain/clocking';
 import { getCollection, requireData } from '../../../functions/src/core/firestore';
 import { getClockQueueKey, type ClockQueueContents } from '../../../lib/clock-queue-format';
-import { buildStateScenarios, createPressSteps, type Scenario, type ScenarioServer } from '../scenario';
+import {
+  buildStateScenarios,
+  createPressSteps,
+  pressControl,
+  type Scenario,
+  type ScenarioServer,
+} from '../scenario';
 
 async function failStorageWrites(page: Page): Promise<void> {
   await page.evaluate(`{
@@ -99,7 +105,7 @@ export const scenarios: Scenario[] = [
   {
     ...today,
     name: 'shifts-storage-failure',
-    prepare: (page) => failStorageWrites(page).then(() => createPressSteps('Clock in')(page)),
+    prepare: (page) => failStorageWrites(page).then(() => pressControl(page, 'Clock in')),
   },
   { ...today, name: 'shifts-refused-tap', prepare: (page, { now }) => storeRefusedTap(page, now) },
   { ...today, name: 'shifts-upcoming', path: '/chef/shifts?period=upcoming' },
