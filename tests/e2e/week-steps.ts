@@ -113,7 +113,7 @@ export const WEEK_STEPS = {
 
   async 'the recruiter runs, exports and confirms the week’s pay'({ chef, recruiter }) {
     await recruiter.openTab('Pay');
-    await recruiter.press('Preview pay run', 'Next week', 'Run pay', /^(Start pay run|Run this week)/);
+    await recruiter.press('Preview pay run', 'Next week', 'Run pay', 'Start pay run');
     await recruiter.press('Export payroll file', 'Confirm payment', 'Yes, mark as paid');
     await recruiter.waitForText('The chefs have been paid');
     await recruiter.press('Back');

@@ -86,18 +86,25 @@ describe('client', () => {
     expect(await screen.findByText('No bookings – post your first one')).toBeOnTheScreen();
   });
 
-  test('leaves an edited form only after choosing to discard it', async () => {
-    await renderApp({ user: client });
-    await press('New booking');
-    await typeText('Duties', 'Grill');
-    await press('Back');
-    await press('Keep editing');
-    expect(await screen.findByLabelText('Duties')).toHaveDisplayValue('Grill');
+  describe('going back from an edited form', () => {
+    beforeEach(async () => {
+      await renderApp({ user: client });
+      await press('New booking');
+      await typeText('Duties', 'Grill');
+      await press('Back');
+      await press('Keep editing');
+    });
 
-    await press('Back');
-    await press('Discard');
+    test('keeps the text after Keep editing', async () => {
+      expect(await screen.findByLabelText('Duties')).toHaveDisplayValue('Grill');
+    });
 
-    expect(await screen.findByRole('button', { name: 'New booking' })).toBeOnTheScreen();
+    test('asks again, and leaves after Discard', async () => {
+      await press('Back');
+      await press('Discard');
+
+      expect(await screen.findByRole('button', { name: 'New booking' })).toBeOnTheScreen();
+    });
   });
 
   test('is asked for a venue when booking again at a removed one', async () => {

@@ -19,7 +19,7 @@ const getProfile = ({ id }) => server.getDocument('chefProfiles', id);
 
 const sendAsStaff = async (contract, shift, reason = 'Wrong hours') =>
   server.call(contract, await createRecruiter(server), { shiftId: shift.id, reason });
-const correct = (caller, shift, overrides) =>
+const correctShift = (caller, shift, overrides) =>
   server.call(correctShiftContract, caller, {
     shiftId: shift.id,
     ...CORRECTION,
@@ -31,7 +31,7 @@ describe('resolving', () => {
   test('pays the corrected times and keeps the clocked ones', async () => {
     const { shift } = await createTimesheet(server, DISPUTED);
 
-    await correct(await createRecruiter(server), shift);
+    await correctShift(await createRecruiter(server), shift);
 
     expect(await getShift(shift)).toMatchObject({
       status: 'approved',
@@ -48,7 +48,7 @@ describe('resolving', () => {
       shift: DISPUTED,
     });
 
-    await correct(await createRecruiter(server), shift);
+    await correctShift(await createRecruiter(server), shift);
 
     expect(await server.getDocument('bookings', booking.id)).toMatchObject({
       status: 'in_progress',
@@ -60,8 +60,8 @@ describe('resolving', () => {
     const recruiter = await createRecruiter(server);
     const { chef, shift } = await createTimesheet(server, DISPUTED);
 
-    await correct(recruiter, shift);
-    await correct(recruiter, shift);
+    await correctShift(recruiter, shift);
+    await correctShift(recruiter, shift);
 
     expect(await getProfile(chef)).toMatchObject({ shiftsCompleted: 1 });
   });
@@ -69,9 +69,9 @@ describe('resolving', () => {
   test('refuses other times once the dispute is resolved', async () => {
     const recruiter = await createRecruiter(server);
     const { shift } = await createTimesheet(server, DISPUTED);
-    await correct(recruiter, shift);
+    await correctShift(recruiter, shift);
 
-    await expect(correct(recruiter, shift, { breakMins: 0 })).rejects.toMatchObject({
+    await expect(correctShift(recruiter, shift, { breakMins: 0 })).rejects.toMatchObject({
       reason: 'shift_not_disputed',
     });
   });
@@ -83,7 +83,7 @@ describe('resolving', () => {
     const { shift } = await createTimesheet(server, DISPUTED);
     const times = { clockInAt: Date.parse(start), clockOutAt: Date.parse(end) };
 
-    await expect(correct(await createRecruiter(server), shift, times)).rejects.toMatchObject({ reason });
+    await expect(correctShift(await createRecruiter(server), shift, times)).rejects.toMatchObject({ reason });
   });
 
   test('by cancelling leaves nothing to pay', async () => {

@@ -15,7 +15,7 @@ const getProfile = ({ id }) => server.getDocument('chefProfiles', id);
 const approve = (caller, shift) => server.call(approveTimesheetContract, caller, { shiftId: shift.id });
 const sendReason = (contract, caller, shift, reason = 'Wrong hours') =>
   server.call(contract, caller, { shiftId: shift.id, reason });
-const rate = (caller, shift, overrides) =>
+const rateShift = (caller, shift, overrides) =>
   server.call(rateShiftContract, caller, {
     shiftId: shift.id,
     performance: 5,
@@ -97,7 +97,7 @@ describe('rating', () => {
     const { client, chef, shift } = await createTimesheet(server, { status: 'paid' });
     await server.saveDocument('chefProfiles', { ...chef, ratingAvg: 3, ratingCount: 2, ratingScoreTotal: 6 });
 
-    await rate(client, shift);
+    await rateShift(client, shift);
 
     expect(await getProfile(chef)).toMatchObject({ ratingAvg: 3.5, ratingCount: 3, ratingScoreTotal: 10.5 });
   });
@@ -105,19 +105,21 @@ describe('rating', () => {
   test('refuses a shift that is not approved', async () => {
     const { client, shift } = await createTimesheet(server);
 
-    await expect(rate(client, shift)).rejects.toMatchObject({ reason: 'shift_not_approved' });
+    await expect(rateShift(client, shift)).rejects.toMatchObject({ reason: 'shift_not_approved' });
   });
 
   test.each([0, 6, 4.5])('refuses a score of %d', async (performance) => {
     const { client, shift } = await createTimesheet(server, { status: 'approved' });
 
-    await expect(rate(client, shift, { performance })).rejects.toMatchObject({ reason: 'invalid_request' });
+    await expect(rateShift(client, shift, { performance })).rejects.toMatchObject({
+      reason: 'invalid_request',
+    });
   });
 
   test('writes nothing for a deleted chef', async () => {
     const { client, shift } = await createTimesheet(server, { status: 'paid', chefId: 'deleted' });
 
-    await expect(rate(client, shift)).rejects.toMatchObject({ reason: 'not_found' });
+    await expect(rateShift(client, shift)).rejects.toMatchObject({ reason: 'not_found' });
     expect(await server.listDocuments('ratings')).toEqual([]);
   });
 });
@@ -125,7 +127,7 @@ describe('rating', () => {
 test.each([
   ['approve', approve],
   ['dispute', (caller, shift) => sendReason(disputeTimesheetContract, caller, shift)],
-  ['rate', rate],
+  ['rate', rateShift],
 ])('another client cannot %s the shift', async (_, sendRequest) => {
   const { shift } = await createTimesheet(server);
 
