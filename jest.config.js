@@ -56,7 +56,7 @@ module.exports = {
     {
       ...createScreensProject('android'),
       displayName: 'android',
-      testMatch: ['<rootDir>/tests/screens/routes.test.tsx'],
+      testMatch: ['<rootDir>/tests/screens/navigation/routes.test.tsx'],
     },
   ],
 };

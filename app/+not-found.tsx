@@ -1,7 +1,7 @@
-import { NotFoundState } from '../components/shared/DocumentState';
-import { Screen } from '../components/shared/Screen';
-import { ScreenHeader } from '../components/shared/ScreenHeader';
-import { ScrollContent } from '../components/shared/ScrollContent';
+import { Screen } from '../components/shared/layout/Screen';
+import { ScreenHeader } from '../components/shared/layout/ScreenHeader';
+import { ScrollContent } from '../components/shared/layout/ScrollContent';
+import { NotFoundState } from '../components/shared/states/DocumentState';
 
 export default function NotFoundRoute() {
   return (

@@ -1,6 +1,6 @@
 import { Redirect } from 'expo-router';
 
-import { useOptionalUser } from '../hooks/use-session';
+import { useOptionalUser } from '../hooks/auth/use-session';
 import { getStartPath } from '../lib/routes';
 
 export default function IndexRoute() {

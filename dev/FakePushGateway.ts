@@ -1,4 +1,4 @@
-import type { NotificationPayload } from '../domain/models/notification';
+import type { NotificationPayload } from '../domain/notifications/notification';
 import type { PushGateway, PushResult } from '../functions/src/gateways/types';
 
 export interface RecordedPush {

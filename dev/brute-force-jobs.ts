@@ -1,9 +1,9 @@
 /** The feed's rules restated over every booking, as the reference for the property test and the benchmark. */
-import type { FeedCriteria } from '../domain/jobs/feed';
-import { evaluateMatch } from '../domain/matching';
-import type { Booking } from '../domain/models/booking';
-import { buildShiftSchedule } from '../domain/schedule';
-import { getWorkType } from '../domain/work-types';
+import type { Booking } from '../domain/bookings/booking';
+import { buildShiftSchedule } from '../domain/bookings/schedule';
+import { getWorkType } from '../domain/core/work-types';
+import type { FeedCriteria } from '../domain/matching/feed/feed';
+import { evaluateMatch } from '../domain/matching/matching';
 
 /** Lower values come first in the feed. */
 export function getSortValue(booking: Booking, { chef, filters }: FeedCriteria): number {

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
-import { MINUTE_MS } from '../domain/durations';
+import { MINUTE_MS } from '../domain/core/durations';
 import { scheduledJobs } from '../functions/src/features';
 import { POSTCODE_DIRECTORY } from '../scripts/postcodes/import-postcode-files';
 import { getPortOffset, getPorts, LOOPBACK_HOST } from './environment';

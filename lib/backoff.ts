@@ -1,4 +1,4 @@
-import { SECOND_MS } from '../domain/durations';
+import { SECOND_MS } from '../domain/core/durations';
 
 const MAX_DELAY_MS = 30 * SECOND_MS;
 

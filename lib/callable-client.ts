@@ -2,9 +2,9 @@ import { onlineManager } from '@tanstack/react-query';
 import { FunctionsError, httpsCallable, type Functions } from 'firebase/functions';
 import type * as z from 'zod';
 
-import type { CallableContract } from '../domain/callables/contract';
-import { SECOND_MS } from '../domain/durations';
-import { REFUSAL_MESSAGES, type RefusalReason } from '../domain/refusals';
+import type { CallableContract } from '../domain/core/contract';
+import { SECOND_MS } from '../domain/core/durations';
+import { REFUSAL_MESSAGES, type RefusalReason } from '../domain/core/refusals';
 import { TimeoutError } from './timeout';
 
 const DEFAULT_TIMEOUT_SECONDS = 15;

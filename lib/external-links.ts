@@ -1,7 +1,7 @@
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
-import type { Position } from '../domain/geo';
+import type { Position } from '../domain/core/geo';
 
 export function openDirections({ lat, lng }: Position): Promise<unknown> {
   return openURL(

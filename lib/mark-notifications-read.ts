@@ -1,6 +1,6 @@
 import { getDocsFromServer, writeBatch, type Query } from 'firebase/firestore';
 
-import type { Notification } from '../domain/models/notification';
+import type { Notification } from '../domain/notifications/notification';
 
 const BATCH_SIZE = 200;
 

@@ -3,7 +3,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient } from '@tanstack/react-query';
 import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
 
-import { DAY_MS } from '../domain/durations';
+import { DAY_MS } from '../domain/core/durations';
 
 /** Long enough that a chef who has been offline for days still has today's shift. */
 const CACHE_LIFETIME_MS = 14 * DAY_MS;

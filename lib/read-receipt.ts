@@ -1,6 +1,6 @@
 import { doc, runTransaction, type Firestore } from 'firebase/firestore';
 
-import { buildEmptyReadReceipt } from '../domain/models/thread';
+import { buildEmptyReadReceipt } from '../domain/messages/thread';
 import { getCollection } from './queries/collections';
 
 /**

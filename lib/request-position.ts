@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from '../domain/durations';
+import { MINUTE_MS, SECOND_MS } from '../domain/core/durations';
 import type { LocationGateway, LocationResult } from './gateways/types';
 import { waitWithTimeout } from './timeout';
 

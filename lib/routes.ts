@@ -1,5 +1,5 @@
-import type { NotificationPayload } from '../domain/models/notification';
-import type { Role, User } from '../domain/models/user';
+import type { Role, User } from '../domain/accounts/user';
+import type { NotificationPayload } from '../domain/notifications/notification';
 
 const HOME_PATHS: Record<Role, string> = {
   chef: '/chef/jobs',

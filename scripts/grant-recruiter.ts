@@ -5,7 +5,7 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { emailField } from '../domain/fields';
+import { emailField } from '../domain/core/fields';
 import { createRecruiterAccount } from '../functions/src/accounts/grant-recruiter';
 
 const USAGE = 'Usage: npm run recruiter:grant -- --project PROJECT_ID --email EMAIL';

@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 
-import { formatClockTap } from '../domain/format-shift';
-import type { ClockQueue, ShiftTap } from '../lib/clock-queue';
-import { EMPTY_CLOCK_QUEUE, type ClockQueueContents } from '../lib/clock-queue-format';
+import { formatClockTap } from '../domain/shifts/format-shift';
+import type { ClockQueue, ShiftTap } from '../lib/clock-queue/clock-queue';
+import { EMPTY_CLOCK_QUEUE, type ClockQueueContents } from '../lib/clock-queue/clock-queue-format';
 import { showToast } from './toast-store';
 
 interface ClockQueueState {

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import type { User } from '../domain/models/user';
+import type { User } from '../domain/accounts/user';
 
 interface SessionState {
   /** A persisted copy of `users/{uid}`: offline, an expired ID token cannot supply the role. */

@@ -1,1 +1,1 @@
-export { DeleteAccountScreen as default } from '../../components/settings/DeleteAccountScreen';
+export { DeleteAccountScreen as default } from '../../components/accounts/deletion/DeleteAccountScreen';

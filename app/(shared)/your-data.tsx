@@ -1,1 +1,1 @@
-export { YourDataScreen as default } from '../../components/settings/YourDataScreen';
+export { YourDataScreen as default } from '../../components/accounts/settings/YourDataScreen';

@@ -1,1 +1,1 @@
-export { PublicProfilePreviewScreen as default } from '../../components/profile/PublicProfilePreviewScreen';
+export { PublicProfilePreviewScreen as default } from '../../components/chefs/PublicProfilePreviewScreen';

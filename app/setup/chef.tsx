@@ -1,1 +1,1 @@
-export { ChefSetupScreen as default } from '../../components/profile/ChefSetupScreen';
+export { ChefSetupScreen as default } from '../../components/chefs/editing/ChefSetupScreen';

@@ -1,1 +1,1 @@
-export { DeletionsScreen as default } from '../../components/deletions/DeletionsScreen';
+export { DeletionsScreen as default } from '../../components/accounts/deletion/DeletionsScreen';

@@ -1,1 +1,1 @@
-export { DisputesScreen as default } from '../../components/disputes/DisputesScreen';
+export { DisputesScreen as default } from '../../components/shifts/disputes/DisputesScreen';

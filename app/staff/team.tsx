@@ -1,1 +1,1 @@
-export { TeamScreen as default } from '../../components/team/TeamScreen';
+export { TeamScreen as default } from '../../components/accounts/team/TeamScreen';

@@ -2,23 +2,23 @@ import { router } from 'expo-router';
 import Building from 'lucide-react-native/icons/building';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 
-import { formatCount } from '../../domain/format-text';
-import { getSupportThreadId } from '../../domain/models/thread';
-import { useClient } from '../../hooks/use-client';
-import { useIsOnline } from '../../hooks/use-connectivity';
-import { useUser } from '../../hooks/use-session';
-import { useVenues } from '../../hooks/use-venues';
-import { DeletionRequestNotice } from '../settings/DeletionRequestNotice';
-import { SettingsRow } from '../settings/SettingsRow';
+import { formatCount } from '../../domain/core/format-text';
+import { getSupportThreadId } from '../../domain/messages/thread';
+import { useClient } from '../../hooks/accounts/use-client';
+import { useVenues } from '../../hooks/accounts/use-venues';
+import { useUser } from '../../hooks/auth/use-session';
+import { useIsOnline } from '../../hooks/core/use-connectivity';
 import { AppText } from '../shared/AppText';
-import { HeroCard } from '../shared/HeroCard';
-import { MenuGroup, MenuRow } from '../shared/MenuGroup';
-import { PendingState } from '../shared/PendingState';
-import { Screen } from '../shared/Screen';
-import { ScrollContent } from '../shared/ScrollContent';
-import { Skeleton } from '../shared/Skeleton';
-import { TabHeader } from '../shared/TabHeader';
-import { VenueList } from './VenueList';
+import { MenuGroup, MenuRow } from '../shared/controls/MenuGroup';
+import { HeroCard } from '../shared/layout/HeroCard';
+import { Screen } from '../shared/layout/Screen';
+import { ScrollContent } from '../shared/layout/ScrollContent';
+import { TabHeader } from '../shared/layout/TabHeader';
+import { PendingState } from '../shared/states/PendingState';
+import { Skeleton } from '../shared/states/Skeleton';
+import { DeletionRequestNotice } from './deletion/DeletionRequestNotice';
+import { SettingsRow } from './settings/SettingsRow';
+import { VenueList } from './venues/VenueList';
 
 /** Offline or after a failure it shows nothing, because the venue list below reports both. */
 function BusinessSummary({ venueCount }: { venueCount: number | undefined }) {

@@ -1,8 +1,8 @@
 import type { UseFormReturn } from 'react-hook-form';
 
-import type { BusinessValues } from '../../domain/callables/accounts';
-import { FormTextField } from '../shared/FormTextField';
-import { INPUT_PRESETS } from '../shared/TextField';
+import type { BusinessValues } from '../../domain/accounts/contracts';
+import { FormTextField } from '../shared/forms/FormTextField';
+import { INPUT_PRESETS } from '../shared/forms/TextField';
 import { getNextFieldProps } from './next-field';
 
 interface BusinessFieldsProps {

@@ -1,20 +1,20 @@
 import { useEffect } from 'react';
 
-import { businessSchema } from '../../domain/callables/accounts';
-import { formatPhoneNumber } from '../../domain/format-phone';
-import type { Client } from '../../domain/models/client';
-import { useClient, useUpdateBusiness } from '../../hooks/use-client';
-import { useInitialData } from '../../hooks/use-initial-data';
-import { useSchemaForm } from '../../hooks/use-schema-form';
-import { useUser } from '../../hooks/use-session';
-import { Button } from '../shared/Button';
-import { Card } from '../shared/Card';
-import { DiscardGuard } from '../shared/DiscardGuard';
-import { DocumentState } from '../shared/DocumentState';
-import { ErrorNotice } from '../shared/Notice';
-import { Screen } from '../shared/Screen';
-import { navigateBack, ScreenHeader } from '../shared/ScreenHeader';
-import { ScrollContent } from '../shared/ScrollContent';
+import type { Client } from '../../domain/accounts/client';
+import { businessSchema } from '../../domain/accounts/contracts';
+import { formatPhoneNumber } from '../../domain/core/format-phone';
+import { useClient, useUpdateBusiness } from '../../hooks/accounts/use-client';
+import { useUser } from '../../hooks/auth/use-session';
+import { useInitialData } from '../../hooks/core/use-initial-data';
+import { useSchemaForm } from '../../hooks/ui/use-schema-form';
+import { Button } from '../shared/controls/Button';
+import { DiscardGuard } from '../shared/forms/DiscardGuard';
+import { Card } from '../shared/layout/Card';
+import { Screen } from '../shared/layout/Screen';
+import { navigateBack, ScreenHeader } from '../shared/layout/ScreenHeader';
+import { ScrollContent } from '../shared/layout/ScrollContent';
+import { DocumentState } from '../shared/states/DocumentState';
+import { ErrorNotice } from '../shared/states/Notice';
 import { BillingFields, BusinessNameField, ContactFields } from './BusinessFields';
 
 const TITLE = 'Business details';

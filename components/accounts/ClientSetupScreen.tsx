@@ -1,14 +1,14 @@
 import { useState } from 'react';
 
-import { businessSchema, type VenueValues } from '../../domain/callables/accounts';
-import { useCompleteClientSetup } from '../../hooks/use-client';
-import { useSchemaForm } from '../../hooks/use-schema-form';
-import { useUser } from '../../hooks/use-session';
-import { buildEmptyVenueValues, useVenueForm } from '../../hooks/use-venue-form';
-import { Button } from '../shared/Button';
-import { Card } from '../shared/Card';
-import { LeaveSetupDialog } from '../shared/LeaveSetupDialog';
-import { StepScreen } from '../shared/StepScreen';
+import { businessSchema, type VenueValues } from '../../domain/accounts/contracts';
+import { useCompleteClientSetup } from '../../hooks/accounts/use-client';
+import { buildEmptyVenueValues, useVenueForm } from '../../hooks/accounts/use-venue-form';
+import { useUser } from '../../hooks/auth/use-session';
+import { useSchemaForm } from '../../hooks/ui/use-schema-form';
+import { Button } from '../shared/controls/Button';
+import { LeaveSetupDialog } from '../shared/forms/LeaveSetupDialog';
+import { StepScreen } from '../shared/forms/StepScreen';
+import { Card } from '../shared/layout/Card';
 import { BillingFields, BusinessNameField, ContactFields } from './BusinessFields';
 import { HowItWorksCard } from './HowItWorksCard';
 import { SetupVenuesStep } from './SetupVenuesStep';

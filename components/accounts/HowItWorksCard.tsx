@@ -2,8 +2,8 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 
-import { Card } from '../shared/Card';
-import { DetailRow } from '../shared/DetailRow';
+import { Card } from '../shared/layout/Card';
+import { DetailRow } from '../shared/layout/DetailRow';
 
 export function HowItWorksCard() {
   return (

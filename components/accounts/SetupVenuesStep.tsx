@@ -2,16 +2,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { venueSchema, type VenueValues } from '../../domain/callables/accounts';
-import { MAX_VENUE_COUNT } from '../../domain/limits';
-import { buildEmptyVenueValues, type VenueForm } from '../../hooks/use-venue-form';
-import { Button } from '../shared/Button';
-import { Card } from '../shared/Card';
-import { ErrorNotice } from '../shared/Notice';
-import { StepScreen } from '../shared/StepScreen';
-import { VenueFields } from './VenueFields';
-import { VenueRow } from './VenueRow';
-import { VenueSubmitButton } from './VenueSubmitButton';
+import { venueSchema, type VenueValues } from '../../domain/accounts/contracts';
+import { MAX_VENUE_COUNT } from '../../domain/core/limits';
+import { buildEmptyVenueValues, type VenueForm } from '../../hooks/accounts/use-venue-form';
+import { Button } from '../shared/controls/Button';
+import { StepScreen } from '../shared/forms/StepScreen';
+import { Card } from '../shared/layout/Card';
+import { ErrorNotice } from '../shared/states/Notice';
+import { VenueFields } from './venues/VenueFields';
+import { VenueRow } from './venues/VenueRow';
+import { VenueSubmitButton } from './venues/VenueSubmitButton';
 
 interface SetupVenuesStepProps {
   progress: { title: string; stepNumber: number; stepCount: number };

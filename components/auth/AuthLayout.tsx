@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SHADOWS } from '../../lib/theme';
 import { AppText } from '../shared/AppText';
-import { HeroBackdrop } from '../shared/HeroCard';
+import { HeroBackdrop } from '../shared/layout/HeroCard';
 import { Wordmark } from '../shared/Wordmark';
 
 /** Room for the submit button between the focused input and the keyboard. */

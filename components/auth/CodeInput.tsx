@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { TextInput, View } from 'react-native';
 
-import { CODE_LENGTH, readCodeInput } from '../../domain/callables/auth';
+import { CODE_LENGTH, readCodeInput } from '../../domain/auth/contracts';
 import { AppText } from '../shared/AppText';
 
 interface CodeInputProps {

@@ -7,16 +7,16 @@ import {
   CODE_LIFETIME_MINUTES,
   RESEND_INTERVAL_SECONDS,
   type SignUpRole,
-} from '../../domain/callables/auth';
-import { SECOND_MS } from '../../domain/durations';
-import { useRequestCode, useSignIn } from '../../hooks/use-auth';
-import { useNow } from '../../hooks/use-now';
+} from '../../domain/auth/contracts';
+import { SECOND_MS } from '../../domain/core/durations';
+import { useRequestCode, useSignIn } from '../../hooks/auth/use-auth';
+import { useNow } from '../../hooks/core/use-now';
 import { getRefusalReason } from '../../lib/callable-client';
 import { showToast } from '../../stores/toast-store';
 import { AppText } from '../shared/AppText';
-import { Button } from '../shared/Button';
-import { FieldError } from '../shared/Field';
-import { navigateBack } from '../shared/ScreenHeader';
+import { Button } from '../shared/controls/Button';
+import { FieldError } from '../shared/forms/Field';
+import { navigateBack } from '../shared/layout/ScreenHeader';
 import { AuthLayout } from './AuthLayout';
 import { CodeInput } from './CodeInput';
 

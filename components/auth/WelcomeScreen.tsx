@@ -5,16 +5,16 @@ import Store from 'lucide-react-native/icons/store';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { requestCodeSchema, type SignUpRole } from '../../domain/callables/auth';
-import { useRequestCode } from '../../hooks/use-auth';
-import { useSchemaForm } from '../../hooks/use-schema-form';
+import { requestCodeSchema, type SignUpRole } from '../../domain/auth/contracts';
+import { useRequestCode } from '../../hooks/auth/use-auth';
+import { useSchemaForm } from '../../hooks/ui/use-schema-form';
 import { getRefusalReason } from '../../lib/callable-client';
 import { AppText } from '../shared/AppText';
-import { Button } from '../shared/Button';
-import { ChoiceCard } from '../shared/ChoiceCard';
-import { FormTextField } from '../shared/FormTextField';
-import { ErrorNotice } from '../shared/Notice';
-import { INPUT_PRESETS } from '../shared/TextField';
+import { Button } from '../shared/controls/Button';
+import { ChoiceCard } from '../shared/controls/ChoiceCard';
+import { FormTextField } from '../shared/forms/FormTextField';
+import { INPUT_PRESETS } from '../shared/forms/TextField';
+import { ErrorNotice } from '../shared/states/Notice';
 import { AuthLayout } from './AuthLayout';
 
 export function WelcomeScreen() {

@@ -1,11 +1,11 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 
-import { canRaiseRate } from '../../domain/booking-state';
-import { SECOND_MS } from '../../domain/durations';
-import { formatChefCount } from '../../domain/match-count';
-import type { Booking } from '../../domain/models/booking';
-import { useNow } from '../../hooks/use-now';
-import { Notice } from '../shared/Notice';
+import type { Booking } from '../../domain/bookings/booking';
+import { canRaiseRate } from '../../domain/bookings/booking-state';
+import { SECOND_MS } from '../../domain/core/durations';
+import { formatChefCount } from '../../domain/matching/match-count';
+import { useNow } from '../../hooks/core/use-now';
+import { Notice } from '../shared/states/Notice';
 
 /** A trigger sends the alerts after posting. Until it finishes, a count of 0 is not yet a result. */
 const ALERT_GRACE_PERIOD_MS = 15 * SECOND_MS;

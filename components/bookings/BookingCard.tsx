@@ -4,17 +4,21 @@ import Clock from 'lucide-react-native/icons/clock';
 import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
 
-import { formatBookingDates, formatBookingLength, formatBookingTimes } from '../../domain/format-booking';
-import { formatCount } from '../../domain/format-text';
-import { LEVEL_LABELS } from '../../domain/levels';
-import type { Booking } from '../../domain/models/booking';
-import { UrgentBadge } from '../shared/UrgentBadge';
+import type { Booking } from '../../domain/bookings/booking';
+import {
+  formatBookingDates,
+  formatBookingLength,
+  formatBookingTimes,
+} from '../../domain/bookings/format-booking';
+import { formatCount } from '../../domain/core/format-text';
+import { LEVEL_LABELS } from '../../domain/core/levels';
 import { AppText } from '../shared/AppText';
-import { Card } from '../shared/Card';
-import { Divider } from '../shared/Divider';
+import { BookingStatusBadge } from '../shared/BookingStatusBadge';
+import { Card } from '../shared/layout/Card';
+import { Divider } from '../shared/layout/Divider';
 import { MetaItem } from '../shared/MetaItem';
 import { RateHeading } from '../shared/RateHeading';
-import { BookingStatusBadge } from './BookingStatusBadge';
+import { UrgentBadge } from '../shared/UrgentBadge';
 
 function formatStaffing({ status, hiredCount, chefsNeeded }: Booking): string {
   return status === 'draft' || status === 'cancelled'

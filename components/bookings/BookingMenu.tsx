@@ -5,15 +5,15 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 
-import { hasRemainingWork } from '../../domain/booking-changes';
-import { canRaiseRate } from '../../domain/booking-state';
-import type { Booking } from '../../domain/models/booking';
-import { useNow } from '../../hooks/use-now';
+import type { Booking } from '../../domain/bookings/booking';
+import { hasRemainingWork } from '../../domain/bookings/booking-changes';
+import { canRaiseRate } from '../../domain/bookings/booking-state';
+import { useNow } from '../../hooks/core/use-now';
 import { CancelBookingDialog } from '../hiring/CancelBookingDialog';
 import { EndBookingDialog } from '../hiring/EndBookingDialog';
-import { IconButton } from '../shared/IconButton';
-import { MenuGroup, MenuRow } from '../shared/MenuGroup';
-import { Sheet } from '../shared/Sheet';
+import { IconButton } from '../shared/controls/IconButton';
+import { MenuGroup, MenuRow } from '../shared/controls/MenuGroup';
+import { Sheet } from '../shared/overlays/Sheet';
 
 export function openBookAgain({ id }: Booking): void {
   router.navigate(`/client/booking/new?repeatId=${id}`);

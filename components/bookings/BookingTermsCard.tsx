@@ -6,20 +6,20 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Shirt from 'lucide-react-native/icons/shirt';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 
+import { formatVenueAddress } from '../../domain/accounts/venue';
+import type { Booking } from '../../domain/bookings/booking';
 import {
   formatBookingDates,
   formatBookingLength,
   formatBookingTimes,
   formatBreak,
   formatWorkingWeekdays,
-} from '../../domain/format-booking';
-import { preventLineBreaks } from '../../domain/format-text';
-import type { Booking } from '../../domain/models/booking';
-import { formatVenueAddress } from '../../domain/models/venue';
-import { formatPence } from '../../domain/money';
+} from '../../domain/bookings/format-booking';
+import { preventLineBreaks } from '../../domain/core/format-text';
+import { formatPence } from '../../domain/core/money';
+import { Card } from '../shared/layout/Card';
+import { DetailRow } from '../shared/layout/DetailRow';
 import { UrgentBadge } from '../shared/UrgentBadge';
-import { Card } from '../shared/Card';
-import { DetailRow } from '../shared/DetailRow';
 
 function formatPattern(booking: Booking): string {
   const length = formatBookingLength(booking);

@@ -3,9 +3,9 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import FilePen from 'lucide-react-native/icons/file-pen';
 
-import type { BookingSegment } from '../../hooks/use-bookings';
-import { Button } from '../shared/Button';
-import { EmptyState } from '../shared/EmptyState';
+import type { BookingSegment } from '../../hooks/bookings/use-bookings';
+import { Button } from '../shared/controls/Button';
+import { EmptyState } from '../shared/states/EmptyState';
 
 const FIRST_BOOKING_CONTENT = {
   icon: ChefHat,

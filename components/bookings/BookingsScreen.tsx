@@ -2,16 +2,16 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
-import { useBookings, type BookingSegment } from '../../hooks/use-bookings';
-import { useToday } from '../../hooks/use-now';
+import { useBookings, type BookingSegment } from '../../hooks/bookings/use-bookings';
+import { useToday } from '../../hooks/core/use-now';
 import { PushPermissionNotice } from '../notifications/PushPermissionNotice';
 import { AppText } from '../shared/AppText';
-import { Button } from '../shared/Button';
-import { HeroCard } from '../shared/HeroCard';
-import { LiveList } from '../shared/LiveList';
-import { Screen } from '../shared/Screen';
-import { SegmentedControl } from '../shared/SegmentedControl';
-import { TabHeader } from '../shared/TabHeader';
+import { Button } from '../shared/controls/Button';
+import { SegmentedControl } from '../shared/controls/SegmentedControl';
+import { HeroCard } from '../shared/layout/HeroCard';
+import { Screen } from '../shared/layout/Screen';
+import { TabHeader } from '../shared/layout/TabHeader';
+import { LiveList } from '../shared/states/LiveList';
 import { BookingCard } from './BookingCard';
 import { BookingsEmptyState } from './BookingsEmptyState';
 

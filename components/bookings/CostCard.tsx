@@ -1,10 +1,10 @@
-import { formatCount } from '../../domain/format-text';
-import { formatPence } from '../../domain/money';
-import type { BookingCost } from '../../domain/booking-cost';
+import type { BookingCost } from '../../domain/bookings/booking-cost';
+import { formatCount } from '../../domain/core/format-text';
+import { formatPence } from '../../domain/core/money';
 import { AppText } from '../shared/AppText';
-import { Card } from '../shared/Card';
-import { Divider } from '../shared/Divider';
-import { ReceiptRow } from '../shared/ReceiptRow';
+import { Card } from '../shared/layout/Card';
+import { Divider } from '../shared/layout/Divider';
+import { ReceiptRow } from '../shared/layout/ReceiptRow';
 
 export function CostCard({ cost }: { cost: BookingCost }) {
   return (

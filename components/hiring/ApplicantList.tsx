@@ -1,16 +1,16 @@
 import Users from 'lucide-react-native/icons/users';
 
-import { formatCount } from '../../domain/format-text';
-import type { Application } from '../../domain/models/application';
-import type { Booking } from '../../domain/models/booking';
-import type { PagedData } from '../../hooks/use-live-query';
-import { useApplicants } from '../../hooks/use-staffing';
-import { Button } from '../shared/Button';
-import { Card } from '../shared/Card';
-import { DetailRow } from '../shared/DetailRow';
-import { StaleDataNotice } from '../shared/LiveList';
-import { PendingState } from '../shared/PendingState';
-import { SectionHeading } from '../shared/SectionHeading';
+import type { Booking } from '../../domain/bookings/booking';
+import { formatCount } from '../../domain/core/format-text';
+import type { Application } from '../../domain/hiring/application';
+import type { PagedData } from '../../hooks/core/use-live-query';
+import { useApplicants } from '../../hooks/hiring/use-applicants';
+import { Button } from '../shared/controls/Button';
+import { Card } from '../shared/layout/Card';
+import { DetailRow } from '../shared/layout/DetailRow';
+import { SectionHeading } from '../shared/layout/SectionHeading';
+import { StaleDataNotice } from '../shared/states/LiveList';
+import { PendingState } from '../shared/states/PendingState';
 import { ApplicantCard } from './ApplicantCard';
 
 export interface ApplicantDecision {

@@ -3,18 +3,18 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { View } from 'react-native';
 
-import { formatBookingDates, formatBookingTimes } from '../../domain/format-booking';
-import { LEVEL_LABELS } from '../../domain/levels';
-import { getLondonDate } from '../../domain/london-time';
-import type { Application } from '../../domain/models/application';
+import { formatBookingDates, formatBookingTimes } from '../../domain/bookings/format-booking';
+import { LEVEL_LABELS } from '../../domain/core/levels';
+import { getLondonDate } from '../../domain/core/london-time';
+import type { Application } from '../../domain/hiring/application';
 import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
-import { Button } from '../shared/Button';
-import { Card } from '../shared/Card';
-import { Divider } from '../shared/Divider';
+import { Button } from '../shared/controls/Button';
+import { SpringPressable } from '../shared/controls/SpringPressable';
+import { Card } from '../shared/layout/Card';
+import { Divider } from '../shared/layout/Divider';
 import { MetaItem } from '../shared/MetaItem';
 import { RateHeading } from '../shared/RateHeading';
-import { SpringPressable } from '../shared/SpringPressable';
 import { canWithdrawApplication, describeApplication } from './application-status';
 
 interface ApplicationCardProps {

@@ -7,15 +7,15 @@ import {
   PENDING_APPLICATION_STATUSES,
   type Application,
   type ApplicationStatus,
-} from '../../domain/models/application';
-import { useApplications } from '../../hooks/use-applications';
-import { useNow } from '../../hooks/use-now';
-import { Button } from '../shared/Button';
-import { EmptyState } from '../shared/EmptyState';
-import { LiveList } from '../shared/LiveList';
-import { Screen } from '../shared/Screen';
-import { ScreenHeader } from '../shared/ScreenHeader';
-import { SegmentedControl } from '../shared/SegmentedControl';
+} from '../../domain/hiring/application';
+import { useNow } from '../../hooks/core/use-now';
+import { useApplications } from '../../hooks/hiring/use-applications';
+import { Button } from '../shared/controls/Button';
+import { SegmentedControl } from '../shared/controls/SegmentedControl';
+import { Screen } from '../shared/layout/Screen';
+import { ScreenHeader } from '../shared/layout/ScreenHeader';
+import { EmptyState } from '../shared/states/EmptyState';
+import { LiveList } from '../shared/states/LiveList';
 import { ApplicationCard } from './ApplicationCard';
 import { WithdrawPrompt } from './WithdrawPrompt';
 

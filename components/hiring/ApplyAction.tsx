@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { isAcceptingApplications } from '../../domain/booking-changes';
-import { canReactivateApplication, type Application } from '../../domain/models/application';
-import type { Booking } from '../../domain/models/booking';
-import { useOwnApplication } from '../../hooks/use-applications';
-import { useChefProfile } from '../../hooks/use-chef-profile';
-import { useIsOnline } from '../../hooks/use-connectivity';
-import { useNow } from '../../hooks/use-now';
+import type { Booking } from '../../domain/bookings/booking';
+import { isAcceptingApplications } from '../../domain/bookings/booking-changes';
+import { canReactivateApplication, type Application } from '../../domain/hiring/application';
+import { useChefProfile } from '../../hooks/chefs/use-chef-profile';
+import { useIsOnline } from '../../hooks/core/use-connectivity';
+import { useNow } from '../../hooks/core/use-now';
+import { useOwnApplication } from '../../hooks/hiring/use-applications';
 import { AppText } from '../shared/AppText';
 import { Badge, type BadgeProps } from '../shared/Badge';
-import { Button } from '../shared/Button';
+import { Button } from '../shared/controls/Button';
 import { canWithdrawApplication, describeApplication } from './application-status';
 import { ApplyButton } from './ApplyButton';
 import { WithdrawPrompt } from './WithdrawPrompt';

@@ -1,10 +1,10 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 
-import type { Booking } from '../../domain/models/booking';
-import { useApplyToBooking } from '../../hooks/use-applications';
+import type { Booking } from '../../domain/bookings/booking';
+import { useApplyToBooking } from '../../hooks/hiring/use-applications';
 import { getErrorMessage, getRefusalReason } from '../../lib/callable-client';
 import { showToast } from '../../stores/toast-store';
-import { Button } from '../shared/Button';
+import { Button } from '../shared/controls/Button';
 import { ShiftClashDialog } from './ShiftClash';
 
 const isShiftClash = (error: unknown) => getRefusalReason(error) === 'shift_clash';

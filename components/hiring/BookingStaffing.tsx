@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { isAcceptingApplications } from '../../domain/booking-changes';
-import type { Booking } from '../../domain/models/booking';
-import { useNow } from '../../hooks/use-now';
+import type { Booking } from '../../domain/bookings/booking';
+import { isAcceptingApplications } from '../../domain/bookings/booking-changes';
+import { useNow } from '../../hooks/core/use-now';
 import { ApplicantList, type ApplicantDecision } from './ApplicantList';
 import { DeclineDialog } from './DeclineDialog';
-import { HireDialog } from './HireDialog';
 import { HiredChefsCard } from './HiredChefsCard';
+import { HireDialog } from './HireDialog';
 
 /** The hired chefs and the applicants of a posted booking, for a `ScrollContent`. */
 export function BookingStaffing({ booking }: { booking: Booking }) {

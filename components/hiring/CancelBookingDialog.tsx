@@ -1,6 +1,6 @@
-import type { Booking } from '../../domain/models/booking';
-import { useCancelBooking } from '../../hooks/use-staffing';
-import { ConfirmDialog } from '../shared/ConfirmDialog';
+import type { Booking } from '../../domain/bookings/booking';
+import { useCancelBooking } from '../../hooks/hiring/use-applicants';
+import { ConfirmDialog } from '../shared/overlays/ConfirmDialog';
 
 function describeCancellation({ hiredCount, pendingApplicantCount }: Booking): string {
   if (hiredCount > 0)

@@ -1,6 +1,6 @@
-import type { Application } from '../../domain/models/application';
-import { useDeclineApplicant } from '../../hooks/use-staffing';
-import { ConfirmDialog } from '../shared/ConfirmDialog';
+import type { Application } from '../../domain/hiring/application';
+import { useDeclineApplicant } from '../../hooks/hiring/use-applicants';
+import { ConfirmDialog } from '../shared/overlays/ConfirmDialog';
 
 export function DeclineDialog({ application, onClose }: { application: Application; onClose: () => void }) {
   const decline = useDeclineApplicant();

@@ -1,6 +1,6 @@
-import type { Booking } from '../../domain/models/booking';
-import { useEndBooking } from '../../hooks/use-staffing';
-import { ConfirmDialog } from '../shared/ConfirmDialog';
+import type { Booking } from '../../domain/bookings/booking';
+import { useEndBooking } from '../../hooks/hiring/use-applicants';
+import { ConfirmDialog } from '../shared/overlays/ConfirmDialog';
 
 export function EndBookingDialog({ booking, onClose }: { booking: Booking; onClose: () => void }) {
   const endBooking = useEndBooking();

@@ -1,12 +1,12 @@
-import { formatBookingDates, formatBookingTimes } from '../../domain/format-booking';
-import { formatCount } from '../../domain/format-text';
-import type { Application } from '../../domain/models/application';
-import type { Booking } from '../../domain/models/booking';
-import { formatPence } from '../../domain/money';
-import { listRemainingShifts } from '../../domain/shift-clash';
-import { useNow } from '../../hooks/use-now';
-import { useHireApplicant } from '../../hooks/use-staffing';
-import { ConfirmDialog } from '../shared/ConfirmDialog';
+import type { Booking } from '../../domain/bookings/booking';
+import { formatBookingDates, formatBookingTimes } from '../../domain/bookings/format-booking';
+import { formatCount } from '../../domain/core/format-text';
+import { formatPence } from '../../domain/core/money';
+import type { Application } from '../../domain/hiring/application';
+import { listRemainingShifts } from '../../domain/hiring/shift-clash';
+import { useNow } from '../../hooks/core/use-now';
+import { useHireApplicant } from '../../hooks/hiring/use-applicants';
+import { ConfirmDialog } from '../shared/overlays/ConfirmDialog';
 
 interface HireDialogProps {
   booking: Booking;

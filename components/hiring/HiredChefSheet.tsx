@@ -3,11 +3,11 @@ import User from 'lucide-react-native/icons/user';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState } from 'react';
 
-import type { Application } from '../../domain/models/application';
-import { useReleaseChef } from '../../hooks/use-staffing';
-import { ConfirmDialog } from '../shared/ConfirmDialog';
-import { MenuGroup, MenuRow } from '../shared/MenuGroup';
-import { Sheet } from '../shared/Sheet';
+import type { Application } from '../../domain/hiring/application';
+import { useReleaseChef } from '../../hooks/hiring/use-applicants';
+import { MenuGroup, MenuRow } from '../shared/controls/MenuGroup';
+import { ConfirmDialog } from '../shared/overlays/ConfirmDialog';
+import { Sheet } from '../shared/overlays/Sheet';
 
 interface HiredChefSheetProps {
   application: Application;

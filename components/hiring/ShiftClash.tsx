@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 
-import { formatDate, formatTimeRange } from '../../domain/format-dates';
-import type { Booking } from '../../domain/models/booking';
-import { REFUSAL_MESSAGES } from '../../domain/refusals';
-import { useClashingShiftFinder, type HeldShift } from '../../hooks/use-shift-clash';
-import { ConfirmDialog } from '../shared/ConfirmDialog';
-import { Notice } from '../shared/Notice';
+import type { Booking } from '../../domain/bookings/booking';
+import { formatDate, formatTimeRange } from '../../domain/core/format-dates';
+import { REFUSAL_MESSAGES } from '../../domain/core/refusals';
+import { useClashingShiftFinder, type HeldShift } from '../../hooks/hiring/use-shift-clash';
+import { ConfirmDialog } from '../shared/overlays/ConfirmDialog';
+import { Notice } from '../shared/states/Notice';
 
 function describeShift({ venueName, date, startsAt, endsAt }: HeldShift): string {
   return `${venueName} on ${formatDate(date)}, ${formatTimeRange(startsAt, endsAt)}`;

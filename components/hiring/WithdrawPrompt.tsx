@@ -1,8 +1,8 @@
-import { withdrawalReasonField } from '../../domain/callables/hiring';
-import type { Application } from '../../domain/models/application';
-import { useWithdrawApplication, useWithdrawFromHire } from '../../hooks/use-applications';
-import { ConfirmDialog } from '../shared/ConfirmDialog';
-import { ReasonSheet } from '../shared/ReasonSheet';
+import type { Application } from '../../domain/hiring/application';
+import { withdrawalReasonField } from '../../domain/hiring/contracts';
+import { useWithdrawApplication, useWithdrawFromHire } from '../../hooks/hiring/use-applications';
+import { ConfirmDialog } from '../shared/overlays/ConfirmDialog';
+import { ReasonSheet } from '../shared/overlays/ReasonSheet';
 
 interface WithdrawPromptProps {
   application: Application;

@@ -1,7 +1,7 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Check from 'lucide-react-native/icons/check';
 
-import type { Application, ApplicationCloseReason } from '../../domain/models/application';
+import type { Application, ApplicationCloseReason } from '../../domain/hiring/application';
 import type { BadgeProps } from '../shared/Badge';
 
 interface StatusText {

@@ -3,14 +3,14 @@ import Check from 'lucide-react-native/icons/check';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { View } from 'react-native';
 
-import { useChefModules, type ChefModule } from '../../hooks/use-learning';
+import { useChefModules, type ChefModule } from '../../hooks/learning/use-modules';
 import { AppText } from '../shared/AppText';
-import { Button } from '../shared/Button';
-import { EmptyState } from '../shared/EmptyState';
-import { HeroCard } from '../shared/HeroCard';
-import { LiveList } from '../shared/LiveList';
-import { Screen } from '../shared/Screen';
-import { navigateBack, ScreenHeader } from '../shared/ScreenHeader';
+import { Button } from '../shared/controls/Button';
+import { HeroCard } from '../shared/layout/HeroCard';
+import { Screen } from '../shared/layout/Screen';
+import { navigateBack, ScreenHeader } from '../shared/layout/ScreenHeader';
+import { EmptyState } from '../shared/states/EmptyState';
+import { LiveList } from '../shared/states/LiveList';
 import { ModuleCard } from './ModuleCard';
 
 const COMPLETED_BADGE = { label: 'Completed', tone: 'success', icon: Check } as const;

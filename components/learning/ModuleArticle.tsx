@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import { formatReadingTime, parseModuleBody, type ModuleBlock } from '../../domain/module-body';
+import { formatReadingTime, parseModuleBody, type ModuleBlock } from '../../domain/learning/module-body';
 import { AppText } from '../shared/AppText';
-import { Card } from '../shared/Card';
-import { HeroCard } from '../shared/HeroCard';
-import { SectionHeading } from '../shared/SectionHeading';
+import { Card } from '../shared/layout/Card';
+import { HeroCard } from '../shared/layout/HeroCard';
+import { SectionHeading } from '../shared/layout/SectionHeading';
 
 function Block({ type, text }: ModuleBlock) {
   if (type === 'heading') return <SectionHeading title={text} />;

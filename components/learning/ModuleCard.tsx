@@ -3,13 +3,13 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Clock from 'lucide-react-native/icons/clock';
 import { View } from 'react-native';
 
-import type { LearningModule } from '../../domain/models/learning';
-import { formatReadingTime, getModuleSummary } from '../../domain/module-body';
+import type { LearningModule } from '../../domain/learning/module';
+import { formatReadingTime, getModuleSummary } from '../../domain/learning/module-body';
 import { AppText } from '../shared/AppText';
 import { Badge, type BadgeProps } from '../shared/Badge';
-import { Card } from '../shared/Card';
-import { Divider } from '../shared/Divider';
 import { IconTile } from '../shared/IconTile';
+import { Card } from '../shared/layout/Card';
+import { Divider } from '../shared/layout/Divider';
 import { MetaItem } from '../shared/MetaItem';
 
 interface ModuleCardProps {

@@ -3,22 +3,22 @@ import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
 
-import { saveModuleSchema, type SaveModuleRequest } from '../../domain/callables/learning';
-import type { LearningModule } from '../../domain/models/learning';
-import { useSaveModule } from '../../hooks/use-learning';
-import { useLiveDocument } from '../../hooks/use-live-document';
-import { useSchemaForm } from '../../hooks/use-schema-form';
-import { Button } from '../shared/Button';
-import { Card } from '../shared/Card';
-import { DiscardGuard } from '../shared/DiscardGuard';
-import { DocumentState } from '../shared/DocumentState';
-import { FormTextField } from '../shared/FormTextField';
-import { ErrorNotice } from '../shared/Notice';
-import { Screen } from '../shared/Screen';
-import { navigateBack, ScreenHeader } from '../shared/ScreenHeader';
-import { ScrollContent } from '../shared/ScrollContent';
-import { SegmentedControl } from '../shared/SegmentedControl';
-import { SwitchRow } from '../shared/SwitchRow';
+import { saveModuleSchema, type SaveModuleRequest } from '../../domain/learning/contracts';
+import type { LearningModule } from '../../domain/learning/module';
+import { useLiveDocument } from '../../hooks/core/use-live-document';
+import { useSaveModule } from '../../hooks/learning/use-modules';
+import { useSchemaForm } from '../../hooks/ui/use-schema-form';
+import { Button } from '../shared/controls/Button';
+import { SegmentedControl } from '../shared/controls/SegmentedControl';
+import { SwitchRow } from '../shared/controls/SwitchRow';
+import { DiscardGuard } from '../shared/forms/DiscardGuard';
+import { FormTextField } from '../shared/forms/FormTextField';
+import { Card } from '../shared/layout/Card';
+import { Screen } from '../shared/layout/Screen';
+import { navigateBack, ScreenHeader } from '../shared/layout/ScreenHeader';
+import { ScrollContent } from '../shared/layout/ScrollContent';
+import { DocumentState } from '../shared/states/DocumentState';
+import { ErrorNotice } from '../shared/states/Notice';
 import { ModuleArticle } from './ModuleArticle';
 
 const MODES = [

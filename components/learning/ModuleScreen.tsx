@@ -1,12 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 
-import { useChefModules, useCompleteModule, type ChefModule } from '../../hooks/use-learning';
-import { Button } from '../shared/Button';
-import { DocumentState } from '../shared/DocumentState';
-import { Screen } from '../shared/Screen';
-import { navigateBack, ScreenHeader } from '../shared/ScreenHeader';
-import { ScrollContent } from '../shared/ScrollContent';
+import { useChefModules, useCompleteModule, type ChefModule } from '../../hooks/learning/use-modules';
+import { Button } from '../shared/controls/Button';
+import { Screen } from '../shared/layout/Screen';
+import { navigateBack, ScreenHeader } from '../shared/layout/ScreenHeader';
+import { ScrollContent } from '../shared/layout/ScrollContent';
+import { DocumentState } from '../shared/states/DocumentState';
 import { ModuleArticle } from './ModuleArticle';
 
 function NextStepButton({ modules }: { modules: ChefModule[] }) {

@@ -3,14 +3,14 @@ import Check from 'lucide-react-native/icons/check';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Plus from 'lucide-react-native/icons/plus';
 
-import type { LearningModule } from '../../domain/models/learning';
-import { useAllModules } from '../../hooks/use-learning';
-import { Button } from '../shared/Button';
-import { EmptyState } from '../shared/EmptyState';
-import { LiveList } from '../shared/LiveList';
-import { Screen } from '../shared/Screen';
-import { ScreenHeader } from '../shared/ScreenHeader';
-import { StatStrip } from '../shared/StatStrip';
+import type { LearningModule } from '../../domain/learning/module';
+import { useAllModules } from '../../hooks/learning/use-modules';
+import { Button } from '../shared/controls/Button';
+import { Screen } from '../shared/layout/Screen';
+import { ScreenHeader } from '../shared/layout/ScreenHeader';
+import { StatStrip } from '../shared/layout/StatStrip';
+import { EmptyState } from '../shared/states/EmptyState';
+import { LiveList } from '../shared/states/LiveList';
 import { ModuleCard } from './ModuleCard';
 
 const PUBLISHED_BADGE = { label: 'Published', tone: 'success', icon: Check } as const;

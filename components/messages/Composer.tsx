@@ -4,17 +4,17 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { MAX_TEXT_LENGTH } from '../../domain/limits';
-import { messageTextField } from '../../domain/threads';
-import { useIsOnline } from '../../hooks/use-connectivity';
-import { useLiveDocument } from '../../hooks/use-live-document';
+import { MAX_TEXT_LENGTH } from '../../domain/core/limits';
+import { messageTextField } from '../../domain/messages/thread-rules';
+import { useIsOnline } from '../../hooks/core/use-connectivity';
+import { useLiveDocument } from '../../hooks/core/use-live-document';
 import { getMaxFontScale, TEXT_STYLES, useColors } from '../../lib/theme';
 import { saveDraft, useMessageStore, type MessageDraft } from '../../stores/message-store';
 import { AppText } from '../shared/AppText';
-import { FieldError } from '../shared/Field';
+import { IconButton } from '../shared/controls/IconButton';
+import { SpringPressable } from '../shared/controls/SpringPressable';
+import { FieldError } from '../shared/forms/Field';
 import { Icon } from '../shared/Icon';
-import { IconButton } from '../shared/IconButton';
-import { SpringPressable } from '../shared/SpringPressable';
 import { ShiftSummary } from './ShiftAttachment';
 
 const COUNTER_THRESHOLD = MAX_TEXT_LENGTH - 200;

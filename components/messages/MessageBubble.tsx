@@ -4,11 +4,11 @@ import Clock from 'lucide-react-native/icons/clock';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { View } from 'react-native';
 
-import { getLondonTime } from '../../domain/london-time';
-import type { ThreadMessage } from '../../hooks/use-messages';
+import { getLondonTime } from '../../domain/core/london-time';
+import type { ThreadMessage } from '../../hooks/messages/use-messages';
 import { AppText } from '../shared/AppText';
-import { Button } from '../shared/Button';
-import { FieldError } from '../shared/Field';
+import { Button } from '../shared/controls/Button';
+import { FieldError } from '../shared/forms/Field';
 import { Icon } from '../shared/Icon';
 import { ShiftAttachment } from './ShiftAttachment';
 

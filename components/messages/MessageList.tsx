@@ -1,20 +1,20 @@
 import { useState, type Ref } from 'react';
 import { ActivityIndicator, FlatList, View } from 'react-native';
 
-import { MINUTE_MS } from '../../domain/durations';
-import { formatRelativeDate } from '../../domain/format-dates';
-import { getLondonDate } from '../../domain/london-time';
-import type { Thread } from '../../domain/models/thread';
-import { getCounterpartName, isFromOwnSide, isThreadClosed } from '../../domain/threads';
-import { useIsOnline } from '../../hooks/use-connectivity';
-import type { PagedData } from '../../hooks/use-live-query';
-import { useSendMessage, type ThreadMessage } from '../../hooks/use-messages';
-import { useToday } from '../../hooks/use-now';
-import { useUser } from '../../hooks/use-session';
+import { MINUTE_MS } from '../../domain/core/durations';
+import { formatRelativeDate } from '../../domain/core/format-dates';
+import { getLondonDate } from '../../domain/core/london-time';
+import type { Thread } from '../../domain/messages/thread';
+import { getCounterpartName, isFromOwnSide, isThreadClosed } from '../../domain/messages/thread-rules';
+import { useUser } from '../../hooks/auth/use-session';
+import { useIsOnline } from '../../hooks/core/use-connectivity';
+import type { PagedData } from '../../hooks/core/use-live-query';
+import { useToday } from '../../hooks/core/use-now';
+import { useSendMessage, type ThreadMessage } from '../../hooks/messages/use-messages';
 import { useColors } from '../../lib/theme';
 import { removeOutboxEntry } from '../../stores/message-store';
 import { Badge } from '../shared/Badge';
-import { ConfirmDialog } from '../shared/ConfirmDialog';
+import { ConfirmDialog } from '../shared/overlays/ConfirmDialog';
 import { FailedMessageActions, MessageBubble, MessageCaption } from './MessageBubble';
 
 const GROUP_INTERVAL_MS = 5 * MINUTE_MS;

@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 
-import { useUser } from '../../hooks/use-session';
-import { useBookingThreads, useUnreadCounts } from '../../hooks/use-threads';
+import { useUser } from '../../hooks/auth/use-session';
+import { useBookingThreads, useUnreadCounts } from '../../hooks/messages/use-threads';
 import { getStartPath } from '../../lib/routes';
-import { Button } from '../shared/Button';
-import { Card } from '../shared/Card';
-import { EmptyState } from '../shared/EmptyState';
-import { LiveList } from '../shared/LiveList';
-import { Screen } from '../shared/Screen';
-import { SectionHeading } from '../shared/SectionHeading';
-import { TabHeader } from '../shared/TabHeader';
+import { Button } from '../shared/controls/Button';
+import { Card } from '../shared/layout/Card';
+import { Screen } from '../shared/layout/Screen';
+import { SectionHeading } from '../shared/layout/SectionHeading';
+import { TabHeader } from '../shared/layout/TabHeader';
+import { EmptyState } from '../shared/states/EmptyState';
+import { LiveList } from '../shared/states/LiveList';
 import { SupportCard } from './SupportCard';
 import { ThreadRow } from './ThreadRow';
 

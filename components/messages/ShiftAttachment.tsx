@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
-import { formatDate, formatTimeRange } from '../../domain/format-dates';
-import type { Shift } from '../../domain/models/shift';
-import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
-import { useLiveDocument } from '../../hooks/use-live-document';
-import { useUser } from '../../hooks/use-session';
+import { formatDate, formatTimeRange } from '../../domain/core/format-dates';
+import type { Shift } from '../../domain/shifts/shift';
+import { useUser } from '../../hooks/auth/use-session';
+import { useLiveDocument } from '../../hooks/core/use-live-document';
+import { useIsNarrowScreen } from '../../hooks/ui/use-is-narrow-screen';
 import { getNotificationPath } from '../../lib/routes';
-import { DetailRow, type DetailRowProps } from '../shared/DetailRow';
+import { SpringPressable } from '../shared/controls/SpringPressable';
 import { Icon } from '../shared/Icon';
-import { SpringPressable } from '../shared/SpringPressable';
+import { DetailRow, type DetailRowProps } from '../shared/layout/DetailRow';
 
 const SHIFT_SCREENS = { chef: 'shift', client: 'timesheet', recruiter: 'dispute' } as const;
 

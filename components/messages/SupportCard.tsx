@@ -1,16 +1,16 @@
 import Phone from 'lucide-react-native/icons/phone';
 import { View } from 'react-native';
 
-import { getSupportThreadId } from '../../domain/models/thread';
-import { useLiveDocument } from '../../hooks/use-live-document';
-import { useUser } from '../../hooks/use-session';
-import { useUnreadCounts } from '../../hooks/use-threads';
+import { getSupportThreadId } from '../../domain/messages/thread';
+import { useUser } from '../../hooks/auth/use-session';
+import { useLiveDocument } from '../../hooks/core/use-live-document';
+import { useUnreadCounts } from '../../hooks/messages/use-threads';
 import { useGateways } from '../../lib/gateways/context';
-import { Button } from '../shared/Button';
-import { Card } from '../shared/Card';
-import { Divider } from '../shared/Divider';
-import { RowLabel } from '../shared/RowLabel';
-import { callNumber } from './call-number';
+import { Button } from '../shared/controls/Button';
+import { callNumber } from '../shared/controls/call-number';
+import { RowLabel } from '../shared/controls/RowLabel';
+import { Card } from '../shared/layout/Card';
+import { Divider } from '../shared/layout/Divider';
 import { ThreadRow } from './ThreadRow';
 
 /** The pinned support thread. The number needs no data, so it shows offline and after an error too. */

@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { View } from 'react-native';
 
-import { useSupportInbox, useUnreadCounts } from '../../hooks/use-threads';
-import { Button } from '../shared/Button';
-import { Card } from '../shared/Card';
-import { EmptyState } from '../shared/EmptyState';
-import { LiveList } from '../shared/LiveList';
-import { Screen } from '../shared/Screen';
-import { SectionHeading } from '../shared/SectionHeading';
-import { TabHeader } from '../shared/TabHeader';
+import { useSupportInbox, useUnreadCounts } from '../../hooks/messages/use-threads';
+import { Button } from '../shared/controls/Button';
+import { Card } from '../shared/layout/Card';
+import { Screen } from '../shared/layout/Screen';
+import { SectionHeading } from '../shared/layout/SectionHeading';
+import { TabHeader } from '../shared/layout/TabHeader';
+import { EmptyState } from '../shared/states/EmptyState';
+import { LiveList } from '../shared/states/LiveList';
 import { ThreadRow } from './ThreadRow';
 
 export function SupportInboxScreen() {

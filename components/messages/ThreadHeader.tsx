@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Phone from 'lucide-react-native/icons/phone';
 
-import type { Thread } from '../../domain/models/thread';
-import { getCounterpartName } from '../../domain/threads';
-import { useLiveDocument } from '../../hooks/use-live-document';
-import { useUser } from '../../hooks/use-session';
+import type { Thread } from '../../domain/messages/thread';
+import { getCounterpartName } from '../../domain/messages/thread-rules';
+import { useUser } from '../../hooks/auth/use-session';
+import { useLiveDocument } from '../../hooks/core/use-live-document';
 import { useGateways } from '../../lib/gateways/context';
 import { getNotificationPath } from '../../lib/routes';
-import { IconButton } from '../shared/IconButton';
-import { ScreenHeader } from '../shared/ScreenHeader';
-import { callNumber } from './call-number';
+import { callNumber } from '../shared/controls/call-number';
+import { IconButton } from '../shared/controls/IconButton';
+import { ScreenHeader } from '../shared/layout/ScreenHeader';
 import { getThreadSubtitle } from './thread-text';
 
 function CallParticipantButton({ thread }: { thread: Thread }) {

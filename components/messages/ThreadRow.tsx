@@ -2,19 +2,19 @@ import { router } from 'expo-router';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { View } from 'react-native';
 
-import { formatDate } from '../../domain/format-dates';
-import { countDaysBetween } from '../../domain/calendar';
-import { getLondonDate, getLondonTime } from '../../domain/london-time';
-import type { Thread } from '../../domain/models/thread';
-import { getCounterpartName, isThreadClosed } from '../../domain/threads';
-import { useToday } from '../../hooks/use-now';
-import { useUser } from '../../hooks/use-session';
+import { countDaysBetween } from '../../domain/core/calendar';
+import { formatDate } from '../../domain/core/format-dates';
+import { getLondonDate, getLondonTime } from '../../domain/core/london-time';
+import type { Thread } from '../../domain/messages/thread';
+import { getCounterpartName, isThreadClosed } from '../../domain/messages/thread-rules';
+import { useUser } from '../../hooks/auth/use-session';
+import { useToday } from '../../hooks/core/use-now';
 import { useMessageStore } from '../../stores/message-store';
 import { AppText } from '../shared/AppText';
 import { Avatar } from '../shared/Avatar';
+import { SpringPressable } from '../shared/controls/SpringPressable';
 import { CountBadge } from '../shared/CountBadge';
 import { IconTile } from '../shared/IconTile';
-import { SpringPressable } from '../shared/SpringPressable';
 import { VenueTile } from '../shared/VenueTile';
 import { getThreadSubtitle } from './thread-text';
 

@@ -1,5 +1,5 @@
-import type { Thread } from '../../domain/models/thread';
-import type { Role } from '../../domain/models/user';
+import type { Role } from '../../domain/accounts/user';
+import type { Thread } from '../../domain/messages/thread';
 
 /** A support thread's subject is its user's account type, which only staff need. */
 export function getThreadSubtitle({ kind, subject }: Thread, role: Role): string {

@@ -4,9 +4,9 @@ import Search from 'lucide-react-native/icons/search';
 import User from 'lucide-react-native/icons/user';
 import Wallet from 'lucide-react-native/icons/wallet';
 
-import { useCurrentShifts } from '../../hooks/use-chef-shifts';
-import { useUnreadThreadCount } from '../../hooks/use-threads';
-import { OnShiftBar } from '../shifts/OnShiftBar';
+import { useUnreadThreadCount } from '../../hooks/messages/use-threads';
+import { useCurrentShifts } from '../../hooks/shifts/use-chef-shifts';
+import { OnShiftBar } from '../shifts/clocking/OnShiftBar';
 import { RoleTabs } from './RoleTabs';
 
 export function ChefTabs() {

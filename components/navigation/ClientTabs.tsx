@@ -4,11 +4,11 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Store from 'lucide-react-native/icons/store';
 
-import { useBookingsWithApplicantsCount } from '../../hooks/use-bookings';
-import { useUnpaidInvoiceCount } from '../../hooks/use-invoices';
-import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
-import { useUnreadThreadCount } from '../../hooks/use-threads';
-import { useTimesheetCount } from '../../hooks/use-timesheets';
+import { useBookingsWithApplicantsCount } from '../../hooks/bookings/use-bookings';
+import { useUnreadThreadCount } from '../../hooks/messages/use-threads';
+import { useUnpaidInvoiceCount } from '../../hooks/pay/use-invoices';
+import { useTimesheetCount } from '../../hooks/shifts/use-timesheets';
+import { useIsNarrowScreen } from '../../hooks/ui/use-is-narrow-screen';
 import { RoleTabs } from './RoleTabs';
 
 export function ClientTabs() {

@@ -4,8 +4,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '../shared/Button';
-import { EmptyState } from '../shared/EmptyState';
+import { Button } from '../shared/controls/Button';
+import { EmptyState } from '../shared/states/EmptyState';
 
 /** Replaces the whole app after a render error. */
 export function CrashScreen({ retry }: ErrorBoundaryProps) {

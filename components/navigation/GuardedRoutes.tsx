@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 
-import { useOptionalUser } from '../../hooks/use-session';
+import { useOptionalUser } from '../../hooks/auth/use-session';
 import { ScreenStack } from './ScreenStack';
 
 /** A route whose guard is false does not exist: opening it leads to `index`, which redirects by role. */

@@ -4,10 +4,10 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BottomClearanceContext } from '../../hooks/use-bottom-clearance';
-import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
+import { BottomClearanceContext } from '../../hooks/ui/use-bottom-clearance';
+import { useIsNarrowScreen } from '../../hooks/ui/use-is-narrow-screen';
 import { useColors } from '../../lib/theme';
-import { TabBar, type Tab } from '../shared/TabBar';
+import { TabBar, type Tab } from '../shared/layout/TabBar';
 
 interface RoleTabsProps {
   tabs: Tab[];

@@ -7,12 +7,12 @@ import { useEffect, useMemo, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { useConnectivitySync } from '../../hooks/use-connectivity';
-import { useOptionalUser, useSessionSync } from '../../hooks/use-session';
+import { useOptionalUser, useSessionSync } from '../../hooks/auth/use-session';
+import { useConnectivitySync } from '../../hooks/core/use-connectivity';
 import { FONTS } from '../../lib/fonts';
 import { createQueryClient } from '../../lib/query-cache';
 import { useColors } from '../../lib/theme';
-import { ToastHost } from '../shared/ToastHost';
+import { ToastHost } from '../shared/overlays/ToastHost';
 import { GuardedRoutes } from './GuardedRoutes';
 import { SignedInServices } from './SignedInServices';
 

@@ -1,5 +1,5 @@
-import { useClockQueueSync } from '../../hooks/use-clock-queue';
-import { usePushSync } from '../../hooks/use-push';
+import { usePushSync } from '../../hooks/notifications/use-push';
+import { useClockQueueSync } from '../../hooks/shifts/use-clock-queue';
 import { NotificationBanner } from '../notifications/NotificationBanner';
 
 /** What runs on every screen for as long as a user is signed in. */

@@ -4,11 +4,11 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
-import { useDeletionRequestCount } from '../../hooks/use-deletions';
-import { useDisputeCount } from '../../hooks/use-disputes';
-import { useInterviewCount } from '../../hooks/use-interview-queue';
-import { useUnansweredThreadCount } from '../../hooks/use-threads';
-import { usePendingChefCount } from '../../hooks/use-verification';
+import { useDeletionRequestCount } from '../../hooks/accounts/use-deletions';
+import { usePendingChefCount } from '../../hooks/chefs/use-verification';
+import { useInterviewCount } from '../../hooks/hiring/use-interview-queue';
+import { useUnansweredThreadCount } from '../../hooks/messages/use-threads';
+import { useDisputeCount } from '../../hooks/shifts/use-disputes';
 import { RoleTabs } from './RoleTabs';
 
 export function StaffTabs() {

@@ -2,12 +2,12 @@ import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 
-import { useArrivingNotification } from '../../hooks/use-arriving-notification';
-import { useOpenNotification } from '../../hooks/use-notifications';
-import { useTransientMessage } from '../../hooks/use-transient-message';
+import { useArrivingNotification } from '../../hooks/notifications/use-arriving-notification';
+import { useOpenNotification } from '../../hooks/notifications/use-notifications';
+import { useTransientMessage } from '../../hooks/ui/use-transient-message';
 import { getNotificationPath } from '../../lib/routes';
 import { SHADOWS } from '../../lib/theme';
-import { TopOverlay } from '../shared/TopOverlay';
+import { TopOverlay } from '../shared/overlays/TopOverlay';
 import { NotificationCard } from './NotificationCard';
 
 /** These screens show the notified change prominently, so a banner would repeat it. */

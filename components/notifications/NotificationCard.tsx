@@ -14,12 +14,12 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import Zap from 'lucide-react-native/icons/zap';
 import { View } from 'react-native';
 
-import { getLondonTime } from '../../domain/london-time';
-import type { Notification, NotificationType } from '../../domain/models/notification';
+import { getLondonTime } from '../../domain/core/london-time';
+import type { Notification, NotificationType } from '../../domain/notifications/notification';
 import type { Tone } from '../../lib/theme';
 import { AppText } from '../shared/AppText';
-import { Card } from '../shared/Card';
 import { IconTile } from '../shared/IconTile';
+import { Card } from '../shared/layout/Card';
 
 const TILES: Record<NotificationType, { icon: LucideIcon; tone: Tone }> = {
   job_alert: { icon: ChefHat, tone: 'brand' },

@@ -1,23 +1,23 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { View } from 'react-native';
 
-import { formatRelativeDate } from '../../domain/format-dates';
-import { getLondonDate } from '../../domain/london-time';
-import { useIsOnline } from '../../hooks/use-connectivity';
-import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
+import { formatRelativeDate } from '../../domain/core/format-dates';
+import { getLondonDate } from '../../domain/core/london-time';
+import { useIsOnline } from '../../hooks/core/use-connectivity';
+import { useToday } from '../../hooks/core/use-now';
 import {
   useMarkAllNotificationsRead,
   useNotifications,
   useOpenNotification,
   useUnreadNotifications,
-} from '../../hooks/use-notifications';
-import { useToday } from '../../hooks/use-now';
-import { Button } from '../shared/Button';
-import { EmptyState } from '../shared/EmptyState';
-import { LiveList } from '../shared/LiveList';
-import { Screen } from '../shared/Screen';
-import { navigateBack, ScreenHeader } from '../shared/ScreenHeader';
-import { SectionHeading } from '../shared/SectionHeading';
+} from '../../hooks/notifications/use-notifications';
+import { useIsNarrowScreen } from '../../hooks/ui/use-is-narrow-screen';
+import { Button } from '../shared/controls/Button';
+import { Screen } from '../shared/layout/Screen';
+import { navigateBack, ScreenHeader } from '../shared/layout/ScreenHeader';
+import { SectionHeading } from '../shared/layout/SectionHeading';
+import { EmptyState } from '../shared/states/EmptyState';
+import { LiveList } from '../shared/states/LiveList';
 import { NotificationCard } from './NotificationCard';
 import { PushPermissionNotice } from './PushPermissionNotice';
 

@@ -2,11 +2,11 @@ import { openSettings } from 'expo-linking';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 
-import type { Role } from '../../domain/models/user';
-import { usePushPermission, useRequestPushPermission } from '../../hooks/use-push';
-import { useUser } from '../../hooks/use-session';
-import { Button } from '../shared/Button';
-import { Notice } from '../shared/Notice';
+import type { Role } from '../../domain/accounts/user';
+import { useUser } from '../../hooks/auth/use-session';
+import { usePushPermission, useRequestPushPermission } from '../../hooks/notifications/use-push';
+import { Button } from '../shared/controls/Button';
+import { Notice } from '../shared/states/Notice';
 
 const PUSH_BENEFITS: Record<Role, string> = {
   chef: 'Hear the moment a matching job is posted or a venue hires you.',

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import { formatPence } from '../../domain/money';
+import { formatPence } from '../../domain/core/money';
 import { AppText } from '../shared/AppText';
 import { Badge, type BadgeProps } from '../shared/Badge';
-import { Card } from '../shared/Card';
-import { RowLabel } from '../shared/RowLabel';
+import { RowLabel } from '../shared/controls/RowLabel';
+import { Card } from '../shared/layout/Card';
 
 interface AmountCardProps {
   title: string;

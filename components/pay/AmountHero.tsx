@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { AppText } from '../shared/AppText';
-import type { GradientName } from '../shared/GradientFill';
-import { HeroCard } from '../shared/HeroCard';
+import type { GradientName } from '../shared/layout/GradientFill';
+import { HeroCard } from '../shared/layout/HeroCard';
 
 interface AmountHeroProps {
   label: string;

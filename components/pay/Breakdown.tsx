@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
-import { HOLIDAY_PAY_LABEL, listChargeRows } from '../../domain/format-pay';
-import { formatPence } from '../../domain/money';
-import type { Charges } from '../../domain/pay';
+import { formatPence } from '../../domain/core/money';
+import { HOLIDAY_PAY_LABEL, listChargeRows } from '../../domain/pay/format-pay';
+import type { Charges } from '../../domain/pay/pay';
 import { useColors } from '../../lib/theme';
-import { ReceiptRow } from '../shared/ReceiptRow';
+import { ReceiptRow } from '../shared/layout/ReceiptRow';
 
 /** The rule is SVG, because iOS does not draw a dashed border on one side of a view. */
 function TotalRow({ label, totalPence }: { label: string; totalPence: number }) {

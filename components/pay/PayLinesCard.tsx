@@ -1,16 +1,16 @@
 import { Fragment, useState } from 'react';
 import { View } from 'react-native';
 
-import { formatDate } from '../../domain/format-dates';
-import { formatLineQuantity } from '../../domain/format-pay';
-import type { PayLine } from '../../domain/models/pay-statement';
-import { formatPence } from '../../domain/money';
+import { formatDate } from '../../domain/core/format-dates';
+import { formatPence } from '../../domain/core/money';
+import { formatLineQuantity } from '../../domain/pay/format-pay';
+import type { PayLine } from '../../domain/pay/pay-statement';
 import { AppText } from '../shared/AppText';
-import { Button } from '../shared/Button';
-import { Card } from '../shared/Card';
-import { Divider } from '../shared/Divider';
-import { RowLabel } from '../shared/RowLabel';
-import { SpringPressable } from '../shared/SpringPressable';
+import { Button } from '../shared/controls/Button';
+import { RowLabel } from '../shared/controls/RowLabel';
+import { SpringPressable } from '../shared/controls/SpringPressable';
+import { Card } from '../shared/layout/Card';
+import { Divider } from '../shared/layout/Divider';
 
 const PAGE_SIZE = 25;
 

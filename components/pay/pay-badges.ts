@@ -2,9 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 
-import type { InvoiceStatus } from '../../domain/models/invoice';
-import type { PayRunStatus } from '../../domain/models/pay-run';
-import type { StatementStatus } from '../../domain/models/pay-statement';
+import type { InvoiceStatus } from '../../domain/pay/invoice';
+import type { PayRunStatus } from '../../domain/pay/pay-run';
+import type { StatementStatus } from '../../domain/pay/pay-statement';
 import type { BadgeProps } from '../shared/Badge';
 
 const PAID: BadgeProps = { label: 'Paid', tone: 'success', icon: Check };

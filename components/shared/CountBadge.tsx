@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { MAX_BADGE_COUNT } from '../../domain/limits';
+import { MAX_BADGE_COUNT } from '../../domain/core/limits';
 import { MAX_COMPACT_FONT_SCALE } from '../../lib/theme';
 import { AppText } from './AppText';
 

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import type { Booking } from '../../domain/models/booking';
-import { formatPence } from '../../domain/money';
-import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
+import type { Booking } from '../../domain/bookings/booking';
+import { formatPence } from '../../domain/core/money';
+import { useIsNarrowScreen } from '../../hooks/ui/use-is-narrow-screen';
 import { AppText } from './AppText';
-import { RowLabel } from './RowLabel';
+import { RowLabel } from './controls/RowLabel';
 import { VenueTile } from './VenueTile';
 
 interface RateHeadingProps {

@@ -1,11 +1,11 @@
 import Star from 'lucide-react-native/icons/star';
 import { View } from 'react-native';
 
-import { MAX_RATING_SCORE, RATING_SCORES } from '../../domain/callables/shifts';
-import type { Rating } from '../../domain/models/rating';
+import { MAX_RATING_SCORE, RATING_SCORES } from '../../domain/shifts/contracts';
+import type { Rating } from '../../domain/shifts/rating';
 import { AppText } from './AppText';
-import { Card } from './Card';
 import { Icon } from './Icon';
+import { Card } from './layout/Card';
 
 function ScoreRow({ label, score }: { label: string; score: number }) {
   return (

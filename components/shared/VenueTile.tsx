@@ -6,7 +6,7 @@ import Store from 'lucide-react-native/icons/store';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Wine from 'lucide-react-native/icons/wine';
 
-import type { VenueType } from '../../domain/models/venue';
+import type { VenueType } from '../../domain/accounts/venue';
 import type { Tone } from '../../lib/theme';
 import { IconTile } from './IconTile';
 

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { MAX_COMPACT_FONT_SCALE } from '../../lib/theme';
 import { AppText } from './AppText';
-import { GradientFill } from './GradientFill';
 import { Icon } from './Icon';
+import { GradientFill } from './layout/GradientFill';
 
 export function Wordmark({ isOnFill = false }: { isOnFill?: boolean }) {
   const variant = isOnFill ? 'title' : 'heading';

@@ -1,9 +1,9 @@
 import Scale from 'lucide-react-native/icons/scale';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import { describeDispute } from '../../domain/format-shift';
-import type { Shift } from '../../domain/models/shift';
-import { Notice } from '../shared/Notice';
+import { describeDispute } from '../../domain/shifts/format-shift';
+import type { Shift } from '../../domain/shifts/shift';
+import { Notice } from '../shared/states/Notice';
 
 const DISPUTE_TITLES: Record<NonNullable<Shift['disputeSource']>, string> = {
   client: 'Disputed by the venue',

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
-import type { LocalShift } from '../../lib/local-shift';
-import { Card } from '../shared/Card';
+import type { LocalShift } from '../../lib/clock-queue/local-shift';
+import { Card } from '../shared/layout/Card';
 import { VenueTile } from '../shared/VenueTile';
 import { ShiftProgress } from './ShiftProgress';
 import { formatShiftHours, ShiftSummaryRow } from './ShiftSummaryRow';

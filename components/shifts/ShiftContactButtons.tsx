@@ -3,12 +3,12 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { View } from 'react-native';
 
-import type { Shift } from '../../domain/models/shift';
-import { getBookingThreadId } from '../../domain/models/thread';
-import { useAction } from '../../hooks/use-callable';
-import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
+import { getBookingThreadId } from '../../domain/messages/thread';
+import type { Shift } from '../../domain/shifts/shift';
+import { useAction } from '../../hooks/core/use-callable';
+import { useIsNarrowScreen } from '../../hooks/ui/use-is-narrow-screen';
 import { openDirections } from '../../lib/external-links';
-import { Button } from '../shared/Button';
+import { Button } from '../shared/controls/Button';
 
 export function openBookingThread({ bookingId, chefId }: Shift): void {
   router.navigate(`/thread/${getBookingThreadId(bookingId, chefId)}`);

@@ -1,8 +1,8 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { View } from 'react-native';
 
-import { describeShiftFlags } from '../../domain/format-shift';
-import type { Shift } from '../../domain/models/shift';
+import { describeShiftFlags } from '../../domain/shifts/format-shift';
+import type { Shift } from '../../domain/shifts/shift';
 import { AppText } from '../shared/AppText';
 import { Icon } from '../shared/Icon';
 

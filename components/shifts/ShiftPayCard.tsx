@@ -1,12 +1,12 @@
-import { formatHours } from '../../domain/format-text';
-import type { Shift } from '../../domain/models/shift';
-import { formatPence } from '../../domain/money';
-import { calculateInvoiceAmounts, calculateStatementAmounts } from '../../domain/pay-documents';
+import { formatHours } from '../../domain/core/format-text';
+import { formatPence } from '../../domain/core/money';
+import { calculateInvoiceAmounts, calculateStatementAmounts } from '../../domain/pay/pay-documents';
+import type { Shift } from '../../domain/shifts/shift';
 import { InvoiceBreakdown, StatementBreakdown } from '../pay/Breakdown';
 import { AppText } from '../shared/AppText';
-import { Card } from '../shared/Card';
-import { Divider } from '../shared/Divider';
-import { ReceiptRow } from '../shared/ReceiptRow';
+import { Card } from '../shared/layout/Card';
+import { Divider } from '../shared/layout/Divider';
+import { ReceiptRow } from '../shared/layout/ReceiptRow';
 import { getShiftPay } from './shift-status';
 
 /** What the chef earns, or what the client is charged, which adds VAT. */

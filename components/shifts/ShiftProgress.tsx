@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import type { LocalShift } from '../../lib/local-shift';
+import type { LocalShift } from '../../lib/clock-queue/local-shift';
 import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
-import { ProgressSteps } from '../shared/ProgressSteps';
+import { ProgressSteps } from '../shared/states/ProgressSteps';
 import {
   countCompletedSteps,
   describeNextStep,

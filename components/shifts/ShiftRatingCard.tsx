@@ -1,5 +1,5 @@
-import type { Shift } from '../../domain/models/shift';
-import { useShiftRating } from '../../hooks/use-timesheets';
+import type { Shift } from '../../domain/shifts/shift';
+import { useShiftRating } from '../../hooks/shifts/use-timesheets';
 import { RatingCard } from '../shared/RatingCard';
 
 /** It renders nothing until the shift is rated. */

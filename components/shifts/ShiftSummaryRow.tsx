@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatShiftTimes } from '../../domain/format-shift';
-import { formatHours } from '../../domain/format-text';
-import type { Shift } from '../../domain/models/shift';
-import { formatPence } from '../../domain/money';
-import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
+import { formatHours } from '../../domain/core/format-text';
+import { formatPence } from '../../domain/core/money';
+import { formatShiftTimes } from '../../domain/shifts/format-shift';
+import type { Shift } from '../../domain/shifts/shift';
+import { useIsNarrowScreen } from '../../hooks/ui/use-is-narrow-screen';
 import { AppText } from '../shared/AppText';
-import { RowLabel } from '../shared/RowLabel';
+import { RowLabel } from '../shared/controls/RowLabel';
 import { getShiftPay } from './shift-status';
 
 /** Returns `07:00–11:02 · 4.00 h`. */

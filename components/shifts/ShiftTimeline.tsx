@@ -3,12 +3,12 @@ import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
-import type { Shift } from '../../domain/models/shift';
-import { listTimelineSteps, type TimelineStep } from '../../domain/shift-timeline';
-import { useNow } from '../../hooks/use-now';
-import { Card } from '../shared/Card';
+import type { Shift } from '../../domain/shifts/shift';
+import { listTimelineSteps, type TimelineStep } from '../../domain/shifts/shift-timeline';
+import { useNow } from '../../hooks/core/use-now';
+import { RowLabel } from '../shared/controls/RowLabel';
 import { Icon } from '../shared/Icon';
-import { RowLabel } from '../shared/RowLabel';
+import { Card } from '../shared/layout/Card';
 import { ShiftFlags } from './ShiftFlags';
 
 const MARKERS = {

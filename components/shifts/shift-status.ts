@@ -2,10 +2,10 @@ import Check from 'lucide-react-native/icons/check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import { calculateShiftPay, getClockInOpensAt } from '../../domain/clocking';
-import { getLondonTime } from '../../domain/london-time';
-import type { Shift, ShiftStatus } from '../../domain/models/shift';
-import type { LocalShift } from '../../lib/local-shift';
+import { getLondonTime } from '../../domain/core/london-time';
+import { calculateShiftPay, getClockInOpensAt } from '../../domain/shifts/clocking';
+import type { Shift, ShiftStatus } from '../../domain/shifts/shift';
+import type { LocalShift } from '../../lib/clock-queue/local-shift';
 import type { BadgeProps } from '../shared/Badge';
 
 export const STATUS_BADGES: Record<ShiftStatus, BadgeProps> = {

@@ -1,10 +1,10 @@
 /** Complete documents with defaults, for the seed data, tests and benchmarks. Everyone here is invented. */
 import { randomUUID } from 'node:crypto';
 
-import { deriveMatchFields, type ChefProfile } from '../../domain/models/chef-profile';
-import type { Client } from '../../domain/models/client';
-import { buildNewUser, type User } from '../../domain/models/user';
-import { DEFAULT_GEOFENCE_M, type Venue } from '../../domain/models/venue';
+import type { Client } from '../../domain/accounts/client';
+import { buildNewUser, type User } from '../../domain/accounts/user';
+import { DEFAULT_GEOFENCE_M, type Venue } from '../../domain/accounts/venue';
+import { deriveMatchFields, type ChefProfile } from '../../domain/chefs/chef-profile';
 
 const DEFAULT_CREATED_AT = Date.UTC(2026, 0, 5, 9);
 

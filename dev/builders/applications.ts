@@ -1,6 +1,6 @@
-import { buildNewApplication, type Application } from '../../domain/models/application';
-import type { Booking } from '../../domain/models/booking';
-import type { ChefProfile } from '../../domain/models/chef-profile';
+import type { Booking } from '../../domain/bookings/booking';
+import type { ChefProfile } from '../../domain/chefs/chef-profile';
+import { buildNewApplication, type Application } from '../../domain/hiring/application';
 
 /** Defaults to an `applied` application, made when the booking was created. */
 export function buildApplication(

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import { calculateBookingInterval, deriveBookingState } from '../../domain/booking-state';
-import { addDays, ALL_WEEKDAYS } from '../../domain/calendar';
-import { formatShortName } from '../../domain/format-text';
-import { getLevelRank } from '../../domain/levels';
-import { getLondonDate } from '../../domain/london-time';
-import type { Booking } from '../../domain/models/booking';
-import type { ChefProfile } from '../../domain/models/chef-profile';
-import { buildHiredShift, type Shift } from '../../domain/models/shift';
-import { buildVenueCopy, type Venue } from '../../domain/models/venue';
-import { buildScheduledShift, buildShiftSchedule, type ScheduleTerms } from '../../domain/schedule';
+import { buildVenueCopy, type Venue } from '../../domain/accounts/venue';
+import type { Booking } from '../../domain/bookings/booking';
+import { calculateBookingInterval, deriveBookingState } from '../../domain/bookings/booking-state';
+import { buildScheduledShift, buildShiftSchedule, type ScheduleTerms } from '../../domain/bookings/schedule';
+import type { ChefProfile } from '../../domain/chefs/chef-profile';
+import { addDays, ALL_WEEKDAYS } from '../../domain/core/calendar';
+import { formatShortName } from '../../domain/core/format-text';
+import { getLevelRank } from '../../domain/core/levels';
+import { getLondonDate } from '../../domain/core/london-time';
+import { buildHiredShift, type Shift } from '../../domain/shifts/shift';
 
 /** Defaults to an open CDP shift on the day after `now`, 09:00–17:30 at £16. Derived fields follow `overrides`. */
 export function buildBooking(venue: Venue, now: number, overrides: Partial<Booking> = {}): Booking {

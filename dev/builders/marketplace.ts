@@ -1,11 +1,11 @@
 /** Randomly varied bookings and chefs, for the seed data and the matching benchmark. */
-import { addDays } from '../../domain/calendar';
-import type { ChefLevel } from '../../domain/levels';
-import { getLondonDate } from '../../domain/london-time';
-import type { Booking } from '../../domain/models/booking';
-import type { ChefProfile } from '../../domain/models/chef-profile';
-import type { Venue } from '../../domain/models/venue';
-import type { WorkType } from '../../domain/work-types';
+import type { Venue } from '../../domain/accounts/venue';
+import type { Booking } from '../../domain/bookings/booking';
+import type { ChefProfile } from '../../domain/chefs/chef-profile';
+import { addDays } from '../../domain/core/calendar';
+import type { ChefLevel } from '../../domain/core/levels';
+import { getLondonDate } from '../../domain/core/london-time';
+import type { WorkType } from '../../domain/core/work-types';
 import type { SeededRandom } from '../random';
 import { buildChefProfile } from './accounts';
 import { buildBooking } from './bookings';

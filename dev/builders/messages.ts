@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { Timestamp } from 'firebase-admin/firestore';
 
-import type { LearningModule } from '../../domain/models/learning';
-import type { Message } from '../../domain/models/thread';
+import type { LearningModule } from '../../domain/learning/module';
+import type { Message } from '../../domain/messages/thread';
 
 export function buildMessage(senderId: string, sentAt: number, overrides: Partial<Message> = {}): Message {
   return {

@@ -1,20 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
-import { HOUR_MS } from '../../domain/durations';
-import { getLondonDate } from '../../domain/london-time';
-import type { Booking } from '../../domain/models/booking';
-import type { ChefProfile } from '../../domain/models/chef-profile';
-import type { Invoice } from '../../domain/models/invoice';
-import type { PayStatement } from '../../domain/models/pay-statement';
-import type { Shift } from '../../domain/models/shift';
-import { calculateGrossPence, calculateScheduledHours } from '../../domain/pay';
+import type { Booking } from '../../domain/bookings/booking';
+import { getWeekStart } from '../../domain/bookings/schedule';
+import type { ChefProfile } from '../../domain/chefs/chef-profile';
+import { HOUR_MS } from '../../domain/core/durations';
+import { getLondonDate } from '../../domain/core/london-time';
+import type { Invoice } from '../../domain/pay/invoice';
+import { calculateGrossPence, calculateScheduledHours } from '../../domain/pay/pay';
 import {
   buildInvoiceLine,
   buildPayLine,
   calculateInvoiceAmounts,
   calculateStatementAmounts,
-} from '../../domain/pay-documents';
-import { getWeekStart } from '../../domain/schedule';
+} from '../../domain/pay/pay-documents';
+import type { PayStatement } from '../../domain/pay/pay-statement';
+import type { Shift } from '../../domain/shifts/shift';
 import { DEV_SERVER_SETTINGS } from '../server-settings';
 import { buildShift } from './bookings';
 

@@ -1,4 +1,4 @@
-import type { User } from '../../domain/models/user';
+import type { User } from '../../domain/accounts/user';
 import type { ServerContext } from '../../functions/src/core/context';
 import { getCollection } from '../../functions/src/core/firestore';
 

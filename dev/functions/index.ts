@@ -1,6 +1,6 @@
 import { setGlobalOptions } from 'firebase-functions/options';
 
-import { FUNCTIONS_REGION } from '../../domain/region';
+import { FUNCTIONS_REGION } from '../../domain/core/region';
 import { createFunctions } from '../../functions/src/create-functions';
 import { createEmulatorAdminApp } from '../admin-app';
 import { createDevCallables } from './dev-callables';

@@ -6,10 +6,10 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { MenuGroup, MenuRow } from '../../components/shared/controls/MenuGroup';
 import { Icon } from '../../components/shared/Icon';
-import { MenuGroup, MenuRow } from '../../components/shared/MenuGroup';
-import { Notice } from '../../components/shared/Notice';
-import { Sheet } from '../../components/shared/Sheet';
+import { Sheet } from '../../components/shared/overlays/Sheet';
+import { Notice } from '../../components/shared/states/Notice';
 import type { FirebaseConnection } from '../../lib/gateways/types';
 import type { ReceivedMail } from '../dev-collections';
 import { signInAsUser } from '../emulator-connection';

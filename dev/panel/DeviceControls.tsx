@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { ChipSelect } from '../../components/shared/ChipSelect';
-import { Field } from '../../components/shared/Field';
-import { SwitchRow } from '../../components/shared/SwitchRow';
+import { ChipSelect } from '../../components/shared/controls/ChipSelect';
+import { SwitchRow } from '../../components/shared/controls/SwitchRow';
+import { Field } from '../../components/shared/forms/Field';
 import type { LocationResult } from '../../lib/gateways/types';
 import { DEFAULT_POSITION, type StandInGateways } from '../stand-ins/stand-in-gateways';
 

@@ -4,8 +4,8 @@ import { createPhoneGateways, phoneAuthPersistence } from '../../lib/gateways/ph
 import { registerApp } from '../../register-app';
 import { connectToEmulators } from '../emulator-connection';
 import { DevPanel } from '../panel/DevPanel';
-import { createStandInCardForm } from '../stand-ins/StandInCardForm';
 import { StandInPush } from '../stand-ins/stand-in-push';
+import { createStandInCardForm } from '../stand-ins/StandInCardForm';
 
 // The emulators run on the machine that serves this bundle.
 const host = Constants.expoConfig?.hostUri?.split(':')[0];

@@ -1,7 +1,7 @@
 /** Seed data: a second recruiter, a client with no venue, and a deletion request in each state. */
-import { addDays } from '../../domain/calendar';
-import { DAY_MS } from '../../domain/durations';
-import { getLondonDate } from '../../domain/london-time';
+import { addDays } from '../../domain/core/calendar';
+import { DAY_MS } from '../../domain/core/durations';
+import { getLondonDate } from '../../domain/core/london-time';
 import type { ServerContext } from '../../functions/src/core/context';
 import { buildChefProfile, buildClient, buildUser, buildVenue } from '../builders/accounts';
 import { buildBooking, buildShift } from '../builders/bookings';

@@ -1,9 +1,9 @@
 /** Seed data: Priya's bookings that have no applicants. */
-import { addDays } from '../../domain/calendar';
-import { DAY_MS } from '../../domain/durations';
-import { getLondonDate } from '../../domain/london-time';
-import type { Booking } from '../../domain/models/booking';
-import { getWeekStart } from '../../domain/schedule';
+import type { Booking } from '../../domain/bookings/booking';
+import { getWeekStart } from '../../domain/bookings/schedule';
+import { addDays } from '../../domain/core/calendar';
+import { DAY_MS } from '../../domain/core/durations';
+import { getLondonDate } from '../../domain/core/london-time';
 import type { ServerContext } from '../../functions/src/core/context';
 import { buildVenue } from '../builders/accounts';
 import { buildBooking } from '../builders/bookings';

@@ -1,6 +1,6 @@
 /** Seed data: invented reviews of shifts that precede the seeded history. Each profile's totals include them. */
-import { DAY_MS } from '../../domain/durations';
-import type { Rating } from '../../domain/models/rating';
+import { DAY_MS } from '../../domain/core/durations';
+import type { Rating } from '../../domain/shifts/rating';
 
 const FIRST_REVIEW_AGE_DAYS = 60;
 const REVIEW_INTERVAL_DAYS = 11;

@@ -1,9 +1,9 @@
 /** Seed data: the verification queue, then the documents and public profile of every chef seeded so far. */
 import { readFile } from 'node:fs/promises';
 
-import { HOUR_MS, MINUTE_MS } from '../../domain/durations';
-import { DOCUMENT_ID_FIELDS, DOCUMENT_KINDS, type DocumentKind } from '../../domain/models/chef-document';
-import type { ChefProfile } from '../../domain/models/chef-profile';
+import { DOCUMENT_ID_FIELDS, DOCUMENT_KINDS, type DocumentKind } from '../../domain/chefs/chef-document';
+import type { ChefProfile } from '../../domain/chefs/chef-profile';
+import { HOUR_MS, MINUTE_MS } from '../../domain/core/durations';
 import { addDocument } from '../../functions/src/chefs/document-store';
 import { refreshPublicChefProfile } from '../../functions/src/chefs/public-profile';
 import type { ServerContext } from '../../functions/src/core/context';

@@ -1,5 +1,5 @@
-import { MINUTE_MS } from '../../domain/durations';
-import { applyMessageToThread } from '../../domain/threads';
+import { MINUTE_MS } from '../../domain/core/durations';
+import { applyMessageToThread } from '../../domain/messages/thread-rules';
 import type { ServerContext } from '../../functions/src/core/context';
 import { getCollection, requireData } from '../../functions/src/core/firestore';
 import { deliverMessage } from '../../functions/src/messages/deliver-message';

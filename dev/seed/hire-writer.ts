@@ -1,7 +1,7 @@
-import type { Booking } from '../../domain/models/booking';
-import type { ChefProfile } from '../../domain/models/chef-profile';
-import type { Shift } from '../../domain/models/shift';
-import { buildBookingThread } from '../../domain/models/thread';
+import type { Booking } from '../../domain/bookings/booking';
+import type { ChefProfile } from '../../domain/chefs/chef-profile';
+import { buildBookingThread } from '../../domain/messages/thread';
+import type { Shift } from '../../domain/shifts/shift';
 import type { ServerContext } from '../../functions/src/core/context';
 import { buildApplication } from '../builders/applications';
 import { saveDocuments } from './writers';

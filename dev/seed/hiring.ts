@@ -1,12 +1,12 @@
 /** Seed data: Priya's bookings with applicants and hires, and Amara's applications in every status. */
-import { addDays } from '../../domain/calendar';
-import { HOUR_MS, MINUTE_MS } from '../../domain/durations';
-import { getLondonDate } from '../../domain/london-time';
-import { isApplicationPending, type Application } from '../../domain/models/application';
-import type { Booking } from '../../domain/models/booking';
-import type { ChefProfile } from '../../domain/models/chef-profile';
-import type { Venue } from '../../domain/models/venue';
-import { buildShiftSchedule } from '../../domain/schedule';
+import type { Venue } from '../../domain/accounts/venue';
+import type { Booking } from '../../domain/bookings/booking';
+import { buildShiftSchedule } from '../../domain/bookings/schedule';
+import type { ChefProfile } from '../../domain/chefs/chef-profile';
+import { addDays } from '../../domain/core/calendar';
+import { HOUR_MS, MINUTE_MS } from '../../domain/core/durations';
+import { getLondonDate } from '../../domain/core/london-time';
+import { isApplicationPending, type Application } from '../../domain/hiring/application';
 import type { ServerContext } from '../../functions/src/core/context';
 import { buildApplication } from '../builders/applications';
 import { buildBooking, buildShift } from '../builders/bookings';

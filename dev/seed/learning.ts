@@ -1,5 +1,5 @@
-import { DAY_MS } from '../../domain/durations';
-import { buildModuleCompletion } from '../../domain/models/learning';
+import { DAY_MS } from '../../domain/core/durations';
+import { buildModuleCompletion } from '../../domain/learning/module';
 import type { ServerContext } from '../../functions/src/core/context';
 import { buildModule } from '../builders/messages';
 import { SEED_DRAFT_MODULE_TEXT, SEED_MODULE_TEXTS } from './module-texts';

@@ -1,8 +1,8 @@
 /** Seed data: a marketplace of open jobs and verified chefs across the UK. */
-import { addDays } from '../../domain/calendar';
-import { getLondonDate } from '../../domain/london-time';
-import type { Booking } from '../../domain/models/booking';
-import type { Venue } from '../../domain/models/venue';
+import type { Venue } from '../../domain/accounts/venue';
+import type { Booking } from '../../domain/bookings/booking';
+import { addDays } from '../../domain/core/calendar';
+import { getLondonDate } from '../../domain/core/london-time';
 import type { ServerContext } from '../../functions/src/core/context';
 import { buildChefProfile } from '../builders/accounts';
 import { buildBooking } from '../builders/bookings';

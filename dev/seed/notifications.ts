@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '../../domain/durations';
+import { HOUR_MS, MINUTE_MS } from '../../domain/core/durations';
 import type { ServerContext } from '../../functions/src/core/context';
 import {
   buildNotification,

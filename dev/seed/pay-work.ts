@@ -1,14 +1,14 @@
 /** Seed data: the invented work behind the seeded pay runs. Every shift is at least eight days old. */
-import { addDays } from '../../domain/calendar';
-import { DAY_MS, HOUR_MS } from '../../domain/durations';
-import { getLondonDate, getLondonInstant } from '../../domain/london-time';
-import type { Booking } from '../../domain/models/booking';
-import type { ChefProfile } from '../../domain/models/chef-profile';
-import type { Rating } from '../../domain/models/rating';
-import type { Shift } from '../../domain/models/shift';
-import type { Venue } from '../../domain/models/venue';
-import { addWeeks } from '../../domain/pay-weeks';
-import { buildShiftSchedule, getWeekStart } from '../../domain/schedule';
+import type { Venue } from '../../domain/accounts/venue';
+import type { Booking } from '../../domain/bookings/booking';
+import { buildShiftSchedule, getWeekStart } from '../../domain/bookings/schedule';
+import type { ChefProfile } from '../../domain/chefs/chef-profile';
+import { addDays } from '../../domain/core/calendar';
+import { DAY_MS, HOUR_MS } from '../../domain/core/durations';
+import { getLondonDate, getLondonInstant } from '../../domain/core/london-time';
+import { addWeeks } from '../../domain/pay/pay-weeks';
+import type { Rating } from '../../domain/shifts/rating';
+import type { Shift } from '../../domain/shifts/shift';
 import type { ServerContext } from '../../functions/src/core/context';
 import { buildClient, buildVenue } from '../builders/accounts';
 import { buildBooking } from '../builders/bookings';

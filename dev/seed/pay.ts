@@ -1,14 +1,14 @@
 /** Seed data: six weeks of statements and invoices, issued and settled by the real handlers. */
-import { HOUR_MS } from '../../domain/durations';
-import { getLondonInstant } from '../../domain/london-time';
-import { formatInvoiceNumber } from '../../domain/models/invoice';
+import { HOUR_MS } from '../../domain/core/durations';
+import { getLondonInstant } from '../../domain/core/london-time';
+import { formatInvoiceNumber } from '../../domain/pay/invoice';
 import type { CallerContext, ServerContext } from '../../functions/src/core/context';
 import { getCollection, listData } from '../../functions/src/core/firestore';
 import { confirmPayroll } from '../../functions/src/pay/confirm-payroll';
 import { exportPayroll } from '../../functions/src/pay/export-payroll';
-import { payInvoice } from '../../functions/src/pay/pay-invoice';
-import { recordBankTransfer } from '../../functions/src/pay/record-bank-transfer';
-import { reversePayment } from '../../functions/src/pay/reverse-payment';
+import { payInvoice } from '../../functions/src/pay/invoices/pay-invoice';
+import { recordBankTransfer } from '../../functions/src/pay/invoices/record-bank-transfer';
+import { reversePayment } from '../../functions/src/pay/invoices/reverse-payment';
 import { runPayRun } from '../../functions/src/pay/run-pay-run';
 import { buildUser } from '../builders/accounts';
 import {

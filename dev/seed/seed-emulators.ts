@@ -1,16 +1,16 @@
 import { createDevServerContext } from '../functions/gateways';
 import { clearEmulators, runWithoutTriggers } from '../stack/emulator-api';
 import { seedAccounts } from './accounts';
-import { seedMatching } from './matching';
 import { seedBookings } from './bookings';
-import { seedHiring } from './hiring';
-import { seedShifts } from './shifts';
-import { seedPay } from './pay';
-import { seedMessages } from './messages';
-import { seedLearning } from './learning';
 import { seedChefs } from './chefs';
-import { seedNotifications } from './notifications';
 import { seedCoreAccounts } from './core-accounts';
+import { seedHiring } from './hiring';
+import { seedLearning } from './learning';
+import { seedMatching } from './matching';
+import { seedMessages } from './messages';
+import { seedNotifications } from './notifications';
+import { seedPay } from './pay';
+import { seedShifts } from './shifts';
 
 /** In order: a step can use what earlier steps wrote. */
 const SEED_STEPS = [

@@ -1,5 +1,5 @@
 /** Seed data: what the client and staff did with the past shifts, through the real handlers. */
-import { HOUR_MS } from '../../domain/durations';
+import { HOUR_MS } from '../../domain/core/durations';
 import type { ServerContext } from '../../functions/src/core/context';
 import { getCollection } from '../../functions/src/core/firestore';
 import { approveTimesheet } from '../../functions/src/shifts/approve-timesheet';

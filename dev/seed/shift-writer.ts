@@ -1,14 +1,14 @@
 /** Writes a seeded shift, and takes it through its life with the real handlers. */
-import { addDays } from '../../domain/calendar';
-import { MINUTE_MS } from '../../domain/durations';
-import { getLondonDate, getLondonTime } from '../../domain/london-time';
-import type { Booking } from '../../domain/models/booking';
-import type { ChefProfile } from '../../domain/models/chef-profile';
-import type { ClockKind } from '../../domain/models/clock-event';
-import type { Shift } from '../../domain/models/shift';
-import type { Role } from '../../domain/models/user';
-import type { Venue } from '../../domain/models/venue';
-import { buildScheduledShift, type Interval } from '../../domain/schedule';
+import type { Role } from '../../domain/accounts/user';
+import type { Venue } from '../../domain/accounts/venue';
+import type { Booking } from '../../domain/bookings/booking';
+import { buildScheduledShift, type Interval } from '../../domain/bookings/schedule';
+import type { ChefProfile } from '../../domain/chefs/chef-profile';
+import { addDays } from '../../domain/core/calendar';
+import { MINUTE_MS } from '../../domain/core/durations';
+import { getLondonDate, getLondonTime } from '../../domain/core/london-time';
+import type { ClockKind } from '../../domain/shifts/clock-event';
+import type { Shift } from '../../domain/shifts/shift';
 import type { CallerContext, ServerContext } from '../../functions/src/core/context';
 import { recordClockEvent } from '../../functions/src/shifts/record-clock-event';
 import { buildUser } from '../builders/accounts';

@@ -1,5 +1,5 @@
-import { HOUR_MS, MINUTE_MS } from '../../domain/durations';
-import type { Interval } from '../../domain/schedule';
+import type { Interval } from '../../domain/bookings/schedule';
+import { HOUR_MS, MINUTE_MS } from '../../domain/core/durations';
 import type { ServerContext } from '../../functions/src/core/context';
 import { getCollection, listData } from '../../functions/src/core/firestore';
 import { SEED_CHEFS, SEED_VENUES } from './core-accounts';

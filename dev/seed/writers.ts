@@ -1,8 +1,8 @@
-import type { CollectionName, DocumentTypes } from '../../domain/collections';
-import type { ChefProfile } from '../../domain/models/chef-profile';
-import type { Client } from '../../domain/models/client';
-import { buildSupportThread } from '../../domain/models/thread';
-import type { User } from '../../domain/models/user';
+import type { Client } from '../../domain/accounts/client';
+import type { User } from '../../domain/accounts/user';
+import type { ChefProfile } from '../../domain/chefs/chef-profile';
+import type { CollectionName, DocumentTypes } from '../../domain/core/collections';
+import { buildSupportThread } from '../../domain/messages/thread';
 import { encryptBankDetails } from '../../functions/src/chefs/bank-encryption';
 import type { ServerContext } from '../../functions/src/core/context';
 import { getCollection } from '../../functions/src/core/firestore';

@@ -3,11 +3,11 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '../../components/shared/Button';
-import { ChoiceCard } from '../../components/shared/ChoiceCard';
-import { ErrorNotice } from '../../components/shared/Notice';
-import { formatPence } from '../../domain/money';
-import { useAction } from '../../hooks/use-callable';
+import { Button } from '../../components/shared/controls/Button';
+import { ChoiceCard } from '../../components/shared/controls/ChoiceCard';
+import { ErrorNotice } from '../../components/shared/states/Notice';
+import { formatPence } from '../../domain/core/money';
+import { useAction } from '../../hooks/core/use-callable';
 import type { CardFormProps } from '../../lib/gateways/types';
 import type { PaymentOutcome } from '../FakePaymentGateway';
 

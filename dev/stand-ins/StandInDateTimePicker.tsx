@@ -5,10 +5,10 @@ import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '../../components/shared/AppText';
-import { IconButton } from '../../components/shared/IconButton';
-import { addDays, listDates } from '../../domain/calendar';
-import { formatDate } from '../../domain/format-dates';
-import { getWeekStart } from '../../domain/schedule';
+import { IconButton } from '../../components/shared/controls/IconButton';
+import { getWeekStart } from '../../domain/bookings/schedule';
+import { addDays, listDates } from '../../domain/core/calendar';
+import { formatDate } from '../../domain/core/format-dates';
 import type { DateTimePickerProps } from '../../lib/gateways/types';
 
 const formatTwoDigits = (value: number) => String(value).padStart(2, '0');

@@ -1,4 +1,4 @@
-import type { NotificationPayload } from '../../domain/models/notification';
+import type { NotificationPayload } from '../../domain/notifications/notification';
 import type { PushGateway, PushPermission } from '../../lib/gateways/types';
 
 /** The app's side of the fake push provider. `FakePushGateway` is the server's side. */

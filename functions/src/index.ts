@@ -4,7 +4,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { setGlobalOptions } from 'firebase-functions/options';
 import { defineSecret, defineString } from 'firebase-functions/params';
 
-import { FUNCTIONS_REGION } from '../../domain/region';
+import { FUNCTIONS_REGION } from '../../domain/core/region';
 import { createFunctions } from './create-functions';
 import { createSmtpMailGateway } from './gateways/smtp-mail-gateway';
 import { unconfiguredPaymentGateway, unconfiguredPushGateway } from './gateways/unconfigured-gateways';

@@ -1,7 +1,7 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 
-import { MAX_PHOTO_BASE64_LENGTH } from '../../domain/limits';
+import { MAX_PHOTO_BASE64_LENGTH } from '../../domain/core/limits';
 import type { PhotoGateway, PhotoResult } from './types';
 
 /** Tried in order, until the JPEG fits. */

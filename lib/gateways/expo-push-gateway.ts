@@ -11,7 +11,7 @@ import {
   type NotificationResponse,
 } from 'expo-notifications';
 
-import { notificationPayloadSchema } from '../../domain/models/notification';
+import { notificationPayloadSchema } from '../../domain/notifications/notification';
 import type { PushGateway } from './types';
 
 export const expoPushGateway: PushGateway = {

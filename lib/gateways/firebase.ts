@@ -3,7 +3,7 @@ import { initializeAuth, type Persistence } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
-import { FUNCTIONS_REGION } from '../../domain/region';
+import { FUNCTIONS_REGION } from '../../domain/core/region';
 import type { FirebaseConnection } from './types';
 
 export function connectFirebase(

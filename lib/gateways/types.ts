@@ -3,8 +3,8 @@ import type { Firestore } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
 import type { ComponentType } from 'react';
 
-import type { Position } from '../../domain/geo';
-import type { NotificationPayload } from '../../domain/models/notification';
+import type { Position } from '../../domain/core/geo';
+import type { NotificationPayload } from '../../domain/notifications/notification';
 
 type Unsubscribe = () => void;
 

@@ -4,7 +4,8 @@ import {
   OUTSTANDING_INVOICE_STATUSES,
   OUTSTANDING_SHIFT_STATUSES,
   OUTSTANDING_STATEMENT_STATUSES,
-} from '../../domain/deletion';
+} from '../../domain/accounts/deletion';
+import { MAX_VENUE_COUNT } from '../../domain/core/limits';
 import { getCollection } from './collections';
 
 export function buildRecruitersQuery(db: Firestore, limitCount: number) {
@@ -60,5 +61,14 @@ export function buildOutstandingInvoicesQuery(db: Firestore, clientId: string, l
     where('clientId', '==', clientId),
     where('status', 'in', OUTSTANDING_INVOICE_STATUSES),
     limit(limitCount),
+  );
+}
+
+export function buildVenuesQuery(db: Firestore, clientId: string) {
+  return query(
+    getCollection(db, 'venues'),
+    where('clientId', '==', clientId),
+    orderBy('name'),
+    limit(MAX_VENUE_COUNT),
   );
 }

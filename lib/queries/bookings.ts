@@ -1,6 +1,6 @@
 import { limit, orderBy, query, where, type Firestore } from 'firebase/firestore';
 
-import type { BookingStatus } from '../../domain/models/booking';
+import type { BookingStatus } from '../../domain/bookings/booking';
 import { getCollection } from './collections';
 
 /** Soonest first. */

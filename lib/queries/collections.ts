@@ -6,7 +6,7 @@ import {
   type Firestore,
 } from 'firebase/firestore';
 
-import type { CollectionName, DocumentTypes } from '../../domain/collections';
+import type { CollectionName, DocumentTypes } from '../../domain/core/collections';
 
 /** Returns a typed top-level collection, or a subcollection when `parentPath` is a document's path. */
 export function getCollection<Name extends CollectionName>(db: Firestore, name: Name, parentPath?: string) {

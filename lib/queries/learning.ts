@@ -1,6 +1,6 @@
 import { limit, orderBy, query, where, type Firestore } from 'firebase/firestore';
 
-import { MAX_MODULE_COUNT } from '../../domain/callables/learning';
+import { MAX_MODULE_COUNT } from '../../domain/learning/contracts';
 import { getCollection } from './collections';
 
 export function buildPublishedModulesQuery(db: Firestore) {

@@ -1,6 +1,6 @@
 import { limit, orderBy, query, where, type Firestore } from 'firebase/firestore';
 
-import type { Notification } from '../../domain/models/notification';
+import type { Notification } from '../../domain/notifications/notification';
 import { getCollection } from './collections';
 
 export function buildNotificationsQuery(db: Firestore, userId: string, limitCount: number) {

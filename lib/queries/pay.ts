@@ -1,6 +1,6 @@
 import { limit, orderBy, query, where, type Firestore } from 'firebase/firestore';
 
-import type { InvoiceStatus } from '../../domain/models/invoice';
+import type { InvoiceStatus } from '../../domain/pay/invoice';
 import { getCollection } from './collections';
 
 export const UNPAID_STATUSES: InvoiceStatus[] = ['issued', 'failed'];

@@ -1,6 +1,6 @@
 import { limit, orderBy, query, where, type Firestore } from 'firebase/firestore';
 
-import type { ShiftStatus } from '../../domain/models/shift';
+import type { ShiftStatus } from '../../domain/shifts/shift';
 import { getCollection } from './collections';
 
 /** More than the 182 shifts of the longest booking. */

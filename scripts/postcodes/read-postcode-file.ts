@@ -6,8 +6,8 @@ import { createGunzip } from 'node:zlib';
 import Papa from 'papaparse';
 import { validOutcode } from 'postcode';
 
-import type { Position } from '../../domain/geo';
-import { parsePostcode } from '../../domain/postcode';
+import type { Position } from '../../domain/core/geo';
+import { parsePostcode } from '../../domain/core/postcode';
 
 /** What the ONS Postcode Directory gives a postcode that has no position. */
 const PLACEHOLDER_LATITUDE = 99.999999;

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { HOUR_MS } from '../../domain/durations';
+import { HOUR_MS } from '../../domain/core/durations';
 import { createShiftStartingIn } from '../factories/shifts';
 import { clockOut, waitForShift } from '../support/shift-steps';
 import { setOnline, setUpTestApp } from '../support/test-app';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { rateShiftContract } from '../../domain/callables/shifts';
+import { rateShiftContract } from '../../domain/shifts/contracts';
 import { createTimesheet } from '../factories/shifts';
 import { press, setUpTestApp } from '../support/test-app';
 

@@ -1,4 +1,4 @@
-import { MAX_RADIUS_KM, MIN_RADIUS_KM } from '../../domain/limits';
+import { MAX_RADIUS_KM, MIN_RADIUS_KM } from '../../domain/core/limits';
 
 const SLIDER_THUMB_SIZE = 24;
 

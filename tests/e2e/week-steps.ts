@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 
-import { HOUR_MS, MINUTE_MS } from '../../domain/durations';
-import { getLondonDate, getLondonTime } from '../../domain/london-time';
+import { HOUR_MS, MINUTE_MS } from '../../domain/core/durations';
+import { getLondonDate, getLondonTime } from '../../domain/core/london-time';
 import { signUpChef, signUpClient } from './sign-up-steps';
 
 const PICKER_STEP_MS = 5 * MINUTE_MS;

@@ -1,6 +1,6 @@
 import { buildChefProfile, buildClient, buildUser, buildVenue } from '../../dev/builders/accounts';
 import { saveAccount } from '../../dev/builders/save-account';
-import { buildSupportThread } from '../../domain/models/thread';
+import { buildSupportThread } from '../../domain/messages/thread';
 
 export async function createUser(server, overrides = {}) {
   const user = buildUser(overrides);

@@ -2,10 +2,10 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { SAMPLE_JPEG_BASE64 } from '../../dev/stand-ins/sample-jpeg';
-import { buildBlankValues } from '../../domain/booking-form-values';
-import { HOUR_MS } from '../../domain/durations';
-import { getLondonDate } from '../../domain/london-time';
-import { getWeekStart } from '../../domain/schedule';
+import { buildBlankValues } from '../../domain/bookings/booking-form-values';
+import { getWeekStart } from '../../domain/bookings/schedule';
+import { HOUR_MS } from '../../domain/core/durations';
+import { getLondonDate } from '../../domain/core/london-time';
 import { refreshPublicChefProfile } from '../../functions/src/chefs/public-profile';
 import { alertMatchingChefs } from '../../functions/src/matching/alert-matching-chefs';
 import { deliverMessage } from '../../functions/src/messages/deliver-message';

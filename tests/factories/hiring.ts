@@ -1,5 +1,5 @@
-import { applyToBookingContract, hireApplicantContract } from '../../domain/callables/hiring';
-import { getApplicationId } from '../../domain/models/application';
+import { getApplicationId } from '../../domain/hiring/application';
+import { applyToBookingContract, hireApplicantContract } from '../../domain/hiring/contracts';
 import { createChef, createClientWithVenue } from './accounts';
 import { createBooking } from './bookings';
 

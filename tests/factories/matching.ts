@@ -1,6 +1,6 @@
 import { buildChefProfile, buildVenue } from '../../dev/builders/accounts';
 import { buildBooking } from '../../dev/builders/bookings';
-import { DEFAULT_JOB_FILTERS } from '../../domain/jobs/filters';
+import { DEFAULT_JOB_FILTERS } from '../../domain/matching/feed/filters';
 
 /** Monday 11 January 2027, 08:00 in London. */
 export const FEED_NOW = Date.parse('2027-01-11T08:00:00Z');

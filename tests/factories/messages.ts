@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { buildMessage, buildModule } from '../../dev/builders/messages';
-import { buildBookingThread } from '../../domain/models/thread';
+import { buildBookingThread } from '../../domain/messages/thread';
 import { createChef, createClientWithVenue } from './accounts';
 import { createBooking } from './bookings';
 

@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { buildBooking } from '../../dev/builders/bookings';
 import { buildApprovedShift, buildInvoice } from '../../dev/builders/pay';
 import { DEV_SERVER_SETTINGS } from '../../dev/server-settings';
-import { runPayRunContract } from '../../domain/callables/pay';
-import { getLondonDate } from '../../domain/london-time';
-import { getLastWeekStart } from '../../domain/pay-weeks';
+import { getLondonDate } from '../../domain/core/london-time';
+import { runPayRunContract } from '../../domain/pay/contracts';
+import { getLastWeekStart } from '../../domain/pay/pay-weeks';
 import { encryptBankDetails } from '../../functions/src/chefs/bank-encryption';
 import { createChef, createClientWithVenue, createRecruiter } from './accounts';
 

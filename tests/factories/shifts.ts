@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { buildIntervalTerms } from '../../dev/seed/shift-writer';
-import { recordClockEventContract } from '../../domain/callables/shifts';
-import { HOUR_MS, MINUTE_MS } from '../../domain/durations';
+import { HOUR_MS, MINUTE_MS } from '../../domain/core/durations';
+import { recordClockEventContract } from '../../domain/shifts/contracts';
 import { createChef, createClientWithVenue } from './accounts';
 import { createBooking, createShift } from './bookings';
 

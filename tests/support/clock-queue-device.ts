@@ -1,5 +1,5 @@
-import { ClockQueue } from '../../lib/clock-queue';
-import { getClockQueueKey, parseClockQueue } from '../../lib/clock-queue-format';
+import { ClockQueue } from '../../lib/clock-queue/clock-queue';
+import { getClockQueueKey, parseClockQueue } from '../../lib/clock-queue/clock-queue-format';
 
 export const VENUE_POSITION = { lat: 51.5, lng: -0.12 };
 

@@ -1,1 +1,1 @@
-export { JobsScreen as default } from '../../../components/jobs/JobsScreen';
+export { JobsScreen as default } from '../../../components/matching/feed/JobsScreen';

@@ -1,1 +1,1 @@
-export { EditBankDetailsScreen as default } from '../../../components/profile/EditBankDetailsScreen';
+export { EditBankDetailsScreen as default } from '../../../components/chefs/editing/EditBankDetailsScreen';

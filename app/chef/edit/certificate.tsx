@@ -1,1 +1,1 @@
-export { EditCertificateScreen as default } from '../../../components/profile/EditCertificateScreen';
+export { EditCertificateScreen as default } from '../../../components/chefs/editing/EditCertificateScreen';

@@ -1,1 +1,1 @@
-export { EditPersonalDetailsScreen as default } from '../../../components/profile/EditPersonalDetailsScreen';
+export { EditPersonalDetailsScreen as default } from '../../../components/chefs/editing/EditPersonalDetailsScreen';

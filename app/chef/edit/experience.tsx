@@ -1,1 +1,1 @@
-export { EditExperienceScreen as default } from '../../../components/profile/EditExperienceScreen';
+export { EditExperienceScreen as default } from '../../../components/chefs/editing/EditExperienceScreen';

@@ -1,1 +1,1 @@
-export { EditRightToWorkScreen as default } from '../../../components/profile/EditRightToWorkScreen';
+export { EditRightToWorkScreen as default } from '../../../components/chefs/editing/EditRightToWorkScreen';

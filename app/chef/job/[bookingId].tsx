@@ -1,1 +1,1 @@
-export { JobDetailScreen as default } from '../../../components/jobs/JobDetailScreen';
+export { JobDetailScreen as default } from '../../../components/matching/JobDetailScreen';

@@ -1,1 +1,1 @@
-export { TimesheetsScreen as default } from '../../../components/timesheets/TimesheetsScreen';
+export { TimesheetsScreen as default } from '../../../components/shifts/timesheets/TimesheetsScreen';

@@ -1,1 +1,1 @@
-export { NewBookingScreen as default } from '../../../components/bookings/NewBookingScreen';
+export { NewBookingScreen as default } from '../../../components/bookings/form/NewBookingScreen';

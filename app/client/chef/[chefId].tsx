@@ -1,1 +1,1 @@
-export { PublicProfileScreen as default } from '../../../components/profile/PublicProfileScreen';
+export { PublicProfileScreen as default } from '../../../components/chefs/PublicProfileScreen';

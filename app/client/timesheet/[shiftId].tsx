@@ -1,1 +1,1 @@
-export { TimesheetScreen as default } from '../../../components/timesheets/TimesheetScreen';
+export { TimesheetScreen as default } from '../../../components/shifts/timesheets/TimesheetScreen';

@@ -1,1 +1,1 @@
-export { EditVenueScreen as default } from '../../../components/accounts/EditVenueScreen';
+export { EditVenueScreen as default } from '../../../components/accounts/venues/EditVenueScreen';

@@ -1,1 +1,1 @@
-export { NewVenueScreen as default } from '../../../components/accounts/NewVenueScreen';
+export { NewVenueScreen as default } from '../../../components/accounts/venues/NewVenueScreen';

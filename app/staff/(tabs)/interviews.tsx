@@ -1,1 +1,1 @@
-export { InterviewsScreen as default } from '../../../components/interviews/InterviewsScreen';
+export { InterviewsScreen as default } from '../../../components/hiring/interviews/InterviewsScreen';

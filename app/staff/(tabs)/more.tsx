@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '../../../components/team/MoreScreen';
+export { MoreScreen as default } from '../../../components/accounts/team/MoreScreen';

@@ -1,1 +1,1 @@
-export { VerificationQueueScreen as default } from '../../../components/verification/VerificationQueueScreen';
+export { VerificationQueueScreen as default } from '../../../components/chefs/verification/VerificationQueueScreen';

@@ -1,1 +1,1 @@
-export { DeletionScreen as default } from '../../../components/deletions/DeletionScreen';
+export { DeletionScreen as default } from '../../../components/accounts/deletion/DeletionScreen';

@@ -1,1 +1,1 @@
-export { DisputeScreen as default } from '../../../components/disputes/DisputeScreen';
+export { DisputeScreen as default } from '../../../components/shifts/disputes/DisputeScreen';

@@ -1,1 +1,1 @@
-export { InterviewScreen as default } from '../../../components/interviews/InterviewScreen';
+export { InterviewScreen as default } from '../../../components/hiring/interviews/InterviewScreen';

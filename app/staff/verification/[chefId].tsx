@@ -1,1 +1,1 @@
-export { ChefReviewScreen as default } from '../../../components/verification/ChefReviewScreen';
+export { ChefReviewScreen as default } from '../../../components/chefs/verification/ChefReviewScreen';

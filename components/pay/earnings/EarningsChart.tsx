@@ -1,12 +1,12 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
-import { formatDate } from '../../../domain/format-dates';
-import { formatPence } from '../../../domain/money';
-import { sumBy } from '../../../domain/pay-documents';
-import { formatWeek, type WeeklyEarnings } from '../../../domain/pay-weeks';
+import { formatDate } from '../../../domain/core/format-dates';
+import { formatPence } from '../../../domain/core/money';
+import { sumBy } from '../../../domain/pay/pay-documents';
+import { formatWeek, type WeeklyEarnings } from '../../../domain/pay/pay-weeks';
 import { AppText } from '../../shared/AppText';
-import { Card } from '../../shared/Card';
+import { Card } from '../../shared/layout/Card';
 
 const MAX_BAR_HEIGHT = 72;
 const MIN_BAR_HEIGHT = 4;

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 
-import { formatWorkSummary } from '../../../domain/format-pay';
-import type { PayStatement } from '../../../domain/models/pay-statement';
-import { formatPence } from '../../../domain/money';
-import { formatWeek } from '../../../domain/pay-weeks';
+import { formatPence } from '../../../domain/core/money';
+import { formatWorkSummary } from '../../../domain/pay/format-pay';
+import type { PayStatement } from '../../../domain/pay/pay-statement';
+import { formatWeek } from '../../../domain/pay/pay-weeks';
 import { Badge } from '../../shared/Badge';
-import { Card } from '../../shared/Card';
-import { Divider } from '../../shared/Divider';
-import { RowLabel } from '../../shared/RowLabel';
+import { RowLabel } from '../../shared/controls/RowLabel';
+import { Card } from '../../shared/layout/Card';
+import { Divider } from '../../shared/layout/Divider';
 import { AmountCard } from '../AmountCard';
 import { StatementBreakdown } from '../Breakdown';
 import { STATEMENT_BADGES } from '../pay-badges';

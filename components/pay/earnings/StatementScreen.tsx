@@ -2,15 +2,15 @@ import { router, useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 
-import { formatFullDateAt } from '../../../domain/format-pay';
-import { LEVEL_LABELS } from '../../../domain/levels';
-import { useStatement } from '../../../hooks/use-earnings';
+import { LEVEL_LABELS } from '../../../domain/core/levels';
+import { formatFullDateAt } from '../../../domain/pay/format-pay';
+import { useStatement } from '../../../hooks/pay/use-earnings';
 import { AppText } from '../../shared/AppText';
-import { DocumentState } from '../../shared/DocumentState';
-import { Notice } from '../../shared/Notice';
-import { Screen } from '../../shared/Screen';
-import { ScreenHeader } from '../../shared/ScreenHeader';
-import { ScrollContent } from '../../shared/ScrollContent';
+import { Screen } from '../../shared/layout/Screen';
+import { ScreenHeader } from '../../shared/layout/ScreenHeader';
+import { ScrollContent } from '../../shared/layout/ScrollContent';
+import { DocumentState } from '../../shared/states/DocumentState';
+import { Notice } from '../../shared/states/Notice';
 import { PayLinesCard } from '../PayLinesCard';
 import { StatementCard } from './StatementCard';
 

@@ -2,11 +2,11 @@ import { router, useLocalSearchParams } from 'expo-router';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useState } from 'react';
 
-import { formatPence } from '../../../domain/money';
-import { useInvoice } from '../../../hooks/use-invoices';
-import { Button } from '../../shared/Button';
-import { DocumentState } from '../../shared/DocumentState';
-import { FooterTotal } from '../../shared/FooterTotal';
+import { formatPence } from '../../../domain/core/money';
+import { useInvoice } from '../../../hooks/pay/use-invoices';
+import { Button } from '../../shared/controls/Button';
+import { FooterTotal } from '../../shared/layout/FooterTotal';
+import { DocumentState } from '../../shared/states/DocumentState';
 import { InvoiceDocument } from './InvoiceDocument';
 import { PaymentSheet } from './PaymentSheet';
 

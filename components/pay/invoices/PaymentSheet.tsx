@@ -7,17 +7,17 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ComponentProps } from 'react';
 
-import { formatInvoiceNumber, type Invoice } from '../../../domain/models/invoice';
-import { getSupportThreadId } from '../../../domain/models/thread';
-import { formatPence } from '../../../domain/money';
-import { useAnnouncement } from '../../../hooks/use-announcement';
-import { usePayInvoice } from '../../../hooks/use-invoices';
+import { formatPence } from '../../../domain/core/money';
+import { getSupportThreadId } from '../../../domain/messages/thread';
+import { formatInvoiceNumber, type Invoice } from '../../../domain/pay/invoice';
+import { usePayInvoice } from '../../../hooks/pay/use-invoices';
+import { useAnnouncement } from '../../../hooks/ui/use-announcement';
 import { useGateways } from '../../../lib/gateways/context';
-import { callNumber } from '../../messages/call-number';
-import { Button } from '../../shared/Button';
-import { EmptyState } from '../../shared/EmptyState';
-import { ErrorNotice } from '../../shared/Notice';
-import { Sheet } from '../../shared/Sheet';
+import { Button } from '../../shared/controls/Button';
+import { callNumber } from '../../shared/controls/call-number';
+import { Sheet } from '../../shared/overlays/Sheet';
+import { EmptyState } from '../../shared/states/EmptyState';
+import { ErrorNotice } from '../../shared/states/Notice';
 
 const FAILURES = {
   declined: {

@@ -1,13 +1,13 @@
-import { recordBankTransferSchema } from '../../../domain/callables/pay';
-import type { Invoice } from '../../../domain/models/invoice';
-import { formatPence } from '../../../domain/money';
-import { useRecordBankTransfer } from '../../../hooks/use-invoices';
-import { useSchemaForm } from '../../../hooks/use-schema-form';
+import { formatPence } from '../../../domain/core/money';
+import { recordBankTransferSchema } from '../../../domain/pay/contracts';
+import type { Invoice } from '../../../domain/pay/invoice';
+import { useRecordBankTransfer } from '../../../hooks/pay/use-invoices';
+import { useSchemaForm } from '../../../hooks/ui/use-schema-form';
 import { AppText } from '../../shared/AppText';
-import { Button } from '../../shared/Button';
-import { FormTextField } from '../../shared/FormTextField';
-import { ErrorNotice } from '../../shared/Notice';
-import { Sheet } from '../../shared/Sheet';
+import { Button } from '../../shared/controls/Button';
+import { FormTextField } from '../../shared/forms/FormTextField';
+import { Sheet } from '../../shared/overlays/Sheet';
+import { ErrorNotice } from '../../shared/states/Notice';
 
 export function BankTransferSheet({ invoice, onClose }: { invoice: Invoice; onClose: () => void }) {
   const recordTransfer = useRecordBankTransfer();

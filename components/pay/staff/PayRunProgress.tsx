@@ -6,20 +6,20 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { SECOND_MS } from '../../../domain/durations';
-import { formatCount } from '../../../domain/format-text';
-import { PAY_RUN_STEPS, type PayRun } from '../../../domain/models/pay-run';
-import { useNow } from '../../../hooks/use-now';
-import { useRunPayRun } from '../../../hooks/use-pay-runs';
+import { SECOND_MS } from '../../../domain/core/durations';
+import { formatCount } from '../../../domain/core/format-text';
+import { PAY_RUN_STEPS, type PayRun } from '../../../domain/pay/pay-run';
+import { useNow } from '../../../hooks/core/use-now';
+import { useRunPayRun } from '../../../hooks/pay/use-pay-runs';
 import { useColors } from '../../../lib/theme';
 import { AppText } from '../../shared/AppText';
-import { Button } from '../../shared/Button';
-import { Card } from '../../shared/Card';
-import { DetailRow } from '../../shared/DetailRow';
-import { ErrorNotice, Notice } from '../../shared/Notice';
-import { ProgressSteps } from '../../shared/ProgressSteps';
-import { Screen } from '../../shared/Screen';
-import { ScrollContent } from '../../shared/ScrollContent';
+import { Button } from '../../shared/controls/Button';
+import { Card } from '../../shared/layout/Card';
+import { DetailRow } from '../../shared/layout/DetailRow';
+import { Screen } from '../../shared/layout/Screen';
+import { ScrollContent } from '../../shared/layout/ScrollContent';
+import { ErrorNotice, Notice } from '../../shared/states/Notice';
+import { ProgressSteps } from '../../shared/states/ProgressSteps';
 
 const LEASE_CHECK_INTERVAL_MS = 5 * SECOND_MS;
 

@@ -1,7 +1,7 @@
-import { formatCount } from '../../../domain/format-text';
-import type { PayRunTotals } from '../../../domain/models/pay-run';
-import { Card } from '../../shared/Card';
-import { StatStrip } from '../../shared/StatStrip';
+import { formatCount } from '../../../domain/core/format-text';
+import type { PayRunTotals } from '../../../domain/pay/pay-run';
+import { Card } from '../../shared/layout/Card';
+import { StatStrip } from '../../shared/layout/StatStrip';
 import { InvoiceBreakdown, StatementBreakdown } from '../Breakdown';
 
 export function PayRunTotalsCards({ statementTotals, invoiceTotals }: PayRunTotals) {

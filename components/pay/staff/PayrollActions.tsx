@@ -1,11 +1,11 @@
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 
-import { formatCount } from '../../../domain/format-text';
-import type { PayRun } from '../../../domain/models/pay-run';
-import { useConfirmPayroll, useExportPayroll } from '../../../hooks/use-pay-runs';
-import { Button } from '../../shared/Button';
-import { ConfirmDialog } from '../../shared/ConfirmDialog';
+import { formatCount } from '../../../domain/core/format-text';
+import type { PayRun } from '../../../domain/pay/pay-run';
+import { useConfirmPayroll, useExportPayroll } from '../../../hooks/pay/use-pay-runs';
+import { Button } from '../../shared/controls/Button';
+import { ConfirmDialog } from '../../shared/overlays/ConfirmDialog';
 
 function ConfirmPayrollDialog({ payRun, onClose }: { payRun: PayRun; onClose: () => void }) {
   const confirmPayroll = useConfirmPayroll();

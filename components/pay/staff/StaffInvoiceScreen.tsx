@@ -3,11 +3,11 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 
-import { reversePaymentSchema } from '../../../domain/callables/pay';
-import { useInvoice, useReversePayment } from '../../../hooks/use-invoices';
-import { Button } from '../../shared/Button';
-import { DocumentState } from '../../shared/DocumentState';
-import { ReasonSheet } from '../../shared/ReasonSheet';
+import { reversePaymentSchema } from '../../../domain/pay/contracts';
+import { useInvoice, useReversePayment } from '../../../hooks/pay/use-invoices';
+import { Button } from '../../shared/controls/Button';
+import { ReasonSheet } from '../../shared/overlays/ReasonSheet';
+import { DocumentState } from '../../shared/states/DocumentState';
 import { InvoiceDocument } from '../invoices/InvoiceDocument';
 import { BankTransferSheet } from './BankTransferSheet';
 

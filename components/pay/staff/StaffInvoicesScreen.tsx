@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 
-import { formatFullDate } from '../../../domain/format-pay';
-import { formatInvoiceNumber } from '../../../domain/models/invoice';
-import { useAllInvoices, type InvoiceFilter } from '../../../hooks/use-invoices';
-import { Button } from '../../shared/Button';
-import { EmptyState } from '../../shared/EmptyState';
-import { LiveList } from '../../shared/LiveList';
-import { Screen } from '../../shared/Screen';
-import { navigateBack, ScreenHeader } from '../../shared/ScreenHeader';
-import { SegmentedControl } from '../../shared/SegmentedControl';
+import { formatFullDate } from '../../../domain/pay/format-pay';
+import { formatInvoiceNumber } from '../../../domain/pay/invoice';
+import { useAllInvoices, type InvoiceFilter } from '../../../hooks/pay/use-invoices';
+import { Button } from '../../shared/controls/Button';
+import { SegmentedControl } from '../../shared/controls/SegmentedControl';
+import { Screen } from '../../shared/layout/Screen';
+import { navigateBack, ScreenHeader } from '../../shared/layout/ScreenHeader';
+import { EmptyState } from '../../shared/states/EmptyState';
+import { LiveList } from '../../shared/states/LiveList';
 import { AmountCard } from '../AmountCard';
 import { INVOICE_BADGES } from '../pay-badges';
 

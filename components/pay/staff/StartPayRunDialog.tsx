@@ -2,11 +2,11 @@ import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { formatCount, preventLineBreaks } from '../../../domain/format-text';
-import type { PayRunTotals } from '../../../domain/models/pay-run';
-import { formatWeek } from '../../../domain/pay-weeks';
-import { usePayRun, useRunPayRun } from '../../../hooks/use-pay-runs';
-import { ConfirmDialog } from '../../shared/ConfirmDialog';
+import { formatCount, preventLineBreaks } from '../../../domain/core/format-text';
+import type { PayRunTotals } from '../../../domain/pay/pay-run';
+import { formatWeek } from '../../../domain/pay/pay-weeks';
+import { usePayRun, useRunPayRun } from '../../../hooks/pay/use-pay-runs';
+import { ConfirmDialog } from '../../shared/overlays/ConfirmDialog';
 
 const CURRENT_WEEK_WARNING = 'Shifts approved from now on will need another run. ';
 

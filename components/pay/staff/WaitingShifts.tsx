@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import Scale from 'lucide-react-native/icons/scale';
 
-import type { PayRunPreview } from '../../../domain/callables/pay';
-import { formatDate } from '../../../domain/format-dates';
+import { formatDate } from '../../../domain/core/format-dates';
+import type { PayRunPreview } from '../../../domain/pay/contracts';
 import { AppText } from '../../shared/AppText';
-import { MenuGroup, MenuRow } from '../../shared/MenuGroup';
-import { SectionHeading } from '../../shared/SectionHeading';
+import { MenuGroup, MenuRow } from '../../shared/controls/MenuGroup';
+import { SectionHeading } from '../../shared/layout/SectionHeading';
 
 export function WaitingShifts({ waitingShifts, unapprovedCount, disputedCount }: PayRunPreview) {
   if (waitingShifts.length === 0) return null;

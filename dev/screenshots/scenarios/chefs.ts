@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import type { Verification } from '../../../domain/models/chef-profile';
+import type { Verification } from '../../../domain/chefs/chef-profile';
 import { getCollection } from '../../../functions/src/core/firestore';
 import {
   buildStateScenarios,

@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { PENDING_APPLICATION_STATUSES } from '../../../domain/models/application';
+import { PENDING_APPLICATION_STATUSES } from '../../../domain/hiring/application';
 import { getCollection, listData, requireData } from '../../../functions/src/core/firestore';
 import { saveDocuments } from '../../seed/writers';
 import { buildStateScenarios, type Scenario, type ScenarioServer } from '../scenario';

@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 
-import { addDays } from '../../../domain/calendar';
-import { getLondonDate } from '../../../domain/london-time';
+import { addDays } from '../../../domain/core/calendar';
+import { getLondonDate } from '../../../domain/core/london-time';
 import { getCollection } from '../../../functions/src/core/firestore';
 import { buildStateScenarios, type Scenario, type ScenarioServer } from '../scenario';
 

@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 
-import { HOUR_MS } from '../../../domain/durations';
-import { EMPTY_TOTALS } from '../../../domain/pay-documents';
+import { HOUR_MS } from '../../../domain/core/durations';
+import { EMPTY_TOTALS } from '../../../domain/pay/pay-documents';
 import { getCollection, requireData } from '../../../functions/src/core/firestore';
 import {
   buildStateScenarios,

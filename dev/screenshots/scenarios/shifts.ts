@@ -1,8 +1,8 @@
 import type { Page } from 'playwright-core';
 
-import { CLOCK_OUT_GRACE_MS, NO_CLOCK_OUT_DISPUTE } from '../../../domain/clocking';
+import { CLOCK_OUT_GRACE_MS, NO_CLOCK_OUT_DISPUTE } from '../../../domain/shifts/clocking';
 import { getCollection, requireData } from '../../../functions/src/core/firestore';
-import { getClockQueueKey, type ClockQueueContents } from '../../../lib/clock-queue-format';
+import { getClockQueueKey, type ClockQueueContents } from '../../../lib/clock-queue/clock-queue-format';
 import {
   buildStateScenarios,
   createPressSteps,

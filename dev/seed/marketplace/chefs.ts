@@ -1,5 +1,5 @@
-import type { ChefProfile } from '../../../domain/models/chef-profile';
-import type { Venue } from '../../../domain/models/venue';
+import type { Venue } from '../../../domain/accounts/venue';
+import type { ChefProfile } from '../../../domain/chefs/chef-profile';
 import { buildRandomChef } from '../../builders/marketplace';
 import type { SeededRandom } from '../../random';
 

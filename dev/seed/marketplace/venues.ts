@@ -1,6 +1,6 @@
 /** Invented venues, at the approximate centres of real neighbourhoods and towns. */
-import type { Client } from '../../../domain/models/client';
-import type { Venue, VenueType } from '../../../domain/models/venue';
+import type { Client } from '../../../domain/accounts/client';
+import type { Venue, VenueType } from '../../../domain/accounts/venue';
 import { buildClient, buildVenue } from '../../builders/accounts';
 
 type VenueRow = [name: string, type: VenueType, town: string, postcode: string, lat: number, lng: number];

@@ -1,5 +1,5 @@
-import type { BusinessRequest, VenueRequest } from '../../../domain/callables/accounts';
-import { buildSupportThread } from '../../../domain/models/thread';
+import type { BusinessRequest, VenueRequest } from '../../../domain/accounts/contracts';
+import { buildSupportThread } from '../../../domain/messages/thread';
 import type { CallerContext } from '../core/context';
 import { getCollection, requireData } from '../core/firestore';
 import { RefusalError } from '../core/refusal';

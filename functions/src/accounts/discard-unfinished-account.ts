@@ -1,7 +1,7 @@
 import type { CallerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 import { RefusalError } from '../core/refusal';
-import { deleteSignIn } from './user-cleanup';
+import { deleteSignIn } from './deletion/user-cleanup';
 
 /**
  * Deletes the caller's account, so that its email can sign up with either role. The document is deleted

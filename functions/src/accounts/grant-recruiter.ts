@@ -1,4 +1,4 @@
-import { buildNewUser } from '../../../domain/models/user';
+import { buildNewUser } from '../../../domain/accounts/user';
 import { findAuthUser } from '../auth/find-auth-user';
 import { addAuditEntry } from '../core/audit-log';
 import type { CallerContext, ServerContext } from '../core/context';

@@ -9,12 +9,12 @@ import {
   saveVenueContract,
   updateBusinessContract,
   withdrawDeletionContract,
-} from '../../../domain/callables/accounts';
+} from '../../../domain/accounts/contracts';
 import { bindCallable } from '../core/callable';
 import type { Feature } from '../core/feature';
 import { completeClientSetup } from './complete-client-setup';
-import { completeDeletion } from './complete-deletion';
-import { requestDeletion, withdrawDeletion } from './deletion-request';
+import { completeDeletion } from './deletion/complete-deletion';
+import { requestDeletion, withdrawDeletion } from './deletion/deletion-request';
 import { discardUnfinishedAccount } from './discard-unfinished-account';
 import { grantRecruiter } from './grant-recruiter';
 import { removeRecruiter } from './remove-recruiter';

@@ -2,7 +2,7 @@ import { addAuditEntry } from '../core/audit-log';
 import type { CallerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 import { RefusalError } from '../core/refusal';
-import { deleteUserOwnedData, disableSignIn } from './user-cleanup';
+import { deleteUserOwnedData, disableSignIn } from './deletion/user-cleanup';
 
 /** Deleting `users/{userId}` ends staff access at once: the rules and every callable read it. */
 export async function removeRecruiter({ userId }: { userId: string }, context: CallerContext): Promise<void> {

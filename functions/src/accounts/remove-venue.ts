@@ -1,7 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { ACTIVE_BOOKING_STATUSES } from '../../../domain/booking-state';
-import type { BookingStatus } from '../../../domain/models/booking';
+import type { BookingStatus } from '../../../domain/bookings/booking';
+import { ACTIVE_BOOKING_STATUSES } from '../../../domain/bookings/booking-state';
 import type { CallerContext, ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 import { RefusalError, requireOwner } from '../core/refusal';

@@ -1,5 +1,5 @@
-import type { VenueRequest } from '../../../domain/callables/accounts';
-import { DEFAULT_GEOFENCE_M, type Venue } from '../../../domain/models/venue';
+import type { VenueRequest } from '../../../domain/accounts/contracts';
+import { DEFAULT_GEOFENCE_M, type Venue } from '../../../domain/accounts/venue';
 import type { CallerContext } from '../core/context';
 import { RefusalError } from '../core/refusal';
 import { geocodePostcode } from '../postcodes/geocode-postcode';

@@ -1,5 +1,5 @@
-import type { VenueRequest } from '../../../domain/callables/accounts';
-import { MAX_VENUE_COUNT } from '../../../domain/limits';
+import type { VenueRequest } from '../../../domain/accounts/contracts';
+import { MAX_VENUE_COUNT } from '../../../domain/core/limits';
 import type { CallerContext } from '../core/context';
 import { getCollection, requireData } from '../core/firestore';
 import { RefusalError, requireOwner } from '../core/refusal';

@@ -1,5 +1,5 @@
-import type { BusinessRequest } from '../../../domain/callables/accounts';
-import { getSupportThreadId } from '../../../domain/models/thread';
+import type { BusinessRequest } from '../../../domain/accounts/contracts';
+import { getSupportThreadId } from '../../../domain/messages/thread';
 import type { CallerContext } from '../core/context';
 import { getCollection, requireData } from '../core/firestore';
 

@@ -1,10 +1,10 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
 
-import { ACTIVE_BOOKING_STATUSES } from '../../../domain/booking-state';
-import { formatBookingSummary } from '../../../domain/format-booking';
-import { buildApplicationJob } from '../../../domain/models/application';
-import type { Booking } from '../../../domain/models/booking';
-import { buildVenueCopy, formatVenueAddress, type Venue } from '../../../domain/models/venue';
+import { buildVenueCopy, formatVenueAddress, type Venue } from '../../../domain/accounts/venue';
+import type { Booking } from '../../../domain/bookings/booking';
+import { ACTIVE_BOOKING_STATUSES } from '../../../domain/bookings/booking-state';
+import { formatBookingSummary } from '../../../domain/bookings/format-booking';
+import { buildApplicationJob } from '../../../domain/hiring/application';
 import type { ServerContext } from '../core/context';
 import { getCollection, iteratePages, listData, requireData } from '../core/firestore';
 import { addNotification } from '../notifications/add-notification';

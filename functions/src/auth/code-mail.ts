@@ -1,4 +1,4 @@
-import { CODE_LIFETIME_MINUTES } from '../../../domain/callables/auth';
+import { CODE_LIFETIME_MINUTES } from '../../../domain/auth/contracts';
 import { renderMailHtml } from '../core/mail-layout';
 import type { Mail } from '../gateways/types';
 

@@ -1,4 +1,4 @@
-import { requestCodeContract, verifyCodeContract } from '../../../domain/callables/auth';
+import { requestCodeContract, verifyCodeContract } from '../../../domain/auth/contracts';
 import { bindPublicCallable } from '../core/callable';
 import type { Feature } from '../core/feature';
 import { requestCode } from './request-code';

@@ -3,8 +3,8 @@ import { randomInt } from 'node:crypto';
 import { FieldValue } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
-import { CODE_LENGTH, CODE_LIFETIME_MINUTES, RESEND_INTERVAL_SECONDS } from '../../../domain/callables/auth';
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../domain/durations';
+import { CODE_LENGTH, CODE_LIFETIME_MINUTES, RESEND_INTERVAL_SECONDS } from '../../../domain/auth/contracts';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../domain/core/durations';
 import type { ServerContext } from '../core/context';
 import { RefusalError } from '../core/refusal';
 import { buildCodeMail } from './code-mail';

@@ -1,7 +1,7 @@
 import { createHmac } from 'node:crypto';
 
-import { DAY_MS } from '../../../domain/durations';
-import type { SignInCode } from '../../../domain/models/sign-in-code';
+import type { SignInCode } from '../../../domain/auth/sign-in-code';
+import { DAY_MS } from '../../../domain/core/durations';
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 

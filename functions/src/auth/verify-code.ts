@@ -1,8 +1,8 @@
 import { timingSafeEqual } from 'node:crypto';
 
-import type { SignUpRole, VerifyCodeRequest } from '../../../domain/callables/auth';
-import { buildNewUser, type User } from '../../../domain/models/user';
-import type { RefusalReason } from '../../../domain/refusals';
+import { buildNewUser, type User } from '../../../domain/accounts/user';
+import type { SignUpRole, VerifyCodeRequest } from '../../../domain/auth/contracts';
+import type { RefusalReason } from '../../../domain/core/refusals';
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 import { RefusalError } from '../core/refusal';

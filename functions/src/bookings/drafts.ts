@@ -1,12 +1,12 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { findTimingRefusal, normalizeSchedule } from '../../../domain/booking-schedule';
-import { calculateBookingInterval } from '../../../domain/booking-state';
-import type { SaveBookingRequest } from '../../../domain/callables/bookings';
-import { getLevelRank } from '../../../domain/levels';
-import type { Booking } from '../../../domain/models/booking';
-import { buildVenueCopy } from '../../../domain/models/venue';
-import { buildShiftSchedule } from '../../../domain/schedule';
+import { buildVenueCopy } from '../../../domain/accounts/venue';
+import type { Booking } from '../../../domain/bookings/booking';
+import { findTimingRefusal, normalizeSchedule } from '../../../domain/bookings/booking-schedule';
+import { calculateBookingInterval } from '../../../domain/bookings/booking-state';
+import type { SaveBookingRequest } from '../../../domain/bookings/contracts';
+import { buildShiftSchedule } from '../../../domain/bookings/schedule';
+import { getLevelRank } from '../../../domain/core/levels';
 import type { CallerContext } from '../core/context';
 import { getCollection, requireData } from '../core/firestore';
 import { RefusalError, requireOwner } from '../core/refusal';

@@ -1,11 +1,11 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { canRaiseRate, isBookingActive } from '../../../domain/booking-state';
-import type { EditBookingRequest } from '../../../domain/callables/bookings';
-import { formatBookingSummary } from '../../../domain/format-booking';
-import { buildApplicationJob, PENDING_APPLICATION_STATUSES } from '../../../domain/models/application';
-import type { Booking } from '../../../domain/models/booking';
-import { formatPence } from '../../../domain/money';
+import type { Booking } from '../../../domain/bookings/booking';
+import { canRaiseRate, isBookingActive } from '../../../domain/bookings/booking-state';
+import type { EditBookingRequest } from '../../../domain/bookings/contracts';
+import { formatBookingSummary } from '../../../domain/bookings/format-booking';
+import { formatPence } from '../../../domain/core/money';
+import { buildApplicationJob, PENDING_APPLICATION_STATUSES } from '../../../domain/hiring/application';
 import type { CallerContext } from '../core/context';
 import { getCollection, requireData } from '../core/firestore';
 import { RefusalError, requireOwner } from '../core/refusal';

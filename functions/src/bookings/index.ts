@@ -3,13 +3,13 @@ import {
   editBookingContract,
   postBookingContract,
   saveBookingDraftContract,
-} from '../../../domain/callables/bookings';
-import { logInterviewContract } from '../../../domain/callables/interviews';
+} from '../../../domain/bookings/contracts';
+import { logInterviewContract } from '../../../domain/hiring/interview-contracts';
 import { bindCallable } from '../core/callable';
 import type { Feature } from '../core/feature';
+import { logInterview } from '../hiring/log-interview';
 import { deleteBookingDraft } from './delete-booking-draft';
 import { editBooking } from './edit-booking';
-import { logInterview } from './log-interview';
 import { postBooking } from './post-booking';
 import { saveBookingDraft } from './save-booking-draft';
 

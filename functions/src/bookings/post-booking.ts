@@ -1,4 +1,4 @@
-import type { SaveBookingRequest } from '../../../domain/callables/bookings';
+import type { SaveBookingRequest } from '../../../domain/bookings/contracts';
 import type { CallerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 import { RefusalError } from '../core/refusal';

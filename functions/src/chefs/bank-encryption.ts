@@ -1,6 +1,6 @@
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
 
-import type { BankAccount, BankDetails } from '../../../domain/models/bank-account';
+import type { BankAccount, BankDetails } from '../../../domain/chefs/bank-account';
 
 const ALGORITHM = 'aes-256-gcm';
 const IV_BYTE_COUNT = 12;

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import type * as z from 'zod';
 
-import type { completeChefSetupContract } from '../../../domain/callables/chefs';
-import { getLevelRank } from '../../../domain/levels';
-import { buildSupportThread } from '../../../domain/models/thread';
+import type { completeChefSetupContract } from '../../../domain/chefs/contracts';
+import { getLevelRank } from '../../../domain/core/levels';
+import { buildSupportThread } from '../../../domain/messages/thread';
 import type { CallerContext } from '../core/context';
 import { getCollection, requireData } from '../core/firestore';
 import { resolveMatchPreferences } from '../matching/resolve-match-preferences';

@@ -4,7 +4,7 @@ import {
   getDocumentPhotoPath,
   type ChefDocument,
   type DocumentFile,
-} from '../../../domain/models/chef-document';
+} from '../../../domain/chefs/chef-document';
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 import { RefusalError } from '../core/refusal';

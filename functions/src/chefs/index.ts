@@ -1,3 +1,4 @@
+import type { ChefProfile } from '../../../domain/chefs/chef-profile';
 import {
   approveChefContract,
   completeChefSetupContract,
@@ -8,9 +9,8 @@ import {
   updateExperienceContract,
   updatePersonalDetailsContract,
   uploadDocumentContract,
-} from '../../../domain/callables/chefs';
-import type { ChefProfile } from '../../../domain/models/chef-profile';
-import type { ModuleCompletion } from '../../../domain/models/learning';
+} from '../../../domain/chefs/contracts';
+import type { ModuleCompletion } from '../../../domain/learning/module';
 import { bindCallable } from '../core/callable';
 import type { Feature } from '../core/feature';
 import { bindCreateTrigger, bindWriteTrigger } from '../core/trigger';

@@ -1,8 +1,8 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import type { BankDetails } from '../../../domain/models/bank-account';
-import type { ChefProfile } from '../../../domain/models/chef-profile';
-import { requiresReverification } from '../../../domain/verification';
+import type { BankDetails } from '../../../domain/chefs/bank-account';
+import type { ChefProfile } from '../../../domain/chefs/chef-profile';
+import { requiresReverification } from '../../../domain/chefs/verification';
 import type { ServerContext } from '../core/context';
 import { getCollection, requireData } from '../core/firestore';
 import { addStaffNotifications } from '../notifications/add-notification';

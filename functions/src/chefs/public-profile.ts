@@ -1,8 +1,8 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { MAX_MODULE_COUNT } from '../../../domain/callables/learning';
-import { buildPublicChefProfile } from '../../../domain/models/chef-profile';
-import type { LearningModule } from '../../../domain/models/learning';
+import { buildPublicChefProfile } from '../../../domain/chefs/chef-profile';
+import { MAX_MODULE_COUNT } from '../../../domain/learning/contracts';
+import type { LearningModule } from '../../../domain/learning/module';
 import type { ServerContext } from '../core/context';
 import { getCollection, listData } from '../core/firestore';
 

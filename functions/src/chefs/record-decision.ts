@@ -1,6 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { hasChangedSinceReview, type ReviewedProfile } from '../../../domain/verification';
+import { hasChangedSinceReview, type ReviewedProfile } from '../../../domain/chefs/verification';
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 import { RefusalError } from '../core/refusal';

@@ -1,6 +1,6 @@
-import { formatShortName } from '../../../domain/format-text';
-import type { ChefProfile } from '../../../domain/models/chef-profile';
-import { getSupportThreadId } from '../../../domain/models/thread';
+import type { ChefProfile } from '../../../domain/chefs/chef-profile';
+import { formatShortName } from '../../../domain/core/format-text';
+import { getSupportThreadId } from '../../../domain/messages/thread';
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 import type { DocumentChange } from '../core/trigger';

@@ -1,4 +1,4 @@
-import type { BankDetails } from '../../../domain/models/bank-account';
+import type { BankDetails } from '../../../domain/chefs/bank-account';
 import type { CallerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 import { readProfile, saveBankAccount } from './profile-store';

@@ -1,5 +1,5 @@
-import { getLevelRank } from '../../../domain/levels';
-import type { ChefProfile } from '../../../domain/models/chef-profile';
+import type { ChefProfile } from '../../../domain/chefs/chef-profile';
+import { getLevelRank } from '../../../domain/core/levels';
 import type { CallerContext } from '../core/context';
 import { listRecruiterIds } from '../notifications/add-notification';
 import { readProfile, saveProfileChanges } from './profile-store';

@@ -1,7 +1,7 @@
 import type * as z from 'zod';
 
-import type { uploadDocumentContract } from '../../../domain/callables/chefs';
-import { DOCUMENT_ID_FIELDS } from '../../../domain/models/chef-document';
+import { DOCUMENT_ID_FIELDS } from '../../../domain/chefs/chef-document';
+import type { uploadDocumentContract } from '../../../domain/chefs/contracts';
 import type { CallerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 import { requireOwner } from '../core/refusal';

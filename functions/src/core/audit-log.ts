@@ -1,6 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import type { AuditEntry } from '../../../domain/models/audit-entry';
+import type { AuditEntry } from '../../../domain/core/audit-entry';
 import type { ServerContext } from './context';
 import { getCollection } from './firestore';
 

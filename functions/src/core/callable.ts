@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
-import type { CallableContract } from '../../../domain/callables/contract';
-import type { Role, User } from '../../../domain/models/user';
+import type { Role, User } from '../../../domain/accounts/user';
+import type { CallableContract } from '../../../domain/core/contract';
 import type { CallerContext, ServerContext } from './context';
 import { getCollection } from './firestore';
 import { RefusalError } from './refusal';

@@ -2,7 +2,7 @@ import type { App } from 'firebase-admin/app';
 import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 
-import type { User } from '../../../domain/models/user';
+import type { User } from '../../../domain/accounts/user';
 import type { ServerGateways } from '../gateways/types';
 
 export interface ServerContext {

@@ -7,7 +7,7 @@ import type {
   QuerySnapshot,
 } from 'firebase-admin/firestore';
 
-import type { CollectionName, DocumentTypes } from '../../../domain/collections';
+import type { CollectionName, DocumentTypes } from '../../../domain/core/collections';
 import { RefusalError } from './refusal';
 
 const DEFAULT_PAGE_SIZE = 200;

@@ -1,6 +1,6 @@
 import { HttpsError, type FunctionsErrorCode } from 'firebase-functions/https';
 
-import type { RefusalReason } from '../../../domain/refusals';
+import type { RefusalReason } from '../../../domain/core/refusals';
 
 const ERROR_CODES: Partial<Record<RefusalReason, FunctionsErrorCode>> = {
   signed_out: 'unauthenticated',

@@ -1,5 +1,5 @@
-import type { PostcodePosition } from '../../../domain/callables/postcodes';
-import type { NotificationPayload } from '../../../domain/models/notification';
+import type { PostcodePosition } from '../../../domain/core/postcode-contracts';
+import type { NotificationPayload } from '../../../domain/notifications/notification';
 
 export interface Mail {
   to: string;

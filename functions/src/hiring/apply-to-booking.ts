@@ -1,16 +1,16 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { isAcceptingApplications } from '../../../domain/booking-changes';
-import type { BookingRequest } from '../../../domain/callables/hiring';
-import { isPriorityApplication } from '../../../domain/interview-queue';
-import { LEVEL_LABELS } from '../../../domain/levels';
-import { getLondonDate } from '../../../domain/london-time';
+import { isAcceptingApplications } from '../../../domain/bookings/booking-changes';
+import { LEVEL_LABELS } from '../../../domain/core/levels';
+import { getLondonDate } from '../../../domain/core/london-time';
 import {
   buildNewApplication,
   canReactivateApplication,
   getApplicationId,
   type Application,
-} from '../../../domain/models/application';
+} from '../../../domain/hiring/application';
+import type { BookingRequest } from '../../../domain/hiring/contracts';
+import { isPriorityApplication } from '../../../domain/hiring/interview-queue';
 import type { CallerContext, ServerContext } from '../core/context';
 import { getCollection, requireData } from '../core/firestore';
 import { RefusalError } from '../core/refusal';

@@ -1,5 +1,5 @@
-import { isBookingActive } from '../../../domain/booking-state';
-import type { BookingRequest } from '../../../domain/callables/hiring';
+import { isBookingActive } from '../../../domain/bookings/booking-state';
+import type { BookingRequest } from '../../../domain/hiring/contracts';
 import type { CallerContext } from '../core/context';
 import { RefusalError, requireOwner } from '../core/refusal';
 import { closeBookingEarly } from './close-booking-early';

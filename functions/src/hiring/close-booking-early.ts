@@ -1,8 +1,8 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { truncateSchedule } from '../../../domain/booking-state';
-import { PENDING_APPLICATION_STATUSES, type Application } from '../../../domain/models/application';
-import type { Booking } from '../../../domain/models/booking';
+import type { Booking } from '../../../domain/bookings/booking';
+import { truncateSchedule } from '../../../domain/bookings/booking-state';
+import { PENDING_APPLICATION_STATUSES, type Application } from '../../../domain/hiring/application';
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 import { addNotification } from '../notifications/add-notification';

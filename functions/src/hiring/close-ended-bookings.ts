@@ -1,5 +1,5 @@
-import { ACTIVE_BOOKING_STATUSES, isBookingActive } from '../../../domain/booking-state';
-import { PENDING_APPLICATION_STATUSES } from '../../../domain/models/application';
+import { ACTIVE_BOOKING_STATUSES, isBookingActive } from '../../../domain/bookings/booking-state';
+import { PENDING_APPLICATION_STATUSES } from '../../../domain/hiring/application';
 import type { ServerContext } from '../core/context';
 import { getCollection, iteratePages } from '../core/firestore';
 import { addNotification } from '../notifications/add-notification';

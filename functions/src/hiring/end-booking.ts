@@ -1,5 +1,5 @@
-import { hasRemainingWork } from '../../../domain/booking-changes';
-import type { BookingRequest } from '../../../domain/callables/hiring';
+import { hasRemainingWork } from '../../../domain/bookings/booking-changes';
+import type { BookingRequest } from '../../../domain/hiring/contracts';
 import type { CallerContext } from '../core/context';
 import { RefusalError, requireOwner } from '../core/refusal';
 import { closeBookingEarly } from './close-booking-early';

@@ -1,7 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { hasRemainingWork } from '../../../domain/booking-changes';
-import type { Application } from '../../../domain/models/application';
+import { hasRemainingWork } from '../../../domain/bookings/booking-changes';
+import type { Application } from '../../../domain/hiring/application';
 import type { ServerContext } from '../core/context';
 import { getCollection, listData } from '../core/firestore';
 import { RefusalError } from '../core/refusal';

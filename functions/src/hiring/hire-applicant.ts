@@ -1,18 +1,18 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { hasRemainingWork } from '../../../domain/booking-changes';
-import type { ApplicationRequest } from '../../../domain/callables/hiring';
+import type { Booking } from '../../../domain/bookings/booking';
+import { hasRemainingWork } from '../../../domain/bookings/booking-changes';
+import type { Interval } from '../../../domain/bookings/schedule';
 import {
   buildApplicationJob,
   isApplicationPending,
   PENDING_APPLICATION_STATUSES,
   type Application,
-} from '../../../domain/models/application';
-import type { Booking } from '../../../domain/models/booking';
-import { buildHiredShift } from '../../../domain/models/shift';
-import { buildBookingThread } from '../../../domain/models/thread';
-import type { Interval } from '../../../domain/schedule';
-import { findClashingShift, listRemainingShifts } from '../../../domain/shift-clash';
+} from '../../../domain/hiring/application';
+import type { ApplicationRequest } from '../../../domain/hiring/contracts';
+import { findClashingShift, listRemainingShifts } from '../../../domain/hiring/shift-clash';
+import { buildBookingThread } from '../../../domain/messages/thread';
+import { buildHiredShift } from '../../../domain/shifts/shift';
 import type { CallerContext, ServerContext } from '../core/context';
 import { getCollection, listData } from '../core/firestore';
 import { RefusalError } from '../core/refusal';

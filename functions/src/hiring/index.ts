@@ -7,7 +7,7 @@ import {
   releaseChefContract,
   withdrawApplicationContract,
   withdrawFromHireContract,
-} from '../../../domain/callables/hiring';
+} from '../../../domain/hiring/contracts';
 import { bindCallable } from '../core/callable';
 import type { Feature } from '../core/feature';
 import { applyToBooking } from './apply-to-booking';

@@ -1,7 +1,7 @@
-import { formatBookingSummary } from '../../../domain/format-booking';
-import type { Application } from '../../../domain/models/application';
-import type { Booking } from '../../../domain/models/booking';
-import { getBookingThreadId } from '../../../domain/models/thread';
+import type { Booking } from '../../../domain/bookings/booking';
+import { formatBookingSummary } from '../../../domain/bookings/format-booking';
+import type { Application } from '../../../domain/hiring/application';
+import { getBookingThreadId } from '../../../domain/messages/thread';
 import type { NotificationContent } from '../notifications/add-notification';
 
 type NotificationText = Pick<NotificationContent, 'type' | 'title' | 'body'>;

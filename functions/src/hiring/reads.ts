@@ -1,10 +1,10 @@
 /** Reads inside a transaction. Firestore requires all of them before the transaction's first write. */
 import type { Transaction } from 'firebase-admin/firestore';
 
-import type { Application, ApplicationStatus } from '../../../domain/models/application';
-import type { Booking } from '../../../domain/models/booking';
-import type { Shift } from '../../../domain/models/shift';
-import { findClashingShift, HELD_SHIFT_STATUSES } from '../../../domain/shift-clash';
+import type { Booking } from '../../../domain/bookings/booking';
+import type { Application, ApplicationStatus } from '../../../domain/hiring/application';
+import { findClashingShift, HELD_SHIFT_STATUSES } from '../../../domain/hiring/shift-clash';
+import type { Shift } from '../../../domain/shifts/shift';
 import type { CallerContext, ServerContext } from '../core/context';
 import { getCollection, listData, requireData } from '../core/firestore';
 import { requireOwner } from '../core/refusal';

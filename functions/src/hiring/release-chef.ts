@@ -1,4 +1,4 @@
-import type { ApplicationRequest } from '../../../domain/callables/hiring';
+import type { ApplicationRequest } from '../../../domain/hiring/contracts';
 import type { CallerContext } from '../core/context';
 import { addStaffNotifications, listRecruiterIds } from '../notifications/add-notification';
 import { endHire } from './end-hire';

@@ -1,5 +1,5 @@
-import type { ApplicationRequest } from '../../../domain/callables/hiring';
-import { isApplicationPending } from '../../../domain/models/application';
+import { isApplicationPending } from '../../../domain/hiring/application';
+import type { ApplicationRequest } from '../../../domain/hiring/contracts';
 import type { CallerContext } from '../core/context';
 import { RefusalError } from '../core/refusal';
 import { addNotification } from '../notifications/add-notification';

@@ -1,4 +1,4 @@
-import type { HireWithdrawalRequest } from '../../../domain/callables/hiring';
+import type { HireWithdrawalRequest } from '../../../domain/hiring/contracts';
 import type { CallerContext } from '../core/context';
 import { addNotification, addStaffNotifications, listRecruiterIds } from '../notifications/add-notification';
 import { endHire } from './end-hire';

@@ -1,9 +1,9 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
-import { deriveBookingState } from '../../../domain/booking-state';
-import type { Application, ApplicationCloseReason } from '../../../domain/models/application';
-import type { Booking } from '../../../domain/models/booking';
-import type { Shift } from '../../../domain/models/shift';
+import type { Booking } from '../../../domain/bookings/booking';
+import { deriveBookingState } from '../../../domain/bookings/booking-state';
+import type { Application, ApplicationCloseReason } from '../../../domain/hiring/application';
+import type { Shift } from '../../../domain/shifts/shift';
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 import { addNotification } from '../notifications/add-notification';

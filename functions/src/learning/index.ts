@@ -1,4 +1,4 @@
-import { saveModuleContract } from '../../../domain/callables/learning';
+import { saveModuleContract } from '../../../domain/learning/contracts';
 import { bindCallable } from '../core/callable';
 import type { Feature } from '../core/feature';
 import { bindWriteTrigger } from '../core/trigger';

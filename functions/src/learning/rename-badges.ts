@@ -1,4 +1,4 @@
-import type { LearningModule } from '../../../domain/models/learning';
+import type { LearningModule } from '../../../domain/learning/module';
 import { refreshPublicChefProfile } from '../chefs/public-profile';
 import type { ServerContext } from '../core/context';
 import { getCollection, iteratePages } from '../core/firestore';

@@ -1,4 +1,4 @@
-import { MAX_MODULE_COUNT, type SaveModuleRequest } from '../../../domain/callables/learning';
+import { MAX_MODULE_COUNT, type SaveModuleRequest } from '../../../domain/learning/contracts';
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 import { RefusalError } from '../core/refusal';

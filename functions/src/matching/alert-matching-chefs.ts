@@ -1,11 +1,11 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 
-import { formatBookingDates, formatBookingTimes } from '../../../domain/format-booking';
-import { LEVEL_LABELS } from '../../../domain/levels';
-import { maskChefCount } from '../../../domain/match-count';
-import type { Booking } from '../../../domain/models/booking';
-import type { Notification } from '../../../domain/models/notification';
-import { formatPence } from '../../../domain/money';
+import type { Booking } from '../../../domain/bookings/booking';
+import { formatBookingDates, formatBookingTimes } from '../../../domain/bookings/format-booking';
+import { LEVEL_LABELS } from '../../../domain/core/levels';
+import { formatPence } from '../../../domain/core/money';
+import { maskChefCount } from '../../../domain/matching/match-count';
+import type { Notification } from '../../../domain/notifications/notification';
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 import type { DocumentChange } from '../core/trigger';

@@ -1,9 +1,9 @@
 import type * as z from 'zod';
 
-import type { MatchCount, matchCountSchema } from '../../../domain/callables/match-count';
-import { maskChefCount, MAX_EXACT_COUNT } from '../../../domain/match-count';
-import { evaluateMatch } from '../../../domain/matching';
-import type { ChefProfile } from '../../../domain/models/chef-profile';
+import type { ChefProfile } from '../../../domain/chefs/chef-profile';
+import { maskChefCount, MAX_EXACT_COUNT } from '../../../domain/matching/match-count';
+import type { MatchCount, matchCountSchema } from '../../../domain/matching/match-count-contracts';
+import { evaluateMatch } from '../../../domain/matching/matching';
 import type { CallerContext } from '../core/context';
 import { getCollection, requireData } from '../core/firestore';
 import { requireOwner } from '../core/refusal';

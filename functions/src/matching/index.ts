@@ -1,5 +1,5 @@
-import { countMatchingChefsContract } from '../../../domain/callables/match-count';
-import { updateMatchPreferencesContract } from '../../../domain/callables/matching';
+import { updateMatchPreferencesContract } from '../../../domain/matching/contracts';
+import { countMatchingChefsContract } from '../../../domain/matching/match-count-contracts';
 import { bindCallable } from '../core/callable';
 import type { Feature } from '../core/feature';
 import { bindWriteTrigger } from '../core/trigger';

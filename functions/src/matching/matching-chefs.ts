@@ -1,9 +1,9 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { getLevelRank } from '../../../domain/levels';
-import { evaluateMatch, type MatchJob } from '../../../domain/matching';
-import type { ChefProfile } from '../../../domain/models/chef-profile';
-import { getWorkType } from '../../../domain/work-types';
+import type { ChefProfile } from '../../../domain/chefs/chef-profile';
+import { getLevelRank } from '../../../domain/core/levels';
+import { getWorkType } from '../../../domain/core/work-types';
+import { evaluateMatch, type MatchJob } from '../../../domain/matching/matching';
 import { getCollection, iteratePages } from '../core/firestore';
 
 /** Selects verified chefs who meet the level, work type and rate, and whose bounding box contains the venue. */

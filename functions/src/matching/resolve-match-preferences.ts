@@ -1,6 +1,6 @@
-import type { MatchPreferenceRequest } from '../../../domain/callables/matching';
-import { calculateBoundingBox } from '../../../domain/geo';
-import { WORK_TYPES } from '../../../domain/work-types';
+import { calculateBoundingBox } from '../../../domain/core/geo';
+import { WORK_TYPES } from '../../../domain/core/work-types';
+import type { MatchPreferenceRequest } from '../../../domain/matching/contracts';
 import type { ServerContext } from '../core/context';
 import { geocodePostcode } from '../postcodes/geocode-postcode';
 

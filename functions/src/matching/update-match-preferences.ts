@@ -1,4 +1,4 @@
-import type { MatchPreferenceRequest } from '../../../domain/callables/matching';
+import type { MatchPreferenceRequest } from '../../../domain/matching/contracts';
 import type { CallerContext } from '../core/context';
 import { getCollection, requireData } from '../core/firestore';
 import { resolveMatchPreferences } from './resolve-match-preferences';

@@ -1,12 +1,12 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
-import { buildEmptyReadReceipt, type Thread } from '../../../domain/models/thread';
+import { buildEmptyReadReceipt, type Thread } from '../../../domain/messages/thread';
 import {
   applyMessageToThread,
   formatMessagePreview,
   isThreadClosed,
   SUPPORT_TEAM_NAME,
-} from '../../../domain/threads';
+} from '../../../domain/messages/thread-rules';
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 import { buildNotification, listRecruiterIds } from '../notifications/add-notification';

@@ -1,6 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 
-import type { Notification } from '../../../domain/models/notification';
+import type { Notification } from '../../../domain/notifications/notification';
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 

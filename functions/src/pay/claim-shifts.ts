@@ -1,4 +1,4 @@
-import { MAX_LINE_COUNT } from '../../../domain/pay-documents';
+import { MAX_LINE_COUNT } from '../../../domain/pay/pay-documents';
 import { buildPayableShiftsQuery } from './pay-queries';
 import type { StepHandler } from './pay-run-step';
 

@@ -1,6 +1,6 @@
-import type { PayrollFile } from '../../../domain/callables/pay';
-import { isPayRunStep, type PayRun } from '../../../domain/models/pay-run';
-import type { PayStatement } from '../../../domain/models/pay-statement';
+import type { PayrollFile } from '../../../domain/pay/contracts';
+import { isPayRunStep, type PayRun } from '../../../domain/pay/pay-run';
+import type { PayStatement } from '../../../domain/pay/pay-statement';
 import { decryptBankDetails } from '../chefs/bank-encryption';
 import { addAuditEntry } from '../core/audit-log';
 import type { CallerContext, ServerContext } from '../core/context';

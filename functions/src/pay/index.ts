@@ -6,17 +6,17 @@ import {
   recordBankTransferContract,
   reversePaymentContract,
   runPayRunContract,
-} from '../../../domain/callables/pay';
+} from '../../../domain/pay/contracts';
 import { bindCallable } from '../core/callable';
 import type { Feature } from '../core/feature';
 import { bindCreateTrigger } from '../core/trigger';
 import { confirmPayroll } from './confirm-payroll';
-import { emailInvoice } from './email-invoice';
 import { exportPayroll } from './export-payroll';
-import { payInvoice } from './pay-invoice';
+import { emailInvoice } from './invoices/email-invoice';
+import { payInvoice } from './invoices/pay-invoice';
+import { recordBankTransfer } from './invoices/record-bank-transfer';
+import { reversePayment } from './invoices/reverse-payment';
 import { previewPayRun } from './preview-pay-run';
-import { recordBankTransfer } from './record-bank-transfer';
-import { reversePayment } from './reverse-payment';
 import { runPayRun } from './run-pay-run';
 
 export const payFeature: Feature = {

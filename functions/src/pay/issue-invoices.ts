@@ -1,10 +1,10 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
-import { getLondonDate } from '../../../domain/london-time';
-import type { Invoice, InvoiceParty } from '../../../domain/models/invoice';
-import type { Shift } from '../../../domain/models/shift';
-import { formatVenueAddress } from '../../../domain/models/venue';
-import { addToTotals, buildInvoiceLine, calculateInvoiceAmounts } from '../../../domain/pay-documents';
+import { formatVenueAddress } from '../../../domain/accounts/venue';
+import { getLondonDate } from '../../../domain/core/london-time';
+import type { Invoice, InvoiceParty } from '../../../domain/pay/invoice';
+import { addToTotals, buildInvoiceLine, calculateInvoiceAmounts } from '../../../domain/pay/pay-documents';
+import type { Shift } from '../../../domain/shifts/shift';
 import { getCollection } from '../core/firestore';
 import { addNotification } from '../notifications/add-notification';
 import { readCounter } from './counters';

@@ -1,5 +1,5 @@
-import type { PayStatement } from '../../../domain/models/pay-statement';
-import { addToTotals, buildPayLine, calculateStatementAmounts } from '../../../domain/pay-documents';
+import { addToTotals, buildPayLine, calculateStatementAmounts } from '../../../domain/pay/pay-documents';
+import type { PayStatement } from '../../../domain/pay/pay-statement';
 import { getCollection, requireData } from '../core/firestore';
 import { addNotification } from '../notifications/add-notification';
 import { buildStatementIssuedNotification } from './pay-notifications';

@@ -1,7 +1,7 @@
-import { formatInvoiceNumber, type Invoice } from '../../../domain/models/invoice';
-import type { PayStatement } from '../../../domain/models/pay-statement';
-import { formatPence } from '../../../domain/money';
-import { formatWeek } from '../../../domain/pay-weeks';
+import { formatPence } from '../../../domain/core/money';
+import { formatInvoiceNumber, type Invoice } from '../../../domain/pay/invoice';
+import type { PayStatement } from '../../../domain/pay/pay-statement';
+import { formatWeek } from '../../../domain/pay/pay-weeks';
 import type { NotificationContent } from '../notifications/add-notification';
 
 type EventText = Pick<NotificationContent, 'title' | 'body'> & { event: string };

@@ -1,6 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { getWeekEnd } from '../../../domain/pay-weeks';
+import { getWeekEnd } from '../../../domain/pay/pay-weeks';
 import { getCollection } from '../core/firestore';
 
 /** Selects every approved shift up to the week's Sunday that no run has claimed. */

@@ -1,9 +1,9 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { MINUTE_MS } from '../../../domain/durations';
-import { getLondonDate } from '../../../domain/london-time';
-import { isPayRunStep, PAY_RUN_STEPS, type PayRun } from '../../../domain/models/pay-run';
-import { EMPTY_TOTALS } from '../../../domain/pay-documents';
+import { MINUTE_MS } from '../../../domain/core/durations';
+import { getLondonDate } from '../../../domain/core/london-time';
+import { EMPTY_TOTALS } from '../../../domain/pay/pay-documents';
+import { isPayRunStep, PAY_RUN_STEPS, type PayRun } from '../../../domain/pay/pay-run';
 import type { CallerContext, ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 import { RefusalError } from '../core/refusal';

@@ -1,8 +1,8 @@
 import type { Query, Transaction } from 'firebase-admin/firestore';
 
-import type { PayRun } from '../../../domain/models/pay-run';
-import type { Shift } from '../../../domain/models/shift';
-import { groupByParty, MAX_LINE_COUNT, type ItemGroup } from '../../../domain/pay-documents';
+import { groupByParty, MAX_LINE_COUNT, type ItemGroup } from '../../../domain/pay/pay-documents';
+import type { PayRun } from '../../../domain/pay/pay-run';
+import type { Shift } from '../../../domain/shifts/shift';
 import type { ServerContext } from '../core/context';
 import { listData } from '../core/firestore';
 

@@ -1,7 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import type { PayRunPreview } from '../../../domain/callables/pay';
-import type { Shift } from '../../../domain/models/shift';
+import type { PayRunPreview } from '../../../domain/pay/contracts';
 import {
   addToTotals,
   buildPayLine,
@@ -10,8 +9,9 @@ import {
   EMPTY_TOTALS,
   groupByParty,
   type LineAmounts,
-} from '../../../domain/pay-documents';
-import { getWeekEnd } from '../../../domain/pay-weeks';
+} from '../../../domain/pay/pay-documents';
+import { getWeekEnd } from '../../../domain/pay/pay-weeks';
+import type { Shift } from '../../../domain/shifts/shift';
 import type { ServerContext } from '../core/context';
 import { getCollection, iteratePages, listData } from '../core/firestore';
 import { buildEarlierRunQuery, buildPayableShiftsQuery } from './pay-queries';

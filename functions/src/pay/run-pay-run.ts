@@ -1,11 +1,6 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
 
-import {
-  isPayRunStep,
-  type PayRun,
-  type PayRunStatus,
-  type PayRunStep,
-} from '../../../domain/models/pay-run';
+import { isPayRunStep, type PayRun, type PayRunStatus, type PayRunStep } from '../../../domain/pay/pay-run';
 import type { CallerContext, ServerContext } from '../core/context';
 import { getCollection, requireData } from '../core/firestore';
 import { claimShifts } from './claim-shifts';

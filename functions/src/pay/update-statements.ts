@@ -1,6 +1,6 @@
 import type { Firestore, QueryDocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
-import type { PayStatement, StatementStatus } from '../../../domain/models/pay-statement';
+import type { PayStatement, StatementStatus } from '../../../domain/pay/pay-statement';
 import { getCollection } from '../core/firestore';
 
 const PAGE_SIZE = 200;

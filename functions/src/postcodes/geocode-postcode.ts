@@ -1,4 +1,4 @@
-import type { PostcodePosition } from '../../../domain/callables/postcodes';
+import type { PostcodePosition } from '../../../domain/core/postcode-contracts';
 import type { ServerContext } from '../core/context';
 import { RefusalError } from '../core/refusal';
 

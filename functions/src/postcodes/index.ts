@@ -1,4 +1,4 @@
-import { geocodePostcodeContract } from '../../../domain/callables/postcodes';
+import { geocodePostcodeContract } from '../../../domain/core/postcode-contracts';
 import { bindCallable } from '../core/callable';
 import type { Feature } from '../core/feature';
 import { geocodePostcode } from './geocode-postcode';

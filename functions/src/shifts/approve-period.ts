@@ -1,7 +1,7 @@
-import { calculateShiftPay } from '../../../domain/clocking';
-import { formatHours } from '../../../domain/format-text';
-import { formatPence } from '../../../domain/money';
-import type { WorkedPeriod } from '../../../domain/pay';
+import { formatHours } from '../../../domain/core/format-text';
+import { formatPence } from '../../../domain/core/money';
+import type { WorkedPeriod } from '../../../domain/pay/pay';
+import { calculateShiftPay } from '../../../domain/shifts/clocking';
 import type { ShiftTransaction } from './shift-transaction';
 
 /** Approves the shift for the hours of `period`, counts it on the chef's profile and notifies the chef. */

@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import type { CorrectionRequest } from '../../../domain/callables/shifts';
-import { DAY_MS } from '../../../domain/durations';
-import { formatTimeRange } from '../../../domain/format-dates';
+import { DAY_MS } from '../../../domain/core/durations';
+import { formatTimeRange } from '../../../domain/core/format-dates';
+import type { CorrectionRequest } from '../../../domain/shifts/contracts';
 import type { CallerContext } from '../core/context';
 import { RefusalError } from '../core/refusal';
 import { approvePeriod } from './approve-period';

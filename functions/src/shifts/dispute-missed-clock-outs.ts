@@ -1,5 +1,5 @@
-import { CLOCK_OUT_GRACE_MS, NO_CLOCK_OUT_DISPUTE } from '../../../domain/clocking';
-import type { ShiftStatus } from '../../../domain/models/shift';
+import { CLOCK_OUT_GRACE_MS, NO_CLOCK_OUT_DISPUTE } from '../../../domain/shifts/clocking';
+import type { ShiftStatus } from '../../../domain/shifts/shift';
 import type { ServerContext } from '../core/context';
 import { getCollection, iteratePages } from '../core/firestore';
 import { listRecruiterIds } from '../notifications/add-notification';

@@ -1,4 +1,4 @@
-import type { ShiftReasonRequest } from '../../../domain/callables/shifts';
+import type { ShiftReasonRequest } from '../../../domain/shifts/contracts';
 import type { CallerContext } from '../core/context';
 import { RefusalError } from '../core/refusal';
 import { listRecruiterIds } from '../notifications/add-notification';

@@ -7,7 +7,7 @@ import {
   rateShiftContract,
   recordClockEventContract,
   reopenShiftContract,
-} from '../../../domain/callables/shifts';
+} from '../../../domain/shifts/contracts';
 import { bindCallable } from '../core/callable';
 import type { Feature } from '../core/feature';
 import { approveTimesheet } from './approve-timesheet';

@@ -1,4 +1,4 @@
-import type { ClockLogEntry } from '../../../domain/callables/shifts';
+import type { ClockLogEntry } from '../../../domain/shifts/contracts';
 import type { CallerContext } from '../core/context';
 import { getCollection, listData } from '../core/firestore';
 

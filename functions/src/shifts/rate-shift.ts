@@ -1,5 +1,5 @@
-import { MAX_RATING_SCORE, type RatingRequest } from '../../../domain/callables/shifts';
-import { calculateRatingScore } from '../../../domain/models/rating';
+import { MAX_RATING_SCORE, type RatingRequest } from '../../../domain/shifts/contracts';
+import { calculateRatingScore } from '../../../domain/shifts/rating';
 import type { CallerContext } from '../core/context';
 import { getCollection, requireData } from '../core/firestore';
 import { RefusalError, requireOwner } from '../core/refusal';

@@ -1,10 +1,10 @@
-import type { ClockRequest } from '../../../domain/callables/shifts';
-import { getClockDistanceM, listClockFlags } from '../../../domain/clock-flags';
-import { applyClockTap, getClockRefusal } from '../../../domain/clocking';
-import { describeShiftFlags, formatClockTap } from '../../../domain/format-shift';
-import { getLondonTime } from '../../../domain/london-time';
-import type { ClockEvent, ClockRefusal } from '../../../domain/models/clock-event';
-import type { Shift } from '../../../domain/models/shift';
+import { getLondonTime } from '../../../domain/core/london-time';
+import type { ClockEvent, ClockRefusal } from '../../../domain/shifts/clock-event';
+import { getClockDistanceM, listClockFlags } from '../../../domain/shifts/clock-flags';
+import { applyClockTap, getClockRefusal } from '../../../domain/shifts/clocking';
+import type { ClockRequest } from '../../../domain/shifts/contracts';
+import { describeShiftFlags, formatClockTap } from '../../../domain/shifts/format-shift';
+import type { Shift } from '../../../domain/shifts/shift';
 import type { CallerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 import { requireOwner } from '../core/refusal';

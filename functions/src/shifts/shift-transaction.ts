@@ -1,8 +1,8 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
-import { formatDate } from '../../../domain/format-dates';
-import type { Notification } from '../../../domain/models/notification';
-import type { Shift } from '../../../domain/models/shift';
+import { formatDate } from '../../../domain/core/format-dates';
+import type { Notification } from '../../../domain/notifications/notification';
+import type { Shift } from '../../../domain/shifts/shift';
 import type { CallerContext, ServerContext } from '../core/context';
 import { getCollection, requireData } from '../core/firestore';
 import { requireOwner } from '../core/refusal';

@@ -1,4 +1,4 @@
-import { deriveBookingState } from '../../../domain/booking-state';
+import { deriveBookingState } from '../../../domain/bookings/booking-state';
 import { getCollection, requireData } from '../core/firestore';
 import type { ShiftTransaction } from './shift-transaction';
 

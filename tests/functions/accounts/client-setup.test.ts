@@ -1,4 +1,4 @@
-import { completeClientSetupContract, updateBusinessContract } from '../../../domain/callables/accounts';
+import { completeClientSetupContract, updateBusinessContract } from '../../../domain/accounts/contracts';
 import { createClient, createClientWithVenue, createUser } from '../../factories/accounts';
 import { buildBusinessValues, buildVenueValues } from '../../factories/clients';
 import { setUpTestServer } from '../../support/test-server';

@@ -4,7 +4,7 @@ import {
   requestDeletionContract,
   updateBusinessContract,
   withdrawDeletionContract,
-} from '../../../domain/callables/accounts';
+} from '../../../domain/accounts/contracts';
 import { createChef, createClient, createRecruiter, createVenue } from '../../factories/accounts';
 import { createBooking, createShift } from '../../factories/bookings';
 import { buildBusinessValues } from '../../factories/clients';

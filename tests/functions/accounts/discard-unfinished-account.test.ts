@@ -1,4 +1,4 @@
-import { discardUnfinishedAccountContract } from '../../../domain/callables/accounts';
+import { discardUnfinishedAccountContract } from '../../../domain/accounts/contracts';
 import { createUser } from '../../factories/accounts';
 import { setUpTestServer } from '../../support/test-server';
 

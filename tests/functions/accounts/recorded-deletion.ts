@@ -2,7 +2,7 @@
 import { WriteBatch } from 'firebase-admin/firestore';
 
 import { clearEmulators } from '../../../dev/stack/emulator-api';
-import { completeDeletionContract } from '../../../domain/callables/accounts';
+import { completeDeletionContract } from '../../../domain/accounts/contracts';
 import { createFullHistory, RECRUITER, requestDeletionAfterSupportChat } from '../../factories/full-history';
 import { listCollectionIds, readDocuments, writeDocuments } from '../../support/database-dump';
 

@@ -1,5 +1,5 @@
-import { removeVenueContract } from '../../../domain/callables/accounts';
-import { postBookingContract } from '../../../domain/callables/bookings';
+import { removeVenueContract } from '../../../domain/accounts/contracts';
+import { postBookingContract } from '../../../domain/bookings/contracts';
 import { createClient, createClientWithVenue, createVenue } from '../../factories/accounts';
 import { buildBookingRequest } from '../../factories/booking-requests';
 import { createBooking } from '../../factories/bookings';

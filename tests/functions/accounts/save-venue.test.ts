@@ -3,7 +3,7 @@ import { buildApplication } from '../../../dev/builders/applications';
 import { buildBooking, buildShift } from '../../../dev/builders/bookings';
 import { saveHire } from '../../../dev/seed/hire-writer';
 import { saveDocuments } from '../../../dev/seed/writers';
-import { saveVenueContract } from '../../../domain/callables/accounts';
+import { saveVenueContract } from '../../../domain/accounts/contracts';
 import { createChef, createClient, createClientWithVenue } from '../../factories/accounts';
 import { createBooking } from '../../factories/bookings';
 import { buildVenueValues } from '../../factories/clients';

@@ -1,8 +1,8 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
-import { grantRecruiterContract, removeRecruiterContract } from '../../../domain/callables/accounts';
-import { requestCodeContract, verifyCodeContract } from '../../../domain/callables/auth';
+import { grantRecruiterContract, removeRecruiterContract } from '../../../domain/accounts/contracts';
+import { requestCodeContract, verifyCodeContract } from '../../../domain/auth/contracts';
 import { createChef, createRecruiter } from '../../factories/accounts';
 import { setUpTestServer } from '../../support/test-server';
 

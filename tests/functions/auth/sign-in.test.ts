@@ -1,5 +1,5 @@
-import { requestCodeContract, verifyCodeContract } from '../../../domain/callables/auth';
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../domain/durations';
+import { requestCodeContract, verifyCodeContract } from '../../../domain/auth/contracts';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../domain/core/durations';
 import { createUser } from '../../factories/accounts';
 import { setUpTestServer } from '../../support/test-server';
 

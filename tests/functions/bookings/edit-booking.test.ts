@@ -1,5 +1,5 @@
 import { buildApplication } from '../../../dev/builders/applications';
-import { editBookingContract } from '../../../domain/callables/bookings';
+import { editBookingContract } from '../../../domain/bookings/contracts';
 import { createChef, createClient, createClientWithVenue } from '../../factories/accounts';
 import { createBooking } from '../../factories/bookings';
 import { setUpTestServer } from '../../support/test-server';

@@ -2,7 +2,7 @@ import {
   deleteBookingDraftContract,
   postBookingContract,
   saveBookingDraftContract,
-} from '../../../domain/callables/bookings';
+} from '../../../domain/bookings/contracts';
 import { createClient, createClientWithVenue, createVenue } from '../../factories/accounts';
 import { buildBookingRequest } from '../../factories/booking-requests';
 import { setUpTestServer } from '../../support/test-server';

@@ -3,8 +3,8 @@ import {
   approveChefContract,
   removeCertificateContract,
   uploadDocumentContract,
-} from '../../../domain/callables/chefs';
-import { pickReviewedProfile } from '../../../domain/verification';
+} from '../../../domain/chefs/contracts';
+import { pickReviewedProfile } from '../../../domain/chefs/verification';
 import { createChef, createRecruiter } from '../../factories/accounts';
 import { buildPhoto, createPendingChef } from '../../factories/chefs';
 import { setUpTestServer } from '../../support/test-server';

@@ -4,7 +4,7 @@ import {
   updateBankDetailsContract,
   updateExperienceContract,
   updatePersonalDetailsContract,
-} from '../../../domain/callables/chefs';
+} from '../../../domain/chefs/contracts';
 import { decryptBankDetails } from '../../../functions/src/chefs/bank-encryption';
 import { createChef, createRecruiter } from '../../factories/accounts';
 import { setUpTestServer } from '../../support/test-server';

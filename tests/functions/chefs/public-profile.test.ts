@@ -1,4 +1,4 @@
-import { buildModuleCompletion } from '../../../domain/models/learning';
+import { buildModuleCompletion } from '../../../domain/learning/module';
 import { refreshPublicChefProfile } from '../../../functions/src/chefs/public-profile';
 import { createChef } from '../../factories/accounts';
 import { createRating } from '../../factories/chefs';

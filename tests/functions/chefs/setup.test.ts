@@ -1,5 +1,5 @@
 import { DEV_SERVER_SETTINGS } from '../../../dev/server-settings';
-import { completeChefSetupContract } from '../../../domain/callables/chefs';
+import { completeChefSetupContract } from '../../../domain/chefs/contracts';
 import { decryptBankDetails } from '../../../functions/src/chefs/bank-encryption';
 import { createChef, createRecruiter, createUser } from '../../factories/accounts';
 import { buildPhoto } from '../../factories/chefs';

@@ -1,5 +1,5 @@
-import { approveChefContract, rejectChefContract } from '../../../domain/callables/chefs';
-import { pickReviewedProfile } from '../../../domain/verification';
+import { approveChefContract, rejectChefContract } from '../../../domain/chefs/contracts';
+import { pickReviewedProfile } from '../../../domain/chefs/verification';
 import { createRecruiter } from '../../factories/accounts';
 import { createPendingChef } from '../../factories/chefs';
 import { setUpTestServer } from '../../support/test-server';

@@ -2,7 +2,7 @@ import {
   declineApplicantContract,
   releaseChefContract,
   withdrawApplicationContract,
-} from '../../../domain/callables/hiring';
+} from '../../../domain/hiring/contracts';
 import { createChef, createRecruiter } from '../../factories/accounts';
 import { createBooking, createShift } from '../../factories/bookings';
 import {

@@ -1,4 +1,4 @@
-import { cancelBookingContract, endBookingContract } from '../../../domain/callables/hiring';
+import { cancelBookingContract, endBookingContract } from '../../../domain/hiring/contracts';
 import { closeEndedBookings } from '../../../functions/src/hiring/close-ended-bookings';
 import { createBooking } from '../../factories/bookings';
 import {

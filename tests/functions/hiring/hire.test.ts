@@ -1,5 +1,5 @@
-import { withdrawApplicationContract } from '../../../domain/callables/hiring';
-import { buildBookingThread } from '../../../domain/models/thread';
+import { withdrawApplicationContract } from '../../../domain/hiring/contracts';
+import { buildBookingThread } from '../../../domain/messages/thread';
 import { createBooking, createShift } from '../../factories/bookings';
 import {
   createApplicant,

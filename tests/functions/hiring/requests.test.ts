@@ -7,7 +7,7 @@ import {
   releaseChefContract,
   withdrawApplicationContract,
   withdrawFromHireContract,
-} from '../../../domain/callables/hiring';
+} from '../../../domain/hiring/contracts';
 import { createChef, createClient } from '../../factories/accounts';
 import {
   createApplicant,

@@ -3,7 +3,7 @@ import {
   releaseChefContract,
   withdrawApplicationContract,
   withdrawFromHireContract,
-} from '../../../domain/callables/hiring';
+} from '../../../domain/hiring/contracts';
 import { createRecruiter } from '../../factories/accounts';
 import {
   createApplicant,

@@ -1,4 +1,4 @@
-import { buildModuleCompletion } from '../../../domain/models/learning';
+import { buildModuleCompletion } from '../../../domain/learning/module';
 import { renameBadges } from '../../../functions/src/learning/rename-badges';
 import { createChef } from '../../factories/accounts';
 import { createModule } from '../../factories/messages';

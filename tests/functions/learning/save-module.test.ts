@@ -1,4 +1,4 @@
-import { saveModuleContract } from '../../../domain/callables/learning';
+import { saveModuleContract } from '../../../domain/learning/contracts';
 import { createRecruiter } from '../../factories/accounts';
 import { createModule } from '../../factories/messages';
 import { DEFAULT_NOW, setUpTestServer } from '../../support/test-server';

@@ -1,6 +1,6 @@
 import { buildChefProfile } from '../../../dev/builders/accounts';
 import { saveDocuments } from '../../../dev/seed/writers';
-import { countMatchingChefsContract } from '../../../domain/callables/match-count';
+import { countMatchingChefsContract } from '../../../domain/matching/match-count-contracts';
 import { alertMatchingChefs } from '../../../functions/src/matching/alert-matching-chefs';
 import { createClient, createClientWithVenue } from '../../factories/accounts';
 import { createBooking } from '../../factories/bookings';

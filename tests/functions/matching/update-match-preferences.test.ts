@@ -1,4 +1,4 @@
-import { updateMatchPreferencesContract } from '../../../domain/callables/matching';
+import { updateMatchPreferencesContract } from '../../../domain/matching/contracts';
 import { createChef, createUser } from '../../factories/accounts';
 import { setUpTestServer } from '../../support/test-server';
 

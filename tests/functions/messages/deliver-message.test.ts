@@ -1,4 +1,4 @@
-import { getSupportThreadId } from '../../../domain/models/thread';
+import { getSupportThreadId } from '../../../domain/messages/thread';
 import { deliverMessage } from '../../../functions/src/messages/deliver-message';
 import { createChef, createRecruiter } from '../../factories/accounts';
 import { createBookingThread, createMessage, getReadReceipt } from '../../factories/messages';

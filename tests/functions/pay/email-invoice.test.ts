@@ -1,4 +1,4 @@
-import { emailInvoice } from '../../../functions/src/pay/email-invoice';
+import { emailInvoice } from '../../../functions/src/pay/invoices/email-invoice';
 import { createInvoice, createPayableShift, createPayParties, createPayRun } from '../../factories/pay';
 import { setUpTestServer } from '../../support/test-server';
 

@@ -2,7 +2,7 @@ import {
   payInvoiceContract,
   recordBankTransferContract,
   reversePaymentContract,
-} from '../../../domain/callables/pay';
+} from '../../../domain/pay/contracts';
 import { unconfiguredPaymentGateway } from '../../../functions/src/gateways/unconfigured-gateways';
 import { createClient } from '../../factories/accounts';
 import { createInvoice, createPayParties } from '../../factories/pay';

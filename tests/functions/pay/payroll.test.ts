@@ -1,6 +1,6 @@
 import { parse } from 'csv-parse/sync';
 
-import { confirmPayrollContract, exportPayrollContract } from '../../../domain/callables/pay';
+import { confirmPayrollContract, exportPayrollContract } from '../../../domain/pay/contracts';
 import { createChefWithBank, createPayableShift, createPayParties, createPayRun } from '../../factories/pay';
 import { setUpTestServer } from '../../support/test-server';
 

@@ -1,5 +1,5 @@
 import { saveDocuments } from '../../../dev/seed/writers';
-import { previewPayRunContract } from '../../../domain/callables/pay';
+import { previewPayRunContract } from '../../../domain/pay/contracts';
 import { createChef, createClientWithVenue } from '../../factories/accounts';
 import { buildPayableShift, createPayableShift, createPayParties, createPayRun } from '../../factories/pay';
 import { setUpTestServer } from '../../support/test-server';

@@ -1,4 +1,4 @@
-import { calculateHolidayPayPence } from '../../../domain/pay';
+import { calculateHolidayPayPence } from '../../../domain/pay/pay';
 import { createBooking, createShift } from '../../factories/bookings';
 import { createClockSteps, createHiredShift } from '../../factories/shifts';
 import { setUpTestServer } from '../../support/test-server';

@@ -1,4 +1,4 @@
-import { listClockEventsContract } from '../../../domain/callables/shifts';
+import { listClockEventsContract } from '../../../domain/shifts/contracts';
 import { createChef, createRecruiter } from '../../factories/accounts';
 import { createClockSteps, createHiredShift, createTimesheet } from '../../factories/shifts';
 import { setUpTestServer } from '../../support/test-server';

@@ -2,7 +2,7 @@ import {
   cancelDisputedShiftContract,
   correctShiftContract,
   reopenShiftContract,
-} from '../../../domain/callables/shifts';
+} from '../../../domain/shifts/contracts';
 import { createRecruiter } from '../../factories/accounts';
 import { createHiredShift, createTimesheet } from '../../factories/shifts';
 import { setUpTestServer } from '../../support/test-server';

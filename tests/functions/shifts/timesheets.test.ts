@@ -2,7 +2,7 @@ import {
   approveTimesheetContract,
   disputeTimesheetContract,
   rateShiftContract,
-} from '../../../domain/callables/shifts';
+} from '../../../domain/shifts/contracts';
 import { createClient, createRecruiter } from '../../factories/accounts';
 import { createTimesheet } from '../../factories/shifts';
 import { setUpTestServer } from '../../support/test-server';

@@ -1,1 +1,1 @@
-export { EditBookingScreen as default } from '../../../../components/bookings/EditBookingScreen';
+export { EditBookingScreen as default } from '../../../../components/bookings/form/EditBookingScreen';

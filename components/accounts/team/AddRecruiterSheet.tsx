@@ -1,0 +1,50 @@
+import Mail from 'lucide-react-native/icons/mail';
+
+import { grantRecruiterSchema } from '../../../domain/accounts/contracts';
+import { useGrantRecruiter } from '../../../hooks/accounts/use-team';
+import { useSchemaForm } from '../../../hooks/ui/use-schema-form';
+import { AppText } from '../../shared/AppText';
+import { Button } from '../../shared/controls/Button';
+import { FormTextField } from '../../shared/forms/FormTextField';
+import { INPUT_PRESETS } from '../../shared/forms/TextField';
+import { Sheet } from '../../shared/overlays/Sheet';
+import { ErrorNotice } from '../../shared/states/Notice';
+
+export function AddRecruiterSheet({ onClose }: { onClose: () => void }) {
+  const { control, handleSubmit, formState } = useSchemaForm(grantRecruiterSchema, { email: '' });
+  const grantRecruiter = useGrantRecruiter();
+  const submitEmail = handleSubmit((values) => grantRecruiter.mutate(values, { onSuccess: onClose }));
+  return (
+    <Sheet
+      title="Add a recruiter"
+      onClose={onClose}
+      hasChanges={formState.isDirty}
+      footer={
+        <>
+          <ErrorNotice message={grantRecruiter.errorMessage} />
+          <Button
+            label="Give staff access"
+            offlineLabel="Can’t add offline"
+            isLoading={grantRecruiter.isPending}
+            onPress={submitEmail}
+          />
+        </>
+      }
+    >
+      <AppText color="textSecondary">
+        They’ll be able to see chefs’ documents and run pay. They sign in with a code sent to this address, so
+        check it carefully.
+      </AppText>
+      <FormTextField
+        {...INPUT_PRESETS.email}
+        autoComplete="off"
+        control={control}
+        name="email"
+        label="Work email"
+        icon={Mail}
+        hint="It can’t already have a chef or client account."
+        returnKeyType="done"
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,22 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { useVenues } from '../../../hooks/accounts/use-venues';
+import { useInitialData } from '../../../hooks/core/use-initial-data';
+import { DocumentState } from '../../shared/states/DocumentState';
+import { VenueEditor } from './VenueEditor';
+
+export function EditVenueScreen() {
+  const { venueId } = useLocalSearchParams<{ venueId: string }>();
+  const venues = useInitialData(useVenues());
+  const venue = venues.data && (venues.data.find(({ id }) => id === venueId) ?? null);
+  if (!venue) return <DocumentState title="Edit venue" live={{ ...venues, data: venue }} skeleton="form" />;
+  const { id, name, type, address, town, postcode, lat, lng } = venue;
+  return (
+    <VenueEditor
+      title="Edit venue"
+      subtitle="Upcoming bookings are updated too"
+      defaultValues={{ id, name, type, address, town, postcode, pin: { lat, lng } }}
+      isRemovable
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
+import Flame from 'lucide-react-native/icons/flame';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Shirt from 'lucide-react-native/icons/shirt';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+
+import type { Booking } from '../../domain/bookings/booking';
+import {
+  formatBookingDates,
+  formatBookingTimes,
+  formatBreak,
+  formatWorkingWeekdays,
+} from '../../domain/bookings/format-booking';
+import { formatCount, preventLineBreaks } from '../../domain/core/format-text';
+import { getLondonDate } from '../../domain/core/london-time';
+import { estimateJobPay } from '../../domain/matching/job-pay';
+import { openDirections } from '../../lib/external-links';
+import { Button } from '../shared/controls/Button';
+import { Card } from '../shared/layout/Card';
+import { DetailRow } from '../shared/layout/DetailRow';
+
+export function JobTermsCard({ booking, now }: { booking: Booking; now: number }) {
+  const { shiftCount, hoursPerShift } = estimateJobPay(booking, now);
+  const timesText =
+    formatBookingTimes(booking) + (booking.endsNextDay ? ` ${preventLineBreaks('next day')}` : '');
+  const shiftCountText = formatCount(shiftCount, 'shift');
+  return (
+    <Card>
+      <DetailRow
+        icon={Clock}
+        title={`${formatBookingDates(booking, getLondonDate(now))}, ${timesText}`}
+        description={`${formatBreak(booking.breakMins)} · ${preventLineBreaks(formatCount(hoursPerShift, 'paid hour'))}`}
+      />
+      {booking.shiftCount > 1 && (
+        <DetailRow
+          icon={CalendarDays}
+          title={shiftCount < booking.shiftCount ? `${shiftCountText} left` : shiftCountText}
+          description={formatWorkingWeekdays(booking.workingWeekdays)}
+        />
+      )}
+      {booking.duties !== '' && <DetailRow icon={Flame} title="Duties" description={booking.duties} />}
+      {booking.dressCode !== '' && (
+        <DetailRow icon={Shirt} title="Dress code" description={booking.dressCode} />
+      )}
+      {booking.notes !== '' && <DetailRow icon={StickyNote} title="Notes" description={booking.notes} />}
+    </Card>
+  );
+}
+
+export function JobAddressCard({ booking }: { booking: Booking }) {
+  return (
+    <Card>
+      <DetailRow
+        icon={MapPin}
+        title={booking.venueAddress}
+        description={`${booking.venueTown}, ${booking.venuePostcode}`}
+      />
+      <Button
+        label="Directions"
+        icon={Navigation}
+        variant="secondary"
+        isCompact
+        onPress={() => void openDirections(booking)}
+      />
+    </Card>
+  );
+}

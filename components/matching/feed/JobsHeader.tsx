@@ -1,0 +1,58 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { toOutcode } from 'postcode';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import type { ChefProfile } from '../../../domain/chefs/chef-profile';
+import { useJobFilters } from '../../../hooks/matching/use-job-filters';
+import { Chip } from '../../shared/controls/Chip';
+import { SegmentedControl } from '../../shared/controls/SegmentedControl';
+import { TabHeader } from '../../shared/layout/TabHeader';
+import { DateStrip } from './DateStrip';
+
+/** The wordmark's row and the gap below it. */
+const TOP_ROW_HEIGHT = 56;
+
+const SEGMENTS = [
+  { value: 'all', label: 'Show all' },
+  { value: 'matches', label: 'Matches only' },
+] as const;
+
+interface JobsHeaderProps {
+  profile: ChefProfile;
+  /** Slides the top row out of view, to give a scrolled list more room. */
+  isCollapsed: boolean;
+  onEditPreferences: () => void;
+}
+
+export function JobsHeader({ profile, isCollapsed, onEditPreferences }: JobsHeaderProps) {
+  const { filters, updateFilters } = useJobFilters();
+  const slideStyle = useAnimatedStyle(() => ({ marginTop: withTiming(isCollapsed ? -TOP_ROW_HEIGHT : 0) }));
+  const areaLabel = `${toOutcode(profile.postcode)} · ${profile.radiusKm} km`;
+  return (
+    <View className="overflow-hidden">
+      <Animated.View style={slideStyle}>
+        <TabHeader
+          action={
+            <Chip
+              isSelected
+              label={areaLabel}
+              accessibilityLabel={`What you’re looking for, ${areaLabel}`}
+              icon={MapPin}
+              trailingIcon={ChevronDown}
+              onPress={onEditPreferences}
+            />
+          }
+        >
+          <SegmentedControl
+            segments={SEGMENTS}
+            value={filters.isMatchesOnly ? 'matches' : 'all'}
+            onChange={(value) => updateFilters({ isMatchesOnly: value === 'matches' })}
+          />
+          <DateStrip value={filters.date} onChange={(date) => updateFilters({ date })} />
+        </TabHeader>
+      </Animated.View>
+    </View>
+  );
+}

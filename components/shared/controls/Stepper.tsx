@@ -1,0 +1,50 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { View } from 'react-native';
+
+import { AppText } from '../AppText';
+import { IconButton } from './IconButton';
+import { RowLabel } from './RowLabel';
+
+interface StepperProps {
+  label: string;
+  hint?: string;
+  value: number;
+  min: number;
+  max: number;
+  step?: number;
+  formatValue?: (value: number) => string;
+  onChange: (value: number) => void;
+}
+
+export function Stepper({
+  label,
+  hint,
+  value,
+  min,
+  max,
+  step = 1,
+  formatValue = String,
+  onChange,
+}: StepperProps) {
+  return (
+    <View className="flex-row items-center gap-2">
+      <RowLabel title={label} description={hint} />
+      <IconButton
+        icon={Minus}
+        label={`Decrease ${label.toLowerCase()}`}
+        isDisabled={value <= min}
+        onPress={() => onChange(Math.max(min, value - step))}
+      />
+      <AppText variant="heading" aria-live="polite" className="min-w-7 text-center">
+        {formatValue(value)}
+      </AppText>
+      <IconButton
+        icon={Plus}
+        label={`Increase ${label.toLowerCase()}`}
+        isDisabled={value >= max}
+        onPress={() => onChange(Math.min(max, value + step))}
+      />
+    </View>
+  );
+}

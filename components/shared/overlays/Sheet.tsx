@@ -1,0 +1,59 @@
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import Animated, { SlideInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useFocusedInputScroll } from '../../../hooks/ui/use-focused-input-scroll';
+import { AppText } from '../AppText';
+import { IconButton } from '../controls/IconButton';
+import { DiscardDialog } from '../forms/DiscardGuard';
+import { ModalFrame } from './ModalFrame';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** When true, closing asks before it discards what was entered. */
+  hasChanges?: boolean;
+  children: ReactNode;
+  /** The main action and its error. It stays visible while the content scrolls. */
+  footer?: ReactNode;
+}
+
+function SheetContent({ children }: { children: ReactNode }) {
+  const { scrollRef, contentRef, scrollHandlers } = useFocusedInputScroll();
+  return (
+    <ScrollView tabIndex={0} ref={scrollRef} keyboardShouldPersistTaps="handled" {...scrollHandlers}>
+      <View ref={contentRef} collapsable={false} className="gap-4 px-5 py-2">
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
+/** A bottom sheet, open while it is mounted. iOS shows one modal at a time unless one is nested in the other. */
+export function Sheet({ title, onClose, hasChanges = false, children, footer }: SheetProps) {
+  const { bottom } = useSafeAreaInsets();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const requestClose = hasChanges ? () => setIsConfirmingDiscard(true) : onClose;
+  return (
+    <ModalFrame label={title} alignment="flex-end" onClose={requestClose}>
+      <Animated.View entering={SlideInDown.duration(220)} style={{ flexShrink: 1 }}>
+        <View className="shrink rounded-t-sheet bg-surface" style={{ paddingBottom: Math.max(bottom, 16) }}>
+          <View className="mt-2.5 h-1 w-12 self-center rounded-full bg-border" />
+          <View className="flex-row items-center gap-3 px-5 pb-2 pt-4">
+            <AppText variant="title" role="heading" className="flex-1">
+              {title}
+            </AppText>
+            <IconButton icon={X} label="Close" onPress={requestClose} />
+          </View>
+          <SheetContent>{children}</SheetContent>
+          {footer && <View className="gap-2 px-5 pt-2">{footer}</View>}
+        </View>
+      </Animated.View>
+      {isConfirmingDiscard && (
+        <DiscardDialog onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
+      )}
+    </ModalFrame>
+  );
+}

@@ -1,0 +1,93 @@
+import { useController, useWatch } from 'react-hook-form';
+
+import { formatHours } from '../../../domain/core/format-text';
+import { formatPence } from '../../../domain/core/money';
+import type { WorkedPeriod } from '../../../domain/pay/pay';
+import { calculateShiftPay, CLOCK_OUT_GRACE_MS } from '../../../domain/shifts/clocking';
+import { correctShiftContract, MAX_CORRECTED_BREAK_MINS } from '../../../domain/shifts/contracts';
+import type { Shift } from '../../../domain/shifts/shift';
+import { useCorrectShift } from '../../../hooks/shifts/use-disputes';
+import { useSchemaForm } from '../../../hooks/ui/use-schema-form';
+import { Button } from '../../shared/controls/Button';
+import { Stepper } from '../../shared/controls/Stepper';
+import { DiscardGuard } from '../../shared/forms/DiscardGuard';
+import { FormTextField } from '../../shared/forms/FormTextField';
+import { Card } from '../../shared/layout/Card';
+import { Divider } from '../../shared/layout/Divider';
+import { ReceiptRow } from '../../shared/layout/ReceiptRow';
+import { InstantField } from './InstantField';
+
+const BREAK_STEP_MINS = 5;
+
+/** The booked time stands in for a missing clocked one, and for a forgotten clock-out. */
+function getDefaultPeriod({
+  correction,
+  clockInAt,
+  clockOutAt,
+  startsAt,
+  endsAt,
+  breakMins,
+}: Shift): WorkedPeriod {
+  const isClockOutUsable = clockOutAt !== null && clockOutAt <= endsAt + CLOCK_OUT_GRACE_MS;
+  return (
+    correction ?? {
+      clockInAt: clockInAt ?? startsAt,
+      clockOutAt: isClockOutUsable ? clockOutAt : endsAt,
+      breakMins,
+    }
+  );
+}
+
+export function CorrectionForm({ shift, onCancelShift }: { shift: Shift; onCancelShift: () => void }) {
+  const correctShift = useCorrectShift();
+  const { control, handleSubmit, formState } = useSchemaForm(correctShiftContract.schema, {
+    shiftId: shift.id,
+    ...getDefaultPeriod(shift),
+    note: '',
+  });
+  const [clockInAt, clockOutAt] = useWatch({ control, name: ['clockInAt', 'clockOutAt'] });
+  const { value: breakMins, onChange: setBreakMins } = useController({ control, name: 'breakMins' }).field;
+  const { hours, grossPence } = calculateShiftPay({ clockInAt, clockOutAt, breakMins }, shift.ratePence);
+  return (
+    <Card label="Times to pay">
+      <InstantField control={control} name="clockInAt" label="Start" shiftDate={shift.date} />
+      <InstantField control={control} name="clockOutAt" label="Finish" shiftDate={shift.date} />
+      <Stepper
+        label="Break"
+        value={breakMins}
+        min={0}
+        max={MAX_CORRECTED_BREAK_MINS}
+        step={BREAK_STEP_MINS}
+        formatValue={(value) => `${value} min`}
+        onChange={setBreakMins}
+      />
+      <FormTextField
+        control={control}
+        name="note"
+        label="Note"
+        hint="The chef and the venue can read this."
+        placeholder="How you confirmed the times"
+        multiline
+      />
+      <Divider />
+      <ReceiptRow
+        isTotal
+        label={`${formatHours(hours)} at ${formatPence(shift.ratePence)}`}
+        value={formatPence(grossPence)}
+      />
+      <Button
+        label="Approve these times"
+        offlineLabel="Reconnect to approve"
+        isLoading={correctShift.isPending}
+        onPress={handleSubmit((request) => correctShift.mutate(request))}
+      />
+      <Button
+        label="Cancel the shift"
+        variant="secondary"
+        offlineLabel="Reconnect to cancel"
+        onPress={onCancelShift}
+      />
+      <DiscardGuard hasChanges={formState.isDirty && !correctShift.isSuccess} />
+    </Card>
+  );
+}

@@ -1,0 +1,101 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
+import Store from 'lucide-react-native/icons/store';
+import { useState, type ReactNode } from 'react';
+
+import { LEVEL_LABELS } from '../../../domain/core/levels';
+import { getSupportThreadId } from '../../../domain/messages/thread';
+import type { Shift } from '../../../domain/shifts/shift';
+import { useLiveDocument } from '../../../hooks/core/use-live-document';
+import { useToday } from '../../../hooks/core/use-now';
+import { useCanReopenShift } from '../../../hooks/shifts/use-can-reopen-shift';
+import { useApproveTimesheet } from '../../../hooks/shifts/use-timesheets';
+import { Button } from '../../shared/controls/Button';
+import { MenuGroup, MenuRow } from '../../shared/controls/MenuGroup';
+import { Card } from '../../shared/layout/Card';
+import { Screen } from '../../shared/layout/Screen';
+import { ScreenHeader } from '../../shared/layout/ScreenHeader';
+import { ScrollContent } from '../../shared/layout/ScrollContent';
+import { DocumentState } from '../../shared/states/DocumentState';
+import { DisputeNotice } from '../DisputeNotice';
+import { ShiftPayCard } from '../ShiftPayCard';
+import { ShiftTimeline } from '../ShiftTimeline';
+import { ApprovalButtons } from '../timesheets/ApprovalButtons';
+import { ShiftReasonSheet, type ShiftReasonAction } from '../timesheets/ShiftReasonSheet';
+import { TimesheetSummary } from '../timesheets/TimesheetSummary';
+import { ClockLogCard } from './ClockLogCard';
+import { CorrectionForm } from './CorrectionForm';
+import { CANCEL_ACTION, DISPUTE_ACTION, REOPEN_ACTION } from './staff-actions';
+
+export function DisputeScreen() {
+  const { shiftId } = useLocalSearchParams<{ shiftId: string }>();
+  const live = useLiveDocument('shifts', shiftId);
+  const canReopen = useCanReopenShift(live.data);
+  const today = useToday();
+  const approveTimesheet = useApproveTimesheet();
+  const [action, setAction] = useState<ShiftReasonAction | null>(null);
+  const openSupportThread = (userId: string) =>
+    router.navigate(`/thread/${getSupportThreadId(userId)}?shiftId=${shiftId}`);
+
+  function renderFooter({ status }: Shift): ReactNode {
+    if (status === 'clocked_out') {
+      return (
+        <ApprovalButtons
+          isApproving={approveTimesheet.isPending}
+          onApprove={() => approveTimesheet.mutate({ shiftId })}
+          onDispute={() => setAction(DISPUTE_ACTION)}
+        />
+      );
+    }
+    if (!canReopen) return null;
+    return (
+      <Button
+        label="Reopen this shift"
+        variant="secondary"
+        offlineLabel="Reconnect to reopen"
+        onPress={() => setAction(REOPEN_ACTION)}
+      />
+    );
+  }
+
+  const shift = live.data;
+  if (!shift) return <DocumentState title="Timesheet" live={live} />;
+  const isDisputed = shift.status === 'disputed';
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={isDisputed ? 'Dispute' : 'Timesheet'} subtitle={LEVEL_LABELS[shift.level]} />
+      }
+      footer={renderFooter(shift)}
+    >
+      <ScrollContent>
+        <Card>
+          <TimesheetSummary shift={shift} today={today} />
+        </Card>
+        <DisputeNotice shift={shift} />
+        <ShiftTimeline shift={shift} />
+        <ClockLogCard shift={shift} />
+        <MenuGroup>
+          <MenuRow
+            icon={ChefHat}
+            tone="brand"
+            title="Message the chef"
+            onPress={() => openSupportThread(shift.chefId)}
+          />
+          <MenuRow
+            icon={Store}
+            tone="info"
+            title="Message the venue"
+            onPress={() => openSupportThread(shift.clientId)}
+          />
+        </MenuGroup>
+        {isDisputed ? (
+          <CorrectionForm shift={shift} onCancelShift={() => setAction(CANCEL_ACTION)} />
+        ) : (
+          <ShiftPayCard shift={shift} audience="client" />
+        )}
+      </ScrollContent>
+      {action && <ShiftReasonSheet shiftId={shiftId} action={action} onClose={() => setAction(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import {
+  cancelDisputedShiftContract,
+  disputeTimesheetContract,
+  reopenShiftContract,
+} from '../../../domain/shifts/contracts';
+import type { ShiftReasonAction } from '../timesheets/ShiftReasonSheet';
+
+export const CANCEL_ACTION: ShiftReasonAction = {
+  contract: cancelDisputedShiftContract,
+  title: 'Cancel this shift?',
+  description: 'The chef won’t be paid and the venue won’t be charged. Both can read your reason.',
+  placeholder: 'For example, a confirmed no-show',
+  submitLabel: 'Cancel without pay',
+  successMessage: 'Shift cancelled',
+};
+
+export const DISPUTE_ACTION: ShiftReasonAction = {
+  contract: disputeTimesheetContract,
+  title: 'Open a dispute',
+  description:
+    'You can then correct the times or cancel the shift. The chef and the venue can read your reason.',
+  placeholder: 'What needs checking',
+  submitLabel: 'Open dispute',
+  successMessage: 'Dispute opened',
+};
+
+export const REOPEN_ACTION: ShiftReasonAction = {
+  ...DISPUTE_ACTION,
+  contract: reopenShiftContract,
+  title: 'Reopen this shift',
+};

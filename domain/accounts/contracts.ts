@@ -1,0 +1,118 @@
+import * as z from 'zod';
+
+import type { CallableContract } from '../core/contract';
+import {
+  createNameField,
+  emailField,
+  idField,
+  phoneField,
+  positionField,
+  postcodeField,
+} from '../core/fields';
+import type { Position } from '../core/geo';
+import { MAX_VENUE_COUNT } from '../core/limits';
+import { VENUE_TYPES } from './venue';
+
+/** From the Isles of Scilly to Shetland, and from St Kilda to Lowestoft. */
+function isInUkBounds({ lat, lng }: Position): boolean {
+  return lat >= 49 && lat <= 61 && lng >= -9 && lng <= 2;
+}
+
+export const businessSchema = z.object({
+  businessName: createNameField('your business name'),
+  contactName: createNameField('a contact name'),
+  phone: phoneField,
+  billingEmail: emailField,
+  billingAddress: createNameField('the billing address'),
+  billingTown: createNameField('the town or city'),
+  billingPostcode: postcodeField,
+});
+
+export const venueSchema = z.object({
+  id: idField,
+  name: createNameField('the venue’s name'),
+  type: z.enum(VENUE_TYPES, 'Choose the kind of venue'),
+  address: createNameField('the street address'),
+  town: createNameField('the town or area'),
+  postcode: postcodeField,
+  /** The position that the client chose or confirmed. Null means the postcode's own position. */
+  pin: positionField.refine(isInUkBounds, 'The pin must be in the UK').nullable(),
+});
+
+const clientSetupSchema = z.object({
+  business: businessSchema,
+  venues: z.array(venueSchema).min(1).max(MAX_VENUE_COUNT),
+});
+
+export const grantRecruiterSchema = z.object({ email: emailField });
+const venueIdSchema = z.object({ venueId: idField });
+const userIdSchema = z.object({ userId: idField });
+const emptySchema = z.object({});
+
+export type BusinessValues = z.input<typeof businessSchema>;
+export type BusinessRequest = z.output<typeof businessSchema>;
+export type VenueValues = z.input<typeof venueSchema>;
+export type VenueRequest = z.output<typeof venueSchema>;
+
+export const completeClientSetupContract: CallableContract<typeof clientSetupSchema, void> = {
+  name: 'completeClientSetup',
+  access: ['client'],
+  schema: clientSetupSchema,
+};
+
+export const updateBusinessContract: CallableContract<typeof businessSchema, void> = {
+  name: 'updateBusiness',
+  access: ['client'],
+  schema: businessSchema,
+};
+
+export const saveVenueContract: CallableContract<typeof venueSchema, void> = {
+  name: 'saveVenue',
+  access: ['client'],
+  schema: venueSchema,
+  timeoutSeconds: 120,
+};
+
+export const removeVenueContract: CallableContract<typeof venueIdSchema, void> = {
+  name: 'removeVenue',
+  access: ['client'],
+  schema: venueIdSchema,
+};
+
+export const grantRecruiterContract: CallableContract<typeof grantRecruiterSchema, void> = {
+  name: 'grantRecruiter',
+  access: ['recruiter'],
+  schema: grantRecruiterSchema,
+};
+
+export const removeRecruiterContract: CallableContract<typeof userIdSchema, void> = {
+  name: 'removeRecruiter',
+  access: ['recruiter'],
+  schema: userIdSchema,
+  timeoutSeconds: 120,
+};
+
+export const discardUnfinishedAccountContract: CallableContract<typeof emptySchema, void> = {
+  name: 'discardUnfinishedAccount',
+  access: ['chef', 'client'],
+  schema: emptySchema,
+};
+
+export const requestDeletionContract: CallableContract<typeof emptySchema, void> = {
+  name: 'requestDeletion',
+  access: ['chef', 'client'],
+  schema: emptySchema,
+};
+
+export const withdrawDeletionContract: CallableContract<typeof emptySchema, void> = {
+  name: 'withdrawDeletion',
+  access: ['chef', 'client'],
+  schema: emptySchema,
+};
+
+export const completeDeletionContract: CallableContract<typeof userIdSchema, void> = {
+  name: 'completeDeletion',
+  access: ['recruiter'],
+  schema: userIdSchema,
+  timeoutSeconds: 540,
+};

@@ -1,0 +1,46 @@
+import * as z from 'zod';
+
+import type { CallableContract } from '../core/contract';
+import { createParsedField, emailField, idField } from '../core/fields';
+
+export const CODE_LENGTH = 6;
+export const CODE_LIFETIME_MINUTES = 10;
+export const RESEND_INTERVAL_SECONDS = 30;
+
+/** Accepts `123456`, `123 456` and `123-456`. */
+function parseSignInCode(text: string): string | null {
+  const digits = text.replace(/[\s-]/g, '');
+  return /^\d+$/.test(digits) && digits.length === CODE_LENGTH ? digits : null;
+}
+
+/** Returns the code after an edit. The input has no visible caret, so digits that overflow it start a new code. */
+export function readCodeInput(inputText: string, previousCode: string): string {
+  const digits = inputText.replace(/\D/g, '');
+  const startIndex = digits.length > CODE_LENGTH && digits.startsWith(previousCode) ? previousCode.length : 0;
+  return digits.slice(startIndex, startIndex + CODE_LENGTH);
+}
+
+export const requestCodeSchema = z.object({ email: emailField });
+
+const verifyCodeSchema = z.object({
+  email: emailField,
+  code: createParsedField(parseSignInCode, 'Enter the six-digit code'),
+  role: z.enum(['chef', 'client']),
+  /** Random, and the same for a retry. It lets the request that used the code be repeated. */
+  requestId: idField.optional(),
+});
+
+export type VerifyCodeRequest = z.output<typeof verifyCodeSchema>;
+export type SignUpRole = VerifyCodeRequest['role'];
+
+export const requestCodeContract: CallableContract<typeof requestCodeSchema, void> = {
+  name: 'requestCode',
+  access: 'public',
+  schema: requestCodeSchema,
+};
+
+export const verifyCodeContract: CallableContract<typeof verifyCodeSchema, { token: string }> = {
+  name: 'verifyCode',
+  access: 'public',
+  schema: verifyCodeSchema,
+};

@@ -1,0 +1,36 @@
+import type { VenueCopy } from '../accounts/venue';
+import type { ChefLevel } from '../core/levels';
+import type { Interval, ScheduleTerms } from './schedule';
+
+export type BookingStatus = 'draft' | 'open' | 'filled' | 'in_progress' | 'completed' | 'cancelled';
+
+/** Chefs can read every posted booking, so it holds no chef's id or name. */
+export interface Booking extends VenueCopy, ScheduleTerms, Interval {
+  id: string;
+  clientId: string;
+  level: ChefLevel;
+  levelRank: number;
+  workingWeekdays: number[];
+  breakMins: number;
+  /** Shifts per hired chef; 0 for a permanent role. */
+  shiftCount: number;
+  chefsNeeded: number;
+  ratePence: number;
+  urgent: boolean;
+  duties: string;
+  dressCode: string;
+  notes: string;
+  status: BookingStatus;
+  /** From `deriveBookingState`. */
+  acceptsApplications: boolean;
+  /** Why the booking closed before its work was done; otherwise null. */
+  closeReason: 'cancelled_by_client' | 'expired' | 'ended_early' | null;
+  hiredCount: number;
+  /** Applications that are `applied` or `shortlisted`. */
+  pendingApplicantCount: number;
+  /** From `maskChefCount`: 0 stands for any count under 5. */
+  alertedChefCount: number;
+  firstClockInAt: number | null;
+  createdAt: number;
+  postedAt: number | null;
+}

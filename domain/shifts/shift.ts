@@ -1,0 +1,82 @@
+import { pickVenueCopy, type VenueCopy } from '../accounts/venue';
+import type { Booking } from '../bookings/booking';
+import type { ScheduledShift } from '../bookings/schedule';
+import type { ChefLevel } from '../core/levels';
+import type { WorkedPeriod } from '../pay/pay';
+
+export type ShiftStatus =
+  'scheduled' | 'clocked_in' | 'clocked_out' | 'approved' | 'disputed' | 'paid' | 'cancelled';
+
+export type ShiftFlag =
+  'outside_geofence' | 'location_unavailable' | 'late_sync' | 'clock_skew' | 'max_hours_exceeded';
+
+/** The client reads this document, so clock coordinates are in `clockEvents` and not here. */
+export interface Shift extends VenueCopy, ScheduledShift {
+  id: string;
+  bookingId: string;
+  chefId: string;
+  clientId: string;
+  /** From `formatShortName`. */
+  chefName: string;
+  level: ChefLevel;
+  ratePence: number;
+  breakMins: number;
+  status: ShiftStatus;
+  clockInAt: number | null;
+  clockOutAt: number | null;
+  /** Distance from the venue: to the nearest 50 m, or whole kilometres beyond 1 km. */
+  clockInDistanceM: number | null;
+  clockOutDistanceM: number | null;
+  flags: ShiftFlag[];
+  /** Set from clock-out onwards, and always on an `approved` or `paid` shift. */
+  hours: number | null;
+  grossPence: number | null;
+  disputeNote: string | null;
+  disputeSource: 'no_clock_out' | 'cancelled_shift' | 'client' | 'staff' | null;
+  /** Times that staff approved in place of the clocked ones. */
+  correction: WorkedPeriod | null;
+  resolutionNote: string | null;
+  approvedAt: number | null;
+  isRated: boolean;
+  /** Set when a pay run claims the shift. From then on, only that run changes it. */
+  payRunId: string | null;
+  statementId: string | null;
+  invoiceId: string | null;
+}
+
+/** Builds a `scheduled` shift with the booking's terms at the time of hire. */
+export function buildHiredShift(
+  booking: Booking,
+  chef: Pick<Shift, 'chefId' | 'chefName'>,
+  scheduledShift: ScheduledShift,
+): Shift {
+  return {
+    id: `${booking.id}_${chef.chefId}_${scheduledShift.date}`,
+    bookingId: booking.id,
+    clientId: booking.clientId,
+    chefId: chef.chefId,
+    chefName: chef.chefName,
+    ...pickVenueCopy(booking),
+    ...scheduledShift,
+    level: booking.level,
+    ratePence: booking.ratePence,
+    breakMins: booking.breakMins,
+    status: 'scheduled',
+    clockInAt: null,
+    clockOutAt: null,
+    clockInDistanceM: null,
+    clockOutDistanceM: null,
+    flags: [],
+    hours: null,
+    grossPence: null,
+    disputeNote: null,
+    disputeSource: null,
+    correction: null,
+    resolutionNote: null,
+    approvedAt: null,
+    isRated: false,
+    payRunId: null,
+    statementId: null,
+    invoiceId: null,
+  };
+}

@@ -1,0 +1,61 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
+import {
+  OUTSTANDING_INVOICE_STATUSES,
+  OUTSTANDING_SHIFT_STATUSES,
+  OUTSTANDING_STATEMENT_STATUSES,
+} from '../../../../domain/accounts/deletion';
+import type { User } from '../../../../domain/accounts/user';
+import type { ServerContext } from '../../core/context';
+import { getCollection } from '../../core/firestore';
+import { RefusalError } from '../../core/refusal';
+
+export type DeletingUser = User & { deletionStartedAt: number };
+
+async function hasOutstandingItems(transaction: Transaction, { db }: ServerContext, { id, role }: User) {
+  const queries =
+    role === 'chef'
+      ? [
+          getCollection(db, 'shifts')
+            .where('chefId', '==', id)
+            .where('status', 'in', OUTSTANDING_SHIFT_STATUSES),
+          getCollection(db, 'payStatements')
+            .where('chefId', '==', id)
+            .where('status', 'in', OUTSTANDING_STATEMENT_STATUSES),
+        ]
+      : [
+          getCollection(db, 'shifts')
+            .where('clientId', '==', id)
+            .where('status', 'in', OUTSTANDING_SHIFT_STATUSES),
+          getCollection(db, 'invoices')
+            .where('clientId', '==', id)
+            .where('status', 'in', OUTSTANDING_INVOICE_STATUSES),
+        ];
+  const results = await Promise.all(queries.map((query) => transaction.get(query.select().limit(1))));
+  return results.some((result) => !result.empty);
+}
+
+/**
+ * Checks the request and sets `deletionStartedAt`, after which the user can neither withdraw it nor call
+ * anything. Returns null when the account no longer exists. A started deletion is not checked again.
+ */
+export function startDeletion(userId: string, context: ServerContext): Promise<DeletingUser | null> {
+  const { db, now } = context;
+  const reference = getCollection(db, 'users').doc(userId);
+  return db.runTransaction(async (transaction) => {
+    const user = (await transaction.get(reference)).data();
+    if (!user) return null;
+    if (user.deletionStartedAt !== null) return { ...user, deletionStartedAt: user.deletionStartedAt };
+    if (user.deletionRequestedAt === null) {
+      throw new RefusalError('deletion_not_requested', `User ${userId} has no deletionRequestedAt`);
+    }
+    if (await hasOutstandingItems(transaction, context, user)) {
+      throw new RefusalError(
+        'deletion_has_outstanding_items',
+        `User ${userId} has unpaid shifts or pay records`,
+      );
+    }
+    transaction.update(reference, { deletionStartedAt: now, notificationsEnabled: false });
+    return { ...user, deletionStartedAt: now };
+  });
+}

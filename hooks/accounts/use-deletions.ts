@@ -1,0 +1,99 @@
+import {
+  completeDeletionContract,
+  requestDeletionContract,
+  withdrawDeletionContract,
+} from '../../domain/accounts/contracts';
+import type { User } from '../../domain/accounts/user';
+import { MAX_BADGE_COUNT } from '../../domain/core/limits';
+import type { Invoice } from '../../domain/pay/invoice';
+import type { PayStatement } from '../../domain/pay/pay-statement';
+import type { Shift } from '../../domain/shifts/shift';
+import { useGateways } from '../../lib/gateways/context';
+import {
+  buildDeletionRequestsQuery,
+  buildOutstandingChefShiftsQuery,
+  buildOutstandingClientShiftsQuery,
+  buildOutstandingInvoicesQuery,
+  buildOutstandingStatementsQuery,
+} from '../../lib/queries/accounts';
+import { useCallable } from '../core/use-callable';
+import type { LiveData } from '../core/use-live-data';
+import { useLiveDocument } from '../core/use-live-document';
+import { useLiveQuery, usePagedQuery } from '../core/use-live-query';
+
+const COUNT_LIMIT = MAX_BADGE_COUNT + 1;
+
+export interface OutstandingItems {
+  shifts: Shift[];
+  statements: PayStatement[];
+  invoices: Invoice[];
+  totalCount: number;
+}
+
+/** Returns the users who have asked for deletion, oldest request first. */
+export function useDeletionRequests() {
+  const { db } = useGateways();
+  return usePagedQuery(['deletionRequests'], (limitCount) => buildDeletionRequestsQuery(db, limitCount));
+}
+
+export function useDeletionRequestCount(): number {
+  const { db } = useGateways();
+  return (
+    useLiveQuery(['deletionRequestCount'], buildDeletionRequestsQuery(db, COUNT_LIMIT)).data?.length ?? 0
+  );
+}
+
+/** Returns the chef's or business's name, or the email address while there is no profile. */
+export function useAccountName({ id, role, email }: User): string {
+  const profile = useLiveDocument('chefProfiles', role === 'chef' ? id : null).data;
+  const client = useLiveDocument('clients', role === 'client' ? id : null).data;
+  return profile?.fullName ?? client?.businessName ?? email;
+}
+
+/** Returns the first ten of each kind of document that blocks the deletion of a chef or client. */
+export function useOutstandingItems({ id, role }: User): LiveData<OutstandingItems> {
+  const { db } = useGateways();
+  const isChef = role === 'chef';
+  const shifts = useLiveQuery(
+    ['outstandingShifts', id],
+    isChef
+      ? buildOutstandingChefShiftsQuery(db, id, COUNT_LIMIT)
+      : buildOutstandingClientShiftsQuery(db, id, COUNT_LIMIT),
+  );
+  const statements = useLiveQuery(
+    ['outstandingStatements', id],
+    isChef ? buildOutstandingStatementsQuery(db, id, COUNT_LIMIT) : null,
+  );
+  const invoices = useLiveQuery(
+    ['outstandingInvoices', id],
+    isChef ? null : buildOutstandingInvoicesQuery(db, id, COUNT_LIMIT),
+  );
+  const payRecords = isChef ? statements : invoices;
+  return {
+    data: shifts.data &&
+      payRecords.data && {
+        shifts: shifts.data,
+        statements: statements.data ?? [],
+        invoices: invoices.data ?? [],
+        totalCount: shifts.data.length + payRecords.data.length,
+      },
+    isSynced: shifts.isSynced && payRecords.isSynced,
+    isError: shifts.isError || payRecords.isError,
+    retry() {
+      shifts.retry();
+      payRecords.retry();
+    },
+  };
+}
+
+export function useRequestDeletion() {
+  return useCallable(requestDeletionContract, { successMessage: 'Request sent', errorDisplay: 'inline' });
+}
+
+export function useWithdrawDeletion() {
+  return useCallable(withdrawDeletionContract, { successMessage: 'Request withdrawn' });
+}
+
+export function useCompleteDeletion() {
+  return useCallable(completeDeletionContract, { successMessage: 'Account deleted', errorDisplay: 'inline' });
+}

@@ -1,0 +1,56 @@
+import { randomUUID } from 'expo-crypto';
+import { useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { venueSchema, type VenueValues } from '../../domain/accounts/contracts';
+import type { Position } from '../../domain/core/geo';
+import { parsePostcode } from '../../domain/core/postcode';
+import { REFUSAL_MESSAGES } from '../../domain/core/refusals';
+import { usePostcodePosition } from '../core/use-postcode-position';
+import { useSchemaForm } from '../ui/use-schema-form';
+
+export function buildEmptyVenueValues(): VenueValues {
+  return { id: randomUUID(), name: '', type: 'restaurant', address: '', town: '', postcode: '', pin: null };
+}
+
+/** A venue form with its postcode lookup. The form keeps the `defaultValues` of its first render. */
+export function useVenueForm(defaultValues: VenueValues) {
+  const form = useSchemaForm(venueSchema, defaultValues);
+  const [postcode, pin] = useWatch({ control: form.control, name: ['postcode', 'pin'] });
+  const lookup = usePostcodePosition(postcode);
+  const isPinConfirmationRequired = pin === null && lookup.position?.precision !== 'unit';
+
+  function setPin(position: Position | null): void {
+    const nextPin = position && { lat: position.lat, lng: position.lng };
+    form.setValue('pin', nextPin, { shouldDirty: true, shouldValidate: true });
+  }
+
+  /** A pin belongs to its postcode: another postcode clears it, and the saved one restores the saved pin. */
+  function resetPinForPostcode(text: string): void {
+    const nextPostcode = parsePostcode(text);
+    if (nextPostcode === parsePostcode(postcode)) return;
+    const savedValues = form.formState.defaultValues;
+    if (nextPostcode === parsePostcode(savedValues?.postcode ?? '')) form.resetField('pin');
+    else setPin(null);
+  }
+
+  /** Returns a submit handler that calls `onValid` once the venue has a usable position. */
+  function createSubmitHandler(onValid: (values: VenueValues) => void) {
+    return form.handleSubmit((values) => {
+      if (!lookup.position) {
+        form.setFocus('postcode');
+        void lookup.retry();
+      } else if (isPinConfirmationRequired) {
+        // The keyboard would cover the pin.
+        Keyboard.dismiss();
+        form.setError('pin', { message: REFUSAL_MESSAGES.venue_pin_unconfirmed });
+      } else {
+        onValid(values);
+      }
+    });
+  }
+
+  return { form, lookup, pin, isPinConfirmationRequired, setPin, resetPinForPostcode, createSubmitHandler };
+}
+
+export type VenueForm = ReturnType<typeof useVenueForm>;

@@ -1,0 +1,72 @@
+import { randomUUID } from 'expo-crypto';
+import { signInWithCustomToken, signOut } from 'firebase/auth';
+import { useState } from 'react';
+
+import { discardUnfinishedAccountContract } from '../../domain/accounts/contracts';
+import { requestCodeContract, verifyCodeContract, type VerifyCodeRequest } from '../../domain/auth/contracts';
+import { SECOND_MS } from '../../domain/core/durations';
+import { invokeCallable } from '../../lib/callable-client';
+import { useGateways } from '../../lib/gateways/context';
+import { deletePushToken } from '../../lib/push-token';
+import { waitWithTimeout } from '../../lib/timeout';
+import { useSessionStore } from '../../stores/session-store';
+import { useAction, useCallable } from '../core/use-callable';
+import { useIsOnline } from '../core/use-connectivity';
+import { useUser } from './use-session';
+
+const SIGN_IN_TIMEOUT_MS = 15 * SECOND_MS;
+const TOKEN_REMOVAL_TIMEOUT_MS = 3 * SECOND_MS;
+
+export function useRequestCode() {
+  return useCallable(requestCodeContract, { errorDisplay: 'inline' });
+}
+
+function waitForSession(): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = useSessionStore.subscribe(({ user }) => {
+      if (!user) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
+/** One timeout covers the code check, the sign-in and the session's load. The route guards then leave the screen. */
+export function useSignIn() {
+  const { auth, functions } = useGateways();
+  const [requestId] = useState(() => randomUUID());
+  async function signIn(request: VerifyCodeRequest) {
+    const { token } = await invokeCallable(functions, verifyCodeContract, { ...request, requestId });
+    await Promise.all([signInWithCustomToken(auth, token), waitForSession()]);
+  }
+  return useAction((request: VerifyCodeRequest) => waitWithTimeout(signIn(request), SIGN_IN_TIMEOUT_MS), {
+    errorDisplay: 'inline',
+  });
+}
+
+/** An account without completed setup has no push token, so this signs out without `useSignOut`. */
+export function useDiscardUnfinishedAccount() {
+  const { auth, functions } = useGateways();
+  return useAction<void, void>(
+    async () => {
+      await invokeCallable(functions, discardUnfinishedAccountContract, {});
+      await signOut(auth);
+    },
+    { errorDisplay: 'inline' },
+  );
+}
+
+/**
+ * Stops this device's pushes and signs out, which clears the user's cache. Signing out must work
+ * without a connection, so the token is both deleted and invalidated, and neither step can block it.
+ */
+export function useSignOut() {
+  const gateways = useGateways();
+  const userId = useUser().id;
+  const isOnline = useIsOnline();
+  return useAction<void, void>(async () => {
+    const removals = [gateways.push.unregister(), ...(isOnline ? [deletePushToken(gateways, userId)] : [])];
+    await waitWithTimeout(Promise.allSettled(removals), TOKEN_REMOVAL_TIMEOUT_MS).catch(() => undefined);
+    await signOut(gateways.auth);
+  });
+}

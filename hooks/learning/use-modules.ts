@@ -1,0 +1,65 @@
+import { setDoc } from 'firebase/firestore';
+
+import { saveModuleContract } from '../../domain/learning/contracts';
+import { buildModuleCompletion, type LearningModule } from '../../domain/learning/module';
+import { useGateways } from '../../lib/gateways/context';
+import { getDocumentReference } from '../../lib/queries/collections';
+import {
+  buildAllModulesQuery,
+  buildCompletionsQuery,
+  buildPublishedModulesQuery,
+} from '../../lib/queries/learning';
+import { useUser } from '../auth/use-session';
+import { useAction, useCallable } from '../core/use-callable';
+import type { LiveData } from '../core/use-live-data';
+import { useLiveQuery } from '../core/use-live-query';
+
+export interface ChefModule extends LearningModule {
+  completedAt: number | null;
+}
+
+/** Returns the published modules, each with the time at which the signed-in chef completed it. */
+export function useChefModules(): LiveData<ChefModule[]> {
+  const { db } = useGateways();
+  const chefId = useUser().id;
+  const modules = useLiveQuery(['publishedModules'], buildPublishedModulesQuery(db));
+  const completions = useLiveQuery(['completions', chefId], buildCompletionsQuery(db, chefId));
+  const completionTimes = new Map(
+    completions.data?.map(({ moduleId, completedAt }) => [moduleId, completedAt]),
+  );
+  return {
+    data:
+      completions.data &&
+      modules.data?.map((learningModule) => ({
+        ...learningModule,
+        completedAt: completionTimes.get(learningModule.id) ?? null,
+      })),
+    isSynced: modules.isSynced && completions.isSynced,
+    isError: modules.isError || completions.isError,
+    retry() {
+      modules.retry();
+      completions.retry();
+    },
+  };
+}
+
+export function useCompleteModule() {
+  const { db, getCurrentTime } = useGateways();
+  const chefId = useUser().id;
+  return useAction(
+    (moduleId: string) => {
+      const completion = buildModuleCompletion(chefId, moduleId, getCurrentTime());
+      return setDoc(getDocumentReference(db, 'completions', completion.id), completion);
+    },
+    { successMessage: 'Badge added to your profile' },
+  );
+}
+
+export function useAllModules() {
+  const { db } = useGateways();
+  return useLiveQuery(['allModules'], buildAllModulesQuery(db));
+}
+
+export function useSaveModule() {
+  return useCallable(saveModuleContract, { successMessage: 'Module saved', errorDisplay: 'inline' });
+}

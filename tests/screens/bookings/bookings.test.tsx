@@ -1,0 +1,197 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildChefProfile } from '../../../dev/builders/accounts';
+import { buildApplication } from '../../../dev/builders/applications';
+import { addDays } from '../../../domain/core/calendar';
+import { getLondonDate } from '../../../domain/core/london-time';
+import { createChef, createClientWithVenue, createRecruiter } from '../../factories/accounts';
+import { createBooking } from '../../factories/bookings';
+import { press, setOnline, setUpTestApp, typeText } from '../../support/test-app';
+
+const { server, renderApp } = setUpTestApp();
+let client;
+let venue;
+
+beforeEach(async () => {
+  ({ client, venue } = await createClientWithVenue(server));
+});
+
+describe('client', () => {
+  test('posts a first booking from the empty state and sees its detail', async () => {
+    await renderApp({ user: client });
+    await screen.findByText('No bookings – post your first one');
+    await press('Post a booking');
+    await press('Sous', 'radio');
+    await typeText('Hourly rate', '19,50');
+
+    await press('Post booking');
+
+    expect(await screen.findByText('0 of 1 hired')).toBeOnTheScreen();
+    expect(await server.listDocuments('bookings')).toMatchObject([
+      { status: 'open', level: 'sous', ratePence: 1950 },
+    ]);
+  });
+
+  test('sees how many chefs match at the typed rate and above it', async () => {
+    const minRatesPence = [1800, 1800, 1800, 1800, 1800, 1900, 2000];
+    for (const minRatePence of minRatesPence)
+      await server.saveDocument('chefProfiles', buildChefProfile({ minRatePence }));
+    await renderApp({ user: client, path: '/client/booking/new' });
+
+    await typeText('Hourly rate', '18');
+
+    expect(await screen.findByText('5 verified chefs match')).toBeOnTheScreen();
+    expect(screen.getByText('6 at £19.00 · 7 at £20.00')).toBeOnTheScreen();
+  });
+
+  test('is warned of a rate under the National Living Wage', async () => {
+    await renderApp({ user: client, path: '/client/booking/new' });
+
+    await typeText('Hourly rate', '12.70');
+
+    expect(await screen.findByText('Under the legal minimum for workers aged 21 and over')).toBeOnTheScreen();
+  });
+
+  test('cannot post offline', async () => {
+    const gateways = await renderApp({ user: client, path: '/client/booking/new' });
+    await screen.findByLabelText('Hourly rate');
+
+    await setOnline(gateways, false);
+
+    expect(screen.getByRole('button', { name: 'Can’t post offline' })).toBeDisabled();
+  });
+
+  test('edits a draft and sees the change in the list', async () => {
+    await createBooking(server, venue, { status: 'draft' });
+    await renderApp({ user: client });
+    await press('Drafts · 1', 'tab');
+    await press(/The Copper Larder/);
+    await typeText('Hourly rate', '21');
+
+    await press('Save draft');
+
+    expect(await screen.findByText('£21.00')).toBeOnTheScreen();
+  });
+
+  test('deletes an edited draft and returns to the list', async () => {
+    await createBooking(server, venue, { status: 'draft' });
+    await renderApp({ user: client });
+    await press('Drafts · 1', 'tab');
+    await press(/The Copper Larder/);
+    await typeText('Hourly rate', '21');
+
+    await press('Delete draft');
+    await press('Delete');
+
+    expect(await screen.findByText('No bookings – post your first one')).toBeOnTheScreen();
+  });
+
+  describe('going back from an edited form', () => {
+    beforeEach(async () => {
+      await renderApp({ user: client });
+      await press('New booking');
+      await typeText('Duties', 'Grill');
+      await press('Back');
+      await press('Keep editing');
+    });
+
+    test('keeps the text after Keep editing', async () => {
+      expect(await screen.findByLabelText('Duties')).toHaveDisplayValue('Grill');
+    });
+
+    test('asks again, and leaves after Discard', async () => {
+      await press('Back');
+      await press('Discard');
+
+      expect(await screen.findByRole('button', { name: 'New booking' })).toBeOnTheScreen();
+    });
+  });
+
+  test('is asked for a venue when booking again at a removed one', async () => {
+    const booking = await createBooking(server, { ...venue, id: 'removed' }, { status: 'completed' });
+    await renderApp({ user: client, path: `/client/booking/new?repeatId=${booking.id}` });
+
+    await press('Post booking');
+
+    expect(await screen.findByText('Check the venue.')).toBeOnTheScreen();
+  });
+
+  test('raises the rate of a posted booking', async () => {
+    const booking = await createBooking(server, venue);
+    await renderApp({ user: client, path: `/client/booking/${booking.id}` });
+    await press('Manage booking');
+    await press(/^Edit booking/);
+    await typeText('Hourly rate', '17');
+
+    await press('Save changes');
+
+    expect(await screen.findByText('£17.00 an hour')).toBeOnTheScreen();
+  });
+
+  test('books again with the terms of an expired booking', async () => {
+    const terms = { level: 'head', ratePence: 2400, duties: 'Run the pass' };
+    const startDate = addDays(getLondonDate(server.now), -3);
+    const booking = await createBooking(server, venue, {
+      ...terms,
+      startDate,
+      status: 'cancelled',
+      closeReason: 'expired',
+    });
+    await renderApp({ user: client, path: `/client/booking/${booking.id}` });
+    await press('Book again');
+
+    await press('Post booking');
+
+    await waitFor(async () =>
+      expect(await server.listDocuments('bookings', { status: 'open' })).toMatchObject([terms]),
+    );
+  });
+});
+
+describe('recruiter', () => {
+  async function createApplicant(fullName, { leadDayCount, urgent = false }) {
+    const startDate = addDays(getLondonDate(server.now), leadDayCount);
+    // A permanent role stays open at any hour of its start date.
+    const booking = await createBooking(server, venue, { type: 'perm', startDate, urgent });
+    return server.saveDocument(
+      'applications',
+      buildApplication(booking, await createChef(server, { fullName })),
+    );
+  }
+
+  test('sees applicants for urgent bookings first, then same-day ones', async () => {
+    await createApplicant('Ann Later', { leadDayCount: 3 });
+    await createApplicant('Ann Today', { leadDayCount: 0 });
+    await createApplicant('Ann Urgent', { leadDayCount: 5, urgent: true });
+
+    await renderApp({ user: await createRecruiter(server), path: '/staff/interviews' });
+
+    const names = await screen.findAllByText(/^Ann /);
+    expect(names.map(({ props }) => props.children)).toEqual(['Ann U.', 'Ann T.', 'Ann L.']);
+  });
+
+  test('logs an interview, which moves the applicant out of the list to call', async () => {
+    const application = await createApplicant('Ann Lee', { leadDayCount: 1 });
+    await renderApp({ user: await createRecruiter(server), path: '/staff/interviews' });
+    await press(/Ann L\./);
+    await screen.findByRole('button', { name: 'Call 07700 900123' });
+    await typeText('Interview note', 'Five years on grill.');
+    await press('Shortlist', 'switch');
+
+    await press('Save interview');
+
+    expect(await screen.findByText('Nobody to call')).toBeOnTheScreen();
+    expect(await server.getDocument('applications', application.id)).toMatchObject({ status: 'shortlisted' });
+  });
+
+  test('keeps an unsaved note on screen when the chef is hired meanwhile', async () => {
+    const application = await createApplicant('Ann Lee', { leadDayCount: 1 });
+    await renderApp({ user: await createRecruiter(server), path: `/staff/interview/${application.id}` });
+    await typeText('Interview note', 'Five years on grill.');
+
+    await server.saveDocument('applications', { ...application, status: 'hired' });
+
+    await screen.findByText('This chef has been hired');
+    expect(screen.getByText('Five years on grill.')).toBeOnTheScreen();
+  });
+});

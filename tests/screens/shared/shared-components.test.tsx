@@ -1,0 +1,133 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, render, renderHook, screen, waitFor, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+import { DateTimePrompt } from '../../../components/shared/forms/DateTimePrompt';
+import { ConfirmDialog } from '../../../components/shared/overlays/ConfirmDialog';
+import { Sheet } from '../../../components/shared/overlays/Sheet';
+import { ToastHost } from '../../../components/shared/overlays/ToastHost';
+import { useAction } from '../../../hooks/core/use-callable';
+import { GatewaysContext } from '../../../lib/gateways/context';
+import { createQueryClient } from '../../../lib/query-cache';
+import { hideToast, showToast, useToastStore } from '../../../stores/toast-store';
+
+const GATEWAYS = { dateTimePicker: { presentation: 'inline', Picker: () => null } };
+
+function Providers({ children }) {
+  return (
+    <GatewaysContext value={GATEWAYS}>
+      <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+        {children}
+        <ToastHost />
+      </SafeAreaInsetsContext>
+    </GatewaysContext>
+  );
+}
+
+function renderSheet(props) {
+  render(<Sheet title="Rate Amara" {...props} />, { wrapper: Providers });
+}
+
+function renderAction(action, options) {
+  const queryClient = createQueryClient();
+  return renderHook(() => useAction(action, options), {
+    wrapper: ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>,
+  });
+}
+
+function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+beforeEach(hideToast);
+
+test('draws a toast once, inside the open sheet', () => {
+  renderSheet();
+
+  act(() => showToast('That didn’t work', 'danger'));
+
+  expect(screen.getAllByText('That didn’t work')).toHaveLength(1);
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText('That didn’t work')).toBeOnTheScreen();
+});
+
+test('keeps a toast on screen when its sheet closes', () => {
+  renderSheet();
+  act(() => showToast('Rating sent'));
+
+  screen.rerender(<></>);
+
+  expect(screen.getByText('Rating sent')).toBeOnTheScreen();
+});
+
+test('Android’s back button asks before it closes an edited sheet', () => {
+  const onClose = jest.fn();
+  renderSheet({ hasChanges: true, onClose });
+
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  expect(onClose).not.toHaveBeenCalled();
+});
+
+test('Discard closes an edited sheet', () => {
+  const onClose = jest.fn();
+  renderSheet({ hasChanges: true, onClose });
+  pressButton('Close');
+
+  pressButton('Discard');
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a dialog disables its cancel button once the request is sent', () => {
+  render(<ConfirmDialog title="Delete this account?" confirmLabel="Delete for good" isLoading />, {
+    wrapper: Providers,
+  });
+
+  expect(screen.getByRole('button', { name: 'Not now' })).toBeDisabled();
+});
+
+test('an inline picker that opens before its minimum date returns that minimum', () => {
+  const onChange = jest.fn();
+  render(
+    <DateTimePrompt
+      title="Date"
+      mode="date"
+      value="2027-01-02"
+      minimumDate="2027-01-10"
+      onChange={onChange}
+    />,
+    { wrapper: Providers },
+  );
+
+  pressButton('Done');
+
+  expect(onChange).toHaveBeenCalledWith('2027-01-10');
+});
+
+test('an inline error becomes a toast when its form has closed', async () => {
+  const failAction = () => Promise.reject(new Error('The request failed'));
+  const { result, unmount } = renderAction(failAction, { errorDisplay: 'inline' });
+  act(() => result.current.mutate());
+
+  unmount();
+
+  await waitFor(() => expect(useToastStore.getState().toast).toMatchObject({ tone: 'danger' }));
+});
+
+test.each([
+  { name: 'once for a double tap', requests: [{ id: 'a' }, { id: 'a' }], callCount: 1 },
+  { name: 'for each change of a switch', requests: [true, false, true], callCount: 3 },
+])('an action runs $name', async ({ requests, callCount }) => {
+  let resolveResponse;
+  const response = new Promise((resolve) => (resolveResponse = resolve));
+  const action = jest.fn(() => response);
+  const { result } = renderAction(action);
+
+  await act(async () => requests.forEach((request) => result.current.mutate(request)));
+  resolveResponse();
+
+  await waitFor(() => expect(result.current.isSuccess).toBe(true));
+  expect(action).toHaveBeenCalledTimes(callCount);
+});
