@@ -7,12 +7,34 @@ const TEST_FILES = ['tests/**', '**/*.test.{ts,tsx}'];
 const APP_LAYERS = ['app', 'components', 'hooks', 'stores', 'lib', 'domain'];
 const NON_PRODUCT_DIRECTORIES = ['dev', 'tests', 'benchmarks'];
 
+/** Each directory of components imports only the directories after it, so that there is no cycle. */
+const COMPONENT_DIRECTORIES = [
+  'navigation',
+  'chefs',
+  'matching',
+  'bookings',
+  'hiring',
+  'accounts',
+  'shifts',
+  'pay',
+  'messages',
+  'moderation',
+  'learning',
+  'notifications',
+  'auth',
+  'shared',
+].map((name) => `./components/${name}`);
+
 const toPaths = (directories) => directories.map((directory) => `./${directory}`);
 
 const importZones = [
   ...APP_LAYERS.map((layer, index) => ({
     target: `./${layer}`,
     from: toPaths([...APP_LAYERS.slice(0, index), 'functions', 'scripts', ...NON_PRODUCT_DIRECTORIES]),
+  })),
+  ...COMPONENT_DIRECTORIES.slice(1).map((target, index) => ({
+    target,
+    from: COMPONENT_DIRECTORIES.slice(0, index + 1),
   })),
   {
     target: toPaths(['functions', 'scripts']),
