@@ -3,6 +3,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { Booking } from '../../domain/bookings/booking';
 import { formatCount } from '../../domain/core/format-text';
 import type { Application } from '../../domain/hiring/application';
+import { mergeLiveData } from '../../hooks/core/merge-live-data';
 import type { PagedData } from '../../hooks/core/use-live-query';
 import { useApplicants } from '../../hooks/hiring/use-applicants';
 import { Button } from '../shared/controls/Button';
@@ -54,11 +55,10 @@ function ApplicantGroup({
 export function ApplicantList({ booking, onDecide }: ApplicantListProps) {
   const shortlisted = useApplicants(booking, 'shortlisted');
   const applied = useApplicants(booking, 'applied');
-  const isError = shortlisted.isError || applied.isError;
-  function retry() {
-    shortlisted.retry();
-    applied.retry();
-  }
+  const { data, isError, retry } = mergeLiveData(shortlisted, applied, (first, second) => [
+    ...first,
+    ...second,
+  ]);
 
   if (booking.pendingApplicantCount === 0) {
     return (
@@ -75,7 +75,7 @@ export function ApplicantList({ booking, onDecide }: ApplicantListProps) {
   return (
     <>
       <SectionHeading title={formatCount(booking.pendingApplicantCount, 'applicant')} />
-      {shortlisted.data && applied.data ? (
+      {data ? (
         <>
           {isError && <StaleDataNotice retry={retry} />}
           <ApplicantGroup list={shortlisted} onDecide={onDecide} />

@@ -26,6 +26,8 @@ export interface ChefProfile extends MatchPreferences, BoundingBox {
   foodHygieneDocumentId: string | null;
   /** False while a deletion request is open. */
   receivesJobAlerts: boolean;
+  /** The clients that have blocked this chef, or that this chef has blocked. Derived from `blocks`. */
+  blockedClientIds?: string[];
   ratingAvg: number;
   ratingCount: number;
   /** The sum of all scores, from which `ratingAvg` is recomputed without rounding drift. */

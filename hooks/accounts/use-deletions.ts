@@ -16,6 +16,7 @@ import {
   buildOutstandingInvoicesQuery,
   buildOutstandingStatementsQuery,
 } from '../../lib/queries/accounts';
+import { mergeLiveData } from '../core/merge-live-data';
 import { useCallable } from '../core/use-callable';
 import type { LiveData } from '../core/use-live-data';
 import { useLiveDocument } from '../core/use-live-document';
@@ -68,22 +69,13 @@ export function useOutstandingItems({ id, role }: User): LiveData<OutstandingIte
     ['outstandingInvoices', id],
     isChef ? null : buildOutstandingInvoicesQuery(db, id, COUNT_LIMIT),
   );
-  const payRecords = isChef ? statements : invoices;
-  return {
-    data: shifts.data &&
-      payRecords.data && {
-        shifts: shifts.data,
-        statements: statements.data ?? [],
-        invoices: invoices.data ?? [],
-        totalCount: shifts.data.length + payRecords.data.length,
-      },
-    isSynced: shifts.isSynced && payRecords.isSynced,
-    isError: shifts.isError || payRecords.isError,
-    retry() {
-      shifts.retry();
-      payRecords.retry();
-    },
-  };
+  const payRecords: LiveData<unknown[]> = isChef ? statements : invoices;
+  return mergeLiveData(shifts, payRecords, (outstandingShifts, outstandingPayRecords) => ({
+    shifts: outstandingShifts,
+    statements: statements.data ?? [],
+    invoices: invoices.data ?? [],
+    totalCount: outstandingShifts.length + outstandingPayRecords.length,
+  }));
 }
 
 export function useRequestDeletion() {

@@ -10,6 +10,7 @@ import {
   buildPublishedModulesQuery,
 } from '../../lib/queries/learning';
 import { useUser } from '../auth/use-session';
+import { mergeLiveData } from '../core/merge-live-data';
 import { useAction, useCallable } from '../core/use-callable';
 import type { LiveData } from '../core/use-live-data';
 import { useLiveQuery } from '../core/use-live-query';
@@ -24,23 +25,13 @@ export function useChefModules(): LiveData<ChefModule[]> {
   const chefId = useUser().id;
   const modules = useLiveQuery(['publishedModules'], buildPublishedModulesQuery(db));
   const completions = useLiveQuery(['completions', chefId], buildCompletionsQuery(db, chefId));
-  const completionTimes = new Map(
-    completions.data?.map(({ moduleId, completedAt }) => [moduleId, completedAt]),
+  return mergeLiveData(modules, completions, (publishedModules, chefCompletions) =>
+    publishedModules.map((learningModule) => ({
+      ...learningModule,
+      completedAt:
+        chefCompletions.find(({ moduleId }) => moduleId === learningModule.id)?.completedAt ?? null,
+    })),
   );
-  return {
-    data:
-      completions.data &&
-      modules.data?.map((learningModule) => ({
-        ...learningModule,
-        completedAt: completionTimes.get(learningModule.id) ?? null,
-      })),
-    isSynced: modules.isSynced && completions.isSynced,
-    isError: modules.isError || completions.isError,
-    retry() {
-      modules.retry();
-      completions.retry();
-    },
-  };
 }
 
 export function useCompleteModule() {
