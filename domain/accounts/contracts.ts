@@ -11,7 +11,7 @@ import {
 } from '../core/fields';
 import type { Position } from '../core/geo';
 import { MAX_VENUE_COUNT } from '../core/limits';
-import { VENUE_TYPES } from './venue';
+import { VENUE_TYPES, type VenueAccess } from './venue';
 
 /** From the Isles of Scilly to Shetland, and from St Kilda to Lowestoft. */
 function isInUkBounds({ lat, lng }: Position): boolean {
@@ -77,6 +77,15 @@ export const removeVenueContract: CallableContract<typeof venueIdSchema, void> =
   name: 'removeVenue',
   access: ['client'],
   schema: venueIdSchema,
+};
+
+const shiftIdSchema = z.object({ shiftId: idField });
+
+/** The response is null when the shift's venue has no access details. */
+export const getVenueAccessContract: CallableContract<typeof shiftIdSchema, VenueAccess | null> = {
+  name: 'getVenueAccess',
+  access: ['chef'],
+  schema: shiftIdSchema,
 };
 
 export const grantRecruiterContract: CallableContract<typeof grantRecruiterSchema, void> = {

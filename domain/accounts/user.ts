@@ -1,6 +1,12 @@
 export const ROLES = ['chef', 'client', 'recruiter'] as const;
 export type Role = (typeof ROLES)[number];
 
+export interface Suspension {
+  /** Written by a recruiter, and shown to the suspended user. */
+  reason: string;
+  suspendedAt: number;
+}
+
 export interface User {
   id: string;
   role: Role;
@@ -14,6 +20,8 @@ export interface User {
   deletionRequestedAt: number | null;
   /** Set when staff start the deletion. From then on it cannot be withdrawn, and the user can call nothing. */
   deletionStartedAt: number | null;
+  /** Absent or null unless staff have suspended the account. */
+  suspension?: Suspension | null;
 }
 
 /** `users/{uid}/pushTokens/{id}`: one per signed-in device. */
@@ -32,4 +40,8 @@ export function buildNewUser(fields: Pick<User, 'id' | 'role' | 'email' | 'creat
     deletionRequestedAt: null,
     deletionStartedAt: null,
   };
+}
+
+export function isUserSuspended({ suspension }: Pick<User, 'suspension'>): boolean {
+  return Boolean(suspension);
 }

@@ -14,6 +14,15 @@ export const VENUE_TYPE_LABELS: Record<VenueType, string> = {
 
 export const DEFAULT_GEOFENCE_M = 200;
 
+/** How a chef gets in on the day. A part that the client left out is an empty string. */
+export interface VenueAccess {
+  /** Who to ask for. */
+  contactName: string;
+  /** E.164. */
+  contactPhone: string;
+  entryInstructions: string;
+}
+
 export interface Venue extends Position {
   id: string;
   clientId: string;
@@ -25,6 +34,8 @@ export interface Venue extends Position {
   town: string;
   postcode: string;
   geofenceM: number;
+  /** Never copied to a booking or shift: chefs get it from `getVenueAccess`. */
+  access?: VenueAccess;
 }
 
 /** The venue's fields as bookings and shifts store them, because chefs cannot read `venues`. */
@@ -61,4 +72,13 @@ export function pickVenueCopy(source: VenueCopy): VenueCopy {
 /** Returns `12 Rivington Street, Shoreditch, EC2A 3DU`. */
 export function formatVenueAddress({ venueAddress, venueTown, venuePostcode }: VenueCopy): string {
   return `${venueAddress}, ${venueTown}, ${venuePostcode}`;
+}
+
+/** Returns the area that a card names: `Shoreditch`, or `London EC2A` when the town is only `London`. */
+export function formatVenueArea({
+  venueTown,
+  venuePostcode,
+}: Pick<VenueCopy, 'venueTown' | 'venuePostcode'>): string {
+  const [district] = venuePostcode.split(' ');
+  return venueTown.toLowerCase() === 'london' ? `London ${district}` : venueTown;
 }

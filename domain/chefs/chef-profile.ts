@@ -24,7 +24,11 @@ export interface ChefProfile extends MatchPreferences, BoundingBox {
   submittedAt: number;
   rightToWorkDocumentId: string;
   foodHygieneDocumentId: string | null;
-  /** False while a deletion request is open. */
+  /** The last date (`YYYY-MM-DD`) on which the chef may work. Absent or null when there is no time limit. */
+  rightToWorkExpiresOn?: string | null;
+  /** True while `users/{id}.suspension` is set. Absent means false. */
+  isSuspended?: boolean;
+  /** False while a deletion request is open or the chef is suspended. */
   receivesJobAlerts: boolean;
   /** The clients that have blocked this chef, or that this chef has blocked. Derived from `blocks`. */
   blockedClientIds?: string[];
@@ -35,6 +39,8 @@ export interface ChefProfile extends MatchPreferences, BoundingBox {
   shiftsCompleted: number;
   bankRef: string;
   bankAccountLastDigits: string;
+  /** Absent until the chef changes the bank details that they gave at setup. */
+  bankDetailsChangedAt?: number;
 }
 
 interface PublicReview {

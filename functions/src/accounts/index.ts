@@ -2,6 +2,7 @@ import {
   completeClientSetupContract,
   completeDeletionContract,
   discardUnfinishedAccountContract,
+  getVenueAccessContract,
   grantRecruiterContract,
   removeRecruiterContract,
   removeVenueContract,
@@ -16,6 +17,7 @@ import { completeClientSetup } from './complete-client-setup';
 import { completeDeletion } from './deletion/complete-deletion';
 import { requestDeletion, withdrawDeletion } from './deletion/deletion-request';
 import { discardUnfinishedAccount } from './discard-unfinished-account';
+import { getVenueAccess } from './get-venue-access';
 import { grantRecruiter } from './grant-recruiter';
 import { removeRecruiter } from './remove-recruiter';
 import { removeVenue } from './remove-venue';
@@ -28,6 +30,7 @@ export const accountsFeature: Feature = {
     bindCallable(updateBusinessContract, updateBusiness),
     bindCallable(saveVenueContract, saveVenue),
     bindCallable(removeVenueContract, removeVenue),
+    bindCallable(getVenueAccessContract, getVenueAccess),
     bindCallable(grantRecruiterContract, grantRecruiter),
     bindCallable(removeRecruiterContract, removeRecruiter),
     bindCallable(discardUnfinishedAccountContract, discardUnfinishedAccount),
