@@ -104,6 +104,12 @@ service cloud.firestore {
       allow read: if isUser(resource.data.clientId) || isStaff();
     }
 
+    match /invitations/{invitationId} {
+      allow read: if isUser(resource.data.chefId)
+        || (isUser(resource.data.clientId) && resource.data.isFromClient == true)
+        || isStaff();
+    }
+
     match /shifts/{shiftId} {
       allow read: if isChefOrClientOfDocument() || isStaff();
     }

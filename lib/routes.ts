@@ -33,6 +33,8 @@ export function getNotificationPath(payload: NotificationPayload): string {
       return `/chef/job/${payload.bookingId}`;
     case 'booking':
       return `/client/booking/${payload.bookingId}`;
+    case 'staffBooking':
+      return `/staff/booking/${payload.bookingId}`;
     case 'shift':
       return `/chef/shift/${payload.shiftId}`;
     case 'timesheet':

@@ -4,13 +4,15 @@ import { getLevelRank, type ChefLevel } from '../core/levels';
 import { getLondonDate } from '../core/london-time';
 import type { WorkType } from '../core/work-types';
 import type { LearningModule } from '../learning/module';
+import type { AlertPreference } from '../matching/alert-preference';
+import type { ChefCalendar } from '../matching/availability';
 import type { MatchPreferences } from '../matching/matching';
 import type { Rating } from '../shifts/rating';
 
 export type Verification = 'none' | 'pending' | 'verified' | 'rejected';
 
 /** `chefProfiles/{uid}`. The bounding box encloses the chef's radius and serves job alert queries. */
-export interface ChefProfile extends MatchPreferences, BoundingBox {
+export interface ChefProfile extends MatchPreferences, BoundingBox, ChefCalendar {
   id: string;
   fullName: string;
   levelRank: number;
@@ -30,6 +32,8 @@ export interface ChefProfile extends MatchPreferences, BoundingBox {
   isSuspended?: boolean;
   /** False while a deletion request is open or the chef is suspended. */
   receivesJobAlerts: boolean;
+  /** Absent means `DEFAULT_ALERT_PREFERENCE`. */
+  alertPreference?: AlertPreference;
   /** The clients that have blocked this chef, or that this chef has blocked. Derived from `blocks`. */
   blockedClientIds?: string[];
   ratingAvg: number;

@@ -7,6 +7,7 @@ import type { BankAccount } from '../chefs/bank-account';
 import type { ChefDocument, DocumentFile } from '../chefs/chef-document';
 import type { ChefProfile, PublicChefProfile } from '../chefs/chef-profile';
 import type { Application, Interview } from '../hiring/application';
+import type { Invitation } from '../hiring/invitation';
 import type { LearningModule, ModuleCompletion } from '../learning/module';
 import type { Message, Thread, ThreadReadReceipt } from '../messages/thread';
 import type { Notification } from '../notifications/notification';
@@ -34,6 +35,7 @@ export interface DocumentTypes {
   bookings: Booking;
   applications: Application;
   interviews: Interview;
+  invitations: Invitation;
   shifts: Shift;
   clockEvents: ClockEvent;
   ratings: Rating;

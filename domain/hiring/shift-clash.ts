@@ -10,7 +10,7 @@ import type { ShiftStatus } from '../shifts/shift';
 export const HELD_SHIFT_STATUSES: ShiftStatus[] = ['scheduled', 'clocked_in'];
 
 /** Intervals are half-open, so one can start at the instant that another ends. */
-function hasOverlap(first: Interval, second: Interval): boolean {
+export function hasOverlap(first: Interval, second: Interval): boolean {
   return first.startsAt < second.endsAt && second.startsAt < first.endsAt;
 }
 

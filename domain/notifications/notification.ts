@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 export const notificationPayloadSchema = z.discriminatedUnion('screen', [
-  z.object({ screen: z.enum(['job', 'booking']), bookingId: z.string() }),
+  z.object({ screen: z.enum(['job', 'booking', 'staffBooking']), bookingId: z.string() }),
   z.object({ screen: z.enum(['shift', 'timesheet', 'dispute']), shiftId: z.string() }),
   z.object({ screen: z.literal('statement'), statementId: z.string() }),
   z.object({ screen: z.literal('invoice'), invoiceId: z.string() }),

@@ -14,6 +14,7 @@ import type { ModuleCompletion } from '../../../domain/learning/module';
 import { bindCallable } from '../core/callable';
 import type { Feature } from '../core/feature';
 import { bindCreateTrigger, bindWriteTrigger } from '../core/trigger';
+import { isCalendarOnlyChange } from '../matching/calendar-change';
 import { approveChef } from './approve-chef';
 import { completeChefSetup } from './complete-chef-setup';
 import { refreshPublicChefProfile } from './public-profile';
@@ -40,6 +41,7 @@ export const chefsFeature: Feature = {
   ],
   triggers: [
     bindWriteTrigger<ChefProfile>('syncChefProfile', 'chefProfiles/{chefId}', async (change, context) => {
+      if (isCalendarOnlyChange(change)) return;
       const profile = change.after ?? change.before;
       if (profile) await refreshPublicChefProfile(context, profile.id);
       await syncChefName(change, context);

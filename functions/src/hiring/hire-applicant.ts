@@ -16,6 +16,7 @@ import { buildHiredShift } from '../../../domain/shifts/shift';
 import type { CallerContext, ServerContext } from '../core/context';
 import { getCollection, listData } from '../core/firestore';
 import { RefusalError } from '../core/refusal';
+import { addHeldIntervals } from '../matching/held-intervals';
 import { addNotification } from '../notifications/add-notification';
 import { buildClientNotification, buildHireNotification } from './notifications';
 import { hasShiftClash, listBookingApplications, readBooking, readOwnApplication } from './reads';
@@ -130,6 +131,7 @@ export function hireApplicant({ applicationId }: ApplicationRequest, context: Ca
       pendingApplicantCount: booking.pendingApplicantCount - 1 - unsuccessfulApplications.length,
     });
     for (const shift of shifts) transaction.create(getCollection(db, 'shifts').doc(shift.id), shift);
+    addHeldIntervals(transaction, context, shifts);
     if (!threadSnapshot.exists) transaction.create(threadSnapshot.ref, thread);
     addNotification(transaction, context, buildHireNotification(application));
     for (const other of clashingApplications) withdrawClashingApplication(transaction, context, other);

@@ -6,6 +6,7 @@ import type { Application, ApplicationCloseReason } from '../../../domain/hiring
 import type { Shift } from '../../../domain/shifts/shift';
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
+import { updateHeldIntervals } from '../matching/held-intervals';
 import { addNotification } from '../notifications/add-notification';
 import { buildChefNotification } from './notifications';
 
@@ -67,7 +68,8 @@ export function removeApplicant(
   });
 }
 
-export function cancelShifts(transaction: Transaction, { db }: ServerContext, shifts: Shift[]): void {
+export function cancelShifts(transaction: Transaction, context: ServerContext, shifts: Shift[]): void {
   for (const { id } of shifts)
-    transaction.update(getCollection(db, 'shifts').doc(id), { status: 'cancelled' });
+    transaction.update(getCollection(context.db, 'shifts').doc(id), { status: 'cancelled' });
+  updateHeldIntervals(transaction, context, shifts, 'cancelled');
 }
