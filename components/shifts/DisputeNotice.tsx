@@ -8,6 +8,9 @@ import { Notice } from '../shared/states/Notice';
 const DISPUTE_TITLES: Record<NonNullable<Shift['disputeSource']>, string> = {
   client: 'Disputed by the venue',
   staff: 'Disputed by Hotpass',
+  chef: 'No-show contested',
+  overlap: 'Hours need checking',
+  late_sync: 'Hours need checking',
   no_clock_out: 'Hours need checking',
   cancelled_shift: 'Hours need checking',
 };

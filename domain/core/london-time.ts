@@ -42,3 +42,8 @@ export function getLondonInstant(date: string, time: string): number {
   const summerInstant = winterInstant - HOUR_MS;
   return isSummerTime(summerInstant) ? summerInstant : winterInstant;
 }
+
+/** Returns the instant of midnight at the start of `date`. */
+export function getDayStart(date: string): number {
+  return getLondonInstant(date, '00:00');
+}

@@ -1,13 +1,9 @@
 import { addDays } from '../core/calendar';
-import { getLondonDate, getLondonInstant } from '../core/london-time';
+import { getDayStart, getLondonDate } from '../core/london-time';
 import { canClockOut, getClockInOpensAt } from './clocking';
 import type { Shift } from './shift';
 
 export type ShiftPeriod = 'today' | 'upcoming' | 'past';
-
-export function getDayStart(date: string): number {
-  return getLondonInstant(date, '00:00');
-}
 
 /** Returns the earliest `endsAt` of a current shift. It covers last night's, which may lack a clock-out. */
 export function getCurrentShiftsStart(today: string): number {

@@ -3,12 +3,40 @@ import type { Booking } from '../bookings/booking';
 import type { ScheduledShift } from '../bookings/schedule';
 import type { ChefLevel } from '../core/levels';
 import type { WorkedPeriod } from '../pay/pay';
+import { calculateReminderTimes, type RunningLateMins } from './lateness';
 
 export type ShiftStatus =
   'scheduled' | 'clocked_in' | 'clocked_out' | 'approved' | 'disputed' | 'paid' | 'cancelled';
 
 export type ShiftFlag =
   'outside_geofence' | 'location_unavailable' | 'late_sync' | 'clock_skew' | 'max_hours_exceeded';
+
+export type CancellationCause =
+  | 'booking_cancelled'
+  | 'booking_ended_early'
+  | 'released_by_client'
+  | 'withdrawn_by_chef'
+  | 'no_show'
+  | 'cancelled_by_staff'
+  | 'not_worked';
+
+/** `chef` is a contested no-show. The last four are automatic. */
+export type DisputeSource =
+  'client' | 'staff' | 'chef' | 'no_clock_out' | 'cancelled_shift' | 'overlap' | 'late_sync';
+
+export type ShiftChange =
+  | { kind: 'cancelled'; cause: CancellationCause | null }
+  | { kind: 'disputed'; source: DisputeSource }
+  | { kind: 'approved'; hours: number }
+  | { kind: 'corrected'; hours: number; period: WorkedPeriod }
+  | { kind: 'adjusted'; hours: number };
+
+export type ShiftHistoryEntry = ShiftChange & {
+  /** Null for a change that was stored before shifts had a history. */
+  occurredAt: number | null;
+  /** A person's words, which the chef, the client and staff can all read. */
+  reason: string | null;
+};
 
 /** The client reads this document, so clock coordinates are in `clockEvents` and not here. */
 export interface Shift extends VenueCopy, ScheduledShift {
@@ -32,7 +60,7 @@ export interface Shift extends VenueCopy, ScheduledShift {
   hours: number | null;
   grossPence: number | null;
   disputeNote: string | null;
-  disputeSource: 'no_clock_out' | 'cancelled_shift' | 'client' | 'staff' | null;
+  disputeSource: DisputeSource | null;
   /** Times that staff approved in place of the clocked ones. */
   correction: WorkedPeriod | null;
   resolutionNote: string | null;
@@ -42,6 +70,18 @@ export interface Shift extends VenueCopy, ScheduledShift {
   payRunId: string | null;
   statementId: string | null;
   invoiceId: string | null;
+  /** Oldest first. `getShiftHistory` reads it. */
+  history?: ShiftHistoryEntry[];
+  /** The cause of the latest cancellation. It describes the shift only while `status` is `cancelled`. */
+  cancellationCause?: CancellationCause;
+  cancelledAt?: number;
+  /** True when a clock event that changes the hours arrived after a pay run claimed the shift. */
+  isAwaitingAdjustment?: boolean;
+  /** The delay that the chef announced. */
+  runningLateMins?: RunningLateMins;
+  /** Each is null once its reminder is sent. */
+  lateAlertDueAt?: number | null;
+  clockOutReminderDueAt?: number | null;
 }
 
 /** Builds a `scheduled` shift with the booking's terms at the time of hire. */
@@ -78,5 +118,6 @@ export function buildHiredShift(
     payRunId: null,
     statementId: null,
     invoiceId: null,
+    ...calculateReminderTimes(scheduledShift),
   };
 }

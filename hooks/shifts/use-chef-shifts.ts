@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 
+import { getDayStart } from '../../domain/core/london-time';
 import { getSupportThreadId } from '../../domain/messages/thread';
-import { getCurrentShiftsStart, getDayStart, getShiftPeriod } from '../../domain/shifts/shift-periods';
+import { getCurrentShiftsStart, getShiftPeriod } from '../../domain/shifts/shift-periods';
 import { buildLocalShift, type LocalShift } from '../../lib/clock-queue/local-shift';
 import { useGateways } from '../../lib/gateways/context';
 import { buildCurrentShiftsQuery, buildPastShiftsQuery } from '../../lib/queries/shifts';

@@ -7,6 +7,7 @@ import { getCollection } from './collections';
 const MAX_CURRENT_SHIFT_COUNT = 200;
 /** Yesterday's, today's and the next, with one more for a shift that ended after midnight yesterday. */
 const MAX_STATUS_SHIFT_COUNT = 4;
+const MAX_LATE_SHIFT_COUNT = 50;
 const UNCANCELLED_STATUSES: ShiftStatus[] = [
   'scheduled',
   'clocked_in',
@@ -51,6 +52,18 @@ export function buildHiredChefShiftsQuery(
     where('endsAt', '>=', minEndsAt),
     orderBy('endsAt', 'asc'),
     limit(MAX_STATUS_SHIFT_COUNT),
+  );
+}
+
+/** Selects the shifts without a clock-in that start in the range. `isShiftLate` decides which are late. */
+export function buildUnstartedShiftsQuery(db: Firestore, minStartsAt: number, maxStartsAt: number) {
+  return query(
+    getCollection(db, 'shifts'),
+    where('status', '==', 'scheduled'),
+    where('startsAt', '>=', minStartsAt),
+    where('startsAt', '<=', maxStartsAt),
+    orderBy('startsAt', 'desc'),
+    limit(MAX_LATE_SHIFT_COUNT),
   );
 }
 
