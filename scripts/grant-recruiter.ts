@@ -1,12 +1,9 @@
 /** Grants the recruiter role with the operator's own Google credentials. Staff grant later ones in the app. */
 import { parseArgs } from 'node:util';
 
-import { deleteApp, initializeApp } from 'firebase-admin/app';
-import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
-
 import { emailField } from '../domain/core/fields';
 import { createRecruiterAccount } from '../functions/src/accounts/grant-recruiter';
+import { reportCommandFailure, runOnProject } from './operator-command';
 
 const USAGE = 'Usage: npm run recruiter:grant -- --project PROJECT_ID --email EMAIL';
 
@@ -16,17 +13,10 @@ async function runCommand(): Promise<void> {
   const { data: email } = emailField.safeParse(values.email);
   if (!email) throw new Error(`--email "${values.email}" is not an email address`);
 
-  const app = initializeApp({ projectId: values.project });
-  try {
-    const context = { auth: getAuth(app), db: getFirestore(app), now: Date.now() };
-    await createRecruiterAccount({ email, actorId: 'operator' }, context);
-  } finally {
-    await deleteApp(app);
-  }
+  await runOnProject(values.project, (context) =>
+    createRecruiterAccount({ email, actorId: 'operator' }, context),
+  );
   console.log(`${email} is a recruiter in ${values.project} and can sign in with an emailed code.`);
 }
 
-runCommand().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runCommand().catch(reportCommandFailure);

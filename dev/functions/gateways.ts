@@ -22,7 +22,9 @@ export function createDevServerGateways(): ServerGateways {
   const postcodeDirectory = process.env.HOTPASS_POSTCODE_DIRECTORY;
   return {
     mail: createSmtpMailGateway(() => ({
-      url: `smtp://${LOOPBACK_HOST}:${getPorts(getPortOffset()).smtp}`,
+      host: LOOPBACK_HOST,
+      port: getPorts(getPortOffset()).smtp,
+      credentials: null,
       from: 'Hotpass <hello@hotpass.example>',
     })),
     push: new FakePushGateway((push) => getFirestore().collection(DEV_PUSH_COLLECTION).add(push)),

@@ -37,6 +37,7 @@ export const requestCodeContract: CallableContract<typeof requestCodeSchema, voi
   name: 'requestCode',
   access: 'public',
   schema: requestCodeSchema,
+  maxCallsPerHour: 60,
 };
 
 export const verifyCodeContract: CallableContract<typeof verifyCodeSchema, { token: string }> = {

@@ -81,6 +81,7 @@ export function createEditBookingFormSchema(postedRatePence: number) {
 export const postBookingContract: CallableContract<typeof saveBookingSchema, void> = {
   name: 'postBooking',
   access: ['client'],
+  maxCallsPerHour: 60,
   schema: saveBookingSchema,
 };
 
@@ -99,5 +100,6 @@ export const deleteBookingDraftContract: CallableContract<typeof deleteBookingDr
 export const editBookingContract: CallableContract<typeof editBookingSchema, void> = {
   name: 'editBooking',
   access: ['client'],
+  maxCallsPerHour: 60,
   schema: editBookingSchema,
 };

@@ -18,6 +18,7 @@ import type { ClockEvent } from '../shifts/clock-event';
 import type { Rating } from '../shifts/rating';
 import type { Shift } from '../shifts/shift';
 import type { AuditEntry } from './audit-entry';
+import type { RateLimitCounter } from './rate-limit-counter';
 
 /** The document type of each collection and subcollection, by collection id. */
 export interface DocumentTypes {
@@ -25,6 +26,7 @@ export interface DocumentTypes {
   pushTokens: PushToken;
   threadReadReceipts: ThreadReadReceipt;
   signInCodes: SignInCode;
+  rateLimits: RateLimitCounter;
   chefProfiles: ChefProfile;
   publicChefProfiles: PublicChefProfile;
   documents: ChefDocument;

@@ -1,4 +1,12 @@
-import { createNameField, emailField, idField, phoneField, rateField } from './fields';
+import {
+  createNameField,
+  emailField,
+  idField,
+  phoneField,
+  postcodeField,
+  rateField,
+  uuidField,
+} from './fields';
 import { parsePoundsToPence } from './money';
 import { parsePostcode } from './postcode';
 
@@ -6,6 +14,8 @@ test.each([
   ['w1a0ax', 'W1A 0AX'],
   [' sw1a  1aa ', 'SW1A 1AA'],
   ['E8\u00a03PH', 'E8 3PH'],
+  ['N16 OAS', 'N16 0AS'],
+  ['0X1 IAA', 'OX1 1AA'],
   ['EH1JS', null],
   ['E8', null],
   ['', null],
@@ -62,4 +72,38 @@ test('keeps accents and apostrophes in a name, and collapses its spaces', () => 
 
 test.each(['users/other', '..', '__name__', ''])('refuses %j as a document id', (text) => {
   expect(idField.safeParse(text).success).toBe(false);
+});
+
+test.each(['support', 'a'.repeat(165)])('refuses %j as a generated id', (text) => {
+  expect(uuidField.safeParse(text).success).toBe(false);
+});
+
+test.each([
+  ['b&b@example.com', 'b&b@example.com'],
+  ['o’neill@example.com', "o'neill@example.com"],
+  ['\u200bsam@copper–larder.example\u202c', 'sam@copper-larder.example'],
+])('accepts the email address %j as %j', (text, expectedEmail) => {
+  expect(emailField.parse(text)).toBe(expectedEmail);
+});
+
+test.each(['sam@example', 'sam..o@example.com', 'a@example.com,b@example.com', 'sam o@example.com'])(
+  'refuses the email address %j',
+  (text) => {
+    expect(emailField.safeParse(text).success).toBe(false);
+  },
+);
+
+test('accepts a postcode that was pasted with format characters', () => {
+  expect(postcodeField.parse('\u202aE8\u200b 3PH\u202c')).toBe('E8 3PH');
+});
+
+test('refuses a name with no visible character', () => {
+  const { error } = createNameField('your name').safeParse('\u200b\u3164');
+
+  expect(error.issues).toMatchObject([{ message: 'Enter your name' }]);
+});
+
+test('checks the length of a name after normalising it', () => {
+  // NFC expands U+0958 to two code points.
+  expect(createNameField('your name').safeParse('\u0958'.repeat(51)).success).toBe(false);
 });

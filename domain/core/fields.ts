@@ -4,6 +4,7 @@
  */
 import * as z from 'zod';
 
+import { cleanCode, cleanText } from './clean-text';
 import { preventLineBreaks } from './format-text';
 import { CHEF_LEVELS } from './levels';
 import {
@@ -18,6 +19,8 @@ import { formatPence, parsePoundsToPence } from './money';
 import { parsePostcode } from './postcode';
 
 const MAX_EMAIL_LENGTH = 254;
+/** RFC 5322's unquoted local part, and a domain with a top-level label. */
+const EMAIL_PATTERN = /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z\d][a-z\d-]*\.)+[a-z]{2,}$/;
 /** After its prefix a number has ten digits. Only some that start with 1 or 800 have nine. */
 const UK_PHONE_PATTERN = /^(?:(?:\+44|0044|44)0?|0)([1-9]\d{9}|1\d{8}|800\d{6})$/;
 
@@ -25,6 +28,7 @@ const UK_PHONE_PATTERN = /^(?:(?:\+44|0044|44)0?|0)([1-9]\d{9}|1\d{8}|800\d{6})$
 export function createParsedField<Value>(parseText: (text: string) => Value | null, message: string) {
   return z
     .string(message)
+    .overwrite(cleanCode)
     .max(MAX_NAME_LENGTH, message)
     .transform((text, context) => {
       const value = parseText(text);
@@ -34,23 +38,21 @@ export function createParsedField<Value>(parseText: (text: string) => Value | nu
     });
 }
 
-/** Builds trimmed text that may be empty. `label` completes "Keep …", for example `the notes`. */
+/** Builds cleaned text that may be empty. `label` completes "Keep …", for example `the notes`. */
 export function createOptionalTextField(label: string, maxLength = MAX_TEXT_LENGTH) {
   return z
     .string()
-    .trim()
+    .overwrite(cleanText)
     .max(maxLength, `Keep ${label} to ${maxLength.toLocaleString('en-GB')} characters or fewer`);
 }
 
-/** Builds trimmed, non-empty text. `label` completes "Enter …", for example `your full name`. */
+/** Builds cleaned, non-empty text. `label` completes "Enter …", for example `your full name`. */
 export function createRequiredTextField(label: string, maxLength = MAX_TEXT_LENGTH) {
   return createOptionalTextField(label, maxLength).min(1, `Enter ${label}`);
 }
 
 export function createNameField(label: string) {
-  return createRequiredTextField(label, MAX_NAME_LENGTH).overwrite((name) =>
-    name.normalize('NFC').replace(/\s+/g, ' '),
-  );
+  return createRequiredTextField(label, MAX_NAME_LENGTH).overwrite((name) => name.replace(/\s+/g, ' '));
 }
 
 /** Returns the number in E.164 form, or null. */
@@ -62,12 +64,15 @@ function parseUkPhoneNumber(text: string): string | null {
 /** A document id. The pattern excludes `/` and reserved `__` ids, so it cannot address another path. */
 export const idField = z.string().regex(/^[A-Za-z0-9][\w-]{0,199}$/);
 
+/** The id of a document that the app creates. Derived ids embed it, so its length and alphabet are fixed. */
+export const uuidField = z.uuid();
+
 export const emailField = z
   .string()
-  .trim()
+  .overwrite(cleanCode)
   .toLowerCase()
   .max(MAX_EMAIL_LENGTH, 'That email address is too long')
-  .pipe(z.email('Enter an email address like you@example.com'));
+  .pipe(z.email({ pattern: EMAIL_PATTERN, error: 'Enter an email address like you@example.com' }));
 
 export const phoneField = createParsedField(
   parseUkPhoneNumber,

@@ -1,8 +1,10 @@
 import { getApp } from 'firebase-admin/app';
 import { onCall } from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import { createServerContext } from './core/context';
+import { RefusalError } from './core/refusal';
 import { callables, scheduledJobs, triggers } from './features';
 import type { ServerGateways } from './gateways/types';
 
@@ -15,9 +17,16 @@ export function createFunctions(gateways: ServerGateways): Record<string, unknow
   const functions: Record<string, unknown> = {};
   for (const { contract, execute } of callables) {
     const timeoutSeconds = contract.timeoutSeconds ?? DEFAULT_TIMEOUT_SECONDS;
-    functions[contract.name] = onCall({ timeoutSeconds }, (request) =>
-      execute(request.data, request.auth?.uid ?? null, getContext()),
-    );
+    functions[contract.name] = onCall({ timeoutSeconds }, async ({ data, auth, rawRequest }) => {
+      // Google's front end appends the peer's address to X-Forwarded-For; the caller controls earlier entries.
+      const ipAddress = rawRequest.ips.at(-1) ?? rawRequest.ip;
+      try {
+        return await execute(data, auth?.uid ?? null, getContext(), ipAddress);
+      } catch (error) {
+        if (error instanceof RefusalError) logger.info(`Refused with ${error.reason}: ${error.message}`);
+        throw error;
+      }
+    });
   }
   for (const { name, createFunction } of triggers) {
     functions[name] = createFunction(getContext);

@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { initializeApp } from 'firebase-admin/app';
 import { setGlobalOptions } from 'firebase-functions/options';
-import { defineSecret, defineString } from 'firebase-functions/params';
+import { defineInt, defineSecret, defineString } from 'firebase-functions/params';
 
 import { FUNCTIONS_REGION } from '../../domain/core/region';
 import { createFunctions } from './create-functions';
@@ -10,7 +10,10 @@ import { createSmtpMailGateway } from './gateways/smtp-mail-gateway';
 import { unconfiguredPaymentGateway, unconfiguredPushGateway } from './gateways/unconfigured-gateways';
 import { createImportedPostcodeTable } from './postcodes/imported-table';
 
-const smtpUrl = defineSecret('SMTP_URL');
+const smtpHost = defineString('SMTP_HOST');
+const smtpPort = defineInt('SMTP_PORT', { default: 465 });
+const smtpUser = defineString('SMTP_USER');
+const smtpPassword = defineSecret('SMTP_PASSWORD');
 const signInCodeKey = defineSecret('SIGN_IN_CODE_KEY');
 const bankEncryptionKey = defineSecret('BANK_ENCRYPTION_KEY');
 const mailFrom = defineString('MAIL_FROM');
@@ -22,11 +25,16 @@ initializeApp();
 setGlobalOptions({
   region: FUNCTIONS_REGION,
   memory: '512MiB',
-  secrets: [smtpUrl, signInCodeKey, bankEncryptionKey],
+  secrets: [smtpPassword, signInCodeKey, bankEncryptionKey],
 });
 
 module.exports = createFunctions({
-  mail: createSmtpMailGateway(() => ({ url: smtpUrl.value(), from: mailFrom.value() })),
+  mail: createSmtpMailGateway(() => ({
+    host: smtpHost.value(),
+    port: smtpPort.value(),
+    from: mailFrom.value(),
+    credentials: { user: smtpUser.value(), pass: smtpPassword.value() },
+  })),
   push: unconfiguredPushGateway,
   payment: unconfiguredPaymentGateway,
   postcodes: createImportedPostcodeTable(path.join(__dirname, '../postcodes')),

@@ -1,16 +1,10 @@
-import { createHmac } from 'node:crypto';
-
 import type { SignInCode } from '../../../domain/auth/sign-in-code';
 import { DAY_MS } from '../../../domain/core/durations';
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
+import { calculateHmac } from '../core/hmac';
 
 const MAX_FAILURES_PER_DAY = 20;
-
-/** Keyed, because a plain hash of a six-digit code is reversed by trying every code. */
-function calculateHmac({ gateways }: ServerContext, text: string): string {
-  return createHmac('sha256', gateways.getSettings().signInCodeKey).update(text).digest('hex');
-}
 
 export function hashCode(context: ServerContext, email: string, code: string): string {
   return calculateHmac(context, `${email}:${code}`);

@@ -4,12 +4,18 @@ import type { Role, User } from '../../../domain/accounts/user';
 import type { CallableContract } from '../../../domain/core/contract';
 import type { CallerContext, ServerContext } from './context';
 import { getCollection } from './firestore';
+import { consumeRateLimit } from './rate-limit';
 import { RefusalError } from './refusal';
 
 export interface Callable {
   contract: CallableContract;
   /** `uid` is null for a signed-out request. */
-  execute: (data: unknown, uid: string | null, context: ServerContext) => Promise<unknown>;
+  execute: (
+    data: unknown,
+    uid: string | null,
+    context: ServerContext,
+    ipAddress?: string,
+  ) => Promise<unknown>;
 }
 
 function parseRequest<Schema extends z.ZodType>(schema: Schema, data: unknown): z.output<Schema> {
@@ -35,7 +41,7 @@ async function authorizeCaller(
   return caller;
 }
 
-/** Wraps `handler` with authentication, the role check and request parsing. */
+/** Wraps `handler` with authentication, the role check, request parsing and the rate limit. */
 export function bindCallable<Schema extends z.ZodType, Response>(
   contract: CallableContract<Schema, Response>,
   handler: (request: z.output<Schema>, context: CallerContext) => Promise<Response>,
@@ -46,18 +52,24 @@ export function bindCallable<Schema extends z.ZodType, Response>(
     contract,
     async execute(data, uid, context) {
       const caller = await authorizeCaller(uid, access, context);
-      return handler(parseRequest(schema, data), { ...context, caller });
+      const request = parseRequest(schema, data);
+      await consumeRateLimit(context, contract, caller.id);
+      return handler(request, { ...context, caller });
     },
   };
 }
 
-/** Wraps `handler` with request parsing only. */
+/** Wraps `handler` with request parsing and the rate limit. */
 export function bindPublicCallable<Schema extends z.ZodType, Response>(
   contract: CallableContract<Schema, Response>,
   handler: (request: z.output<Schema>, context: ServerContext) => Promise<Response>,
 ): Callable {
   return {
     contract,
-    execute: async (data, _uid, context) => handler(parseRequest(contract.schema, data), context),
+    async execute(data, _uid, context, ipAddress = 'unknown') {
+      const request = parseRequest(contract.schema, data);
+      await consumeRateLimit(context, contract, ipAddress);
+      return handler(request, context);
+    },
   };
 }

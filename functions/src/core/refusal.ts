@@ -7,6 +7,7 @@ const ERROR_CODES: Partial<Record<RefusalReason, FunctionsErrorCode>> = {
   forbidden: 'permission-denied',
   invalid_request: 'invalid-argument',
   not_found: 'not-found',
+  rate_limited: 'resource-exhausted',
 };
 
 /** An expected rejection of a request. The app shows the text for `reason`; `message` is for logs. */
@@ -17,11 +18,16 @@ export class RefusalError extends HttpsError {
     super(ERROR_CODES[reason] ?? 'failed-precondition', message, { reason });
     this.reason = reason;
   }
+
+  /** The response omits `message`, which can name another user's data or reveal that a document exists. */
+  override toJSON() {
+    return { ...super.toJSON(), message: this.reason };
+  }
 }
 
-/** Refuses with `forbidden` unless `ownerId` is the caller's uid. */
+/** Refuses another user's document with `not_found`, so that the caller cannot tell it from a missing one. */
 export function requireOwner(ownerId: string, caller: { id: string }): void {
   if (ownerId !== caller.id) {
-    throw new RefusalError('forbidden', `Caller ${caller.id} does not own the document`);
+    throw new RefusalError('not_found', `The document has owner ${ownerId}, not caller ${caller.id}`);
   }
 }

@@ -6,7 +6,11 @@ export interface Mail {
   subject: string;
   text: string;
   html: string;
+  attachments?: { filename: string; content: Buffer; contentType: string }[];
 }
+
+/** The mail server refused the recipient with a 5xx reply, so a retry cannot succeed. */
+export class MailRejectedError extends Error {}
 
 export interface MailGateway {
   send(mail: Mail): Promise<void>;

@@ -44,7 +44,7 @@ test.each([
 });
 
 test('refuses another client’s venue', async () => {
-  await expectRefusal(removeVenue(await createClient(server)), 'forbidden');
+  await expectRefusal(removeVenue(await createClient(server)), 'not_found');
 });
 
 test('succeeds when repeated', async () => {

@@ -66,7 +66,7 @@ describe('position', () => {
 test('refuses another client’s venue', async () => {
   await createClientWithVenue(server, { id: 'venue' });
 
-  await expect(saveVenue(await createClient(server))).rejects.toMatchObject({ reason: 'forbidden' });
+  await expect(saveVenue(await createClient(server))).rejects.toMatchObject({ reason: 'not_found' });
 });
 
 describe('with 50 venues', () => {

@@ -129,6 +129,6 @@ test('refuses another client', async () => {
   const booking = await createBooking(server, venue);
 
   await expect(editBooking(booking, {}, await createClient(server))).rejects.toMatchObject({
-    reason: 'forbidden',
+    reason: 'not_found',
   });
 });

@@ -158,7 +158,7 @@ describe('another client', () => {
   });
 
   test('cannot post at the venue', async () => {
-    await expect(postBooking({}, otherClient)).rejects.toMatchObject({ reason: 'forbidden' });
+    await expect(postBooking({}, otherClient)).rejects.toMatchObject({ reason: 'not_found' });
   });
 
   test.each([
@@ -168,6 +168,6 @@ describe('another client', () => {
   ])('cannot %s the draft', async (_name, sendRequest) => {
     await saveDraft();
 
-    await expect(sendRequest()).rejects.toMatchObject({ reason: 'forbidden' });
+    await expect(sendRequest()).rejects.toMatchObject({ reason: 'not_found' });
   });
 });

@@ -94,7 +94,7 @@ test('refuses the id of another chef’s document', async () => {
 
   await expect(
     uploadDocument(await createChef(server), 'right_to_work', buildPhoto('other')),
-  ).rejects.toMatchObject({ reason: 'forbidden' });
+  ).rejects.toMatchObject({ reason: 'not_found' });
 });
 
 test('removes a certificate with its photo', async () => {

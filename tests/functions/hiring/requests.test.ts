@@ -59,5 +59,5 @@ test.each(REQUEST_CASES)('$contract.name refuses another $callerRole', async (re
   const { data } = await prepareRequest(requestCase);
   const otherUser = await (requestCase.callerRole === 'chef' ? createChef(server) : createClient(server));
 
-  await expectRefusal(server.call(requestCase.contract, otherUser, data), 'forbidden');
+  await expectRefusal(server.call(requestCase.contract, otherUser, data), 'not_found');
 });

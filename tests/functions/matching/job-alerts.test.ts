@@ -161,6 +161,6 @@ describe('countMatchingChefs', () => {
   });
 
   test('refuses another client’s venue', async () => {
-    await expect(countChefs(await createClient(server))).rejects.toMatchObject({ reason: 'forbidden' });
+    await expect(countChefs(await createClient(server))).rejects.toMatchObject({ reason: 'not_found' });
   });
 });

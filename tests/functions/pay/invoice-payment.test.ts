@@ -92,7 +92,7 @@ describe('a card payment', () => {
   });
 
   test('is refused for another client’s invoice', async () => {
-    await expect(payByCard(await createClient(server))).rejects.toMatchObject({ reason: 'forbidden' });
+    await expect(payByCard(await createClient(server))).rejects.toMatchObject({ reason: 'not_found' });
   });
 });
 

@@ -79,7 +79,7 @@ test('refuses a tap on another chef’s shift', async () => {
   const { shift } = await createHiredShift(server);
   const otherChef = await createChef(server);
 
-  await expect(clockIn({ ...shift, chefId: otherChef.id })).rejects.toMatchObject({ reason: 'forbidden' });
+  await expect(clockIn({ ...shift, chefId: otherChef.id })).rejects.toMatchObject({ reason: 'not_found' });
 });
 
 test('staff read a refused event without its coordinates', async () => {

@@ -131,5 +131,5 @@ test.each([
 ])('another client cannot %s the shift', async (_, sendRequest) => {
   const { shift } = await createTimesheet(server);
 
-  await expect(sendRequest(await createClient(server), shift)).rejects.toMatchObject({ reason: 'forbidden' });
+  await expect(sendRequest(await createClient(server), shift)).rejects.toMatchObject({ reason: 'not_found' });
 });

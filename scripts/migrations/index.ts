@@ -1,0 +1,23 @@
+import type { Migration, MigrationContext } from './migration';
+
+/** In order: a migration can read what earlier ones wrote. */
+const MIGRATIONS: Migration[] = [
+  // accounts, chefs
+  // shifts
+  // hiring
+  // availability
+  // feed
+  // pay
+  // messages
+  // learning
+];
+
+export async function migrateData(
+  context: MigrationContext,
+  onMigrated?: (name: string, changedCount: number) => void,
+): Promise<void> {
+  for (const { name, run } of MIGRATIONS) {
+    const changedCount = await run(context);
+    onMigrated?.(name, changedCount);
+  }
+}
