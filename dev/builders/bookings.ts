@@ -9,6 +9,7 @@ import { addDays, ALL_WEEKDAYS } from '../../domain/core/calendar';
 import { formatShortName } from '../../domain/core/format-text';
 import { getLevelRank } from '../../domain/core/levels';
 import { getLondonDate } from '../../domain/core/london-time';
+import { deriveFeedFields } from '../../domain/matching/feed/feed-fields';
 import { buildHiredShift, type Shift } from '../../domain/shifts/shift';
 
 /** Defaults to an open CDP shift on the day after `now`, 09:00–17:30 at £16. Derived fields follow `overrides`. */
@@ -49,7 +50,7 @@ export function buildBooking(venue: Venue, now: number, overrides: Partial<Booki
     ...calculateBookingInterval(terms, now),
     ...terms,
   };
-  return { ...booking, ...deriveBookingState(booking, now), ...overrides };
+  return { ...booking, ...deriveBookingState(booking, now), ...deriveFeedFields(booking, now), ...overrides };
 }
 
 /** Defaults to the chef's `scheduled` shift on the booking's start date. */

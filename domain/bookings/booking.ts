@@ -1,11 +1,12 @@
 import type { VenueCopy } from '../accounts/venue';
 import type { ChefLevel } from '../core/levels';
+import type { FeedFields } from '../matching/feed/feed-fields';
 import type { Interval, ScheduleTerms } from './schedule';
 
 export type BookingStatus = 'draft' | 'open' | 'filled' | 'in_progress' | 'completed' | 'cancelled';
 
 /** Chefs can read every posted booking, so it holds no chef's id or name. */
-export interface Booking extends VenueCopy, ScheduleTerms, Interval {
+export interface Booking extends VenueCopy, ScheduleTerms, Interval, FeedFields {
   id: string;
   clientId: string;
   level: ChefLevel;

@@ -7,6 +7,7 @@ import { calculateBookingInterval } from '../../../domain/bookings/booking-state
 import type { SaveBookingRequest } from '../../../domain/bookings/contracts';
 import { buildShiftSchedule } from '../../../domain/bookings/schedule';
 import { getLevelRank } from '../../../domain/core/levels';
+import { deriveFeedFields } from '../../../domain/matching/feed/feed-fields';
 import type { CallerContext } from '../core/context';
 import { getCollection, requireData } from '../core/firestore';
 import { RefusalError, requireOwner } from '../core/refusal';
@@ -49,13 +50,15 @@ export async function buildDraft(
     );
   }
   const schedule = normalizeSchedule(requestedSchedule, now);
+  const interval = calculateBookingInterval(schedule, now);
   return {
     id: bookingId,
     clientId: caller.id,
     ...buildVenueCopy(venue),
     ...details,
     ...schedule,
-    ...calculateBookingInterval(schedule, now),
+    ...interval,
+    ...deriveFeedFields({ ...schedule, ...interval }, now),
     levelRank: getLevelRank(details.level),
     shiftCount: buildShiftSchedule(schedule).length,
     ratePence,

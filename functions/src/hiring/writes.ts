@@ -3,6 +3,7 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import type { Booking } from '../../../domain/bookings/booking';
 import { deriveBookingState } from '../../../domain/bookings/booking-state';
 import type { Application, ApplicationCloseReason } from '../../../domain/hiring/application';
+import { deriveFeedFields } from '../../../domain/matching/feed/feed-fields';
 import type { Shift } from '../../../domain/shifts/shift';
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
@@ -27,14 +28,15 @@ type BookingChanges = Partial<
   >
 >;
 
-/** Writes `changes` with the `status` and `acceptsApplications` that follow from them. */
+/** Writes `changes` with the `status`, `acceptsApplications` and feed fields that follow from them. */
 export function updateBooking(
   transaction: Transaction,
   { db, now }: ServerContext,
   booking: Booking,
   changes: BookingChanges,
 ): void {
-  const state = deriveBookingState({ ...booking, ...changes }, now);
+  const updatedBooking = { ...booking, ...changes };
+  const state = { ...deriveBookingState(updatedBooking, now), ...deriveFeedFields(updatedBooking, now) };
   transaction.update(getCollection(db, 'bookings').doc(booking.id), { ...changes, ...state });
 }
 

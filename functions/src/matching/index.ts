@@ -5,6 +5,7 @@ import type { Feature } from '../core/feature';
 import { bindWriteTrigger } from '../core/trigger';
 import { alertMatchingChefs } from './alert-matching-chefs';
 import { countMatchingChefs } from './count-matching-chefs';
+import { refreshFeedFields } from './refresh-feed-fields';
 import { updateMatchPreferences } from './update-match-preferences';
 
 export const matchingFeature: Feature = {
@@ -13,4 +14,5 @@ export const matchingFeature: Feature = {
     bindCallable(updateMatchPreferencesContract, updateMatchPreferences),
   ],
   triggers: [bindWriteTrigger('alertMatchingChefs', 'bookings/{bookingId}', alertMatchingChefs)],
+  scheduledJobs: [{ name: 'refreshFeedFields', handler: refreshFeedFields }],
 };
