@@ -1,21 +1,18 @@
 import * as z from 'zod';
 
-import { ROLES } from '../../../domain/accounts/user';
 import { callables } from '../../../functions/src/features';
 import { createUser } from '../../factories/accounts';
 import { setUpTestServer } from '../../support/test-server';
+import { CALLABLE_ROLES } from './callable-roles';
 
-const server = setUpTestServer();
+const server = setUpTestServer({ isClearedBeforeEach: false });
+const ROLES = ['chef', 'client', 'recruiter'];
 const OVERSIZED_TEXT = 'x'.repeat(2_000_000);
+const OVERSIZED_ARRAY = Array(5_000).fill(null);
 const contracts = callables.map(({ contract }) => contract);
-const protectedContracts = contracts.filter(({ access }) => access !== 'public');
 
 const expectRefusal = (request, reason) => expect(request).rejects.toMatchObject({ reason });
 const getRequestSchema = ({ schema }) => z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' });
-
-function createAllowedCaller({ access }) {
-  return access === 'public' ? null : createUser(server, { role: access[0] });
-}
 
 /** Returns the paths of the strings and arrays in a JSON Schema that have no upper bound. */
 function listUnboundedPaths(schema, path) {
@@ -34,11 +31,31 @@ function listUnboundedPaths(schema, path) {
   ];
 }
 
-test('only the sign-in callables are public', () => {
-  expect(contracts.filter(({ access }) => access === 'public').map(({ name }) => name)).toEqual([
-    'requestCode',
-    'verifyCode',
-  ]);
+/** Returns a value for each string and array in a JSON Schema, in which only that field is oversized. */
+function listOversizedValues(schema, path = []) {
+  if (schema.type === 'string') return [{ path, value: OVERSIZED_TEXT }];
+  if (schema.type === 'array') {
+    const itemCases = listOversizedValues(schema.items, [...path, 0]);
+    return [{ path, value: OVERSIZED_ARRAY }, ...itemCases.map((item) => ({ ...item, value: [item.value] }))];
+  }
+  if (schema.type === 'object') {
+    return Object.entries(schema.properties ?? {}).flatMap(([name, child]) =>
+      listOversizedValues(child, [...path, name]).map((field) => ({
+        ...field,
+        value: { [name]: field.value },
+      })),
+    );
+  }
+  return (schema.anyOf ?? schema.oneOf ?? schema.allOf ?? []).flatMap((child) =>
+    listOversizedValues(child, path),
+  );
+}
+
+// Each user's id is their role.
+beforeAll(() => Promise.all(ROLES.map((role) => createUser(server, { id: role, role }))));
+
+test('the callables and their roles are those of CALLABLE_ROLES', () => {
+  expect(Object.fromEntries(contracts.map(({ name, access }) => [name, access]))).toEqual(CALLABLE_ROLES);
 });
 
 test('no two callables share a name', () => {
@@ -51,41 +68,39 @@ test('every string and array of every request has a size limit', () => {
   ).toEqual([]);
 });
 
-describe.each(protectedContracts)('$name', (contract) => {
-  test('refuses a signed-out request', async () => {
-    await expectRefusal(server.call(contract, null), 'signed_out');
-  });
-
-  test('refuses a removed account', async () => {
-    await expectRefusal(server.call(contract, { id: 'removed' }), 'forbidden');
-  });
-
-  for (const role of ROLES.filter((role) => !contract.access.includes(role))) {
-    test(`refuses a ${role}`, async () => {
-      await expectRefusal(server.call(contract, await createUser(server, { role })), 'forbidden');
-    });
-  }
-});
-
 describe.each(contracts)('$name', (contract) => {
-  const fieldNames = Object.keys(getRequestSchema(contract).properties ?? {});
+  const allowedRoles = CALLABLE_ROLES[contract.name] ?? [];
+  const allowedCaller = allowedRoles === 'public' ? null : { id: allowedRoles[0] };
+
+  if (allowedRoles !== 'public') {
+    test('refuses a signed-out request', async () => {
+      await expectRefusal(server.call(contract, null), 'signed_out');
+    });
+
+    test('refuses a removed account', async () => {
+      await expectRefusal(server.call(contract, { id: 'removed' }), 'forbidden');
+    });
+
+    for (const role of ROLES.filter((role) => !allowedRoles.includes(role))) {
+      test(`refuses a ${role}`, async () => {
+        await expectRefusal(server.call(contract, { id: role }), 'forbidden');
+      });
+    }
+  }
 
   test('refuses a malformed request', async () => {
-    await expectRefusal(
-      server.call(contract, await createAllowedCaller(contract), ['malformed']),
-      'invalid_request',
-    );
+    await expectRefusal(server.call(contract, allowedCaller, ['malformed']), 'invalid_request');
   });
 
-  test('refuses an oversized request', async () => {
-    const request =
-      fieldNames.length > 0
-        ? Object.fromEntries(fieldNames.map((name) => [name, OVERSIZED_TEXT]))
-        : OVERSIZED_TEXT;
+  // The request omits its other fields, so the refusal must name the oversized one.
+  for (const { path, value } of listOversizedValues(getRequestSchema(contract))) {
+    const fieldPath = z.core.toDotPath(path);
 
-    await expectRefusal(
-      server.call(contract, await createAllowedCaller(contract), request),
-      'invalid_request',
-    );
-  });
+    test(`refuses an oversized ${fieldPath}`, async () => {
+      const refusal = await server.call(contract, allowedCaller, value).catch((error) => error);
+
+      expect(refusal.reason).toBe('invalid_request');
+      expect(refusal.message.split('\n')).toContain(`  → at ${fieldPath}`);
+    });
+  }
 });

@@ -1,0 +1,75 @@
+/** Every callable and the roles that may call it. `callable-guards.test.ts` fails on any difference. */
+export const CALLABLE_ROLES = {
+  // accounts
+  completeClientSetup: ['client'],
+  updateBusiness: ['client'],
+  saveVenue: ['client'],
+  removeVenue: ['client'],
+  grantRecruiter: ['recruiter'],
+  removeRecruiter: ['recruiter'],
+  discardUnfinishedAccount: ['chef', 'client'],
+  requestDeletion: ['chef', 'client'],
+  withdrawDeletion: ['chef', 'client'],
+  completeDeletion: ['recruiter'],
+
+  // auth
+  requestCode: 'public',
+  verifyCode: 'public',
+
+  // bookings
+  postBooking: ['client'],
+  saveBookingDraft: ['client'],
+  deleteBookingDraft: ['client'],
+  editBooking: ['client'],
+
+  // chefs
+  completeChefSetup: ['chef'],
+  updatePersonalDetails: ['chef'],
+  updateExperience: ['chef'],
+  updateBankDetails: ['chef'],
+  uploadDocument: ['chef'],
+  removeCertificate: ['chef'],
+  resubmitProfile: ['chef'],
+  approveChef: ['recruiter'],
+  rejectChef: ['recruiter'],
+
+  // hiring
+  applyToBooking: ['chef'],
+  withdrawApplication: ['chef'],
+  withdrawFromHire: ['chef'],
+  logInterview: ['recruiter'],
+  hireApplicant: ['client'],
+  declineApplicant: ['client'],
+  releaseChef: ['client'],
+  cancelBooking: ['client'],
+  endBooking: ['client'],
+
+  // learning
+  saveModule: ['recruiter'],
+
+  // matching
+  countMatchingChefs: ['client'],
+  updateMatchPreferences: ['chef'],
+
+  // pay
+  previewPayRun: ['recruiter'],
+  runPayRun: ['recruiter'],
+  exportPayroll: ['recruiter'],
+  confirmPayroll: ['recruiter'],
+  payInvoice: ['client'],
+  recordBankTransfer: ['recruiter'],
+  reversePayment: ['recruiter'],
+
+  // postcodes
+  geocodePostcode: ['chef', 'client'],
+
+  // shifts
+  recordClockEvent: ['chef'],
+  listClockEvents: ['recruiter'],
+  approveTimesheet: ['client', 'recruiter'],
+  disputeTimesheet: ['client', 'recruiter'],
+  correctShift: ['recruiter'],
+  cancelDisputedShift: ['recruiter'],
+  reopenShift: ['recruiter'],
+  rateShift: ['client'],
+};
