@@ -25,8 +25,14 @@ export interface Booking extends VenueCopy, ScheduleTerms, Interval, FeedFields 
   /** From `deriveBookingState`. */
   acceptsApplications: boolean;
   /** Why the booking closed before its work was done; otherwise null. */
-  closeReason: 'cancelled_by_client' | 'expired' | 'ended_early' | null;
+  closeReason: 'cancelled_by_client' | 'expired' | 'ended_early' | 'closed_by_staff' | null;
   hiredCount: number;
+  /** The number of applications that have a `hireEnd`. Absent means 0. */
+  endedHireCount?: number;
+  /** Dates that a new hire would not get, because an ended hire's shift or cover still fills them. */
+  filledDates?: string[];
+  /** True for a booking that `findCover` posted. */
+  isCover?: boolean;
   /** Applications that are `applied` or `shortlisted`. */
   pendingApplicantCount: number;
   /** From `maskChefCount`: 0 stands for any count under 5. */

@@ -41,6 +41,8 @@ export interface ChefProfile extends MatchPreferences, BoundingBox, ChefCalendar
   /** The sum of all scores, from which `ratingAvg` is recomputed without rounding drift. */
   ratingScoreTotal: number;
   shiftsCompleted: number;
+  /** `shiftsCompleted` by client id. An absent entry means 0. */
+  shiftCountsByClient?: Record<string, number>;
   bankRef: string;
   bankAccountLastDigits: string;
   /** Absent until the chef changes the bank details that they gave at setup. */

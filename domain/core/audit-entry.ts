@@ -1,7 +1,8 @@
 /** `auditLog/{id}`. It holds ids and no personal details, so it outlasts an account deletion. */
 export interface AuditEntry {
   id: string;
-  action: 'recruiter_granted' | 'recruiter_removed' | 'payroll_exported' | 'account_deleted';
+  action:
+    'recruiter_granted' | 'recruiter_removed' | 'payroll_exported' | 'account_deleted' | 'shift_cancelled';
   /** The recruiter's uid, or `operator` for a script. */
   actorId: string;
   /** The uid or pay run id that the action applies to. */

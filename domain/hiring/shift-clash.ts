@@ -14,9 +14,14 @@ export function hasOverlap(first: Interval, second: Interval): boolean {
   return first.startsAt < second.endsAt && second.startsAt < first.endsAt;
 }
 
-/** Lists the shifts that a chef hired at `now` gets: those that have not ended. */
-export function listRemainingShifts(terms: ScheduleTerms, now: number): ScheduledShift[] {
-  return buildShiftSchedule(terms).filter(({ endsAt }) => endsAt > now);
+/** Lists the shifts that a chef hired at `now` gets: those that have not ended and are not in `filledDates`. */
+export function listRemainingShifts(
+  terms: ScheduleTerms & { filledDates?: readonly string[] },
+  now: number,
+): ScheduledShift[] {
+  return buildShiftSchedule(terms).filter(
+    ({ date, endsAt }) => endsAt > now && !terms.filledDates?.includes(date),
+  );
 }
 
 /** Returns the first of `heldShifts` that has not ended and overlaps a remaining shift of `job`. */

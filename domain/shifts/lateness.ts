@@ -8,12 +8,13 @@ export type RunningLateMins = (typeof RUNNING_LATE_MINS)[number];
 export const REMINDER_DELAY_MS = 15 * MINUTE_MS;
 
 interface ShiftTiming extends Interval {
+  expectedAt?: number;
   runningLateMins?: RunningLateMins;
 }
 
 /** Returns the instant from which a chef without a clock-in is late. `runningLateMins` delays it. */
-export function getLateAt({ startsAt, runningLateMins }: ShiftTiming): number {
-  return startsAt + (runningLateMins ?? 0) * MINUTE_MS + REMINDER_DELAY_MS;
+export function getLateAt({ startsAt, expectedAt = startsAt, runningLateMins }: ShiftTiming): number {
+  return expectedAt + (runningLateMins ?? 0) * MINUTE_MS + REMINDER_DELAY_MS;
 }
 
 export function isShiftLate(shift: ShiftTiming & { status: string }, now: number): boolean {

@@ -20,6 +20,8 @@ export type CancellationCause =
   | 'cancelled_by_staff'
   | 'not_worked';
 
+export type AbsenceKind = 'no_show' | 'short_notice_withdrawal';
+
 /** `chef` is a contested no-show. The last four are automatic. */
 export type DisputeSource =
   'client' | 'staff' | 'chef' | 'no_clock_out' | 'cancelled_shift' | 'overlap' | 'late_sync';
@@ -75,6 +77,13 @@ export interface Shift extends VenueCopy, ScheduledShift {
   /** The cause of the latest cancellation. It describes the shift only while `status` is `cancelled`. */
   cancellationCause?: CancellationCause;
   cancelledAt?: number;
+  /** Set with a cancellation that counts against the chef. It counts only while `status` is `cancelled`. */
+  absenceKind?: AbsenceKind;
+  /** `offered` while the client can post cover for this cancelled shift; `posted` with `coverBookingId`. */
+  coverStatus?: 'offered' | 'posted' | null;
+  coverBookingId?: string;
+  /** Replaces `startsAt` in lateness, for a replacement who was hired after the start. */
+  expectedAt?: number;
   /** True when a clock event that changes the hours arrived after a pay run claimed the shift. */
   isAwaitingAdjustment?: boolean;
   /** The delay that the chef announced. */

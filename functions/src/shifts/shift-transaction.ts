@@ -29,7 +29,10 @@ export class ShiftTransaction {
 
   incrementShiftsCompleted(increment: 1 | -1): void {
     const profileReference = getCollection(this.context.db, 'chefProfiles').doc(this.shift.chefId);
-    this.transaction.update(profileReference, { shiftsCompleted: FieldValue.increment(increment) });
+    this.transaction.update(profileReference, {
+      shiftsCompleted: FieldValue.increment(increment),
+      [`shiftCountsByClient.${this.shift.clientId}`]: FieldValue.increment(increment),
+    });
   }
 
   notifyChef({ event, body, ...message }: ShiftMessage): void {

@@ -1,0 +1,40 @@
+/** What can be done about one shift that its chef will not work, or did not. */
+import { HOUR_MS } from '../core/durations';
+import type { AbsenceKind, CancellationCause, Shift } from '../shifts/shift';
+
+export const SHORT_NOTICE_HOURS = 24;
+
+/** An ended shift may have been worked without a clock-in, so it is left for the no-clock-out dispute. */
+export function canCancelShift({ status, endsAt }: Pick<Shift, 'status' | 'endsAt'>, now: number): boolean {
+  return status === 'scheduled' && endsAt > now;
+}
+
+export function canFindCover({ status, coverStatus, endsAt }: Shift, now: number): boolean {
+  return status === 'cancelled' && coverStatus === 'offered' && endsAt > now;
+}
+
+/** A contest that staff reject changes `cancellationCause`, so a no-show is contested at most once. */
+export function canContestNoShow({ status, cancellationCause }: Shift): boolean {
+  return status === 'cancelled' && cancellationCause === 'no_show';
+}
+
+/** Returns how a cancellation of `shift` at `now` counts against its chef, or null if it does not. */
+export function getAbsenceKind(shift: Shift, cause: CancellationCause, now: number): AbsenceKind | null {
+  if (cause === 'no_show') return 'no_show';
+  const isShortNotice = shift.startsAt - now < SHORT_NOTICE_HOURS * HOUR_MS;
+  return cause === 'withdrawn_by_chef' && isShortNotice ? 'short_notice_withdrawal' : null;
+}
+
+/** A contested no-show has no `clockInAt`, so it does not stop the client from hiring a replacement. */
+function isFillingDate({ status, coverStatus, cancellationCause, clockInAt }: Shift): boolean {
+  if (coverStatus) return true;
+  return status !== 'cancelled' && (cancellationCause === undefined || clockInAt !== null);
+}
+
+/** Lists the dates on which `shifts`, with their offered or posted cover, reach `chefsNeeded`. */
+export function listFilledDates(shifts: Shift[], chefsNeeded: number): string[] {
+  const dates = shifts.filter(isFillingDate).map(({ date }) => date);
+  return [...new Set(dates)]
+    .filter((date) => dates.filter((other) => other === date).length >= chefsNeeded)
+    .sort();
+}
