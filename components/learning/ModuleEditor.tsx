@@ -5,8 +5,9 @@ import { useController } from 'react-hook-form';
 
 import { saveModuleSchema, type SaveModuleRequest } from '../../domain/learning/contracts';
 import type { LearningModule } from '../../domain/learning/module';
+import { useInitialData } from '../../hooks/core/use-initial-data';
 import { useLiveDocument } from '../../hooks/core/use-live-document';
-import { useSaveModule } from '../../hooks/learning/use-modules';
+import { useRetireModule, useSaveModule } from '../../hooks/learning/use-modules';
 import { useSchemaForm } from '../../hooks/ui/use-schema-form';
 import { Button } from '../shared/controls/Button';
 import { SegmentedControl } from '../shared/controls/SegmentedControl';
@@ -20,15 +21,18 @@ import { ScrollContent } from '../shared/layout/ScrollContent';
 import { DocumentState } from '../shared/states/DocumentState';
 import { ErrorNotice } from '../shared/states/Notice';
 import { ModuleArticle } from './ModuleArticle';
+import { RetireModuleButton } from './RetireModuleButton';
 
 const MODES = [
   { value: 'write', label: 'Write' },
   { value: 'preview', label: 'Preview' },
 ] as const;
+const RENAME_HINT =
+  'A new title makes a new module and badge. Chefs who completed this one keep the badge they earned.';
 
-function buildFormValues(moduleId: string, stored: LearningModule | null): SaveModuleRequest {
-  const { title = '', body = '', isPublished = false, updatedAt = null } = stored ?? {};
-  return { moduleId, title, body, isPublished, baseUpdatedAt: updatedAt };
+function buildFormValues(editId: string, stored: LearningModule | null): SaveModuleRequest {
+  const { id = null, title = '', body = '', isPublished = false, updatedAt = null } = stored ?? {};
+  return { moduleId: id, editId, title, body, isPublished, baseUpdatedAt: updatedAt };
 }
 
 function getSaveLabel(wasPublished: boolean, isPublished: boolean): string {
@@ -36,27 +40,25 @@ function getSaveLabel(wasPublished: boolean, isPublished: boolean): string {
   return isPublished ? 'Save and publish' : 'Save draft';
 }
 
-function ModuleEditor({ moduleId, stored }: { moduleId: string; stored: LearningModule | null }) {
+function ModuleEditor({ stored }: { stored: LearningModule | null }) {
+  const [editId] = useState(() => randomUUID());
   const [mode, setMode] = useState<(typeof MODES)[number]['value']>('write');
-  const { control, handleSubmit, getValues, reset, formState } = useSchemaForm(
+  const { control, handleSubmit, getValues, formState } = useSchemaForm(
     saveModuleSchema,
-    buildFormValues(moduleId, stored),
+    buildFormValues(editId, stored),
   );
   const { field: publishedField } = useController({ control, name: 'isPublished' });
-  const saveModule = useSaveModule();
+  const saveMutation = useSaveModule();
+  const retireMutation = useRetireModule();
+  const isFinished = saveMutation.isSuccess || retireMutation.isSuccess;
   const submitModule = handleSubmit(
-    (values) => saveModule.mutate(values),
+    (values) => saveMutation.mutate(values),
     () => setMode('write'),
   );
 
-  // The first copy can come from the cache, so the form follows the stored module until it is edited.
   useEffect(() => {
-    if (stored && !formState.isDirty) reset(buildFormValues(moduleId, stored));
-  }, [moduleId, stored, formState.isDirty, reset]);
-
-  useEffect(() => {
-    if (saveModule.isSuccess) navigateBack();
-  }, [saveModule.isSuccess]);
+    if (isFinished) navigateBack();
+  }, [isFinished]);
 
   return (
     <Screen
@@ -67,17 +69,17 @@ function ModuleEditor({ moduleId, stored }: { moduleId: string; stored: Learning
       }
       footer={
         <>
-          <ErrorNotice message={saveModule.errorMessage} />
+          <ErrorNotice message={saveMutation.errorMessage} />
           <Button
             label={getSaveLabel(stored?.isPublished ?? false, publishedField.value)}
             offlineLabel="Reconnect to save"
-            isLoading={saveModule.isPending}
+            isLoading={saveMutation.isPending}
             onPress={submitModule}
           />
         </>
       }
     >
-      <DiscardGuard hasChanges={formState.isDirty && !saveModule.isSuccess} />
+      <DiscardGuard hasChanges={formState.isDirty && !isFinished} />
       <ScrollContent>
         {mode === 'preview' ? (
           <ModuleArticle
@@ -100,7 +102,7 @@ function ModuleEditor({ moduleId, stored }: { moduleId: string; stored: Learning
                 name="title"
                 label="Title"
                 placeholder="For example: Knife care"
-                hint="This is also the name of the badge."
+                hint={stored ? RENAME_HINT : 'This is also the name of the badge.'}
               />
               <FormTextField
                 control={control}
@@ -111,6 +113,7 @@ function ModuleEditor({ moduleId, stored }: { moduleId: string; stored: Learning
                 multiline
               />
             </Card>
+            {stored && <RetireModuleButton moduleId={stored.id} retireMutation={retireMutation} />}
           </>
         )}
       </ScrollContent>
@@ -119,13 +122,12 @@ function ModuleEditor({ moduleId, stored }: { moduleId: string; stored: Learning
 }
 
 export function NewModuleScreen() {
-  const [moduleId] = useState(() => randomUUID());
-  return <ModuleEditor moduleId={moduleId} stored={null} />;
+  return <ModuleEditor stored={null} />;
 }
 
 export function EditModuleScreen() {
   const { moduleId } = useLocalSearchParams<{ moduleId: string }>();
-  const stored = useLiveDocument('modules', moduleId);
+  const stored = useInitialData(useLiveDocument('modules', moduleId));
   if (!stored.data) return <DocumentState title="Edit module" live={stored} skeleton="form" />;
-  return <ModuleEditor moduleId={moduleId} stored={stored.data} />;
+  return <ModuleEditor stored={stored.data} />;
 }

@@ -23,6 +23,7 @@ export function buildModule(now: number, overrides: Partial<LearningModule> = {}
     title: 'Knife care',
     body: 'A sharp knife is a safe knife.\n# Every shift\n- Hone the edge before prep.',
     isPublished: true,
+    isRetired: false,
     createdAt: now,
     updatedAt: now,
     ...overrides,

@@ -1,11 +1,13 @@
 import * as z from 'zod';
 
 import type { CallableContract } from '../core/contract';
-import { createParsedField, emailField, idField } from '../core/fields';
+import { createParsedField, emailField, idField, uuidField } from '../core/fields';
 
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
 export const RESEND_INTERVAL_SECONDS = 30;
+export const MAX_DEVICE_TOKEN_COUNT = 10;
+const MAX_DEVICE_TOKEN_LENGTH = 128;
 
 /** Accepts `123456`, `123 456` and `123-456`. */
 function parseSignInCode(text: string): string | null {
@@ -20,16 +22,22 @@ export function readCodeInput(inputText: string, previousCode: string): string {
   return digits.slice(startIndex, startIndex + CODE_LENGTH);
 }
 
-export const requestCodeSchema = z.object({ email: emailField });
-
-const verifyCodeSchema = z.object({
+export const requestCodeSchema = z.object({
   email: emailField,
+  /** From this phone's earlier sign-ins. */
+  deviceTokens: z.array(z.string().max(MAX_DEVICE_TOKEN_LENGTH)).max(MAX_DEVICE_TOKEN_COUNT).optional(),
+});
+
+const verifyCodeSchema = requestCodeSchema.extend({
   code: createParsedField(parseSignInCode, 'Enter the six-digit code'),
   role: z.enum(['chef', 'client']),
   /** Random, and the same for a retry. It lets the request that used the code be repeated. */
-  requestId: idField.optional(),
+  requestId: uuidField.optional(),
 });
 
+const userSchema = z.object({ userId: idField });
+
+export type RequestCodeRequest = z.output<typeof requestCodeSchema>;
 export type VerifyCodeRequest = z.output<typeof verifyCodeSchema>;
 export type SignUpRole = VerifyCodeRequest['role'];
 
@@ -37,11 +45,25 @@ export const requestCodeContract: CallableContract<typeof requestCodeSchema, voi
   name: 'requestCode',
   access: 'public',
   schema: requestCodeSchema,
-  maxCallsPerHour: 60,
 };
 
-export const verifyCodeContract: CallableContract<typeof verifyCodeSchema, { token: string }> = {
+export const verifyCodeContract: CallableContract<
+  typeof verifyCodeSchema,
+  { token: string; deviceToken: string }
+> = {
   name: 'verifyCode',
   access: 'public',
   schema: verifyCodeSchema,
+};
+
+export const getSignInLockContract: CallableContract<typeof userSchema, { isLocked: boolean }> = {
+  name: 'getSignInLock',
+  access: ['recruiter'],
+  schema: userSchema,
+};
+
+export const clearSignInLockContract: CallableContract<typeof userSchema, void> = {
+  name: 'clearSignInLock',
+  access: ['recruiter'],
+  schema: userSchema,
 };

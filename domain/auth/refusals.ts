@@ -6,6 +6,7 @@ export const authRefusals = {
   code_used_recently: 'Your last code has just been used. Wait 30 seconds, then ask for a new one.',
   code_send_limit_reached: 'You’ve asked for too many codes. Try again in an hour.',
   code_delivery_failed: 'We couldn’t send the email. Check the address and try again.',
-  sign_in_locked: 'Too many wrong codes for this email. Try again tomorrow.',
+  sign_in_locked:
+    'Too many wrong codes for this email. Use a phone you’ve signed in on before, call us, or try again tomorrow.',
   account_disabled: 'This account has been closed.',
 };

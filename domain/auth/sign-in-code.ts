@@ -1,5 +1,7 @@
-/** The sign-in state of one email address. Its id is an HMAC of the address. */
+/** The sign-in state of one email address, or of one phone that has signed in to it. Its id is an HMAC. */
 export interface SignInCode {
+  /** On a phone's state only: the id of the address's state. */
+  addressHash?: string;
   /** Null once the code has been used. */
   codeHash: string | null;
   /** An HMAC of the code and the `requestId` that used it. Absent until then. */

@@ -2,7 +2,12 @@
 export interface AuditEntry {
   id: string;
   action:
-    'recruiter_granted' | 'recruiter_removed' | 'payroll_exported' | 'account_deleted' | 'shift_cancelled';
+    | 'sign_in_lock_cleared'
+    | 'recruiter_granted'
+    | 'recruiter_removed'
+    | 'payroll_exported'
+    | 'account_deleted'
+    | 'shift_cancelled';
   /** The recruiter's uid, or `operator` for a script. */
   actorId: string;
   /** The uid or pay run id that the action applies to. */

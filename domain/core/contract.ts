@@ -13,7 +13,7 @@ export interface CallableContract<Schema extends z.ZodType = z.ZodType, Response
   schema: Schema;
   /** Defaults to 15 seconds in the app and 60 on the server. */
   timeoutSeconds?: number;
-  /** Set on requests that fan out or send email. It counts per user, or per IP address when signed out. */
+  /** Set on requests that fan out or send email. `bindCallable` counts them per user. */
   maxCallsPerHour?: number;
   /** Never set: it carries the `Response` type. */
   responseType?: Response;

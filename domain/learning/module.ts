@@ -5,6 +5,10 @@ export interface LearningModule {
   /** Plain text, in which a line that starts with `#` is a heading and one that starts with `-` is a bullet. */
   body: string;
   isPublished: boolean;
+  /** A retired module is in no list. It stays stored, because badges show its title. */
+  isRetired: boolean;
+  /** The `editId` of the latest save. */
+  lastEditId?: string;
   createdAt: number;
   updatedAt: number;
 }

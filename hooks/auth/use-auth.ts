@@ -6,11 +6,12 @@ import { discardUnfinishedAccountContract } from '../../domain/accounts/contract
 import { requestCodeContract, verifyCodeContract, type VerifyCodeRequest } from '../../domain/auth/contracts';
 import { SECOND_MS } from '../../domain/core/durations';
 import { invokeCallable } from '../../lib/callable-client';
+import { listDeviceTokens, saveDeviceToken } from '../../lib/device-tokens';
 import { useGateways } from '../../lib/gateways/context';
 import { deletePushToken } from '../../lib/push-token';
 import { waitWithTimeout } from '../../lib/timeout';
 import { useSessionStore } from '../../stores/session-store';
-import { useAction, useCallable } from '../core/use-callable';
+import { useAction } from '../core/use-callable';
 import { useIsOnline } from '../core/use-connectivity';
 import { useUser } from './use-session';
 
@@ -18,7 +19,12 @@ const SIGN_IN_TIMEOUT_MS = 15 * SECOND_MS;
 const TOKEN_REMOVAL_TIMEOUT_MS = 3 * SECOND_MS;
 
 export function useRequestCode() {
-  return useCallable(requestCodeContract, { errorDisplay: 'inline' });
+  const { functions } = useGateways();
+  return useAction(
+    async ({ email }: { email: string }) =>
+      invokeCallable(functions, requestCodeContract, { email, deviceTokens: await listDeviceTokens() }),
+    { errorDisplay: 'inline' },
+  );
 }
 
 function waitForSession(): Promise<void> {
@@ -36,7 +42,13 @@ export function useSignIn() {
   const { auth, functions } = useGateways();
   const [requestId] = useState(() => randomUUID());
   async function signIn(request: VerifyCodeRequest) {
-    const { token } = await invokeCallable(functions, verifyCodeContract, { ...request, requestId });
+    const deviceTokens = await listDeviceTokens();
+    const { token, deviceToken } = await invokeCallable(functions, verifyCodeContract, {
+      ...request,
+      requestId,
+      deviceTokens,
+    });
+    await saveDeviceToken(deviceToken);
     await Promise.all([signInWithCustomToken(auth, token), waitForSession()]);
   }
   return useAction((request: VerifyCodeRequest) => waitWithTimeout(signIn(request), SIGN_IN_TIMEOUT_MS), {

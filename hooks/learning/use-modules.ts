@@ -1,6 +1,6 @@
 import { setDoc } from 'firebase/firestore';
 
-import { saveModuleContract } from '../../domain/learning/contracts';
+import { retireModuleContract, saveModuleContract } from '../../domain/learning/contracts';
 import { buildModuleCompletion, type LearningModule } from '../../domain/learning/module';
 import { useGateways } from '../../lib/gateways/context';
 import { getDocumentReference } from '../../lib/queries/collections';
@@ -53,4 +53,8 @@ export function useAllModules() {
 
 export function useSaveModule() {
   return useCallable(saveModuleContract, { successMessage: 'Module saved', errorDisplay: 'inline' });
+}
+
+export function useRetireModule() {
+  return useCallable(retireModuleContract, { successMessage: 'Module retired', errorDisplay: 'inline' });
 }

@@ -13,9 +13,19 @@ export function buildPublishedModulesQuery(db: Firestore) {
 }
 
 export function buildAllModulesQuery(db: Firestore) {
-  return query(getCollection(db, 'modules'), orderBy('updatedAt', 'desc'), limit(MAX_MODULE_COUNT));
+  return query(
+    getCollection(db, 'modules'),
+    where('isRetired', '==', false),
+    orderBy('updatedAt', 'desc'),
+    limit(MAX_MODULE_COUNT),
+  );
 }
 
 export function buildCompletionsQuery(db: Firestore, chefId: string) {
-  return query(getCollection(db, 'completions'), where('chefId', '==', chefId), limit(MAX_MODULE_COUNT));
+  return query(
+    getCollection(db, 'completions'),
+    where('chefId', '==', chefId),
+    orderBy('completedAt', 'desc'),
+    limit(MAX_MODULE_COUNT),
+  );
 }

@@ -1,3 +1,4 @@
+import { moduleRetirementMigration } from './learning';
 import type { Migration, MigrationContext } from './migration';
 
 /** In order: a migration can read what earlier ones wrote. */
@@ -9,7 +10,7 @@ const MIGRATIONS: Migration[] = [
   // feed
   // pay
   // messages
-  // learning
+  moduleRetirementMigration,
 ];
 
 export async function migrateData(

@@ -43,6 +43,11 @@ export const scenarios: Scenario[] = [
   editModule,
   {
     ...editModule,
+    name: 'learning-retire',
+    prepare: (page) => page.getByRole('button', { name: 'Retire module' }).click(),
+  },
+  {
+    ...editModule,
     name: 'learning-edit-preview',
     prepare: (page) => page.getByRole('tab', { name: 'Preview' }).click(),
   },

@@ -10,8 +10,13 @@ export function hashCode(context: ServerContext, email: string, code: string): s
   return calculateHmac(context, `${email}:${code}`);
 }
 
-export function getSignInCodeReference(context: ServerContext, email: string) {
-  return getCollection(context.db, 'signInCodes').doc(calculateHmac(context, email));
+export function getSignInCodeReference(
+  context: ServerContext,
+  email: string,
+  deviceId: string | null = null,
+) {
+  const id = calculateHmac(context, deviceId === null ? email : `${email}@${deviceId}`);
+  return getCollection(context.db, 'signInCodes').doc(id);
 }
 
 export function listRecentFailures(state: SignInCode | undefined, now: number): number[] {

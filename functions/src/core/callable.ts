@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import type { Role, User } from '../../../domain/accounts/user';
 import type { CallableContract } from '../../../domain/core/contract';
-import type { CallerContext, ServerContext } from './context';
+import type { CallerContext, PublicContext, ServerContext } from './context';
 import { getCollection } from './firestore';
 import { consumeRateLimit } from './rate-limit';
 import { RefusalError } from './refusal';
@@ -59,17 +59,14 @@ export function bindCallable<Schema extends z.ZodType, Response>(
   };
 }
 
-/** Wraps `handler` with request parsing and the rate limit. */
+/** Wraps `handler` with request parsing only. */
 export function bindPublicCallable<Schema extends z.ZodType, Response>(
   contract: CallableContract<Schema, Response>,
-  handler: (request: z.output<Schema>, context: ServerContext) => Promise<Response>,
+  handler: (request: z.output<Schema>, context: PublicContext) => Promise<Response>,
 ): Callable {
   return {
     contract,
-    async execute(data, _uid, context, ipAddress = 'unknown') {
-      const request = parseRequest(contract.schema, data);
-      await consumeRateLimit(context, contract, ipAddress);
-      return handler(request, context);
-    },
+    execute: async (data, _uid, context, ipAddress = 'unknown') =>
+      handler(parseRequest(contract.schema, data), { ...context, ipAddress }),
   };
 }

@@ -17,6 +17,10 @@ export interface CallerContext extends ServerContext {
   caller: User;
 }
 
+export interface PublicContext extends ServerContext {
+  ipAddress: string;
+}
+
 export function createServerContext(app: App, gateways: ServerGateways): ServerContext {
   return { db: getFirestore(app), auth: getAuth(app), gateways, now: gateways.getCurrentTime() };
 }

@@ -1,11 +1,9 @@
-import { saveModuleContract } from '../../../domain/learning/contracts';
+import { retireModuleContract, saveModuleContract } from '../../../domain/learning/contracts';
 import { bindCallable } from '../core/callable';
 import type { Feature } from '../core/feature';
-import { bindWriteTrigger } from '../core/trigger';
-import { renameBadges } from './rename-badges';
+import { retireModule } from './retire-module';
 import { saveModule } from './save-module';
 
 export const learningFeature: Feature = {
-  callables: [bindCallable(saveModuleContract, saveModule)],
-  triggers: [bindWriteTrigger('renameBadges', 'modules/{moduleId}', renameBadges)],
+  callables: [bindCallable(saveModuleContract, saveModule), bindCallable(retireModuleContract, retireModule)],
 };

@@ -1,14 +1,22 @@
-import { requestCodeContract, verifyCodeContract } from '../../../domain/auth/contracts';
+import { randomUUID } from 'node:crypto';
+
+import {
+  clearSignInLockContract,
+  getSignInLockContract,
+  requestCodeContract,
+  verifyCodeContract,
+} from '../../../domain/auth/contracts';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../domain/core/durations';
-import { createUser } from '../../factories/accounts';
+import { createRecruiter, createUser } from '../../factories/accounts';
 import { setUpTestServer } from '../../support/test-server';
 
 const server = setUpTestServer();
 const EMAIL = 'sam@example.com';
+const FIRST_REQUEST_ID = randomUUID();
 
 /** Returns the emailed code. */
-async function requestCode(email = EMAIL) {
-  await server.call(requestCodeContract, null, { email });
+async function requestCode(email = EMAIL, deviceTokens = []) {
+  await server.call(requestCodeContract, null, { email, deviceTokens });
   return server.gateways.mail.sentMails.at(-1).subject.slice(0, 6);
 }
 
@@ -110,7 +118,9 @@ describe('verifyCode', () => {
   test('accepts a code typed with a space', async () => {
     const code = await requestCode();
 
-    expect(await verifyCode(`${code.slice(0, 3)} ${code.slice(3)}`)).toEqual({ token: expect.any(String) });
+    expect(await verifyCode(`${code.slice(0, 3)} ${code.slice(3)}`)).toMatchObject({
+      token: expect.any(String),
+    });
   });
 
   test('refuses a code after 10 minutes', async () => {
@@ -129,24 +139,26 @@ describe('verifyCode', () => {
 
   test('accepts a repeat of the request that used the code', async () => {
     const code = await requestCode();
-    await verifyCode(code, { requestId: 'first' });
+    await verifyCode(code, { requestId: FIRST_REQUEST_ID });
 
-    expect(await verifyCode(code, { requestId: 'first' })).toEqual({ token: expect.any(String) });
+    expect(await verifyCode(code, { requestId: FIRST_REQUEST_ID })).toMatchObject({
+      token: expect.any(String),
+    });
   });
 
   test('refuses a used code from another request', async () => {
     const code = await requestCode();
-    await verifyCode(code, { requestId: 'first' });
+    await verifyCode(code, { requestId: FIRST_REQUEST_ID });
 
-    await expectRefusal(verifyCode(code, { requestId: 'second' }), 'code_expired');
+    await expectRefusal(verifyCode(code, { requestId: randomUUID() }), 'code_expired');
   });
 
   test('refuses a repeated request after 10 minutes', async () => {
     const code = await requestCode();
-    await verifyCode(code, { requestId: 'first' });
+    await verifyCode(code, { requestId: FIRST_REQUEST_ID });
     server.now += 10 * MINUTE_MS + 1;
 
-    await expectRefusal(verifyCode(code, { requestId: 'first' }), 'code_expired');
+    await expectRefusal(verifyCode(code, { requestId: FIRST_REQUEST_ID }), 'code_expired');
   });
 
   test('refuses a code that a resend replaced', async () => {
@@ -161,7 +173,7 @@ describe('verifyCode', () => {
     const code = await requestCode();
     await enterWrongCodes(code, 4);
 
-    expect(await verifyCode(code)).toEqual({ token: expect.any(String) });
+    expect(await verifyCode(code)).toMatchObject({ token: expect.any(String) });
   });
 
   test('refuses the right code after five wrong tries', async () => {
@@ -181,7 +193,7 @@ describe('verifyCode', () => {
     await requestSpacedCodes(4, (code) => enterWrongCodes(code, 5));
     server.now += DAY_MS;
 
-    expect(await verifyCode(await requestCode())).toEqual({ token: expect.any(String) });
+    expect(await verifyCode(await requestCode())).toMatchObject({ token: expect.any(String) });
   });
 
   test('refuses a disabled account', async () => {
@@ -189,5 +201,85 @@ describe('verifyCode', () => {
     await server.auth.updateUser(user.id, { disabled: true });
 
     await expectRefusal(verifyCode(await requestCode()), 'account_disabled');
+  });
+});
+
+const lockAddress = () => requestSpacedCodes(4, (code) => enterWrongCodes(code, 5));
+
+async function exhaustIpAddressLimit() {
+  for (let index = 0; index < 60; index += 1) await requestCode(`user-${index}@example.com`);
+}
+
+test('refuses a 61st code request from one IP address in an hour', async () => {
+  await exhaustIpAddressLimit();
+
+  await expectRefusal(requestCode(), 'rate_limited');
+});
+
+describe('a phone that has signed in before', () => {
+  let deviceTokens;
+
+  beforeEach(async () => {
+    deviceTokens = [(await verifyCode(await requestCode())).deviceToken];
+    server.now += HOUR_MS;
+  });
+
+  const signIn = async () => verifyCode(await requestCode(EMAIL, deviceTokens), { deviceTokens });
+
+  test('signs in while a stranger has locked the address', async () => {
+    await lockAddress();
+
+    expect(await signIn()).toEqual({ token: expect.any(String), deviceToken: deviceTokens[0] });
+  });
+
+  test('signs in while its IP address is over the limit', async () => {
+    await exhaustIpAddressLimit();
+
+    expect(await signIn()).toMatchObject({ token: expect.any(String) });
+  });
+
+  test('keeps its code when a stranger requests another', async () => {
+    const code = await requestCode(EMAIL, deviceTokens);
+    await requestCode();
+
+    expect(await verifyCode(code, { deviceTokens })).toMatchObject({ token: expect.any(String) });
+  });
+
+  test('has its own limit of five tries', async () => {
+    const code = await requestCode(EMAIL, deviceTokens);
+    for (let index = 0; index < 5; index += 1)
+      await expectRefusal(verifyCode(getWrongCode(code), { deviceTokens }), 'code_incorrect');
+
+    await expectRefusal(verifyCode(code, { deviceTokens }), 'code_attempts_exceeded');
+  });
+
+  test('is locked out of another address like any stranger', async () => {
+    const otherEmail = 'alex@example.com';
+    const { deviceToken } = await verifyCode(await requestCode(otherEmail), { email: otherEmail });
+    await lockAddress();
+
+    await expectRefusal(requestCode(EMAIL, [deviceToken]), 'sign_in_locked');
+  });
+});
+
+describe('staff', () => {
+  let recruiter;
+
+  beforeEach(async () => {
+    recruiter = await createRecruiter(server);
+    await createUser(server, { id: 'sam', email: EMAIL });
+    await lockAddress();
+  });
+
+  test('see that an address is locked', async () => {
+    expect(await server.call(getSignInLockContract, recruiter, { userId: 'sam' })).toEqual({
+      isLocked: true,
+    });
+  });
+
+  test('clear the lock', async () => {
+    await server.call(clearSignInLockContract, recruiter, { userId: 'sam' });
+
+    expect(await verifyCode(await requestCode())).toMatchObject({ token: expect.any(String) });
   });
 });

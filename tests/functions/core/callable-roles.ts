@@ -15,6 +15,8 @@ export const CALLABLE_ROLES = {
   // auth
   requestCode: 'public',
   verifyCode: 'public',
+  getSignInLock: ['recruiter'],
+  clearSignInLock: ['recruiter'],
 
   // bookings
   postBooking: ['client'],
@@ -46,6 +48,7 @@ export const CALLABLE_ROLES = {
 
   // learning
   saveModule: ['recruiter'],
+  retireModule: ['recruiter'],
 
   // matching
   countMatchingChefs: ['client'],

@@ -46,3 +46,14 @@ test('unpublishes a module', async () => {
 
   await waitFor(async () => expect((await server.getDocument('modules', id)).isPublished).toBe(false));
 });
+
+test('removes a retired module from the staff list', async () => {
+  await createModule(server);
+  await renderApp({ user: await createRecruiter(server), path: '/staff/modules' });
+
+  await press(/Knife care/);
+  await press('Retire module');
+  await press('Retire');
+
+  expect(await screen.findByText('No modules yet')).toBeOnTheScreen();
+});
