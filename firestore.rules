@@ -126,6 +126,10 @@ service cloud.firestore {
       allow read: if isExistingUser(resource.data.clientId) || isStaff();
     }
 
+    match /bookingFees/{bookingId} {
+      allow get: if isUser(resource.data.clientId) || isStaff();
+    }
+
     match /payRuns/{payRunId} {
       allow read: if isStaff();
     }

@@ -10,6 +10,7 @@ import { LEVEL_LABELS } from '../../domain/core/levels';
 import { formatPence } from '../../domain/core/money';
 import { useLiveDocument } from '../../hooks/core/use-live-document';
 import { useToday } from '../../hooks/core/use-now';
+import { useBookingFee } from '../../hooks/pay/use-agency-terms';
 import { useIsNarrowScreen } from '../../hooks/ui/use-is-narrow-screen';
 import { BookingStaffing } from '../hiring/BookingStaffing';
 import { Button } from '../shared/controls/Button';
@@ -25,6 +26,7 @@ import { CostCard } from './CostCard';
 
 function BookingDetail({ booking }: { booking: Booking }) {
   const today = useToday();
+  const feeBasisPoints = useBookingFee(booking.id);
   const isActive = isBookingActive(booking);
   const hasEstimate = isActive && booking.type !== 'perm' && booking.closeReason === null;
   const scheduleText = `${formatBookingDates(booking, today)} · ${preventLineBreaks(formatBookingTimes(booking))}`;
@@ -47,7 +49,9 @@ function BookingDetail({ booking }: { booking: Booking }) {
         {booking.acceptsApplications && <AlertedChefsNotice booking={booking} />}
         <SectionHeading title="Booking details" />
         <BookingTermsCard booking={booking} />
-        {hasEstimate && <CostCard cost={estimateBookingCost(buildShiftSchedule(booking), booking)} />}
+        {hasEstimate && feeBasisPoints !== undefined && (
+          <CostCard cost={estimateBookingCost(buildShiftSchedule(booking), booking, feeBasisPoints)} />
+        )}
       </ScrollContent>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import type { BookingCost } from '../../domain/bookings/booking-cost';
 import { formatCount } from '../../domain/core/format-text';
 import { formatPence } from '../../domain/core/money';
+import { formatFeeLabel } from '../../domain/pay/format-pay';
 import { AppText } from '../shared/AppText';
 import { Card } from '../shared/layout/Card';
 import { Divider } from '../shared/layout/Divider';
@@ -14,6 +15,9 @@ export function CostCard({ cost }: { cost: BookingCost }) {
         value={formatPence(cost.grossPence)}
       />
       <ReceiptRow label="Holiday pay (12.07%)" value={formatPence(cost.holidayPayPence)} />
+      {cost.feeBasisPoints > 0 && (
+        <ReceiptRow label={formatFeeLabel([cost.feeBasisPoints])} value={formatPence(cost.feePence)} />
+      )}
       <ReceiptRow label="VAT (20%)" value={formatPence(cost.vatPence)} />
       <Divider />
       <ReceiptRow label="Total with VAT" value={formatPence(cost.totalPence)} isTotal />

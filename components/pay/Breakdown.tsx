@@ -3,7 +3,8 @@ import Svg, { Line } from 'react-native-svg';
 
 import { formatPence } from '../../domain/core/money';
 import { HOLIDAY_PAY_LABEL, listChargeRows } from '../../domain/pay/format-pay';
-import type { Charges } from '../../domain/pay/pay';
+import { calculateCharges, type ChargeableWages, type Charges } from '../../domain/pay/pay';
+import { useBookingFee } from '../../hooks/pay/use-agency-terms';
 import { useColors } from '../../lib/theme';
 import { ReceiptRow } from '../shared/layout/ReceiptRow';
 
@@ -34,13 +35,22 @@ export function StatementBreakdown({ amounts }: { amounts: Omit<Charges, 'vatPen
   );
 }
 
-export function InvoiceBreakdown({ amounts }: { amounts: Charges }) {
+/** `lines` supplies the percentage in the fee's label. */
+export function InvoiceBreakdown({ amounts, lines }: { amounts: Charges; lines?: ChargeableWages[] }) {
   return (
     <View className="gap-2">
-      {listChargeRows(amounts).map((row) => (
+      {listChargeRows(amounts, lines).map((row) => (
         <ReceiptRow key={row.label} {...row} />
       ))}
       <TotalRow label="Total with VAT" totalPence={amounts.totalPence} />
     </View>
   );
+}
+
+/** What a client is charged for one shift, with its booking's fee. Not for a chef's screens. */
+export function ShiftCostBreakdown({ bookingId, pay }: { bookingId: string; pay: { grossPence: number } }) {
+  const feeBasisPoints = useBookingFee(bookingId);
+  if (feeBasisPoints === undefined) return <ReceiptRow label="Wages" value={formatPence(pay.grossPence)} />;
+  const lines = [{ grossPence: pay.grossPence, feeBasisPoints }];
+  return <InvoiceBreakdown amounts={calculateCharges(lines)} lines={lines} />;
 }

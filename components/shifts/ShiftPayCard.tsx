@@ -1,15 +1,15 @@
 import { formatHours } from '../../domain/core/format-text';
 import { formatPence } from '../../domain/core/money';
-import { calculateInvoiceAmounts, calculateStatementAmounts } from '../../domain/pay/pay-documents';
+import { calculateStatementAmounts } from '../../domain/pay/pay-documents';
 import type { Shift } from '../../domain/shifts/shift';
-import { InvoiceBreakdown, StatementBreakdown } from '../pay/Breakdown';
+import { ShiftCostBreakdown, StatementBreakdown } from '../pay/Breakdown';
 import { AppText } from '../shared/AppText';
 import { Card } from '../shared/layout/Card';
 import { Divider } from '../shared/layout/Divider';
 import { ReceiptRow } from '../shared/layout/ReceiptRow';
 import { getShiftPay } from './shift-status';
 
-/** What the chef earns, or what the client is charged, which adds VAT. */
+/** What the chef earns, or what the client is charged, which adds the fee and VAT. */
 export function ShiftPayCard({ shift, audience }: { shift: Shift; audience: 'chef' | 'client' }) {
   const pay = getShiftPay(shift);
   if (!pay) return null;
@@ -24,7 +24,7 @@ export function ShiftPayCard({ shift, audience }: { shift: Shift; audience: 'che
       {audience === 'chef' ? (
         <StatementBreakdown amounts={calculateStatementAmounts([pay])} />
       ) : (
-        <InvoiceBreakdown amounts={calculateInvoiceAmounts([pay])} />
+        <ShiftCostBreakdown bookingId={shift.bookingId} pay={pay} />
       )}
     </Card>
   );

@@ -1,4 +1,3 @@
-import type { Invoice } from '../pay/invoice';
 import type { PayStatement } from '../pay/pay-statement';
 import type { ShiftStatus } from '../shifts/shift';
 
@@ -11,7 +10,6 @@ export const OUTSTANDING_SHIFT_STATUSES: ShiftStatus[] = [
   'disputed',
 ];
 export const OUTSTANDING_STATEMENT_STATUSES: PayStatement['status'][] = ['draft', 'sent'];
-export const OUTSTANDING_INVOICE_STATUSES: Invoice['status'][] = ['issued', 'failed'];
 
 export const PAY_RECORD_RETENTION_YEARS = 6;
 export const RIGHT_TO_WORK_RETENTION_YEARS = 2;

@@ -6,7 +6,7 @@ const OVERNIGHT_SHIFT = {
 };
 
 test('adds holiday pay and VAT to the paid hours', () => {
-  const cost = estimateBookingCost([OVERNIGHT_SHIFT], { breakMins: 30, ratePence: 1800, chefsNeeded: 1 });
+  const cost = estimateBookingCost([OVERNIGHT_SHIFT], { breakMins: 30, ratePence: 1800, chefsNeeded: 1 }, 0);
 
   expect(cost).toMatchObject({
     hoursPerChef: 7.5,
@@ -17,7 +17,17 @@ test('adds holiday pay and VAT to the paid hours', () => {
 });
 
 test('rounds holiday pay once across all chefs', () => {
-  const cost = estimateBookingCost([OVERNIGHT_SHIFT], { breakMins: 30, ratePence: 1800, chefsNeeded: 2 });
+  const cost = estimateBookingCost([OVERNIGHT_SHIFT], { breakMins: 30, ratePence: 1800, chefsNeeded: 2 }, 0);
 
   expect(cost).toMatchObject({ grossPence: 27_000, holidayPayPence: 3259 });
+});
+
+test('adds the agency fee before VAT', () => {
+  const cost = estimateBookingCost(
+    [OVERNIGHT_SHIFT],
+    { breakMins: 0, ratePence: 1600, chefsNeeded: 1 },
+    1500,
+  );
+
+  expect(cost).toMatchObject({ feePence: 2152, vatPence: 3299, totalPence: 19_796 });
 });

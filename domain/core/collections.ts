@@ -11,6 +11,7 @@ import type { Invitation } from '../hiring/invitation';
 import type { LearningModule, ModuleCompletion } from '../learning/module';
 import type { Message, Thread, ThreadReadReceipt } from '../messages/thread';
 import type { Notification } from '../notifications/notification';
+import type { BookingFee } from '../pay/agency-terms';
 import type { Invoice } from '../pay/invoice';
 import type { Counter, PayRun } from '../pay/pay-run';
 import type { PayStatement } from '../pay/pay-statement';
@@ -41,6 +42,7 @@ export interface DocumentTypes {
   shifts: Shift;
   clockEvents: ClockEvent;
   ratings: Rating;
+  bookingFees: BookingFee;
   payRuns: PayRun;
   payStatements: PayStatement;
   invoices: Invoice;

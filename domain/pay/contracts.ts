@@ -4,6 +4,7 @@ import { getWeekday } from '../core/calendar';
 import type { CallableContract } from '../core/contract';
 import { createNameField, createRequiredTextField, dateField, idField } from '../core/fields';
 import type { Shift } from '../shifts/shift';
+import type { AgencyTerms } from './agency-terms';
 import type { PayRunTotals } from './pay-run';
 
 const BATCH_TIMEOUT_SECONDS = 540;
@@ -30,6 +31,11 @@ export interface PayrollFile {
 
 export type PayInvoiceOutcome = 'paid' | 'declined' | 'error' | 'not_configured';
 
+/** `feeBasisPoints` is absent for a chef. */
+export type VisibleAgencyTerms = Pick<AgencyTerms, 'payWeekday'> &
+  Partial<Pick<AgencyTerms, 'feeBasisPoints'>>;
+
+const emptySchema = z.object({});
 const previewPayRunSchema = z.object({ weekStart: weekStartField });
 const runPayRunSchema = z.object({ payRunId: payRunIdField, weekStart: weekStartField });
 const payRunSchema = z.object({ payRunId: payRunIdField });
@@ -46,6 +52,12 @@ export const reversePaymentSchema = z.object({
   paidAt: z.int(),
   reason: createRequiredTextField('the reason'),
 });
+
+export const getAgencyTermsContract: CallableContract<typeof emptySchema, VisibleAgencyTerms> = {
+  name: 'getAgencyTerms',
+  access: ['chef', 'client', 'recruiter'],
+  schema: emptySchema,
+};
 
 export const previewPayRunContract: CallableContract<typeof previewPayRunSchema, PayRunPreview> = {
   name: 'previewPayRun',

@@ -3,7 +3,7 @@ import { formatDate } from '../core/format-dates';
 import { formatCount, formatHours, preventLineBreaks } from '../core/format-text';
 import { getLondonDate } from '../core/london-time';
 import { formatPence } from '../core/money';
-import type { Charges } from './pay';
+import { listFeeRates, type ChargeableWages, type Charges } from './pay';
 import type { PayLine } from './pay-statement';
 
 export const HOLIDAY_PAY_LABEL = 'Holiday pay (12.07%)';
@@ -27,12 +27,21 @@ export function formatLineQuantity({ hours, ratePence }: PayLine): string {
   return `${formatHours(hours)} × ${formatPence(ratePence)}`;
 }
 
-/** Lists the rows above an invoice's total. */
-export function listChargeRows({ grossPence, holidayPayPence, vatPence }: Charges) {
+/** Returns `Agency fee (15%)`, without the percentage unless `feeRates` has exactly one. */
+export function formatFeeLabel(feeRates: readonly number[]): string {
+  const [rate] = feeRates;
+  return rate !== undefined && feeRates.length === 1 ? `Agency fee (${rate / 100}%)` : 'Agency fee';
+}
+
+/** Lists the rows above an invoice's total. A fee of 0 has no row. */
+export function listChargeRows(charges: Charges, wages: readonly ChargeableWages[] = []) {
+  const { grossPence, holidayPayPence, feePence = 0, vatPence, totalPence } = charges;
+  const feeRow = { label: formatFeeLabel(listFeeRates(wages)), value: formatPence(feePence) };
   return [
     { label: 'Wages', value: formatPence(grossPence) },
     { label: HOLIDAY_PAY_LABEL, value: formatPence(holidayPayPence) },
-    { label: 'Total before VAT', value: formatPence(grossPence + holidayPayPence) },
+    ...(feePence === 0 ? [] : [feeRow]),
+    { label: 'Total before VAT', value: formatPence(totalPence - vatPence) },
     { label: 'VAT (20%)', value: formatPence(vatPence) },
   ];
 }

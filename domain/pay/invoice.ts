@@ -6,6 +6,8 @@ import type { PayLine } from './pay-statement';
 export const PAYMENT_LOCK_MS = 2 * MINUTE_MS;
 
 export type InvoiceStatus = 'issued' | 'paid' | 'failed';
+export const UNPAID_INVOICE_STATUSES: InvoiceStatus[] = ['issued', 'failed'];
+
 export type PaymentMethod = 'card' | 'bank_transfer';
 
 export interface InvoiceLine extends PayLine {

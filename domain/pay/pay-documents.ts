@@ -1,7 +1,7 @@
 /** The amounts of statements and invoices. The pay run, its preview and the Earnings screen share them. */
 import type { Shift } from '../shifts/shift';
 import type { InvoiceLine } from './invoice';
-import { calculateCharges, calculateHolidayPayPence, type Charges } from './pay';
+import { calculateCharges, calculateHolidayPayPence, sumBy, type ChargeableWages, type Charges } from './pay';
 import type { DocumentTotals } from './pay-run';
 import type { PayLine } from './pay-statement';
 
@@ -14,16 +14,13 @@ export const EMPTY_TOTALS: DocumentTotals = {
   hours: 0,
   grossPence: 0,
   holidayPayPence: 0,
+  feePence: 0,
   vatPence: 0,
   totalPence: 0,
 };
 
 export type LineAmounts = Pick<PayLine, 'hours' | 'grossPence'>;
 type DocumentAmounts = LineAmounts & Omit<Charges, 'vatPence'> & { vatPence?: number };
-
-export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((total, item) => total + getValue(item), 0);
-}
 
 export function buildPayLine(shift: Shift): PayLine {
   const { id, date, venueName, level, hours, ratePence, grossPence } = shift;
@@ -45,10 +42,10 @@ export function calculateStatementAmounts(lines: readonly LineAmounts[]) {
   return { hours, grossPence, holidayPayPence, totalPence: grossPence + holidayPayPence };
 }
 
-/** Holiday pay and VAT are each rounded once, on the sum of the lines. */
-export function calculateInvoiceAmounts(lines: readonly LineAmounts[]) {
+/** Holiday pay, the fee and VAT are each rounded once, on the sum of the lines. */
+export function calculateInvoiceAmounts(lines: readonly (LineAmounts & ChargeableWages)[]) {
   const hours = sumBy(lines, (line) => line.hours);
-  return { hours, ...calculateCharges(sumBy(lines, (line) => line.grossPence)) };
+  return { hours, ...calculateCharges(lines) };
 }
 
 export function addToTotals(
@@ -61,6 +58,7 @@ export function addToTotals(
     hours: totals.hours + sumBy(documents, ({ hours }) => hours),
     grossPence: totals.grossPence + sumBy(documents, ({ grossPence }) => grossPence),
     holidayPayPence: totals.holidayPayPence + sumBy(documents, ({ holidayPayPence }) => holidayPayPence),
+    feePence: (totals.feePence ?? 0) + sumBy(documents, ({ feePence = 0 }) => feePence),
     vatPence: totals.vatPence + sumBy(documents, ({ vatPence = 0 }) => vatPence),
     totalPence: totals.totalPence + sumBy(documents, ({ totalPence }) => totalPence),
   };

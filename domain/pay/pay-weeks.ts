@@ -1,7 +1,7 @@
 import { getWeekStart } from '../bookings/schedule';
 import { addDays } from '../core/calendar';
 import { formatDateRange } from '../core/format-dates';
-import { sumBy } from './pay-documents';
+import { sumBy } from './pay';
 import type { PayStatement } from './pay-statement';
 
 const CHART_WEEK_COUNT = 6;

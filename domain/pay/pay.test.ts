@@ -36,10 +36,31 @@ test.each([
 });
 
 test('VAT applies to wages and holiday pay together', () => {
-  expect(calculateCharges(12_800)).toEqual({
+  expect(calculateCharges([{ grossPence: 12_800 }])).toEqual({
     grossPence: 12_800,
     holidayPayPence: 1545,
+    feePence: 0,
     vatPence: 2869,
     totalPence: 17_214,
   });
+});
+
+test('the fee applies to wages and holiday pay, and VAT applies to the fee', () => {
+  expect(calculateCharges([{ grossPence: 12_800, feeBasisPoints: 1500 }])).toEqual({
+    grossPence: 12_800,
+    holidayPayPence: 1545,
+    feePence: 2152,
+    vatPence: 3299,
+    totalPence: 19_796,
+  });
+});
+
+test('fees at different rates are rounded once', () => {
+  const wages = [
+    { grossPence: 12_800, feeBasisPoints: 1500 },
+    { grossPence: 12_800, feeBasisPoints: 1000 },
+  ];
+
+  // 2151.75 + 1434.5; rounding each would give 3587.
+  expect(calculateCharges(wages).feePence).toBe(3586);
 });

@@ -15,13 +15,15 @@ export interface WorkedPeriod {
 export interface Charges {
   grossPence: number;
   holidayPayPence: number;
+  /** Absent means 0. */
+  feePence?: number;
   vatPence: number;
   totalPence: number;
 }
 
-/** Rounds half up, in integer arithmetic. */
-function applyBasisPoints(amountPence: number, basisPoints: number): number {
-  return Math.floor((amountPence * basisPoints + 5000) / 10_000);
+/** Converts a product of pence and basis points to pence, rounded half up in integer arithmetic. */
+function roundScaledPence(scaledPence: number): number {
+  return Math.floor((scaledPence + 5000) / 10_000);
 }
 
 /** Subtracts the break, rounds half up to a quarter hour, and limits the result to 0–16. */
@@ -41,7 +43,7 @@ export function calculateGrossPence(hours: number, ratePence: number): number {
 }
 
 export function calculateHolidayPayPence(grossPence: number): number {
-  return applyBasisPoints(grossPence, HOLIDAY_PAY_BASIS_POINTS);
+  return roundScaledPence(grossPence * HOLIDAY_PAY_BASIS_POINTS);
 }
 
 /** Returns one chef's gross pay if every shift is worked as scheduled. */
@@ -55,9 +57,37 @@ export function estimateGrossPence(
   );
 }
 
-/** Returns what a client pays for `grossPence` of wages: holiday pay, then VAT on both. */
-export function calculateCharges(grossPence: number): Charges {
+/** Wages, with the fee of their booking. */
+export interface ChargeableWages {
+  grossPence: number;
+  /** Absent means 0. */
+  feeBasisPoints?: number;
+}
+
+export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}
+
+/** Returns the distinct fees of `wages`, in basis points. */
+export function listFeeRates(wages: readonly ChargeableWages[]): number[] {
+  return [...new Set(wages.map(({ feeBasisPoints = 0 }) => feeBasisPoints))];
+}
+
+/** Applies each fee rate to its wages plus their holiday pay, and rounds the sum once. */
+function calculateFeePence(wages: readonly ChargeableWages[]): number {
+  const scaledFee = sumBy(listFeeRates(wages), (rate) => {
+    const grossPence = sumBy(wages, (item) => ((item.feeBasisPoints ?? 0) === rate ? item.grossPence : 0));
+    return (grossPence + calculateHolidayPayPence(grossPence)) * rate;
+  });
+  return roundScaledPence(scaledFee);
+}
+
+/** Returns what a client pays for `wages`: holiday pay, the fee on both, then VAT on all three. */
+export function calculateCharges(wages: readonly ChargeableWages[]): Required<Charges> {
+  const grossPence = sumBy(wages, (item) => item.grossPence);
   const holidayPayPence = calculateHolidayPayPence(grossPence);
-  const vatPence = applyBasisPoints(grossPence + holidayPayPence, VAT_BASIS_POINTS);
-  return { grossPence, holidayPayPence, vatPence, totalPence: grossPence + holidayPayPence + vatPence };
+  const feePence = calculateFeePence(wages);
+  const netPence = grossPence + holidayPayPence + feePence;
+  const vatPence = roundScaledPence(netPence * VAT_BASIS_POINTS);
+  return { grossPence, holidayPayPence, feePence, vatPence, totalPence: netPence + vatPence };
 }

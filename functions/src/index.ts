@@ -20,6 +20,12 @@ const mailFrom = defineString('MAIL_FROM');
 const agencyName = defineString('AGENCY_NAME');
 const agencyAddress = defineString('AGENCY_ADDRESS');
 const agencyVatNumber = defineString('AGENCY_VAT_NUMBER');
+const agencyFeePercent = defineString('AGENCY_FEE_PERCENT', { default: '0' });
+const paymentTermsDays = defineString('PAYMENT_TERMS_DAYS', { default: '14' });
+const agencyAccountName = defineString('AGENCY_ACCOUNT_NAME');
+const agencySortCode = defineString('AGENCY_SORT_CODE');
+const agencyAccountNumber = defineString('AGENCY_ACCOUNT_NUMBER');
+const payWeekday = defineString('PAY_WEEKDAY', { default: 'Friday' });
 
 initializeApp();
 setGlobalOptions({
@@ -44,6 +50,14 @@ module.exports = createFunctions({
     agencyName: agencyName.value(),
     agencyAddress: agencyAddress.value(),
     agencyVatNumber: agencyVatNumber.value(),
+    agencyTerms: {
+      AGENCY_FEE_PERCENT: agencyFeePercent.value(),
+      PAYMENT_TERMS_DAYS: paymentTermsDays.value(),
+      AGENCY_ACCOUNT_NAME: agencyAccountName.value(),
+      AGENCY_SORT_CODE: agencySortCode.value(),
+      AGENCY_ACCOUNT_NUMBER: agencyAccountNumber.value(),
+      PAY_WEEKDAY: payWeekday.value(),
+    },
   }),
   getCurrentTime: Date.now,
 });

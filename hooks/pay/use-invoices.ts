@@ -4,12 +4,12 @@ import {
   recordBankTransferContract,
   reversePaymentContract,
 } from '../../domain/pay/contracts';
+import { UNPAID_INVOICE_STATUSES } from '../../domain/pay/invoice';
 import { useGateways } from '../../lib/gateways/context';
 import {
   buildClientInvoicesQuery,
   buildClientUnpaidInvoicesQuery,
   buildInvoicesByStatusQuery,
-  UNPAID_STATUSES,
 } from '../../lib/queries/pay';
 import { useUser } from '../auth/use-session';
 import { useCallable } from '../core/use-callable';
@@ -53,7 +53,7 @@ export function useAllInvoices(filter: InvoiceFilter, pageSize?: number) {
   return usePagedQuery(
     ['allInvoices', filter, pageSize],
     (limitCount) =>
-      buildInvoicesByStatusQuery(db, filter === 'paid' ? ['paid'] : UNPAID_STATUSES, limitCount),
+      buildInvoicesByStatusQuery(db, filter === 'paid' ? ['paid'] : UNPAID_INVOICE_STATUSES, limitCount),
     { pageSize },
   );
 }

@@ -1,11 +1,8 @@
 import { limit, orderBy, query, where, type Firestore } from 'firebase/firestore';
 
-import {
-  OUTSTANDING_INVOICE_STATUSES,
-  OUTSTANDING_SHIFT_STATUSES,
-  OUTSTANDING_STATEMENT_STATUSES,
-} from '../../domain/accounts/deletion';
+import { OUTSTANDING_SHIFT_STATUSES, OUTSTANDING_STATEMENT_STATUSES } from '../../domain/accounts/deletion';
 import { MAX_VENUE_COUNT } from '../../domain/core/limits';
+import { UNPAID_INVOICE_STATUSES } from '../../domain/pay/invoice';
 import { getCollection } from './collections';
 
 export function buildRecruitersQuery(db: Firestore, limitCount: number) {
@@ -59,7 +56,7 @@ export function buildOutstandingInvoicesQuery(db: Firestore, clientId: string, l
   return query(
     getCollection(db, 'invoices'),
     where('clientId', '==', clientId),
-    where('status', 'in', OUTSTANDING_INVOICE_STATUSES),
+    where('status', 'in', UNPAID_INVOICE_STATUSES),
     limit(limitCount),
   );
 }

@@ -1,9 +1,7 @@
 import { limit, orderBy, query, where, type Firestore } from 'firebase/firestore';
 
-import type { InvoiceStatus } from '../../domain/pay/invoice';
+import { UNPAID_INVOICE_STATUSES, type InvoiceStatus } from '../../domain/pay/invoice';
 import { getCollection } from './collections';
-
-export const UNPAID_STATUSES: InvoiceStatus[] = ['issued', 'failed'];
 
 /** Selects the chef's approved shifts that are on no statement yet. */
 export function buildNextPayShiftsQuery(db: Firestore, chefId: string, limitCount: number) {
@@ -48,7 +46,7 @@ export function buildClientUnpaidInvoicesQuery(db: Firestore, clientId: string, 
   return query(
     getCollection(db, 'invoices'),
     where('clientId', '==', clientId),
-    where('status', 'in', UNPAID_STATUSES),
+    where('status', 'in', UNPAID_INVOICE_STATUSES),
     orderBy('number', 'desc'),
     limit(limitCount),
   );

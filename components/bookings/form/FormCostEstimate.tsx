@@ -7,19 +7,25 @@ import type { BookingFormValues } from '../../../domain/bookings/contracts';
 import { rateField } from '../../../domain/core/fields';
 import { formatPence } from '../../../domain/core/money';
 import { listRemainingShifts } from '../../../domain/hiring/shift-clash';
+import { useAgencyTerms } from '../../../hooks/pay/use-agency-terms';
 import { FooterTotal } from '../../shared/layout/FooterTotal';
 import { CostCard } from '../CostCard';
 
-/** Returns null while the rate or schedule is invalid, and for a permanent role, which has no shifts. */
+/** Returns null until the fee has loaded and the rate and schedule are valid, and for a permanent role. */
 function useFormCost(now: number): BookingCost | null {
   const [schedule, rate, chefsNeeded] = useWatch<BookingFormValues, ['schedule', 'rate', 'chefsNeeded']>({
     name: ['schedule', 'rate', 'chefsNeeded'],
   });
+  const feeBasisPoints = useAgencyTerms().data?.feeBasisPoints;
   const ratePence = rateField.safeParse(rate).data;
-  if (ratePence === undefined || findScheduleIssue(schedule)) return null;
+  if (ratePence === undefined || feeBasisPoints === undefined || findScheduleIssue(schedule)) return null;
   const shifts = listRemainingShifts(schedule, now);
   if (shifts.length === 0) return null;
-  return estimateBookingCost(shifts, { breakMins: schedule.breakMins, ratePence, chefsNeeded });
+  return estimateBookingCost(
+    shifts,
+    { breakMins: schedule.breakMins, ratePence, chefsNeeded },
+    feeBasisPoints,
+  );
 }
 
 export function FormCostCard({ now }: { now: number }) {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { formatDate } from '../../../domain/core/format-dates';
 import { formatPence } from '../../../domain/core/money';
-import { sumBy } from '../../../domain/pay/pay-documents';
+import { sumBy } from '../../../domain/pay/pay';
 import { formatWeek, type WeeklyEarnings } from '../../../domain/pay/pay-weeks';
 import { AppText } from '../../shared/AppText';
 import { Card } from '../../shared/layout/Card';

@@ -5,7 +5,7 @@ import { formatCount } from '../../../domain/core/format-text';
 import { formatPence } from '../../../domain/core/money';
 import { formatWorkSummary } from '../../../domain/pay/format-pay';
 import { formatInvoiceNumber, type Invoice } from '../../../domain/pay/invoice';
-import { sumBy } from '../../../domain/pay/pay-documents';
+import { sumBy } from '../../../domain/pay/pay';
 import { formatWeek } from '../../../domain/pay/pay-weeks';
 import { useClientInvoices, useUnpaidInvoices } from '../../../hooks/pay/use-invoices';
 import { Button } from '../../shared/controls/Button';

@@ -2,6 +2,7 @@ import type { SaveBookingRequest } from '../../../domain/bookings/contracts';
 import type { CallerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 import { RefusalError } from '../core/refusal';
+import { saveBookingFee } from '../pay/booking-fees';
 import { buildDraft, isBookingPosted } from './drafts';
 
 /** A repeat for a posted `bookingId` succeeds and changes nothing. A trigger sends the job alerts. */
@@ -19,5 +20,6 @@ export function postBooking(request: SaveBookingRequest, context: CallerContext)
       acceptsApplications: true,
       postedAt: now,
     });
+    saveBookingFee(transaction, context, draft);
   });
 }

@@ -36,6 +36,15 @@ export interface PostcodeTable {
   findPosition(postcode: string): Promise<PostcodePosition | null>;
 }
 
+export interface AgencyTermParameters {
+  AGENCY_FEE_PERCENT: string;
+  PAYMENT_TERMS_DAYS: string;
+  AGENCY_ACCOUNT_NAME: string;
+  AGENCY_SORT_CODE: string;
+  AGENCY_ACCOUNT_NUMBER: string;
+  PAY_WEEKDAY: string;
+}
+
 export interface ServerSettings {
   /** The HMAC key for sign-in codes. */
   signInCodeKey: string;
@@ -44,6 +53,8 @@ export interface ServerSettings {
   agencyName: string;
   agencyAddress: string;
   agencyVatNumber: string;
+  /** Unparsed, so that an invalid value fails only the functions that call `readAgencyTerms`. */
+  agencyTerms: AgencyTermParameters;
 }
 
 export interface ServerGateways {

@@ -1,6 +1,7 @@
 import {
   confirmPayrollContract,
   exportPayrollContract,
+  getAgencyTermsContract,
   payInvoiceContract,
   previewPayRunContract,
   recordBankTransferContract,
@@ -10,6 +11,7 @@ import {
 import { bindCallable } from '../core/callable';
 import type { Feature } from '../core/feature';
 import { bindCreateTrigger } from '../core/trigger';
+import { getAgencyTerms } from './agency-terms';
 import { confirmPayroll } from './confirm-payroll';
 import { exportPayroll } from './export-payroll';
 import { emailInvoice } from './invoices/email-invoice';
@@ -21,6 +23,7 @@ import { runPayRun } from './run-pay-run';
 
 export const payFeature: Feature = {
   callables: [
+    bindCallable(getAgencyTermsContract, getAgencyTerms),
     bindCallable(previewPayRunContract, previewPayRun),
     bindCallable(runPayRunContract, runPayRun),
     bindCallable(exportPayrollContract, exportPayroll),

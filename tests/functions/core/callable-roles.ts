@@ -55,6 +55,7 @@ export const CALLABLE_ROLES = {
   updateMatchPreferences: ['chef'],
 
   // pay
+  getAgencyTerms: ['chef', 'client', 'recruiter'],
   previewPayRun: ['recruiter'],
   runPayRun: ['recruiter'],
   exportPayroll: ['recruiter'],

@@ -42,6 +42,7 @@ const SERVER_DOCUMENTS = [
   ['ratings/shift', SHARED, ['chef', 'client', 'recruiter']],
   ['payStatements/statement', { chefId: 'chef' }, ['chef', 'recruiter']],
   ['invoices/invoice', { clientId: 'client' }, ['client', 'recruiter']],
+  ['bookingFees/open', { clientId: 'client' }, ['client', 'recruiter']],
   ['payRuns/run', { weekStart: '2027-01-04' }, ['recruiter']],
   ['auditLog/entry', { actorId: 'recruiter' }, ['recruiter']],
   ['signInCodes/code', { codeHash: 'hash' }, []],

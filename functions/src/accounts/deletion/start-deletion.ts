@@ -1,11 +1,11 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import {
-  OUTSTANDING_INVOICE_STATUSES,
   OUTSTANDING_SHIFT_STATUSES,
   OUTSTANDING_STATEMENT_STATUSES,
 } from '../../../../domain/accounts/deletion';
 import type { User } from '../../../../domain/accounts/user';
+import { UNPAID_INVOICE_STATUSES } from '../../../../domain/pay/invoice';
 import type { ServerContext } from '../../core/context';
 import { getCollection } from '../../core/firestore';
 import { RefusalError } from '../../core/refusal';
@@ -29,7 +29,7 @@ async function hasOutstandingItems(transaction: Transaction, { db }: ServerConte
             .where('status', 'in', OUTSTANDING_SHIFT_STATUSES),
           getCollection(db, 'invoices')
             .where('clientId', '==', id)
-            .where('status', 'in', OUTSTANDING_INVOICE_STATUSES),
+            .where('status', 'in', UNPAID_INVOICE_STATUSES),
         ];
   const results = await Promise.all(queries.map((query) => transaction.get(query.select().limit(1))));
   return results.some((result) => !result.empty);
