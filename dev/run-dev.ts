@@ -6,10 +6,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
 import { MINUTE_MS } from '../domain/core/durations';
-import { scheduledJobs } from '../functions/src/features';
 import { POSTCODE_DIRECTORY } from '../scripts/postcodes/import-postcode-files';
 import { getPortOffset, getPorts, LOOPBACK_HOST } from './environment';
-import { createDevServerContext } from './functions/gateways';
+import { runScheduledJobs } from './functions/scheduled-jobs';
 import { seedEmulators } from './seed/seed-emulators';
 import { startBackend } from './stack/backend';
 import { runScript } from './stack/lifecycle';
@@ -26,15 +25,10 @@ function findLanAddress(): string {
   return address.address;
 }
 
-/** The emulator never fires `onSchedule`, so this process runs the jobs. */
 async function runScheduledJobsForever(): Promise<never> {
   for (;;) {
     await sleep(MINUTE_MS);
-    for (const { name, handler } of scheduledJobs) {
-      await handler(createDevServerContext()).catch((error: unknown) =>
-        console.error(`Job ${name} failed`, error),
-      );
-    }
+    await runScheduledJobs();
   }
 }
 

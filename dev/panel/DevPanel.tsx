@@ -14,6 +14,10 @@ import type { FirebaseConnection } from '../../lib/gateways/types';
 import type { ReceivedMail } from '../dev-collections';
 import { signInAsUser } from '../emulator-connection';
 import { TEST_LOGINS } from '../test-logins';
+import { ClockControls } from './ClockControls';
+import { syncDevClock, useDevClockStore } from './dev-clock';
+
+const CLOCK_SYNC_INTERVAL_MS = 3000;
 
 interface DevPanelProps {
   firebase: FirebaseConnection;
@@ -39,12 +43,29 @@ function LatestMail({ firebase }: { firebase: FirebaseConnection }) {
   );
 }
 
-/** Wraps the app with a handle on the screen's edge that opens the test logins and the last email. */
+/** Returns the stack's clock offset. It polls, because another phone or tab can move the clock. */
+function useClockOffset({ functions }: FirebaseConnection, isPolling: boolean): number {
+  useEffect(() => {
+    if (!isPolling) return;
+    // A request that fails, for example in airplane mode, leaves the last offset in use until the next one.
+    const syncClock = () => void syncDevClock(functions).catch(() => undefined);
+    syncClock();
+    const intervalId = setInterval(syncClock, CLOCK_SYNC_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [functions, isPolling]);
+  return useDevClockStore((state) => state.offsetMs);
+}
+
+/** Wraps the app with a handle on the screen's edge that opens the last email, the clock and the test logins. */
 export function DevPanel({ firebase, isHidden = false, controls, children }: DevPanelProps) {
   const [isOpen, setIsOpen] = useState(false);
+  const clockOffsetMs = useClockOffset(firebase, !isHidden);
   return (
     <SafeAreaProvider>
-      <View className="flex-1">{children}</View>
+      {/* The key remounts the app when the clock moves, so that every screen reads the new time. */}
+      <View key={clockOffsetMs} className="flex-1">
+        {children}
+      </View>
       {!isHidden && (
         <Pressable
           role="button"
@@ -58,6 +79,7 @@ export function DevPanel({ firebase, isHidden = false, controls, children }: Dev
       {isOpen && (
         <Sheet title="Dev panel" onClose={() => setIsOpen(false)}>
           <LatestMail firebase={firebase} />
+          <ClockControls functions={firebase.functions} />
           {controls}
           <MenuGroup>
             {TEST_LOGINS.map(({ id, description }) => (

@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { createPhoneGateways, phoneAuthPersistence } from '../../lib/gateways/phone-gateways';
 import { registerApp } from '../../register-app';
 import { connectToEmulators } from '../emulator-connection';
+import { getDevClockTime } from '../panel/dev-clock';
 import { DevPanel } from '../panel/DevPanel';
 import { StandInPush } from '../stand-ins/stand-in-push';
 import { createStandInCardForm } from '../stand-ins/StandInCardForm';
@@ -16,6 +17,7 @@ registerApp(
     ...createPhoneGateways(firebase),
     push: new StandInPush(),
     CardForm: createStandInCardForm(firebase.functions),
+    getCurrentTime: getDevClockTime,
   },
   ({ children }) => <DevPanel firebase={firebase}>{children}</DevPanel>,
 );

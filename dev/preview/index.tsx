@@ -4,6 +4,7 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { registerApp } from '../../register-app';
 import { connectToEmulators, signInAsUser } from '../emulator-connection';
 import { getPorts } from '../environment';
+import { advanceDevClock, getDevClockTime } from '../panel/dev-clock';
 import { DeviceControls } from '../panel/DeviceControls';
 import { DevPanel } from '../panel/DevPanel';
 import { createStandInGateways } from '../stand-ins/stand-in-gateways';
@@ -16,7 +17,7 @@ const firebase = connectToEmulators({
   // Read from the address, because a production build would keep an inlined variable in Metro's cache.
   portOffset: Number(window.location.port) - getPorts(0).previewMetro,
 });
-const gateways = createStandInGateways(firebase);
+const gateways = createStandInGateways(firebase, getDevClockTime);
 gateways.photos.pickPhoto = renderSamplePhoto;
 if (!navigator.webdriver) gateways.sharing.shareFile = downloadFile;
 
@@ -24,6 +25,7 @@ const controls: PreviewControls = {
   gateways,
   signIn: (uid) => signInAsUser(firebase.auth, uid),
   navigate: (path) => router.navigate(path),
+  advanceClock: (instant) => advanceDevClock(firebase.functions, instant),
 };
 window.hotpass = controls;
 enableGrowingInputs();

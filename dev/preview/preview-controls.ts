@@ -5,6 +5,7 @@ export interface PreviewControls {
   gateways: StandInGateways;
   signIn: (uid: string) => Promise<void>;
   navigate: (path: string) => void;
+  advanceClock: (instant: number) => Promise<void>;
 }
 
 declare global {

@@ -8,6 +8,7 @@ import { parseArgs } from 'node:util';
 import type { Browser } from 'playwright-core';
 
 import { createEmulatorAdminApp } from '../admin-app';
+import { setClockOffset } from '../functions/dev-time';
 import { seedEmulators } from '../seed/seed-emulators';
 import { startBackend, switchToIsolatedPorts } from '../stack/backend';
 import { launchBrowser, PHONE_VIEWPORT } from '../stack/browser';
@@ -63,6 +64,7 @@ runScript(async () => {
   if (options.running) {
     setEmulatorEnvironment();
     createEmulatorAdminApp();
+    setClockOffset(0);
   } else {
     switchToIsolatedPorts();
     await Promise.all([startBackend(), servePreviewBuild()]);

@@ -5,9 +5,11 @@ import { context as createBuildContext, type BuildResult } from 'esbuild';
 
 import baseConfig from '../../firebase.dev.json';
 import { DEV_PROJECT_ID, getPortOffset, getPorts, LOOPBACK_HOST, type Ports } from '../environment';
+import { setClockOffset } from '../functions/dev-time';
 import { addCleanup } from './lifecycle';
 import { requireExecutable, requireFreePorts } from './preflight';
-import { createStackDirectory, startService } from './service';
+import { startService } from './service';
+import { getStackDirectory } from './stack-directory';
 
 export type EmulatorName = 'auth' | 'firestore' | 'functions';
 
@@ -68,6 +70,7 @@ export async function startEmulators(names: EmulatorName[], host = LOOPBACK_HOST
   await requireFreePorts(host, [...names.map((name) => ports[name]), ports.hub]);
   const args = ['emulators:start', '--project', DEV_PROJECT_ID, '--only', names.join(',')];
   if (names.includes('functions')) {
+    setClockOffset(0);
     await buildAndWatchFunctions();
     // The inspector mode runs all functions in one process instead of one each, which saves
     // gigabytes and a cold start per function. Its port must not be reachable from the network.
@@ -80,7 +83,8 @@ export async function startEmulators(names: EmulatorName[], host = LOOPBACK_HOST
     env: {
       METADATA_SERVER_DETECTION: 'none',
       FUNCTIONS_DISCOVERY_TIMEOUT: '60',
-      TMPDIR: createStackDirectory(),
+      HOTPASS_STACK_DIRECTORY: getStackDirectory(),
+      TMPDIR: getStackDirectory(),
     },
     readyPattern: /All emulators ready/,
   });

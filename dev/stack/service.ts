@@ -1,10 +1,10 @@
 import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { createWriteStream, mkdirSync } from 'node:fs';
+import { createWriteStream } from 'node:fs';
 import path from 'node:path';
 
-import { getPortOffset } from '../environment';
 import { addCleanup, isShuttingDown, shutDown } from './lifecycle';
+import { getStackDirectory } from './stack-directory';
 
 interface ServiceOptions {
   name: string;
@@ -15,16 +15,9 @@ interface ServiceOptions {
   readyPattern: RegExp;
 }
 
-/** Returns the git-ignored directory for this stack's logs and temporary files. */
-export function createStackDirectory(): string {
-  const directory = path.resolve('.emulators', String(getPortOffset()));
-  mkdirSync(directory, { recursive: true });
-  return directory;
-}
-
 /** Starts a long-running process that logs to a file, and resolves when it is ready. */
 export function startService({ name, command, args, env, readyPattern }: ServiceOptions): Promise<void> {
-  const logPath = path.join(createStackDirectory(), `${name}.log`);
+  const logPath = path.join(getStackDirectory(), `${name}.log`);
   const logStream = createWriteStream(logPath);
   // Detached, so that Ctrl-C reaches it once, through the cleanup: a second SIGINT skips its clean shutdown.
   const child = spawn(command, args, {

@@ -35,7 +35,8 @@ class StandInSharing {
 }
 
 /** Gateways for the browser preview and screen tests. Their public fields control what they return. */
-export function createStandInGateways(firebase: FirebaseConnection) {
+export function createStandInGateways(firebase: FirebaseConnection, getStackTime: () => number) {
+  // `offsetMs` simulates a phone whose clock differs from the server's.
   const clock = { offsetMs: 0 };
   const gateways = {
     ...firebase,
@@ -48,7 +49,7 @@ export function createStandInGateways(firebase: FirebaseConnection) {
     MapView: StandInMap,
     CardForm: createStandInCardForm(firebase.functions),
     supportPhone: '020 7946 0123',
-    getCurrentTime: () => Date.now() + clock.offsetMs,
+    getCurrentTime: () => getStackTime() + clock.offsetMs,
   } satisfies AppGateways;
   return { ...gateways, clock };
 }

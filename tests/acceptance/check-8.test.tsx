@@ -28,7 +28,7 @@ test('check 8: a clock-out in airplane mode is queued, and syncs with its origin
   expect(screen.getByText('Clocked out')).toBeOnTheScreen();
   expect(await server.listDocuments('clockEvents')).toEqual([]);
 
-  deviceTime = Date.now();
+  deviceTime = server.now;
   await setOnline(gateways, true);
 
   await waitForShift(server, shift, { status: 'clocked_out', clockOutAt: tappedAt, flags: ['late_sync'] });

@@ -10,12 +10,13 @@ import { setLogLevel, terminate } from 'firebase/firestore';
 
 import { connectToEmulators, signInAsUser } from '../../dev/emulator-connection';
 import { DEV_PROJECT_ID } from '../../dev/environment';
+import { getDevTime, setDevTime } from '../../dev/functions/dev-time';
 import { createStandInGateways } from '../../dev/stand-ins/stand-in-gateways';
 import { GatewaysContext } from '../../lib/gateways/context';
 import { useSessionStore } from '../../stores/session-store';
 import { hideToast } from '../../stores/toast-store';
 import { clearTimeoutsAfterAll } from './pending-timeouts';
-import { setUpTestServer } from './test-server';
+import { DEFAULT_NOW, setUpTestServer } from './test-server';
 
 configure({ asyncUtilTimeout: 20_000 });
 setLogLevel('silent');
@@ -26,12 +27,17 @@ for (const fileName of readdirSync('app', { recursive: true })) {
 }
 
 /**
- * Returns `server`, a test server on the project that the Functions emulator serves (so triggers fire
- * and the time is real), and `renderApp`, which renders the real routes against it. With another
- * `projectId`, no trigger or callable runs and the user has no role claim.
+ * Returns `server`, a test server on the project that the Functions emulator serves (so triggers fire),
+ * `renderApp`, which renders the real routes against it, and `setTime`. Each test starts at `startTime`
+ * in the app, `server` and the emulated functions. With another `projectId`, no trigger or callable runs
+ * and the user has no role claim.
  */
-export function setUpTestApp({ projectId = DEV_PROJECT_ID, isClearedBeforeEach = true } = {}) {
-  const server = setUpTestServer({ projectId, isClearedBeforeEach, getStartTime: () => Date.now() });
+export function setUpTestApp({
+  projectId = DEV_PROJECT_ID,
+  isClearedBeforeEach = true,
+  startTime = DEFAULT_NOW,
+} = {}) {
+  const server = setUpTestServer({ projectId, isClearedBeforeEach, getStartTime: () => startTime });
   clearTimeoutsAfterAll();
   let activeGateways = null;
 
@@ -52,6 +58,7 @@ export function setUpTestApp({ projectId = DEV_PROJECT_ID, isClearedBeforeEach =
     await stopApp();
     const gateways = createStandInGateways(
       connectToEmulators({ persistence: inMemoryPersistence, projectId, appName: randomUUID() }),
+      getDevTime,
     );
     activeGateways = gateways;
     if (user) await signInAsUser(gateways.auth, user.id);
@@ -66,8 +73,17 @@ export function setUpTestApp({ projectId = DEV_PROJECT_ID, isClearedBeforeEach =
     return gateways;
   }
 
-  // The emulators push updates at any time, so no `act` scope can contain them. Tests wait with `findBy`.
+  /** Moves all three clocks. A mounted screen reads the time once a minute, so call it before `renderApp`. */
+  function setTime(instant) {
+    server.now = instant;
+    setDevTime(instant);
+  }
+
+  beforeAll(() => setTime(startTime));
+
   beforeEach(() => {
+    setTime(startTime);
+    // The emulators push updates at any time, so no `act` scope can contain them. Tests wait with `findBy`.
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   });
 
@@ -76,7 +92,7 @@ export function setUpTestApp({ projectId = DEV_PROJECT_ID, isClearedBeforeEach =
     await AsyncStorage.clear();
   });
 
-  return { server, renderApp };
+  return { server, renderApp, setTime };
 }
 
 /** Waits for the control to be enabled, then presses it. */

@@ -39,7 +39,7 @@ test('shows no banner for a message in the open thread', async () => {
     ...earlier,
     id: 'later',
     body: 'Green door',
-    createdAt: Date.now(),
+    createdAt: server.now,
   });
 
   await waitForBell('Notifications, 1 unread');
