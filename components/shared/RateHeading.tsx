@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import type { Booking } from '../../domain/bookings/booking';
+import { NO_RATE_PENCE } from '../../domain/bookings/booking-limits';
 import { formatPence } from '../../domain/core/money';
 import { useIsNarrowScreen } from '../../hooks/ui/use-is-narrow-screen';
 import { AppText } from './AppText';
@@ -16,14 +17,15 @@ interface RateHeadingProps {
 /** The main row of a job's card: the venue's tile where there is room, a label and the hourly rate. */
 export function RateHeading({ job, title, description }: RateHeadingProps) {
   const isNarrowScreen = useIsNarrowScreen();
+  const hasRate = job.ratePence !== NO_RATE_PENCE;
   return (
     <View className="flex-row items-center gap-3">
       {!isNarrowScreen && <VenueTile type={job.venueType} />}
       <RowLabel title={title} titleVariant="subheading" description={description} />
       <View className="items-end">
-        <AppText variant="title">{formatPence(job.ratePence)}</AppText>
+        <AppText variant="title">{hasRate ? formatPence(job.ratePence) : '£ –'}</AppText>
         <AppText variant="caption" color="textMuted" className="-mt-1">
-          an hour
+          {hasRate ? 'an hour' : 'no rate yet'}
         </AppText>
       </View>
     </View>

@@ -1,6 +1,6 @@
 import { buildVenue } from '../../dev/builders/accounts';
 import { buildBooking } from '../../dev/builders/bookings';
-import { buildBlankValues, buildRepeatValues } from './booking-form-values';
+import { buildBlankValues, buildPrefilledValues, buildRepeatValues } from './booking-form-values';
 
 const TODAY = '2027-01-11';
 const buildSource = (overrides) => buildBooking(buildVenue(), Date.parse(TODAY), overrides);
@@ -34,4 +34,20 @@ test('repeating a long-term booking starts after its last day and keeps its leng
 
 test('repeating an urgent booking gives one that is not urgent', () => {
   expect(buildRepeatValues(buildSource({ urgent: true }), 'new', TODAY).urgent).toBe(false);
+});
+
+test('a new booking starts from the last one’s venue, rate, duties and dress code', () => {
+  const lastBooking = buildSource({
+    venueId: 'annex',
+    ratePence: 2150,
+    duties: 'Grill',
+    dressCode: 'Blacks',
+  });
+
+  expect(buildPrefilledValues(lastBooking, 'new', Date.parse(TODAY))).toMatchObject({
+    venueId: 'annex',
+    rate: '£21.50',
+    duties: 'Grill',
+    dressCode: 'Blacks',
+  });
 });

@@ -3,6 +3,7 @@ import { addDays, ALL_WEEKDAYS, countDaysBetween } from '../core/calendar';
 import { getLondonDate, getLondonTime } from '../core/london-time';
 import { formatPence } from '../core/money';
 import type { Booking } from './booking';
+import { NO_RATE_PENCE } from './booking-limits';
 import type { BookingFormValues } from './contracts';
 
 const DEFAULT_SHIFT_START = '17:00';
@@ -47,12 +48,22 @@ export function buildDraftValues(booking: Booking): BookingFormValues {
     level,
     chefsNeeded,
     schedule: { type, startDate, endDate, shiftStart, shiftEnd, endsNextDay, workingWeekdays, breakMins },
-    rate: formatPence(ratePence),
+    rate: ratePence === NO_RATE_PENCE ? '' : formatPence(ratePence),
     urgent,
     duties,
     dressCode,
     notes,
   };
+}
+
+/** Starts with the next evening service, and the venue, level, rate, duties and dress code of `lastBooking`. */
+export function buildPrefilledValues(
+  lastBooking: Booking,
+  bookingId: string,
+  now: number,
+): BookingFormValues {
+  const { venueId, level, rate, duties, dressCode } = buildDraftValues(lastBooking);
+  return { ...buildBlankValues({ bookingId, venueId }, now), level, rate, duties, dressCode };
 }
 
 /** Copies `source` to a new booking, moved by whole weeks to start after both `today` and its own last day. */

@@ -9,3 +9,6 @@ export const PERMANENT_LISTING_DAYS = 90;
 
 /** The legal minimum for workers aged 21 and over. The government revises it every April. */
 export const NATIONAL_LIVING_WAGE = { ratePence: 1271, effectiveDate: '2026-04-01' };
+
+/** The `ratePence` of a draft whose rate has not been chosen. */
+export const NO_RATE_PENCE = 0;

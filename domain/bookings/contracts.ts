@@ -12,14 +12,14 @@ import {
 } from '../core/fields';
 import { formatPence } from '../core/money';
 import { BOOKING_TYPES } from '../core/work-types';
-import { MAX_BREAK_MINS, MAX_CHEF_COUNT, MIN_CHEF_COUNT } from './booking-limits';
+import { MAX_BREAK_MINS, MAX_CHEF_COUNT, MIN_CHEF_COUNT, NO_RATE_PENCE } from './booking-limits';
 import { findScheduleIssue, findTimingIssue, type ScheduleIssue } from './booking-schedule';
 
 function reportIssue(context: z.RefinementCtx, issue: ScheduleIssue | null): void {
   if (issue) context.addIssue({ code: 'custom', path: [issue.field], message: issue.message });
 }
 
-const scheduleSchema = z
+export const scheduleSchema = z
   .object({
     type: z.enum(BOOKING_TYPES),
     startDate: dateField,
@@ -36,7 +36,9 @@ const scheduleSchema = z
     return schedule;
   });
 
-const editBookingSchema = z.object({
+const chefsNeededField = z.int().min(MIN_CHEF_COUNT).max(MAX_CHEF_COUNT);
+
+const bookingDetailsSchema = z.object({
   bookingId: idField,
   rate: rateField,
   duties: createOptionalTextField('the duties'),
@@ -44,12 +46,22 @@ const editBookingSchema = z.object({
   notes: createOptionalTextField('the notes'),
 });
 
-const saveBookingSchema = editBookingSchema.extend({
+/** An omitted `chefsNeeded` or `urgent` keeps its stored value. */
+const editBookingSchema = bookingDetailsSchema.extend({
+  chefsNeeded: chefsNeededField.optional(),
+  urgent: z.boolean().optional(),
+});
+
+const saveBookingSchema = bookingDetailsSchema.extend({
   venueId: idField,
   level: levelField,
-  chefsNeeded: z.int().min(MIN_CHEF_COUNT).max(MAX_CHEF_COUNT),
+  chefsNeeded: chefsNeededField,
   schedule: scheduleSchema,
   urgent: z.boolean(),
+});
+
+const saveDraftSchema = saveBookingSchema.extend({
+  rate: z.union([z.literal('').transform(() => NO_RATE_PENCE), rateField]),
 });
 
 const deleteBookingDraftSchema = z.object({ bookingId: idField });
@@ -85,10 +97,10 @@ export const postBookingContract: CallableContract<typeof saveBookingSchema, voi
   schema: saveBookingSchema,
 };
 
-export const saveBookingDraftContract: CallableContract<typeof saveBookingSchema, void> = {
+export const saveBookingDraftContract: CallableContract<typeof saveDraftSchema, void> = {
   name: 'saveBookingDraft',
   access: ['client'],
-  schema: saveBookingSchema,
+  schema: saveDraftSchema,
 };
 
 export const deleteBookingDraftContract: CallableContract<typeof deleteBookingDraftSchema, void> = {

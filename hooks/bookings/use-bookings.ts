@@ -1,10 +1,4 @@
 import type { BookingStatus } from '../../domain/bookings/booking';
-import {
-  deleteBookingDraftContract,
-  editBookingContract,
-  postBookingContract,
-  saveBookingDraftContract,
-} from '../../domain/bookings/contracts';
 import { MAX_BADGE_COUNT } from '../../domain/core/limits';
 import { useGateways } from '../../lib/gateways/context';
 import {
@@ -13,7 +7,6 @@ import {
   buildPastBookingsQuery,
 } from '../../lib/queries/bookings';
 import { useUser } from '../auth/use-session';
-import { useCallable } from '../core/use-callable';
 import { useLiveQuery, usePagedQuery } from '../core/use-live-query';
 
 export type BookingSegment = 'open' | 'booked' | 'past' | 'drafts';
@@ -40,20 +33,4 @@ export function useBookingsWithApplicantsCount(): number {
   const clientId = useUser().id;
   const query = buildBookingsWithApplicantsQuery(db, clientId, MAX_BADGE_COUNT + 1);
   return useLiveQuery(['bookingsWithApplicants', clientId], query).data?.length ?? 0;
-}
-
-export function usePostBooking() {
-  return useCallable(postBookingContract, { successMessage: 'Booking posted', errorDisplay: 'inline' });
-}
-
-export function useSaveBookingDraft() {
-  return useCallable(saveBookingDraftContract, { successMessage: 'Draft saved' });
-}
-
-export function useDeleteBookingDraft() {
-  return useCallable(deleteBookingDraftContract, { successMessage: 'Draft deleted', errorDisplay: 'inline' });
-}
-
-export function useEditBooking() {
-  return useCallable(editBookingContract, { successMessage: 'Booking updated', errorDisplay: 'inline' });
 }

@@ -39,3 +39,13 @@ export function buildBookingsWithApplicantsQuery(db: Firestore, clientId: string
     limit(limitCount),
   );
 }
+
+export function buildLastPostedBookingQuery(db: Firestore, clientId: string) {
+  return query(
+    getCollection(db, 'bookings'),
+    where('clientId', '==', clientId),
+    where('postedAt', '>', 0),
+    orderBy('postedAt', 'desc'),
+    limit(1),
+  );
+}

@@ -1,3 +1,5 @@
+export const BOOKING_ID = '3f2b8c1e-6d4a-4b7f-9e15-0a8c7d6e5b43';
+
 /** Defaults to Tuesday 12 January 2027, 09:00–17:30: the day after the test server's time. */
 function buildSchedule(overrides = {}) {
   return {
@@ -16,7 +18,7 @@ function buildSchedule(overrides = {}) {
 /** Builds the request of `postBooking` and `saveBookingDraft`. `schedule` overrides only the fields that it has. */
 export function buildBookingRequest({ schedule = {}, ...overrides } = {}) {
   return {
-    bookingId: 'booking',
+    bookingId: BOOKING_ID,
     venueId: 'venue',
     level: 'cdp',
     chefsNeeded: 1,

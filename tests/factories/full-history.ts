@@ -53,6 +53,13 @@ async function signUp(server) {
   });
 }
 
+export const BOOKING_IDS = {
+  draft: '00000000-0000-4000-8000-000000000001',
+  pending: '00000000-0000-4000-8000-000000000002',
+  withdrawn: '00000000-0000-4000-8000-000000000003',
+  worked: '00000000-0000-4000-8000-000000000004',
+};
+
 function buildBookingRequest(server, bookingId, startDate) {
   const values = buildBlankValues({ bookingId, venueId: 'venue' }, server.now);
   const schedule = { ...values.schedule, startDate: startDate ?? values.schedule.startDate };
@@ -139,16 +146,16 @@ export async function createFullHistory(server) {
     moduleId: 'knives',
     completedAt: 1,
   });
-  await call(server, 'saveBookingDraft', CLIENT, buildBookingRequest(server, 'draft'));
-  await postAndApply(server, 'pending', '2027-02-01');
+  await call(server, 'saveBookingDraft', CLIENT, buildBookingRequest(server, BOOKING_IDS.draft));
+  await postAndApply(server, BOOKING_IDS.pending, '2027-02-01');
 
-  const withdrawnHire = await postAndApply(server, 'withdrawn', '2027-02-02');
+  const withdrawnHire = await postAndApply(server, BOOKING_IDS.withdrawn, '2027-02-02');
   await call(server, 'hireApplicant', CLIENT, withdrawnHire);
   await call(server, 'withdrawFromHire', CHEF, { ...withdrawnHire, reason: FREE_TEXT });
 
-  await call(server, 'hireApplicant', CLIENT, await postAndApply(server, 'worked'));
+  await call(server, 'hireApplicant', CLIENT, await postAndApply(server, BOOKING_IDS.worked));
   for (const user of [CHEF, CLIENT]) await sendMessage(server, 'worked_chef', user);
-  const [shift] = await server.listDocuments('shifts', { bookingId: 'worked' });
+  const [shift] = await server.listDocuments('shifts', { bookingId: BOOKING_IDS.worked });
   await workAndRateShift(server, shift);
   await settlePay(server, shift);
 }

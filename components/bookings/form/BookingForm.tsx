@@ -1,23 +1,26 @@
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
-import { Controller, FormProvider, useWatch } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 
 import type { Venue } from '../../../domain/accounts/venue';
 import { createBookingFormSchema, type BookingFormValues } from '../../../domain/bookings/contracts';
+import { formatBookingDates, formatBookingTimes } from '../../../domain/bookings/format-booking';
+import { getLondonDate } from '../../../domain/core/london-time';
+import { REFUSAL_MESSAGES } from '../../../domain/core/refusals';
 import { useUser } from '../../../hooks/auth/use-session';
 import {
   useDeleteBookingDraft,
   usePostBooking,
   useSaveBookingDraft,
-} from '../../../hooks/bookings/use-bookings';
+} from '../../../hooks/bookings/use-booking-form';
 import { useNow } from '../../../hooks/core/use-now';
 import { useSchemaForm } from '../../../hooks/ui/use-schema-form';
+import { getRefusalReason } from '../../../lib/callable-client';
+import { showToast } from '../../../stores/toast-store';
 import { DeletionRequestNotice } from '../../accounts/deletion/DeletionRequestNotice';
 import { Button } from '../../shared/controls/Button';
-import { SwitchRow } from '../../shared/controls/SwitchRow';
 import { DiscardGuard } from '../../shared/forms/DiscardGuard';
-import { Card } from '../../shared/layout/Card';
 import { Screen } from '../../shared/layout/Screen';
 import { navigateBack, ScreenHeader } from '../../shared/layout/ScreenHeader';
 import { ScrollContent } from '../../shared/layout/ScrollContent';
@@ -30,33 +33,53 @@ import { MatchCountNotice } from './MatchCountNotice';
 import { RateCard } from './RateCard';
 import { RoleCard } from './RoleCard';
 import { ScheduleCard } from './ScheduleCard';
+import { UrgentSwitch } from './UrgentSwitch';
 import { VenuePicker } from './VenuePicker';
+
+const FIELDS_WITHOUT_RATE = ['venueId', 'schedule', 'duties', 'dressCode', 'notes'] as const;
 
 interface BookingFormProps {
   venues: Venue[];
   initialValues: BookingFormValues;
   isSavedDraft?: boolean;
+  /** The booking that this one repeats. Booking detail then offers to invite its chefs. */
+  repeatId?: string;
 }
 
-export function BookingForm({ venues, initialValues, isSavedDraft = false }: BookingFormProps) {
+export function BookingForm({ venues, initialValues, isSavedDraft = false, repeatId }: BookingFormProps) {
   const { bookingId } = initialValues;
   const now = useNow();
   const hasRequestedDeletion = useUser().deletionRequestedAt !== null;
   const form = useSchemaForm<BookingFormValues>(createBookingFormSchema(now), initialValues);
   const { control, handleSubmit, formState } = form;
-  const [venueId, level, type] = useWatch({ control, name: ['venueId', 'level', 'schedule.type'] });
+  const [venueId, level, schedule] = useWatch({ control, name: ['venueId', 'level', 'schedule'] });
+  const { type } = schedule;
   const venue = venues.find(({ id }) => id === venueId);
 
-  const post = usePostBooking();
-  const saveDraft = useSaveBookingDraft();
-  const deleteDraft = useDeleteBookingDraft();
+  const postMutation = usePostBooking();
+  const saveDraftMutation = useSaveBookingDraft();
+  const deleteDraftMutation = useDeleteBookingDraft();
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
-  const isDraftSettled = saveDraft.isSuccess || deleteDraft.isSuccess;
+  const isDraftSettled = saveDraftMutation.isSuccess || deleteDraftMutation.isSuccess;
+
+  // After a lost response the booking is live with the terms of the first request.
+  const wasPostedEarlier = [postMutation, saveDraftMutation, deleteDraftMutation].some(
+    ({ error }) => getRefusalReason(error) === 'booking_already_posted',
+  );
+  const isPosted = postMutation.isSuccess || wasPostedEarlier;
 
   useEffect(() => {
-    if (post.isSuccess) router.replace(`/client/booking/${bookingId}`);
+    if (wasPostedEarlier) showToast(REFUSAL_MESSAGES.booking_already_posted, 'danger');
+    if (isPosted) router.replace(`/client/booking/${bookingId}${repeatId ? `?inviteFrom=${repeatId}` : ''}`);
     else if (isDraftSettled) navigateBack();
-  }, [post.isSuccess, isDraftSettled, bookingId]);
+  }, [isPosted, wasPostedEarlier, isDraftSettled, bookingId, repeatId]);
+
+  async function submitDraft() {
+    const values = form.getValues();
+    const rate = values.rate.trim();
+    const isValid = await form.trigger(rate === '' ? FIELDS_WITHOUT_RATE : undefined);
+    if (isValid) saveDraftMutation.mutate({ ...values, rate });
+  }
 
   const saveDraftButton = (
     <Button
@@ -65,9 +88,9 @@ export function BookingForm({ venues, initialValues, isSavedDraft = false }: Boo
       variant="text"
       isCompact
       className="-mr-3"
-      isLoading={saveDraft.isPending}
-      isDisabled={post.isPending}
-      onPress={handleSubmit((values) => saveDraft.mutate(values))}
+      isLoading={saveDraftMutation.isPending}
+      isDisabled={postMutation.isPending}
+      onPress={submitDraft}
     />
   );
 
@@ -78,21 +101,21 @@ export function BookingForm({ venues, initialValues, isSavedDraft = false }: Boo
         header={
           <ScreenHeader
             title={isSavedDraft ? 'Draft booking' : 'New booking'}
-            subtitle={venue?.name}
+            subtitle={`${formatBookingDates(schedule, getLondonDate(now))} · ${formatBookingTimes(schedule)}`}
             action={saveDraftButton}
           />
         }
         footer={
           <>
             <BookingFormErrorSummary />
-            <ErrorNotice message={post.errorMessage} />
+            <ErrorNotice message={postMutation.errorMessage} />
             <FormCostTotal now={now}>
               <Button
                 label="Post booking"
                 offlineLabel="Can’t post offline"
-                isLoading={post.isPending}
-                isDisabled={saveDraft.isPending || hasRequestedDeletion}
-                onPress={handleSubmit((values) => post.mutate(values))}
+                isLoading={postMutation.isPending}
+                isDisabled={saveDraftMutation.isPending || hasRequestedDeletion}
+                onPress={handleSubmit((values) => postMutation.mutate(values))}
               />
             </FormCostTotal>
           </>
@@ -102,24 +125,12 @@ export function BookingForm({ venues, initialValues, isSavedDraft = false }: Boo
           <DeletionRequestNotice />
           {(venues.length > 1 || !venue) && <VenuePicker venues={venues} />}
           <RoleCard />
-          <ScheduleCard now={now} />
           <RateCard
             renderNotice={(rate) => venue && <MatchCountNotice {...{ venueId, level, type, rate }} />}
-          />
-          <Card>
-            <Controller
-              control={control}
-              name="urgent"
-              render={({ field: { value, onChange } }) => (
-                <SwitchRow
-                  label="Urgent"
-                  hint="We flag it to chefs, and interview its applicants first."
-                  value={value}
-                  onChange={onChange}
-                />
-              )}
-            />
-          </Card>
+          >
+            <UrgentSwitch />
+          </RateCard>
+          <ScheduleCard now={now} />
           <BookingDetailsCard />
           <FormCostCard now={now} />
           {isSavedDraft && (
@@ -135,13 +146,15 @@ export function BookingForm({ venues, initialValues, isSavedDraft = false }: Boo
           cancelLabel="Keep draft"
           offlineLabel="Can’t delete offline"
           isDestructive
-          isLoading={deleteDraft.isPending}
-          errorMessage={deleteDraft.errorMessage}
+          isLoading={deleteDraftMutation.isPending}
+          errorMessage={deleteDraftMutation.errorMessage}
           onCancel={() => setIsDeleteOpen(false)}
-          onConfirm={() => deleteDraft.mutate({ bookingId }, { onSuccess: () => setIsDeleteOpen(false) })}
+          onConfirm={() =>
+            deleteDraftMutation.mutate({ bookingId }, { onSuccess: () => setIsDeleteOpen(false) })
+          }
         />
       )}
-      <DiscardGuard hasChanges={formState.isDirty && !post.isSuccess && !isDraftSettled} />
+      <DiscardGuard hasChanges={formState.isDirty && !isPosted && !isDraftSettled} />
     </FormProvider>
   );
 }

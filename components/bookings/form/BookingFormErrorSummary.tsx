@@ -14,8 +14,8 @@ const FIELD_LABELS: [keyof BookingFormValues, string][] = [
 
 /** Names the invalid fields beside the submit button, because they may be scrolled out of view. */
 export function BookingFormErrorSummary() {
-  const { errors, isSubmitted } = useFormState<BookingFormValues>();
+  const { errors } = useFormState<BookingFormValues>();
   const labels = FIELD_LABELS.filter(([name]) => errors[name]).map(([, label]) => label);
-  if (!isSubmitted || labels.length === 0) return null;
+  if (labels.length === 0) return null;
   return <FieldError message={`Check ${labels.join(', and ')}.`} />;
 }

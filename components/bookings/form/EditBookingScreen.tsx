@@ -1,19 +1,22 @@
 import { useLocalSearchParams } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
-import { useEffect } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import { Controller, FormProvider } from 'react-hook-form';
 
 import type { Booking } from '../../../domain/bookings/booking';
+import { MAX_CHEF_COUNT, MIN_CHEF_COUNT } from '../../../domain/bookings/booking-limits';
 import { canRaiseRate } from '../../../domain/bookings/booking-state';
 import { createEditBookingFormSchema, type EditBookingValues } from '../../../domain/bookings/contracts';
 import { formatBookingSummary } from '../../../domain/bookings/format-booking';
+import { rateField } from '../../../domain/core/fields';
 import { formatPence } from '../../../domain/core/money';
-import { useEditBooking } from '../../../hooks/bookings/use-bookings';
+import { useEditBooking } from '../../../hooks/bookings/use-booking-form';
 import { useInitialData } from '../../../hooks/core/use-initial-data';
 import { useLiveDocument } from '../../../hooks/core/use-live-document';
 import { useSchemaForm } from '../../../hooks/ui/use-schema-form';
 import { AppText } from '../../shared/AppText';
 import { Button } from '../../shared/controls/Button';
+import { Stepper } from '../../shared/controls/Stepper';
 import { DiscardGuard } from '../../shared/forms/DiscardGuard';
 import { Card } from '../../shared/layout/Card';
 import { DetailRow } from '../../shared/layout/DetailRow';
@@ -26,21 +29,43 @@ import { BookingDetailsCard } from './BookingDetailsCard';
 import { BookingFormErrorSummary } from './BookingFormErrorSummary';
 import { MatchCountNotice } from './MatchCountNotice';
 import { RateCard } from './RateCard';
+import { RateRiseDialog } from './RateRiseDialog';
+import { UrgentSwitch } from './UrgentSwitch';
 
 function EditBookingForm({ booking }: { booking: Booking }) {
-  const { id: bookingId, venueId, level, type, ratePence, duties, dressCode, notes } = booking;
+  const {
+    id: bookingId,
+    venueId,
+    level,
+    type,
+    ratePence,
+    chefsNeeded,
+    urgent,
+    duties,
+    dressCode,
+    notes,
+  } = booking;
   const form = useSchemaForm<EditBookingValues>(createEditBookingFormSchema(ratePence), {
     bookingId,
     rate: formatPence(ratePence),
+    chefsNeeded,
+    urgent,
     duties,
     dressCode,
     notes,
   });
-  const edit = useEditBooking();
+  const editMutation = useEditBooking();
+  const [rateRise, setRateRise] = useState<Pick<Booking, 'ratePence' | 'chefsNeeded'> | null>(null);
+
+  function submitChanges(values: EditBookingValues) {
+    const terms = { ratePence: rateField.parse(values.rate), chefsNeeded: values.chefsNeeded ?? chefsNeeded };
+    if (terms.ratePence > ratePence) setRateRise(terms);
+    else editMutation.mutate(values);
+  }
 
   useEffect(() => {
-    if (edit.isSuccess) navigateBack();
-  }, [edit.isSuccess]);
+    if (editMutation.isSuccess) navigateBack();
+  }, [editMutation.isSuccess]);
 
   return (
     <FormProvider {...form}>
@@ -50,17 +75,34 @@ function EditBookingForm({ booking }: { booking: Booking }) {
         footer={
           <>
             <BookingFormErrorSummary />
-            <ErrorNotice message={edit.errorMessage} />
+            <ErrorNotice message={editMutation.errorMessage} />
             <Button
               label="Save changes"
               offlineLabel="Can’t save offline"
-              isLoading={edit.isPending}
-              onPress={form.handleSubmit((values) => edit.mutate(values))}
+              isLoading={editMutation.isPending}
+              onPress={form.handleSubmit(submitChanges)}
             />
           </>
         }
       >
         <ScrollContent>
+          <Card>
+            <Controller
+              control={form.control}
+              name="chefsNeeded"
+              render={({ field: { value = chefsNeeded, onChange } }) => (
+                <Stepper
+                  label="Number of chefs"
+                  hint={booking.hiredCount > 0 ? `${booking.hiredCount} hired` : undefined}
+                  min={Math.max(booking.hiredCount, MIN_CHEF_COUNT)}
+                  max={MAX_CHEF_COUNT}
+                  value={value}
+                  onChange={onChange}
+                />
+              )}
+            />
+            <UrgentSwitch />
+          </Card>
           {canRaiseRate(booking) ? (
             <RateCard renderNotice={(rate) => <MatchCountNotice {...{ venueId, level, type, rate }} />} />
           ) : (
@@ -78,7 +120,18 @@ function EditBookingForm({ booking }: { booking: Booking }) {
           </AppText>
         </ScrollContent>
       </Screen>
-      <DiscardGuard hasChanges={form.formState.isDirty && !edit.isSuccess} />
+      {rateRise && (
+        <RateRiseDialog
+          booking={booking}
+          terms={rateRise}
+          onCancel={() => setRateRise(null)}
+          onConfirm={() => {
+            setRateRise(null);
+            editMutation.mutate(form.getValues());
+          }}
+        />
+      )}
+      <DiscardGuard hasChanges={form.formState.isDirty && !editMutation.isSuccess} />
     </FormProvider>
   );
 }

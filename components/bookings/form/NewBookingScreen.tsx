@@ -3,13 +3,16 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import Store from 'lucide-react-native/icons/store';
 import { useState } from 'react';
 
+import type { Booking } from '../../../domain/bookings/booking';
 import {
   buildBlankValues,
   buildDraftValues,
+  buildPrefilledValues,
   buildRepeatValues,
 } from '../../../domain/bookings/booking-form-values';
 import { getLondonDate } from '../../../domain/core/london-time';
 import { useVenues } from '../../../hooks/accounts/use-venues';
+import { useLastPostedBooking } from '../../../hooks/bookings/use-booking-form';
 import { useInitialData } from '../../../hooks/core/use-initial-data';
 import { useLiveDocument } from '../../../hooks/core/use-live-document';
 import { useNow } from '../../../hooks/core/use-now';
@@ -37,31 +40,37 @@ function NoVenueScreen() {
   );
 }
 
-/** `draftId` opens a saved draft. `repeatId` prefills a new booking from an earlier one. */
+/** `draftId` opens a saved draft. `repeatId` copies an earlier booking. Otherwise the last booking gives the defaults. */
 export function NewBookingScreen() {
   const { draftId, repeatId } = useLocalSearchParams<{ draftId?: string; repeatId?: string }>();
   const sourceId = draftId ?? repeatId ?? null;
   const source = useInitialData(useLiveDocument('bookings', sourceId));
-  const venues = useVenues();
+  const lastBookings = useInitialData(useLastPostedBooking());
+  const venuesQuery = useVenues();
   const now = useNow();
   const [bookingId] = useState(randomUUID);
 
-  if (!venues.data) return <DocumentState title="New booking" live={venues} skeleton="form" />;
-  if (sourceId !== null && !source.data)
-    return <DocumentState title="New booking" live={source} skeleton="form" />;
-  const [firstVenue] = venues.data;
+  const venues = venuesQuery.data;
+  if (!venues) return <DocumentState title="New booking" live={venuesQuery} skeleton="form" />;
+  const [firstVenue] = venues;
   if (!firstVenue) return <NoVenueScreen />;
+  const hasVenue = ({ venueId }: Booking) => venues.some(({ id }) => id === venueId);
 
-  if (!source.data) {
-    const values = buildBlankValues({ bookingId, venueId: firstVenue.id }, now);
-    return <BookingForm venues={venues.data} initialValues={values} />;
+  if (sourceId === null) {
+    if (!lastBookings.data) return <DocumentState title="New booking" live={lastBookings} skeleton="form" />;
+    const lastBooking = lastBookings.data?.find(hasVenue);
+    const values = lastBooking
+      ? buildPrefilledValues(lastBooking, bookingId, now)
+      : buildBlankValues({ bookingId, venueId: firstVenue.id }, now);
+    return <BookingForm venues={venues} initialValues={values} />;
   }
+  if (!source.data) return <DocumentState title="New booking" live={source} skeleton="form" />;
   if (draftId === undefined) {
     const values = buildRepeatValues(source.data, bookingId, getLondonDate(now));
-    // The earlier booking's venue may have been removed. The form then asks for one.
-    const venueId = venues.data.find(({ id }) => id === values.venueId)?.id ?? '';
-    return <BookingForm venues={venues.data} initialValues={{ ...values, venueId }} />;
+    // An empty `venueId` makes the form ask for a venue in place of a removed one.
+    const venueId = hasVenue(source.data) ? values.venueId : '';
+    return <BookingForm venues={venues} initialValues={{ ...values, venueId }} repeatId={repeatId} />;
   }
   if (source.data.status !== 'draft') return <Redirect href={`/client/booking/${draftId}`} />;
-  return <BookingForm venues={venues.data} initialValues={buildDraftValues(source.data)} isSavedDraft />;
+  return <BookingForm venues={venues} initialValues={buildDraftValues(source.data)} isSavedDraft />;
 }

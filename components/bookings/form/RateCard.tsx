@@ -28,8 +28,15 @@ function LivingWageNotice({ rate }: { rate: string }) {
   );
 }
 
-/** Edits the `rate` of the enclosing form. `renderNotice` receives the rate as typed. */
-export function RateCard({ renderNotice }: { renderNotice: (rate: string) => ReactNode }) {
+interface RateCardProps {
+  /** Receives the rate as typed. */
+  renderNotice: (rate: string) => ReactNode;
+  /** Shown between the rate and its notices. */
+  children?: ReactNode;
+}
+
+/** Edits the `rate` of the enclosing form. */
+export function RateCard({ renderNotice, children }: RateCardProps) {
   const {
     field: { ref, value: rate, onChange, onBlur },
     fieldState,
@@ -68,6 +75,7 @@ export function RateCard({ renderNotice }: { renderNotice: (rate: string) => Rea
         />
       </View>
       <FieldError message={fieldState.error?.message} />
+      {children}
       <LivingWageNotice rate={rate} />
       {renderNotice(rate)}
     </Card>

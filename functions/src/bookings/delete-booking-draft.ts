@@ -1,14 +1,17 @@
 import type { CallerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
-import { requireUnposted } from './drafts';
+import { refuseAsPosted } from './drafts';
 
-/** Deleting a draft that no longer exists succeeds. */
+/** For a missing booking, and equally for another client's, it succeeds and changes nothing. */
 export function deleteBookingDraft(
   { bookingId }: { bookingId: string },
-  context: CallerContext,
+  { db, caller }: CallerContext,
 ): Promise<void> {
-  return context.db.runTransaction(async (transaction) => {
-    await requireUnposted(transaction, bookingId, context);
-    transaction.delete(getCollection(context.db, 'bookings').doc(bookingId));
+  const reference = getCollection(db, 'bookings').doc(bookingId);
+  return db.runTransaction(async (transaction) => {
+    const booking = (await transaction.get(reference)).data();
+    if (booking?.clientId !== caller.id) return;
+    if (booking.status !== 'draft') refuseAsPosted(booking);
+    transaction.delete(reference);
   });
 }

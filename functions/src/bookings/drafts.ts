@@ -6,32 +6,29 @@ import { findTimingRefusal, normalizeSchedule } from '../../../domain/bookings/b
 import { calculateBookingInterval } from '../../../domain/bookings/booking-state';
 import type { SaveBookingRequest } from '../../../domain/bookings/contracts';
 import { buildShiftSchedule } from '../../../domain/bookings/schedule';
+import { uuidField } from '../../../domain/core/fields';
 import { getLevelRank } from '../../../domain/core/levels';
 import { deriveFeedFields } from '../../../domain/matching/feed/feed-fields';
 import type { CallerContext } from '../core/context';
 import { getCollection, requireData } from '../core/firestore';
 import { RefusalError, requireOwner } from '../core/refusal';
 
-/** Returns false for a draft or an unused `bookingId`. Refuses another client's booking. */
-export async function isBookingPosted(
+/** Returns null for the caller's draft or an unused UUID, and refuses any other id that is not theirs. */
+export async function findPostedBooking(
   transaction: Transaction,
   bookingId: string,
   { db, caller }: CallerContext,
-): Promise<boolean> {
+): Promise<Booking | null> {
   const booking = (await transaction.get(getCollection(db, 'bookings').doc(bookingId))).data();
-  if (!booking) return false;
-  requireOwner(booking.clientId, caller);
-  return booking.status !== 'draft';
+  if (booking) requireOwner(booking.clientId, caller);
+  else if (!uuidField.safeParse(bookingId).success) {
+    throw new RefusalError('invalid_request', `The new bookingId ${bookingId} is not a UUID`);
+  }
+  return booking && booking.status !== 'draft' ? booking : null;
 }
 
-export async function requireUnposted(
-  transaction: Transaction,
-  bookingId: string,
-  context: CallerContext,
-): Promise<void> {
-  if (await isBookingPosted(transaction, bookingId, context)) {
-    throw new RefusalError('booking_already_posted', `Booking ${bookingId} is not a draft`);
-  }
+export function refuseAsPosted({ id, status }: Booking): never {
+  throw new RefusalError('booking_already_posted', `Booking ${id} has status ${status}`);
 }
 
 /** Checks the venue's owner and the schedule's timing, and returns the request as a draft. */

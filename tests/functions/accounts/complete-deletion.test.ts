@@ -4,7 +4,7 @@ import { refreshPublicChefProfile } from '../../../functions/src/chefs/public-pr
 import { syncChefName } from '../../../functions/src/chefs/sync-chef-name';
 import { alertMatchingChefs } from '../../../functions/src/matching/alert-matching-chefs';
 import { deliverMessage } from '../../../functions/src/messages/deliver-message';
-import { CHEF, CLIENT, requestDeletionAfterSupportChat } from '../../factories/full-history';
+import { BOOKING_IDS, CHEF, CLIENT, requestDeletionAfterSupportChat } from '../../factories/full-history';
 import { setUpTestServer } from '../../support/test-server';
 import { completeDeletion, getRecordedDeletion, readState, restoreState } from './recorded-deletion';
 
@@ -88,7 +88,7 @@ describe('a deleted chef', () => {
   });
 
   test('leaves the client a closed thread', () => {
-    expect(deletion.after.documents['threads/worked_chef']).toMatchObject({
+    expect(deletion.after.documents[`threads/${BOOKING_IDS.worked}_chef`]).toMatchObject({
       participantIds: ['client'],
       participantNames: { chef: 'Former chef', client: 'The Medlar Room' },
     });
@@ -129,9 +129,9 @@ describe('a deleted client', () => {
 
   test('has no draft and no active booking', () => {
     expect(listCollection(deletion.after, 'bookings')).toMatchObject([
-      { id: 'pending', status: 'cancelled', acceptsApplications: false },
-      { id: 'withdrawn', status: 'cancelled', acceptsApplications: false },
-      { id: 'worked', status: 'completed', acceptsApplications: false },
+      { id: BOOKING_IDS.pending, status: 'cancelled', acceptsApplications: false },
+      { id: BOOKING_IDS.withdrawn, status: 'cancelled', acceptsApplications: false },
+      { id: BOOKING_IDS.worked, status: 'completed', acceptsApplications: false },
     ]);
   });
 
@@ -196,7 +196,7 @@ describe.each([CHEF, CLIENT])('deleting a $role', (user) => {
     await syncChefName({ before: { ...profile, fullName: 'Old Name' }, after: profile }, server);
     await refreshPublicChefProfile(server, CHEF.id);
     await alertMatchingChefs({ after: booking }, server);
-    for (const threadId of ['worked_chef', `support_${user.id}`]) {
+    for (const threadId of [`${BOOKING_IDS.worked}_chef`, `support_${user.id}`]) {
       await deliverMessage({ params: { threadId, messageId: `${threadId}-${user.id}` } }, server);
     }
 

@@ -4,7 +4,7 @@ import {
   saveBookingDraftContract,
 } from '../../../domain/bookings/contracts';
 import { createClient, createClientWithVenue, createVenue } from '../../factories/accounts';
-import { buildBookingRequest } from '../../factories/booking-requests';
+import { BOOKING_ID, buildBookingRequest } from '../../factories/booking-requests';
 import { setUpTestServer } from '../../support/test-server';
 
 const server = setUpTestServer();
@@ -19,8 +19,8 @@ const postBooking = (overrides, caller = client) =>
 const saveDraft = (overrides, caller = client) =>
   server.call(saveBookingDraftContract, caller, buildBookingRequest(overrides));
 const deleteDraft = (caller = client) =>
-  server.call(deleteBookingDraftContract, caller, { bookingId: 'booking' });
-const getBooking = () => server.getDocument('bookings', 'booking');
+  server.call(deleteBookingDraftContract, caller, { bookingId: BOOKING_ID });
+const getBooking = () => server.getDocument('bookings', BOOKING_ID);
 
 describe('postBooking', () => {
   test('stores an open booking with its venue and query fields', async () => {
@@ -74,9 +74,40 @@ describe('postBooking', () => {
     const postedBooking = await getBooking();
     server.now += 1000;
 
-    await postBooking({ rate: '25' });
+    await postBooking();
 
     expect(await getBooking()).toEqual(postedBooking);
+  });
+
+  test('accepts a repeat after the first shift of a long-term booking has ended', async () => {
+    const schedule = { type: 'long_temp', endDate: '2027-01-24' };
+    await postBooking({ schedule });
+    server.now = Date.parse('2027-01-13T08:00Z');
+
+    await expect(postBooking({ schedule })).resolves.toBeUndefined();
+  });
+
+  test.each([{ rate: '25' }, { schedule: { startDate: '2027-01-13' } }, { urgent: true }])(
+    'refuses a repeat that changes %j',
+    async (overrides) => {
+      await postBooking();
+
+      await expect(postBooking(overrides)).rejects.toMatchObject({ reason: 'booking_already_posted' });
+    },
+  );
+
+  test.each(['support', 'a'.repeat(165)])('refuses the new id %j', async (bookingId) => {
+    await expect(postBooking({ bookingId })).rejects.toMatchObject({ reason: 'invalid_request' });
+  });
+
+  test('refuses a booking without a rate', async () => {
+    await expect(postBooking({ rate: '' })).rejects.toMatchObject({ reason: 'invalid_request' });
+  });
+
+  test('refuses a suspended client', async () => {
+    await server.db.doc(`users/${client.id}`).update({ suspension: { reason: 'Unpaid', suspendedAt: 1 } });
+
+    await expect(postBooking()).rejects.toMatchObject({ reason: 'account_suspended' });
   });
 
   test.each([
@@ -107,6 +138,12 @@ describe('drafts', () => {
     await saveDraft();
 
     expect(await getBooking()).toMatchObject({ status: 'draft', acceptsApplications: false, postedAt: null });
+  });
+
+  test('a draft needs no rate', async () => {
+    await saveDraft({ rate: '' });
+
+    expect(await getBooking()).toMatchObject({ status: 'draft', ratePence: 0 });
   });
 
   test('saving again replaces the draft', async () => {
@@ -157,6 +194,14 @@ describe('another client', () => {
     ({ client: otherClient } = await createClientWithVenue(server, { id: 'other-venue' }));
   });
 
+  test('deletes nothing, and gets the answer for a missing draft', async () => {
+    await saveDraft();
+
+    await deleteDraft(otherClient);
+
+    expect(await getBooking()).toMatchObject({ status: 'draft' });
+  });
+
   test('cannot post at the venue', async () => {
     await expect(postBooking({}, otherClient)).rejects.toMatchObject({ reason: 'not_found' });
   });
@@ -164,7 +209,6 @@ describe('another client', () => {
   test.each([
     ['post', () => postBooking({ venueId: 'other-venue' }, otherClient)],
     ['replace', () => saveDraft({ venueId: 'other-venue' }, otherClient)],
-    ['delete', () => deleteDraft(otherClient)],
   ])('cannot %s the draft', async (_name, sendRequest) => {
     await saveDraft();
 

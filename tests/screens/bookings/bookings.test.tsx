@@ -124,8 +124,56 @@ describe('client', () => {
     await typeText('Hourly rate', '17');
 
     await press('Save changes');
+    await press('Raise the rate');
 
-    expect(await screen.findByText('£17.00 an hour')).toBeOnTheScreen();
+    expect(await screen.findByText(/£17\.00\/h$/)).toBeOnTheScreen();
+  });
+
+  test('is shown the new cost before a rate rise', async () => {
+    const terms = { shiftStart: '09:00', shiftEnd: '17:30', breakMins: 30, ratePence: 1500 };
+    const booking = await createBooking(server, venue, terms);
+    await renderApp({ user: client, path: `/client/booking/edit/${booking.id}` });
+    await typeText('Hourly rate', '165');
+
+    await press('Save changes');
+
+    expect(await screen.findByText(/from £161\.38 to £1,775\.18 with VAT/)).toBeOnTheScreen();
+  });
+
+  test('posts urgent cover on the last booking’s terms in three taps', async () => {
+    await createBooking(server, venue, { status: 'completed', ratePence: 2100, duties: 'Grill' });
+    await renderApp({ user: client });
+
+    await press('New booking');
+    await press('Urgent', 'switch');
+    await press('Post booking');
+
+    await screen.findByText('Booking posted');
+    expect(await server.listDocuments('bookings', { status: 'open' })).toMatchObject([
+      { urgent: true, ratePence: 2100, duties: 'Grill' },
+    ]);
+  });
+
+  test('saves a draft without a rate', async () => {
+    await renderApp({ user: client });
+    await press('New booking');
+
+    await press('Save draft');
+
+    await press('Drafts · 1', 'tab');
+    expect(await screen.findByText('no rate yet')).toBeOnTheScreen();
+  });
+
+  test('is taken to the first booking when a changed repeat follows a lost response', async () => {
+    const draft = await createBooking(server, venue, { status: 'draft', ratePence: 1800 });
+    await renderApp({ user: client, path: `/client/booking/new?draftId=${draft.id}` });
+    await typeText('Hourly rate', '25');
+    await server.saveDocument('bookings', { ...draft, status: 'open', acceptsApplications: true });
+
+    await press('Post booking');
+
+    await screen.findByText('This booking had already been posted, without your latest changes.');
+    await waitFor(() => expect(screen).toHavePathname(`/client/booking/${draft.id}`));
   });
 
   test('books again with the terms of an expired booking', async () => {
