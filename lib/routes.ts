@@ -11,6 +11,7 @@ const TAB_PATHS = {
   jobs: '/chef/jobs',
   profile: '/chef/profile',
   shifts: '/chef/shifts',
+  timesheets: '/client/timesheets',
   verificationQueue: '/staff/verify',
   interviews: '/staff/interviews',
 };

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
-import { formatClockTap } from '../domain/shifts/format-shift';
-import type { ClockQueue, ShiftTap } from '../lib/clock-queue/clock-queue';
+import { formatClockEvent } from '../domain/shifts/format-shift';
+import type { ClockQueue, ShiftClockEvent } from '../lib/clock-queue/clock-queue';
 import { EMPTY_CLOCK_QUEUE, type ClockQueueContents } from '../lib/clock-queue/clock-queue-format';
 import { showToast } from './toast-store';
 
@@ -12,14 +12,14 @@ interface ClockQueueState {
   contents: ClockQueueContents;
   hasStorageError: boolean;
   /** A tap that could not be persisted. A retry saves it with its original time. */
-  failedTap: ShiftTap | null;
+  unsavedEvent: ShiftClockEvent | null;
 }
 
 export const useClockQueueStore = create<ClockQueueState>(() => ({
   queue: null,
   contents: EMPTY_CLOCK_QUEUE,
   hasStorageError: false,
-  failedTap: null,
+  unsavedEvent: null,
 }));
 
 export function getClockQueue(): ClockQueue {
@@ -28,19 +28,19 @@ export function getClockQueue(): ClockQueue {
   return queue;
 }
 
-export async function saveClockTap(tap: ShiftTap): Promise<void> {
+export async function saveClockEvent(tap: ShiftClockEvent): Promise<void> {
   try {
     await getClockQueue().enqueue(tap);
-    useClockQueueStore.setState({ hasStorageError: false, failedTap: null });
-    showToast(`${formatClockTap(tap)} saved`);
+    useClockQueueStore.setState({ hasStorageError: false, unsavedEvent: null });
+    showToast(`${formatClockEvent(tap)} saved`);
   } catch {
-    useClockQueueStore.setState({ hasStorageError: true, failedTap: tap });
+    useClockQueueStore.setState({ hasStorageError: true, unsavedEvent: tap });
   }
 }
 
 export function retryClockStorage(): Promise<void> {
-  const { failedTap } = useClockQueueStore.getState();
-  if (failedTap) return saveClockTap(failedTap);
+  const { unsavedEvent } = useClockQueueStore.getState();
+  if (unsavedEvent) return saveClockEvent(unsavedEvent);
   useClockQueueStore.setState({ hasStorageError: false });
   return getClockQueue().flush();
 }

@@ -1,13 +1,13 @@
 import { formatHours } from '../../domain/core/format-text';
 import { formatPence } from '../../domain/core/money';
 import { calculateStatementAmounts } from '../../domain/pay/pay-documents';
+import { getShiftPay } from '../../domain/shifts/payable-period';
 import type { Shift } from '../../domain/shifts/shift';
 import { ShiftCostBreakdown, StatementBreakdown } from '../pay/Breakdown';
 import { AppText } from '../shared/AppText';
 import { Card } from '../shared/layout/Card';
 import { Divider } from '../shared/layout/Divider';
 import { ReceiptRow } from '../shared/layout/ReceiptRow';
-import { getShiftPay } from './shift-status';
 
 /** What the chef earns, or what the client is charged, which adds the fee and VAT. */
 export function ShiftPayCard({ shift, audience }: { shift: Shift; audience: 'chef' | 'client' }) {

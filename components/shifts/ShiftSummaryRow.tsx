@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { formatHours } from '../../domain/core/format-text';
 import { formatPence } from '../../domain/core/money';
 import { formatShiftTimes } from '../../domain/shifts/format-shift';
+import { getShiftPay } from '../../domain/shifts/payable-period';
 import type { Shift } from '../../domain/shifts/shift';
 import { useIsNarrowScreen } from '../../hooks/ui/use-is-narrow-screen';
 import { AppText } from '../shared/AppText';
 import { RowLabel } from '../shared/controls/RowLabel';
-import { getShiftPay } from './shift-status';
 
 /** Returns `07:00–11:02 · 4.00 h`. */
 export function formatShiftHours(shift: Shift): string {

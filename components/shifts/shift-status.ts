@@ -3,7 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { getLondonTime } from '../../domain/core/london-time';
-import { calculateShiftPay, getClockInOpensAt } from '../../domain/shifts/clocking';
+import { getClockInOpensAt } from '../../domain/shifts/clocking';
 import type { Shift, ShiftStatus } from '../../domain/shifts/shift';
 import type { LocalShift } from '../../lib/clock-queue/local-shift';
 import type { BadgeProps } from '../shared/Badge';
@@ -32,15 +32,6 @@ export function countCompletedSteps({ status, clockInAt, clockOutAt }: Shift): n
   if (status === 'paid') return SHIFT_STEP_COUNT;
   if (status === 'approved') return SHIFT_STEP_COUNT - 1;
   return 1 + [clockInAt, clockOutAt].filter((instant) => instant !== null).length;
-}
-
-/** Returns the timesheet's pay, else an estimate while the shift is unfinished, else null. */
-export function getShiftPay(shift: Shift): { hours: number; grossPence: number; isEstimate: boolean } | null {
-  const { status, hours, grossPence, startsAt, endsAt, breakMins, ratePence } = shift;
-  if (hours !== null && grossPence !== null) return { hours, grossPence, isEstimate: false };
-  if (status !== 'scheduled' && status !== 'clocked_in') return null;
-  const bookedPeriod = { clockInAt: startsAt, clockOutAt: endsAt, breakMins };
-  return { ...calculateShiftPay(bookedPeriod, ratePence), isEstimate: true };
 }
 
 /** Tells the chef what happens next. */

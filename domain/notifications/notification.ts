@@ -12,6 +12,7 @@ export const notificationPayloadSchema = z.discriminatedUnion('screen', [
       'profile',
       'applications',
       'shifts',
+      'timesheets',
       'verificationQueue',
       'interviews',
       'deletions',

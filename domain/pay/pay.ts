@@ -1,5 +1,5 @@
 import type { Interval } from '../bookings/schedule';
-import { HOUR_MS, MINUTE_MS } from '../core/durations';
+import { floorToMinute, HOUR_MS, MINUTE_MS } from '../core/durations';
 import { MAX_SHIFT_HOURS } from '../core/limits';
 
 const HOLIDAY_PAY_BASIS_POINTS = 1207;
@@ -26,9 +26,9 @@ function roundScaledPence(scaledPence: number): number {
   return Math.floor((scaledPence + 5000) / 10_000);
 }
 
-/** Subtracts the break, rounds half up to a quarter hour, and limits the result to 0–16. */
+/** Uses the displayed minutes, subtracts the break, rounds half up to 0.25 h and limits the result to 0–16. */
 export function calculateWorkedHours({ clockInAt, clockOutAt, breakMins }: WorkedPeriod): number {
-  const workedMs = clockOutAt - clockInAt - breakMins * MINUTE_MS;
+  const workedMs = floorToMinute(clockOutAt) - floorToMinute(clockInAt) - breakMins * MINUTE_MS;
   const hours = Math.round(workedMs / QUARTER_HOUR_MS) / 4;
   return Math.min(MAX_SHIFT_HOURS, Math.max(0, hours));
 }

@@ -3,18 +3,19 @@ import type { Position } from '../core/geo';
 export const CLOCK_KINDS = ['clock_in', 'clock_out'] as const;
 export type ClockKind = (typeof CLOCK_KINDS)[number];
 
-export interface ClockTap {
+export interface ClockEventInput {
   kind: ClockKind;
-  /** The device's time at the tap. */
+  /** The device's time when the chef pressed the button. */
   occurredAt: number;
 }
 
 export interface ClockPosition extends Position {
-  /** The device's radius of uncertainty. Earlier releases do not send it, and their positions count as exact. */
+  /** The device's radius of uncertainty. A stored event without it counts as exact. */
   accuracyM?: number;
 }
 
-export type ClockRefusal = 'clock_in_too_early' | 'clock_in_too_late' | 'not_clocked_in';
+export type ClockRefusal =
+  'clock_in_too_early' | 'clock_in_too_late' | 'not_clocked_in' | 'clock_event_in_future';
 
 /**
  * `applied`: the shift now has the time. `duplicate`: it already had a time of that kind.
@@ -22,8 +23,8 @@ export type ClockRefusal = 'clock_in_too_early' | 'clock_in_too_late' | 'not_clo
  */
 export type ClockOutcome = 'applied' | 'duplicate' | 'needs_review' | ClockRefusal;
 
-/** `clockEvents/{chefId_eventId}`: the raw record of one tap. Only the server reads it. */
-export interface ClockEvent extends ClockTap {
+/** `clockEvents/{chefId_eventId}`: the raw record of one event. Only the server reads it. */
+export interface ClockEvent extends ClockEventInput {
   id: string;
   shiftId: string;
   chefId: string;

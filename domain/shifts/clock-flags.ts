@@ -9,7 +9,7 @@ const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 /** A device's accuracy is a 68% confidence radius. Twice that covers over 95%. */
 const ACCURACY_MULTIPLIER = 2;
 
-type ReceivedTap = Pick<ClockEvent, 'kind' | 'occurredAt' | 'sentAt' | 'receivedAt' | 'position'>;
+type ReceivedEvent = Pick<ClockEvent, 'kind' | 'occurredAt' | 'sentAt' | 'receivedAt' | 'position'>;
 
 /** Returns the unrounded distance from the venue, or null unless `position` shows which side of the geofence it is on. */
 function calculateReliableDistanceM(shift: Shift, position: ClockPosition | null): number | null {
@@ -34,7 +34,7 @@ export function getClockDistanceM(shift: Shift, position: ClockPosition | null):
 }
 
 /** Returns the flags that `event` raises on `shift`. The unrounded distance decides the geofence. */
-export function listClockFlags(shift: Shift, event: ReceivedTap): ShiftFlag[] {
+export function listClockFlags(shift: Shift, event: ReceivedEvent): ShiftFlag[] {
   const { kind, occurredAt, sentAt, receivedAt, position } = event;
   const clockedMs = kind === 'clock_out' && shift.clockInAt !== null ? occurredAt - shift.clockInAt : 0;
   const distanceM = calculateReliableDistanceM(shift, position);

@@ -4,10 +4,12 @@ import type { CallableContract } from '../core/contract';
 import { DAY_MS } from '../core/durations';
 import { createOptionalTextField, createRequiredTextField, idField, positionField } from '../core/fields';
 import { CLOCK_KINDS, type ClockEvent, type ClockRefusal } from './clock-event';
+import { RUNNING_LATE_MINS } from './lateness';
 
 export const RATING_SCORES = [1, 2, 3, 4, 5];
 export const MAX_RATING_SCORE = RATING_SCORES.length;
 export const MAX_CORRECTED_BREAK_MINS = 960;
+export const MAX_BULK_APPROVAL_COUNT = 50;
 
 const instantField = z.int().min(0).max(Date.UTC(9999, 0));
 const shiftIdSchema = z.object({ shiftId: idField });
@@ -22,11 +24,24 @@ const recordClockEventSchema = shiftIdSchema.extend({
 
 export type ClockRequest = z.output<typeof recordClockEventSchema>;
 
-/** A refusal is returned and not thrown, because the refused event is stored too. */
+/**
+ * A refusal is returned and not thrown, because the refused event is stored too. The clock queue
+ * keeps an event that exceeds `maxCallsPerHour`, and sends it again.
+ */
 export const recordClockEventContract: CallableContract<
   typeof recordClockEventSchema,
   { refusal: ClockRefusal | null }
-> = { name: 'recordClockEvent', access: ['chef'], schema: recordClockEventSchema };
+> = { name: 'recordClockEvent', access: ['chef'], schema: recordClockEventSchema, maxCallsPerHour: 120 };
+
+const reportRunningLateSchema = shiftIdSchema.extend({ delayMins: z.literal(RUNNING_LATE_MINS) });
+
+export type RunningLateRequest = z.output<typeof reportRunningLateSchema>;
+
+export const reportRunningLateContract: CallableContract<typeof reportRunningLateSchema, void> = {
+  name: 'reportRunningLate',
+  access: ['chef'],
+  schema: reportRunningLateSchema,
+};
 
 export type ClockLogEntry = Pick<
   ClockEvent,
@@ -44,6 +59,21 @@ export const approveTimesheetContract: CallableContract<typeof shiftIdSchema, vo
   access: ['client', 'recruiter'],
   schema: shiftIdSchema,
 };
+
+const approveTimesheetsSchema = z.object({
+  /** `grossPence` is the amount that the client saw. */
+  timesheets: z
+    .array(shiftIdSchema.extend({ grossPence: z.int().min(0) }))
+    .min(1)
+    .max(MAX_BULK_APPROVAL_COUNT),
+});
+
+export type BulkApprovalRequest = z.output<typeof approveTimesheetsSchema>;
+
+export const approveTimesheetsContract: CallableContract<
+  typeof approveTimesheetsSchema,
+  { skippedShiftIds: string[] }
+> = { name: 'approveTimesheets', access: ['client'], schema: approveTimesheetsSchema };
 
 export const shiftReasonField = createRequiredTextField('a reason');
 const shiftReasonSchema = shiftIdSchema.extend({ reason: shiftReasonField });
@@ -65,6 +95,12 @@ export const reopenShiftContract: ShiftReasonContract = {
 
 export const cancelDisputedShiftContract: ShiftReasonContract = {
   name: 'cancelDisputedShift',
+  access: ['recruiter'],
+  schema: shiftReasonSchema,
+};
+
+export const keepPaidHoursContract: ShiftReasonContract = {
+  name: 'keepPaidHours',
   access: ['recruiter'],
   schema: shiftReasonSchema,
 };

@@ -1,11 +1,11 @@
 import type { Interval } from '../bookings/schedule';
-import { MINUTE_MS } from '../core/durations';
+import { DAY_MS, MINUTE_MS } from '../core/durations';
 
 export const RUNNING_LATE_MINS = [10, 20, 30] as const;
 export type RunningLateMins = (typeof RUNNING_LATE_MINS)[number];
 
 /** The delay between a shift's start or end and the reminder about a missing clock event. */
-export const REMINDER_DELAY_MS = 15 * MINUTE_MS;
+const REMINDER_DELAY_MS = 15 * MINUTE_MS;
 
 interface ShiftTiming extends Interval {
   expectedAt?: number;
@@ -23,4 +23,15 @@ export function isShiftLate(shift: ShiftTiming & { status: string }, now: number
 
 export function calculateReminderTimes(shift: ShiftTiming) {
   return { lateAlertDueAt: getLateAt(shift), clockOutReminderDueAt: shift.endsAt + REMINDER_DELAY_MS };
+}
+
+/** Lists the delays that the chef can still announce: longer than the last one, and not yet elapsed. */
+export function listRunningLateOptions(
+  shift: ShiftTiming & { status: string },
+  now: number,
+): RunningLateMins[] {
+  if (shift.status !== 'scheduled' || now < shift.startsAt - DAY_MS) return [];
+  return RUNNING_LATE_MINS.filter(
+    (delayMins) => delayMins > (shift.runningLateMins ?? 0) && now < shift.startsAt + delayMins * MINUTE_MS,
+  );
 }

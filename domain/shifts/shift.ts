@@ -31,7 +31,8 @@ export type ShiftChange =
   | { kind: 'disputed'; source: DisputeSource }
   | { kind: 'approved'; hours: number }
   | { kind: 'corrected'; hours: number; period: WorkedPeriod }
-  | { kind: 'adjusted'; hours: number };
+  | { kind: 'adjusted'; hours: number }
+  | { kind: 'hours_kept' };
 
 export type ShiftHistoryEntry = ShiftChange & {
   /** Null for a change that was stored before shifts had a history. */

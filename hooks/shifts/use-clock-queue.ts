@@ -8,7 +8,7 @@ import type { ClockKind } from '../../domain/shifts/clock-event';
 import { ClockQueue } from '../../lib/clock-queue/clock-queue';
 import { sendClockEvent } from '../../lib/clock-queue/send-clock-event';
 import { useGateways } from '../../lib/gateways/context';
-import { getClockQueue, saveClockTap, useClockQueueStore } from '../../stores/clock-queue-store';
+import { getClockQueue, saveClockEvent, useClockQueueStore } from '../../stores/clock-queue-store';
 import { useUser } from '../auth/use-session';
 import { useAction } from '../core/use-callable';
 
@@ -53,8 +53,8 @@ export function useDismissClockRefusal() {
   return useAction((eventId: string) => getClockQueue().dismissRefusal(eventId));
 }
 
-/** Returns a function that records a tap at the current time. A failure appears in the store's `failedTap`. */
-export function useRecordClockTap(shiftId: string): (kind: ClockKind) => void {
+/** Returns a function that records a tap at the current time. A failure appears in the store's `unsavedEvent`. */
+export function useRecordClockEvent(shiftId: string): (kind: ClockKind) => void {
   const { getCurrentTime } = useGateways();
-  return (kind) => void saveClockTap({ id: randomUUID(), shiftId, kind, occurredAt: getCurrentTime() });
+  return (kind) => void saveClockEvent({ id: randomUUID(), shiftId, kind, occurredAt: getCurrentTime() });
 }

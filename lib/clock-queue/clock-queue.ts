@@ -14,7 +14,7 @@ const MAX_ACCEPTED_EVENT_COUNT = 10;
 /** A later position, as after the app was suspended, does not show where the tap was made. */
 const MAX_POSITION_DELAY_MS = 2 * MINUTE_MS;
 
-export type ShiftTap = Omit<QueuedClockEvent, 'position'>;
+export type ShiftClockEvent = Omit<QueuedClockEvent, 'position'>;
 
 interface ClockQueueOptions {
   userId: string;
@@ -57,7 +57,7 @@ export class ClockQueue {
   constructor(private readonly options: ClockQueueOptions) {}
 
   /** Resolves once `tap` is persisted, and rejects if it is not. A repeat of the same tap is ignored. */
-  async enqueue(tap: ShiftTap): Promise<void> {
+  async enqueue(tap: ShiftClockEvent): Promise<void> {
     const isSameTap = ({ shiftId, kind }: QueuedClockEvent) => shiftId === tap.shiftId && kind === tap.kind;
     const { pending } = await this.updateContents((contents) => {
       if ([...contents.pending, ...contents.accepted].some(isSameTap)) return contents;
@@ -94,7 +94,7 @@ export class ClockQueue {
     clearTimeout(this.retryTimer);
   }
 
-  private async attachPosition({ id: eventId, occurredAt }: ShiftTap): Promise<void> {
+  private async attachPosition({ id: eventId, occurredAt }: ShiftClockEvent): Promise<void> {
     const { location, getCurrentTime } = this.options;
     this.idsAwaitingPosition.add(eventId);
     const result = await requestPosition(location);

@@ -1,6 +1,6 @@
 import { limit, orderBy, query, where, type Firestore } from 'firebase/firestore';
 
-import type { ShiftStatus } from '../../domain/shifts/shift';
+import type { Shift, ShiftStatus } from '../../domain/shifts/shift';
 import { getCollection } from './collections';
 
 /** More than the 182 shifts of the longest booking. */
@@ -8,6 +8,8 @@ const MAX_CURRENT_SHIFT_COUNT = 200;
 /** Yesterday's, today's and the next, with one more for a shift that ended after midnight yesterday. */
 const MAX_STATUS_SHIFT_COUNT = 4;
 const MAX_LATE_SHIFT_COUNT = 50;
+/** A booking has at most 20 chefs on a date, plus those whom they replaced. */
+const MAX_DATE_SHIFT_COUNT = 100;
 const UNCANCELLED_STATUSES: ShiftStatus[] = [
   'scheduled',
   'clocked_in',
@@ -79,6 +81,15 @@ export function buildTimesheetsQuery(
     where('status', 'in', statuses),
     orderBy('endsAt', 'desc'),
     limit(limitCount),
+  );
+}
+
+export function buildDateShiftsQuery(db: Firestore, { bookingId, date }: Pick<Shift, 'bookingId' | 'date'>) {
+  return query(
+    getCollection(db, 'shifts'),
+    where('bookingId', '==', bookingId),
+    where('date', '==', date),
+    limit(MAX_DATE_SHIFT_COUNT),
   );
 }
 

@@ -1,10 +1,12 @@
 import { moduleRetirementMigration } from './learning';
 import type { Migration, MigrationContext } from './migration';
+import { cancelledShiftRatingMigration, shiftReminderMigration } from './shifts';
 
 /** In order: a migration can read what earlier ones wrote. */
 const MIGRATIONS: Migration[] = [
   // accounts, chefs
-  // shifts
+  shiftReminderMigration,
+  cancelledShiftRatingMigration,
   // hiring
   // availability
   // feed

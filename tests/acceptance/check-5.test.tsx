@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildApplication } from '../../dev/builders/applications';
-import { createShiftStartingIn, sendTap } from '../factories/shifts';
+import { createShiftStartingIn, sendClockEvent } from '../factories/shifts';
 import { waitForShift } from '../support/shift-steps';
 import { press, setUpTestApp } from '../support/test-app';
 
@@ -21,6 +21,6 @@ test('check 5: a chef at the venue clocks in 20 minutes early, and the client se
   await server.saveDocument('shifts', shift);
   await renderApp({ user: client, path: `/client/booking/${booking.id}` });
   await screen.findByText(/^Next shift:/);
-  await sendTap(server, shift, 'clock_in', new Date(clockedShift.clockInAt).toISOString());
+  await sendClockEvent(server, shift, 'clock_in', new Date(clockedShift.clockInAt).toISOString());
   expect(await screen.findByText(/^Clocked in \d\d:\d\d, on site$/)).toBeOnTheScreen();
 });

@@ -49,8 +49,14 @@ export function createTimesheet(server, shiftOverrides = {}) {
   });
 }
 
-/** Sends a tap made at the venue at `time`, an ISO instant. By default it arrives at once, and moves `server.now`. */
-export function sendTap(server, shift, kind, time, { receivedAt = Date.parse(time), ...overrides } = {}) {
+/** Sends an event recorded at the venue at `time`, an ISO instant. By default it arrives at once, and moves `server.now`. */
+export function sendClockEvent(
+  server,
+  shift,
+  kind,
+  time,
+  { receivedAt = Date.parse(time), ...overrides } = {},
+) {
   server.now = receivedAt;
   return server.call(
     recordClockEventContract,
@@ -67,13 +73,13 @@ export function sendTap(server, shift, kind, time, { receivedAt = Date.parse(tim
   );
 }
 
-/** The taps default to the booked times of `createHiredShift`: 2027-01-12, 09:00–17:30. */
+/** The events default to the booked times of `createHiredShift`: 2027-01-12, 09:00–17:30. */
 export function createClockSteps(server) {
   return {
     getShift: ({ id }) => server.getDocument('shifts', id),
     clockIn: (shift, time = '2027-01-12T09:00Z', options) =>
-      sendTap(server, shift, 'clock_in', time, options),
+      sendClockEvent(server, shift, 'clock_in', time, options),
     clockOut: (shift, time = '2027-01-12T17:30Z', options) =>
-      sendTap(server, shift, 'clock_out', time, options),
+      sendClockEvent(server, shift, 'clock_out', time, options),
   };
 }

@@ -12,7 +12,7 @@ import { formatPence } from '../../../domain/core/money';
 import { canClockIn, canClockOut, getClockInOpensAt } from '../../../domain/shifts/clocking';
 import { formatDuration } from '../../../domain/shifts/format-shift';
 import { useNow } from '../../../hooks/core/use-now';
-import { useRecordClockTap } from '../../../hooks/shifts/use-clock-queue';
+import { useRecordClockEvent } from '../../../hooks/shifts/use-clock-queue';
 import type { LocalShift } from '../../../lib/clock-queue/local-shift';
 import { AppText } from '../../shared/AppText';
 import { Button } from '../../shared/controls/Button';
@@ -58,7 +58,7 @@ function ClockHero({ gradient, status, detail, figure, caption, children }: Cloc
 }
 
 function ClockInHero({ shift, now }: { shift: LocalShift; now: number }) {
-  const recordTap = useRecordClockTap(shift.id);
+  const recordEvent = useRecordClockEvent(shift.id);
   const { startsAt, endsAt } = shift;
   const isOpen = canClockIn(shift, now);
   const remainingMs = Math.ceil((startsAt - now) / MINUTE_MS) * MINUTE_MS;
@@ -71,7 +71,7 @@ function ClockInHero({ shift, now }: { shift: LocalShift; now: number }) {
       caption={`${shift.venueName} · ${LEVEL_LABELS[shift.level]}`}
     >
       {isOpen ? (
-        <Button label="Clock in" icon={LogIn} variant="onBrandHero" onPress={() => recordTap('clock_in')} />
+        <Button label="Clock in" icon={LogIn} variant="onBrandHero" onPress={() => recordEvent('clock_in')} />
       ) : (
         <View className="min-h-control justify-center rounded-full bg-onFillShade px-4 py-2">
           <AppText variant="button" color="onFill" className="text-center">
@@ -86,7 +86,7 @@ function ClockInHero({ shift, now }: { shift: LocalShift; now: number }) {
 }
 
 function ClockOutHero({ shift, clockInAt, now }: { shift: LocalShift; clockInAt: number; now: number }) {
-  const recordTap = useRecordClockTap(shift.id);
+  const recordEvent = useRecordClockEvent(shift.id);
   const [isConfirming, setIsConfirming] = useState(false);
   const isOnShift = shift.status === 'clocked_in';
   const elapsedText = formatDuration(now - clockInAt);
@@ -131,7 +131,7 @@ function ClockOutHero({ shift, clockInAt, now }: { shift: LocalShift; clockInAt:
           cancelLabel="Keep working"
           onCancel={() => setIsConfirming(false)}
           onConfirm={() => {
-            recordTap('clock_out');
+            recordEvent('clock_out');
             setIsConfirming(false);
           }}
         />

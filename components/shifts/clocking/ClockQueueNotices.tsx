@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { View } from 'react-native';
 
 import { formatDate } from '../../../domain/core/format-dates';
-import { formatClockTap } from '../../../domain/shifts/format-shift';
+import { formatClockEvent } from '../../../domain/shifts/format-shift';
 import { useChefShift, useReportProblem } from '../../../hooks/shifts/use-chef-shifts';
 import { useClockQueueContents, useDismissClockRefusal } from '../../../hooks/shifts/use-clock-queue';
 import { useAnnouncement } from '../../../hooks/ui/use-announcement';
@@ -12,8 +12,10 @@ import { Button } from '../../shared/controls/Button';
 import { Notice } from '../../shared/states/Notice';
 
 function StorageErrorNotice() {
-  const failedTap = useClockQueueStore((state) => state.failedTap);
-  const title = failedTap ? `${formatClockTap(failedTap)} isn’t saved` : 'Your phone’s storage isn’t working';
+  const unsavedEvent = useClockQueueStore((state) => state.unsavedEvent);
+  const title = unsavedEvent
+    ? `${formatClockEvent(unsavedEvent)} isn’t saved`
+    : 'Your phone’s storage isn’t working';
   useAnnouncement(title);
   return (
     <Notice
@@ -21,7 +23,7 @@ function StorageErrorNotice() {
       icon={CircleAlert}
       title={title}
       description={
-        failedTap
+        unsavedEvent
           ? 'Free up some storage on your phone, then try again. We’ll keep the time.'
           : 'Clocking in and out needs it. Free up some storage, then try again.'
       }
@@ -31,7 +33,7 @@ function StorageErrorNotice() {
   );
 }
 
-function RefusedTapNotice({ event }: { event: ClockQueueContents['refused'][number] }) {
+function RefusedEventNotice({ event }: { event: ClockQueueContents['refused'][number] }) {
   const shift = useChefShift(event.shiftId).data;
   const dismissRefusal = useDismissClockRefusal();
   const reportProblem = useReportProblem();
@@ -40,7 +42,7 @@ function RefusedTapNotice({ event }: { event: ClockQueueContents['refused'][numb
     <Notice
       tone="danger"
       icon={CircleAlert}
-      title={`${formatClockTap(event)} wasn’t accepted`}
+      title={`${formatClockEvent(event)} wasn’t accepted`}
       description={shiftText + event.message}
     >
       <View className="flex-row gap-2">
@@ -71,7 +73,7 @@ export function ClockQueueNotices() {
     <>
       {hasStorageError && <StorageErrorNotice />}
       {refused.map((event) => (
-        <RefusedTapNotice key={event.id} event={event} />
+        <RefusedEventNotice key={event.id} event={event} />
       ))}
     </>
   );

@@ -22,6 +22,7 @@ const OUTCOME_LABELS: Record<ClockOutcome, string> = {
   needs_review: 'For you to check',
   clock_in_too_early: 'Refused as too early',
   clock_in_too_late: 'Refused as too late',
+  clock_event_in_future: 'Refused as dated in the future',
   not_clocked_in: 'Refused with no clock-in',
 };
 

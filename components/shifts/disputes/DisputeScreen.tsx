@@ -29,8 +29,14 @@ import { CANCEL_ACTION, DISPUTE_ACTION, REOPEN_ACTION } from './staff-actions';
 
 export function DisputeScreen() {
   const { shiftId } = useLocalSearchParams<{ shiftId: string }>();
-  const live = useLiveDocument('shifts', shiftId);
-  const canReopen = useCanReopenShift(live.data);
+  const shiftQuery = useLiveDocument('shifts', shiftId);
+  if (!shiftQuery.data) return <DocumentState title="Timesheet" live={shiftQuery} />;
+  return <LoadedDisputeScreen shift={shiftQuery.data} />;
+}
+
+function LoadedDisputeScreen({ shift }: { shift: Shift }) {
+  const shiftId = shift.id;
+  const canReopen = useCanReopenShift(shift);
   const today = useToday();
   const approveTimesheet = useApproveTimesheet();
   const [action, setAction] = useState<ShiftReasonAction | null>(null);
@@ -58,8 +64,6 @@ export function DisputeScreen() {
     );
   }
 
-  const shift = live.data;
-  if (!shift) return <DocumentState title="Timesheet" live={live} />;
   const isDisputed = shift.status === 'disputed';
   return (
     <Screen

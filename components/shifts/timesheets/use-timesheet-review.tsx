@@ -1,7 +1,7 @@
 import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactNode } from 'react';
 
-import { DELETED_CHEF_NAME } from '../../../domain/accounts/deletion';
+import { getRatingRefusal } from '../../../domain/shifts/rating';
 import { formatDate } from '../../../domain/core/format-dates';
 import { disputeTimesheetContract } from '../../../domain/shifts/contracts';
 import type { Shift } from '../../../domain/shifts/shift';
@@ -46,8 +46,7 @@ export function useTimesheetReview(placement: 'list' | 'footer') {
         />
       );
     }
-    if (shift.chefName === DELETED_CHEF_NAME) return null;
-    if (shift.isRated || (shift.status !== 'approved' && shift.status !== 'paid')) return null;
+    if (getRatingRefusal(shift) !== null) return null;
     return (
       <Button
         label="Rate this shift"

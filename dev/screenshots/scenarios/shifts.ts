@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { CLOCK_OUT_GRACE_MS, NO_CLOCK_OUT_DISPUTE } from '../../../domain/shifts/clocking';
+import { CLOCK_OUT_GRACE_MS } from '../../../domain/shifts/clocking';
 import { getCollection, requireData } from '../../../functions/src/core/firestore';
 import { getClockQueueKey, type ClockQueueContents } from '../../../lib/clock-queue/clock-queue-format';
 import {
@@ -50,7 +50,7 @@ async function disputeMissingClockOut(
   );
   // useNow reads the clock again on an AppState change.
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-  await reference.update(NO_CLOCK_OUT_DISPUTE);
+  await reference.update({ status: 'disputed', disputeSource: 'no_clock_out' });
   await page.getByText('Still clocked in', { exact: true }).waitFor();
 }
 

@@ -1,6 +1,8 @@
 import type { ShiftReasonRequest } from '../../../domain/shifts/contracts';
+import { buildCancellationChanges } from '../../../domain/shifts/shift-history';
 import type { CallerContext } from '../core/context';
 import { RefusalError } from '../core/refusal';
+import { removeRating } from './remove-rating';
 import { runShiftTransaction } from './shift-transaction';
 
 const CANCELLED_MESSAGE = {
@@ -9,19 +11,22 @@ const CANCELLED_MESSAGE = {
   title: 'A disputed shift is cancelled',
 } as const;
 
-/** Resolves a dispute without pay, as for a no-show. The clocked times stay. */
+/** Resolves a dispute without pay, and removes any rating. The clocked times stay. */
 export function cancelDisputedShift(
   { shiftId, reason }: ShiftReasonRequest,
   context: CallerContext,
 ): Promise<void> {
-  return runShiftTransaction(context, shiftId, (shiftTransaction) => {
-    const { status } = shiftTransaction.shift;
-    if (status === 'cancelled') return;
-    if (status !== 'disputed') {
-      throw new RefusalError('shift_not_disputed', `Shift ${shiftId} has status ${status}`);
+  return runShiftTransaction(context, shiftId, async (shiftTransaction) => {
+    const { transaction, shift } = shiftTransaction;
+    if (shift.status === 'cancelled' && shift.resolutionNote === reason) return;
+    if (shift.status !== 'disputed') {
+      throw new RefusalError('shift_not_disputed', `Shift ${shiftId} has status ${shift.status}`);
     }
+    if (shift.isRated) await removeRating(transaction, context.db, shift);
+    // A no-show that staff uphold still counts as one.
+    const cause = shift.cancellationCause === 'no_show' ? 'no_show' : 'not_worked';
     shiftTransaction.update({
-      status: 'cancelled',
+      ...buildCancellationChanges(shift, { cause, reason, occurredAt: context.now }),
       resolutionNote: reason,
       correction: null,
       hours: null,

@@ -1,9 +1,11 @@
-import { CLOCK_OUT_GRACE_MS, NO_CLOCK_OUT_DISPUTE } from '../../../domain/shifts/clocking';
+import { CLOCK_OUT_GRACE_MS } from '../../../domain/shifts/clocking';
+import { describeDispute } from '../../../domain/shifts/format-shift';
 import type { ShiftStatus } from '../../../domain/shifts/shift';
+import { buildDisputeChanges } from '../../../domain/shifts/shift-history';
 import type { ServerContext } from '../core/context';
 import { getCollection, iteratePages } from '../core/firestore';
 import { listRecruiterIds } from '../notifications/add-notification';
-import { DISPUTE_MESSAGE } from './open-dispute';
+import { notifyAboutAutomaticDispute } from './open-dispute';
 import { runShiftTransaction } from './shift-transaction';
 
 const UNFINISHED_STATUSES: ShiftStatus[] = ['scheduled', 'clocked_in'];
@@ -12,11 +14,15 @@ const PAGE_SIZE = 25;
 function disputeShift(context: ServerContext, shiftId: string, recruiterIds: string[]): Promise<void> {
   return runShiftTransaction(context, shiftId, (shiftTransaction) => {
     // A clock-out or another run of this job can commit after the query.
-    if (!UNFINISHED_STATUSES.includes(shiftTransaction.shift.status)) return;
-    const message = { ...DISPUTE_MESSAGE, title: 'No clock-out' };
-    shiftTransaction.update(NO_CLOCK_OUT_DISPUTE);
-    shiftTransaction.notifyChef(message);
-    shiftTransaction.notifyStaff(recruiterIds, { ...message, body: 'The shift ended over 4 hours ago.' });
+    const { shift } = shiftTransaction;
+    if (!UNFINISHED_STATUSES.includes(shift.status)) return;
+    const changes = buildDisputeChanges(shift, {
+      source: 'no_clock_out',
+      reason: null,
+      occurredAt: context.now,
+    });
+    shiftTransaction.update(changes);
+    notifyAboutAutomaticDispute(shiftTransaction, recruiterIds, describeDispute({ ...shift, ...changes }));
   });
 }
 

@@ -1,5 +1,5 @@
 import { MAX_RATING_SCORE, type RatingRequest } from '../../../domain/shifts/contracts';
-import { calculateRatingScore } from '../../../domain/shifts/rating';
+import { calculateRatingScore, calculateRatingTotals, getRatingRefusal } from '../../../domain/shifts/rating';
 import type { CallerContext } from '../core/context';
 import { getCollection, requireData } from '../core/firestore';
 import { RefusalError, requireOwner } from '../core/refusal';
@@ -11,15 +11,12 @@ export function rateShift(request: RatingRequest, context: CallerContext): Promi
     const { transaction, shift } = shiftTransaction;
     const { id, chefId, clientId, status } = shift;
     requireOwner(clientId, caller);
-    if (shift.isRated) throw new RefusalError('already_rated', `Shift ${id} has a rating`);
-    if (status !== 'approved' && status !== 'paid') {
-      throw new RefusalError('shift_not_approved', `Shift ${id} has status ${status}`);
-    }
+    const refusal = getRatingRefusal(shift);
+    if (refusal)
+      throw new RefusalError(refusal, `Shift ${id} has status ${status} and isRated ${shift.isRated}`);
     const profileReference = getCollection(db, 'chefProfiles').doc(chefId);
     const profile = requireData(await transaction.get(profileReference));
     const score = calculateRatingScore(request);
-    const ratingCount = profile.ratingCount + 1;
-    const ratingScoreTotal = profile.ratingScoreTotal + score;
 
     transaction.create(getCollection(db, 'ratings').doc(id), {
       ...request,
@@ -28,11 +25,7 @@ export function rateShift(request: RatingRequest, context: CallerContext): Promi
       clientId,
       createdAt: now,
     });
-    transaction.update(profileReference, {
-      ratingCount,
-      ratingScoreTotal,
-      ratingAvg: ratingScoreTotal / ratingCount,
-    });
+    transaction.update(profileReference, calculateRatingTotals(profile, score, 1));
     shiftTransaction.update({ isRated: true });
     shiftTransaction.notifyChef({
       event: 'rated',

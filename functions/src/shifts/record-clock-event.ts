@@ -1,32 +1,38 @@
 import { getLondonTime } from '../../../domain/core/london-time';
 import type { ClockEvent, ClockRefusal } from '../../../domain/shifts/clock-event';
 import { getClockDistanceM, listClockFlags } from '../../../domain/shifts/clock-flags';
-import { applyClockTap, getClockRefusal } from '../../../domain/shifts/clocking';
+import { applyClockEvent, getClockRefusal } from '../../../domain/shifts/clocking';
 import type { ClockRequest } from '../../../domain/shifts/contracts';
-import { describeShiftFlags, formatClockTap } from '../../../domain/shifts/format-shift';
+import {
+  describeDispute,
+  describeShiftFlags,
+  formatClockEvent,
+  LATE_SYNC_DESCRIPTION,
+} from '../../../domain/shifts/format-shift';
+import { hasDeletedAccount } from '../../../domain/shifts/reopening';
 import type { Shift } from '../../../domain/shifts/shift';
 import type { CallerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 import { requireOwner } from '../core/refusal';
 import { listRecruiterIds } from '../notifications/add-notification';
+import { notifyAboutAutomaticDispute } from './open-dispute';
+import { listNearbyShifts, readShiftUsers } from './reads';
 import { runShiftTransaction, type ShiftTransaction } from './shift-transaction';
 import { startBooking } from './start-booking';
 
-/** Adds the event's distance and flags to `clockedShift`, if its clocked time came from this event. */
-function addClockEvidence(previousShift: Shift, clockedShift: Shift, event: ClockEvent): Shift {
-  const isClockIn = event.kind === 'clock_in';
-  const timeField = isClockIn ? 'clockInAt' : 'clockOutAt';
-  if (clockedShift[timeField] === previousShift[timeField]) return clockedShift;
+function addDistanceAndFlags(clockedShift: Shift, event: ClockEvent): Shift {
   return {
     ...clockedShift,
-    [isClockIn ? 'clockInDistanceM' : 'clockOutDistanceM']: event.distanceM,
+    [event.kind === 'clock_in' ? 'clockInDistanceM' : 'clockOutDistanceM']: event.distanceM,
     flags: [...new Set([...clockedShift.flags, ...listClockFlags(clockedShift, event)])],
   };
 }
 
-function notifyClientOfClock(shiftTransaction: ShiftTransaction, clockedShift: Shift, event: ClockEvent) {
+function notifyClientAboutEvent(shiftTransaction: ShiftTransaction, clockedShift: Shift, event: ClockEvent) {
   const isClockIn = event.kind === 'clock_in';
-  const summary = isClockIn ? 'The shift is under way' : 'The timesheet is ready to approve';
+  const isUnderWay = event.receivedAt <= clockedShift.endsAt && !clockedShift.flags.includes('late_sync');
+  const clockInSummary = isUnderWay ? 'The shift is under way' : 'The clock-in has only just reached us';
+  const summary = isClockIn ? clockInSummary : 'The timesheet is ready to approve';
   shiftTransaction.notifyClient(
     {
       event: event.kind,
@@ -36,6 +42,42 @@ function notifyClientOfClock(shiftTransaction: ShiftTransaction, clockedShift: S
     },
     isClockIn ? 'booking' : 'timesheet',
   );
+}
+
+/** Notifies staff unless an earlier event of the shift needed review, so that repeats make one notification. */
+async function notifyStaffOnce(shiftTransaction: ShiftTransaction, event: ClockEvent): Promise<void> {
+  const { transaction, context, shift } = shiftTransaction;
+  const earlierEvents = await transaction.get(
+    getCollection(context.db, 'clockEvents')
+      .where('shiftId', '==', shift.id)
+      .where('outcome', '==', 'needs_review')
+      .limit(1),
+  );
+  if (!earlierEvents.empty) return;
+  shiftTransaction.notifyStaff(await listRecruiterIds(context), {
+    event: event.kind,
+    type: 'dispute',
+    title: 'A clock time needs checking',
+    body: `${formatClockEvent(event)}.`,
+  });
+}
+
+/** Writes the result of an event whose outcome is `needs_review`. */
+async function submitForReview(shiftTransaction: ShiftTransaction, clockedShift: Shift, event: ClockEvent) {
+  const { context, shift } = shiftTransaction;
+  // A deletion has checked that nothing is outstanding, so only `clockEvents` keeps this event.
+  if (clockedShift === shift || hasDeletedAccount(await readShiftUsers(shiftTransaction))) {
+    return notifyStaffOnce(shiftTransaction, event);
+  }
+  const isNewDispute = clockedShift.status !== shift.status;
+  if (isNewDispute || clockedShift.isAwaitingAdjustment !== shift.isAwaitingAdjustment) {
+    const description = isNewDispute ? describeDispute(clockedShift) : LATE_SYNC_DESCRIPTION;
+    notifyAboutAutomaticDispute(shiftTransaction, await listRecruiterIds(context), description);
+  } else {
+    await notifyStaffOnce(shiftTransaction, event);
+  }
+  if (isNewDispute && shift.status === 'approved') shiftTransaction.incrementShiftsCompleted(-1);
+  shiftTransaction.update(clockedShift);
 }
 
 /** Stores every event for the caller's own shift. A replay returns the first result and changes nothing. */
@@ -51,31 +93,25 @@ export function recordClockEvent(
     const storedEvent = (await transaction.get(eventReference)).data();
     if (storedEvent) return { refusal: getClockRefusal(storedEvent.outcome) };
 
-    const { outcome, shift: tappedShift } = applyClockTap(shift, request);
+    const otherShifts = request.kind === 'clock_out' ? await listNearbyShifts(shiftTransaction) : [];
+    const result = applyClockEvent(shift, { ...request, receivedAt: now }, otherShifts);
     const event: ClockEvent = {
       ...request,
       id: eventReference.id,
       chefId: caller.id,
       receivedAt: now,
       distanceM: getClockDistanceM(shift, request.position),
-      outcome,
+      outcome: result.outcome,
     };
-    const clockedShift = addClockEvidence(shift, tappedShift, event);
+    const clockedShift = result.shift === shift ? shift : addDistanceAndFlags(result.shift, event);
 
-    if (outcome === 'applied') {
+    if (event.outcome === 'applied') {
       if (event.kind === 'clock_in') await startBooking(shiftTransaction, event.occurredAt);
-      notifyClientOfClock(shiftTransaction, clockedShift, event);
+      shiftTransaction.update(clockedShift);
+      notifyClientAboutEvent(shiftTransaction, clockedShift, event);
     }
-    if (outcome === 'needs_review') {
-      shiftTransaction.notifyStaff(await listRecruiterIds(context), {
-        event: event.kind,
-        type: 'dispute',
-        title: 'A clock time needs checking',
-        body: `${formatClockTap(event)}.`,
-      });
-    }
-    if (clockedShift !== shift) shiftTransaction.update(clockedShift);
+    if (event.outcome === 'needs_review') await submitForReview(shiftTransaction, clockedShift, event);
     transaction.create(eventReference, event);
-    return { refusal: getClockRefusal(outcome) };
+    return { refusal: getClockRefusal(event.outcome) };
   });
 }

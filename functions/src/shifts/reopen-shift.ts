@@ -1,45 +1,42 @@
 import type { ShiftReasonRequest } from '../../../domain/shifts/contracts';
+import { calculateVacancyCount, getReopeningRefusal } from '../../../domain/shifts/reopening';
 import type { CallerContext } from '../core/context';
-import { getCollection } from '../core/firestore';
+import { getCollection, listData, requireData } from '../core/firestore';
 import { RefusalError } from '../core/refusal';
 import { openDispute } from './open-dispute';
+import { readShiftUsers } from './reads';
 import { runShiftTransaction, type ShiftTransaction } from './shift-transaction';
 
-/** A cancelled shift can be paid only if it could have been worked, and both accounts still exist. */
-async function requirePayableShift({ transaction, context, shift }: ShiftTransaction): Promise<void> {
-  const { db, now } = context;
-  if (shift.startsAt > now) {
-    throw new RefusalError(
-      'shift_not_started',
-      `Shift ${shift.id} has startsAt ${shift.startsAt}, after ${now}`,
-    );
-  }
-  const [chefProfile, client] = await Promise.all([
-    transaction.get(getCollection(db, 'chefProfiles').doc(shift.chefId)),
-    transaction.get(getCollection(db, 'clients').doc(shift.clientId)),
-  ]);
-  if (!chefProfile.exists || !client.exists) {
-    throw new RefusalError(
-      'shift_account_deleted',
-      `Chef ${shift.chefId} or client ${shift.clientId} is deleted`,
-    );
-  }
+async function countDateVacancies({
+  transaction,
+  context: { db },
+  shift,
+}: ShiftTransaction): Promise<number> {
+  const booking = requireData(await transaction.get(getCollection(db, 'bookings').doc(shift.bookingId)));
+  const dateShifts = await transaction.get(
+    getCollection(db, 'shifts').where('bookingId', '==', shift.bookingId).where('date', '==', shift.date),
+  );
+  return calculateVacancyCount(booking, listData(dateShifts));
 }
 
-/** Returns an approved or cancelled shift to `disputed`, unless a pay run has claimed it. */
+/** Returns an approved or cancelled shift to `disputed`. */
 export function reopenShift({ shiftId, reason }: ShiftReasonRequest, context: CallerContext): Promise<void> {
   return runShiftTransaction(context, shiftId, async (shiftTransaction) => {
-    const { status, disputeNote, payRunId } = shiftTransaction.shift;
+    const { shift } = shiftTransaction;
+    const { status, disputeNote, payRunId } = shift;
     if (status === 'disputed' && disputeNote === reason) return;
-    if (payRunId !== null) {
-      throw new RefusalError('shift_in_pay_run', `Shift ${shiftId} belongs to pay run ${payRunId}`);
-    }
-    if (status === 'cancelled') {
-      await requirePayableShift(shiftTransaction);
-    } else if (status !== 'approved') {
-      throw new RefusalError('shift_not_approved', `Shift ${shiftId} has status ${status}`);
-    }
+    const users = await readShiftUsers(shiftTransaction);
+    const profile = await shiftTransaction.transaction.get(
+      getCollection(context.db, 'chefProfiles').doc(shift.chefId),
+    );
+    const refusal = getReopeningRefusal(shift, {
+      users,
+      vacancyCount: await countDateVacancies(shiftTransaction),
+      now: context.now,
+    });
+    if (refusal)
+      throw new RefusalError(refusal, `Shift ${shiftId} has status ${status} and payRunId ${payRunId}`);
     openDispute(shiftTransaction, 'staff', reason);
-    if (status === 'approved') shiftTransaction.incrementShiftsCompleted(-1);
+    if (status === 'approved' && profile.exists) shiftTransaction.incrementShiftsCompleted(-1);
   });
 }

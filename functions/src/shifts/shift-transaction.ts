@@ -1,7 +1,8 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
+import { DELETED_CHEF_NAME, DELETED_VENUE_NAME } from '../../../domain/accounts/deletion';
 import { formatDate } from '../../../domain/core/format-dates';
-import type { Notification } from '../../../domain/notifications/notification';
+import type { Notification, NotificationPayload } from '../../../domain/notifications/notification';
 import type { Shift } from '../../../domain/shifts/shift';
 import type { CallerContext, ServerContext } from '../core/context';
 import { getCollection, requireData } from '../core/firestore';
@@ -36,7 +37,8 @@ export class ShiftTransaction {
   }
 
   notifyChef({ event, body, ...message }: ShiftMessage): void {
-    const { id, chefId, clientId, venueName, date } = this.shift;
+    const { id, chefId, clientId, chefName, venueName, date } = this.shift;
+    if (chefName === DELETED_CHEF_NAME) return;
     addNotification(this.transaction, this.context, {
       ...message,
       id: `${this.getNotificationId(event)}_chef`,
@@ -47,12 +49,13 @@ export class ShiftTransaction {
     });
   }
 
-  /** Opens the booking while the chef is on shift, and the timesheet afterwards. */
+  /** `screen` is the one that the notification opens. */
   notifyClient(
     { event, body, ...message }: ShiftMessage,
     screen: 'booking' | 'timesheet' = 'timesheet',
   ): void {
     const { id, bookingId, chefId, clientId, venueName, date } = this.shift;
+    if (venueName === DELETED_VENUE_NAME) return;
     addNotification(this.transaction, this.context, {
       ...message,
       id: `${this.getNotificationId(event)}_client`,
@@ -63,15 +66,19 @@ export class ShiftTransaction {
     });
   }
 
-  notifyStaff(recruiterIds: string[], { event, body, ...message }: ShiftMessage): void {
-    const { id, chefId, clientId, chefName, venueName, date } = this.shift;
+  notifyStaff(
+    recruiterIds: string[],
+    { event, body, ...message }: ShiftMessage,
+    payload: NotificationPayload = { screen: 'dispute', shiftId: this.shift.id },
+  ): void {
+    const { chefId, clientId, chefName, venueName, date } = this.shift;
     addStaffNotifications(this.transaction, this.context, recruiterIds, {
       ...message,
       id: this.getNotificationId(event),
       body: `${chefName} at ${venueName}, ${formatDate(date)}. ${body}`,
       subjectUserId: chefId,
       secondSubjectUserId: clientId,
-      payload: { screen: 'dispute', shiftId: id },
+      payload,
     });
   }
 

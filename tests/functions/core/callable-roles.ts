@@ -75,5 +75,8 @@ export const CALLABLE_ROLES = {
   correctShift: ['recruiter'],
   cancelDisputedShift: ['recruiter'],
   reopenShift: ['recruiter'],
+  approveTimesheets: ['client'],
+  keepPaidHours: ['recruiter'],
+  reportRunningLate: ['chef'],
   rateShift: ['client'],
 };

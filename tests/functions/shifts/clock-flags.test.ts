@@ -39,7 +39,7 @@ test('treats longitude 0 as a position', async () => {
   expect(await getShift(shift)).toMatchObject({ flags: [], clockInDistanceM: 150 });
 });
 
-test('records a tap without a position', async () => {
+test('records an event without a position', async () => {
   const { shift } = await createHiredShift(server);
 
   await clockIn(shift, undefined, { position: null });
@@ -62,7 +62,7 @@ test('keeps the time of a device whose clock is 15 minutes fast', async () => {
   });
 });
 
-test('flags a tap that is later than its send time', async () => {
+test('flags an event that is later than its send time', async () => {
   const { shift } = await createHiredShift(server);
 
   await clockIn(shift, '2027-01-12T09:01Z', { receivedAt: Date.parse('2027-01-12T09:00Z') });

@@ -12,14 +12,14 @@ describe('the clock-in window', () => {
     ['2027-01-12T08:29:59Z', 'clock_in_too_early', 'scheduled'],
     ['2027-01-12T17:30:00Z', null, 'clocked_in'],
     ['2027-01-12T17:30:01Z', 'clock_in_too_late', 'scheduled'],
-  ])('a tap at %s gives refusal %s and status %s', async (time, refusal, status) => {
+  ])('an event at %s gives refusal %s and status %s', async (time, refusal, status) => {
     const { shift } = await createHiredShift(server);
 
     expect(await clockIn(shift, time)).toEqual({ refusal });
     expect(await getShift(shift)).toMatchObject({ status });
   });
 
-  test('applies to the time of the tap and not of its arrival', async () => {
+  test('applies to the time of the event and not of its arrival', async () => {
     const { shift } = await createHiredShift(server);
 
     await clockIn(shift, '2027-01-12T09:00Z', { receivedAt: Date.parse('2027-01-12T18:00Z') });
@@ -75,7 +75,7 @@ test('the first clock-in starts the booking', async () => {
   });
 });
 
-test('refuses a tap on another chef’s shift', async () => {
+test('refuses an event on another chef’s shift', async () => {
   const { shift } = await createHiredShift(server);
   const otherChef = await createChef(server);
 
@@ -132,3 +132,36 @@ test.each([{ status: 'approved' }, { status: 'paid' }, { status: 'disputed', dis
     expect(await server.listDocuments('notifications')).toMatchObject([{ userId: recruiter.id }]);
   },
 );
+
+test('50 events on an approved shift make one notification', async () => {
+  await createRecruiter(server);
+  const { shift } = await createTimesheet(server, { status: 'approved' });
+
+  for (let index = 0; index < 50; index += 1) {
+    await clockOut(shift, '2027-01-04T19:00Z', { receivedAt: server.now + 1000 });
+  }
+
+  expect(await server.listDocuments('notifications')).toHaveLength(1);
+});
+
+describe('an event dated ahead of the server', () => {
+  test('is stored and not applied when over an hour ahead', async () => {
+    const { shift } = await createHiredShift(server);
+
+    const response = await clockIn(shift, '2027-01-12T09:00Z', {
+      receivedAt: Date.parse('2027-01-12T07:59Z'),
+    });
+
+    expect(response).toEqual({ refusal: 'clock_event_in_future' });
+    expect(await getShift(shift)).toEqual(shift);
+    expect(await server.listDocuments('clockEvents')).toMatchObject([{ outcome: 'clock_event_in_future' }]);
+  });
+
+  test('is applied when an hour ahead', async () => {
+    const { shift } = await createHiredShift(server);
+
+    await clockIn(shift, '2027-01-12T09:00Z', { receivedAt: Date.parse('2027-01-12T08:00Z') });
+
+    expect(await getShift(shift)).toMatchObject({ status: 'clocked_in', flags: ['clock_skew'] });
+  });
+});

@@ -1,9 +1,11 @@
 import {
   cancelDisputedShiftContract,
   correctShiftContract,
+  rateShiftContract,
   reopenShiftContract,
 } from '../../../domain/shifts/contracts';
-import { createRecruiter } from '../../factories/accounts';
+import { createChef, createRecruiter } from '../../factories/accounts';
+import { createShift } from '../../factories/bookings';
 import { createHiredShift, createTimesheet } from '../../factories/shifts';
 import { setUpTestServer } from '../../support/test-server';
 
@@ -98,6 +100,78 @@ describe('resolving', () => {
     });
   });
 
+  test('tells the chef that their hours changed', async () => {
+    const { chef, shift } = await createTimesheet(server, { ...DISPUTED, hours: 7.75 });
+
+    await correctShift(await createRecruiter(server), shift);
+
+    expect(await server.listDocuments('notifications', { userId: chef.id })).toMatchObject([
+      {
+        title: 'We’ve changed your hours',
+        body: 'The Copper Larder, Mon 4 Jan. From 7.75 h to 5.75 h, £92.00 before holiday pay. Open the shift to see why.',
+      },
+    ]);
+  });
+
+  test('keeps every reason in the history', async () => {
+    const { shift } = await createTimesheet(server, DISPUTED);
+    await correctShift(await createRecruiter(server), shift);
+
+    await sendAsStaff(reopenShiftContract, shift, 'New evidence');
+
+    const { history } = await getShift(shift);
+    expect(history.map(({ reason }) => reason)).toEqual(['Left early', 'Agreed', 'New evidence']);
+  });
+
+  test('refuses a finish over an hour in the future', async () => {
+    const { shift } = await createTimesheet(server, DISPUTED);
+    server.now = Date.parse('2027-01-04T13:59Z');
+
+    await expect(correctShift(await createRecruiter(server), shift)).rejects.toMatchObject({
+      reason: 'correction_in_future',
+    });
+  });
+
+  test('refuses a correction once the chef’s deletion has started', async () => {
+    const { chef, shift } = await createTimesheet(server, DISPUTED);
+    await server.db.doc(`users/${chef.id}`).update({ deletionStartedAt: server.now });
+
+    await expect(correctShift(await createRecruiter(server), shift)).rejects.toMatchObject({
+      reason: 'shift_account_deleted',
+    });
+  });
+
+  test('by cancelling removes the rating from the chef’s average', async () => {
+    const { chef, client, shift } = await createTimesheet(server, { status: 'approved' });
+    await server.saveDocument('chefProfiles', {
+      ...chef,
+      ratingAvg: 5,
+      ratingCount: 2,
+      ratingScoreTotal: 10,
+    });
+    await server.call(rateShiftContract, client, {
+      shiftId: shift.id,
+      performance: 1,
+      punctuality: 1,
+      comment: '',
+    });
+    await sendAsStaff(reopenShiftContract, shift);
+
+    await sendAsStaff(cancelDisputedShiftContract, shift);
+
+    expect(await getProfile(chef)).toMatchObject({ ratingAvg: 5, ratingCount: 2, ratingScoreTotal: 10 });
+    expect(await server.listDocuments('ratings')).toEqual([]);
+  });
+
+  test('refuses a second cancellation with another reason', async () => {
+    const { shift } = await createTimesheet(server, DISPUTED);
+    await sendAsStaff(cancelDisputedShiftContract, shift, 'No-show');
+
+    await expect(sendAsStaff(cancelDisputedShiftContract, shift, 'Ill')).rejects.toMatchObject({
+      reason: 'shift_not_disputed',
+    });
+  });
+
   test('cannot cancel an approved shift', async () => {
     const { shift } = await createTimesheet(server, { status: 'approved' });
 
@@ -135,6 +209,32 @@ describe('returning to disputed', () => {
     const { shift } = await createTimesheet(server, { status: 'cancelled', ...overrides });
 
     await expect(sendAsStaff(reopenShiftContract, shift)).rejects.toMatchObject({ reason });
+  });
+
+  test('refuses a cancelled shift once the client’s deletion has started', async () => {
+    const { client, shift } = await createTimesheet(server, { status: 'cancelled' });
+    await server.db.doc(`users/${client.id}`).update({ deletionStartedAt: server.now });
+
+    await expect(sendAsStaff(reopenShiftContract, shift)).rejects.toMatchObject({
+      reason: 'shift_account_deleted',
+    });
+  });
+
+  test('refuses a cancelled shift whose date another chef has filled', async () => {
+    const { booking, shift } = await createTimesheet(server, { status: 'cancelled' });
+    await createShift(server, booking, await createChef(server), { status: 'approved' });
+
+    await expect(sendAsStaff(reopenShiftContract, shift)).rejects.toMatchObject({
+      reason: 'shift_date_filled',
+    });
+  });
+
+  test('accepts an approved shift whose chef has no profile', async () => {
+    const { shift } = await createTimesheet(server, { status: 'approved', chefId: 'deleted' });
+
+    await sendAsStaff(reopenShiftContract, shift);
+
+    expect(await getShift(shift)).toMatchObject({ status: 'disputed' });
   });
 
   test('refuses a shift that a pay run has claimed', async () => {

@@ -1,7 +1,7 @@
 import { buildShift } from '../../../dev/builders/bookings';
 import { saveDocuments } from '../../../dev/seed/writers';
 import { disputeMissedClockOuts } from '../../../functions/src/shifts/dispute-missed-clock-outs';
-import { createHiredShift, sendTap } from '../../factories/shifts';
+import { createHiredShift, sendClockEvent } from '../../factories/shifts';
 import { setUpTestServer } from '../../support/test-server';
 
 const server = setUpTestServer();
@@ -22,7 +22,7 @@ test.each(['scheduled', 'clocked_in'])('disputes a %s shift over 4 hours after i
   expect(await getShift(shift)).toMatchObject({ status: 'disputed', disputeNote: 'no clock-out' });
 });
 
-test('leaves a shift alone for 4 hours after its end', async () => {
+test('does not dispute a shift within the 4-hour grace period', async () => {
   const { shift } = await createEveningShift();
 
   await runJob('2027-01-13T03:00:00Z');
@@ -37,6 +37,16 @@ test('notifies the chef once when it runs twice', async () => {
   await runJob('2027-01-13T03:10Z');
 
   expect(await server.listDocuments('notifications', { userId: chef.id })).toHaveLength(1);
+});
+
+test('notifies the client of the dispute', async () => {
+  const { client } = await createEveningShift();
+
+  await runJob('2027-01-13T03:05Z');
+
+  expect(await server.listDocuments('notifications', { userId: client.id })).toMatchObject([
+    { body: 'The Copper Larder, Tue 12 Jan. No clock-out. The Hotpass team will check the hours.' },
+  ]);
 });
 
 test('disputes more shifts than fit on a page', async () => {
@@ -55,7 +65,9 @@ test('an offline clock-out at 23:05 that syncs at 09:00 clears the dispute', asy
   const { shift } = await createEveningShift();
   await runJob('2027-01-13T03:05Z');
 
-  await sendTap(server, shift, 'clock_out', '2027-01-12T23:05Z', { receivedAt: Date.parse(NEXT_MORNING) });
+  await sendClockEvent(server, shift, 'clock_out', '2027-01-12T23:05Z', {
+    receivedAt: Date.parse(NEXT_MORNING),
+  });
 
   expect(await getShift(shift)).toMatchObject({
     status: 'clocked_out',
@@ -70,8 +82,8 @@ test('a shift worked wholly offline clears the dispute', async () => {
   await runJob('2027-01-13T03:05Z');
   const receivedAt = Date.parse(NEXT_MORNING);
 
-  await sendTap(server, shift, 'clock_in', '2027-01-12T15:00Z', { receivedAt });
-  await sendTap(server, shift, 'clock_out', '2027-01-12T23:00Z', { receivedAt });
+  await sendClockEvent(server, shift, 'clock_in', '2027-01-12T15:00Z', { receivedAt });
+  await sendClockEvent(server, shift, 'clock_out', '2027-01-12T23:00Z', { receivedAt });
 
   expect(await getShift(shift)).toMatchObject({ status: 'clocked_out', hours: 7.5 });
 });
@@ -80,7 +92,7 @@ test('a forgotten clock-out at 09:00 stays disputed and is stored for staff', as
   const { shift } = await createEveningShift();
   await runJob('2027-01-13T03:05Z');
 
-  await sendTap(server, shift, 'clock_out', NEXT_MORNING);
+  await sendClockEvent(server, shift, 'clock_out', NEXT_MORNING);
 
   expect(await getShift(shift)).toMatchObject({ status: 'disputed', hours: null });
   expect(await server.listDocuments('clockEvents')).toMatchObject([
@@ -91,7 +103,7 @@ test('a forgotten clock-out at 09:00 stays disputed and is stored for staff', as
 test('a forgotten clock-out disputes a shift that the job has not reached', async () => {
   const { shift } = await createEveningShift();
 
-  await sendTap(server, shift, 'clock_out', '2027-01-13T03:00:01Z');
+  await sendClockEvent(server, shift, 'clock_out', '2027-01-13T03:00:01Z');
 
   expect(await getShift(shift)).toMatchObject({ status: 'disputed', disputeNote: 'no clock-out' });
 });

@@ -57,6 +57,13 @@ describe('approving', () => {
     ]);
   });
 
+  test('refuses a timesheet that staff approved for other times', async () => {
+    const correction = { clockInAt: 0, clockOutAt: 1, breakMins: 0 };
+    const { client, shift } = await createTimesheet(server, { status: 'approved', correction });
+
+    await expect(approve(client, shift)).rejects.toMatchObject({ reason: 'timesheet_not_pending' });
+  });
+
   test('refuses a disputed timesheet', async () => {
     const { client, shift } = await createTimesheet(server, DISPUTED);
 
