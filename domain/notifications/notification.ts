@@ -13,6 +13,7 @@ export const notificationPayloadSchema = z.discriminatedUnion('screen', [
       'applications',
       'shifts',
       'timesheets',
+      'timesheets',
       'verificationQueue',
       'interviews',
       'deletions',

@@ -19,7 +19,7 @@ test('gives each scheduled shift of format 1 reminders 15 minutes after its star
 
 test('removes the rating of a cancelled shift once when repeated', async () => {
   await loadFormat1(server);
-  const [{ shiftId, chefId }] = await server.listDocuments('ratings');
+  const [{ id: shiftId, chefId }] = await server.listDocuments('shifts', { isRated: true });
   await server.db.doc(`shifts/${shiftId}`).update({ status: 'cancelled' });
   await server.db.doc(`chefProfiles/${chefId}`).update({ ratingCount: 3 });
 
