@@ -11,7 +11,7 @@ interface ClockQueueState {
   /** A copy of what `queue` last read or wrote. */
   contents: ClockQueueContents;
   hasStorageError: boolean;
-  /** A tap that could not be persisted. A retry saves it with its original time. */
+  /** An event that could not be persisted. A retry saves it with its original time. */
   unsavedEvent: ShiftClockEvent | null;
 }
 
@@ -28,19 +28,25 @@ export function getClockQueue(): ClockQueue {
   return queue;
 }
 
-export async function saveClockEvent(tap: ShiftClockEvent): Promise<void> {
+/** Resolves with false if `event` could not be persisted. It is then the store's `unsavedEvent`. */
+export async function saveClockEvent(event: ShiftClockEvent): Promise<boolean> {
   try {
-    await getClockQueue().enqueue(tap);
+    await getClockQueue().enqueue(event);
     useClockQueueStore.setState({ hasStorageError: false, unsavedEvent: null });
-    showToast(`${formatClockEvent(tap)} saved`);
+    showToast(`${formatClockEvent(event)} saved`);
+    return true;
   } catch {
-    useClockQueueStore.setState({ hasStorageError: true, unsavedEvent: tap });
+    useClockQueueStore.setState({ hasStorageError: true, unsavedEvent: event });
+    return false;
   }
 }
 
-export function retryClockStorage(): Promise<void> {
+export async function retryClockStorage(): Promise<void> {
   const { unsavedEvent } = useClockQueueStore.getState();
-  if (unsavedEvent) return saveClockEvent(unsavedEvent);
+  if (unsavedEvent) {
+    await saveClockEvent(unsavedEvent);
+    return;
+  }
   useClockQueueStore.setState({ hasStorageError: false });
-  return getClockQueue().flush();
+  await getClockQueue().flush();
 }

@@ -19,6 +19,7 @@ class StandInLocation {
   result: LocationResult = { status: 'found', position: DEFAULT_POSITION, accuracyM: 10 };
   requestAccess = () => Promise.resolve(this.result.status !== 'denied');
   getPosition = () => Promise.resolve(this.result);
+  getLastKnownPosition = () => Promise.resolve<LocationResult>({ status: 'unavailable' });
   setResult(result: LocationResult): void {
     this.result = result;
   }

@@ -13,7 +13,6 @@ export const notificationPayloadSchema = z.discriminatedUnion('screen', [
       'applications',
       'shifts',
       'timesheets',
-      'timesheets',
       'verificationQueue',
       'interviews',
       'deletions',

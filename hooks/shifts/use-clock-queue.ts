@@ -53,8 +53,12 @@ export function useDismissClockRefusal() {
   return useAction((eventId: string) => getClockQueue().dismissRefusal(eventId));
 }
 
-/** Returns a function that records a tap at the current time. A failure appears in the store's `unsavedEvent`. */
-export function useRecordClockEvent(shiftId: string): (kind: ClockKind) => void {
+export function useDismissClockQueueReset() {
+  return useAction<void, void>(() => getClockQueue().dismissReset());
+}
+
+/** Returns a function that saves a clock event at the current time, and resolves with whether it was saved. */
+export function useRecordClockEvent(): (shiftId: string, kind: ClockKind) => Promise<boolean> {
   const { getCurrentTime } = useGateways();
-  return (kind) => void saveClockEvent({ id: randomUUID(), shiftId, kind, occurredAt: getCurrentTime() });
+  return (shiftId, kind) => saveClockEvent({ id: randomUUID(), shiftId, kind, occurredAt: getCurrentTime() });
 }

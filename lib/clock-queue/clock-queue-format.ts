@@ -20,6 +20,8 @@ const version1Schema = z.object({
   accepted: z.array(eventSchema),
   /** Kept until the chef dismisses them. */
   refused: z.array(eventSchema.extend({ message: z.string() })),
+  /** True from when an unreadable value moved to a backup key, until the chef dismisses the notice. */
+  wasReset: z.boolean().optional(),
 });
 
 export type QueuedClockEvent = z.output<typeof eventSchema>;
@@ -31,7 +33,11 @@ export function getClockQueueKey(userId: string): string {
   return `hotpass.clockQueue.${userId}`;
 }
 
-/** Throws for unreadable `text`, so that it is never mistaken for an empty queue and overwritten. */
+export function getClockQueueBackupKey(userId: string, createdAt: number): string {
+  return `hotpass.clockQueueBackup.${userId}.${createdAt}`;
+}
+
+/** Throws for unreadable `text`, so that it is never mistaken for an empty queue. */
 export function parseClockQueue(text: string | null): ClockQueueContents {
   return text === null ? EMPTY_CLOCK_QUEUE : version1Schema.parse(JSON.parse(text));
 }

@@ -4,6 +4,8 @@ import { calculateBackoffMs } from '../backoff';
 import type { LocationGateway } from '../gateways/types';
 import { requestPosition } from '../request-position';
 import {
+  EMPTY_CLOCK_QUEUE,
+  getClockQueueBackupKey,
   getClockQueueKey,
   parseClockQueue,
   type ClockQueueContents,
@@ -11,7 +13,7 @@ import {
 } from './clock-queue-format';
 
 const MAX_ACCEPTED_EVENT_COUNT = 10;
-/** A later position, as after the app was suspended, does not show where the tap was made. */
+/** A later position, as after the app was suspended, does not show where the chef was at `occurredAt`. */
 const MAX_POSITION_DELAY_MS = 2 * MINUTE_MS;
 
 export type ShiftClockEvent = Omit<QueuedClockEvent, 'position'>;
@@ -56,14 +58,15 @@ export class ClockQueue {
 
   constructor(private readonly options: ClockQueueOptions) {}
 
-  /** Resolves once `tap` is persisted, and rejects if it is not. A repeat of the same tap is ignored. */
-  async enqueue(tap: ShiftClockEvent): Promise<void> {
-    const isSameTap = ({ shiftId, kind }: QueuedClockEvent) => shiftId === tap.shiftId && kind === tap.kind;
+  /** Resolves once `event` is persisted, and rejects if it is not. A repeat for its shift and kind is ignored. */
+  async enqueue(event: ShiftClockEvent): Promise<void> {
+    const isRepeat = ({ shiftId, kind }: QueuedClockEvent) =>
+      shiftId === event.shiftId && kind === event.kind;
     const { pending } = await this.updateContents((contents) => {
-      if ([...contents.pending, ...contents.accepted].some(isSameTap)) return contents;
-      return { ...contents, pending: [...contents.pending, { ...tap, position: null }] };
+      if ([...contents.pending, ...contents.accepted].some(isRepeat)) return contents;
+      return { ...contents, pending: [...contents.pending, { ...event, position: null }] };
     });
-    if (pending.some(({ id }) => id === tap.id)) void this.attachPosition(tap);
+    if (pending.some(({ id }) => id === event.id)) void this.attachPosition(event);
   }
 
   /** Loads the queue and sends what it can. It never rejects: a failure schedules another flush. */
@@ -86,6 +89,10 @@ export class ClockQueue {
       ...contents,
       refused: contents.refused.filter(({ id }) => id !== eventId),
     }));
+  }
+
+  async dismissReset(): Promise<void> {
+    await this.updateContents((contents) => ({ ...contents, wasReset: false }));
   }
 
   /** Ends sending and callbacks. The stored events stay for the user's next sign-in. */
@@ -128,6 +135,22 @@ export class ClockQueue {
     await this.sendPendingEvents();
   }
 
+  /** Moves an unreadable value to a backup key, so that it is kept and does not block new events. */
+  private async readContents(): Promise<ClockQueueContents> {
+    const { userId, storage, getCurrentTime } = this.options;
+    const key = getClockQueueKey(userId);
+    const text = await storage.getItem(key);
+    if (text === null) return EMPTY_CLOCK_QUEUE;
+    try {
+      return parseClockQueue(text);
+    } catch {
+      const contents = { ...EMPTY_CLOCK_QUEUE, wasReset: true };
+      await storage.setItem(getClockQueueBackupKey(userId, getCurrentTime()), text);
+      await storage.setItem(key, JSON.stringify(contents));
+      return contents;
+    }
+  }
+
   /** Reads, changes and writes the stored queue as one step. Storage is the only copy. */
   private updateContents(
     change: (contents: ClockQueueContents) => ClockQueueContents,
@@ -136,7 +159,7 @@ export class ClockQueue {
     const key = getClockQueueKey(userId);
     return runStorageTask(async () => {
       try {
-        const storedContents = parseClockQueue(await storage.getItem(key));
+        const storedContents = await this.readContents();
         const contents = change(storedContents);
         if (contents !== storedContents) await storage.setItem(key, JSON.stringify(contents));
         if (!this.isStopped) onChange(contents);

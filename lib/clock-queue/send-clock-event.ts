@@ -7,7 +7,7 @@ import { getRefusalReason, invokeCallable } from '../callable-client';
 /**
  * Resolves with the user text of a refusal, or null if the server accepted the event.
  * `signed_out` and `forbidden` reject, so that the event is sent again: they concern the request's
- * token, which the SDK omits when it cannot be refreshed, and not the event.
+ * token, which the SDK omits when it cannot be refreshed, and not the event. So does `rate_limited`.
  */
 export async function sendClockEvent(functions: Functions, request: ClockRequest): Promise<string | null> {
   try {

@@ -28,6 +28,8 @@ export interface LocationGateway {
   /** Shows the system's prompts if needed. Resolves with false when permission is denied. */
   requestAccess(): Promise<boolean>;
   getPosition(): Promise<LocationResult>;
+  /** Resolves with a position that the system already has, if it is recent. */
+  getLastKnownPosition(): Promise<LocationResult>;
 }
 
 export type PhotoSource = 'camera' | 'library';

@@ -20,7 +20,7 @@ export class ClockQueueDevice {
   storedItems = new Map();
   receivedEvents = [];
   storageErrorCount = 0;
-  private tapCount = 0;
+  private eventCount = 0;
   private process;
 
   constructor() {
@@ -53,7 +53,11 @@ export class ClockQueueDevice {
         getItem: (key) => runStorageOperation(() => this.storedItems.get(key) ?? null),
         setItem: (key, value) => runStorageOperation(() => this.writeItem(key, value)),
       },
-      location: { requestAccess: () => this.requestAccess(), getPosition: () => this.getPosition() },
+      location: {
+        requestAccess: () => this.requestAccess(),
+        getPosition: () => this.getPosition(),
+        getLastKnownPosition: async () => ({ status: 'unavailable' }),
+      },
       getCurrentTime: () => Date.now(),
       isOnline: () => this.isOnline,
       sendEvent: (request) => this.sendEvent(request),
@@ -69,9 +73,9 @@ export class ClockQueueDevice {
     void this.queue.flush();
   }
 
-  tap(kind, shiftId = 'shift') {
-    this.tapCount += 1;
-    return this.queue.enqueue({ id: `tap-${this.tapCount}`, shiftId, kind, occurredAt: Date.now() });
+  enqueueEvent(kind, shiftId = 'shift') {
+    this.eventCount += 1;
+    return this.queue.enqueue({ id: `event-${this.eventCount}`, shiftId, kind, occurredAt: Date.now() });
   }
 
   private writeItem(key, value) {

@@ -12,10 +12,12 @@ import { formatPence } from '../../../domain/core/money';
 import { canClockIn, canClockOut, getClockInOpensAt } from '../../../domain/shifts/clocking';
 import { formatDuration } from '../../../domain/shifts/format-shift';
 import { useNow } from '../../../hooks/core/use-now';
+import { useCurrentShifts } from '../../../hooks/shifts/use-chef-shifts';
 import { useRecordClockEvent } from '../../../hooks/shifts/use-clock-queue';
 import type { LocalShift } from '../../../lib/clock-queue/local-shift';
 import { AppText } from '../../shared/AppText';
 import { Button } from '../../shared/controls/Button';
+import { DoubleTapGuard } from '../../shared/controls/DoubleTapGuard';
 import { Icon } from '../../shared/Icon';
 import type { GradientName } from '../../shared/layout/GradientFill';
 import { HeroCard } from '../../shared/layout/HeroCard';
@@ -57,8 +59,38 @@ function ClockHero({ gradient, status, detail, figure, caption, children }: Cloc
   );
 }
 
+function ClockInButton({ shiftId }: { shiftId: string }) {
+  const recordEvent = useRecordClockEvent();
+  const openShift = useCurrentShifts().data?.find(({ status }) => status === 'clocked_in');
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  async function switchShift(openShiftId: string) {
+    setIsConfirming(false);
+    if (await recordEvent(openShiftId, 'clock_out')) await recordEvent(shiftId, 'clock_in');
+  }
+
+  return (
+    <>
+      <Button
+        label="Clock in"
+        icon={LogIn}
+        variant="onBrandHero"
+        onPress={() => (openShift ? setIsConfirming(true) : void recordEvent(shiftId, 'clock_in'))}
+      />
+      {isConfirming && openShift && (
+        <ConfirmDialog
+          title="Clock out first?"
+          message={`You’re still clocked in at ${openShift.venueName}, and you can only be on one shift at a time.`}
+          confirmLabel="Clock out, then in"
+          onCancel={() => setIsConfirming(false)}
+          onConfirm={() => void switchShift(openShift.id)}
+        />
+      )}
+    </>
+  );
+}
+
 function ClockInHero({ shift, now }: { shift: LocalShift; now: number }) {
-  const recordEvent = useRecordClockEvent(shift.id);
   const { startsAt, endsAt } = shift;
   const isOpen = canClockIn(shift, now);
   const remainingMs = Math.ceil((startsAt - now) / MINUTE_MS) * MINUTE_MS;
@@ -71,7 +103,7 @@ function ClockInHero({ shift, now }: { shift: LocalShift; now: number }) {
       caption={`${shift.venueName} · ${LEVEL_LABELS[shift.level]}`}
     >
       {isOpen ? (
-        <Button label="Clock in" icon={LogIn} variant="onBrandHero" onPress={() => recordEvent('clock_in')} />
+        <ClockInButton shiftId={shift.id} />
       ) : (
         <View className="min-h-control justify-center rounded-full bg-onFillShade px-4 py-2">
           <AppText variant="button" color="onFill" className="text-center">
@@ -86,13 +118,13 @@ function ClockInHero({ shift, now }: { shift: LocalShift; now: number }) {
 }
 
 function ClockOutHero({ shift, clockInAt, now }: { shift: LocalShift; clockInAt: number; now: number }) {
-  const recordEvent = useRecordClockEvent(shift.id);
+  const recordEvent = useRecordClockEvent();
   const [isConfirming, setIsConfirming] = useState(false);
   const isOnShift = shift.status === 'clocked_in';
   const elapsedText = formatDuration(now - clockInAt);
   const elapsedFraction =
     now >= shift.endsAt ? 1 : Math.max(0, (now - clockInAt) / (shift.endsAt - clockInAt));
-  const disputeFigure = shift.disputeSource === 'cancelled_shift' ? 'Cancelled' : 'No clock-out';
+  const disputeFigure = shift.disputeSource === 'no_clock_out' ? 'No clock-out' : 'Cancelled';
   return (
     <ClockHero
       gradient={isOnShift ? 'success' : 'accent'}
@@ -109,12 +141,15 @@ function ClockOutHero({ shift, clockInAt, now }: { shift: LocalShift; clockInAt:
           style={{ width: `${elapsedFraction * 100}%` }}
         />
       </View>
-      <Button
-        label="Clock out"
-        icon={LogOut}
-        variant={isOnShift ? 'onSuccessHero' : 'onBrandHero'}
-        onPress={() => setIsConfirming(true)}
-      />
+      <View>
+        <Button
+          label="Clock out"
+          icon={LogOut}
+          variant={isOnShift ? 'onSuccessHero' : 'onBrandHero'}
+          onPress={() => setIsConfirming(true)}
+        />
+        <DoubleTapGuard />
+      </View>
       {shift.isWaitingToSync && (
         <View className="flex-row items-center justify-center gap-1.5">
           <Icon icon={RefreshCw} size={14} color="onFill" />
@@ -131,7 +166,7 @@ function ClockOutHero({ shift, clockInAt, now }: { shift: LocalShift; clockInAt:
           cancelLabel="Keep working"
           onCancel={() => setIsConfirming(false)}
           onConfirm={() => {
-            recordEvent('clock_out');
+            void recordEvent(shift.id, 'clock_out');
             setIsConfirming(false);
           }}
         />

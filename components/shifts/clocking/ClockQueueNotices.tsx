@@ -4,7 +4,11 @@ import { View } from 'react-native';
 import { formatDate } from '../../../domain/core/format-dates';
 import { formatClockEvent } from '../../../domain/shifts/format-shift';
 import { useChefShift, useReportProblem } from '../../../hooks/shifts/use-chef-shifts';
-import { useClockQueueContents, useDismissClockRefusal } from '../../../hooks/shifts/use-clock-queue';
+import {
+  useClockQueueContents,
+  useDismissClockQueueReset,
+  useDismissClockRefusal,
+} from '../../../hooks/shifts/use-clock-queue';
 import { useAnnouncement } from '../../../hooks/ui/use-announcement';
 import type { ClockQueueContents } from '../../../lib/clock-queue/clock-queue-format';
 import { retryClockStorage, useClockQueueStore } from '../../../stores/clock-queue-store';
@@ -29,6 +33,22 @@ function StorageErrorNotice() {
       }
     >
       <Button label="Try again" variant="secondary" isCompact onPress={() => void retryClockStorage()} />
+    </Notice>
+  );
+}
+
+function QueueResetNotice() {
+  const dismissReset = useDismissClockQueueReset();
+  const title = 'Some saved clock times couldn’t be read';
+  useAnnouncement(title);
+  return (
+    <Notice
+      tone="warning"
+      icon={CircleAlert}
+      title={title}
+      description="You can clock in and out as usual. Check your recent shifts, and tap Report a problem on any that’s missing a time."
+    >
+      <Button label="Dismiss" variant="secondary" isCompact onPress={() => dismissReset.mutate()} />
     </Notice>
   );
 }
@@ -64,14 +84,15 @@ function RefusedEventNotice({ event }: { event: ClockQueueContents['refused'][nu
   );
 }
 
-/** Shows storage failures and the taps that the server refused. */
+/** Shows storage failures and the events that the server refused. */
 export function ClockQueueNotices() {
   const hasStorageError = useClockQueueStore((state) => state.hasStorageError);
-  const { refused } = useClockQueueContents();
+  const { refused, wasReset } = useClockQueueContents();
   useAnnouncement(refused.at(-1)?.message);
   return (
     <>
       {hasStorageError && <StorageErrorNotice />}
+      {wasReset && <QueueResetNotice />}
       {refused.map((event) => (
         <RefusedEventNotice key={event.id} event={event} />
       ))}
