@@ -65,6 +65,10 @@ service cloud.firestore {
       }
     }
 
+    match /people/{uid} {
+      allow read: if isStaff();
+    }
+
     match /chefProfiles/{uid} {
       allow read: if isUser(uid) || isStaff();
     }

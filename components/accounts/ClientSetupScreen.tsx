@@ -1,7 +1,9 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 
-import { businessSchema, type VenueValues } from '../../domain/accounts/contracts';
+import { businessSchema, type BusinessValues, type VenueValues } from '../../domain/accounts/contracts';
 import { useCompleteClientSetup } from '../../hooks/accounts/use-client';
+import { useSetupDraftSync, useStoredSetupDraft } from '../../hooks/accounts/use-setup-draft';
 import { buildEmptyVenueValues, useVenueForm } from '../../hooks/accounts/use-venue-form';
 import { useUser } from '../../hooks/auth/use-session';
 import { useSchemaForm } from '../../hooks/ui/use-schema-form';
@@ -34,20 +36,45 @@ const BUSINESS_STEPS = [
   },
 ] as const;
 
-export function ClientSetupScreen() {
-  const form = useSchemaForm(businessSchema, {
-    businessName: '',
-    contactName: '',
-    phone: '',
-    billingEmail: useUser().email,
-    billingAddress: '',
-    billingTown: '',
-    billingPostcode: '',
+/** The answers that survive a restart. */
+interface ClientSetupDraft {
+  stepIndex: number;
+  business: BusinessValues;
+  venues: VenueValues[];
+  /** The content of the venue form. */
+  unsavedVenue: VenueValues;
+}
+
+function buildEmptyDraft(billingEmail: string): ClientSetupDraft {
+  return {
+    stepIndex: 0,
+    business: {
+      businessName: '',
+      contactName: '',
+      phone: '',
+      billingEmail,
+      billingAddress: '',
+      billingTown: '',
+      billingPostcode: '',
+    },
+    venues: [],
+    unsavedVenue: buildEmptyVenueValues(),
+  };
+}
+
+function ClientSetupSteps({ storedDraft }: { storedDraft: ClientSetupDraft | null }) {
+  const { email } = useUser();
+  const [draft] = useState(() => storedDraft ?? buildEmptyDraft(email));
+  const form = useSchemaForm(businessSchema, draft.business);
+  const venueForm = useVenueForm(draft.unsavedVenue);
+  const [venues, setVenues] = useState(draft.venues);
+  const [stepIndex, setStepIndex] = useState(draft.stepIndex);
+  useSetupDraftSync({
+    stepIndex,
+    business: useWatch({ control: form.control }),
+    venues,
+    unsavedVenue: useWatch({ control: venueForm.form.control }),
   });
-  const [emptyVenueValues] = useState(buildEmptyVenueValues);
-  const venueForm = useVenueForm(emptyVenueValues);
-  const [venues, setVenues] = useState<VenueValues[]>([]);
-  const [stepIndex, setStepIndex] = useState(0);
   const [isLeaving, setIsLeaving] = useState(false);
   const completeSetup = useCompleteClientSetup();
 
@@ -96,4 +123,9 @@ export function ClientSetupScreen() {
       {isLeaving && <LeaveSetupDialog onCancel={() => setIsLeaving(false)} />}
     </StepScreen>
   );
+}
+
+export function ClientSetupScreen() {
+  const storedDraft = useStoredSetupDraft<ClientSetupDraft>();
+  return storedDraft === undefined ? null : <ClientSetupSteps storedDraft={storedDraft} />;
 }

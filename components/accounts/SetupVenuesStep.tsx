@@ -36,7 +36,8 @@ export function SetupVenuesStep({
   onSubmit,
 }: SetupVenuesStepProps) {
   const { form } = venueForm;
-  const [isEditing, setIsEditing] = useState(false);
+  // A restored draft can hold a second venue that was being entered.
+  const [isEditing, setIsEditing] = useState(venues.length > 0 && form.getValues('name') !== '');
   const isListed = (venueId: string) => venues.some(({ id }) => id === venueId);
 
   function storeVenue(values: VenueValues) {

@@ -27,7 +27,9 @@ class StandInLocation {
 
 class StandInPhotos {
   result: PhotoResult = { status: 'picked', jpegBase64: SAMPLE_JPEG_BASE64 };
+  pendingResult: PhotoResult = { status: 'cancelled' };
   pickPhoto = () => Promise.resolve(this.result);
+  recoverPhoto = () => Promise.resolve(this.pendingResult);
 }
 
 class StandInSharing {

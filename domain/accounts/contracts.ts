@@ -3,17 +3,22 @@ import * as z from 'zod';
 import type { CallableContract } from '../core/contract';
 import {
   createNameField,
+  createOptionalTextField,
+  createParsedField,
   emailField,
   idField,
   phoneField,
   positionField,
   postcodeField,
+  uuidField,
 } from '../core/fields';
 import type { Position } from '../core/geo';
-import { MAX_VENUE_COUNT } from '../core/limits';
+import { MAX_NAME_LENGTH, MAX_VENUE_COUNT } from '../core/limits';
 import { VENUE_TYPES, type VenueAccess } from './venue';
 
-/** From the Isles of Scilly to Shetland, and from St Kilda to Lowestoft. */
+const MAX_ENTRY_INSTRUCTIONS_LENGTH = 500;
+
+/** UK bounding box: lat 49 to 61, lng -9 to 2. */
 function isInUkBounds({ lat, lng }: Position): boolean {
   return lat >= 49 && lat <= 61 && lng >= -9 && lng <= 2;
 }
@@ -28,7 +33,17 @@ export const businessSchema = z.object({
   billingPostcode: postcodeField,
 });
 
+const venueAccessSchema = z.object({
+  contactName: createOptionalTextField('the name', MAX_NAME_LENGTH),
+  contactPhone: createParsedField(
+    (text) => (text === '' ? '' : (phoneField.safeParse(text).data ?? null)),
+    'Enter a UK phone number, or leave this empty',
+  ),
+  entryInstructions: createOptionalTextField('the directions', MAX_ENTRY_INSTRUCTIONS_LENGTH),
+});
+
 export const venueSchema = z.object({
+  /** `saveVenue` requires a UUID for a new venue. A stored venue can have any id. */
   id: idField,
   name: createNameField('the venue’s name'),
   type: z.enum(VENUE_TYPES, 'Choose the kind of venue'),
@@ -37,11 +52,15 @@ export const venueSchema = z.object({
   postcode: postcodeField,
   /** The position that the client chose or confirmed. Null means the postcode's own position. */
   pin: positionField.refine(isInUkBounds, 'The pin must be in the UK').nullable(),
+  access: venueAccessSchema,
 });
 
 const clientSetupSchema = z.object({
   business: businessSchema,
-  venues: z.array(venueSchema).min(1).max(MAX_VENUE_COUNT),
+  venues: z
+    .array(venueSchema.extend({ id: uuidField }))
+    .min(1)
+    .max(MAX_VENUE_COUNT),
 });
 
 export const grantRecruiterSchema = z.object({ email: emailField });
@@ -88,10 +107,13 @@ export const getVenueAccessContract: CallableContract<typeof shiftIdSchema, Venu
   schema: shiftIdSchema,
 };
 
-export const grantRecruiterContract: CallableContract<typeof grantRecruiterSchema, void> = {
+export type GrantOutcome = 'added' | 'added_without_email' | 'already_recruiter';
+
+export const grantRecruiterContract: CallableContract<typeof grantRecruiterSchema, GrantOutcome> = {
   name: 'grantRecruiter',
   access: ['recruiter'],
   schema: grantRecruiterSchema,
+  maxCallsPerHour: 30,
 };
 
 export const removeRecruiterContract: CallableContract<typeof userIdSchema, void> = {
@@ -111,6 +133,7 @@ export const requestDeletionContract: CallableContract<typeof emptySchema, void>
   name: 'requestDeletion',
   access: ['chef', 'client'],
   schema: emptySchema,
+  maxCallsPerHour: 10,
 };
 
 export const withdrawDeletionContract: CallableContract<typeof emptySchema, void> = {

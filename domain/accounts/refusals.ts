@@ -10,6 +10,7 @@ export const accountRefusals = {
   email_has_account: 'That email already has a chef or client account. Use a different one.',
   last_recruiter: 'The last recruiter can’t be removed. Add another one first.',
   setup_already_completed: 'This account is already set up, so it hasn’t been removed.',
+  setup_already_saved: 'Your earlier answers were saved, without these changes. You can edit them now.',
   deletion_not_requested: 'This deletion request has been withdrawn.',
   deletion_has_outstanding_items: 'There are still shifts or payments to settle first.',
 };

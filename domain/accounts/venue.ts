@@ -23,6 +23,8 @@ export interface VenueAccess {
   entryInstructions: string;
 }
 
+export const EMPTY_VENUE_ACCESS: VenueAccess = { contactName: '', contactPhone: '', entryInstructions: '' };
+
 export interface Venue extends Position {
   id: string;
   clientId: string;
@@ -36,6 +38,8 @@ export interface Venue extends Position {
   geofenceM: number;
   /** Never copied to a booking or shift: chefs get it from `getVenueAccess`. */
   access?: VenueAccess;
+  /** True from an edit until every copy has been updated, so that a repeat of `saveVenue` resumes it. */
+  hasStaleCopies?: boolean;
 }
 
 /** The venue's fields as bookings and shifts store them, because chefs cannot read `venues`. */

@@ -13,4 +13,6 @@ export interface BankAccount {
   iv: string;
   ciphertext: string;
   authTag: string;
+  /** The time of a change of which the chef has not yet been emailed. */
+  unreportedChangeAt?: number | null;
 }

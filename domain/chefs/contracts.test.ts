@@ -3,9 +3,12 @@ import { bankDetailsSchema, experienceSchema } from './contracts';
 const BANK_DETAILS = { accountName: 'Amara Okafor', sortCode: '200000', accountNumber: '12345678' };
 const EXPERIENCE = { level: 'sous', cuisines: ['French'], skills: ['Grill'] };
 
-test.each(['200000', '20-00-00', '20 00 00', ' 20–00–00 '])('accepts the sort code %j', (sortCode) => {
-  expect(bankDetailsSchema.parse({ ...BANK_DETAILS, sortCode }).sortCode).toBe('200000');
-});
+test.each(['200000', '20-00-00', '20 00 00', ' 20–00–00 ', '20.00.00', '\u202a20‑00—00\u202c'])(
+  'accepts the sort code %j',
+  (sortCode) => {
+    expect(bankDetailsSchema.parse({ ...BANK_DETAILS, sortCode }).sortCode).toBe('200000');
+  },
+);
 
 test.each(['', '20-00-0', '20-00-000', '2O-00-00'])('rejects the sort code %j', (sortCode) => {
   expect(bankDetailsSchema.safeParse({ ...BANK_DETAILS, sortCode }).error.issues).toMatchObject([
@@ -19,8 +22,23 @@ test('keeps the leading zeros of an account number', () => {
   );
 });
 
-test('rejects a seven-digit account number', () => {
-  expect(bankDetailsSchema.safeParse({ ...BANK_DETAILS, accountNumber: '1234567' }).success).toBe(false);
+test('pads a seven-digit account number', () => {
+  expect(bankDetailsSchema.parse({ ...BANK_DETAILS, accountNumber: '1234567' }).accountNumber).toBe(
+    '01234567',
+  );
+});
+
+test.each(['123456', '123456789'])('rejects the account number %j', (accountNumber) => {
+  expect(bankDetailsSchema.safeParse({ ...BANK_DETAILS, accountNumber }).success).toBe(false);
+});
+
+test.each([
+  ['sortCode', '00-00-00'],
+  ['accountNumber', '00000000'],
+])('rejects the %s %j', (fieldName, text) => {
+  expect(bankDetailsSchema.safeParse({ ...BANK_DETAILS, [fieldName]: text }).error.issues).toMatchObject([
+    { path: [fieldName], message: 'This can’t be all zeros. Check your bank card.' },
+  ]);
 });
 
 test('merges skills that differ only in case and outer spaces', () => {

@@ -8,6 +8,7 @@ import {
   idField,
   levelField,
   phoneField,
+  uuidField,
 } from '../core/fields';
 import { MAX_NAME_LENGTH, MAX_PHOTO_BASE64_LENGTH } from '../core/limits';
 import { matchPreferencesSchema } from '../matching/contracts';
@@ -17,12 +18,16 @@ import { MAX_TAG_COUNT, MAX_TAG_LENGTH, removeDuplicateTags } from './chef-tags'
 /** A photo of 900 KB needs longer than the default on a weak mobile signal. */
 const UPLOAD_TIMEOUT_SECONDS = 60;
 
-/** Accepts `digitCount` digits, with any spaces and dashes between them. */
-function createDigitsField(digitCount: number, message: string) {
+/** The limit on each callable that can notify every recruiter or send an email. */
+const MAX_EDITS_PER_HOUR = 30;
+
+/** Accepts digits with any spaces, dots and dashes between them, and pads them to `maxLength` with zeros. */
+function createBankNumberField(minLength: number, maxLength: number, message: string) {
   return createParsedField((text) => {
-    const digits = text.replace(/[\s–-]/g, '');
-    return /^\d+$/.test(digits) && digits.length === digitCount ? digits : null;
-  }, message);
+    const digits = text.replace(/[\s.-]/g, '');
+    const isValid = /^\d+$/.test(digits) && digits.length >= minLength && digits.length <= maxLength;
+    return isValid ? digits.padStart(maxLength, '0') : null;
+  }, message).refine((digits) => Number(digits) !== 0, 'This can’t be all zeros. Check your bank card.');
 }
 
 export function createTagField(noun: string) {
@@ -50,12 +55,12 @@ export const experienceSchema = z.object({
 
 export const bankDetailsSchema = z.object({
   accountName: createNameField('the name on the account'),
-  sortCode: createDigitsField(6, 'Enter a six-digit sort code like 20-00-00'),
-  accountNumber: createDigitsField(8, 'Enter an eight-digit account number'),
+  sortCode: createBankNumberField(6, 6, 'Enter a six-digit sort code like 20-00-00'),
+  accountNumber: createBankNumberField(7, 8, 'Enter an eight-digit account number'),
 });
 
 const photoField = z.object(
-  { documentId: idField, jpegBase64: z.string().min(1).max(MAX_PHOTO_BASE64_LENGTH) },
+  { documentId: uuidField, jpegBase64: z.string().min(1).max(MAX_PHOTO_BASE64_LENGTH) },
   'Add a photo of the document',
 );
 
@@ -85,18 +90,21 @@ export const updatePersonalDetailsContract: CallableContract<typeof personalDeta
   name: 'updatePersonalDetails',
   access: ['chef'],
   schema: personalDetailsSchema,
+  maxCallsPerHour: MAX_EDITS_PER_HOUR,
 };
 
 export const updateExperienceContract: CallableContract<typeof experienceSchema, void> = {
   name: 'updateExperience',
   access: ['chef'],
   schema: experienceSchema,
+  maxCallsPerHour: MAX_EDITS_PER_HOUR,
 };
 
 export const updateBankDetailsContract: CallableContract<typeof bankDetailsSchema, void> = {
   name: 'updateBankDetails',
   access: ['chef'],
   schema: bankDetailsSchema,
+  maxCallsPerHour: MAX_EDITS_PER_HOUR,
 };
 
 const uploadDocumentSchema = documentPhotoSchema.extend({ kind: z.enum(DOCUMENT_KINDS) });
@@ -105,6 +113,7 @@ export const uploadDocumentContract: CallableContract<typeof uploadDocumentSchem
   name: 'uploadDocument',
   access: ['chef'],
   schema: uploadDocumentSchema,
+  maxCallsPerHour: MAX_EDITS_PER_HOUR,
   timeoutSeconds: UPLOAD_TIMEOUT_SECONDS,
 };
 
@@ -122,6 +131,7 @@ export const resubmitProfileContract: CallableContract<typeof resubmitProfileSch
   name: 'resubmitProfile',
   access: ['chef'],
   schema: resubmitProfileSchema,
+  maxCallsPerHour: MAX_EDITS_PER_HOUR,
 };
 
 const approveChefSchema = z.object({

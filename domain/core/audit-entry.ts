@@ -6,9 +6,12 @@ export interface AuditEntry {
     | 'recruiter_granted'
     | 'recruiter_removed'
     | 'payroll_exported'
+    | 'bank_details_changed'
+    | 'user_suspended'
+    | 'user_restored'
     | 'account_deleted'
     | 'shift_cancelled';
-  /** The recruiter's uid, or `operator` for a script. */
+  /** The caller's uid, or `operator` for a script. */
   actorId: string;
   /** The uid or pay run id that the action applies to. */
   targetId: string;

@@ -1,4 +1,5 @@
 import type { Client } from '../accounts/client';
+import type { Person } from '../accounts/person';
 import type { PushToken, User } from '../accounts/user';
 import type { Venue } from '../accounts/venue';
 import type { SignInCode } from '../auth/sign-in-code';
@@ -24,6 +25,7 @@ import type { RateLimitCounter } from './rate-limit-counter';
 /** The document type of each collection and subcollection, by collection id. */
 export interface DocumentTypes {
   users: User;
+  people: Person;
   pushTokens: PushToken;
   threadReadReceipts: ThreadReadReceipt;
   signInCodes: SignInCode;

@@ -10,7 +10,7 @@ export function useRecruiters() {
 }
 
 export function useGrantRecruiter() {
-  return useCallable(grantRecruiterContract, { successMessage: 'Recruiter added', errorDisplay: 'inline' });
+  return useCallable(grantRecruiterContract, { errorDisplay: 'inline' });
 }
 
 export function useRemoveRecruiter() {

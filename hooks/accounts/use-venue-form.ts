@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { venueSchema, type VenueValues } from '../../domain/accounts/contracts';
+import { EMPTY_VENUE_ACCESS } from '../../domain/accounts/venue';
 import type { Position } from '../../domain/core/geo';
 import { parsePostcode } from '../../domain/core/postcode';
 import { REFUSAL_MESSAGES } from '../../domain/core/refusals';
@@ -10,7 +11,16 @@ import { usePostcodePosition } from '../core/use-postcode-position';
 import { useSchemaForm } from '../ui/use-schema-form';
 
 export function buildEmptyVenueValues(): VenueValues {
-  return { id: randomUUID(), name: '', type: 'restaurant', address: '', town: '', postcode: '', pin: null };
+  return {
+    id: randomUUID(),
+    name: '',
+    type: 'restaurant',
+    address: '',
+    town: '',
+    postcode: '',
+    pin: null,
+    access: EMPTY_VENUE_ACCESS,
+  };
 }
 
 /** A venue form with its postcode lookup. The form keeps the `defaultValues` of its first render. */

@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { doc, getDocFromServer, type Bytes } from 'firebase/firestore';
+import { useEffect } from 'react';
 
 import { getDocumentPhotoPath, type DocumentFile } from '../../domain/chefs/chef-document';
 import { useGateways } from '../../lib/gateways/context';
@@ -20,7 +21,17 @@ export function useDocumentPhoto(documentId: string) {
   });
 }
 
-export function usePickPhoto() {
+/** Calls `onPicked` with each picked photo, and on mount with one that was taken before Android closed the app. */
+export function usePickPhoto(onPicked: (jpegBase64: string) => void) {
   const { photos } = useGateways();
-  return useMutation({ mutationFn: (source: PhotoSource) => photos.pickPhoto(source) });
+  const mutation = useMutation({
+    mutationFn: (source: PhotoSource | 'pending') =>
+      source === 'pending' ? photos.recoverPhoto() : photos.pickPhoto(source),
+    onSuccess(result) {
+      if (result.status === 'picked') onPicked(result.jpegBase64);
+    },
+  });
+  const { mutate } = mutation;
+  useEffect(() => mutate('pending'), [mutate]);
+  return mutation;
 }

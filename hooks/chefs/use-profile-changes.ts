@@ -7,6 +7,7 @@ import {
   updatePersonalDetailsContract,
   uploadDocumentContract,
 } from '../../domain/chefs/contracts';
+import { geocodePostcodeContract } from '../../domain/core/postcode-contracts';
 import { useCallable } from '../core/use-callable';
 
 /** On success the session updates and the route guards lead to Jobs. */
@@ -15,6 +16,10 @@ export function useCompleteChefSetup() {
     successMessage: 'Profile sent to our team',
     errorDisplay: 'inline',
   });
+}
+
+export function usePostcodeCheck() {
+  return useCallable(geocodePostcodeContract, { errorDisplay: 'inline' });
 }
 
 export function useUpdatePersonalDetails() {

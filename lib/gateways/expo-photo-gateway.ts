@@ -1,5 +1,12 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerResult,
+} from 'expo-image-picker';
 
 import { MAX_PHOTO_BASE64_LENGTH } from '../../domain/core/limits';
 import type { PhotoGateway, PhotoResult } from './types';
@@ -11,6 +18,12 @@ const ENCODINGS = [
   { maxSideLength: 1200, compress: 0.5 },
 ];
 
+/** The picker and the resizer each write a copy of the identity document to the app's cache. */
+function deleteCachedFile(uri: string): void {
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}
+
 async function encodeWithinLimit(uri: string): Promise<PhotoResult> {
   // The picker reports a size of 0 when the system does not provide one, so the decoded image's size is used.
   const original = await ImageManipulator.manipulate(uri).renderAsync();
@@ -20,10 +33,22 @@ async function encodeWithinLimit(uri: string): Promise<PhotoResult> {
     const image = await ImageManipulator.manipulate(original)
       .resize({ width: Math.round(width * scale) })
       .renderAsync();
-    const { base64 } = await image.saveAsync({ format: SaveFormat.JPEG, compress, base64: true });
+    const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress, base64: true });
+    deleteCachedFile(saved.uri);
+    const { base64 } = saved;
     if (base64 && base64.length <= MAX_PHOTO_BASE64_LENGTH) return { status: 'picked', jpegBase64: base64 };
   }
   return { status: 'too_large' };
+}
+
+async function readPickedPhoto({ assets }: ImagePickerResult): Promise<PhotoResult> {
+  const uri = assets?.[0]?.uri;
+  if (uri === undefined) return { status: 'cancelled' };
+  try {
+    return await encodeWithinLimit(uri);
+  } finally {
+    deleteCachedFile(uri);
+  }
 }
 
 export const expoPhotoGateway: PhotoGateway = {
@@ -31,7 +56,14 @@ export const expoPhotoGateway: PhotoGateway = {
     // The system's photo library picker needs no permission.
     if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return { status: 'denied' };
     const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-    const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
-    return asset ? encodeWithinLimit(asset.uri) : { status: 'cancelled' };
+    return readPickedPhoto(await launchPicker({ mediaTypes: 'images' }));
+  },
+
+  async recoverPhoto() {
+    const result = await getPendingResultAsync();
+    if (result === null) return { status: 'cancelled' };
+    if ('code' in result)
+      throw new Error(`The image picker failed with code ${result.code}: ${result.message}`);
+    return readPickedPhoto(result);
   },
 };

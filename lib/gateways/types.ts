@@ -39,6 +39,8 @@ export type PhotoResult =
 export interface PhotoGateway {
   /** Asks for permission if needed, and resizes the photo to at most `MAX_PHOTO_BYTE_COUNT`. */
   pickPhoto(source: PhotoSource): Promise<PhotoResult>;
+  /** Returns the photo that was picked while Android had closed the app, or `cancelled` if there is none. */
+  recoverPhoto(): Promise<PhotoResult>;
 }
 
 export interface SharedFile {

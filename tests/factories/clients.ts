@@ -22,6 +22,7 @@ export function buildVenueValues(overrides = {}) {
     town: 'Covent Garden',
     postcode: 'wc2r0ez',
     pin: null,
+    access: { contactName: '', contactPhone: '', entryInstructions: '' },
     ...overrides,
   };
 }

@@ -15,6 +15,9 @@ import { buildBusinessValues, buildVenueValues } from './clients';
 export const CHEF = { id: 'chef', role: 'chef', email: 'ysolde.q@example.com' };
 export const CLIENT = { id: 'client', role: 'client', email: 'zofia.b@example.com' };
 export const RECRUITER = { id: 'recruiter' };
+const VENUE_ID = '0a000000-0000-4000-8000-000000000001';
+const PASSPORT_ID = '0a000000-0000-4000-8000-000000000002';
+const CERTIFICATE_ID = '0a000000-0000-4000-8000-000000000003';
 
 /** Free text that names both parties, as real notes and messages do. */
 const FREE_TEXT = 'Ysolde (07700 900987), ask for Zofia at The Medlar Room on 07700 900456.';
@@ -33,19 +36,25 @@ async function signUp(server) {
   }
   await call(server, 'completeClientSetup', CLIENT, {
     business: buildBusinessValues(),
-    venues: [buildVenueValues({ id: 'venue', pin: { lat: 51.5111, lng: -0.1191 } })],
+    venues: [
+      buildVenueValues({
+        id: VENUE_ID,
+        pin: { lat: 51.5111, lng: -0.1191 },
+        access: { contactName: 'Zofia', contactPhone: '07700 900456', entryInstructions: FREE_TEXT },
+      }),
+    ],
   });
   const [fullName, level] = ['Ysolde Quennell', 'sous'];
   await call(server, 'completeChefSetup', CHEF, {
     details: { fullName, phone: '07700 900987' },
     experience: { level, cuisines: ['French'], skills: ['Grill'] },
     preferences: { postcode: 'E8 3PH', radiusKm: 10, minRate: '15', workTypes: ['temp'] },
-    rightToWork: { photo: { documentId: 'passport', jpegBase64: SAMPLE_JPEG_BASE64 } },
+    rightToWork: { photo: { documentId: PASSPORT_ID, jpegBase64: SAMPLE_JPEG_BASE64 } },
     bankDetails: { accountName: fullName, sortCode: '040004', accountNumber: '00125678' },
   });
   await call(server, 'uploadDocument', CHEF, {
     kind: 'food_hygiene',
-    photo: { documentId: 'certificate', jpegBase64: SAMPLE_JPEG_BASE64 },
+    photo: { documentId: CERTIFICATE_ID, jpegBase64: SAMPLE_JPEG_BASE64 },
   });
   await call(server, 'approveChef', RECRUITER, {
     chefId: CHEF.id,
@@ -61,7 +70,7 @@ export const BOOKING_IDS = {
 };
 
 function buildBookingRequest(server, bookingId, startDate) {
-  const values = buildBlankValues({ bookingId, venueId: 'venue' }, server.now);
+  const values = buildBlankValues({ bookingId, venueId: VENUE_ID }, server.now);
   const schedule = { ...values.schedule, startDate: startDate ?? values.schedule.startDate };
   return {
     ...values,

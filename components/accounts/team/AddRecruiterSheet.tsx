@@ -1,8 +1,9 @@
 import Mail from 'lucide-react-native/icons/mail';
 
-import { grantRecruiterSchema } from '../../../domain/accounts/contracts';
+import { grantRecruiterSchema, type GrantOutcome } from '../../../domain/accounts/contracts';
 import { useGrantRecruiter } from '../../../hooks/accounts/use-team';
 import { useSchemaForm } from '../../../hooks/ui/use-schema-form';
+import { showToast } from '../../../stores/toast-store';
 import { AppText } from '../../shared/AppText';
 import { Button } from '../../shared/controls/Button';
 import { FormTextField } from '../../shared/forms/FormTextField';
@@ -11,9 +12,20 @@ import { Sheet } from '../../shared/overlays/Sheet';
 import { ErrorNotice } from '../../shared/states/Notice';
 
 export function AddRecruiterSheet({ onClose }: { onClose: () => void }) {
-  const { control, handleSubmit, formState } = useSchemaForm(grantRecruiterSchema, { email: '' });
+  const { control, handleSubmit, formState, setError } = useSchemaForm(grantRecruiterSchema, { email: '' });
   const grantRecruiter = useGrantRecruiter();
-  const submitEmail = handleSubmit((values) => grantRecruiter.mutate(values, { onSuccess: onClose }));
+
+  function showOutcome(outcome: GrantOutcome) {
+    if (outcome === 'already_recruiter') {
+      setError('email', { message: 'That email is already on the team' });
+      return;
+    }
+    if (outcome === 'added') showToast('Recruiter added and emailed');
+    else showToast('Recruiter added, but our email didn’t send. Let them know.', 'danger');
+    onClose();
+  }
+
+  const submitEmail = handleSubmit((values) => grantRecruiter.mutate(values, { onSuccess: showOutcome }));
   return (
     <Sheet
       title="Add a recruiter"

@@ -1,5 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { EMPTY_VENUE_ACCESS } from '../../../domain/accounts/venue';
+import { formatPhoneNumber } from '../../../domain/core/format-phone';
 import { useVenues } from '../../../hooks/accounts/use-venues';
 import { useInitialData } from '../../../hooks/core/use-initial-data';
 import { DocumentState } from '../../shared/states/DocumentState';
@@ -10,12 +12,22 @@ export function EditVenueScreen() {
   const venues = useInitialData(useVenues());
   const venue = venues.data && (venues.data.find(({ id }) => id === venueId) ?? null);
   if (!venue) return <DocumentState title="Edit venue" live={{ ...venues, data: venue }} skeleton="form" />;
-  const { id, name, type, address, town, postcode, lat, lng } = venue;
+  const { id, name, type, address, town, postcode, lat, lng, access = EMPTY_VENUE_ACCESS } = venue;
+  const contactPhone = formatPhoneNumber(access.contactPhone);
   return (
     <VenueEditor
       title="Edit venue"
       subtitle="Upcoming bookings are updated too"
-      defaultValues={{ id, name, type, address, town, postcode, pin: { lat, lng } }}
+      defaultValues={{
+        id,
+        name,
+        type,
+        address,
+        town,
+        postcode,
+        pin: { lat, lng },
+        access: { ...access, contactPhone },
+      }}
       isRemovable
     />
   );

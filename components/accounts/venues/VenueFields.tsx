@@ -8,6 +8,7 @@ import { FormTextField } from '../../shared/forms/FormTextField';
 import { INPUT_PRESETS, TextField } from '../../shared/forms/TextField';
 import { Card } from '../../shared/layout/Card';
 import { getNextFieldProps } from '../next-field';
+import { VenueAccessFields } from './VenueAccessFields';
 import { VenuePinCard } from './VenuePinCard';
 
 export function VenueFields({ venueForm }: { venueForm: VenueForm }) {
@@ -54,6 +55,7 @@ export function VenueFields({ venueForm }: { venueForm: VenueForm }) {
           control={control}
           name="town"
           label="Town or area"
+          hint="Job cards show it. In a city, give the neighbourhood."
         />
         <Controller
           control={control}
@@ -77,6 +79,7 @@ export function VenueFields({ venueForm }: { venueForm: VenueForm }) {
         />
       </Card>
       <VenuePinCard venueForm={venueForm} />
+      <VenueAccessFields form={form} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import * as z from 'zod';
 
 import {
@@ -7,9 +7,13 @@ import {
   documentPhotoSchema,
   experienceSchema,
   personalDetailsSchema,
+  type ExperienceInput,
+  type PersonalDetailsInput,
 } from '../../../domain/chefs/contracts';
 import { matchPreferencesSchema, type MatchPreferenceValues } from '../../../domain/matching/contracts';
-import { useCompleteChefSetup } from '../../../hooks/chefs/use-profile-changes';
+import { useSetupDraftSync, useStoredSetupDraft } from '../../../hooks/accounts/use-setup-draft';
+import { useCompleteChefSetup, usePostcodeCheck } from '../../../hooks/chefs/use-profile-changes';
+import { useIsOnline } from '../../../hooks/core/use-connectivity';
 import { useSchemaForm } from '../../../hooks/ui/use-schema-form';
 import { getErrorMessage, getRefusalReason } from '../../../lib/callable-client';
 import { MatchPreferenceFields } from '../../matching/MatchPreferenceFields';
@@ -45,11 +49,20 @@ const STEP_TEXTS: Record<StepName, { heading: string; description: string }> = {
 };
 
 const preferencesFormSchema = z.object({ preferences: matchPreferencesSchema });
-const DEFAULT_PREFERENCES: MatchPreferenceValues = {
-  postcode: '',
-  radiusKm: 15,
-  minRate: '£14.00',
-  workTypes: ['temp'],
+
+/** The answers that survive a restart. The photo and the bank details are never stored on the phone. */
+interface ChefSetupDraft {
+  stepName: StepName;
+  details: PersonalDetailsInput;
+  experience: Partial<ExperienceInput>;
+  preferences: MatchPreferenceValues;
+}
+
+const EMPTY_DRAFT: ChefSetupDraft = {
+  stepName: 'details',
+  details: { fullName: '', phone: '' },
+  experience: { cuisines: [], skills: [] },
+  preferences: { postcode: '', radiusKm: 15, minRate: '£14.00', workTypes: ['temp'] },
 };
 
 function PreferenceFields({ control }: { control: Control<z.input<typeof preferencesFormSchema>> }) {
@@ -66,15 +79,24 @@ function PreferenceFields({ control }: { control: Control<z.input<typeof prefere
 }
 
 /** Each step has its own form, held here so that it keeps its values while another step shows. */
-export function ChefSetupScreen() {
+function ChefSetupSteps({ draft }: { draft: ChefSetupDraft }) {
   const forms = {
-    details: useSchemaForm(personalDetailsSchema, { fullName: '', phone: '' }),
-    experience: useSchemaForm(experienceSchema, { cuisines: [], skills: [] }),
-    preferences: useSchemaForm(preferencesFormSchema, { preferences: DEFAULT_PREFERENCES }),
+    details: useSchemaForm(personalDetailsSchema, draft.details),
+    experience: useSchemaForm(experienceSchema, draft.experience),
+    preferences: useSchemaForm(preferencesFormSchema, { preferences: draft.preferences }),
     rightToWork: useSchemaForm(documentPhotoSchema, {}),
     bankDetails: useSchemaForm(bankDetailsSchema, EMPTY_BANK_DETAILS),
   };
-  const [stepName, setStepName] = useState<StepName>('details');
+  const [stepName, setStepName] = useState(draft.stepName);
+  useSetupDraftSync({
+    // After a restart the photo is missing, so setup resumes no later than its step.
+    stepName: stepName === 'bankDetails' ? 'rightToWork' : stepName,
+    details: useWatch({ control: forms.details.control }),
+    experience: useWatch({ control: forms.experience.control }),
+    preferences: useWatch({ control: forms.preferences.control, name: 'preferences' }),
+  });
+  const isOnline = useIsOnline();
+  const postcodeCheck = usePostcodeCheck();
   const [isLeaving, setIsLeaving] = useState(false);
   const completeSetup = useCompleteChefSetup();
   const isSubmitting = completeSetup.isPending || completeSetup.isSuccess;
@@ -86,6 +108,7 @@ export function ChefSetupScreen() {
 
   function showStep(name: StepName) {
     completeSetup.reset();
+    postcodeCheck.reset();
     setStepName(name);
   }
 
@@ -99,6 +122,18 @@ export function ChefSetupScreen() {
       forms.rightToWork.setError('photo', fieldError);
       showStep('rightToWork');
     }
+  }
+
+  /** When the postcode cannot be checked now, setup continues and `completeChefSetup` checks it. */
+  function leaveStep(nextName: StepName) {
+    if (stepName !== 'preferences' || !isOnline) return showStep(nextName);
+    postcodeCheck.mutate(
+      { postcode: forms.preferences.getValues('preferences.postcode') },
+      {
+        onSettled: (_position, error) =>
+          getRefusalReason(error) === 'postcode_not_found' ? showRefusedField(error) : showStep(nextName),
+      },
+    );
   }
 
   function submitSetup() {
@@ -130,7 +165,11 @@ export function ChefSetupScreen() {
         nextStepName ? (
           <>
             {stepName === 'experience' && <FieldError message={experienceError?.message} />}
-            <Button label="Continue" onPress={forms[stepName].handleSubmit(() => showStep(nextStepName))} />
+            <Button
+              label="Continue"
+              isLoading={postcodeCheck.isPending}
+              onPress={forms[stepName].handleSubmit(() => leaveStep(nextStepName))}
+            />
           </>
         ) : (
           <>
@@ -153,4 +192,9 @@ export function ChefSetupScreen() {
       {isLeaving && <LeaveSetupDialog onCancel={() => setIsLeaving(false)} />}
     </StepScreen>
   );
+}
+
+export function ChefSetupScreen() {
+  const draft = useStoredSetupDraft<ChefSetupDraft>();
+  return draft === undefined ? null : <ChefSetupSteps draft={draft ?? EMPTY_DRAFT} />;
 }

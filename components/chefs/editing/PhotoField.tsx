@@ -11,7 +11,6 @@ import { View } from 'react-native';
 import { DOCUMENT_KIND_LABELS, type DocumentKind } from '../../../domain/chefs/chef-document';
 import type { DocumentPhotoInput } from '../../../domain/chefs/contracts';
 import { usePickPhoto } from '../../../hooks/chefs/use-document-photo';
-import type { PhotoSource } from '../../../lib/gateways/types';
 import { Button } from '../../shared/controls/Button';
 import { FieldError } from '../../shared/forms/Field';
 import { Card } from '../../shared/layout/Card';
@@ -58,17 +57,8 @@ interface PhotoFieldProps {
 /** Access to the camera is requested only when its button is pressed. */
 export function PhotoField({ control, kind, currentDocumentId }: PhotoFieldProps) {
   const { field, fieldState } = useController({ control, name: 'photo' });
-  const pickPhoto = usePickPhoto();
+  const pickPhoto = usePickPhoto((jpegBase64) => field.onChange({ documentId: randomUUID(), jpegBase64 }));
   const label = DOCUMENT_KIND_LABELS[kind];
-
-  function pickFromSource(source: PhotoSource) {
-    pickPhoto.mutate(source, {
-      onSuccess(result) {
-        if (result.status === 'picked')
-          field.onChange({ documentId: randomUUID(), jpegBase64: result.jpegBase64 });
-      },
-    });
-  }
 
   function renderPhoto() {
     if (field.value)
@@ -97,7 +87,7 @@ export function PhotoField({ control, kind, currentDocumentId }: PhotoFieldProps
             className="flex-1"
             isLoading={pickPhoto.isPending && pickPhoto.variables === source}
             isDisabled={pickPhoto.isPending && pickPhoto.variables !== source}
-            onPress={() => pickFromSource(source)}
+            onPress={() => pickPhoto.mutate(source)}
           />
         ))}
       </View>

@@ -4,7 +4,7 @@ import type { BookingStatus } from '../../../domain/bookings/booking';
 import { ACTIVE_BOOKING_STATUSES } from '../../../domain/bookings/booking-state';
 import type { CallerContext, ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
-import { RefusalError, requireOwner } from '../core/refusal';
+import { RefusalError } from '../core/refusal';
 
 async function hasBooking(
   transaction: Transaction,
@@ -19,13 +19,12 @@ async function hasBooking(
   return !(await transaction.get(query)).empty;
 }
 
-/** Finished bookings and shifts keep their copy of the venue. Removing a venue that no longer exists succeeds. */
+/** Finished bookings and shifts keep their copy of the venue. A missing or foreign `venueId` is a no-op. */
 export function removeVenue({ venueId }: { venueId: string }, context: CallerContext): Promise<void> {
   const reference = getCollection(context.db, 'venues').doc(venueId);
   return context.db.runTransaction(async (transaction) => {
     const venue = (await transaction.get(reference)).data();
-    if (!venue) return;
-    requireOwner(venue.clientId, context.caller);
+    if (venue?.clientId !== context.caller.id) return;
     if (await hasBooking(transaction, context, venueId, ACTIVE_BOOKING_STATUSES)) {
       throw new RefusalError('venue_has_bookings', `Venue ${venueId} has an active booking`);
     }

@@ -43,3 +43,14 @@ export function deleteDocument(transaction: Transaction, { db }: ServerContext, 
   transaction.delete(getCollection(db, 'documents').doc(documentId));
   transaction.delete(db.doc(getDocumentPhotoPath(documentId)));
 }
+
+export async function hasPhoto(
+  transaction: Transaction,
+  { db }: ServerContext,
+  documentId: string,
+  jpegBytes: Buffer,
+): Promise<boolean> {
+  const file = (await transaction.get(db.doc(getDocumentPhotoPath(documentId)))).data() as
+    DocumentFile | undefined;
+  return file !== undefined && jpegBytes.equals(file.jpegBytes);
+}

@@ -1,3 +1,4 @@
+import type { BankAccount } from '../../../domain/chefs/bank-account';
 import type { ChefProfile } from '../../../domain/chefs/chef-profile';
 import {
   approveChefContract,
@@ -16,13 +17,14 @@ import type { Feature } from '../core/feature';
 import { bindCreateTrigger, bindWriteTrigger } from '../core/trigger';
 import { isCalendarOnlyChange } from '../matching/calendar-change';
 import { approveChef } from './approve-chef';
+import { emailBankChange } from './bank/email-bank-change';
+import { updateBankDetails } from './bank/update-bank-details';
 import { completeChefSetup } from './complete-chef-setup';
 import { refreshPublicChefProfile } from './public-profile';
 import { rejectChef } from './reject-chef';
 import { removeCertificate } from './remove-certificate';
 import { resubmitProfile } from './resubmit-profile';
 import { syncChefName } from './sync-chef-name';
-import { updateBankDetails } from './update-bank-details';
 import { updateExperience } from './update-experience';
 import { updatePersonalDetails } from './update-personal-details';
 import { uploadDocument } from './upload-document';
@@ -46,6 +48,7 @@ export const chefsFeature: Feature = {
       if (profile) await refreshPublicChefProfile(context, profile.id);
       await syncChefName(change, context);
     }),
+    bindWriteTrigger<BankAccount>('emailBankChange', 'bankAccounts/{bankRef}', emailBankChange),
     bindCreateTrigger<ModuleCompletion>('addModuleBadge', 'completions/{completionId}', ({ data }, context) =>
       refreshPublicChefProfile(context, data.chefId),
     ),

@@ -1,7 +1,6 @@
-import type { Query, UpdateData } from 'firebase-admin/firestore';
-
+import { writeInPages } from '../core/batch-writes';
 import type { ServerContext } from '../core/context';
-import { getCollection, iteratePages } from '../core/firestore';
+import { getCollection } from '../core/firestore';
 
 /** Sets the chef's display name on every application, shift and thread of theirs. It is safe to repeat. */
 export async function replaceChefNameCopies(
@@ -9,18 +8,14 @@ export async function replaceChefNameCopies(
   chefId: string,
   chefName: string,
 ): Promise<void> {
-  async function updateAll<Data>(query: Query<Data>, fields: UpdateData<Record<string, string>>) {
-    for await (const page of iteratePages(query)) {
-      const batch = db.batch();
-      for (const { ref } of page) batch.update(ref, fields);
-      await batch.commit();
-    }
-  }
+  const applications = getCollection(db, 'applications').where('chefId', '==', chefId);
+  const shifts = getCollection(db, 'shifts').where('chefId', '==', chefId);
+  const threads = getCollection(db, 'threads').where('participantIds', 'array-contains', chefId);
   await Promise.all([
-    updateAll(getCollection(db, 'applications').where('chefId', '==', chefId), { chefName }),
-    updateAll(getCollection(db, 'shifts').where('chefId', '==', chefId), { chefName }),
-    updateAll(getCollection(db, 'threads').where('participantIds', 'array-contains', chefId), {
-      [`participantNames.${chefId}`]: chefName,
-    }),
+    writeInPages(applications, (batch, { ref }) => batch.update(ref, { chefName })),
+    writeInPages(shifts, (batch, { ref }) => batch.update(ref, { chefName })),
+    writeInPages(threads, (batch, { ref }) =>
+      batch.update(ref, { [`participantNames.${chefId}`]: chefName }),
+    ),
   ]);
 }

@@ -1,12 +1,10 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import type { BankDetails } from '../../../domain/chefs/bank-account';
 import type { ChefProfile } from '../../../domain/chefs/chef-profile';
 import { requiresReverification } from '../../../domain/chefs/verification';
 import type { ServerContext } from '../core/context';
 import { getCollection, requireData } from '../core/firestore';
 import { addStaffNotifications } from '../notifications/add-notification';
-import { encryptBankDetails } from './bank-encryption';
 
 export async function readProfile(
   transaction: Transaction,
@@ -53,20 +51,4 @@ export function saveProfileChanges(
   } else {
     transaction.update(getCollection(context.db, 'chefProfiles').doc(profile.id), changes);
   }
-}
-
-/** Encrypts `details` into `bankAccounts/{bankRef}`, and returns the fields that the profile keeps. */
-export function saveBankAccount(
-  transaction: Transaction,
-  { db, gateways }: ServerContext,
-  { id: chefId, bankRef }: Pick<ChefProfile, 'id' | 'bankRef'>,
-  details: BankDetails,
-): Pick<ChefProfile, 'bankRef' | 'bankAccountLastDigits'> {
-  const account = encryptBankDetails(
-    { id: bankRef, chefId },
-    details,
-    gateways.getSettings().bankEncryptionKey,
-  );
-  transaction.set(getCollection(db, 'bankAccounts').doc(bankRef), account);
-  return { bankRef, bankAccountLastDigits: details.accountNumber.slice(-4) };
 }

@@ -1,3 +1,4 @@
+import { savePerson } from '../accounts/people/save-person';
 import type { CallerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 import { RefusalError } from '../core/refusal';
@@ -22,5 +23,6 @@ export async function updatePersonalDetails(
     }
     saveProfileChanges(transaction, context, profile, { fullName }, recruiterIds);
     transaction.update(getCollection(db, 'users').doc(caller.id), { phone });
+    savePerson(transaction, context, { ...caller, phone }, { fullName });
   });
 }

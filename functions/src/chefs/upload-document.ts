@@ -4,9 +4,9 @@ import { DOCUMENT_ID_FIELDS } from '../../../domain/chefs/chef-document';
 import type { uploadDocumentContract } from '../../../domain/chefs/contracts';
 import type { CallerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
-import { requireOwner } from '../core/refusal';
+import { RefusalError, requireOwner } from '../core/refusal';
 import { listRecruiterIds } from '../notifications/add-notification';
-import { addDocument, decodeJpeg, deleteDocument } from './document-store';
+import { addDocument, decodeJpeg, deleteDocument, hasPhoto } from './document-store';
 import { readProfile, saveProfileChanges } from './profile-store';
 
 /** The replaced document is deleted, unless staff approved it: it is then the evidence of that check. */
@@ -22,7 +22,12 @@ export async function uploadDocument(
 
   await db.runTransaction(async (transaction) => {
     const existingDocument = (await transaction.get(documents.doc(documentId))).data();
-    if (existingDocument) return requireOwner(existingDocument.chefId, caller);
+    if (existingDocument) {
+      requireOwner(existingDocument.chefId, caller);
+      if (existingDocument.kind === kind && (await hasPhoto(transaction, context, documentId, jpegBytes)))
+        return;
+      throw new RefusalError('document_already_uploaded', `Document ${documentId} has another kind or photo`);
+    }
 
     const profile = await readProfile(transaction, context, caller.id);
     const replacedId = profile[idFieldName];

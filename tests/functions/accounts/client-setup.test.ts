@@ -47,17 +47,12 @@ describe('completeClientSetup', () => {
   });
 
   test('creates every venue', async () => {
-    const venues = [
-      buildVenueValues({ id: 'first' }),
-      buildVenueValues({ id: 'second', postcode: 'E8 3PH' }),
-    ];
+    const venues = [buildVenueValues(), buildVenueValues({ postcode: 'E8 3PH' })];
 
     await completeSetup(await createNewClient(), { venues });
 
-    expect(await server.listDocuments('venues', { clientId: 'zofia' })).toMatchObject([
-      { id: 'first', postcode: 'WC2R 0EZ', geofenceM: 200 },
-      { id: 'second', postcode: 'E8 3PH', geofenceM: 200 },
-    ]);
+    const storedVenues = await server.listDocuments('venues', { clientId: 'zofia' });
+    expect(storedVenues.map(({ postcode }) => postcode).sort()).toEqual(['E8 3PH', 'WC2R 0EZ']);
   });
 
   test('requires a venue', async () => {
@@ -66,13 +61,25 @@ describe('completeClientSetup', () => {
     });
   });
 
-  test('changes nothing when repeated', async () => {
+  test('refuses a venue id that is not a UUID', async () => {
+    await expect(
+      completeSetup(await createNewClient(), { venues: [buildVenueValues({ id: 'support' })] }),
+    ).rejects.toMatchObject({ reason: 'invalid_request' });
+  });
+
+  test('accepts a repeat with the same values', async () => {
+    const user = await createNewClient();
+    const venues = [buildVenueValues()];
+    await completeSetup(user, { venues });
+
+    await expect(completeSetup(user, { venues })).resolves.toBeUndefined();
+  });
+
+  test('refuses a repeat with another venue', async () => {
     const user = await createNewClient();
     await completeSetup(user);
 
-    await completeSetup(user, { venues: [buildVenueValues()] });
-
-    expect(await server.listDocuments('venues')).toHaveLength(1);
+    await expect(completeSetup(user)).rejects.toMatchObject({ reason: 'setup_already_saved' });
   });
 
   test('refuses the id of another client’s venue', async () => {
@@ -80,7 +87,7 @@ describe('completeClientSetup', () => {
 
     await expect(
       completeSetup(await createNewClient(), { venues: [buildVenueValues({ id: venue.id })] }),
-    ).rejects.toMatchObject({ reason: 'forbidden' });
+    ).rejects.toMatchObject({ reason: 'not_found' });
   });
 });
 

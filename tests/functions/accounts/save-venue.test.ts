@@ -4,15 +4,18 @@ import { buildBooking, buildShift } from '../../../dev/builders/bookings';
 import { saveHire } from '../../../dev/seed/hire-writer';
 import { saveDocuments } from '../../../dev/seed/writers';
 import { saveVenueContract } from '../../../domain/accounts/contracts';
+import { consumeRateLimit } from '../../../functions/src/core/rate-limit';
 import { createChef, createClient, createClientWithVenue } from '../../factories/accounts';
 import { createBooking } from '../../factories/bookings';
 import { buildVenueValues } from '../../factories/clients';
+import { listCollectionIds, readDocuments } from '../../support/database-dump';
 import { setUpTestServer } from '../../support/test-server';
 
 const server = setUpTestServer();
+const VENUE_ID = '0a000000-0000-4000-8000-000000000001';
 
 function saveVenue(client, overrides = {}) {
-  return server.call(saveVenueContract, client, buildVenueValues({ id: 'venue', ...overrides }));
+  return server.call(saveVenueContract, client, buildVenueValues({ id: VENUE_ID, ...overrides }));
 }
 
 function setPostcodePosition(precision) {
@@ -27,7 +30,7 @@ describe('position', () => {
 
     await saveVenue(await createClient(server));
 
-    expect(await server.getDocument('venues', 'venue')).toMatchObject({ lat: 54.6, lng: -5.93 });
+    expect(await server.getDocument('venues', VENUE_ID)).toMatchObject({ lat: 54.6, lng: -5.93 });
   });
 
   test('is the pin when there is one', async () => {
@@ -35,7 +38,7 @@ describe('position', () => {
 
     await saveVenue(await createClient(server), { pin: { lat: 54.61, lng: -5.92 } });
 
-    expect(await server.getDocument('venues', 'venue')).toMatchObject({ lat: 54.61, lng: -5.92 });
+    expect(await server.getDocument('venues', VENUE_ID)).toMatchObject({ lat: 54.61, lng: -5.92 });
   });
 
   test.each(['district', 'area'])('needs a pin at %s precision', async (precision) => {
@@ -64,9 +67,56 @@ describe('position', () => {
 });
 
 test('refuses another client’s venue', async () => {
-  await createClientWithVenue(server, { id: 'venue' });
+  await createClientWithVenue(server, { id: VENUE_ID });
 
   await expect(saveVenue(await createClient(server))).rejects.toMatchObject({ reason: 'not_found' });
+});
+
+test('refuses a new venue whose id is not a UUID', async () => {
+  await expect(saveVenue(await createClient(server), { id: 'support' })).rejects.toMatchObject({
+    reason: 'not_found',
+  });
+});
+
+test('stores the access details in their normalised form', async () => {
+  const access = { contactName: ' Dev ', contactPhone: '020 7946 0321', entryInstructions: 'Ring twice. ' };
+
+  await saveVenue(await createClient(server), { access });
+
+  expect((await server.getDocument('venues', VENUE_ID)).access).toEqual({
+    contactName: 'Dev',
+    contactPhone: '+442079460321',
+    entryInstructions: 'Ring twice.',
+  });
+});
+
+test('writes nothing for an unchanged venue', async () => {
+  const { client, venue } = await createClientWithVenue(server);
+  await createBooking(server, venue);
+  const storedDocuments = await readDocuments(server.db, await listCollectionIds(server.db));
+
+  await saveVenue(client, { ...venue, pin: { lat: venue.lat, lng: venue.lng } });
+
+  expect(await readDocuments(server.db, await listCollectionIds(server.db))).toEqual(storedDocuments);
+});
+
+test('resumes an interrupted update of the copies when repeated', async () => {
+  const { client, venue } = await createClientWithVenue(server);
+  const booking = await createBooking(server, venue);
+  const editedVenue = await server.saveDocument('venues', { ...venue, name: 'Quince', hasStaleCopies: true });
+
+  await saveVenue(client, { ...editedVenue, pin: { lat: venue.lat, lng: venue.lng } });
+
+  expect((await server.getDocument('bookings', booking.id)).venueName).toBe('Quince');
+});
+
+test('refuses the 61st change in an hour', async () => {
+  const client = await createClient(server);
+  for (let index = 0; index < 60; index++) {
+    await consumeRateLimit(server, { name: 'saveVenue', maxCallsPerHour: 60 }, client.id);
+  }
+
+  await expect(saveVenue(client)).rejects.toMatchObject({ reason: 'rate_limited' });
 });
 
 describe('with 50 venues', () => {
@@ -85,7 +135,7 @@ describe('with 50 venues', () => {
     });
   });
 
-  test('allows an edit', async () => {
+  test('edits a stored venue whose id is not a UUID', async () => {
     await saveVenue(await createClientAtLimit(), { id: 'venue-7' });
 
     expect(await server.getDocument('venues', 'venue-7')).toMatchObject({ name: 'The Medlar Room' });
@@ -95,7 +145,7 @@ describe('with 50 venues', () => {
 describe('an edit', () => {
   /** Hires a chef at `venue`, with one shift for each of `shiftStatuses`, whose id is its index. */
   async function createHire(shiftStatuses = ['scheduled']) {
-    const { client, venue } = await createClientWithVenue(server, { id: 'venue' });
+    const { client, venue } = await createClientWithVenue(server, { id: VENUE_ID });
     const chef = await createChef(server, { id: 'chef' });
     const booking = buildBooking(venue, server.now, { id: 'booking', hiredCount: 1 });
     const shifts = shiftStatuses.map((status, index) =>
@@ -113,7 +163,7 @@ describe('an edit', () => {
     ['completed', 'The Copper Larder'],
     ['cancelled', 'The Copper Larder'],
   ])('leaves a %s booking with the name %s', async (status, expectedName) => {
-    const { client, venue } = await createClientWithVenue(server, { id: 'venue' });
+    const { client, venue } = await createClientWithVenue(server, { id: VENUE_ID });
     const booking = await createBooking(server, venue, { status });
 
     await saveVenue(client);
@@ -180,7 +230,7 @@ describe('an edit', () => {
   ])(
     'an application with status %s and closeReason %s gets %i address notifications',
     async (status, closeReason, count) => {
-      const { client, venue } = await createClientWithVenue(server, { id: 'venue' });
+      const { client, venue } = await createClientWithVenue(server, { id: VENUE_ID });
       const booking = await server.saveDocument('bookings', buildBooking(venue, server.now));
       const chef = await createChef(server);
       await server.saveDocument('applications', buildApplication(booking, chef, { status, closeReason }));

@@ -40,6 +40,32 @@ describe('grantRecruiter', () => {
     ]);
   });
 
+  test('emails a new recruiter once', async () => {
+    const recruiter = await createRecruiter(server, { id: 'grace' });
+
+    await grantRole(recruiter, 'noor@example.com');
+    await grantRole(recruiter, 'noor@example.com');
+
+    expect(server.gateways.mail.sentMails).toMatchObject([
+      {
+        to: 'noor@example.com',
+        text: expect.stringContaining('grace@example.com has given you staff access'),
+      },
+    ]);
+  });
+
+  test('reports an email that is already on the team', async () => {
+    const recruiter = await createRecruiter(server, { id: 'grace' });
+
+    expect(await grantRole(recruiter, 'grace@example.com')).toBe('already_recruiter');
+  });
+
+  test('reports a grant whose email failed', async () => {
+    server.gateways.mail.send = () => Promise.reject(new Error('SMTP timeout'));
+
+    expect(await grantRole(await createRecruiter(server), 'noor@example.com')).toBe('added_without_email');
+  });
+
   test('refuses an email that has an account', async () => {
     await createChef(server, { id: 'amara' });
 

@@ -10,8 +10,10 @@ import { buildPhoto, createPendingChef } from '../../factories/chefs';
 import { setUpTestServer } from '../../support/test-server';
 
 const server = setUpTestServer();
+const NEW_ID = '0a000000-0000-4000-8000-000000000001';
+const OTHER_ID = '0a000000-0000-4000-8000-000000000002';
 
-const uploadDocument = (chef, kind, photo = buildPhoto('new')) =>
+const uploadDocument = (chef, kind, photo = buildPhoto(NEW_ID)) =>
   server.call(uploadDocumentContract, chef, { kind, photo });
 const getProfile = (chef) => server.getDocument('chefProfiles', chef.id);
 const getPhoto = async (documentId) =>
@@ -26,9 +28,13 @@ function buildJpegBase64(byteCount) {
 }
 
 test('stores a photo of 900,000 bytes', async () => {
-  await uploadDocument(await createChef(server), 'food_hygiene', buildPhoto('new', buildJpegBase64(900_000)));
+  await uploadDocument(
+    await createChef(server),
+    'food_hygiene',
+    buildPhoto(NEW_ID, buildJpegBase64(900_000)),
+  );
 
-  expect((await getPhoto('new')).jpegBytes.length).toBe(900_000);
+  expect((await getPhoto(NEW_ID)).jpegBytes.length).toBe(900_000);
 });
 
 test.each([
@@ -38,7 +44,7 @@ test.each([
 ])('refuses %s', async (_description, jpegBase64, reason) => {
   const chef = await createChef(server);
 
-  await expect(uploadDocument(chef, 'food_hygiene', buildPhoto('new', jpegBase64))).rejects.toMatchObject({
+  await expect(uploadDocument(chef, 'food_hygiene', buildPhoto(NEW_ID, jpegBase64))).rejects.toMatchObject({
     reason,
   });
 });
@@ -48,7 +54,7 @@ test('returns a verified chef to pending when the right-to-work document is repl
 
   await uploadDocument(chef, 'right_to_work');
 
-  expect(await getProfile(chef)).toMatchObject({ rightToWorkDocumentId: 'new', verification: 'pending' });
+  expect(await getProfile(chef)).toMatchObject({ rightToWorkDocumentId: NEW_ID, verification: 'pending' });
 });
 
 test('keeps a chef verified when a certificate is added', async () => {
@@ -56,7 +62,7 @@ test('keeps a chef verified when a certificate is added', async () => {
 
   await uploadDocument(chef, 'food_hygiene');
 
-  expect(await getProfile(chef)).toMatchObject({ foodHygieneDocumentId: 'new', verification: 'verified' });
+  expect(await getProfile(chef)).toMatchObject({ foodHygieneDocumentId: NEW_ID, verification: 'verified' });
 });
 
 test('deletes a replaced document that was never approved', async () => {
@@ -64,7 +70,7 @@ test('deletes a replaced document that was never approved', async () => {
 
   await uploadDocument(chef, 'right_to_work');
 
-  expect(await server.listDocuments('documents')).toMatchObject([{ id: 'new' }]);
+  expect(await server.listDocuments('documents')).toMatchObject([{ id: NEW_ID }]);
   expect(await getPhoto('old')).toBeUndefined();
 });
 
@@ -86,14 +92,29 @@ test('keeps the photo when an upload is repeated', async () => {
 
   await uploadDocument(chef, 'food_hygiene');
 
-  expect(await getPhoto('new')).toMatchObject({ chefId: chef.id });
+  expect(await getPhoto(NEW_ID)).toMatchObject({ chefId: chef.id });
+});
+
+test('refuses a repeat with another photo', async () => {
+  const chef = await createChef(server);
+  await uploadDocument(chef, 'food_hygiene');
+
+  await expect(
+    uploadDocument(chef, 'food_hygiene', buildPhoto(NEW_ID, buildJpegBase64(100))),
+  ).rejects.toMatchObject({ reason: 'document_already_uploaded' });
+});
+
+test('refuses a document id that is not a UUID', async () => {
+  await expect(
+    uploadDocument(await createChef(server), 'food_hygiene', buildPhoto('passport')),
+  ).rejects.toMatchObject({ reason: 'invalid_request' });
 });
 
 test('refuses the id of another chef’s document', async () => {
-  await createPendingChef(server, { rightToWorkDocumentId: 'other' });
+  await createPendingChef(server, { rightToWorkDocumentId: OTHER_ID });
 
   await expect(
-    uploadDocument(await createChef(server), 'right_to_work', buildPhoto('other')),
+    uploadDocument(await createChef(server), 'right_to_work', buildPhoto(OTHER_ID)),
   ).rejects.toMatchObject({ reason: 'not_found' });
 });
 
@@ -101,16 +122,16 @@ test('removes a certificate with its photo', async () => {
   const chef = await createChef(server);
   await uploadDocument(chef, 'food_hygiene');
 
-  await server.call(removeCertificateContract, chef, { documentId: 'new' });
+  await server.call(removeCertificateContract, chef, { documentId: NEW_ID });
 
   expect(await getProfile(chef)).toMatchObject({ foodHygieneDocumentId: null });
-  expect(await getPhoto('new')).toBeUndefined();
+  expect(await getPhoto(NEW_ID)).toBeUndefined();
 });
 
 test('does not remove a document that is not the caller’s certificate', async () => {
-  const owner = await createPendingChef(server, { rightToWorkDocumentId: 'other' });
+  const owner = await createPendingChef(server, { rightToWorkDocumentId: OTHER_ID });
 
-  await server.call(removeCertificateContract, await createChef(server), { documentId: 'other' });
+  await server.call(removeCertificateContract, await createChef(server), { documentId: OTHER_ID });
 
-  expect(await getPhoto('other')).toMatchObject({ chefId: owner.id });
+  expect(await getPhoto(OTHER_ID)).toMatchObject({ chefId: owner.id });
 });

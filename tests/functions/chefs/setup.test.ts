@@ -1,17 +1,18 @@
 import { DEV_SERVER_SETTINGS } from '../../../dev/server-settings';
 import { completeChefSetupContract } from '../../../domain/chefs/contracts';
 import { decryptBankDetails } from '../../../functions/src/chefs/bank-encryption';
-import { createChef, createRecruiter, createUser } from '../../factories/accounts';
+import { createRecruiter, createUser } from '../../factories/accounts';
 import { buildPhoto } from '../../factories/chefs';
 import { setUpTestServer } from '../../support/test-server';
 
 const server = setUpTestServer();
 
+const PASSPORT_ID = '0a000000-0000-4000-8000-000000000001';
 const REQUEST = {
   details: { fullName: ' Siobhán  O’Neill ', phone: '+44 (0)7700 900456' },
   experience: { level: 'sous', cuisines: ['French'], skills: ['Grill'] },
   preferences: { postcode: 'e83ph', radiusKm: 10, minRate: '£17', workTypes: ['temp'] },
-  rightToWork: { photo: buildPhoto('passport') },
+  rightToWork: { photo: buildPhoto(PASSPORT_ID) },
   bankDetails: { accountName: 'S O’Neill', sortCode: '20-00-00', accountNumber: '1234 5678' },
 };
 
@@ -29,7 +30,7 @@ test('saves a pending profile from the typed values', async () => {
     postcode: 'E8 3PH',
     minRatePence: 1700,
     verification: 'pending',
-    rightToWorkDocumentId: 'passport',
+    rightToWorkDocumentId: PASSPORT_ID,
     bankAccountLastDigits: '5678',
   });
 });
@@ -84,17 +85,44 @@ test('refuses a postcode that has no position', async () => {
 });
 
 test('refuses a photo that is not a JPEG', async () => {
-  const photo = buildPhoto('passport', btoa('%PDF-1.7'));
+  const photo = buildPhoto(PASSPORT_ID, btoa('%PDF-1.7'));
 
   await expect(completeSetup({ rightToWork: { photo } })).rejects.toMatchObject({
     reason: 'document_not_jpeg',
   });
 });
 
-test('leaves an existing profile unchanged', async () => {
-  const chef = await createChef(server, { ratingCount: 12 });
+test('does not reset the verification when repeated', async () => {
+  await completeSetup();
+  await server.db.doc('chefProfiles/chef').update({ verification: 'verified' });
 
-  await server.call(completeChefSetupContract, chef, REQUEST);
+  await server.call(completeChefSetupContract, { id: 'chef' }, REQUEST);
 
-  expect(await server.getDocument('chefProfiles', chef.id)).toEqual(chef);
+  expect(await server.getDocument('chefProfiles', 'chef')).toMatchObject({ verification: 'verified' });
+});
+
+test.each([
+  ['details', { fullName: 'Siobhán Bright' }],
+  ['bankDetails', { sortCode: '400000' }],
+])('refuses a repeat with other %s', async (stepName, changes) => {
+  await completeSetup();
+  const request = { ...REQUEST, [stepName]: { ...REQUEST[stepName], ...changes } };
+
+  await expect(server.call(completeChefSetupContract, { id: 'chef' }, request)).rejects.toMatchObject({
+    reason: 'setup_already_saved',
+  });
+});
+
+test('does not report the first bank details as a change', async () => {
+  await completeSetup();
+
+  expect(await server.getDocument('chefProfiles', 'chef')).not.toHaveProperty('bankDetailsChangedAt');
+});
+
+test('adds the chef to the people search', async () => {
+  await completeSetup();
+
+  expect((await server.getDocument('people', 'chef')).searchKeys).toEqual(
+    expect.arrayContaining(['siobhan', '07700900456']),
+  );
 });

@@ -19,6 +19,7 @@ const OPEN_BOOKING = { clientId: 'client', status: 'open', acceptsApplications: 
 
 /** Documents that only the server writes, with everyone who can read each. */
 const SERVER_DOCUMENTS = [
+  ['people/chef', { name: 'Amara Okafor' }, ['recruiter']],
   ['chefProfiles/chef', { verification: 'pending' }, ['chef', 'recruiter']],
   ['publicChefProfiles/chef', { ratingAvg: 4 }, ['chef', 'client', 'otherClient', 'recruiter']],
   ['documents/passport', { chefId: 'chef' }, ['chef', 'recruiter']],
@@ -79,6 +80,7 @@ describe.each(SERVER_DOCUMENTS)('%s', (path, data, expectedReaders) => {
 
 test.each([
   'users',
+  'people',
   'chefProfiles',
   'publicChefProfiles',
   'documents',

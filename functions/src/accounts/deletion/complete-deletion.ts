@@ -19,6 +19,7 @@ function deleteUserDocument({ id, email }: User, context: CallerContext): Promis
   return context.db.runTransaction(async (transaction) => {
     if (!(await transaction.get(reference)).exists) return false;
     transaction.delete(reference);
+    transaction.delete(getCollection(context.db, 'people').doc(id));
     transaction.delete(getSignInCodeReference(context, email));
     addAuditEntry(transaction, context, {
       action: 'account_deleted',
