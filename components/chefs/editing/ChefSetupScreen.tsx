@@ -82,7 +82,7 @@ function PreferenceFields({ control }: { control: Control<z.input<typeof prefere
 function ChefSetupSteps({ draft }: { draft: ChefSetupDraft }) {
   const forms = {
     details: useSchemaForm(personalDetailsSchema, draft.details),
-    experience: useSchemaForm(experienceSchema, draft.experience),
+    experience: useSchemaForm<ExperienceInput>(experienceSchema, draft.experience),
     preferences: useSchemaForm(preferencesFormSchema, { preferences: draft.preferences }),
     rightToWork: useSchemaForm(documentPhotoSchema, {}),
     bankDetails: useSchemaForm(bankDetailsSchema, EMPTY_BANK_DETAILS),

@@ -5,6 +5,7 @@ export const CALLABLE_ROLES = {
   updateBusiness: ['client'],
   saveVenue: ['client'],
   removeVenue: ['client'],
+  getVenueAccess: ['chef'],
   grantRecruiter: ['recruiter'],
   removeRecruiter: ['recruiter'],
   discardUnfinishedAccount: ['chef', 'client'],
