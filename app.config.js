@@ -1,15 +1,30 @@
+const { existsSync } = require('node:fs');
+const path = require('node:path');
+
 const { createExpoConfig } = require('./config/expo');
 
-function requireVariable(name, environment = process.env) {
-  const value = environment[name];
-  if (!value) throw new Error(`Environment variable ${name} is not set. See .env.example.`);
+// The EAS CLI evaluates this file without loading .env. A variable that is already set keeps its value.
+const ENV_FILE_PATH = path.join(__dirname, '.env');
+if (existsSync(ENV_FILE_PATH)) process.loadEnvFile(ENV_FILE_PATH);
+
+const getVariable = (name, environment = process.env) => environment[name] || undefined;
+
+function requireVariable(name, pattern = /./) {
+  const value = getVariable(name);
+  if (value === undefined) throw new Error(`Environment variable ${name} is not set. See .env.example.`);
+  if (!pattern.test(value))
+    throw new Error(`Environment variable ${name} is "${value}"; expected ${pattern}.`);
   return value;
 }
 
-module.exports = () =>
-  createExpoConfig({
+module.exports = () => {
+  const googleMapsApiKey = getVariable('GOOGLE_MAPS_ANDROID_API_KEY');
+  const easProjectId = getVariable('EAS_PROJECT_ID');
+  return createExpoConfig({
     assetDirectory: './assets',
-    googleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
+    buildNumber: getVariable('BUILD_NUMBER') && requireVariable('BUILD_NUMBER', /^[1-9]\d*$/),
+    googleMapsApiKey,
+    googleServicesFile: getVariable('GOOGLE_SERVICES_FILE'),
     extra: {
       firebase: {
         apiKey: requireVariable('FIREBASE_API_KEY'),
@@ -17,6 +32,12 @@ module.exports = () =>
         projectId: requireVariable('FIREBASE_PROJECT_ID'),
       },
       supportPhone: requireVariable('SUPPORT_PHONE'),
-      hasGoogleMapsKey: Boolean(process.env.GOOGLE_MAPS_ANDROID_API_KEY),
+      legalUrls: {
+        privacyPolicy: requireVariable('PRIVACY_POLICY_URL', /^https:\/\/\S+$/),
+        terms: requireVariable('TERMS_URL', /^https:\/\/\S+$/),
+      },
+      hasGoogleMapsKey: googleMapsApiKey !== undefined,
+      ...(easProjectId && { eas: { projectId: easProjectId } }),
     },
   });
+};

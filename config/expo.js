@@ -5,7 +5,13 @@ const APP_ID = 'uk.co.hotpass.app';
 const PICKER_COLOR = { light: fills.brandFill };
 
 /** Returns the Expo config that the release and dev apps share. `assetDirectory` is relative to the Expo root. */
-function createExpoConfig({ assetDirectory, extra, googleMapsApiKey }) {
+function createExpoConfig({
+  assetDirectory,
+  extra,
+  buildNumber = '1',
+  googleMapsApiKey,
+  googleServicesFile,
+}) {
   return {
     name: 'Hotpass',
     slug: 'hotpass',
@@ -16,9 +22,11 @@ function createExpoConfig({ assetDirectory, extra, googleMapsApiKey }) {
     userInterfaceStyle: 'automatic',
     primaryColor: fills.brandFill,
     icon: `${assetDirectory}/icon.png`,
-    ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+    ios: { bundleIdentifier: APP_ID, buildNumber, config: { usesNonExemptEncryption: false } },
     android: {
       package: APP_ID,
+      versionCode: Number(buildNumber),
+      googleServicesFile,
       adaptiveIcon: { foregroundImage: `${assetDirectory}/logo-mark.png`, backgroundColor: fills.brandFill },
       allowBackup: false,
       // Dependencies declare these. WRITE_EXTERNAL_STORAGE stays: the camera needs it on Android 9 and earlier.
@@ -31,6 +39,8 @@ function createExpoConfig({ assetDirectory, extra, googleMapsApiKey }) {
     },
     plugins: [
       'expo-router',
+      // An app built with the iOS 27 SDK does not launch without the scene lifecycle.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       [
         '@react-native-community/datetimepicker',
         {
@@ -61,7 +71,9 @@ function createExpoConfig({ assetDirectory, extra, googleMapsApiKey }) {
             'Hotpass uses your location when you clock in or out, and to place your venue on the map.',
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
-          motionUsagePermission: false,
+          // expo-location links Core Motion, and App Store Connect rejects an upload without its purpose string.
+          motionUsagePermission:
+            'Hotpass does not record your motion. Its location library includes this feature, and the app never turns it on.',
         },
       ],
       [

@@ -23,7 +23,7 @@ function exportApp(args: string[]): void {
 
 function buildRelease(): void {
   exportApp(['--platform', 'android', '--platform', 'ios', '--source-maps']);
-  execFileSync('npm', ['run', '--silent', 'build:functions', '--', '--metafile=dist/functions.json'], {
+  execFileSync('npm', ['run', '--silent', 'build:functions'], {
     stdio: 'inherit',
   });
 }
@@ -36,7 +36,7 @@ function listBundledSources(): Record<string, string[]> {
     ...Object.fromEntries(
       sourceMapPaths.map((name) => [name, readJson<{ sources: string[] }>(path.join('dist', name)).sources]),
     ),
-    functions: Object.keys(readJson<{ inputs: object }>('dist/functions.json').inputs),
+    functions: Object.keys(readJson<{ inputs: object }>('functions/lib/metafile.json').inputs),
   };
 }
 

@@ -1,14 +1,26 @@
-/** `npm run postcodes:import -- FILE...`: builds the postcode table that deploys with the functions. */
+/** Builds the postcode table that deploys with the functions. */
+import { parseArgs } from 'node:util';
+
+import { reportCommandFailure } from './operator-command';
 import { importPostcodeFiles, POSTCODE_DIRECTORY } from './postcodes/import-postcode-files';
 
-async function runImport(filePaths: string[]): Promise<void> {
-  if (filePaths.length === 0) throw new Error('Usage: npm run postcodes:import -- FILE...');
-  const { rowCount, droppedCount, areaCount } = await importPostcodeFiles(filePaths, POSTCODE_DIRECTORY);
+const USAGE = 'Usage: npm run postcodes:import -- [--northern-ireland-licence] FILE...';
+
+async function runCommand(): Promise<void> {
+  const { values, positionals: filePaths } = parseArgs({
+    options: { 'northern-ireland-licence': { type: 'boolean' } },
+    allowPositionals: true,
+  });
+  if (filePaths.length === 0) throw new Error(USAGE);
+  const { rowCount, droppedCount, unlicensedCount, areaCount } = await importPostcodeFiles(
+    filePaths,
+    POSTCODE_DIRECTORY,
+    { hasNorthernIrelandLicence: values['northern-ireland-licence'] },
+  );
   console.log(`Imported ${rowCount} postcodes in ${areaCount} areas into ${POSTCODE_DIRECTORY}.`);
   console.log(`Dropped ${droppedCount} that are terminated or have no position.`);
+  if (unlicensedCount > 0)
+    console.log(`Dropped ${unlicensedCount} Northern Ireland units, which need --northern-ireland-licence.`);
 }
 
-runImport(process.argv.slice(2)).catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runCommand().catch(reportCommandFailure);

@@ -31,6 +31,8 @@ export async function startMetro(target: 'phone' | 'preview', lanAddress?: strin
     args: ['start', `dev/${target}`, '--port', String(port), '--host', lanAddress ? 'lan' : 'localhost'],
     env: {
       ...getExpoEnvironment(),
+      // Expo Go on an iPhone opens only a project that is served under the same Expo login.
+      EXPO_OFFLINE: lanAddress ? (process.env.EXPO_OFFLINE ?? '0') : '1',
       REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress ?? LOOPBACK_HOST,
       NODE_OPTIONS: '--dns-result-order=ipv4first',
     },

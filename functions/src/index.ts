@@ -7,6 +7,7 @@ import { defineInt, defineSecret, defineString } from 'firebase-functions/params
 import { FUNCTIONS_REGION } from '../../domain/core/region';
 import { createFunctions } from './create-functions';
 import { createSmtpMailGateway } from './gateways/smtp-mail-gateway';
+import type { ServerGateways } from './gateways/types';
 import { unconfiguredPaymentGateway, unconfiguredPushGateway } from './gateways/unconfigured-gateways';
 import { createImportedPostcodeTable } from './postcodes/imported-table';
 
@@ -26,15 +27,18 @@ const agencyAccountName = defineString('AGENCY_ACCOUNT_NAME');
 const agencySortCode = defineString('AGENCY_SORT_CODE');
 const agencyAccountNumber = defineString('AGENCY_ACCOUNT_NUMBER');
 const payWeekday = defineString('PAY_WEEKDAY', { default: 'Friday' });
+const maxInstanceCount = defineInt('MAX_INSTANCE_COUNT', { default: 5 });
+const warmInstanceCount = defineInt('WARM_INSTANCE_COUNT', { default: 0 });
 
 initializeApp();
 setGlobalOptions({
   region: FUNCTIONS_REGION,
   memory: '512MiB',
+  maxInstances: maxInstanceCount,
   secrets: [smtpPassword, signInCodeKey, bankEncryptionKey],
 });
 
-module.exports = createFunctions({
+const gateways: ServerGateways = {
   mail: createSmtpMailGateway(() => ({
     host: smtpHost.value(),
     port: smtpPort.value(),
@@ -60,4 +64,6 @@ module.exports = createFunctions({
     },
   }),
   getCurrentTime: Date.now,
-});
+};
+
+module.exports = createFunctions(gateways, { warmInstanceCount });

@@ -15,9 +15,9 @@ beforeEach(() => {
 
 afterEach(() => rmSync(directory, { recursive: true }));
 
-function importContent(content, fileName = 'input.csv') {
+function importContent(content, fileName = 'input.csv', options = {}) {
   writeFileSync(path.join(directory, fileName), content);
-  return importPostcodeFiles([path.join(directory, fileName)], path.join(directory, 'table'));
+  return importPostcodeFiles([path.join(directory, fileName)], path.join(directory, 'table'), options);
 }
 
 const findPosition = (postcode) =>
@@ -89,4 +89,26 @@ test('a failed import leaves the previous table', async () => {
   await expect(importContent('postcode,lat,lng\nE8 3PH,x,y\n')).rejects.toThrow('row 2');
 
   expect(await findPosition('E8 3PH')).toEqual(HACKNEY);
+});
+
+describe('Northern Ireland', () => {
+  const CONTENT = 'postcode,lat,lng\nBT1,54.6,-5.9\nBT1 5GS,54.59,-5.93\nE8 3PH,51.5,-0.06\n';
+
+  test('has only its district rows by default', async () => {
+    await importContent(CONTENT);
+
+    expect(await findPosition('BT1 5GS')).toMatchObject({ lat: 54.6, precision: 'district' });
+  });
+
+  test('has no district position that is derived from unlicensed units', async () => {
+    await importContent(CONTENT.replace('BT1,54.6,-5.9\n', ''));
+
+    expect(await findPosition('BT1 5GS')).toBeNull();
+  });
+
+  test('has its units with a licence', async () => {
+    await importContent(CONTENT, 'input.csv', { hasNorthernIrelandLicence: true });
+
+    expect(await findPosition('BT1 5GS')).toMatchObject({ lat: 54.59, precision: 'unit' });
+  });
 });

@@ -16,10 +16,13 @@ type AreaRows = Map<string, DistrictRows>;
 export interface ImportSummary {
   rowCount: number;
   droppedCount: number;
+  /** Northern Ireland units that were left out for want of a licence. */
+  unlicensedCount: number;
   areaCount: number;
 }
 
 export const POSTCODE_DIRECTORY = 'functions/postcodes';
+const NORTHERN_IRELAND_UNIT_PATTERN = /^BT\d+ /;
 
 function getOrCreate<Value>(map: Map<string, Value>, key: string, createValue: () => Value): Value {
   const value = map.get(key) ?? createValue();
@@ -61,12 +64,18 @@ async function replaceTable(areas: Map<string, AreaRows>, outputDirectory: strin
 export async function importPostcodeFiles(
   filePaths: string[],
   outputDirectory: string,
+  { hasNorthernIrelandLicence = false } = {},
 ): Promise<ImportSummary> {
   const areas = new Map<string, AreaRows>();
   let rowCount = 0;
   let droppedCount = 0;
+  let unlicensedCount = 0;
   for (const filePath of filePaths) {
     droppedCount += await readPostcodeFile(filePath, ({ postcode, lat, lng }) => {
+      if (!hasNorthernIrelandLicence && NORTHERN_IRELAND_UNIT_PATTERN.test(postcode)) {
+        unlicensedCount += 1;
+        return;
+      }
       const [outwardCode = postcode] = postcode.split(' ');
       const districts = getOrCreate(areas, outwardCode.replace(/\d.*/, ''), (): AreaRows => new Map());
       const rows = getOrCreate(districts, outwardCode, () => ({ postcodes: [], lats: [], lngs: [] }));
@@ -78,5 +87,5 @@ export async function importPostcodeFiles(
   }
   if (rowCount === 0) throw new Error(`No live postcode with a position in ${filePaths.join(', ')}`);
   await replaceTable(areas, outputDirectory);
-  return { rowCount, droppedCount, areaCount: areas.size };
+  return { rowCount, droppedCount, unlicensedCount, areaCount: areas.size };
 }

@@ -11,6 +11,7 @@ import { parsePostcode } from '../../domain/core/postcode';
 
 /** What the ONS Postcode Directory gives a postcode that has no position. */
 const PLACEHOLDER_LATITUDE = 99.999999;
+/** The UK's bounding box, in degrees. */
 const UK_RANGES = { lat: { min: 49, max: 61 }, lng: { min: -9, max: 2 } };
 
 export interface PostcodeRow extends Position {

@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+
+import { postBookingContract } from '../../../domain/bookings/contracts';
+import { HOUR_MS } from '../../../domain/core/durations';
+import { consumeRateLimit } from '../../../functions/src/core/rate-limit';
+import { createClientWithVenue } from '../../factories/accounts';
+import { buildBookingRequest } from '../../factories/booking-requests';
+import { setUpTestServer } from '../../support/test-server';
+
+const server = setUpTestServer();
+const LIMIT = { name: 'example', maxCallsPerHour: 1 };
+
+async function createPoster() {
+  const { client } = await createClientWithVenue(server, { id: 'venue' });
+  return () => server.call(postBookingContract, client, buildBookingRequest({ bookingId: randomUUID() }));
+}
+
+test('accepts 60 posts in an hour and refuses the next', async () => {
+  const postBooking = await createPoster();
+  for (let index = 0; index < 60; index += 1) await postBooking();
+
+  await expect(postBooking()).rejects.toMatchObject({ reason: 'rate_limited' });
+});
+
+test('accepts at most 60 of 100 simultaneous posts', async () => {
+  const postBooking = await createPoster();
+
+  await Promise.allSettled(Array.from({ length: 100 }, postBooking));
+
+  expect((await server.listDocuments('bookings')).length).toBeLessThanOrEqual(60);
+});
+
+test('counts each caller separately', async () => {
+  await consumeRateLimit(server, LIMIT, 'first');
+
+  await expect(consumeRateLimit(server, LIMIT, 'second')).resolves.toBeUndefined();
+});
+
+test('starts a new count in the next hour', async () => {
+  await consumeRateLimit(server, LIMIT, 'first');
+  server.now += HOUR_MS;
+
+  await expect(consumeRateLimit(server, LIMIT, 'first')).resolves.toBeUndefined();
+});
