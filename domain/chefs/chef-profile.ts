@@ -4,7 +4,7 @@ import { getLevelRank, type ChefLevel } from '../core/levels';
 import { getLondonDate } from '../core/london-time';
 import type { WorkType } from '../core/work-types';
 import type { LearningModule } from '../learning/module';
-import type { AlertPreference } from '../matching/alert-preference';
+import type { AlertPreference } from '../matching/job-alert';
 import type { ChefCalendar } from '../matching/availability';
 import type { MatchPreferences } from '../matching/matching';
 import type { Rating } from '../shifts/rating';

@@ -1,5 +1,5 @@
 import type { Interval, ScheduledShift, ScheduleTerms } from '../bookings/schedule';
-import { getWeekday } from '../core/calendar';
+import { ALL_WEEKDAYS, getWeekday } from '../core/calendar';
 import { HOUR_MS } from '../core/durations';
 import { hasOverlap, listRemainingShifts } from '../hiring/shift-clash';
 
@@ -78,4 +78,38 @@ export function evaluateAvailability(
     .filter((shift) => heldIntervals.some((held) => hasShortRest(held, shift)))
     .map(({ date }) => date);
   return { isFree: clashes.length === 0 && dayOffDates.length === 0, clashes, dayOffDates, shortRestDates };
+}
+
+/** Sorts the lists, and removes duplicates and the dates before `today`. A date in both lists is off. */
+export function normalizeAvailability(
+  { weekdaysOff, datesOff, datesOn }: Availability,
+  today: string,
+): Availability {
+  const normalizeDates = (dates: string[]) => [...new Set(dates)].filter((date) => date >= today).sort();
+  return {
+    weekdaysOff: ALL_WEEKDAYS.filter((weekday) => weekdaysOff.includes(weekday)),
+    datesOff: normalizeDates(datesOff),
+    datesOn: normalizeDates(datesOn.filter((date) => !datesOff.includes(date))),
+  };
+}
+
+/** Switches `date` between on and off. A date that then agrees with its weekday is in neither list. */
+export function toggleDate(availability: Availability, date: string): Availability {
+  const isOff = !isDayOff({ availability }, date);
+  const isOverride = isOff !== availability.weekdaysOff.includes(getWeekday(date));
+  const replaceDate = (dates: string[], isIncluded: boolean) =>
+    [...dates.filter((other) => other !== date), ...(isIncluded ? [date] : [])].sort();
+  return {
+    ...availability,
+    datesOff: replaceDate(availability.datesOff, isOverride && isOff),
+    datesOn: replaceDate(availability.datesOn, isOverride && !isOff),
+  };
+}
+
+/** Switches `weekday` between on and off. Single dates keep their state, so a holiday survives. */
+export function toggleWeekday(availability: Availability, weekday: number): Availability {
+  const weekdaysOff = ALL_WEEKDAYS.filter(
+    (other) => availability.weekdaysOff.includes(other) !== (other === weekday),
+  );
+  return { ...availability, weekdaysOff };
 }

@@ -1,19 +1,19 @@
 import * as z from 'zod';
 
+import { scheduleSchema } from '../bookings/contracts';
 import type { CallableContract } from '../core/contract';
 import { idField, levelField, rateField } from '../core/fields';
-import { BOOKING_TYPES } from '../core/work-types';
 
 export const matchCountSchema = z.object({
   venueId: idField,
   level: levelField,
-  type: z.enum(BOOKING_TYPES),
+  schedule: scheduleSchema,
   rate: rateField,
 });
 
 export interface MatchCount {
   ratePence: number;
-  /** 0 for any count under 5, and 51 for any above 50. Show it with `formatChefCount`. */
+  /** From `maskChefCount`, and 55 for any count above 50. Show it with `formatChefCount`. */
   chefCount: number;
 }
 
@@ -21,5 +21,7 @@ export interface MatchCount {
 export const countMatchingChefsContract: CallableContract<typeof matchCountSchema, MatchCount[]> = {
   name: 'countMatchingChefs',
   access: ['client'],
+  // The form sends one request for each pause in editing.
+  maxCallsPerHour: 300,
   schema: matchCountSchema,
 };

@@ -1,14 +1,29 @@
 import { formatPence } from '../core/money';
 import type { MatchCount } from './match-count-contracts';
 
-/** A smaller count could let a client locate a chef's home by moving a venue's pin. */
-const MIN_DISCLOSED_CHEF_COUNT = 5;
+/** A client's counts are multiples of this. */
+export const CHEF_COUNT_STEP = 5;
 /** Counting stops above this, which bounds the documents read. */
 export const MAX_EXACT_COUNT = 50;
 
-/** Returns what a client may know of `chefCount`: every count under 5 becomes 0. */
-export function maskChefCount(chefCount: number): number {
-  return chefCount < MIN_DISCLOSED_CHEF_COUNT ? 0 : chefCount;
+export interface ChefTally {
+  /** Chefs for whom `isDisclosedMatch` holds. */
+  matchingCount: number;
+  /** Those among them who cannot take the job, for any reason. */
+  unavailableCount: number;
+}
+
+function roundDownToStep(count: number): number {
+  return count - (count % CHEF_COUNT_STEP);
+}
+
+/**
+ * Returns the number of free chefs that a client may see. Unavailable chefs are subtracted only in whole
+ * steps, so fewer than five of them change nothing. The result is within 4 of the difference of the two
+ * counts, and is 0 when that difference is 0.
+ */
+export function maskChefCount({ matchingCount, unavailableCount }: ChefTally): number {
+  return roundDownToStep(matchingCount) - roundDownToStep(unavailableCount);
 }
 
 /** Returns `23`, or `50+` for a count above 50. */
@@ -16,19 +31,22 @@ export function formatCappedCount(count: number): string {
   return count > MAX_EXACT_COUNT ? `${MAX_EXACT_COUNT}+` : String(count);
 }
 
-/** Returns `fewer than 5`, `23` or `50+`. */
-export function formatChefCount(chefCount: number): string {
-  return chefCount < MIN_DISCLOSED_CHEF_COUNT
-    ? `fewer than ${MIN_DISCLOSED_CHEF_COUNT}`
-    : formatCappedCount(chefCount);
+/** Returns `about 20` or `over 50`, and null for a count under 5. It rounds the exact counts of format 1. */
+export function formatChefCount(chefCount: number): string | null {
+  const roundedCount = roundDownToStep(chefCount);
+  if (roundedCount === 0) return null;
+  return roundedCount > MAX_EXACT_COUNT ? `over ${MAX_EXACT_COUNT}` : `about ${roundedCount}`;
 }
 
-/** Returns `7 at £17.00 · 10 at £18.00`, for the rates in `counts` that reach more chefs than the one before. */
-export function describeHigherRates(counts: MatchCount[]): string {
+/**
+ * Returns `about 10 at £17.00 · about 15 at £18.00`, for the rates whose count exceeds that of every lower
+ * rate. It returns null when there is none: equal masked counts do not imply equal true counts.
+ */
+export function describeHigherRates(counts: MatchCount[]): string | null {
   const increases = counts.filter(
-    ({ chefCount }, index) => chefCount > (counts[index - 1]?.chefCount ?? Infinity),
+    ({ chefCount }, index) => index > 0 && counts.slice(0, index).every((lower) => chefCount > lower.chefCount),
   );
-  if (increases.length === 0) return 'It’s the same at £1 and £2 more.';
+  if (increases.length === 0) return null;
   return increases
     .map(({ chefCount, ratePence }) => `${formatChefCount(chefCount)} at ${formatPence(ratePence)}`)
     .join(' · ');

@@ -1,76 +1,72 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
+import { isDeepStrictEqual } from 'node:util';
 
 import type { Booking } from '../../../domain/bookings/booking';
-import { formatBookingDates, formatBookingTimes } from '../../../domain/bookings/format-booking';
-import { LEVEL_LABELS } from '../../../domain/core/levels';
-import { formatPence } from '../../../domain/core/money';
+import {
+  advanceAlertRun,
+  buildInitialAlertRun,
+  getAlertTerms,
+  type AlertPass,
+  type AlertRun,
+} from '../../../domain/matching/alert-run';
 import { maskChefCount } from '../../../domain/matching/match-count';
-import type { Notification } from '../../../domain/notifications/notification';
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 import type { DocumentChange } from '../core/trigger';
-import { buildNotification } from '../notifications/add-notification';
-import { iterateMatchingChefs } from './matching-chefs';
+import { listExcludedChefIds } from './excluded-chefs';
+import { sendAlertPage } from './send-alert-page';
 
-function isPostedOrRaised(before: Booking | undefined, after: Booking): boolean {
-  return (
-    after.acceptsApplications && (!before || before.status === 'draft' || after.ratePence > before.ratePence)
-  );
+/** Brings the run up to date with the stored booking. The event can be late or repeated, so it does not decide. */
+function startAlertRun(bookingId: string, previous: Booking | undefined, { db }: ServerContext) {
+  const runReference = getCollection(db, 'alertRuns').doc(bookingId);
+  return db.runTransaction(async (transaction) => {
+    const booking = (await transaction.get(getCollection(db, 'bookings').doc(bookingId))).data();
+    if (!booking) return null;
+    const storedRun = (await transaction.get(runReference)).data();
+    const run = advanceAlertRun(storedRun ?? buildInitialAlertRun(bookingId, previous), getAlertTerms(booking));
+    if (!isDeepStrictEqual(run, storedRun)) transaction.set(runReference, run);
+    return { booking, run };
+  });
 }
 
-function buildJobAlert(booking: Booking, chefId: string, now: number): Notification {
-  const summary = `${LEVEL_LABELS[booking.level]}, ${formatPence(booking.ratePence)} an hour`;
-  return buildNotification(
-    {
-      id: `job_${booking.id}_${chefId}`,
-      userId: chefId,
-      type: booking.urgent ? 'urgent_job_alert' : 'job_alert',
-      title: booking.urgent ? `Urgent: ${summary}` : summary,
-      body: `${booking.venueName} · ${formatBookingDates(booking)} · ${formatBookingTimes(booking)}`,
-      payload: { screen: 'job', bookingId: booking.id },
-      subjectUserId: booking.clientId,
-    },
-    now,
-  );
+/**
+ * Saves `pass`, and returns the new run. It returns null without saving if the stored run is no longer `run`:
+ * the invocation that changed it continues the fan-out.
+ */
+function saveProgress(
+  booking: Booking,
+  run: AlertRun,
+  { pass, isComplete }: { pass: AlertPass; isComplete: boolean },
+  { db }: ServerContext,
+): Promise<AlertRun | null> {
+  const runReference = getCollection(db, 'alertRuns').doc(run.id);
+  return db.runTransaction(async (transaction) => {
+    if (!isDeepStrictEqual((await transaction.get(runReference)).data(), run)) return null;
+    const nextRun = isComplete
+      ? { ...run, pass: null, alertedCount: Math.max(run.alertedCount, pass.alertedCount) }
+      : { ...run, pass };
+    transaction.set(runReference, nextRun);
+    const alertedChefCount = maskChefCount(pass);
+    if (isComplete && alertedChefCount > booking.alertedChefCount) {
+      transaction.update(getCollection(db, 'bookings').doc(booking.id), { alertedChefCount });
+    }
+    return nextRun;
+  });
 }
 
-/** An alert that exists is from an earlier run or a lower rate: that chef is not alerted again. */
-function ignoreExistingAlert(error: Error & { code: GrpcStatus }): void {
-  if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;
-}
-
-/** Returns the number of matching chefs. */
-async function createAlerts(booking: Booking, { db, now }: ServerContext): Promise<number> {
-  const writer = db.bulkWriter();
-  let chefCount = 0;
-  for await (const chefs of iterateMatchingChefs(db, booking)) {
-    const writes = chefs.map((chef) => {
-      const alert = buildJobAlert(booking, chef.id, now);
-      return writer
-        .create(getCollection(db, 'notifications').doc(alert.id), alert)
-        .catch(ignoreExistingAlert);
-    });
-    await Promise.all([writer.flush(), ...writes]);
-    chefCount += chefs.length;
-  }
-  await writer.close();
-  return chefCount;
-}
-
+/** After a timeout the platform delivers the event again, and the fan-out resumes at the saved cursor. */
 export async function alertMatchingChefs(
   { before, after }: DocumentChange<Booking>,
   context: ServerContext,
 ): Promise<void> {
-  if (!after || !isPostedOrRaised(before, after)) return;
-  const reference = getCollection(context.db, 'bookings').doc(after.id);
-  // The event can arrive late, so the current document decides.
-  const booking = (await reference.get()).data();
-  if (!booking?.acceptsApplications) return;
+  if (!after || isDeepStrictEqual(getAlertTerms(before), getAlertTerms(after))) return;
+  const start = await startAlertRun(after.id, before, context);
+  if (!start?.run.pass) return;
 
-  const alertedChefCount = maskChefCount(await createAlerts(booking, context));
-  await context.db.runTransaction(async (transaction) => {
-    const current = (await transaction.get(reference)).data();
-    if (current && alertedChefCount > current.alertedChefCount)
-      transaction.update(reference, { alertedChefCount });
-  });
+  const { booking } = start;
+  const excludedChefIds = await listExcludedChefIds(booking, context);
+  let run: AlertRun | null = start.run;
+  while (run?.pass) {
+    const progress = await sendAlertPage({ booking, run, pass: run.pass, excludedChefIds }, context);
+    run = await saveProgress(booking, run, progress, context);
+  }
 }

@@ -1,35 +1,46 @@
 import type * as z from 'zod';
 
 import type { ChefProfile } from '../../../domain/chefs/chef-profile';
-import { maskChefCount, MAX_EXACT_COUNT } from '../../../domain/matching/match-count';
+import { CHEF_COUNT_STEP, maskChefCount, MAX_EXACT_COUNT } from '../../../domain/matching/match-count';
 import type { MatchCount, matchCountSchema } from '../../../domain/matching/match-count-contracts';
-import { evaluateMatch } from '../../../domain/matching/matching';
 import type { CallerContext } from '../core/context';
-import { getCollection, requireData } from '../core/firestore';
+import { getCollection, iteratePages, requireData } from '../core/firestore';
 import { requireOwner } from '../core/refusal';
-import { iterateMatchingChefs } from './matching-chefs';
+import { buildCandidateChefsQuery, isChefAvailable, tallyChefs } from './matching-chefs';
 
 const RATE_INCREASES_PENCE = [0, 100, 200];
-/** Enough candidates that one page usually holds 51 matches. */
-const PAGE_SIZE = 70;
+const CAPPED_COUNT = MAX_EXACT_COUNT + CHEF_COUNT_STEP;
+const PAGE_SIZE = 50;
 
 export async function countMatchingChefs(
-  { venueId, level, type, rate }: z.output<typeof matchCountSchema>,
-  { db, caller }: CallerContext,
+  { venueId, level, schedule, rate }: z.output<typeof matchCountSchema>,
+  { db, caller, now }: CallerContext,
 ): Promise<MatchCount[]> {
   const { clientId, lat, lng } = requireData(await getCollection(db, 'venues').doc(venueId).get());
   requireOwner(clientId, caller);
-  const buildJob = (increasePence: number) => ({ level, type, lat, lng, ratePence: rate + increasePence });
+  const buildJob = (increasePence: number) => ({
+    ...schedule,
+    clientId,
+    level,
+    lat,
+    lng,
+    ratePence: rate + increasePence,
+  });
+  const bestPaidJob = buildJob(Math.max(...RATE_INCREASES_PENCE));
 
-  // Chefs arrive in order of minimum rate, so the first 51 at the highest rate decide all three counts.
-  const chefs: ChefProfile[] = [];
-  for await (const page of iterateMatchingChefs(db, buildJob(Math.max(...RATE_INCREASES_PENCE)), PAGE_SIZE)) {
-    chefs.push(...page);
-    if (chefs.length > MAX_EXACT_COUNT) break;
+  const candidates: ChefProfile[] = [];
+  const availableChefs: ChefProfile[] = [];
+  for await (const page of iteratePages(buildCandidateChefsQuery(db, bestPaidJob), PAGE_SIZE)) {
+    const chefs = page.map((document) => document.data());
+    candidates.push(...chefs);
+    availableChefs.push(...chefs.filter((chef) => isChefAvailable(chef, bestPaidJob, now)));
+    // Chefs arrive in order of minimum rate, so from here each count is either complete or capped.
+    const { matchingCount, unavailableCount } = tallyChefs(candidates, availableChefs, bestPaidJob);
+    if (matchingCount - unavailableCount >= CAPPED_COUNT) break;
   }
 
-  return RATE_INCREASES_PENCE.map(buildJob).map((job) => {
-    const matchCount = chefs.filter((chef) => evaluateMatch(chef, job).isMatch).length;
-    return { ratePence: job.ratePence, chefCount: maskChefCount(Math.min(matchCount, MAX_EXACT_COUNT + 1)) };
-  });
+  return RATE_INCREASES_PENCE.map(buildJob).map((job) => ({
+    ratePence: job.ratePence,
+    chefCount: Math.min(maskChefCount(tallyChefs(candidates, availableChefs, job)), CAPPED_COUNT),
+  }));
 }

@@ -1,10 +1,16 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
+import type { ScheduleTerms } from '../../../domain/bookings/schedule';
 import type { ChefProfile } from '../../../domain/chefs/chef-profile';
+import { hasRightToWorkOn } from '../../../domain/chefs/right-to-work';
 import { getLevelRank } from '../../../domain/core/levels';
 import { getWorkType } from '../../../domain/core/work-types';
-import { evaluateMatch, type MatchJob } from '../../../domain/matching/matching';
-import { getCollection, iteratePages } from '../core/firestore';
+import { evaluateAvailability } from '../../../domain/matching/availability';
+import { isDisclosedMatch } from '../../../domain/matching/chef-privacy';
+import type { ChefTally } from '../../../domain/matching/match-count';
+import type { MatchJob } from '../../../domain/matching/matching';
+import { isPairBlocked } from '../../../domain/moderation/block';
+import { getCollection } from '../core/firestore';
 
 /** Selects verified chefs who meet the level, work type and rate, and whose bounding box contains the venue. */
 export function buildCandidateChefsQuery(db: Firestore, job: MatchJob) {
@@ -23,16 +29,31 @@ export function buildCandidateChefsQuery(db: Firestore, job: MatchJob) {
     .orderBy('minLat')
     .orderBy('maxLat')
     .orderBy('minLng')
-    .orderBy('maxLng');
+    .orderBy('maxLng')
+    .orderBy('__name__');
 }
 
-/** Yields the verified chefs who match `job`, a page at a time, from the lowest minimum rate upwards. */
-export async function* iterateMatchingChefs(
-  db: Firestore,
-  job: MatchJob,
-  pageSize?: number,
-): AsyncGenerator<ChefProfile[]> {
-  for await (const page of iteratePages(buildCandidateChefsQuery(db, job), pageSize)) {
-    yield page.map((document) => document.data()).filter((chef) => evaluateMatch(chef, job).isMatch);
-  }
+/** Returns the sort values of `chef` in `buildCandidateChefsQuery`, for `startAfter`. */
+export function getCandidateCursor(chef: ChefProfile): (number | string)[] {
+  return [chef.minRatePence, chef.levelRank, chef.minLat, chef.maxLat, chef.minLng, chef.maxLng, chef.id];
+}
+
+/** True when `chef` is free for `job`, has the right to work until its end, and no block applies. */
+export function isChefAvailable(
+  chef: ChefProfile,
+  job: ScheduleTerms & { id?: string; clientId: string },
+  now: number,
+): boolean {
+  return (
+    !isPairBlocked(chef, job.clientId) &&
+    hasRightToWorkOn(chef, job.type === 'long_temp' ? job.endDate : job.startDate) &&
+    evaluateAvailability(chef, job, now).isFree
+  );
+}
+
+/** Counts `candidates` for `maskChefCount`. `availableChefs` is a subset of them. */
+export function tallyChefs(candidates: ChefProfile[], availableChefs: ChefProfile[], job: MatchJob): ChefTally {
+  const countMatches = (chefs: ChefProfile[]) => chefs.filter((chef) => isDisclosedMatch(chef, job)).length;
+  const matchingCount = countMatches(candidates);
+  return { matchingCount, unavailableCount: matchingCount - countMatches(availableChefs) };
 }
