@@ -13,15 +13,16 @@ const ALERT_GRACE_PERIOD_MS = 15 * SECOND_MS;
 export function AlertedChefsNotice({ booking }: { booking: Booking }) {
   const { alertedChefCount, postedAt } = booking;
   const now = useNow(ALERT_GRACE_PERIOD_MS);
-  if (alertedChefCount === 0 && postedAt !== null && now < postedAt + ALERT_GRACE_PERIOD_MS) {
-    return <Notice tone="neutral" icon={BellRing} title="Alerting matching chefs…" />;
+  const countText = formatChefCount(alertedChefCount);
+  const description = canRaiseRate(booking) ? 'A higher rate may match more.' : undefined;
+  if (countText) {
+    return (
+      <Notice tone="success" icon={BellRing} title={`We’ve alerted ${countText} chefs`} description={description} />
+    );
   }
-  return (
-    <Notice
-      tone={alertedChefCount === 0 ? 'neutral' : 'success'}
-      icon={BellRing}
-      title={`We’ve alerted ${formatChefCount(alertedChefCount)} chefs`}
-      description={canRaiseRate(booking) ? 'A higher rate may match more.' : undefined}
-    />
-  );
+  if (postedAt !== null && now < postedAt + ALERT_GRACE_PERIOD_MS) {
+    return <Notice tone="neutral" icon={BellRing} title="Looking for matching chefs…" />;
+  }
+  // A masked count of 0 can mean that nobody was alerted.
+  return <Notice tone="neutral" icon={BellRing} title="Few chefs are likely to match" description={description} />;
 }

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { hashKey, useQuery } from '@tanstack/react-query';
 import type * as z from 'zod';
 
 import { MINUTE_MS } from '../../domain/core/durations';
@@ -7,17 +7,17 @@ import { invokeCallable } from '../../lib/callable-client';
 import { useGateways } from '../../lib/gateways/context';
 import { useDebouncedValue } from '../ui/use-debounced-value';
 
-/** Counts the verified chefs who match, once the typed rate is valid and has stopped changing. */
-export function useMatchingChefCounts(terms: z.input<typeof matchCountSchema>) {
+/** Counts the chefs who match and are free, once `request` is valid and has stopped changing. */
+export function useMatchingChefCounts(request: z.input<typeof matchCountSchema>) {
   const { functions } = useGateways();
-  const request = { ...terms, rate: useDebouncedValue(terms.rate) };
+  const requestHash = hashKey([request]);
+  const isSettled = useDebouncedValue(requestHash) === requestHash;
   const { data, isError, refetch } = useQuery({
     queryKey: ['matchingChefCounts', request],
     queryFn: () => invokeCallable(functions, countMatchingChefsContract, request),
-    enabled: matchCountSchema.safeParse(request).success,
+    enabled: isSettled && matchCountSchema.safeParse(request).success,
     staleTime: MINUTE_MS,
     gcTime: MINUTE_MS,
   });
-  const isOutdated = request.rate !== terms.rate;
-  return { counts: isOutdated ? undefined : data, isError, retry: () => void refetch() };
+  return { counts: data, isError, retry: () => void refetch() };
 }

@@ -15,3 +15,23 @@ export function buildChefInvitationsQuery(db: Firestore, chefId: string, endsAft
     limit(MAX_CHEF_INVITATION_COUNT),
   );
 }
+
+const MAX_BOOKING_INVITATION_COUNT = 100;
+
+export function buildClientInvitationsQuery(db: Firestore, clientId: string, bookingId: string) {
+  return query(
+    getCollection(db, 'invitations'),
+    where('clientId', '==', clientId),
+    where('bookingId', '==', bookingId),
+    where('isFromClient', '==', true),
+    limit(MAX_BOOKING_INVITATION_COUNT),
+  );
+}
+
+export function buildStaffInvitationsQuery(db: Firestore, bookingId: string) {
+  return query(
+    getCollection(db, 'invitations'),
+    where('bookingId', '==', bookingId),
+    limit(MAX_BOOKING_INVITATION_COUNT),
+  );
+}

@@ -1,7 +1,8 @@
 import { HELD_SHIFT_STATUSES } from '../../domain/hiring/shift-clash';
 import { buildHeldInterval } from '../../domain/matching/availability';
 import { calculateAlertRetainUntil } from '../../domain/matching/job-alert';
-import { getCollection, listData } from '../../functions/src/core/firestore';
+import { getCollection, iteratePages, listData } from '../../functions/src/core/firestore';
+import { syncUnfilledNotice } from '../../functions/src/hiring/unfilled/schedule-unfilled-notice';
 import { migrateDocuments, type Migration } from './migration';
 
 export const heldIntervalsMigration: Migration = {
@@ -26,4 +27,19 @@ export const alertExpiryMigration: Migration = {
       ({ retainUntil, createdAt }) =>
         retainUntil ? {} : { retainUntil: calculateAlertRetainUntil(Infinity, createdAt) },
     ),
+};
+
+export const unfilledNoticeMigration: Migration = {
+  name: 'Notices for bookings without applicants',
+  async run(context) {
+    const query = getCollection(context.db, 'bookings')
+      .where('acceptsApplications', '==', true)
+      .where('pendingApplicantCount', '==', 0);
+    let changedCount = 0;
+    for await (const page of iteratePages(query)) {
+      const results = await Promise.all(page.map(({ id }) => syncUnfilledNotice(id, context)));
+      changedCount += results.filter(Boolean).length;
+    }
+    return changedCount;
+  },
 };

@@ -1,9 +1,8 @@
 import Users from 'lucide-react-native/icons/users';
 import type * as z from 'zod';
 
-import { rateField } from '../../../domain/core/fields';
 import { describeHigherRates, formatChefCount } from '../../../domain/matching/match-count';
-import type { matchCountSchema } from '../../../domain/matching/match-count-contracts';
+import { matchCountSchema, type MatchCount } from '../../../domain/matching/match-count-contracts';
 import { useIsOnline } from '../../../hooks/core/use-connectivity';
 import { useMatchingChefCounts } from '../../../hooks/matching/use-matching-chef-counts';
 import { Button } from '../../shared/controls/Button';
@@ -13,27 +12,33 @@ function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+function CountNotice({ counts }: { counts: MatchCount[] }) {
+  const countText = formatChefCount(counts[0]?.chefCount ?? 0);
+  const higherRatesText = describeHigherRates(counts);
+  return (
+    <Notice
+      tone={countText ? 'success' : 'warning'}
+      icon={Users}
+      title={countText ? capitalizeText(`${countText} chefs match and are free`) : 'Few chefs are likely to match'}
+      description={higherRatesText ? capitalizeText(higherRatesText) : undefined}
+    />
+  );
+}
+
 function PendingCountNotice({ description }: { description: string }) {
   return <Notice tone="neutral" icon={Users} title="Matching chefs" description={description} />;
 }
 
-/** Shows how many verified chefs match the terms, and how many would at higher rates. */
+/** Shows about how many verified chefs match the terms and are free, and how many would at higher rates. */
 export function MatchCountNotice(terms: z.input<typeof matchCountSchema>) {
   const isOnline = useIsOnline();
-  const { counts = [], isError, retry } = useMatchingChefCounts(terms);
-  const [count] = counts;
-  if (count) {
-    return (
-      <Notice
-        tone={count.chefCount === 0 ? 'warning' : 'success'}
-        icon={Users}
-        title={capitalizeText(`${formatChefCount(count.chefCount)} verified chefs match`)}
-        description={describeHigherRates(counts)}
-      />
-    );
-  }
-  if (!rateField.safeParse(terms.rate).success) {
+  const { counts, isError, retry } = useMatchingChefCounts(terms);
+  if (counts) return <CountNotice counts={counts} />;
+  if (!matchCountSchema.shape.rate.safeParse(terms.rate).success) {
     return <PendingCountNotice description="Enter a rate to see how many match." />;
+  }
+  if (!matchCountSchema.safeParse(terms).success) {
+    return <PendingCountNotice description="Check the dates and times to see who’s free." />;
   }
   if (!isOnline) return <PendingCountNotice description="Reconnect to see how many match." />;
   if (!isError) return <PendingCountNotice description="Counting…" />;

@@ -9,14 +9,13 @@ import {
   type AlertRun,
 } from '../../../domain/matching/alert-run';
 import { maskChefCount } from '../../../domain/matching/match-count';
-import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 import type { DocumentChange } from '../core/trigger';
 import { listExcludedChefIds } from './excluded-chefs';
-import { sendAlertPage } from './send-alert-page';
+import { sendAlertPage, type AlertContext } from './send-alert-page';
 
 /** Brings the run up to date with the stored booking. The event can be late or repeated, so it does not decide. */
-function startAlertRun(bookingId: string, previous: Booking | undefined, { db }: ServerContext) {
+function startAlertRun(bookingId: string, previous: Booking | undefined, { db }: AlertContext) {
   const runReference = getCollection(db, 'alertRuns').doc(bookingId);
   return db.runTransaction(async (transaction) => {
     const booking = (await transaction.get(getCollection(db, 'bookings').doc(bookingId))).data();
@@ -36,7 +35,7 @@ function saveProgress(
   booking: Booking,
   run: AlertRun,
   { pass, isComplete }: { pass: AlertPass; isComplete: boolean },
-  { db }: ServerContext,
+  { db }: AlertContext,
 ): Promise<AlertRun | null> {
   const runReference = getCollection(db, 'alertRuns').doc(run.id);
   return db.runTransaction(async (transaction) => {
@@ -56,7 +55,7 @@ function saveProgress(
 /** After a timeout the platform delivers the event again, and the fan-out resumes at the saved cursor. */
 export async function alertMatchingChefs(
   { before, after }: DocumentChange<Booking>,
-  context: ServerContext,
+  context: AlertContext,
 ): Promise<void> {
   if (!after || isDeepStrictEqual(getAlertTerms(before), getAlertTerms(after))) return;
   const start = await startAlertRun(after.id, before, context);

@@ -2,8 +2,16 @@ import type { Booking } from '../../../domain/bookings/booking';
 import type { ServerContext } from '../core/context';
 import { getCollection, listData } from '../core/firestore';
 
-/** Returns the chefs who have applied to `booking`. Hiring tells those of them who can apply again. */
-export async function listExcludedChefIds(booking: Booking, { db }: ServerContext): Promise<Set<string>> {
-  const applications = await getCollection(db, 'applications').where('bookingId', '==', booking.id).get();
-  return new Set(listData(applications).map(({ chefId }) => chefId));
+/**
+ * Returns the chefs who are not offered `booking`: its applicants, who get their own notification when it
+ * reopens, and the chef whose absence it covers.
+ */
+export async function listExcludedChefIds(booking: Booking, { db }: Pick<ServerContext, 'db'>): Promise<Set<string>> {
+  const applications = listData(
+    await getCollection(db, 'applications').where('bookingId', '==', booking.id).get(),
+  );
+  const coveredShifts = booking.isCover
+    ? listData(await getCollection(db, 'shifts').where('coverBookingId', '==', booking.id).get())
+    : [];
+  return new Set([...applications, ...coveredShifts].map(({ chefId }) => chefId));
 }

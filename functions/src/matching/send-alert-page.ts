@@ -17,6 +17,8 @@ import { buildCandidateChefsQuery, getCandidateCursor, isChefAvailable, tallyChe
 
 const PAGE_SIZE = 200;
 
+export type AlertContext = Pick<ServerContext, 'db' | 'now'>;
+
 interface AlertPageRequest {
   booking: Booking;
   run: AlertRun;
@@ -45,7 +47,7 @@ function ignoreExistingAlert(error: Error & { code: GrpcStatus }): void {
   if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;
 }
 
-async function createAlerts(alerts: Notification[], { db }: ServerContext): Promise<void> {
+async function createAlerts(alerts: Notification[], { db }: AlertContext): Promise<void> {
   const writer = db.bulkWriter();
   const writes = alerts.map((alert) =>
     writer.create(getCollection(db, 'notifications').doc(alert.id), alert).catch(ignoreExistingAlert),
@@ -56,7 +58,7 @@ async function createAlerts(alerts: Notification[], { db }: ServerContext): Prom
 /** Alerts the page of candidates after `pass.cursor`, and returns the pass with that page added. */
 export async function sendAlertPage(
   { booking, run, pass, excludedChefIds }: AlertPageRequest,
-  context: ServerContext,
+  context: AlertContext,
 ): Promise<{ pass: AlertPass; isComplete: boolean }> {
   const { db, now } = context;
   const query = buildCandidateChefsQuery(db, booking).limit(PAGE_SIZE);

@@ -1,0 +1,1 @@
+export { AvailabilityScreen as default } from '../../components/matching/availability/AvailabilityScreen';

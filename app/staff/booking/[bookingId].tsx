@@ -1,0 +1,1 @@
+export { StaffBookingScreen as default } from '../../../components/hiring/unfilled/StaffBookingScreen';

@@ -1,0 +1,90 @@
+import Store from 'lucide-react-native/icons/store';
+import { View } from 'react-native';
+
+import { formatVenueArea } from '../../../domain/accounts/venue';
+import type { Booking } from '../../../domain/bookings/booking';
+import { isAcceptingApplications } from '../../../domain/bookings/booking-changes';
+import {
+  formatBookingDates,
+  formatBookingTimes,
+  formatWorkingWeekdays,
+} from '../../../domain/bookings/format-booking';
+import { formatWaitTime } from '../../../domain/chefs/verification-queue';
+import { formatPhoneNumber } from '../../../domain/core/format-phone';
+import { preventLineBreaks } from '../../../domain/core/format-text';
+import { getLondonDate } from '../../../domain/core/london-time';
+import { useLiveDocument } from '../../../hooks/core/use-live-document';
+import { AppText } from '../../shared/AppText';
+import { Badge } from '../../shared/Badge';
+import { BookingStatusBadge } from '../../shared/BookingStatusBadge';
+import { Card } from '../../shared/layout/Card';
+import { DetailRow } from '../../shared/layout/DetailRow';
+import { Divider } from '../../shared/layout/Divider';
+import { CallUserButton } from './CallUserButton';
+import { StartBadges } from './StartBadges';
+
+function Figure({ value, label }: { value: string | number; label: string }) {
+  return (
+    <View accessible className="flex-1 items-center">
+      <AppText variant="heading">{value}</AppText>
+      <AppText variant="caption" color="textSecondary">
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+/** It renders nothing for a deleted client. */
+function ClientRow({ clientId }: { clientId: string }) {
+  const client = useLiveDocument('clients', clientId).data;
+  const phone = useLiveDocument('users', clientId).data?.phone;
+  if (!client) return null;
+  return (
+    <>
+      <Divider />
+      <DetailRow
+        icon={Store}
+        title={client.contactName}
+        description={phone ? `${client.businessName}\n${formatPhoneNumber(phone)}` : client.businessName}
+        trailing={<CallUserButton userId={clientId} name={client.contactName} />}
+      />
+    </>
+  );
+}
+
+export function BookingOverviewCard({ booking, now }: { booking: Booking; now: number }) {
+  const { id, type, clientId, hiredCount, chefsNeeded, pendingApplicantCount, postedAt, isCover } = booking;
+  const alertRun = useLiveDocument('alertRuns', id).data;
+  const details = [
+    type === 'long_temp' && formatWorkingWeekdays(booking.workingWeekdays),
+    postedAt !== null && `Posted ${formatWaitTime(postedAt, now)} ago`,
+    formatVenueArea(booking),
+  ];
+  return (
+    <Card>
+      <View className="flex-row flex-wrap gap-2">
+        {isAcceptingApplications(booking, now) ? (
+          <StartBadges booking={booking} now={now} />
+        ) : (
+          <BookingStatusBadge booking={booking} />
+        )}
+        {isCover && <Badge label="Cover" tone="info" />}
+      </View>
+      <View>
+        <AppText variant="title">
+          {`${formatBookingDates(booking, getLondonDate(now))}, ${preventLineBreaks(formatBookingTimes(booking))}`}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {details.filter(Boolean).join(' · ')}
+        </AppText>
+      </View>
+      <Divider />
+      <View className="flex-row">
+        <Figure value={`${hiredCount} of ${chefsNeeded}`} label="Hired" />
+        <Figure value={pendingApplicantCount} label="Applied" />
+        <Figure value={alertRun?.alertedCount ?? booking.alertedChefCount} label="Alerted" />
+      </View>
+      <ClientRow clientId={clientId} />
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+
+import { Avatar } from '../../shared/Avatar';
+import { RowLabel } from '../../shared/controls/RowLabel';
+import { SpringPressable } from '../../shared/controls/SpringPressable';
+import { CallUserButton } from './CallUserButton';
+
+interface ChefContactRowProps {
+  chefId: string;
+  name: string;
+  description: string;
+  onPress: () => void;
+}
+
+export function ChefContactRow({ chefId, name, description, onPress }: ChefContactRowProps) {
+  return (
+    <View className="flex-row items-center gap-3">
+      <SpringPressable
+        onPress={onPress}
+        pressedScale={0.98}
+        containerClassName="flex-1"
+        className="flex-row items-center gap-3"
+      >
+        <Avatar name={name} />
+        <RowLabel title={name} description={description} />
+      </SpringPressable>
+      <CallUserButton userId={chefId} name={name} />
+    </View>
+  );
+}
