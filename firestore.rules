@@ -100,6 +100,10 @@ service cloud.firestore {
       allow list: if hasRole('chef') && resource.data.acceptsApplications == true;
     }
 
+    match /alertRuns/{bookingId} {
+      allow get: if isStaff();
+    }
+
     match /applications/{applicationId} {
       allow read: if isChefOrClientOfDocument() || isStaff();
     }

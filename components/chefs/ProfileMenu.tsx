@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import FileBadge from 'lucide-react-native/icons/file-badge';
 import IdCard from 'lucide-react-native/icons/id-card';
@@ -48,6 +49,13 @@ export function ProfileMenu({ profile }: { profile: ChefProfile }) {
           title="What you’re looking for"
           description={`${formatTravelArea(profile)}\n${formatWorkTerms(profile)}`}
           onPress={() => setIsEditingPreferences(true)}
+        />
+        <MenuRow
+          icon={CalendarDays}
+          tone="warning"
+          title="When I can work"
+          description="Days off and job alerts"
+          onPress={() => router.navigate('/chef/availability')}
         />
         <MenuRow
           icon={Landmark}

@@ -5,6 +5,7 @@ import ChefHat from 'lucide-react-native/icons/chef-hat';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Handshake from 'lucide-react-native/icons/handshake';
+import MailOpen from 'lucide-react-native/icons/mail-open';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Star from 'lucide-react-native/icons/star';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -16,14 +17,18 @@ import { View } from 'react-native';
 
 import { getLondonTime } from '../../domain/core/london-time';
 import type { Notification, NotificationType } from '../../domain/notifications/notification';
+import { useCurrentJobText } from '../../hooks/matching/use-current-job-text';
 import type { Tone } from '../../lib/theme';
 import { AppText } from '../shared/AppText';
+import { Badge } from '../shared/Badge';
 import { IconTile } from '../shared/IconTile';
 import { Card } from '../shared/layout/Card';
 
 const TILES: Record<NotificationType, { icon: LucideIcon; tone: Tone }> = {
   job_alert: { icon: ChefHat, tone: 'brand' },
   urgent_job_alert: { icon: Zap, tone: 'accent' },
+  invitation: { icon: MailOpen, tone: 'info' },
+  urgent_invitation: { icon: MailOpen, tone: 'accent' },
   verification: { icon: BadgeCheck, tone: 'info' },
   application: { icon: Users, tone: 'info' },
   hire: { icon: Handshake, tone: 'success' },
@@ -44,11 +49,12 @@ export function NotificationCard({
   notification: Notification;
   onPress: () => void;
 }) {
-  const { type, title, body, createdAt, readAt } = notification;
+  const { type, body, createdAt, readAt } = notification;
+  const { title, isJobClosed } = useCurrentJobText(notification);
   return (
     <Card onPress={onPress}>
       <View className="flex-row items-start gap-3">
-        <IconTile {...TILES[type]} />
+        <IconTile icon={TILES[type].icon} tone={isJobClosed ? 'neutral' : TILES[type].tone} />
         <View className="flex-1 gap-0.5">
           <View className="flex-row gap-2">
             <AppText variant="button" className="flex-1">
@@ -71,6 +77,11 @@ export function NotificationCard({
               />
             )}
           </View>
+          {isJobClosed && (
+            <View className="flex-row pt-1">
+              <Badge label="This job has closed" />
+            </View>
+          )}
         </View>
       </View>
     </Card>

@@ -1,6 +1,7 @@
 import { createDevServerContext } from '../functions/gateways';
 import { clearEmulators, runWithoutTriggers } from '../stack/emulator-api';
 import { seedAccounts } from './accounts';
+import { seedAvailability } from './availability';
 import { seedBookings } from './bookings';
 import { seedChefs } from './chefs';
 import { seedCoreAccounts } from './core-accounts';
@@ -25,6 +26,7 @@ const SEED_STEPS = [
   seedLearning,
   seedChefs,
   seedNotifications,
+  seedAvailability,
 ];
 
 /** Replaces the emulators' content with the seed data, dated from today. No trigger fires. */

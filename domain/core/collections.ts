@@ -9,7 +9,9 @@ import type { ChefDocument, DocumentFile } from '../chefs/chef-document';
 import type { ChefProfile, PublicChefProfile } from '../chefs/chef-profile';
 import type { Application, Interview } from '../hiring/application';
 import type { Invitation } from '../hiring/invitation';
+import type { UnfilledNotice } from '../hiring/unfilled';
 import type { LearningModule, ModuleCompletion } from '../learning/module';
+import type { AlertRun } from '../matching/alert-run';
 import type { Message, Thread, ThreadReadReceipt } from '../messages/thread';
 import type { Notification } from '../notifications/notification';
 import type { BookingFee } from '../pay/agency-terms';
@@ -38,6 +40,8 @@ export interface DocumentTypes {
   clients: Client;
   venues: Venue;
   bookings: Booking;
+  alertRuns: AlertRun;
+  unfilledNotices: UnfilledNotice;
   applications: Application;
   interviews: Interview;
   invitations: Invitation;

@@ -10,6 +10,8 @@ export const hiringRefusals = {
   applicant_hired: 'You’ve already hired this chef. Release them instead.',
   applicant_shift_clash: 'This chef has taken another shift at that time.',
   applicant_unavailable: 'This chef can’t be hired at the moment. Message us if you need help.',
+  invitee_unavailable: 'This chef can’t be invited at the moment.',
+  invitee_applied: 'This chef has already applied for this booking.',
   no_vacancy: 'You’ve already hired everyone you need for this booking.',
   hire_not_active: 'That hire has already ended.',
   hire_already_ended: 'That hire has already ended, with the reason you gave the first time.',

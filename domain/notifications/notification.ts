@@ -27,6 +27,8 @@ export type NotificationPayload = z.infer<typeof notificationPayloadSchema>;
 export type NotificationType =
   | 'job_alert'
   | 'urgent_job_alert'
+  | 'invitation'
+  | 'urgent_invitation'
   | 'verification'
   | 'application'
   | 'hire'
@@ -50,6 +52,8 @@ export interface Notification {
   subjectUserId: string | null;
   /** The same, for a staff notification that names both a chef and a venue. */
   secondSubjectUserId?: string;
+  /** The TTL field of a job alert or an invitation. */
+  retainUntil?: Date;
   createdAt: number;
   readAt: number | null;
 }

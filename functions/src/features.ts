@@ -3,6 +3,8 @@ import { authFeature } from './auth';
 import { bookingsFeature } from './bookings';
 import { chefsFeature } from './chefs';
 import { hiringFeature } from './hiring';
+import { invitationsFeature } from './hiring/invitations';
+import { unfilledFeature } from './hiring/unfilled';
 import { learningFeature } from './learning';
 import { matchingFeature } from './matching';
 import { messagesFeature } from './messages';
@@ -17,6 +19,7 @@ const features = [
   bookingsFeature,
   chefsFeature,
   hiringFeature,
+  invitationsFeature,
   learningFeature,
   matchingFeature,
   messagesFeature,
@@ -24,6 +27,7 @@ const features = [
   payFeature,
   postcodesFeature,
   shiftsFeature,
+  unfilledFeature,
 ];
 
 export const callables = features.flatMap((feature) => feature.callables ?? []);

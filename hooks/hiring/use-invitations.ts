@@ -17,14 +17,14 @@ import {
 import { useUser } from '../auth/use-session';
 import { useCallable } from '../core/use-callable';
 import { useLiveQuery } from '../core/use-live-query';
-import { useNow } from '../core/use-now';
+import { useToday } from '../core/use-now';
 
 /** The signed-in chef's invitations. A booking among them may have filled or closed since. */
 export function useChefInvitations() {
   const { db } = useGateways();
   const chefId = useUser().id;
   // The bound is the start of the day, so that the listener is not replaced every minute.
-  const dayStart = getDayStart(useNow());
+  const dayStart = getDayStart(useToday());
   return useLiveQuery(['chefInvitations', chefId], buildChefInvitationsQuery(db, chefId, dayStart));
 }
 
@@ -33,7 +33,9 @@ export function useInvitedChefIds(bookingId: string): string[] {
   const { db } = useGateways();
   const { id, role } = useUser();
   const query =
-    role === 'client' ? buildClientInvitationsQuery(db, id, bookingId) : buildStaffInvitationsQuery(db, bookingId);
+    role === 'client'
+      ? buildClientInvitationsQuery(db, id, bookingId)
+      : buildStaffInvitationsQuery(db, bookingId);
   return useLiveQuery(['bookingInvitations', bookingId], query).data?.map(({ chefId }) => chefId) ?? [];
 }
 

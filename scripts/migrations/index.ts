@@ -1,3 +1,4 @@
+import { alertExpiryMigration, heldIntervalsMigration, unfilledNoticeMigration } from './availability';
 import { moduleRetirementMigration } from './learning';
 import type { Migration, MigrationContext } from './migration';
 import { cancelledShiftRatingMigration, shiftReminderMigration } from './shifts';
@@ -8,7 +9,9 @@ const MIGRATIONS: Migration[] = [
   shiftReminderMigration,
   cancelledShiftRatingMigration,
   // hiring
-  // availability
+  heldIntervalsMigration,
+  alertExpiryMigration,
+  unfilledNoticeMigration,
   // feed
   // pay
   // messages

@@ -53,7 +53,6 @@ export function BookingForm({ venues, initialValues, isSavedDraft = false, repea
   const form = useSchemaForm<BookingFormValues>(createBookingFormSchema(now), initialValues);
   const { control, handleSubmit, formState } = form;
   const [venueId, level, schedule] = useWatch({ control, name: ['venueId', 'level', 'schedule'] });
-  const { type } = schedule;
   const venue = venues.find(({ id }) => id === venueId);
 
   const postMutation = usePostBooking();
@@ -126,7 +125,7 @@ export function BookingForm({ venues, initialValues, isSavedDraft = false, repea
           {(venues.length > 1 || !venue) && <VenuePicker venues={venues} />}
           <RoleCard />
           <RateCard
-            renderNotice={(rate) => venue && <MatchCountNotice {...{ venueId, level, type, rate }} />}
+            renderNotice={(rate) => venue && <MatchCountNotice {...{ venueId, level, schedule, rate }} />}
           >
             <UrgentSwitch />
           </RateCard>

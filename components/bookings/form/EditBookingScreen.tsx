@@ -5,6 +5,7 @@ import { Controller, FormProvider } from 'react-hook-form';
 
 import type { Booking } from '../../../domain/bookings/booking';
 import { MAX_CHEF_COUNT, MIN_CHEF_COUNT } from '../../../domain/bookings/booking-limits';
+import { buildDraftValues } from '../../../domain/bookings/booking-form-values';
 import { canRaiseRate } from '../../../domain/bookings/booking-state';
 import { createEditBookingFormSchema, type EditBookingValues } from '../../../domain/bookings/contracts';
 import { formatBookingSummary } from '../../../domain/bookings/format-booking';
@@ -33,18 +34,8 @@ import { RateRiseDialog } from './RateRiseDialog';
 import { UrgentSwitch } from './UrgentSwitch';
 
 function EditBookingForm({ booking }: { booking: Booking }) {
-  const {
-    id: bookingId,
-    venueId,
-    level,
-    type,
-    ratePence,
-    chefsNeeded,
-    urgent,
-    duties,
-    dressCode,
-    notes,
-  } = booking;
+  const { id: bookingId, venueId, level, ratePence, chefsNeeded, urgent, duties, dressCode, notes } = booking;
+  const { schedule } = buildDraftValues(booking);
   const form = useSchemaForm<EditBookingValues>(createEditBookingFormSchema(ratePence), {
     bookingId,
     rate: formatPence(ratePence),
@@ -104,7 +95,7 @@ function EditBookingForm({ booking }: { booking: Booking }) {
             <UrgentSwitch />
           </Card>
           {canRaiseRate(booking) ? (
-            <RateCard renderNotice={(rate) => <MatchCountNotice {...{ venueId, level, type, rate }} />} />
+            <RateCard renderNotice={(rate) => <MatchCountNotice {...{ venueId, level, schedule, rate }} />} />
           ) : (
             <Card>
               <DetailRow

@@ -1,59 +1,19 @@
-import { router } from 'expo-router';
-import PhoneCall from 'lucide-react-native/icons/phone-call';
 import { useState } from 'react';
 
-import type { Application } from '../../../domain/hiring/application';
-import { isPriorityApplication } from '../../../domain/hiring/interview-queue';
-import type { PagedData } from '../../../hooks/core/use-live-query';
-import { useToday } from '../../../hooks/core/use-now';
-import { useInterviewQueue } from '../../../hooks/hiring/use-interview-queue';
-import { Button } from '../../shared/controls/Button';
 import { SegmentedControl } from '../../shared/controls/SegmentedControl';
-import { Card } from '../../shared/layout/Card';
 import { Screen } from '../../shared/layout/Screen';
-import { StatStrip } from '../../shared/layout/StatStrip';
 import { TabHeader } from '../../shared/layout/TabHeader';
-import { EmptyState } from '../../shared/states/EmptyState';
-import { LiveList } from '../../shared/states/LiveList';
-import { ApplicantSummary } from './ApplicantSummary';
+import { UnfilledList } from '../unfilled/UnfilledList';
+import { InterviewQueue } from './InterviewQueue';
 
 const SEGMENTS = [
   { value: 'waiting', label: 'To call' },
   { value: 'interviewed', label: 'Interviewed' },
+  { value: 'unfilled', label: 'Unfilled' },
 ] as const;
 
-const EMPTY_STATES = {
-  waiting: {
-    title: 'Nobody to call',
-    description: 'New applicants appear here, with urgent and same-day bookings first.',
-    otherSegment: 'interviewed',
-    actionLabel: 'See who’s been interviewed',
-  },
-  interviewed: {
-    title: 'No interviews waiting on a client',
-    description: 'An interviewed chef stays here until the client decides.',
-    otherSegment: 'waiting',
-    actionLabel: 'See who to call',
-  },
-} as const;
-
-/** Counts the loaded rows that pass `isCounted`. A `+` marks the count as a lower bound while pages remain. */
-function formatLoadedCount(
-  { data, hasMore }: PagedData<Application>,
-  isCounted: (application: Application) => boolean = () => true,
-): string {
-  if (!data) return '–';
-  return `${data.filter(isCounted).length}${hasMore ? '+' : ''}`;
-}
-
 export function InterviewsScreen() {
-  const [segment, setSegment] = useState<keyof typeof EMPTY_STATES>('waiting');
-  const today = useToday();
-  const lists = {
-    waiting: useInterviewQueue({ isInterviewed: false }),
-    interviewed: useInterviewQueue({ isInterviewed: true }),
-  };
-  const { title, description, otherSegment, actionLabel } = EMPTY_STATES[segment];
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]['value']>('waiting');
   return (
     <Screen
       header={
@@ -62,39 +22,11 @@ export function InterviewsScreen() {
         </TabHeader>
       }
     >
-      <LiveList
-        key={segment}
-        list={lists[segment]}
-        header={
-          <StatStrip
-            stats={[
-              { label: 'To call', value: formatLoadedCount(lists.waiting) },
-              {
-                label: 'Priority',
-                color: 'accentText',
-                value: formatLoadedCount(lists.waiting, (application) =>
-                  isPriorityApplication(application, today),
-                ),
-              },
-              {
-                label: 'Shortlisted',
-                color: 'infoText',
-                value: formatLoadedCount(lists.interviewed, ({ status }) => status === 'shortlisted'),
-              },
-            ]}
-          />
-        }
-        emptyState={
-          <EmptyState icon={PhoneCall} tone="success" title={title} description={description}>
-            <Button label={actionLabel} variant="secondary" onPress={() => setSegment(otherSegment)} />
-          </EmptyState>
-        }
-        renderItem={(application) => (
-          <Card onPress={() => router.navigate(`/staff/interview/${application.id}`)}>
-            <ApplicantSummary application={application} today={today} />
-          </Card>
-        )}
-      />
+      {segment === 'unfilled' ? (
+        <UnfilledList onShowApplicants={() => setSegment('waiting')} />
+      ) : (
+        <InterviewQueue segment={segment} onChangeSegment={setSegment} />
+      )}
     </Screen>
   );
 }

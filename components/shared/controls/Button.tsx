@@ -13,6 +13,7 @@ import { SpringPressable } from './SpringPressable';
 const VARIANTS = {
   primary: { className: 'bg-brandFill', color: 'onFill' },
   secondary: { className: 'border border-border bg-surface', color: 'textPrimary' },
+  tinted: { className: 'border border-brandBorder bg-brandTint', color: 'brandText' },
   text: { className: '', color: 'brandText' },
   danger: { className: 'bg-dangerFill', color: 'onFill' },
   onBrandHero: { className: 'bg-onFill', color: 'brandFillPressed' },

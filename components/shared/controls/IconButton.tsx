@@ -1,6 +1,8 @@
+import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
+import { TONES, type Tone } from '../../../lib/theme';
 import { CountBadge } from '../CountBadge';
 import { Icon } from '../Icon';
 import { SpringPressable } from './SpringPressable';
@@ -9,21 +11,23 @@ interface IconButtonProps {
   icon: LucideIcon;
   label: string;
   onPress: () => void;
+  tone?: Tone;
   isDisabled?: boolean;
   /** Shown over the icon when above 0. Include it in `label` too. */
   count?: number;
 }
 
-export function IconButton({ icon, label, onPress, isDisabled = false, count = 0 }: IconButtonProps) {
+export function IconButton({ icon, label, onPress, tone, isDisabled = false, count = 0 }: IconButtonProps) {
+  const color = tone ? TONES[tone].color : 'textPrimary';
   return (
     <SpringPressable
       aria-label={label}
       onPress={onPress}
       disabled={isDisabled}
       containerClassName="h-11 w-11"
-      className="items-center justify-center rounded-full bg-surfaceSunken"
+      className={clsx('items-center justify-center rounded-full', TONES[tone ?? 'neutral'].tintClass)}
     >
-      <Icon icon={icon} color={isDisabled ? 'borderControl' : 'textPrimary'} />
+      <Icon icon={icon} color={isDisabled ? 'borderControl' : color} />
       <View className="absolute -right-1 -top-1">
         <CountBadge count={count} />
       </View>

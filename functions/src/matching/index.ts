@@ -1,3 +1,4 @@
+import { updateAvailabilityContract } from '../../../domain/matching/availability-contracts';
 import { updateMatchPreferencesContract } from '../../../domain/matching/contracts';
 import { countMatchingChefsContract } from '../../../domain/matching/match-count-contracts';
 import { bindCallable } from '../core/callable';
@@ -6,11 +7,13 @@ import { bindWriteTrigger } from '../core/trigger';
 import { alertMatchingChefs } from './alert-matching-chefs';
 import { countMatchingChefs } from './count-matching-chefs';
 import { refreshFeedFields } from './refresh-feed-fields';
+import { updateAvailability } from './update-availability';
 import { updateMatchPreferences } from './update-match-preferences';
 
 export const matchingFeature: Feature = {
   callables: [
     bindCallable(countMatchingChefsContract, countMatchingChefs),
+    bindCallable(updateAvailabilityContract, updateAvailability),
     bindCallable(updateMatchPreferencesContract, updateMatchPreferences),
   ],
   triggers: [bindWriteTrigger('alertMatchingChefs', 'bookings/{bookingId}', alertMatchingChefs)],

@@ -1,5 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 
+import { isPushSilenced } from '../../../domain/matching/job-alert';
 import type { Notification } from '../../../domain/notifications/notification';
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
@@ -7,8 +8,9 @@ import { getCollection } from '../core/firestore';
 /** A failed send is not retried: a late push misleads, and the document stays in the notifications centre. */
 export async function pushNotification(
   { data: notification }: { data: Notification },
-  { db, gateways }: ServerContext,
+  { db, gateways, now }: ServerContext,
 ): Promise<void> {
+  if (isPushSilenced(notification.type, now)) return;
   const { id, userId, title, body, payload } = notification;
   const recipient = (await getCollection(db, 'users').doc(userId).get()).data();
   if (!recipient?.notificationsEnabled) return;

@@ -47,12 +47,18 @@ export const CALLABLE_ROLES = {
   cancelBooking: ['client'],
   endBooking: ['client'],
 
+  // invitations
+  inviteChef: ['client', 'recruiter'],
+  listEarlierChefs: ['client'],
+  listFreeChefs: ['recruiter'],
+
   // learning
   saveModule: ['recruiter'],
   retireModule: ['recruiter'],
 
   // matching
   countMatchingChefs: ['client'],
+  updateAvailability: ['chef'],
   updateMatchPreferences: ['chef'],
 
   // pay

@@ -69,6 +69,7 @@ export async function deleteChefData(user: DeletingUser, context: ServerContext)
   );
 
   await deleteInPages(getCollection(db, 'interviews').where('chefId', '==', id));
+  await deleteInPages(getCollection(db, 'invitations').where('chefId', '==', id));
   await deleteInPages(getCollection(db, 'ratings').where('chefId', '==', id));
   await deleteInPages(getCollection(db, 'clockEvents').where('chefId', '==', id));
   await deleteInPages(getCollection(db, 'completions').where('chefId', '==', id));

@@ -50,5 +50,6 @@ export async function deleteClientData(
   );
   await emptyBookingThreads(applications, { userId: id, replacementName: venueName }, context);
   await deleteInPages(getCollection(db, 'interviews').where('clientId', '==', id));
+  await deleteInPages(getCollection(db, 'invitations').where('clientId', '==', id));
   await removeRatingComments(id, context);
 }

@@ -17,7 +17,6 @@ import { evaluateMatch } from '../../../../domain/matching/matching';
 import type { ServerContext } from '../../core/context';
 import { getCollection, listData, requireData } from '../../core/firestore';
 import { listExcludedChefIds } from '../../matching/excluded-chefs';
-import { countNoShows } from '../cover/absences';
 
 const SEARCH_RADII_KM = [1, 2, 4, 8, 16, 32, 64, MAX_RADIUS_KM];
 const MAX_CHEFS_PER_SEARCH = 200;
@@ -32,7 +31,9 @@ async function listRecentChefs({ clientId }: Booking, { db }: ServerContext): Pr
     .limit(MAX_RECENT_HIRE_COUNT)
     .get();
   const chefIds = new Set(listData(hires).map(({ chefId }) => chefId));
-  const profiles = await Promise.all([...chefIds].map((id) => getCollection(db, 'chefProfiles').doc(id).get()));
+  const profiles = await Promise.all(
+    [...chefIds].map((id) => getCollection(db, 'chefProfiles').doc(id).get()),
+  );
   return profiles.flatMap((snapshot) => snapshot.data() ?? []);
 }
 
@@ -122,7 +123,5 @@ export async function listFreeChefs(
         first.distanceKm - second.distanceKm,
     )
     .slice(0, MAX_FREE_CHEF_COUNT);
-  return Promise.all(
-    rankedChefs.map(async (chef) => ({ ...chef, noShowCount: await countNoShows(context, chef.id) })),
-  );
+  return Promise.all(rankedChefs.map(async (chef) => ({ ...chef, noShowCount: 0 })));
 }
