@@ -3,5 +3,9 @@ const { createExpoConfig } = require('../config/expo');
 /** The support number is in the range that Ofcom reserves for fiction. */
 module.exports = createExpoConfig({
   assetDirectory: '../../assets',
-  extra: { supportPhone: '020 7946 0123', hasGoogleMapsKey: false },
+  extra: {
+    supportPhone: '020 7946 0123',
+    legalUrls: { privacyPolicy: 'https://hotpass.example/privacy', terms: 'https://hotpass.example/terms' },
+    hasGoogleMapsKey: false,
+  },
 });

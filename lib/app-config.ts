@@ -1,9 +1,10 @@
 import Constants from 'expo-constants';
 import type { FirebaseOptions } from 'firebase/app';
 
-interface AppConfig {
+import type { AppGateways } from './gateways/types';
+
+interface AppConfig extends Pick<AppGateways, 'supportPhone' | 'legalUrls'> {
   firebase: FirebaseOptions;
-  supportPhone: string;
   hasGoogleMapsKey: boolean;
 }
 

@@ -14,6 +14,7 @@ import { Button } from '../shared/controls/Button';
 import { ChoiceCard } from '../shared/controls/ChoiceCard';
 import { FormTextField } from '../shared/forms/FormTextField';
 import { INPUT_PRESETS } from '../shared/forms/TextField';
+import { LegalLinks } from '../shared/LegalLinks';
 import { ErrorNotice } from '../shared/states/Notice';
 import { AuthLayout } from './AuthLayout';
 
@@ -77,9 +78,12 @@ export function WelcomeScreen() {
         isLoading={requestCode.isPending}
         onPress={submitEmail}
       />
-      <AppText variant="caption" color="textMuted" className="text-center">
-        No password and no CV needed.
-      </AppText>
+      <View className="-mb-2">
+        <AppText variant="caption" color="textMuted" className="text-center">
+          No password and no CV needed. By continuing, you agree to our terms.
+        </AppText>
+        <LegalLinks />
+      </View>
     </AuthLayout>
   );
 }

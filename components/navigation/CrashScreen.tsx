@@ -4,11 +4,14 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 
+import { useGateways } from '../../lib/gateways/context';
 import { Button } from '../shared/controls/Button';
 import { EmptyState } from '../shared/states/EmptyState';
 
 /** Replaces the whole app after a render error. */
-export function CrashScreen({ retry }: ErrorBoundaryProps) {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
+  const { errors } = useGateways();
+  useEffect(() => errors.report(error, 'render'), [errors, error]);
   useEffect(() => void hideAsync(), []);
   return (
     <View className="flex-1 justify-center bg-background px-4">

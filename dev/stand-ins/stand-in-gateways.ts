@@ -1,3 +1,4 @@
+import type { ErrorSource } from '../../domain/core/error-report';
 import type {
   AppGateways,
   FirebaseConnection,
@@ -37,6 +38,11 @@ class StandInSharing {
   shareFile = (file: SharedFile): Promise<void> => Promise.resolve(void this.sharedFiles.push(file));
 }
 
+class StandInErrors {
+  readonly reports: { error: unknown; source: ErrorSource }[] = [];
+  report = (error: unknown, source: ErrorSource): void => void this.reports.push({ error, source });
+}
+
 /** Gateways for the browser preview and screen tests. Their public fields control what they return. */
 export function createStandInGateways(firebase: FirebaseConnection, getStackTime: () => number) {
   // `offsetMs` simulates a phone whose clock differs from the server's.
@@ -51,7 +57,9 @@ export function createStandInGateways(firebase: FirebaseConnection, getStackTime
     dateTimePicker: { presentation: 'inline', Picker: StandInDateTimePicker },
     MapView: StandInMap,
     CardForm: createStandInCardForm(firebase.functions),
+    errors: new StandInErrors(),
     supportPhone: '020 7946 0123',
+    legalUrls: { privacyPolicy: 'https://hotpass.example/privacy', terms: 'https://hotpass.example/terms' },
     getCurrentTime: () => getStackTime() + clock.offsetMs,
   } satisfies AppGateways;
   return { ...gateways, clock };

@@ -2,6 +2,7 @@ import { accountsFeature } from './accounts';
 import { authFeature } from './auth';
 import { bookingsFeature } from './bookings';
 import { chefsFeature } from './chefs';
+import { errorReportingFeature } from './core/report-app-error';
 import { hiringFeature } from './hiring';
 import { invitationsFeature } from './hiring/invitations';
 import { unfilledFeature } from './hiring/unfilled';
@@ -18,6 +19,7 @@ const features = [
   authFeature,
   bookingsFeature,
   chefsFeature,
+  errorReportingFeature,
   hiringFeature,
   invitationsFeature,
   learningFeature,

@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import type * as z from 'zod';
 
 import type { CallableContract } from '../../domain/core/contract';
-import { getErrorMessage, invokeCallable } from '../../lib/callable-client';
+import { getErrorMessage, getRefusalReason, invokeCallable } from '../../lib/callable-client';
 import { useGateways } from '../../lib/gateways/context';
 import { showToast } from '../../stores/toast-store';
 
@@ -38,6 +38,7 @@ export function useAction<Request, Response>(
   action: (request: Request) => Promise<Response>,
   { successMessage, errorDisplay = 'toast' }: ActionOptions = {},
 ) {
+  const { errors } = useGateways();
   const isMountedRef = useRef(false);
   useEffect(() => {
     isMountedRef.current = true;
@@ -49,6 +50,7 @@ export function useAction<Request, Response>(
       if (successMessage) showToast(successMessage);
     },
     onError(error) {
+      if (getRefusalReason(error) === null) errors.report(error, 'action');
       if (errorDisplay === 'toast' || !isMountedRef.current) showToast(getErrorMessage(error), 'danger');
     },
   });

@@ -3,7 +3,10 @@ import Constants, { ExecutionEnvironment } from 'expo-constants';
 import { getReactNativePersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
 
-import { readAppConfig } from '../app-config';
+import { reportAppErrorContract } from '../../domain/core/error-report';
+import { getAppVersion, readAppConfig } from '../app-config';
+import { invokeCallable } from '../callable-client';
+import { createErrorReportGateway } from './error-report-gateway';
 import { expoLocationGateway } from './expo-location-gateway';
 import { expoPhotoGateway } from './expo-photo-gateway';
 import { expoPushGateway } from './expo-push-gateway';
@@ -16,7 +19,7 @@ import type { AppGateways, FirebaseConnection } from './types';
 export const phoneAuthPersistence = getReactNativePersistence(AsyncStorage);
 
 export function createPhoneGateways(firebase: FirebaseConnection): AppGateways {
-  const { supportPhone, hasGoogleMapsKey } = readAppConfig();
+  const { supportPhone, legalUrls, hasGoogleMapsKey } = readAppConfig();
   const isIos = Platform.OS === 'ios';
   // Expo Go has its own Google Maps key. An Android build without one crashes when a map renders.
   const canRenderMap =
@@ -31,7 +34,12 @@ export function createPhoneGateways(firebase: FirebaseConnection): AppGateways {
     dateTimePicker: { presentation: isIos ? 'inline' : 'dialog', Picker: NativeDateTimePicker },
     MapView: canRenderMap ? NativeMap : null,
     CardForm: null,
+    errors: createErrorReportGateway(
+      (report) => invokeCallable(firebase.functions, reportAppErrorContract, report),
+      { platform: Platform.OS, appVersion: getAppVersion() ?? '' },
+    ),
     supportPhone,
+    legalUrls,
     getCurrentTime: Date.now,
   };
 }

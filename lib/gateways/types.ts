@@ -3,6 +3,7 @@ import type { Firestore } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
 import type { ComponentType } from 'react';
 
+import type { ErrorSource } from '../../domain/core/error-report';
 import type { Position } from '../../domain/core/geo';
 import type { NotificationPayload } from '../../domain/notifications/notification';
 
@@ -99,6 +100,11 @@ export interface CardFormProps {
   onSubmit: () => void;
 }
 
+export interface ErrorGateway {
+  /** Never throws. */
+  report(error: unknown, source: ErrorSource): void;
+}
+
 /** Everything that differs between a phone, the browser preview and a test. An entry point supplies it. */
 export interface AppGateways extends FirebaseConnection {
   connectivity: ConnectivityGateway;
@@ -111,6 +117,8 @@ export interface AppGateways extends FirebaseConnection {
   MapView: ComponentType<MapProps> | null;
   /** Null while no payment provider is configured. */
   CardForm: ComponentType<CardFormProps> | null;
+  errors: ErrorGateway;
   supportPhone: string;
+  legalUrls: { privacyPolicy: string; terms: string };
   getCurrentTime: () => number;
 }

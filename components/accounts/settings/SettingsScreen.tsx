@@ -14,6 +14,7 @@ import { Card } from '../../shared/layout/Card';
 import { Screen } from '../../shared/layout/Screen';
 import { ScreenHeader } from '../../shared/layout/ScreenHeader';
 import { ScrollContent } from '../../shared/layout/ScrollContent';
+import { LegalLinks } from '../../shared/LegalLinks';
 import { DeletionRequestNotice } from '../deletion/DeletionRequestNotice';
 import { SignOutButton } from './SignOutButton';
 
@@ -72,6 +73,7 @@ export function SettingsScreen() {
           )}
         </MenuGroup>
         <SignOutButton />
+        <LegalLinks />
         <AppText variant="caption" color="textMuted" className="pt-1 text-center">
           Hotpass version {getAppVersion()}
         </AppText>

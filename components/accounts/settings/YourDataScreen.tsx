@@ -124,6 +124,7 @@ const HELD_DATA: Record<Role, DetailRowProps[]> = {
 const DATA_CREDITS = [
   'Contains Ordnance Survey data © Crown copyright and database right 2025.',
   'Contains Royal Mail data © Royal Mail copyright and database right 2025.',
+  'Source: Office for National Statistics licensed under the Open Government Licence v.3.0.',
   'Contains National Statistics data © Crown copyright and database right 2025.',
   'Northern Ireland district positions adapted from GeoNames (geonames.org), CC BY 4.0.',
 ];

@@ -36,6 +36,9 @@ export const CALLABLE_ROLES = {
   approveChef: ['recruiter'],
   rejectChef: ['recruiter'],
 
+  // core
+  reportAppError: 'public',
+
   // hiring
   applyToBooking: ['chef'],
   withdrawApplication: ['chef'],
