@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { DEFAULT_JOB_FILTERS, type JobFilters } from '../domain/matching/feed/filters';
+import { DEFAULT_JOB_FILTERS, upgradeVersion1Filters, type JobFilters, type Version1JobFilters } from '../domain/matching/feed/filters';
 
 interface JobFilterState {
   /** The chef who chose `filters`. Anyone else on this device gets the defaults. */
@@ -13,7 +13,11 @@ interface JobFilterState {
 export const useJobFilterStore = create<JobFilterState>()(
   persist((): JobFilterState => ({ userId: null, filters: DEFAULT_JOB_FILTERS }), {
     name: 'hotpass.jobFilters',
-    version: 1,
+    version: 2,
+    migrate(version1State) {
+      const { userId, filters } = version1State as { userId: string | null; filters: Version1JobFilters };
+      return { userId, filters: upgradeVersion1Filters(filters) };
+    },
     storage: createJSONStorage(() => AsyncStorage),
   }),
 );

@@ -40,7 +40,7 @@ function CriterionRow({ label, description, isMet }: { label: string; descriptio
         <Icon icon={isMet ? Check : X} size={14} color={color} />
       </View>
       <View className={clsx('flex-1', !isNarrowScreen && 'flex-row items-center gap-2')}>
-        <AppText variant="button" className="min-w-[72px]">
+        <AppText variant="button" className="min-w-[72px] shrink-0">
           {label}
         </AppText>
         <AppText variant="caption" color={isMet ? 'textSecondary' : color} className="shrink">

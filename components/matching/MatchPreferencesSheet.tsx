@@ -4,10 +4,11 @@ import { useWatch } from 'react-hook-form';
 import type { ChefProfile } from '../../domain/chefs/chef-profile';
 import { preventLineBreaks } from '../../domain/core/format-text';
 import { buildMatchPreferenceValues, matchPreferencesSchema } from '../../domain/matching/contracts';
-import { CLEARED_FILTERS } from '../../domain/matching/feed/filters';
+import { ALL_MATCHES_FILTERS } from '../../domain/matching/feed/filters';
 import { formatJobCount } from '../../domain/matching/format-match';
+import { useNow } from '../../hooks/core/use-now';
 import { useJobFilters } from '../../hooks/matching/use-job-filters';
-import { useMatchCount } from '../../hooks/matching/use-job-search';
+import { useJobCount } from '../../hooks/matching/use-job-count';
 import { useDraftPreferences, useUpdateMatchPreferences } from '../../hooks/matching/use-match-preferences';
 import { useSchemaForm } from '../../hooks/ui/use-schema-form';
 import { Button } from '../shared/controls/Button';
@@ -21,7 +22,7 @@ function formatSaveLabel(matchCount: number | undefined): string {
   return `Save and show ${formatJobCount(matchCount, 'match', 'matches')}`;
 }
 
-/** Edits the chef's match preferences. Saving clears the feed's filters, so that it lists every counted match. */
+/** Edits the chef's match preferences. Saving resets the feed's filters, so that it lists exactly the counted matches. */
 export function MatchPreferencesSheet({ profile, onClose }: { profile: ChefProfile; onClose: () => void }) {
   const {
     control,
@@ -31,17 +32,21 @@ export function MatchPreferencesSheet({ profile, onClose }: { profile: ChefProfi
   } = useSchemaForm(matchPreferencesSchema, buildMatchPreferenceValues(profile));
   const values = useWatch({ control, compute: (formValues) => formValues });
   const { preferences, postcodeErrorMessage } = useDraftPreferences(profile, values);
-  const matchCount = useMatchCount(preferences);
-  const updatePreferences = useUpdateMatchPreferences('inline');
-  const { updateFilters } = useJobFilters();
+  const now = useNow();
+  const matchCount = useJobCount(
+    preferences && { chef: { ...profile, ...preferences }, filters: ALL_MATCHES_FILTERS, invitedBookingIds: [], now },
+  );
+  const updatePreferencesMutation = useUpdateMatchPreferences();
+  const { filters, updateFilters } = useJobFilters();
 
   const savePreferences = handleSubmit((request) =>
-    updatePreferences.mutate(request, {
+    updatePreferencesMutation.mutate(request, {
       onSuccess() {
-        updateFilters(CLEARED_FILTERS);
         onClose();
-        // The Profile tab opens this sheet too.
-        if (matchCount) router.navigate('/chef/jobs');
+        if (!matchCount) return;
+        updateFilters({ ...ALL_MATCHES_FILTERS, sortKey: filters.sortKey });
+        // The Profile tab also opens this sheet.
+        router.navigate('/chef/jobs');
       },
     }),
   );
@@ -53,11 +58,11 @@ export function MatchPreferencesSheet({ profile, onClose }: { profile: ChefProfi
       hasChanges={isDirty}
       footer={
         <>
-          <ErrorNotice message={updatePreferences.errorMessage} />
+          <ErrorNotice message={updatePreferencesMutation.errorMessage} />
           <Button
             label={formatSaveLabel(matchCount)}
             offlineLabel="Can’t save offline"
-            isLoading={updatePreferences.isPending}
+            isLoading={updatePreferencesMutation.isPending}
             onPress={savePreferences}
           />
         </>

@@ -17,17 +17,25 @@ interface RateStepperProps {
   /** Pounds, as typed. */
   value: string;
   error?: string | null;
+  /** Makes the rate optional: an empty `value` reads "Any", and the first step up gives this rate. */
+  firstStepPence?: number;
   onChange: (value: string) => void;
 }
 
 /** An hourly rate that is stepped by 50p or typed. */
-export function RateStepper({ label, value, error, onChange }: RateStepperProps) {
+export function RateStepper({ label, value, error, firstStepPence, onChange }: RateStepperProps) {
   const colors = useColors();
   const typedPence = parsePoundsToPence(value);
   const ratePence = typedPence ?? MIN_RATE_PENCE;
   const { fontFamily, fontSize } = TEXT_STYLES.heading;
+  const isOptional = firstStepPence !== undefined;
+  const isAny = isOptional && typedPence === null;
   const changeRate = (nextPence: number) =>
     onChange(formatPence(Math.min(MAX_RATE_PENCE, Math.max(MIN_RATE_PENCE, nextPence))));
+  function decreaseRate() {
+    if (isOptional && ratePence <= MIN_RATE_PENCE) onChange('');
+    else changeRate(ratePence - RATE_STEP_PENCE);
+  }
   return (
     <View className="gap-1.5">
       <View className="flex-row flex-wrap items-center justify-between gap-y-2">
@@ -43,15 +51,15 @@ export function RateStepper({ label, value, error, onChange }: RateStepperProps)
           <IconButton
             icon={Minus}
             label={`Decrease ${label.toLowerCase()}`}
-            isDisabled={ratePence <= MIN_RATE_PENCE}
-            onPress={() => changeRate(ratePence - RATE_STEP_PENCE)}
+            isDisabled={isOptional ? isAny : ratePence <= MIN_RATE_PENCE}
+            onPress={decreaseRate}
           />
           <TextInput
             {...INPUT_PRESETS.money}
             aria-label={label}
             value={value}
-            placeholder="£"
-            placeholderTextColor={colors.textMuted}
+            placeholder={isOptional ? 'Any' : '£'}
+            placeholderTextColor={isOptional ? colors.textPrimary : colors.textMuted}
             selectTextOnFocus
             returnKeyType="done"
             maxFontSizeMultiplier={1.2}
@@ -64,7 +72,7 @@ export function RateStepper({ label, value, error, onChange }: RateStepperProps)
             icon={Plus}
             label={`Increase ${label.toLowerCase()}`}
             isDisabled={ratePence >= MAX_RATE_PENCE}
-            onPress={() => changeRate(ratePence + RATE_STEP_PENCE)}
+            onPress={() => changeRate(isAny ? firstStepPence : ratePence + RATE_STEP_PENCE)}
           />
         </View>
       </View>

@@ -2,10 +2,12 @@
 import type { ChefLevel } from '../core/levels';
 import { formatPence } from '../core/money';
 import { getWorkType } from '../core/work-types';
-import { formatCappedCount } from './match-count';
 import type { MatchCriterion, MatchJob, MatchPreferences, MatchResult } from './matching';
 
 const DISTANCE_PRECISION_KM = 0.1;
+const PENCE_PER_POUND = 100;
+/** Counting jobs stops above this, which bounds the documents read. */
+export const MAX_EXACT_JOB_COUNT = 50;
 
 const LEVEL_NOUNS: Record<ChefLevel, string> = {
   commis: 'commis',
@@ -26,14 +28,10 @@ export function formatShortRate(ratePence: number): string {
   return formatPence(ratePence).replace(/\.00$/, '');
 }
 
-/** Returns `£18+`. */
-export function formatRateFilter(minRatePence: number): string {
-  return `${formatShortRate(minRatePence)}+`;
-}
-
 /** Returns `1 job`, `50 jobs` or `50+ jobs`. */
 export function formatJobCount(count: number, singular = 'job', plural = 'jobs'): string {
-  return `${formatCappedCount(count)} ${count === 1 ? singular : plural}`;
+  const countText = count > MAX_EXACT_JOB_COUNT ? `${MAX_EXACT_JOB_COUNT}+` : String(count);
+  return `${countText} ${count === 1 ? singular : plural}`;
 }
 
 function describeLevel(jobLevel: ChefLevel, chefLevel: ChefLevel): string {
@@ -68,15 +66,19 @@ export function describeCriteria(
   };
 }
 
-/** Returns a card's label for each preference that the job misses. A feed lists no job that fails level or distance. */
+/** Returns a card's label for each criterion that `job` fails. Only an invited job can fail `level` or `distance`. */
 export function listDifferences(
   chef: MatchPreferences,
   job: MatchJob,
   { failedCriteria }: MatchResult,
 ): string[] {
   const differences = [];
+  if (failedCriteria.includes('level')) differences.push('Above your level');
+  if (failedCriteria.includes('distance')) differences.push(`Outside your ${chef.radiusKm} km`);
   if (failedCriteria.includes('rate')) {
-    differences.push(`${formatPence(chef.minRatePence - job.ratePence)} under your rate`);
+    const shortfallPence = chef.minRatePence - job.ratePence;
+    const shortfallText = shortfallPence < PENCE_PER_POUND ? `${shortfallPence}p` : formatPence(shortfallPence);
+    differences.push(`${shortfallText} under your rate`);
   }
   if (failedCriteria.includes('workType')) {
     differences.push(getWorkType(job.type) === 'perm' ? 'Permanent, not temp' : 'Temp, not permanent');

@@ -1,19 +1,32 @@
-import { and, getDocsFromServer, limit, or, orderBy, query, where, type Firestore } from 'firebase/firestore';
+import {
+  getDocsFromServer,
+  limit,
+  orderBy,
+  query,
+  where,
+  type Firestore,
+} from 'firebase/firestore';
 
-import type { Booking } from '../../domain/bookings/booking';
-import { buildFeedBounds, type FeedBounds, type FeedCriteria } from '../../domain/matching/feed/feed';
+import type { FeedCriteria } from '../../domain/matching/feed/feed';
+import { buildFeedBounds, type FeedBounds } from '../../domain/matching/feed/feed-bounds';
+import type { WindowFetcher } from '../../domain/matching/feed/feed-window';
 import { getCollection } from './collections';
 
-/** Filters and "Show all" change only the values, so each sort needs one composite index. */
+/** Firestore's limit on the values of an `in` filter. */
+export const MAX_IN_VALUE_COUNT = 30;
+
+/** The controls change only the values in `bounds`, so each sort needs one composite index. */
 function buildFeedConstraints(bounds: FeedBounds) {
   return [
     where('acceptsApplications', '==', true),
     where('type', 'in', bounds.bookingTypes),
+    where('levelRank', '>=', bounds.minLevelRank),
     where('levelRank', '<=', bounds.maxLevelRank),
     where('ratePence', '>=', bounds.minRatePence),
-    where('startsAt', '<', bounds.startsBefore),
-    where('endsAt', '>', bounds.endsAfter),
-    or(where('endsAt', '>', bounds.startsOrEndsFrom), where('startsAt', '>=', bounds.startsOrEndsFrom)),
+    where('shiftStart', '>=', bounds.shiftStartFrom),
+    where('shiftStart', '<', bounds.shiftStartBefore),
+    where('nextStartsAt', '<', bounds.nextStartsBefore),
+    where('relevantUntil', '>=', bounds.minRelevantUntil),
     where('lat', '>=', bounds.minLat),
     where('lat', '<=', bounds.maxLat),
     where('lng', '>=', bounds.minLng),
@@ -21,49 +34,54 @@ function buildFeedConstraints(bounds: FeedBounds) {
   ];
 }
 
+/** The order must equal that of `compareInQueryOrder`. */
 function buildSoonestJobsQuery(db: Firestore, bounds: FeedBounds, limitCount: number) {
   return query(
     getCollection(db, 'bookings'),
-    and(...buildFeedConstraints(bounds)),
-    orderBy('startsAt', 'asc'),
-    orderBy('lat', 'asc'),
-    orderBy('lng', 'asc'),
-    orderBy('ratePence', 'asc'),
-    orderBy('levelRank', 'asc'),
-    orderBy('endsAt', 'asc'),
+    ...buildFeedConstraints(bounds),
+    orderBy('nextStartsAt'),
+    orderBy('lat'),
+    orderBy('lng'),
+    orderBy('ratePence'),
+    orderBy('levelRank'),
+    orderBy('shiftStart'),
+    orderBy('relevantUntil'),
     limit(limitCount),
   );
 }
 
+/** The order must equal that of `compareInQueryOrder`. */
 function buildBestPaidJobsQuery(db: Firestore, bounds: FeedBounds, limitCount: number) {
   return query(
     getCollection(db, 'bookings'),
-    and(...buildFeedConstraints(bounds)),
+    ...buildFeedConstraints(bounds),
     orderBy('ratePence', 'desc'),
-    orderBy('startsAt', 'asc'),
-    orderBy('lat', 'asc'),
-    orderBy('lng', 'asc'),
-    orderBy('levelRank', 'asc'),
-    orderBy('endsAt', 'asc'),
+    orderBy('nextStartsAt'),
+    orderBy('lat'),
+    orderBy('lng'),
+    orderBy('levelRank'),
+    orderBy('shiftStart'),
+    orderBy('relevantUntil'),
     limit(limitCount),
   );
 }
 
-/** The box bounds this query. A limit would drop jobs by latitude and not by distance. */
+/** The bounding box bounds this query. A limit would drop jobs by latitude and not by distance. */
 function buildNearestJobsQuery(db: Firestore, bounds: FeedBounds) {
   return query(
     getCollection(db, 'bookings'),
-    and(...buildFeedConstraints(bounds)),
-    orderBy('lat', 'asc'),
-    orderBy('lng', 'asc'),
-    orderBy('startsAt', 'asc'),
-    orderBy('ratePence', 'asc'),
-    orderBy('levelRank', 'asc'),
-    orderBy('endsAt', 'asc'),
+    ...buildFeedConstraints(bounds),
+    orderBy('lat'),
+    orderBy('lng'),
+    orderBy('nextStartsAt'),
+    orderBy('ratePence'),
+    orderBy('levelRank'),
+    orderBy('shiftStart'),
+    orderBy('relevantUntil'),
   );
 }
 
-/** Returns null when no booking type is allowed, because an empty `in` list throws. */
+/** Returns null when `criteria` allows no booking type, because an empty `in` list throws. */
 export function buildJobFeedQuery(db: Firestore, criteria: FeedCriteria, windowSize: number) {
   const { sortKey } = criteria.filters;
   const bounds = buildFeedBounds(criteria, sortKey === 'distance' ? windowSize : criteria.chef.radiusKm);
@@ -78,13 +96,31 @@ export function buildJobFeedQuery(db: Firestore, criteria: FeedCriteria, windowS
   }
 }
 
-export async function fetchFeedWindow(
-  db: Firestore,
-  criteria: FeedCriteria,
-  windowSize: number,
-): Promise<Booking[]> {
-  const feedQuery = buildJobFeedQuery(db, criteria, windowSize);
-  if (!feedQuery) return [];
-  const { docs } = await getDocsFromServer(feedQuery);
-  return docs.map((document) => document.data());
+export function createWindowFetcher(db: Firestore): WindowFetcher {
+  return async (criteria, windowSize) => {
+    const feedQuery = buildJobFeedQuery(db, criteria, windowSize);
+    if (!feedQuery) return [];
+    const { docs } = await getDocsFromServer(feedQuery);
+    return docs.map((document) => document.data());
+  };
+}
+
+/** Returns null for no `bookingIds`. */
+export function buildOpenBookingsQuery(db: Firestore, bookingIds: readonly string[]) {
+  if (bookingIds.length === 0) return null;
+  return query(
+    getCollection(db, 'bookings'),
+    where('acceptsApplications', '==', true),
+    where('id', 'in', bookingIds),
+    limit(bookingIds.length),
+  );
+}
+
+export function buildJobApplicationsQuery(db: Firestore, chefId: string, bookingIds: readonly string[]) {
+  return query(
+    getCollection(db, 'applications'),
+    where('chefId', '==', chefId),
+    where('bookingId', 'in', bookingIds),
+    limit(bookingIds.length),
+  );
 }

@@ -1,19 +1,20 @@
 import { clsx } from 'clsx';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { addDays, listDates } from '../../../domain/core/calendar';
 import { formatDate } from '../../../domain/core/format-dates';
-import { useToday } from '../../../hooks/core/use-now';
+import { getLondonDate } from '../../../domain/core/london-time';
+import { isDayOff, listHeldIntervals, type ChefCalendar } from '../../../domain/matching/availability';
+import { useNow } from '../../../hooks/core/use-now';
 import { AppText } from '../../shared/AppText';
+import { toggleValue } from '../../shared/controls/ChipSelect';
 import { SpringPressable } from '../../shared/controls/SpringPressable';
 import { DateTimePrompt } from '../../shared/forms/DateTimePrompt';
 import { Icon } from '../../shared/Icon';
 
-const STRIP_DAY_COUNT = 7;
-/** The days that fit beside "Any day" on a 320-point screen. */
-const VISIBLE_DAY_COUNT = 4;
+const STRIP_DAY_COUNT = 14;
 
 const GUTTER = 16;
 const CELL_GAP = 4;
@@ -26,130 +27,119 @@ function calculateCellWidth(windowWidth: number): number {
   return visibleWidth / (wholeCellCount + 0.5) - CELL_GAP;
 }
 
-interface DateCellProps {
+interface StripCellProps {
   label: string;
-  isSelected: boolean;
+  caption: string;
+  /** Omitted for a cell that is a button. */
+  isSelected?: boolean;
+  isBooked?: boolean;
   onPress: () => void;
   children: ReactNode;
 }
 
-function DateCell({ label, isSelected, onPress, children }: DateCellProps) {
+function StripCell({ label, caption, isSelected, isBooked = false, onPress, children }: StripCellProps) {
   const minWidth = calculateCellWidth(useWindowDimensions().width);
   return (
     <SpringPressable
-      role="radio"
+      role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      containerClassName="grow"
       style={{ minWidth }}
       className={clsx(
-        'min-h-14 items-center justify-center rounded-input border px-1 py-1.5',
+        'min-h-14 items-center rounded-input border px-1 pb-1 pt-1.5',
         isSelected ? 'border-brandText bg-brandTint' : 'border-transparent bg-transparent',
       )}
     >
+      <AppText variant="badge" color={isSelected ? 'brandText' : 'textMuted'}>
+        {caption}
+      </AppText>
       {children}
+      <View className={clsx('h-1.5 w-1.5 rounded-full', isBooked ? 'bg-successText' : 'bg-transparent')} />
     </SpringPressable>
   );
 }
 
-function DateText({
-  date,
-  captionPattern,
-  isSelected,
-}: {
+interface DateCellProps {
   date: string;
   captionPattern: string;
   isSelected: boolean;
-}) {
+  isBooked: boolean;
+  isOff: boolean;
+  onPress: () => void;
+}
+
+function DateCell({ date, captionPattern, isOff, ...cellProps }: DateCellProps) {
+  const label = [formatDate(date, 'EEEE d MMMM'), cellProps.isBooked && 'booked', isOff && 'day off'];
+  const restingColor = isOff ? 'textMuted' : 'textPrimary';
   return (
-    <>
-      <AppText variant="badge" color={isSelected ? 'brandText' : 'textMuted'}>
-        {formatDate(date, captionPattern)}
-      </AppText>
-      <AppText variant="subheading" color={isSelected ? 'brandText' : 'textPrimary'}>
+    <StripCell {...cellProps} label={label.filter(Boolean).join(', ')} caption={formatDate(date, captionPattern)}>
+      <AppText
+        variant="subheading"
+        color={cellProps.isSelected ? 'brandText' : restingColor}
+        style={{ textDecorationLine: isOff ? 'line-through' : 'none' }}
+      >
         {formatDate(date, 'd')}
       </AppText>
-    </>
+    </StripCell>
   );
 }
 
-/** Any day, the coming week, and a picker for a later date. */
-export function DateStrip({
-  value,
-  onChange,
-}: {
-  value: string | null;
-  onChange: (date: string | null) => void;
-}) {
-  const today = useToday();
-  const scrollViewRef = useRef<ScrollView>(null);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const lastStripDate = addDays(today, STRIP_DAY_COUNT - 1);
-  const laterDate = value !== null && value > lastStripDate ? value : null;
-  const anyDayColor = value === null ? 'brandText' : 'textSecondary';
+interface DateStripProps {
+  calendar: ChefCalendar;
+  selectedDates: string[];
+  onChange: (dates: string[]) => void;
+}
 
-  const isValueNearEnd = value !== null && value >= addDays(today, VISIBLE_DAY_COUNT);
-  const scrollToValue = useCallback(() => {
-    if (isValueNearEnd) scrollViewRef.current?.scrollToEnd();
-    else scrollViewRef.current?.scrollTo({ x: 0 });
-  }, [isValueNearEnd]);
-  useEffect(scrollToValue, [scrollToValue]);
+/** "Any day", the next two weeks, each later date that is selected, and a picker that adds one. */
+export function DateStrip({ calendar, selectedDates, onChange }: DateStripProps) {
+  const now = useNow();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const today = getLondonDate(now);
+  const lastStripDate = addDays(today, STRIP_DAY_COUNT - 1);
+  const laterDates = selectedDates.filter((date) => date > lastStripDate);
+  const bookedDates = new Set(listHeldIntervals(calendar, now).map(({ date }) => date));
+  const isAnyDay = selectedDates.length === 0;
 
   return (
-    <View role="radiogroup" aria-label="Date" className="-mx-4">
+    <View role="group" aria-label="Dates" className="-mx-4 -my-1">
       <ScrollView
-        ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={{ flexGrow: 1, gap: CELL_GAP, paddingHorizontal: GUTTER }}
-        onContentSizeChange={scrollToValue}
+        contentContainerStyle={{ gap: CELL_GAP, paddingHorizontal: GUTTER }}
       >
-        <DateCell label="Any day" isSelected={value === null} onPress={() => onChange(null)}>
-          <AppText variant="button" color={anyDayColor}>
-            Any
-          </AppText>
-          <AppText variant="badge" color={anyDayColor}>
+        <StripCell label="Any day" caption="Any" isSelected={isAnyDay} onPress={() => onChange([])}>
+          <AppText variant="subheading" color={isAnyDay ? 'brandText' : 'textPrimary'}>
             day
           </AppText>
-        </DateCell>
-        {listDates(today, lastStripDate).map((date) => (
+        </StripCell>
+        {[...listDates(today, lastStripDate), ...laterDates].map((date) => (
           <DateCell
             key={date}
-            label={formatDate(date, 'EEEE d MMMM')}
-            isSelected={date === value}
-            onPress={() => onChange(date)}
-          >
-            <DateText date={date} captionPattern="EEE" isSelected={date === value} />
-          </DateCell>
+            date={date}
+            captionPattern={date > lastStripDate ? 'MMM' : 'EEE'}
+            isSelected={selectedDates.includes(date)}
+            isBooked={bookedDates.has(date)}
+            isOff={!bookedDates.has(date) && isDayOff(calendar, date)}
+            onPress={() => onChange(toggleValue(selectedDates, date).sort())}
+          />
         ))}
-        <DateCell
-          label={laterDate ? `Later date, ${formatDate(laterDate, 'EEEE d MMMM')}` : 'Later date'}
-          isSelected={laterDate !== null}
-          onPress={() => setIsPickerOpen(true)}
-        >
-          {laterDate ? (
-            <DateText date={laterDate} captionPattern="MMM" isSelected />
-          ) : (
-            <View className="items-center gap-0.5">
-              <AppText variant="badge" color="textMuted">
-                Later
-              </AppText>
-              <Icon icon={CalendarDays} />
-            </View>
-          )}
-        </DateCell>
+        <StripCell label="Later date" caption="Later" onPress={() => setIsPickerOpen(true)}>
+          <View className="pt-0.5">
+            <Icon icon={CalendarDays} />
+          </View>
+        </StripCell>
       </ScrollView>
       {isPickerOpen && (
         <DateTimePrompt
-          title="Pick a date"
+          title="Add a date"
           mode="date"
-          value={laterDate ?? addDays(lastStripDate, 1)}
+          value={addDays(laterDates.at(-1) ?? lastStripDate, 1)}
           minimumDate={today}
           onDismiss={() => setIsPickerOpen(false)}
           onChange={(date) => {
             setIsPickerOpen(false);
-            onChange(date);
+            onChange([...new Set([...selectedDates, date])].sort());
           }}
         />
       )}

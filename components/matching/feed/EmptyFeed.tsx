@@ -1,20 +1,32 @@
 import ChefHat from 'lucide-react-native/icons/chef-hat';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 
 import type { ChefProfile } from '../../../domain/chefs/chef-profile';
-import { buildMatchPreferenceValues } from '../../../domain/matching/contracts';
 import type { FeedCriteria } from '../../../domain/matching/feed/feed';
 import {
   describeNoOpenJobs,
   describeSuggestion,
   UNKNOWN_CAUSE_TEXT,
 } from '../../../domain/matching/feed/format-suggestion';
-import { changesPreferences, type FeedSuggestion } from '../../../domain/matching/feed/suggestion';
-import { useJobFilters } from '../../../hooks/matching/use-job-filters';
-import { useFeedSuggestion } from '../../../hooks/matching/use-job-search';
-import { useUpdateMatchPreferences } from '../../../hooks/matching/use-match-preferences';
+import { changesPreferences } from '../../../domain/matching/feed/suggestion';
+import { useFeedSuggestion } from '../../../hooks/matching/use-feed-suggestion';
 import { Button } from '../../shared/controls/Button';
 import { EmptyState } from '../../shared/states/EmptyState';
 import { Skeleton } from '../../shared/states/Skeleton';
+import { SuggestionButton } from './SuggestionButton';
+
+const EDIT_LABEL = 'Change what I’m looking for';
+
+export function EmptyOfflineFeed() {
+  return (
+    <EmptyState
+      icon={WifiOff}
+      tone="neutral"
+      title="No saved jobs to show"
+      description="Offline, we can only show jobs that you’ve seen lately. There may be more when you’re back online."
+    />
+  );
+}
 
 interface EmptyFeedProps {
   profile: ChefProfile;
@@ -24,39 +36,20 @@ interface EmptyFeedProps {
 
 export function EmptyFeed({ profile, criteria, onEditPreferences }: EmptyFeedProps) {
   const { data: suggestion, isLoading } = useFeedSuggestion(criteria);
-  const { updateFilters } = useJobFilters();
-  const updatePreferences = useUpdateMatchPreferences('toast');
-
-  function applySuggestion(change: FeedSuggestion) {
-    updateFilters(change.filters);
-    if (!changesPreferences(change)) return;
-    updatePreferences.mutate(buildMatchPreferenceValues({ ...change.chef, postcode: profile.postcode }));
-  }
-
   if (isLoading) return <Skeleton />;
-  const editLabel = 'Change what I’m looking for';
   if (!suggestion) {
     return (
-      <EmptyState
-        icon={ChefHat}
-        {...(suggestion === null ? describeNoOpenJobs(profile) : UNKNOWN_CAUSE_TEXT)}
-      >
-        <Button label={editLabel} variant="secondary" onPress={onEditPreferences} />
+      <EmptyState icon={ChefHat} {...(suggestion === null ? describeNoOpenJobs(profile) : UNKNOWN_CAUSE_TEXT)}>
+        <Button label={EDIT_LABEL} variant="secondary" onPress={onEditPreferences} />
       </EmptyState>
     );
   }
-  const { title, description, actionLabel } = describeSuggestion(suggestion);
-  const isPreferenceChange = changesPreferences(suggestion);
+  const { title, description } = describeSuggestion(suggestion);
   return (
     <EmptyState icon={ChefHat} title={title} description={description} dotCount={suggestion.jobCount}>
-      <Button
-        label={actionLabel}
-        isLoading={updatePreferences.isPending}
-        offlineLabel={isPreferenceChange ? 'Can’t change this offline' : undefined}
-        onPress={() => applySuggestion(suggestion)}
-      />
-      {isPreferenceChange && (
-        <Button label={editLabel} variant="text" isCompact onPress={onEditPreferences} />
+      <SuggestionButton profile={profile} suggestion={suggestion} />
+      {changesPreferences(suggestion) && (
+        <Button label={EDIT_LABEL} variant="text" isCompact onPress={onEditPreferences} />
       )}
     </EmptyState>
   );

@@ -1,40 +1,42 @@
-import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
-import { formatDate } from '../../../domain/core/format-dates';
 import { preventLineBreaks } from '../../../domain/core/format-text';
-import { WORK_TYPE_LABELS } from '../../../domain/core/work-types';
-import { CLEARED_FILTERS, DEFAULT_JOB_FILTERS, type JobFilters } from '../../../domain/matching/feed/filters';
-import { formatRateFilter } from '../../../domain/matching/format-match';
+import { DEFAULT_JOB_FILTERS } from '../../../domain/matching/feed/filters';
+import {
+  describeHiddenJobs,
+  formatDateFilter,
+  listSheetFilterLabels,
+} from '../../../domain/matching/feed/format-filters';
+import type { JobFeed } from '../../../hooks/matching/use-job-feed';
 import { useJobFilters } from '../../../hooks/matching/use-job-filters';
 import { AppText } from '../../shared/AppText';
-import { Chip } from '../../shared/controls/Chip';
-import { SORT_OPTIONS } from './SortSheet';
+import { Button } from '../../shared/controls/Button';
 
-function listActiveLabels({ date, minRatePence, workType, sortKey }: JobFilters): string[] {
-  return [
-    date === null ? null : formatDate(date),
-    minRatePence === null ? null : formatRateFilter(minRatePence),
-    workType === null ? null : WORK_TYPE_LABELS[workType],
-    sortKey === DEFAULT_JOB_FILTERS.sortKey ? null : `${SORT_OPTIONS[sortKey].title} first`,
-  ].filter((label) => label !== null);
-}
-
-/** Names the active filters, whose controls can be scrolled out of view, and clears them. */
-export function FilterSummary() {
+/** Names the active filters and what "I'm free" hides. Its action shows the hidden jobs, or else clears the filters. */
+export function FilterSummary({ feed }: { feed: JobFeed }) {
   const { filters, updateFilters } = useJobFilters();
-  const labels = listActiveLabels(filters);
-  if (labels.length === 0) return null;
+  const labels = [formatDateFilter(filters.dates), ...listSheetFilterLabels(filters)]
+    .filter((label) => label !== null)
+    .map(preventLineBreaks);
+  const hiddenText = describeHiddenJobs(feed.hiddenJobs, feed.hasMore);
+  if (labels.length === 0 && hiddenText === null) return null;
+
+  const { isMatchesOnly } = filters;
+  const action =
+    hiddenText === null
+      ? { label: 'Clear', accessibilityLabel: 'Clear filters', changes: { ...DEFAULT_JOB_FILTERS, isMatchesOnly } }
+      : { label: 'Show', accessibilityLabel: 'Show hidden jobs', changes: { isFreeOnly: false } };
   return (
-    <View className="-mb-1 -mt-2 flex-row items-center gap-3">
-      <AppText variant="captionStrong" color="textSecondary" className="flex-1">
-        {labels.map(preventLineBreaks).join(' · ')}
+    <View className="-mb-3 -mr-4 -mt-4 flex-row items-center">
+      <AppText variant="caption" color="textSecondary" className="flex-1 py-2">
+        {(hiddenText === null ? labels : [...labels, hiddenText]).join(' · ')}
       </AppText>
-      <Chip
-        label="Clear"
-        accessibilityLabel="Clear filters"
-        icon={X}
-        onPress={() => updateFilters({ ...CLEARED_FILTERS, sortKey: DEFAULT_JOB_FILTERS.sortKey })}
+      <Button
+        label={action.label}
+        accessibilityLabel={action.accessibilityLabel}
+        variant="text"
+        isCompact
+        onPress={() => updateFilters(action.changes)}
       />
     </View>
   );

@@ -7,26 +7,22 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import type { ChefProfile } from '../../../domain/chefs/chef-profile';
 import { useJobFilters } from '../../../hooks/matching/use-job-filters';
 import { Chip } from '../../shared/controls/Chip';
-import { SegmentedControl } from '../../shared/controls/SegmentedControl';
 import { TabHeader } from '../../shared/layout/TabHeader';
 import { DateStrip } from './DateStrip';
+import { FeedControls } from './FeedControls';
 
-/** The wordmark's row and the gap below it. */
+/** The height of the wordmark's row and the gap below it. */
 const TOP_ROW_HEIGHT = 56;
-
-const SEGMENTS = [
-  { value: 'all', label: 'Show all' },
-  { value: 'matches', label: 'Matches only' },
-] as const;
 
 interface JobsHeaderProps {
   profile: ChefProfile;
   /** Slides the top row out of view, to give a scrolled list more room. */
   isCollapsed: boolean;
   onEditPreferences: () => void;
+  onOpenFilters: () => void;
 }
 
-export function JobsHeader({ profile, isCollapsed, onEditPreferences }: JobsHeaderProps) {
+export function JobsHeader({ profile, isCollapsed, onEditPreferences, onOpenFilters }: JobsHeaderProps) {
   const { filters, updateFilters } = useJobFilters();
   const slideStyle = useAnimatedStyle(() => ({ marginTop: withTiming(isCollapsed ? -TOP_ROW_HEIGHT : 0) }));
   const areaLabel = `${toOutcode(profile.postcode)} · ${profile.radiusKm} km`;
@@ -45,12 +41,8 @@ export function JobsHeader({ profile, isCollapsed, onEditPreferences }: JobsHead
             />
           }
         >
-          <SegmentedControl
-            segments={SEGMENTS}
-            value={filters.isMatchesOnly ? 'matches' : 'all'}
-            onChange={(value) => updateFilters({ isMatchesOnly: value === 'matches' })}
-          />
-          <DateStrip value={filters.date} onChange={(date) => updateFilters({ date })} />
+          <DateStrip calendar={profile} selectedDates={filters.dates} onChange={(dates) => updateFilters({ dates })} />
+          <FeedControls onOpenFilters={onOpenFilters} />
         </TabHeader>
       </Animated.View>
     </View>

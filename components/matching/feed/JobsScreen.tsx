@@ -1,11 +1,10 @@
 import { useMemo, useState } from 'react';
 
 import type { ChefProfile } from '../../../domain/chefs/chef-profile';
-import { APPLICATION_STATUSES } from '../../../domain/hiring/application';
 import { useChefProfile } from '../../../hooks/chefs/use-chef-profile';
 import { useNow } from '../../../hooks/core/use-now';
-import { useApplications } from '../../../hooks/hiring/use-applications';
-import { useShiftClashCheck } from '../../../hooks/hiring/use-shift-clash';
+import { useInvitedJobs } from '../../../hooks/matching/use-invited-jobs';
+import { listGroupJobIds } from '../../../hooks/matching/use-job-application';
 import { useJobFeed } from '../../../hooks/matching/use-job-feed';
 import { useJobFilters } from '../../../hooks/matching/use-job-filters';
 import { DeletionRequestNotice } from '../../accounts/deletion/DeletionRequestNotice';
@@ -17,28 +16,35 @@ import { LiveList } from '../../shared/states/LiveList';
 import { PendingState } from '../../shared/states/PendingState';
 import { MatchPreferencesSheet } from '../MatchPreferencesSheet';
 import { VerificationNotice } from '../VerificationNotice';
-import { EmptyFeed } from './EmptyFeed';
-import { FilterChips } from './FilterChips';
+import { EmptyFeed, EmptyOfflineFeed } from './EmptyFeed';
+import { FiltersSheet } from './FiltersSheet';
 import { FilterSummary } from './FilterSummary';
 import { JobCard } from './JobCard';
 import { JobsHeader } from './JobsHeader';
+import { NoMatchesNotice } from './NoMatchesNotice';
 
-/** Collapsing the header moves the list, so these differ by more than the height that it loses. */
+/** The offsets differ by more than the collapsed height, so that collapsing cannot trigger expanding. */
 const COLLAPSE_SCROLL_OFFSET = 120;
 const EXPAND_SCROLL_OFFSET = 40;
 
 function JobFeed({ profile }: { profile: ChefProfile }) {
   const now = useNow();
-  const { filters } = useJobFilters();
-  const criteria = useMemo(() => ({ chef: profile, filters, now }), [profile, filters, now]);
-  const feed = useJobFeed(criteria);
-  const hasShiftClash = useShiftClashCheck();
-  const { data: recentApplications } = useApplications(APPLICATION_STATUSES);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const openSheet = () => setIsSheetOpen(true);
+  const { filters, updateFilters } = useJobFilters();
+  const { invitedBookingIds, invitedBookings } = useInvitedJobs();
+  const criteria = useMemo(
+    () => ({ chef: profile, filters, invitedBookingIds, now }),
+    [profile, filters, invitedBookingIds, now],
+  );
+  const feed = useJobFeed(criteria, invitedBookings);
+  const jobs = feed.data ?? [];
+  const hasOnlyNonMatches = !feed.isFromCache && jobs.length > 0 && !jobs.some(({ match }) => match.isMatch);
 
-  // The header's controls stay in reach further down the list, and changing one starts again from the top.
-  const listKey = `${filters.isMatchesOnly}:${filters.date}`;
+  const [openSheet, setOpenSheet] = useState<'preferences' | 'filters' | null>(null);
+  const openPreferences = () => setOpenSheet('preferences');
+  const closeSheet = () => setOpenSheet(null);
+
+  // A change of `filters` remounts the list, which returns it to the top.
+  const listKey = JSON.stringify(filters);
   const [scrolledListKey, setScrolledListKey] = useState<string | null>(null);
   if (scrolledListKey !== null && scrolledListKey !== listKey) setScrolledListKey(null);
   function trackScroll(offset: number) {
@@ -49,7 +55,12 @@ function JobFeed({ profile }: { profile: ChefProfile }) {
   return (
     <Screen
       header={
-        <JobsHeader profile={profile} isCollapsed={scrolledListKey !== null} onEditPreferences={openSheet} />
+        <JobsHeader
+          profile={profile}
+          isCollapsed={scrolledListKey !== null}
+          onEditPreferences={openPreferences}
+          onOpenFilters={() => setOpenSheet('filters')}
+        />
       }
     >
       <LiveList
@@ -58,25 +69,36 @@ function JobFeed({ profile }: { profile: ChefProfile }) {
         onScroll={({ nativeEvent }) => trackScroll(nativeEvent.contentOffset.y)}
         header={
           <>
-            <FilterChips />
-            <FilterSummary />
+            <FilterSummary feed={feed} />
             <DeletionRequestNotice />
             <VerificationNotice profile={profile} />
+            {hasOnlyNonMatches && <NoMatchesNotice profile={profile} criteria={criteria} />}
             <PushPermissionNotice isDenialHidden />
           </>
         }
-        emptyState={<EmptyFeed profile={profile} criteria={criteria} onEditPreferences={openSheet} />}
-        renderItem={(job) => (
-          <JobCard
-            job={job}
-            chef={profile}
-            now={now}
-            hasShiftClash={hasShiftClash(job)}
-            application={recentApplications?.find(({ bookingId }) => bookingId === job.id)}
-          />
+        emptyState={
+          feed.isFromCache ? (
+            <EmptyOfflineFeed />
+          ) : (
+            <EmptyFeed profile={profile} criteria={criteria} onEditPreferences={openPreferences} />
+          )
+        }
+        renderItem={(job, index) => (
+          <JobCard job={job} chef={profile} now={now} groupJobIds={listGroupJobIds(jobs, index)} />
         )}
       />
-      {isSheetOpen && <MatchPreferencesSheet profile={profile} onClose={() => setIsSheetOpen(false)} />}
+      {openSheet === 'preferences' && <MatchPreferencesSheet profile={profile} onClose={closeSheet} />}
+      {openSheet === 'filters' && (
+        <FiltersSheet
+          criteria={criteria}
+          invitedBookings={invitedBookings}
+          onClose={closeSheet}
+          onApply={(nextFilters) => {
+            updateFilters(nextFilters);
+            closeSheet();
+          }}
+        />
+      )}
     </Screen>
   );
 }

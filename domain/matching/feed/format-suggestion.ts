@@ -1,6 +1,7 @@
 import type { ChefProfile } from '../../chefs/chef-profile';
+import { formatCount } from '../../core/format-text';
 import { MAX_RADIUS_KM } from '../../core/limits';
-import { formatJobCount, formatShortRate } from '../format-match';
+import { formatShortRate } from '../format-match';
 import type { FeedSuggestion, Relaxation } from './suggestion';
 
 const EMPTY_FEED_TITLE = 'No jobs match yet';
@@ -20,10 +21,12 @@ interface SuggestionText {
   actionLabel: string;
 }
 
-function describeRelaxation(relaxation: Relaxation, { chef }: FeedSuggestion): SuggestionText {
+function describeRelaxation(relaxation: Relaxation, { criteria: { chef } }: FeedSuggestion): SuggestionText {
   const rateText = formatShortRate(chef.minRatePence);
   const texts: Record<Relaxation, SuggestionText> = {
     dateFilter: { advice: 'try another day', condition: 'on other days', actionLabel: 'Show any day' },
+    startFilter: { advice: 'try other hours', condition: 'at other times of day', actionLabel: 'Show any start time' },
+    levelFilter: { advice: 'try other levels', condition: 'at other levels', actionLabel: 'Show every level' },
     rateFilter: {
       advice: 'try any rate',
       condition: 'without the rate filter',
@@ -34,17 +37,18 @@ function describeRelaxation(relaxation: Relaxation, { chef }: FeedSuggestion): S
       condition: 'without the temp or permanent filter',
       actionLabel: 'Remove that filter',
     },
-    minRate: {
+    freeFilter: { advice: 'you’re busy then', condition: 'if you were free', actionLabel: 'Show them anyway' },
+    rate: {
       advice: 'lower your rate',
       condition: `at ${rateText} an hour`,
       actionLabel: `Lower my minimum to ${rateText}`,
     },
-    workTypes: {
+    workType: {
       advice: 'try other work',
       condition: 'if you took both temp and permanent work',
       actionLabel: 'Look for both',
     },
-    radius: {
+    distance: {
       advice: 'widen your radius',
       condition: `within ${chef.radiusKm} km`,
       actionLabel: `Widen to ${chef.radiusKm} km`,
@@ -56,12 +60,13 @@ function describeRelaxation(relaxation: Relaxation, { chef }: FeedSuggestion): S
 /** Returns the empty feed's title, description and button label. */
 export function describeSuggestion(suggestion: FeedSuggestion) {
   const texts = suggestion.relaxations.map((relaxation) => describeRelaxation(relaxation, suggestion));
-  const { advice, actionLabel } = describeRelaxation(suggestion.relaxations.at(-1) ?? 'radius', suggestion);
+  const { advice, actionLabel } = describeRelaxation(suggestion.relaxations.at(-1) ?? 'distance', suggestion);
   const conditions = texts.map(({ condition }) => condition).join(' and ');
   const outcome = suggestion.areAllMatches ? 'would match' : 'would show';
+  const countText = (suggestion.isCountExact ? '' : 'At least ') + formatCount(suggestion.jobCount, 'job');
   return {
     title: formatEmptyFeedTitle(advice),
-    description: `${formatJobCount(suggestion.jobCount)} ${outcome} ${conditions}.`,
+    description: `${countText} ${outcome} ${conditions}.`,
     actionLabel: texts.length === 1 ? actionLabel : 'Make these changes',
   };
 }

@@ -1,58 +1,45 @@
-/**
- * A feed is one query whose window doubles until it holds enough jobs. The window size is a radius
- * in kilometres for the distance sort, and a document limit for the other sorts.
- */
-import type { Booking } from '../../bookings/booking';
-import { selectJobs, type FeedCriteria, type FeedJob } from './feed';
+/** The live feed's paging state, as a reducer. */
+import { getFeedKey, type FeedCriteria } from './feed';
+import { chooseNextWindowSize, FIRST_PAGE_JOB_COUNT, getInitialWindowSize, type FeedWindow } from './feed-window';
 
-export const FIRST_PAGE_JOB_COUNT = 20;
-
-const INITIAL_LIMIT = 30;
-const INITIAL_RADIUS_KM = 1;
-
-export interface FeedPage {
-  jobs: FeedJob[];
-  /** Null when the window already covers every job. */
-  nextWindowSize: number | null;
+export interface FeedPaging {
+  /** From `getFeedKey`. */
+  feedKey: string;
+  requiredCount: number;
+  /** The size of the window to listen to. */
+  windowSize: number;
+  /** The latest window that had enough jobs, or all of them. It stays on screen while a larger one loads. */
+  visibleWindow: FeedWindow | null;
 }
 
-export function getInitialWindowSize({ filters }: FeedCriteria): number {
-  return filters.sortKey === 'distance' ? INITIAL_RADIUS_KM : INITIAL_LIMIT;
-}
+export type FeedPagingEvent =
+  | { type: 'windowLoaded'; criteria: FeedCriteria; window: FeedWindow }
+  | { type: 'endReached'; criteria: FeedCriteria; listedCount: number };
 
-/** `bookings` is the result of the feed query for `windowSize`. */
-export function buildFeedPage(
-  bookings: readonly Booking[],
-  criteria: FeedCriteria,
-  windowSize: number,
-): FeedPage {
-  const jobs = selectJobs(bookings, criteria);
-  if (criteria.filters.sortKey !== 'distance') {
-    return { jobs, nextWindowSize: bookings.length === windowSize ? windowSize * 2 : null };
-  }
-  const { radiusKm } = criteria.chef;
+/** Returns `paging` if it belongs to `criteria`, and otherwise the state of a new feed. */
+export function resolveFeedPaging(paging: FeedPaging | null, criteria: FeedCriteria): FeedPaging {
+  const feedKey = getFeedKey(criteria);
+  if (paging?.feedKey === feedKey) return paging;
   return {
-    // A job in a corner of the box waits for a larger window, because a nearer one may lie outside the box.
-    jobs: jobs.filter((job) => job.match.distanceKm <= windowSize),
-    nextWindowSize: windowSize < radiusKm ? Math.min(windowSize * 2, radiusKm) : null,
+    feedKey,
+    requiredCount: FIRST_PAGE_JOB_COUNT,
+    windowSize: getInitialWindowSize(criteria, FIRST_PAGE_JOB_COUNT),
+    visibleWindow: null,
   };
 }
 
-/** Returns the window to query next, or null when `page` has `requiredCount` jobs or no more exist. */
-export function chooseNextWindowSize(page: FeedPage, requiredCount: number): number | null {
-  return page.jobs.length < requiredCount ? page.nextWindowSize : null;
+function applyWindow(paging: FeedPaging, window: FeedWindow, criteria: FeedCriteria): FeedPaging {
+  if (window.size !== paging.windowSize) return paging;
+  const nextWindowSize = chooseNextWindowSize(window, criteria, paging.requiredCount);
+  return nextWindowSize === null
+    ? { ...paging, visibleWindow: window }
+    : { ...paging, windowSize: nextWindowSize };
 }
 
-/** Pages without a listener. Returns at least `requiredCount` jobs, or all of them if fewer exist. */
-export async function collectJobs(
-  criteria: FeedCriteria,
-  requiredCount: number,
-  fetchWindow: (windowSize: number) => Promise<Booking[]>,
-  windowSize = getInitialWindowSize(criteria),
-): Promise<FeedJob[]> {
-  const page = buildFeedPage(await fetchWindow(windowSize), criteria, windowSize);
-  const nextWindowSize = chooseNextWindowSize(page, requiredCount);
-  return nextWindowSize === null
-    ? page.jobs
-    : collectJobs(criteria, requiredCount, fetchWindow, nextWindowSize);
+export function reduceFeedPaging(state: FeedPaging | null, event: FeedPagingEvent): FeedPaging {
+  const paging = resolveFeedPaging(state, event.criteria);
+  if (event.type === 'windowLoaded') return applyWindow(paging, event.window, event.criteria);
+  if (!paging.visibleWindow) return paging;
+  const requiredCount = Math.max(paging.requiredCount, event.listedCount + 1);
+  return applyWindow({ ...paging, requiredCount }, paging.visibleWindow, event.criteria);
 }

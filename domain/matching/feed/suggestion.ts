@@ -1,110 +1,122 @@
-/** Finds the smallest change that gives an empty feed some jobs. Every candidate is checked by a real search. */
-import { MAX_RADIUS_KM, MIN_RATE_PENCE } from '../../core/limits';
+/** Finds a small change that gives a feed some jobs, with at most four queries of bounded size. */
+import type { Booking } from '../../bookings/booking';
+import { MAX_RADIUS_KM } from '../../core/limits';
 import { WORK_TYPES } from '../../core/work-types';
-import { MAX_EXACT_COUNT } from '../match-count';
-import type { FeedCriteria, FeedJob } from './feed';
+import { evaluateJobs, FILTER_EXCLUSIONS, selectJobs, type FeedCriteria, type FeedJob } from './feed';
+import type { WindowFetcher } from './feed-window';
+import { DEFAULT_JOB_FILTERS } from './filters';
 
-const FILTER_RELAXATIONS = ['dateFilter', 'rateFilter', 'workTypeFilter'] as const;
-const PREFERENCE_RELAXATIONS = ['minRate', 'workTypes', 'radius'] as const;
-/** In the order in which they are tried. Filters come first, because they leave the profile as it is. */
-const RELAXATIONS = [...FILTER_RELAXATIONS, ...PREFERENCE_RELAXATIONS];
+const PREFERENCE_RELAXATIONS = ['rate', 'workType', 'distance'] as const;
+/** The exclusions that a chef can remove, least costly first: a filter leaves the profile as it is. */
+const RELAXATIONS = [...FILTER_EXCLUSIONS, ...PREFERENCE_RELAXATIONS];
 export type Relaxation = (typeof RELAXATIONS)[number];
 
-const RADIUS_STEPS_KM = [5, 10, 15, 25, 50, 75];
+const RADIUS_STEPS_KM = [5, 10, 15, 25, 50, 75, MAX_RADIUS_KM];
+const SAMPLE_SIZE = 60;
+/** The second sample's radius, as a multiple of the chef's. */
+const SAMPLE_RADIUS_FACTOR = 2.5;
 
-export type JobSearch = (criteria: FeedCriteria, requiredCount: number) => Promise<FeedJob[]>;
-
-export interface FeedSuggestion extends Pick<FeedCriteria, 'chef' | 'filters'> {
+interface FeedChange {
   relaxations: Relaxation[];
-  /** Exact up to `MAX_EXACT_COUNT`. */
+  /** The criteria after the change. */
+  criteria: FeedCriteria;
+}
+
+export interface FeedSuggestion extends FeedChange {
   jobCount: number;
+  /** False when `jobCount` is a lower bound. */
+  isCountExact: boolean;
   areAllMatches: boolean;
 }
 
-export function changesPreferences({ relaxations }: FeedSuggestion): boolean {
+export function changesPreferences({ relaxations }: FeedChange): boolean {
   return PREFERENCE_RELAXATIONS.some((relaxation) => relaxations.includes(relaxation));
 }
 
-function listPossibleRelaxations({ chef, filters }: FeedCriteria): Relaxation[] {
-  const isPossible: Record<Relaxation, boolean> = {
-    dateFilter: filters.date !== null,
-    rateFilter: filters.minRatePence !== null,
-    workTypeFilter: filters.workType !== null,
-    minRate: filters.isMatchesOnly && chef.minRatePence > MIN_RATE_PENCE,
-    workTypes: filters.isMatchesOnly && chef.workTypes.length < WORK_TYPES.length,
-    radius: chef.radiusKm < MAX_RADIUS_KM,
-  };
-  return RELAXATIONS.filter((relaxation) => isPossible[relaxation]);
+function roundUpToRadiusStep(distanceKm: number): number {
+  return RADIUS_STEPS_KM.find((radiusKm) => radiusKm >= distanceKm) ?? MAX_RADIUS_KM;
 }
 
-/** Applies each relaxation in full. The rate sort puts the job that needs the smallest rate cut first. */
-function relaxCriteria({ chef, filters, now }: FeedCriteria, relaxations: Relaxation[]): FeedCriteria {
-  return {
-    now,
-    chef: {
-      ...chef,
-      minRatePence: relaxations.includes('minRate') ? MIN_RATE_PENCE : chef.minRatePence,
-      workTypes: relaxations.includes('workTypes') ? WORK_TYPES : chef.workTypes,
-      radiusKm: relaxations.includes('radius') ? MAX_RADIUS_KM : chef.radiusKm,
-    },
-    filters: {
-      ...filters,
-      sortKey: 'rate',
-      date: relaxations.includes('dateFilter') ? null : filters.date,
-      minRatePence: relaxations.includes('rateFilter') ? null : filters.minRatePence,
-      workType: relaxations.includes('workTypeFilter') ? null : filters.workType,
-    },
-  };
+/** Returns the change that removes every exclusion of `job` and goes no further. */
+function buildChange({ exclusions, ratePence, match }: FeedJob, criteria: FeedCriteria): FeedChange {
+  const relaxations = RELAXATIONS.filter((relaxation) => exclusions.includes(relaxation));
+  const chef = { ...criteria.chef };
+  const filters = { ...criteria.filters };
+  if (relaxations.includes('dateFilter')) filters.dates = [];
+  if (relaxations.includes('startFilter')) filters.startPeriods = [];
+  if (relaxations.includes('levelFilter')) filters.levels = [];
+  if (relaxations.includes('rateFilter')) filters.minRatePence = null;
+  if (relaxations.includes('workTypeFilter')) filters.workType = null;
+  if (relaxations.includes('freeFilter')) filters.isFreeOnly = false;
+  if (relaxations.includes('rate')) chef.minRatePence = ratePence;
+  if (relaxations.includes('workType')) chef.workTypes = WORK_TYPES;
+  if (relaxations.includes('distance')) chef.radiusKm = roundUpToRadiusStep(match.distanceKm);
+  return { relaxations, criteria: { ...criteria, chef, filters } };
 }
 
-/** Lists the non-empty subsets of `items`, shortest first, and in the order of `items` within a length. */
-function listSubsets<Item>(items: Item[]): Item[][] {
-  return items
-    .reduce<Item[][]>((subsets, item) => [...subsets, ...subsets.map((subset) => [...subset, item])], [[]])
-    .slice(1)
-    .sort((first, second) => first.length - second.length);
+function getCostliestIndex({ relaxations }: FeedChange): number {
+  return Math.max(-1, ...relaxations.map((relaxation) => RELAXATIONS.indexOf(relaxation)));
 }
 
-/** Applies `relaxations` only as far as is needed to find a job. Returns null if they find none. */
-async function findSmallestRelaxedCriteria(
-  criteria: FeedCriteria,
-  relaxations: Relaxation[],
-  searchJobs: JobSearch,
-): Promise<FeedCriteria | null> {
-  const relaxed = relaxCriteria(criteria, relaxations);
-  const intermediateRadii = RADIUS_STEPS_KM.filter(
-    (radiusKm) => radiusKm > criteria.chef.radiusKm && radiusKm < relaxed.chef.radiusKm,
+function compareChanges(first: FeedChange, second: FeedChange): number {
+  return (
+    first.relaxations.length - second.relaxations.length ||
+    getCostliestIndex(first) - getCostliestIndex(second) ||
+    first.criteria.chef.radiusKm - second.criteria.chef.radiusKm ||
+    second.criteria.chef.minRatePence - first.criteria.chef.minRatePence
   );
-  for (const radiusKm of [...intermediateRadii, relaxed.chef.radiusKm]) {
-    const chef = { ...relaxed.chef, radiusKm };
-    const [bestPaidJob] = await searchJobs({ ...relaxed, chef }, 1);
-    if (!bestPaidJob) continue;
-    const minRatePence = relaxations.includes('minRate') ? bestPaidJob.ratePence : chef.minRatePence;
-    return { ...relaxed, chef: { ...chef, minRatePence } };
-  }
-  return null;
 }
 
-/** Returns null when no change of filters or preferences would list a job. */
+function findSmallestChange(bookings: Booking[], criteria: FeedCriteria): FeedChange | undefined {
+  return evaluateJobs(bookings, criteria)
+    .filter(({ exclusions, match }) => !exclusions.includes('level') && match.distanceKm <= MAX_RADIUS_KM)
+    .map((job) => buildChange(job, criteria))
+    .sort(compareChanges)[0];
+}
+
+function fetchBestPaid(criteria: FeedCriteria, fetchWindow: WindowFetcher): Promise<Booking[]> {
+  return fetchWindow({ ...criteria, filters: { ...criteria.filters, sortKey: 'rate' } }, SAMPLE_SIZE);
+}
+
+/** Samples unfiltered jobs within up to three radii, and stops once one relaxation is enough. */
+async function sampleBookings(criteria: FeedCriteria, fetchWindow: WindowFetcher): Promise<Booking[]> {
+  const { chef } = criteria;
+  const radiiKm = [chef.radiusKm, roundUpToRadiusStep(chef.radiusKm * SAMPLE_RADIUS_FACTOR), MAX_RADIUS_KM];
+  const bookings: Booking[] = [];
+  for (const radiusKm of new Set(radiiKm)) {
+    const sampleCriteria = { ...criteria, chef: { ...chef, radiusKm }, filters: DEFAULT_JOB_FILTERS };
+    bookings.push(...(await fetchBestPaid(sampleCriteria, fetchWindow)));
+    const change = findSmallestChange(bookings, criteria);
+    if (change && change.relaxations.length <= 1) break;
+  }
+  return bookings;
+}
+
+/** Returns null when no change would list a job, or when `criteria` already lists one. */
 export async function suggestFeedChange(
   criteria: FeedCriteria,
-  searchJobs: JobSearch,
+  fetchWindow: WindowFetcher,
 ): Promise<FeedSuggestion | null> {
-  const possibleRelaxations = listPossibleRelaxations(criteria);
-  const reachableJobs = await searchJobs(relaxCriteria(criteria, possibleRelaxations), 1);
-  if (reachableJobs.length === 0) return null;
+  const sampledBookings = await sampleBookings(criteria, fetchWindow);
+  const change = findSmallestChange(sampledBookings, criteria);
+  if (!change || change.relaxations.length === 0) return null;
+  const countedBookings = await fetchBestPaid(change.criteria, fetchWindow);
+  const jobs = selectJobs([...sampledBookings, ...countedBookings], change.criteria);
+  return {
+    ...change,
+    jobCount: jobs.length,
+    isCountExact: countedBookings.length < SAMPLE_SIZE,
+    areAllMatches: jobs.every(({ match }) => match.isMatch),
+  };
+}
 
-  for (const relaxations of listSubsets(possibleRelaxations)) {
-    const relaxed = await findSmallestRelaxedCriteria(criteria, relaxations, searchJobs);
-    if (!relaxed) continue;
-    const jobs = await searchJobs(relaxed, MAX_EXACT_COUNT + 1);
-    return {
-      relaxations,
-      chef: relaxed.chef,
-      filters: { ...relaxed.filters, sortKey: criteria.filters.sortKey },
-      jobCount: jobs.length,
-      areAllMatches: jobs.every((job) => job.match.isMatch),
-    };
-  }
-  return null;
+/** Repeats the suggestion's count at `now`. Returns false if that shows that none of its jobs is still open. */
+export async function isSuggestionCurrent(
+  suggestion: FeedSuggestion,
+  now: number,
+  fetchWindow: WindowFetcher,
+): Promise<boolean> {
+  const criteria = { ...suggestion.criteria, now };
+  const bookings = await fetchBestPaid(criteria, fetchWindow);
+  return bookings.length === SAMPLE_SIZE || selectJobs(bookings, criteria).length > 0;
 }

@@ -1,0 +1,78 @@
+/** The text for a job's dates and pay, and for how it fits a chef's calendar. */
+import type { Booking } from '../bookings/booking';
+import { formatBookingDates } from '../bookings/format-booking';
+import { formatDate, formatTimeRange } from '../core/format-dates';
+import { getLondonDate } from '../core/london-time';
+import { formatPence } from '../core/money';
+import { listRemainingShifts } from '../hiring/shift-clash';
+import { MIN_REST_HOURS, type AvailabilityResult } from './availability';
+
+const MAX_NAMED_DATE_COUNT = 5;
+
+/** Returns the dates that can still be worked, or `Start now` for a permanent role whose start date has passed. */
+export function formatJobDates(booking: Booking, now: number): string {
+  const today = getLondonDate(now);
+  if (booking.type === 'perm' && booking.startDate < today) return 'Start now';
+  const [nextShift] = listRemainingShifts(booking, now);
+  const startDate = nextShift?.date ?? booking.startDate;
+  const type = booking.type === 'long_temp' && startDate === booking.endDate ? 'temp_shift' : booking.type;
+  return formatBookingDates({ type, startDate, endDate: booking.endDate }, today);
+}
+
+/** Returns `£132.00 gross`, or `£132.00 gross a day` for a permanent role. */
+export function formatJobPay({ type }: Booking, grossPence: number): string {
+  return `${formatPence(grossPence)} gross${type === 'perm' ? ' a day' : ''}`;
+}
+
+/** Returns `Wed 13 Jan, Thu 14 Jan and 2 more`, naming at most `maxCount` distinct `dates`. */
+function formatDateList(dates: string[], maxCount = MAX_NAMED_DATE_COUNT): string {
+  const distinctDates = [...new Set(dates)];
+  const parts = distinctDates.slice(0, maxCount).map((date) => formatDate(date));
+  if (distinctDates.length > maxCount) parts.push(`${distinctDates.length - maxCount} more`);
+  const lastPart = parts.pop() ?? '';
+  return parts.length === 0 ? lastPart : `${parts.join(', ')} and ${lastPart}`;
+}
+
+/** Returns the line that leads a card, or null when the chef is free. */
+export function summarizeConflict({ clashes, dayOffDates }: AvailabilityResult): string | null {
+  const clashDates = clashes.map(({ date }) => date);
+  if (clashDates.length > 0) return `Clashes with your shift on ${formatDateList(clashDates, 1)}`;
+  return dayOffDates.length > 0 ? `You’re off on ${formatDateList(dayOffDates, 1)}` : null;
+}
+
+export interface AvailabilityWarning {
+  kind: 'clash' | 'dayOff' | 'shortRest';
+  title: string;
+  description: string;
+}
+
+/** Lists Job detail's warnings. A clash prevents applying, so it replaces the other two. */
+export function listAvailabilityWarnings(availability: AvailabilityResult): AvailabilityWarning[] {
+  const { clashes, dayOffDates, shortRestDates } = availability;
+  const [firstClash] = clashes;
+  if (firstClash) {
+    const datesText = formatDateList(clashes.map(({ date }) => date));
+    const timesText = formatTimeRange(firstClash.startsAt, firstClash.endsAt);
+    return [
+      clashes.length === 1
+        ? { kind: 'clash', title: 'Clashes with your shift', description: `You’re working ${datesText}, ${timesText}.` }
+        : { kind: 'clash', title: 'Clashes with your shifts', description: `You’re working ${datesText}.` },
+    ];
+  }
+  const warnings: AvailabilityWarning[] = [];
+  if (dayOffDates.length > 0) {
+    warnings.push({
+      kind: 'dayOff',
+      title: dayOffDates.length === 1 ? 'Falls on a day off' : 'Falls on your days off',
+      description: `You’re off on ${formatDateList(dayOffDates)}. That doesn’t stop you applying.`,
+    });
+  }
+  if (shortRestDates.length > 0) {
+    warnings.push({
+      kind: 'shortRest',
+      title: `Under ${MIN_REST_HOURS} hours’ rest`,
+      description: `You have another shift close to this job on ${formatDateList(shortRestDates)}.`,
+    });
+  }
+  return warnings;
+}
