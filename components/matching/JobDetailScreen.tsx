@@ -1,90 +1,124 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 
-import { VENUE_TYPE_LABELS } from '../../domain/accounts/venue';
+import { formatVenueArea, VENUE_TYPE_LABELS } from '../../domain/accounts/venue';
 import type { Booking } from '../../domain/bookings/booking';
 import { isAcceptingApplications } from '../../domain/bookings/booking-changes';
 import type { ChefProfile } from '../../domain/chefs/chef-profile';
 import { formatPence } from '../../domain/core/money';
+import { canReactivateApplication } from '../../domain/hiring/application';
+import { evaluateAvailability } from '../../domain/matching/availability';
+import { describeClosure } from '../../domain/matching/format-job';
 import { estimateJobPay } from '../../domain/matching/job-pay';
+import { isPairBlocked } from '../../domain/moderation/block';
 import { useChefProfile } from '../../hooks/chefs/use-chef-profile';
+import { useIsOnline } from '../../hooks/core/use-connectivity';
 import { useLiveDocument } from '../../hooks/core/use-live-document';
 import { useNow } from '../../hooks/core/use-now';
 import { useOwnApplication } from '../../hooks/hiring/use-applications';
+import { useChefInvitations } from '../../hooks/hiring/use-invitations';
 import { ApplyAction } from '../hiring/ApplyAction';
-import { ShiftClashNotice } from '../hiring/ShiftClash';
 import { Button } from '../shared/controls/Button';
 import { FooterTotal } from '../shared/layout/FooterTotal';
 import { Screen } from '../shared/layout/Screen';
 import { ScreenHeader } from '../shared/layout/ScreenHeader';
 import { ScrollContent } from '../shared/layout/ScrollContent';
 import { DocumentState } from '../shared/states/DocumentState';
+import { EmptyState } from '../shared/states/EmptyState';
 import { Notice } from '../shared/states/Notice';
+import { AvailabilityNotices } from './AvailabilityNotices';
+import { HiredShiftsCard } from './HiredShiftsCard';
 import { JobSummaryCard } from './JobSummaryCard';
 import { JobAddressCard, JobTermsCard } from './JobTermsCard';
 import { MatchCard } from './MatchCard';
 import { VerificationNotice } from './VerificationNotice';
 
-function describeClosure({ closeReason, hiredCount, chefsNeeded }: Booking): string {
-  if (closeReason === 'cancelled_by_client') return 'The venue cancelled it.';
-  if (closeReason === 'ended_early') return 'The venue ended it early.';
-  return hiredCount >= chefsNeeded ? 'It has been filled.' : 'It has ended.';
+function OtherJobsButton({ isCompact = false }: { isCompact?: boolean }) {
+  return (
+    <Button
+      label="See other jobs"
+      variant="secondary"
+      isCompact={isCompact}
+      onPress={() => router.dismissTo('/chef/jobs')}
+    />
+  );
 }
 
-/** A job that closed because this chef was hired is still theirs, so they get no notice. */
-function UnavailableNotice({ booking }: { booking: Booking }) {
-  const { data: application } = useOwnApplication(booking.id);
-  const mayBeHired = application === undefined || application?.status === 'hired';
-  if (mayBeHired && booking.closeReason === null) return null;
+/** The text does not say who blocked whom. */
+function BlockedJob() {
   return (
-    <Notice
-      tone="warning"
-      icon={CalendarX}
-      title="This job is no longer available"
-      description={describeClosure(booking)}
-    >
-      <Button
-        label="See other jobs"
-        variant="secondary"
-        isCompact
-        onPress={() => router.dismissTo('/chef/jobs')}
-      />
-    </Notice>
+    <Screen header={<ScreenHeader title="Job" />}>
+      <ScrollContent>
+        <EmptyState
+          icon={Ban}
+          tone="neutral"
+          title="This job isn’t available to you"
+          description="Any shifts that you already hold are not affected."
+        >
+          <OtherJobsButton />
+        </EmptyState>
+      </ScrollContent>
+    </Screen>
   );
 }
 
 function JobDetail({ booking, profile }: { booking: Booking; profile: ChefProfile }) {
   const now = useNow();
-  const { shiftCount, grossPence } = estimateJobPay(booking, now);
+  const isOnline = useIsOnline();
+  const { data: application, isError } = useOwnApplication(booking.id);
+  const isInvited = useChefInvitations().data?.some(({ bookingId }) => bookingId === booking.id) ?? false;
+  const isOpen = isAcceptingApplications(booking, now);
+  const isHired = application?.status === 'hired';
+  const isApplicationLoading = application === undefined && isOnline && !isError;
+  const isApplicationClosed = Boolean(application?.closeReason && !canReactivateApplication(application));
+  // Only a job that the chef can still get shows its estimated pay, its warnings and how it matches.
+  const isOnOffer = isOpen && !isHired && !isApplicationClosed;
+  // A job that closed because this chef was hired is still theirs.
+  const isUnavailable = !isOpen && (booking.closeReason !== null || !(isHired || isApplicationLoading));
+
+  if (isPairBlocked(profile, booking.clientId) && !isHired) return <BlockedJob />;
+  const action = <ApplyAction booking={booking} />;
   return (
     <Screen
       header={
         <ScreenHeader
           title={booking.venueName}
-          subtitle={`${VENUE_TYPE_LABELS[booking.venueType]} · ${booking.venueTown}`}
+          subtitle={`${VENUE_TYPE_LABELS[booking.venueType]} · ${formatVenueArea(booking)}`}
         />
       }
       footer={
-        <FooterTotal
-          label={booking.type === 'perm' ? 'Est. gross a day' : 'Est. gross pay'}
-          value={formatPence(grossPence)}
-        >
-          <ApplyAction booking={booking} />
-        </FooterTotal>
+        isOnOffer ? (
+          <FooterTotal
+            label={booking.type === 'perm' ? 'Est. gross a day' : 'Est. gross pay'}
+            value={formatPence(estimateJobPay(booking, now).grossPence)}
+          >
+            {action}
+          </FooterTotal>
+        ) : (
+          action
+        )
       }
     >
       <ScrollContent>
-        {isAcceptingApplications(booking, now) ? (
-          <>
-            <VerificationNotice profile={profile} />
-            <ShiftClashNotice booking={booking} />
-          </>
-        ) : (
-          <UnavailableNotice booking={booking} />
+        {isUnavailable && (
+          <Notice
+            tone="warning"
+            icon={CalendarX}
+            title="This job is no longer available"
+            description={describeClosure(booking, now)}
+          >
+            <OtherJobsButton isCompact />
+          </Notice>
         )}
-        <JobSummaryCard booking={booking} shiftCount={shiftCount} />
-        <MatchCard chef={profile} job={booking} />
-        <JobTermsCard booking={booking} now={now} />
+        {isHired && booking.type !== 'perm' && booking.status !== 'cancelled' && (
+          <HiredShiftsCard bookingId={booking.id} calendar={profile} now={now} />
+        )}
+        {isOnOffer && <VerificationNotice profile={profile} />}
+        {isOnOffer && <AvailabilityNotices availability={evaluateAvailability(profile, booking, now)} />}
+        <JobSummaryCard booking={booking} now={now} isOnOffer={isOnOffer} isInvited={isInvited} />
+        {isOnOffer && <MatchCard chef={profile} job={booking} />}
+        <JobTermsCard booking={booking} now={now} isOnOffer={isOnOffer} />
         <JobAddressCard booking={booking} />
       </ScrollContent>
     </Screen>
@@ -93,9 +127,9 @@ function JobDetail({ booking, profile }: { booking: Booking; profile: ChefProfil
 
 export function JobDetailScreen() {
   const { bookingId } = useLocalSearchParams<{ bookingId: string }>();
-  const booking = useLiveDocument('bookings', bookingId);
-  const profile = useChefProfile();
-  if (!booking.data) return <DocumentState title="Job" live={booking} />;
-  if (!profile.data) return <DocumentState title="Job" live={profile} />;
-  return <JobDetail booking={booking.data} profile={profile.data} />;
+  const bookingQuery = useLiveDocument('bookings', bookingId);
+  const profileQuery = useChefProfile();
+  if (!bookingQuery.data) return <DocumentState title="Job" live={bookingQuery} />;
+  if (!profileQuery.data) return <DocumentState title="Job" live={profileQuery} />;
+  return <JobDetail booking={bookingQuery.data} profile={profileQuery.data} />;
 }

@@ -1,3 +1,4 @@
+import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import Flame from 'lucide-react-native/icons/flame';
@@ -15,14 +16,26 @@ import {
 } from '../../domain/bookings/format-booking';
 import { formatCount, preventLineBreaks } from '../../domain/core/format-text';
 import { getLondonDate } from '../../domain/core/london-time';
+import { formatPence } from '../../domain/core/money';
+import { formatJobDates, formatJobPay } from '../../domain/matching/format-job';
 import { estimateJobPay } from '../../domain/matching/job-pay';
+import { calculateHolidayPayPence } from '../../domain/pay/pay';
 import { openDirections } from '../../lib/external-links';
 import { Button } from '../shared/controls/Button';
 import { Card } from '../shared/layout/Card';
 import { DetailRow } from '../shared/layout/DetailRow';
 
-export function JobTermsCard({ booking, now }: { booking: Booking; now: number }) {
-  const { shiftCount, hoursPerShift } = estimateJobPay(booking, now);
+interface JobTermsCardProps {
+  booking: Booking;
+  now: number;
+  /** While true, the card describes only the shifts that a chef hired at `now` would get, with their pay. */
+  isOnOffer: boolean;
+}
+
+export function JobTermsCard({ booking, now, isOnOffer }: JobTermsCardProps) {
+  const { shiftCount: remainingCount, hoursPerShift, grossPence } = estimateJobPay(booking, now);
+  const shiftCount = isOnOffer ? remainingCount : booking.shiftCount;
+  const datesText = isOnOffer ? formatJobDates(booking, now) : formatBookingDates(booking, getLondonDate(now));
   const timesText =
     formatBookingTimes(booking) + (booking.endsNextDay ? ` ${preventLineBreaks('next day')}` : '');
   const shiftCountText = formatCount(shiftCount, 'shift');
@@ -30,7 +43,7 @@ export function JobTermsCard({ booking, now }: { booking: Booking; now: number }
     <Card>
       <DetailRow
         icon={Clock}
-        title={`${formatBookingDates(booking, getLondonDate(now))}, ${timesText}`}
+        title={`${datesText}, ${timesText}`}
         description={`${formatBreak(booking.breakMins)} · ${preventLineBreaks(formatCount(hoursPerShift, 'paid hour'))}`}
       />
       {booking.shiftCount > 1 && (
@@ -38,6 +51,13 @@ export function JobTermsCard({ booking, now }: { booking: Booking; now: number }
           icon={CalendarDays}
           title={shiftCount < booking.shiftCount ? `${shiftCountText} left` : shiftCountText}
           description={formatWorkingWeekdays(booking.workingWeekdays)}
+        />
+      )}
+      {isOnOffer && booking.type !== 'perm' && (
+        <DetailRow
+          icon={Banknote}
+          title={formatJobPay(booking, grossPence)}
+          description={`+ ${formatPence(calculateHolidayPayPence(grossPence))} holiday pay`}
         />
       )}
       {booking.duties !== '' && <DetailRow icon={Flame} title="Duties" description={booking.duties} />}

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Booking } from '../../domain/bookings/booking';
 import { NO_RATE_PENCE } from '../../domain/bookings/booking-limits';
@@ -7,6 +7,9 @@ import { useIsNarrowScreen } from '../../hooks/ui/use-is-narrow-screen';
 import { AppText } from './AppText';
 import { RowLabel } from './controls/RowLabel';
 import { VenueTile } from './VenueTile';
+
+/** Below this window width divided by the font scale, a long word in the title does not fit beside the rate. */
+const MIN_ROW_WIDTH = 300;
 
 interface RateHeadingProps {
   job: Pick<Booking, 'venueType' | 'ratePence'>;
@@ -18,6 +21,22 @@ interface RateHeadingProps {
 export function RateHeading({ job, title, description }: RateHeadingProps) {
   const isNarrowScreen = useIsNarrowScreen();
   const hasRate = job.ratePence !== NO_RATE_PENCE;
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale < MIN_ROW_WIDTH) {
+    return (
+      <View className="gap-1">
+        <View className="flex-row">
+          <RowLabel title={title} titleVariant="subheading" description={description} />
+        </View>
+        <AppText variant="title">
+          {formatPence(job.ratePence)}
+          <AppText variant="caption" color="textMuted">
+            {' an hour'}
+          </AppText>
+        </AppText>
+      </View>
+    );
+  }
   return (
     <View className="flex-row items-center gap-3">
       {!isNarrowScreen && <VenueTile type={job.venueType} />}

@@ -19,6 +19,14 @@ export function formatJobDates(booking: Booking, now: number): string {
   return formatBookingDates({ type, startDate, endDate: booking.endDate }, today);
 }
 
+/** Returns undefined when the cause is unknown, as for a seen job that has only left the feed's results. */
+export function describeClosure({ closeReason, hiredCount, chefsNeeded, endsAt }: Booking, now: number) {
+  if (closeReason === 'cancelled_by_client') return 'The venue cancelled it.';
+  if (closeReason === 'ended_early') return 'The venue ended it early.';
+  if (hiredCount >= chefsNeeded) return 'It has been filled.';
+  return endsAt <= now ? 'It has ended.' : undefined;
+}
+
 /** Returns `£132.00 gross`, or `£132.00 gross a day` for a permanent role. */
 export function formatJobPay({ type }: Booking, grossPence: number): string {
   return `${formatPence(grossPence)} gross${type === 'perm' ? ' a day' : ''}`;

@@ -36,7 +36,7 @@ export function useApplySuggestion({ postcode }: ChefProfile) {
   return useAction(async (suggestion: FeedSuggestion) => {
     if (changesPreferences(suggestion)) {
       if (!(await isSuggestionCurrent(suggestion, getCurrentTime(), createWindowFetcher(db)))) {
-        showToast('That work has just gone, so we’ve changed nothing.');
+        showToast('That work has just gone, so we’ve changed nothing.', 'danger');
         return queryClient.invalidateQueries({ queryKey: [SUGGESTION_KEY] });
       }
       const values = buildMatchPreferenceValues({ ...suggestion.criteria.chef, postcode });

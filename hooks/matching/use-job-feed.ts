@@ -35,11 +35,13 @@ function useLiveWindow(criteria: FeedCriteria, size: number) {
   const queryClient = useQueryClient();
   const query = buildJobFeedQuery(db, criteria, size);
   const hasQuery = query !== null;
-  const { data: bookings, isSynced, isError, retry } = useLiveQuery(['jobFeed'], query);
+  // One key serves every filter, because the seen jobs are the offline copy.
+  const { data, windowSize, isSynced, isError, retry } = useLiveQuery(['jobFeed'], query, { windowSize: size });
+  const bookings = isSynced && windowSize === size ? data : undefined;
   const window = useMemo((): FeedWindow | null => {
     if (!hasQuery) return { bookings: [], size };
-    return isSynced && bookings ? { bookings, size } : null;
-  }, [hasQuery, isSynced, bookings, size]);
+    return bookings ? { bookings, size } : null;
+  }, [hasQuery, bookings, size]);
 
   useEffect(() => {
     if (window) saveSeenJobs(queryClient, window.bookings);

@@ -23,5 +23,5 @@ export function buildJob(id, { distanceKm = 2, ...overrides } = {}, now = FEED_N
 
 /** Defaults to Show all, for a sous chef with a 10 km radius who wants temp work from £15. */
 export function buildFeedCriteria(filters = {}, chef = {}) {
-  return { chef: buildChefProfile(chef), filters: { ...DEFAULT_JOB_FILTERS, ...filters }, now: FEED_NOW };
+  return { chef: buildChefProfile(chef), filters: { ...DEFAULT_JOB_FILTERS, ...filters }, invitedBookingIds: [], now: FEED_NOW };
 }

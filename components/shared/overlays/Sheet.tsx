@@ -15,6 +15,8 @@ interface SheetProps {
   onClose: () => void;
   /** When true, closing asks before it discards what was entered. */
   hasChanges?: boolean;
+  /** A secondary action, shown beside the close button. */
+  action?: ReactNode;
   children: ReactNode;
   /** The main action and its error. It stays visible while the content scrolls. */
   footer?: ReactNode;
@@ -32,7 +34,7 @@ function SheetContent({ children }: { children: ReactNode }) {
 }
 
 /** A bottom sheet, open while it is mounted. iOS shows one modal at a time unless one is nested in the other. */
-export function Sheet({ title, onClose, hasChanges = false, children, footer }: SheetProps) {
+export function Sheet({ title, onClose, hasChanges = false, action, children, footer }: SheetProps) {
   const { bottom } = useSafeAreaInsets();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const requestClose = hasChanges ? () => setIsConfirmingDiscard(true) : onClose;
@@ -45,6 +47,7 @@ export function Sheet({ title, onClose, hasChanges = false, children, footer }: 
             <AppText variant="title" role="heading" className="flex-1">
               {title}
             </AppText>
+            {action}
             <IconButton icon={X} label="Close" onPress={requestClose} />
           </View>
           <SheetContent>{children}</SheetContent>
