@@ -6,7 +6,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 
 import type { Booking } from '../../domain/bookings/booking';
-import { hasRemainingWork } from '../../domain/bookings/booking-changes';
+import { canCancelBooking, canEndBooking } from '../../domain/bookings/booking-changes';
 import { canRaiseRate } from '../../domain/bookings/booking-state';
 import { useNow } from '../../hooks/core/use-now';
 import { CancelBookingDialog } from '../hiring/CancelBookingDialog';
@@ -22,7 +22,6 @@ export function openBookAgain({ id }: Booking): void {
 function BookingMenuSheet({ booking, onClose }: { booking: Booking; onClose: () => void }) {
   const now = useNow();
   const [dialog, setDialog] = useState<'cancel' | 'end' | null>(null);
-  const hasStarted = booking.firstClockInAt !== null;
   return (
     <Sheet title="Manage booking" onClose={onClose}>
       <MenuGroup>
@@ -30,7 +29,7 @@ function BookingMenuSheet({ booking, onClose }: { booking: Booking; onClose: () 
           icon={Pencil}
           tone="info"
           title="Edit booking"
-          description={canRaiseRate(booking) ? 'Rate, duties and notes' : 'Duties and notes'}
+          description={canRaiseRate(booking) ? 'Number of chefs, rate and notes' : 'Number of chefs and notes'}
           onPress={() => {
             onClose();
             router.navigate(`/client/booking/edit/${booking.id}`);
@@ -46,16 +45,16 @@ function BookingMenuSheet({ booking, onClose }: { booking: Booking; onClose: () 
             openBookAgain(booking);
           }}
         />
-        {!hasStarted && (
+        {canCancelBooking(booking) && (
           <MenuRow
             icon={CalendarX}
             tone="danger"
             title="Cancel booking"
-            description="Until a chef clocks in"
+            description={booking.type === 'perm' ? 'Take the role down' : 'Until a chef clocks in'}
             onPress={() => setDialog('cancel')}
           />
         )}
-        {hasStarted && hasRemainingWork(booking, now) && (
+        {canEndBooking(booking, now) && (
           <MenuRow
             icon={CalendarX}
             tone="danger"

@@ -1,16 +1,14 @@
 import { router } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
-import { formatRelativeDate } from '../../domain/core/format-dates';
+import { formatDate } from '../../domain/core/format-dates';
 import { formatCount } from '../../domain/core/format-text';
 import { LEVEL_LABELS } from '../../domain/core/levels';
-import { getLondonDate } from '../../domain/core/london-time';
-import type { Application, Interview } from '../../domain/hiring/application';
-import { useToday } from '../../hooks/core/use-now';
-import { useApplicantInterview } from '../../hooks/hiring/use-applicants';
+import type { Application } from '../../domain/hiring/application';
 import { useIsNarrowScreen } from '../../hooks/ui/use-is-narrow-screen';
-import { AppText } from '../shared/AppText';
 import { Avatar } from '../shared/Avatar';
 import { Badge } from '../shared/Badge';
 import { Button } from '../shared/controls/Button';
@@ -18,8 +16,10 @@ import { IconButton } from '../shared/controls/IconButton';
 import { RowLabel } from '../shared/controls/RowLabel';
 import { Card } from '../shared/layout/Card';
 import { MatchedBadge } from '../shared/MatchedBadge';
+import { MetaItem } from '../shared/MetaItem';
 import { RatingSummary } from '../shared/RatingSummary';
 import { SHORTLISTED_BADGE } from './application-status';
+import { InterviewNote } from './InterviewNote';
 
 const MAX_BADGE_COUNT_PER_CARD = 3;
 const NARROW_MAX_BADGE_COUNT_PER_CARD = 2;
@@ -32,38 +32,33 @@ interface ApplicantCardProps {
 
 /** Returns `Sous chef · 3 km · 41 shifts`. */
 function formatApplicantSummary({ chefLevel, distanceKm, shiftsCompleted }: Application): string {
-  const parts = [LEVEL_LABELS[chefLevel], distanceKm === 0 ? 'Under 1 km' : `${distanceKm} km`];
+  const parts = [LEVEL_LABELS[chefLevel]];
+  if (distanceKm !== null) parts.push(distanceKm === 0 ? 'Under 1 km' : `${distanceKm} km`);
   if (shiftsCompleted > 0) parts.push(formatCount(shiftsCompleted, 'shift'));
   return parts.join(' · ');
 }
 
-/** Skills fill the badge count that the shortlist and the match leave. */
-function ApplicantBadges({ application: { status, isMatch, chefSkills } }: { application: Application }) {
+function formatClientShiftCount(shiftCount: number): string {
+  return `Worked for you ${shiftCount === 1 ? 'once' : `${shiftCount} times`}`;
+}
+
+/** Skills take the badge slots that remain after the statuses. */
+function ApplicantBadges({ application }: { application: Application }) {
+  const { status, isChefUnavailable, chefSkills, clientShiftCount = 0 } = application;
   const isShortlisted = status === 'shortlisted';
+  const isMatch = application.isMatch && !isChefUnavailable;
+  const statusBadgeCount = [isShortlisted, isMatch, clientShiftCount > 0].filter(Boolean).length;
   const maxBadgeCount = useIsNarrowScreen() ? NARROW_MAX_BADGE_COUNT_PER_CARD : MAX_BADGE_COUNT_PER_CARD;
-  const skills = chefSkills.slice(0, maxBadgeCount - Number(isShortlisted) - Number(isMatch));
-  if (!isShortlisted && !isMatch && skills.length === 0) return null;
+  const skills = chefSkills.slice(0, Math.max(maxBadgeCount - statusBadgeCount, 0));
+  if (statusBadgeCount + skills.length === 0) return null;
   return (
     <View className="flex-row flex-wrap gap-2">
+      {clientShiftCount > 0 && <Badge label={formatClientShiftCount(clientShiftCount)} tone="success" />}
       {isShortlisted && <Badge {...SHORTLISTED_BADGE} />}
       {isMatch && <MatchedBadge />}
       {skills.map((skill) => (
         <Badge key={skill} label={skill} />
       ))}
-    </View>
-  );
-}
-
-function InterviewNote({ interview }: { interview: Interview }) {
-  const today = useToday();
-  return (
-    <View className="gap-1 rounded-input bg-surfaceSunken p-3">
-      <AppText variant="label" color="textMuted">
-        Interviewed {formatRelativeDate(getLondonDate(interview.interviewedAt), today)}
-      </AppText>
-      <AppText variant="caption" color="textSecondary">
-        {interview.interviewNote}
-      </AppText>
     </View>
   );
 }
@@ -85,13 +80,16 @@ export function ApplicantHeading({ application }: { application: Application }) 
 }
 
 export function ApplicantCard({ application, onHire, onDecline }: ApplicantCardProps) {
-  const { chefId, chefName } = application;
-  const interview = useApplicantInterview(application);
+  const { chefId, chefName, isChefUnavailable, otherRoleStartDate } = application;
   return (
     <Card>
       <ApplicantHeading application={application} />
       <ApplicantBadges application={application} />
-      {interview && <InterviewNote interview={interview} />}
+      {otherRoleStartDate && (
+        <MetaItem icon={CalendarClock} text={`Starts a permanent role on ${formatDate(otherRoleStartDate, 'd MMM')}`} />
+      )}
+      {isChefUnavailable && <MetaItem icon={CircleSlash} text="Not available to hire at the moment" />}
+      <InterviewNote application={application} />
       <View className="flex-row flex-wrap items-center gap-2">
         <IconButton icon={X} label={`Decline ${chefName}`} onPress={onDecline} />
         <Button
@@ -102,14 +100,14 @@ export function ApplicantCard({ application, onHire, onDecline }: ApplicantCardP
           className="grow"
           onPress={() => router.navigate(`/client/chef/${chefId}`)}
         />
-        <Button
+        {!isChefUnavailable && <Button
           label="Hire"
           accessibilityLabel={`Hire ${chefName}`}
           offlineLabel="Go online to hire"
           isCompact
           className="grow-[6]"
           onPress={onHire}
-        />
+        />}
       </View>
     </Card>
   );

@@ -3,10 +3,13 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { View } from 'react-native';
 
+import { isAcceptingApplications } from '../../domain/bookings/booking-changes';
 import { formatBookingDates, formatBookingTimes } from '../../domain/bookings/format-booking';
 import { LEVEL_LABELS } from '../../domain/core/levels';
 import { getLondonDate } from '../../domain/core/london-time';
-import type { Application } from '../../domain/hiring/application';
+import { isApplicationPending, type Application } from '../../domain/hiring/application';
+import { useLiveDocument } from '../../hooks/core/use-live-document';
+import { useCanEndHire } from '../../hooks/hiring/use-hire-shifts';
 import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
 import { Button } from '../shared/controls/Button';
@@ -15,7 +18,7 @@ import { Card } from '../shared/layout/Card';
 import { Divider } from '../shared/layout/Divider';
 import { MetaItem } from '../shared/MetaItem';
 import { RateHeading } from '../shared/RateHeading';
-import { canWithdrawApplication, describeApplication } from './application-status';
+import { describeApplication } from './application-status';
 
 interface ApplicationCardProps {
   application: Application;
@@ -25,7 +28,10 @@ interface ApplicationCardProps {
 
 export function ApplicationCard({ application, now, onWithdraw }: ApplicationCardProps) {
   const { bookingId, job } = application;
-  const { badge, description } = describeApplication(application, now);
+  const canReopen = application.closeReason === 'booking_filled' && (job.type === 'perm' || job.endsAt > now);
+  const { data: booking } = useLiveDocument('bookings', canReopen ? bookingId : null);
+  const { badge, description } = describeApplication(application, now, Boolean(booking && isAcceptingApplications(booking, now)));
+  const canWithdraw = useCanEndHire(application) || isApplicationPending(application);
   return (
     <Card>
       <SpringPressable
@@ -43,7 +49,7 @@ export function ApplicationCard({ application, now, onWithdraw }: ApplicationCar
       <View className="gap-2">
         <View className="flex-row items-center justify-between gap-2">
           <Badge {...badge} />
-          {canWithdrawApplication(application, now) && (
+          {canWithdraw && (
             <Button
               label="Withdraw"
               accessibilityLabel={`Withdraw from ${job.venueName}`}

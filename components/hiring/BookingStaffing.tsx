@@ -4,20 +4,24 @@ import { View } from 'react-native';
 import type { Booking } from '../../domain/bookings/booking';
 import { isAcceptingApplications } from '../../domain/bookings/booking-changes';
 import { useNow } from '../../hooks/core/use-now';
+import { useBookingShifts } from '../../hooks/hiring/use-hire-shifts';
 import { ApplicantList, type ApplicantDecision } from './ApplicantList';
+import { ShiftProblems } from './cover/ShiftProblems';
 import { DeclineDialog } from './DeclineDialog';
 import { HiredChefsCard } from './HiredChefsCard';
 import { HireDialog } from './HireDialog';
 
-/** The hired chefs and the applicants of a posted booking, for a `ScrollContent`. */
+/** The shift problems, hired chefs and applicants of a posted booking, for a `ScrollContent`. */
 export function BookingStaffing({ booking }: { booking: Booking }) {
   const now = useNow();
-  // Held here so that a dialog can still show its result after the applicant leaves the live list.
+  const shifts = useBookingShifts(booking);
+  // `decision` outlives the applicant's card, which unmounts when the application leaves the live list.
   const [decision, setDecision] = useState<ApplicantDecision | null>(null);
   const closeDialog = () => setDecision(null);
   return (
     <View className="gap-3">
-      <HiredChefsCard booking={booking} />
+      <ShiftProblems shifts={shifts} />
+      <HiredChefsCard booking={booking} shifts={shifts} />
       {isAcceptingApplications(booking, now) && <ApplicantList booking={booking} onDecide={setDecision} />}
       {decision?.action === 'hire' && (
         <HireDialog booking={booking} application={decision.application} onClose={closeDialog} />

@@ -2,58 +2,71 @@ import { router } from 'expo-router';
 import User from 'lucide-react-native/icons/user';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState } from 'react';
+import { View } from 'react-native';
 
-import type { Application } from '../../domain/hiring/application';
+import { isShortlisted, type Application } from '../../domain/hiring/application';
+import { hiringReasonField } from '../../domain/hiring/contracts';
+import { useNow } from '../../hooks/core/use-now';
 import { useReleaseChef } from '../../hooks/hiring/use-applicants';
+import { useCanEndHire } from '../../hooks/hiring/use-hire-shifts';
+import { AppText } from '../shared/AppText';
+import { Badge } from '../shared/Badge';
 import { MenuGroup, MenuRow } from '../shared/controls/MenuGroup';
-import { ConfirmDialog } from '../shared/overlays/ConfirmDialog';
+import { ReasonSheet } from '../shared/overlays/ReasonSheet';
 import { Sheet } from '../shared/overlays/Sheet';
+import { SHORTLISTED_BADGE } from './application-status';
+import { describeHire } from './hire-status';
+import { InterviewNote } from './InterviewNote';
 
 interface HiredChefSheetProps {
   application: Application;
-  canRelease: boolean;
   onClose: () => void;
 }
 
-export function HiredChefSheet({
-  application: { id, chefId, chefName, job },
-  canRelease,
-  onClose,
-}: HiredChefSheetProps) {
-  const release = useReleaseChef();
-  const [isConfirming, setIsConfirming] = useState(false);
+function ReleaseSheet({ application: { id, chefName, job }, onClose }: HiredChefSheetProps) {
+  const releaseMutation = useReleaseChef();
   const shiftsText = job.type === 'perm' ? '' : 'Shifts they haven’t started will be cancelled. ';
+  return (
+    <ReasonSheet
+      title={`Release ${chefName}?`}
+      description={`${shiftsText}The job will reopen, and you won’t be able to hire them for it again. They and our team will see your reason.`}
+      reasonField={hiringReasonField}
+      placeholder="Tell them why you no longer need them"
+      submitLabel="Release chef"
+      offlineLabel="Go online to release"
+      isSubmitting={releaseMutation.isPending}
+      errorMessage={releaseMutation.errorMessage}
+      onSubmit={(reason) => releaseMutation.mutate({ applicationId: id, reason }, { onSuccess: onClose })}
+      onClose={onClose}
+    />
+  );
+}
+
+export function HiredChefSheet({ application, onClose }: HiredChefSheetProps) {
+  const { chefId, chefName, hireEnd } = application;
+  const now = useNow();
+  const canRelease = useCanEndHire(application);
+  const [isReleasing, setIsReleasing] = useState(false);
   function openProfile() {
     onClose();
     router.navigate(`/client/chef/${chefId}`);
   }
   return (
     <Sheet title={chefName} onClose={onClose}>
+      {isShortlisted(application) && (
+        <View className="flex-row">
+          <Badge {...SHORTLISTED_BADGE} />
+        </View>
+      )}
+      {hireEnd?.reason && <AppText color="textSecondary">{`${describeHire(application, now)}: “${hireEnd.reason}”`}</AppText>}
+      <InterviewNote application={application} />
       <MenuGroup>
         <MenuRow icon={User} tone="info" title="View profile" onPress={openProfile} />
         {canRelease && (
-          <MenuRow
-            icon={UserMinus}
-            tone="danger"
-            title="Release from booking"
-            description="Reopens the job"
-            onPress={() => setIsConfirming(true)}
-          />
+          <MenuRow icon={UserMinus} tone="danger" title="Release from booking" description="Reopens the job" onPress={() => setIsReleasing(true)} />
         )}
       </MenuGroup>
-      {isConfirming && (
-        <ConfirmDialog
-          title={`Release ${chefName}?`}
-          message={`${shiftsText}The job will reopen, and you won’t be able to hire them for it again.`}
-          confirmLabel="Release chef"
-          offlineLabel="Go online to release"
-          isDestructive
-          isLoading={release.isPending}
-          errorMessage={release.errorMessage}
-          onConfirm={() => release.mutate({ applicationId: id }, { onSuccess: onClose })}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
+      {isReleasing && <ReleaseSheet application={application} onClose={onClose} />}
     </Sheet>
   );
 }

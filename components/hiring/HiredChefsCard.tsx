@@ -1,95 +1,59 @@
-import { router } from 'expo-router';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { Fragment, useState } from 'react';
 import { View } from 'react-native';
 
 import type { Booking } from '../../domain/bookings/booking';
-import { hasRemainingWork } from '../../domain/bookings/booking-changes';
-import type { Application } from '../../domain/hiring/application';
-import { getBookingThreadId } from '../../domain/messages/thread';
+import { isBookingActive } from '../../domain/bookings/booking-state';
+import { isShiftLate } from '../../domain/shifts/lateness';
+import type { Shift } from '../../domain/shifts/shift';
 import { useNow } from '../../hooks/core/use-now';
-import { useHiredApplications } from '../../hooks/hiring/use-applicants';
-import { useIsNarrowScreen } from '../../hooks/ui/use-is-narrow-screen';
+import { useHires } from '../../hooks/hiring/use-applicants';
 import { AppText } from '../shared/AppText';
-import { Avatar } from '../shared/Avatar';
-import { BookingStatusBadge } from '../shared/BookingStatusBadge';
-import { IconButton } from '../shared/controls/IconButton';
-import { SpringPressable } from '../shared/controls/SpringPressable';
-import { Icon } from '../shared/Icon';
 import { Card } from '../shared/layout/Card';
 import { Divider } from '../shared/layout/Divider';
 import { StaleDataNotice } from '../shared/states/LiveList';
 import { ProgressSteps } from '../shared/states/ProgressSteps';
-import { ChefClockStatus } from '../shifts/clocking/ChefClockStatus';
+import { HiredChefRow } from './HiredChefRow';
 import { HiredChefSheet } from './HiredChefSheet';
+import { StaffingBadge } from './StaffingBadge';
 
-function HiredChefRow({ application, onPress }: { application: Application; onPress: () => void }) {
-  const { bookingId, chefId, chefName, job } = application;
-  const isNarrowScreen = useIsNarrowScreen();
-  return (
-    <View className="flex-row items-center gap-3">
-      <SpringPressable
-        accessibilityHint="Opens their profile and release options"
-        onPress={onPress}
-        pressedScale={0.98}
-        containerClassName="flex-1"
-        className="flex-row items-center gap-3"
-      >
-        {!isNarrowScreen && <Avatar name={chefName} />}
-        <View className="flex-1 gap-0.5">
-          <View className="flex-row items-center gap-1">
-            <AppText variant="subheading" className="shrink">
-              {chefName}
-            </AppText>
-            <Icon icon={ChevronDown} size={16} color="textMuted" />
-          </View>
-          {job.type === 'perm' ? (
-            <AppText variant="caption" color="textSecondary">
-              Hired permanently
-            </AppText>
-          ) : (
-            <ChefClockStatus bookingId={bookingId} chefId={chefId} />
-          )}
-        </View>
-      </SpringPressable>
-      <IconButton
-        icon={MessageCircle}
-        label={`Message ${chefName}`}
-        onPress={() => router.navigate(`/thread/${getBookingThreadId(bookingId, chefId)}`)}
-      />
-    </View>
-  );
+/** Returns `1 of 2 on shift` while a chef of a full booking is clocked in or late, otherwise null. */
+function formatAttendance(booking: Booking, shifts: Shift[], now: number): string | null {
+  const onShiftCount = shifts.filter(({ status }) => status === 'clocked_in').length;
+  const isUnderWay = onShiftCount > 0 || shifts.some((shift) => isShiftLate(shift, now));
+  return isUnderWay && !booking.acceptsApplications ? `${onShiftCount} of ${booking.chefsNeeded} on shift` : null;
 }
 
-export function HiredChefsCard({ booking }: { booking: Booking }) {
+function formatHireCount({ hiredCount, endedHireCount, chefsNeeded }: Booking, isActive: boolean): string {
+  if (isActive) return `${hiredCount} of ${chefsNeeded} hired`;
+  return hiredCount > 0 || endedHireCount ? 'Who you hired' : 'Nobody hired';
+}
+
+export function HiredChefsCard({ booking, shifts }: { booking: Booking; shifts: Shift[] }) {
   const now = useNow();
-  const hired = useHiredApplications(booking);
-  const [selectedApplication, setSelectedApplication] = useState<Application | null>(null);
-  const { hiredCount, chefsNeeded } = booking;
+  const hires = useHires(booking);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selectedApplication = hires.data?.find(({ id }) => id === selectedId);
+  const isActive = isBookingActive(booking);
+  const attendanceText = formatAttendance(booking, shifts, now);
   return (
     <Card>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <AppText variant="heading" role="heading">
-          {hiredCount} of {chefsNeeded} hired
+          {attendanceText ?? formatHireCount(booking, isActive)}
         </AppText>
-        <BookingStatusBadge booking={booking} />
+        <StaffingBadge booking={booking} shifts={shifts} />
       </View>
-      <ProgressSteps label="Chefs hired" completedCount={hiredCount} totalCount={chefsNeeded} />
-      {hired.isError && <StaleDataNotice retry={hired.retry} />}
-      {hired.data?.map((application) => (
+      {isActive && attendanceText === null && (
+        <ProgressSteps label="Chefs hired" completedCount={booking.hiredCount} totalCount={booking.chefsNeeded} />
+      )}
+      {hires.isError && <StaleDataNotice retry={hires.retry} />}
+      {hires.data?.map((application, index) => (
         <Fragment key={application.id}>
-          <Divider />
-          <HiredChefRow application={application} onPress={() => setSelectedApplication(application)} />
+          {(index > 0 || attendanceText === null) && <Divider />}
+          <HiredChefRow application={application} shifts={shifts} onPress={() => setSelectedId(application.id)} />
         </Fragment>
       ))}
-      {selectedApplication && (
-        <HiredChefSheet
-          application={selectedApplication}
-          canRelease={hasRemainingWork(booking, now)}
-          onClose={() => setSelectedApplication(null)}
-        />
-      )}
+      {selectedApplication && <HiredChefSheet application={selectedApplication} onClose={() => setSelectedId(null)} />}
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import type { Application } from '../../domain/hiring/application';
-import { withdrawalReasonField } from '../../domain/hiring/contracts';
+import { hiringReasonField } from '../../domain/hiring/contracts';
 import { useWithdrawApplication, useWithdrawFromHire } from '../../hooks/hiring/use-applications';
 import { ConfirmDialog } from '../shared/overlays/ConfirmDialog';
 import { ReasonSheet } from '../shared/overlays/ReasonSheet';
@@ -29,12 +29,12 @@ function WithdrawApplicationDialog({ application, onClose }: WithdrawPromptProps
 
 function WithdrawFromHireSheet({ application: { id, job }, onClose }: WithdrawPromptProps) {
   const withdraw = useWithdrawFromHire();
-  const shiftsText = job.type === 'perm' ? '' : 'Shifts you haven’t started will be cancelled. ';
+  const shiftsText = job.type === 'perm' ? '' : 'Every shift you haven’t started will be cancelled. To drop one date, open that shift instead. ';
   return (
     <ReasonSheet
       title="Pull out of this job?"
       description={`${shiftsText}${job.venueName} and our team will see your reason, and you won’t be able to apply for this job again.`}
-      reasonField={withdrawalReasonField}
+      reasonField={hiringReasonField}
       placeholder="Tell the venue why you can’t make it"
       submitLabel="Withdraw from job"
       offlineLabel="Go online to withdraw"

@@ -29,6 +29,16 @@ export function calculateBookingInterval(terms: ScheduleTerms, postedAt: number)
   return { startsAt: firstShift.startsAt, endsAt: lastShift.endsAt };
 }
 
+/**
+ * Returns the `endsAt` of a permanent role after its `hiredCount` or `chefsNeeded` changes. A filled role
+ * completes at its start. One with a vacancy stays listed at least until then.
+ */
+export function calculatePermanentEndsAt(booking: Booking): number {
+  const { hiredCount, chefsNeeded, startsAt, postedAt, createdAt } = booking;
+  if (hiredCount >= chefsNeeded) return startsAt;
+  return Math.max(startsAt, (postedAt ?? createdAt) + PERMANENT_LISTING_MS);
+}
+
 /** Returns the fields of a booking that ends at `now`. It keeps the shifts whose clock-in has opened. */
 export function truncateSchedule(
   terms: ScheduleTerms,
@@ -61,4 +71,11 @@ export function deriveBookingState(
 /** A hired chef accepted the posted rate, so it can change only while nobody is hired. */
 export function canRaiseRate({ hiredCount }: Pick<Booking, 'hiredCount'>): boolean {
   return hiredCount === 0;
+}
+
+/** Returns the changes that leave `booking` without a vacancy. Hired chefs keep their shifts. */
+export function buildVacancyClosure(booking: Booking, now: number): Partial<Booking> {
+  if (booking.hiredCount > 0) return { chefsNeeded: booking.hiredCount };
+  if (booking.firstClockInAt === null) return { status: 'cancelled', closeReason: 'closed_by_staff' };
+  return { ...truncateSchedule(booking, now), closeReason: 'closed_by_staff' };
 }

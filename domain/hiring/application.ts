@@ -4,6 +4,7 @@ import type { Interval, ScheduleTerms } from '../bookings/schedule';
 import type { ChefProfile } from '../chefs/chef-profile';
 import { formatShortName } from '../core/format-text';
 import type { ChefLevel } from '../core/levels';
+import { calculateDisclosedDistanceKm } from '../matching/chef-privacy';
 import { evaluateMatch } from '../matching/matching';
 
 export type ApplicationStatus = 'applied' | 'shortlisted' | 'hired' | 'declined' | 'withdrawn';
@@ -13,9 +14,12 @@ export type ApplicationCloseReason =
   | 'booking_closed'
   | 'booking_cancelled'
   | 'shift_clash'
+  | 'permanent_hire'
   | 'declined_by_client'
-  | 'withdrawn_by_chef'
-  | 'released_by_client';
+  | HireEndCause;
+
+/** The causes that end one hire while its booking continues. */
+export type HireEndCause = 'withdrawn_by_chef' | 'released_by_client' | 'no_show' | 'cancelled_by_staff';
 
 export const APPLICATION_STATUSES: ApplicationStatus[] = [
   'applied',
@@ -38,7 +42,15 @@ interface ApplicationJob extends ScheduleTerms, Interval {
   urgent: boolean;
 }
 
-/** `applications/{bookingId_chefId}` */
+interface HireEnd {
+  endedAt: number;
+  /** The words of whoever ended the hire. The chef, the client and staff can read them. */
+  reason: string | null;
+  /** The shifts that the chef had clocked in to by `endedAt`. */
+  workedShiftCount: number;
+}
+
+/** `applications/{bookingId_chefId}`. While it is pending, `refreshApplicant` keeps the chef's fields current. */
 export interface Application {
   id: string;
   bookingId: string;
@@ -55,17 +67,28 @@ export interface Application {
   ratingAvg: number;
   ratingCount: number;
   shiftsCompleted: number;
-  /** Whole kilometres, so that it does not reveal the chef's home. */
-  distanceKm: number;
+  /** The chef's approved shifts for this client. Absent means 0. */
+  clientShiftCount?: number;
+  /** From `calculateDisclosedDistanceKm`. Null once the venue has moved: a new value would help to locate the chef. */
+  distanceKm: number | null;
+  /** False while `distanceKm` is null. */
   isMatch: boolean;
-  /** True once staff have logged an interview for this application. It splits their queue. */
+  /** True while `findEligibilityRefusal` refuses the chef. The client is not told why. */
+  isChefUnavailable?: boolean;
+  /** On an application for a permanent role: the start date of another one that the chef is hired for. */
+  otherRoleStartDate?: string | null;
+  /** True if `status` was `shortlisted` when the application was hired or closed. */
+  wasShortlisted?: boolean;
+  /** Set when a hired application closes. */
+  hireEnd?: HireEnd;
+  /** True once staff have logged an interview for this application. It selects the segment of their queue. */
   isInterviewed: boolean;
   job: ApplicationJob;
   appliedAt: number;
   updatedAt: number;
 }
 
-/** `interviews/{applicationId}`: apart from the application, because the chef cannot read it. */
+/** `interviews/{applicationId}`: a separate document, because the chef must not read it. */
 export interface Interview {
   id: string;
   bookingId: string;
@@ -83,9 +106,13 @@ export function isApplicationPending({ status }: Pick<Application, 'status'>): b
   return PENDING_APPLICATION_STATUSES.includes(status);
 }
 
-/** The chef can reactivate an application that the server closed, but not one that a person closed. */
+/** The chef can reactivate an application that another hire closed, but not one that a person closed. */
 export function canReactivateApplication({ closeReason }: Pick<Application, 'closeReason'>): boolean {
-  return closeReason === 'booking_filled' || closeReason === 'shift_clash';
+  return closeReason === 'booking_filled' || closeReason === 'shift_clash' || closeReason === 'permanent_hire';
+}
+
+export function isShortlisted({ status, wasShortlisted }: Application): boolean {
+  return status === 'shortlisted' || wasShortlisted === true;
 }
 
 export function buildApplicationJob(booking: Booking): ApplicationJob {
@@ -106,8 +133,28 @@ export function buildApplicationJob(booking: Booking): ApplicationJob {
   return { ...schedule, venueName, venueType, level, ratePence, shiftCount, urgent };
 }
 
+/** Returns the fields of `chef` that an application to a booking of `clientId` copies. */
+export function buildChefCopy(chef: ChefProfile, clientId: string) {
+  return {
+    chefName: formatShortName(chef.fullName),
+    chefLevel: chef.level,
+    chefSkills: chef.skills,
+    ratingAvg: chef.ratingAvg,
+    ratingCount: chef.ratingCount,
+    shiftsCompleted: chef.shiftsCompleted,
+    clientShiftCount: chef.shiftCountsByClient?.[clientId] ?? 0,
+  } satisfies Partial<Application>;
+}
+
+/** Call it only after an action of the chef: a client who could trigger it could bisect on `isMatch`. */
+export function buildMatchCopy(chef: ChefProfile, booking: Booking) {
+  return {
+    distanceKm: calculateDisclosedDistanceKm(chef, booking),
+    isMatch: evaluateMatch(chef, booking).isMatch,
+  } satisfies Partial<Application>;
+}
+
 export function buildNewApplication(booking: Booking, chef: ChefProfile, now: number): Application {
-  const { isMatch, distanceKm } = evaluateMatch(chef, booking);
   return {
     id: getApplicationId(booking.id, chef.id),
     bookingId: booking.id,
@@ -116,14 +163,8 @@ export function buildNewApplication(booking: Booking, chef: ChefProfile, now: nu
     status: 'applied',
     closeReason: null,
     attemptNumber: 1,
-    chefName: formatShortName(chef.fullName),
-    chefLevel: chef.level,
-    chefSkills: chef.skills,
-    ratingAvg: chef.ratingAvg,
-    ratingCount: chef.ratingCount,
-    shiftsCompleted: chef.shiftsCompleted,
-    distanceKm: Math.round(distanceKm),
-    isMatch,
+    ...buildChefCopy(chef, booking.clientId),
+    ...buildMatchCopy(chef, booking),
     isInterviewed: false,
     job: buildApplicationJob(booking),
     appliedAt: now,

@@ -1,5 +1,6 @@
 /** What can be done about one shift that its chef will not work, or did not. */
 import { HOUR_MS } from '../core/durations';
+import { isShiftLate } from '../shifts/lateness';
 import type { AbsenceKind, CancellationCause, Shift } from '../shifts/shift';
 
 export const SHORT_NOTICE_HOURS = 24;
@@ -37,4 +38,14 @@ export function listFilledDates(shifts: Shift[], chefsNeeded: number): string[] 
   return [...new Set(dates)]
     .filter((date) => dates.filter((other) => other === date).length >= chefsNeeded)
     .sort();
+}
+
+/** Staff can approve hours for a shift that has no `clockInAt`. */
+export function isWorkedShift({ status, clockInAt, hours }: Shift): boolean {
+  return status !== 'cancelled' && (clockInAt !== null || hours !== null);
+}
+
+/** True from a chef's "Running late" until they clock in or `isShiftLate` holds. */
+export function isRunningLate(shift: Shift, now: number): boolean {
+  return shift.status === 'scheduled' && shift.runningLateMins !== undefined && !isShiftLate(shift, now);
 }

@@ -1,5 +1,6 @@
 /** The applicants and hired chefs of the signed-in client's bookings. */
 import type { Booking } from '../../domain/bookings/booking';
+import { MAX_CHEF_COUNT } from '../../domain/bookings/booking-limits';
 import type { Application, Interview } from '../../domain/hiring/application';
 import {
   cancelBookingContract,
@@ -9,8 +10,10 @@ import {
   releaseChefContract,
 } from '../../domain/hiring/contracts';
 import { useGateways } from '../../lib/gateways/context';
-import { buildApplicantInterviewQuery, buildBookingApplicationsQuery } from '../../lib/queries/hiring';
+import { buildApplicantInterviewQuery, buildBookingApplicationsQuery, buildEndedHiresQuery } from '../../lib/queries/hiring';
+import { mergeLiveData } from '../core/merge-live-data';
 import { useCallable } from '../core/use-callable';
+import type { LiveData } from '../core/use-live-data';
 import { useLiveQuery, usePagedQuery } from '../core/use-live-query';
 
 const APPLICANT_PAGE_SIZE = 10;
@@ -28,14 +31,30 @@ export function useHiredApplications(booking: Booking) {
   const { db } = useGateways();
   return useLiveQuery(
     ['bookingApplications', booking.id, 'hired'],
-    buildBookingApplicationsQuery(db, booking, 'hired', booking.chefsNeeded),
+    buildBookingApplicationsQuery(db, booking, 'hired', MAX_CHEF_COUNT),
   );
+}
+
+/** Returns the booking's current hires, followed by those that have ended. */
+export function useHires(booking: Booking): LiveData<Application[]> {
+  const { db } = useGateways();
+  const currentHires = useHiredApplications(booking);
+  const endedHires = useLiveQuery(
+    ['bookingApplications', booking.id, 'ended'],
+    booking.endedHireCount ? buildEndedHiresQuery(db, booking, MAX_CHEF_COUNT) : null,
+  );
+  if (!booking.endedHireCount) return currentHires;
+  // The two listeners update separately, so a hire that has just ended can be in both.
+  return mergeLiveData(currentHires, { ...endedHires, data: endedHires.data ?? [] }, (current, ended) => [
+    ...current.filter(({ id }) => !ended.some((other) => other.id === id)),
+    ...ended,
+  ]);
 }
 
 export function useApplicantInterview(application: Application): Interview | undefined {
   const { db } = useGateways();
-  return useLiveQuery(['applicantInterview', application.id], buildApplicantInterviewQuery(db, application))
-    .data?.[0];
+  const query = application.isInterviewed ? buildApplicantInterviewQuery(db, application) : null;
+  return useLiveQuery(['applicantInterview', application.id], query).data?.[0];
 }
 
 export function useHireApplicant(chefName: string) {
@@ -54,7 +73,7 @@ export function useDeclineApplicant() {
 
 export function useReleaseChef() {
   return useCallable(releaseChefContract, {
-    successMessage: 'Chef released. The job is open again.',
+    successMessage: 'Chef released',
     errorDisplay: 'inline',
   });
 }

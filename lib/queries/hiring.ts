@@ -7,6 +7,7 @@ import {
   type ApplicationStatus,
 } from '../../domain/hiring/application';
 import { HELD_SHIFT_STATUSES } from '../../domain/hiring/shift-clash';
+import type { ShiftStatus } from '../../domain/shifts/shift';
 import { getCollection } from './collections';
 
 /** A query and not a get, because the rules deny a get of a missing document. */
@@ -50,6 +51,17 @@ export function buildBookingApplicationsQuery(
   );
 }
 
+/** Latest first. Only an application that has a `hireEnd` is in the index. */
+export function buildEndedHiresQuery(db: Firestore, booking: Booking, limitCount: number) {
+  return query(
+    getCollection(db, 'applications'),
+    where('clientId', '==', booking.clientId),
+    where('bookingId', '==', booking.id),
+    orderBy('hireEnd.endedAt', 'desc'),
+    limit(limitCount),
+  );
+}
+
 export function buildApplicantInterviewQuery(db: Firestore, { id, clientId }: Application) {
   return query(
     getCollection(db, 'interviews'),
@@ -87,5 +99,84 @@ export function buildHeldShiftsQuery(db: Firestore, chefId: string, endsAfter: n
     where('endsAt', '>', endsAfter),
     orderBy('endsAt'),
     limit(MAX_HELD_SHIFT_COUNT),
+  );
+}
+
+/** At most one shift of a hire ends on a day, so the second result has not ended. */
+const NEXT_HIRE_SHIFT_COUNT = 2;
+const MAX_CLIENT_SHIFT_COUNT = 100;
+const MAX_COVER_SHIFT_COUNT = 30;
+const UNCANCELLED_SHIFT_STATUSES: ShiftStatus[] = ['scheduled', 'clocked_in', 'clocked_out', 'approved', 'disputed', 'paid'];
+
+/** It filters on both parties, so the rules allow it for either. */
+export function buildNextHireShiftsQuery(db: Firestore, { bookingId, chefId, clientId }: Application, dayStart: number) {
+  return query(
+    getCollection(db, 'shifts'),
+    where('clientId', '==', clientId),
+    where('bookingId', '==', bookingId),
+    where('chefId', '==', chefId),
+    where('status', '==', 'scheduled'),
+    where('endsAt', '>', dayStart),
+    orderBy('endsAt'),
+    limit(NEXT_HIRE_SHIFT_COUNT),
+  );
+}
+
+export function buildBookingShiftsQuery(db: Firestore, booking: Booking, minEndsAt: number, limitCount: number) {
+  return query(
+    getCollection(db, 'shifts'),
+    where('clientId', '==', booking.clientId),
+    where('bookingId', '==', booking.id),
+    where('status', 'in', UNCANCELLED_SHIFT_STATUSES),
+    where('endsAt', '>=', minEndsAt),
+    orderBy('endsAt'),
+    limit(limitCount),
+  );
+}
+
+export function buildBookingCoverShiftsQuery(db: Firestore, booking: Booking, dayStart: number) {
+  return query(
+    getCollection(db, 'shifts'),
+    where('clientId', '==', booking.clientId),
+    where('bookingId', '==', booking.id),
+    where('coverStatus', 'in', ['offered', 'posted']),
+    where('endsAt', '>', dayStart),
+    orderBy('endsAt'),
+    limit(MAX_COVER_SHIFT_COUNT),
+  );
+}
+
+/** A held shift that has ended is disputed within hours, so the results are those of about one day. */
+export function buildClientDueShiftsQuery(db: Firestore, clientId: string, dayEnd: number) {
+  return query(
+    getCollection(db, 'shifts'),
+    where('clientId', '==', clientId),
+    where('status', 'in', HELD_SHIFT_STATUSES),
+    where('startsAt', '<', dayEnd),
+    orderBy('startsAt'),
+    limit(MAX_CLIENT_SHIFT_COUNT),
+  );
+}
+
+export function buildClientCoverOffersQuery(db: Firestore, clientId: string, dayStart: number) {
+  return query(
+    getCollection(db, 'shifts'),
+    where('clientId', '==', clientId),
+    where('coverStatus', '==', 'offered'),
+    where('endsAt', '>', dayStart),
+    orderBy('endsAt'),
+    limit(MAX_COVER_SHIFT_COUNT),
+  );
+}
+
+/** Latest first. Only staff and the chef can run it: a client can read only their own shifts. */
+export function buildChefAbsencesQuery(db: Firestore, chefId: string, limitCount: number) {
+  return query(
+    getCollection(db, 'shifts'),
+    where('chefId', '==', chefId),
+    where('status', '==', 'cancelled'),
+    where('absenceKind', 'in', ['no_show', 'short_notice_withdrawal']),
+    orderBy('startsAt', 'desc'),
+    limit(limitCount),
   );
 }

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { formatBookingDates, formatBookingTimes } from '../../../domain/bookings/format-booking';
 import { LEVEL_LABELS } from '../../../domain/core/levels';
 import { formatPence } from '../../../domain/core/money';
-import type { Application } from '../../../domain/hiring/application';
+import { isShortlisted, type Application } from '../../../domain/hiring/application';
 import { isSameDayJob } from '../../../domain/hiring/interview-queue';
 import { AppText } from '../../shared/AppText';
 import { Badge } from '../../shared/Badge';
@@ -18,7 +18,7 @@ import { SHORTLISTED_BADGE } from '../application-status';
 
 /** The content of a card: who applied, and for which booking. */
 export function ApplicantSummary({ application, today }: { application: Application; today: string }) {
-  const { status, isMatch, job } = application;
+  const { distanceKm, isMatch, isChefUnavailable, job } = application;
   return (
     <>
       <ApplicantHeading application={application} />
@@ -33,8 +33,10 @@ export function ApplicantSummary({ application, today }: { application: Applicat
       <View className="flex-row flex-wrap gap-2">
         {job.urgent && <UrgentBadge />}
         {!job.urgent && isSameDayJob(job, today) && <Badge label="Same day" tone="warning" icon={Clock} />}
-        {status === 'shortlisted' && <Badge {...SHORTLISTED_BADGE} />}
-        {isMatch ? <MatchedBadge /> : <Badge label="Not matched" />}
+        {isShortlisted(application) && <Badge {...SHORTLISTED_BADGE} />}
+        {isMatch && <MatchedBadge />}
+        {!isMatch && distanceKm !== null && <Badge label="Not matched" />}
+        {isChefUnavailable && <Badge label="Can’t be hired" tone="warning" />}
       </View>
     </>
   );

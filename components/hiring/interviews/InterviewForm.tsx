@@ -5,6 +5,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { getLondonDate, getLondonTime } from '../../../domain/core/london-time';
 import { isApplicationPending, type Application, type Interview } from '../../../domain/hiring/application';
 import { logInterviewSchema } from '../../../domain/hiring/interview-contracts';
+import { getEarliestInterviewDate } from '../../../domain/hiring/interview-queue';
 import { useNow } from '../../../hooks/core/use-now';
 import { useLogInterview } from '../../../hooks/hiring/use-interview-queue';
 import { useSchemaForm } from '../../../hooks/ui/use-schema-form';
@@ -109,6 +110,7 @@ export function InterviewForm({ application, interview }: InterviewFormProps) {
                 label="Date"
                 isLabelHidden
                 mode="date"
+                minimumDate={getEarliestInterviewDate(application)}
                 maximumDate={today}
                 value={date.value}
                 onChange={date.onChange}

@@ -7,19 +7,21 @@ import {
   buildNewApplication,
   canReactivateApplication,
   getApplicationId,
+  isShortlisted,
   type Application,
 } from '../../../domain/hiring/application';
 import type { BookingRequest } from '../../../domain/hiring/contracts';
+import { findEligibilityRefusal } from '../../../domain/hiring/eligibility';
 import { isPriorityApplication } from '../../../domain/hiring/interview-queue';
 import type { CallerContext, ServerContext } from '../core/context';
 import { getCollection, requireData } from '../core/firestore';
 import { RefusalError } from '../core/refusal';
 import { addNotification, addStaffNotifications, listRecruiterIds } from '../notifications/add-notification';
 import { buildClientNotification, buildStaffNotification } from './notifications';
-import { hasShiftClash, readBooking } from './reads';
+import { findPermanentStartDate, hasShiftClash, readBooking, readUser } from './reads';
 import { updateBooking } from './writes';
 
-/** Staff see every applicant in their interview queue, and are notified only where the interview cannot wait. */
+/** Every applicant is in the staff's interview queue, so staff are notified only of a priority application. */
 function notifyOfApplicant(
   transaction: Transaction,
   context: ServerContext,
@@ -44,11 +46,17 @@ function notifyOfApplicant(
   }
 }
 
+/** Returns the fields that an application keeps from its previous attempt. */
+function buildReactivationFields(previous: Application): Partial<Application> {
+  return {
+    status: isShortlisted(previous) ? 'shortlisted' : 'applied',
+    attemptNumber: previous.attemptNumber + 1,
+    isInterviewed: previous.isInterviewed,
+  };
+}
+
 export async function applyToBooking({ bookingId }: BookingRequest, context: CallerContext): Promise<void> {
   const { db, now, caller } = context;
-  if (caller.deletionRequestedAt !== null) {
-    throw new RefusalError('deletion_requested', `User ${caller.id} has an open deletion request`);
-  }
   const recruiterIds = await listRecruiterIds(context);
   const reference = getCollection(db, 'applications').doc(getApplicationId(bookingId, caller.id));
   await db.runTransaction(async (transaction) => {
@@ -62,16 +70,15 @@ export async function applyToBooking({ bookingId }: BookingRequest, context: Cal
       );
     }
     const chef = requireData(await transaction.get(getCollection(db, 'chefProfiles').doc(caller.id)));
-    if (chef.verification !== 'verified') {
-      throw new RefusalError(
-        'verification_required',
-        `Chef ${chef.id} has verification ${chef.verification}`,
-      );
-    }
     const booking = await readBooking(transaction, context, bookingId);
+    // A chef cannot read a draft, so it gets the refusal of a missing booking.
+    if (booking.status === 'draft') throw new RefusalError('not_found', `Booking ${bookingId} has status draft`);
     if (!isAcceptingApplications(booking, now)) {
-      throw new RefusalError('job_closed', `Booking ${bookingId} does not accept applications`);
+      throw new RefusalError('job_closed', `Booking ${bookingId} does not accept applications at ${now}`);
     }
+    const clientUser = await readUser(transaction, context, booking.clientId);
+    const refusal = findEligibilityRefusal({ chef, booking, chefUser: caller, clientUser }, now);
+    if (refusal) throw new RefusalError(refusal, `Chef ${chef.id} is refused booking ${bookingId}: ${refusal}`);
     if (await hasShiftClash(transaction, context, chef.id, booking)) {
       throw new RefusalError(
         'shift_clash',
@@ -79,9 +86,10 @@ export async function applyToBooking({ bookingId }: BookingRequest, context: Cal
       );
     }
 
-    const application = {
+    const application: Application = {
       ...buildNewApplication(booking, chef, now),
-      ...(previous && { attemptNumber: previous.attemptNumber + 1, isInterviewed: previous.isInterviewed }),
+      ...(previous && buildReactivationFields(previous)),
+      otherRoleStartDate: booking.type === 'perm' ? await findPermanentStartDate(transaction, context, chef.id) : null,
     };
     transaction.set(reference, application);
     updateBooking(transaction, context, booking, {

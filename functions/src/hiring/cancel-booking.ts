@@ -1,24 +1,25 @@
+import { canCancelBooking } from '../../../domain/bookings/booking-changes';
 import { isBookingActive } from '../../../domain/bookings/booking-state';
 import type { BookingRequest } from '../../../domain/hiring/contracts';
 import type { CallerContext } from '../core/context';
 import { RefusalError, requireOwner } from '../core/refusal';
 import { closeBookingEarly } from './close-booking-early';
 import { readBooking } from './reads';
+import { refreshApplicant } from './refresh-applicant';
 
-export function cancelBooking({ bookingId }: BookingRequest, context: CallerContext): Promise<void> {
-  return context.db.runTransaction(async (transaction) => {
+export async function cancelBooking({ bookingId }: BookingRequest, context: CallerContext): Promise<void> {
+  const permanentChefIds = await context.db.runTransaction(async (transaction) => {
     const booking = await readBooking(transaction, context, bookingId);
     requireOwner(booking.clientId, context.caller);
-    if (booking.status === 'cancelled') return;
-    if (!isBookingActive(booking)) {
-      throw new RefusalError('booking_finished', `Booking ${bookingId} has status ${booking.status}`);
-    }
-    if (booking.firstClockInAt !== null) {
+    if (booking.closeReason === 'cancelled_by_client') return [];
+    if (!canCancelBooking(booking)) {
       throw new RefusalError(
-        'booking_started',
-        `Booking ${bookingId} has firstClockInAt ${booking.firstClockInAt}`,
+        isBookingActive(booking) ? 'booking_started' : 'booking_finished',
+        `Booking ${bookingId} has status ${booking.status} and firstClockInAt ${booking.firstClockInAt}`,
       );
     }
-    await closeBookingEarly(transaction, context, booking);
+    const hiredChefIds = await closeBookingEarly(transaction, context, booking);
+    return booking.type === 'perm' ? hiredChefIds : [];
   });
+  await Promise.all(permanentChefIds.map((chefId) => refreshApplicant(context, chefId)));
 }

@@ -3,55 +3,70 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { Booking } from '../../../domain/bookings/booking';
 import { truncateSchedule } from '../../../domain/bookings/booking-state';
 import { PENDING_APPLICATION_STATUSES, type Application } from '../../../domain/hiring/application';
+import { canCancelShift } from '../../../domain/hiring/cover';
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 import { addNotification } from '../notifications/add-notification';
+import type { Hire } from './end-hire';
 import { buildChefNotification } from './notifications';
-import { hasClockedInChef, listBookingApplications, listUnstartedShifts } from './reads';
-import { cancelShifts, closeApplication, updateBooking } from './writes';
+import { hasClockedInChef, listBookingApplications, listHireShifts } from './reads';
+import { cancelShifts, clearCoverOffers, closeApplication, closeHire, updateBooking } from './writes';
 
 interface BookingStaffing {
   pendingApplications: Application[];
-  hiredApplications: Application[];
+  hires: Hire[];
   isChefClockedIn: boolean;
+}
+
+/** Closes `cancelledHires`, and returns the booking's counts without them. */
+function cancelHires(transaction: Transaction, context: ServerContext, booking: Booking, cancelledHires: Hire[]) {
+  for (const hire of cancelledHires) {
+    closeHire(transaction, context, hire, { cause: 'booking_cancelled', reason: null });
+  }
+  return {
+    hiredCount: booking.hiredCount - cancelledHires.length,
+    endedHireCount: (booking.endedHireCount ?? 0) + cancelledHires.length,
+    pendingApplicantCount: 0,
+  };
 }
 
 function writeCancellation(
   transaction: Transaction,
   context: ServerContext,
   booking: Booking,
-  staffing: BookingStaffing,
+  { hires, pendingApplications }: BookingStaffing,
 ): void {
   updateBooking(transaction, context, booking, {
+    ...cancelHires(transaction, context, booking, hires),
     status: 'cancelled',
     closeReason: 'cancelled_by_client',
-    hiredCount: 0,
-    pendingApplicantCount: 0,
   });
-  for (const application of [...staffing.hiredApplications, ...staffing.pendingApplications]) {
+  for (const application of pendingApplications) {
     closeApplication(transaction, context, application, 'booking_cancelled');
   }
 }
 
-/** Ends the schedule now. While a chef is clocked in, completion is left to `closeEndedBookings`. */
+/** Ends the schedule now. While a chef is clocked in, `closeEndedBookings` completes the booking later. */
 function writeEarlyEnd(
   transaction: Transaction,
   context: ServerContext,
   booking: Booking,
-  staffing: BookingStaffing,
+  { hires, pendingApplications, isChefClockedIn }: BookingStaffing,
 ): void {
   const { db, now } = context;
   const scheduleEnd = truncateSchedule(booking, now);
+  const keepsShift = ({ shifts }: Hire) =>
+    shifts.some((shift) => shift.status !== 'cancelled' && !canCancelShift(shift, now));
   updateBooking(transaction, context, booking, {
+    ...cancelHires(transaction, context, booking, hires.filter((hire) => !keepsShift(hire))),
     ...scheduleEnd,
-    status: staffing.isChefClockedIn ? 'in_progress' : 'completed',
+    status: isChefClockedIn ? 'in_progress' : 'completed',
     closeReason: 'ended_early',
-    pendingApplicantCount: 0,
   });
-  for (const application of staffing.pendingApplications) {
+  for (const application of pendingApplications) {
     closeApplication(transaction, context, application, 'booking_closed');
   }
-  for (const application of staffing.hiredApplications) {
+  for (const { application } of hires.filter(keepsShift)) {
     transaction.update(getCollection(db, 'applications').doc(application.id), {
       job: { ...application.job, ...scheduleEnd },
       updatedAt: now,
@@ -60,23 +75,36 @@ function writeEarlyEnd(
   }
 }
 
-/** Cancels an active booking before its first clock-in, and ends it afterwards. It reads, so call it before any write. */
+/**
+ * Cancels an active booking before its first clock-in, and ends it afterwards. Returns the chefs who
+ * were hired for it. It reads, so call it before any write.
+ */
 export async function closeBookingEarly(
   transaction: Transaction,
   context: ServerContext,
   booking: Booking,
-): Promise<void> {
+): Promise<string[]> {
   const [pendingApplications, hiredApplications, isChefClockedIn] = await Promise.all([
     listBookingApplications(transaction, context, booking.id, PENDING_APPLICATION_STATUSES),
     listBookingApplications(transaction, context, booking.id, ['hired']),
     hasClockedInChef(transaction, context, booking.id),
   ]);
-  const shiftsByHire = await Promise.all(
-    hiredApplications.map((application) => listUnstartedShifts(transaction, context, application)),
+  const hires = await Promise.all(
+    hiredApplications.map(async (application) => ({
+      application,
+      shifts: await listHireShifts(transaction, context, application),
+    })),
   );
 
-  cancelShifts(transaction, context, shiftsByHire.flat());
-  const staffing = { pendingApplications, hiredApplications, isChefClockedIn };
-  if (booking.firstClockInAt === null) writeCancellation(transaction, context, booking, staffing);
-  else writeEarlyEnd(transaction, context, booking, staffing);
+  const hasStarted = booking.firstClockInAt !== null;
+  const cause = hasStarted ? 'booking_ended_early' : 'booking_cancelled';
+  for (const { shifts } of hires) {
+    const unstartedShifts = shifts.filter((shift) => canCancelShift(shift, context.now));
+    cancelShifts(transaction, context, unstartedShifts, { cause, reason: null });
+    clearCoverOffers(transaction, context, shifts);
+  }
+  const staffing = { pendingApplications, hires, isChefClockedIn };
+  if (hasStarted) writeEarlyEnd(transaction, context, booking, staffing);
+  else writeCancellation(transaction, context, booking, staffing);
+  return hiredApplications.map(({ chefId }) => chefId);
 }

@@ -1,10 +1,11 @@
+import { DELETED_VENUE_NAME } from '../../../domain/accounts/deletion';
 import { ACTIVE_BOOKING_STATUSES, isBookingActive } from '../../../domain/bookings/booking-state';
 import { PENDING_APPLICATION_STATUSES } from '../../../domain/hiring/application';
 import type { ServerContext } from '../core/context';
 import { getCollection, iteratePages } from '../core/firestore';
 import { addNotification } from '../notifications/add-notification';
 import { buildExpiryNotification } from './notifications';
-import { hasClockedInChef, listBookingApplications, readBooking } from './reads';
+import { hasClockedInChef, listBookingApplications, readBooking, readUser } from './reads';
 import { closeApplication, updateBooking } from './writes';
 
 /** The bookings of one page are closed concurrently. */
@@ -15,13 +16,17 @@ export function closeEndedBooking(context: ServerContext, bookingId: string): Pr
   return context.db.runTransaction(async (transaction) => {
     const booking = await readBooking(transaction, context, bookingId);
     if (!isBookingActive(booking)) return;
-    const [pendingApplications, isChefClockedIn] = await Promise.all([
+    const [pendingApplications, isChefClockedIn, clientUser] = await Promise.all([
       listBookingApplications(transaction, context, bookingId, PENDING_APPLICATION_STATUSES),
       hasClockedInChef(transaction, context, bookingId),
+      readUser(transaction, context, booking.clientId),
     ]);
 
+    // Deletion removes every notification that names the client's venue.
+    const venueName = clientUser?.deletionStartedAt ? DELETED_VENUE_NAME : booking.venueName;
     for (const application of pendingApplications) {
-      closeApplication(transaction, context, application, 'booking_closed');
+      const job = { ...application.job, venueName };
+      closeApplication(transaction, context, { ...application, job }, 'booking_closed');
     }
     // A booking that was worked has not expired, even if its chef has since withdrawn.
     const hasExpired = booking.hiredCount === 0 && booking.firstClockInAt === null;

@@ -14,7 +14,10 @@ export function declineApplicant(
     if (application.status === 'hired') {
       throw new RefusalError('applicant_hired', `Application ${applicationId} is hired: use releaseChef`);
     }
-    if (isApplicationPending(application))
-      removeApplicant(transaction, context, application, 'declined_by_client');
+    if (application.closeReason === 'declined_by_client') return;
+    if (!isApplicationPending(application)) {
+      throw new RefusalError('application_closed', `Application ${applicationId} has closeReason ${application.closeReason}`);
+    }
+    removeApplicant(transaction, context, application, 'declined_by_client');
   });
 }

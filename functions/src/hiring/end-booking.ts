@@ -1,4 +1,4 @@
-import { hasRemainingWork } from '../../../domain/bookings/booking-changes';
+import { canEndBooking, hasRemainingWork } from '../../../domain/bookings/booking-changes';
 import type { BookingRequest } from '../../../domain/hiring/contracts';
 import type { CallerContext } from '../core/context';
 import { RefusalError, requireOwner } from '../core/refusal';
@@ -11,13 +11,10 @@ export function endBooking({ bookingId }: BookingRequest, context: CallerContext
     const booking = await readBooking(transaction, context, bookingId);
     requireOwner(booking.clientId, caller);
     if (booking.closeReason === 'ended_early') return;
-    if (!hasRemainingWork(booking, now)) {
-      throw new RefusalError('booking_finished', `Booking ${bookingId} has no remaining work`);
-    }
-    if (booking.firstClockInAt === null) {
+    if (!canEndBooking(booking, now)) {
       throw new RefusalError(
-        'booking_not_started',
-        `Booking ${bookingId} has no clock-in: use cancelBooking`,
+        hasRemainingWork(booking, now) ? 'booking_not_started' : 'booking_finished',
+        `Booking ${bookingId} has status ${booking.status}, endsAt ${booking.endsAt} and firstClockInAt ${booking.firstClockInAt}`,
       );
     }
     await closeBookingEarly(transaction, context, booking);

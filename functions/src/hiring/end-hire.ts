@@ -1,57 +1,89 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { hasRemainingWork } from '../../../domain/bookings/booking-changes';
-import type { Application } from '../../../domain/hiring/application';
+import { isUserSuspended } from '../../../domain/accounts/user';
+import { canEndHire, isAcceptingApplications } from '../../../domain/bookings/booking-changes';
+import { buildVacancyClosure } from '../../../domain/bookings/booking-state';
+import type { Application, HireEndCause } from '../../../domain/hiring/application';
+import { canCancelShift, listFilledDates } from '../../../domain/hiring/cover';
+import type { Shift } from '../../../domain/shifts/shift';
 import type { ServerContext } from '../core/context';
-import { getCollection, listData } from '../core/firestore';
 import { RefusalError } from '../core/refusal';
-import { addNotification } from '../notifications/add-notification';
-import { buildVacancyNotification } from './notifications';
-import { listUnstartedShifts, readBooking } from './reads';
-import { cancelShifts, closeApplication, updateBooking } from './writes';
+import { listHireShifts, listShiftsOnFillableDates, readBooking, readUser } from './reads';
+import { listEarlierApplications, notifyEarlierApplicants } from './reopening';
+import { cancelShifts, clearCoverOffers, closeHire, updateBooking } from './writes';
 
-/** Lists the applications that closed when the booking filled, of chefs who still receive job alerts. */
-async function listReactivatableApplications(
-  transaction: Transaction,
-  { db }: ServerContext,
-  bookingId: string,
-): Promise<Application[]> {
-  const query = getCollection(db, 'applications')
-    .where('bookingId', '==', bookingId)
-    .where('closeReason', '==', 'booking_filled');
-  const applications = listData(await transaction.get(query));
-  const profiles = await Promise.all(
-    applications.map(({ chefId }) => transaction.get(getCollection(db, 'chefProfiles').doc(chefId))),
-  );
-  return applications.filter((_, index) => profiles[index]?.data()?.receivesJobAlerts);
+export interface Hire {
+  application: Application;
+  /** Every shift of the hire, in order of start. */
+  shifts: Shift[];
 }
 
-/** Closes a hired application, cancels its unstarted shifts and reopens the vacancy. */
+export interface Cancellation {
+  cause: HireEndCause;
+  reason: string | null;
+}
+
+/**
+ * Closes a hired application, cancels `cancelledShifts` and reopens the vacancy, unless the client is
+ * suspended. Returns whether the booking now accepts applications. It reads, so call it before any write.
+ */
 export async function endHire(
   transaction: Transaction,
   context: ServerContext,
-  application: Application,
-  closeReason: 'withdrawn_by_chef' | 'released_by_client',
-): Promise<void> {
-  if (application.status !== 'hired') {
-    throw new RefusalError(
-      'hire_not_active',
-      `Application ${application.id} has status ${application.status}`,
-    );
-  }
-  const booking = await readBooking(transaction, context, application.bookingId);
-  if (!hasRemainingWork(booking, context.now)) {
-    throw new RefusalError('booking_finished', `Booking ${booking.id} has no remaining work`);
-  }
-  const shifts = await listUnstartedShifts(transaction, context, application);
-  const reactivatableApplications = booking.acceptsApplications
-    ? []
-    : await listReactivatableApplications(transaction, context, booking.id);
+  hire: Hire,
+  cancellation: Cancellation,
+  cancelledShifts = hire.shifts.filter((shift) => canCancelShift(shift, context.now)),
+): Promise<boolean> {
+  const { now } = context;
+  const { bookingId, chefId, clientId } = hire.application;
+  const booking = await readBooking(transaction, context, bookingId);
+  const [clientUser, fillableDateShifts, earlierApplications] = await Promise.all([
+    readUser(transaction, context, clientId),
+    listShiftsOnFillableDates(transaction, context, bookingId),
+    listEarlierApplications(transaction, context, booking),
+  ]);
+  const isVacated = (shift: Shift) =>
+    shift.chefId === chefId && (shift.status === 'scheduled' || shift.coverStatus === 'offered');
+  const changes = {
+    hiredCount: booking.hiredCount - 1,
+    endedHireCount: (booking.endedHireCount ?? 0) + 1,
+    filledDates: listFilledDates(fillableDateShifts.filter((shift) => !isVacated(shift)), booking.chefsNeeded),
+  };
+  const isClientSuspended = clientUser !== undefined && isUserSuspended(clientUser);
 
-  closeApplication(transaction, context, application, closeReason);
-  cancelShifts(transaction, context, shifts);
-  updateBooking(transaction, context, booking, { hiredCount: booking.hiredCount - 1 });
-  for (const other of reactivatableApplications) {
-    addNotification(transaction, context, buildVacancyNotification(other, application));
+  closeHire(transaction, context, hire, cancellation);
+  cancelShifts(transaction, context, cancelledShifts, cancellation);
+  clearCoverOffers(transaction, context, hire.shifts);
+  const updatedBooking = updateBooking(transaction, context, booking, {
+    ...changes,
+    ...(isClientSuspended && buildVacancyClosure({ ...booking, ...changes }, now)),
+  });
+  const isReopened = isAcceptingApplications(updatedBooking, now);
+  if (isReopened) notifyEarlierApplicants(transaction, context, updatedBooking, earlierApplications);
+  return isReopened;
+}
+
+/** Returns the hire that a request can end, or null for a repeat of the request that ended it. */
+export async function readEndableHire(
+  transaction: Transaction,
+  context: ServerContext,
+  application: Application,
+  { cause, reason }: Cancellation,
+): Promise<Hire | null> {
+  const { id, status, closeReason, hireEnd } = application;
+  if (hireEnd && closeReason === cause) {
+    if (hireEnd.reason === reason) return null;
+    throw new RefusalError('hire_already_ended', `Application ${id} has a hireEnd with another reason`);
   }
+  if (status !== 'hired') throw new RefusalError('hire_not_active', `Application ${id} has status ${status}`);
+  const shifts = await listHireShifts(transaction, context, application);
+  if (!canEndHire(application, shifts, context.now)) {
+    throw new RefusalError('booking_finished', `Application ${id} has no unstarted work at ${context.now}`);
+  }
+  return { application, shifts };
+}
+
+/** Returns the sentences of a notification about an ended hire. */
+export function describeHireEnd(isReopened: boolean, detail: string): string {
+  return isReopened ? `The job is open again. ${detail}` : detail;
 }

@@ -4,6 +4,7 @@ import { MINUTE_MS } from '../../../domain/core/durations';
 import { getLondonInstant } from '../../../domain/core/london-time';
 import { isApplicationPending, type Application } from '../../../domain/hiring/application';
 import type { LogInterviewRequest } from '../../../domain/hiring/interview-contracts';
+import { getEarliestInterviewDate } from '../../../domain/hiring/interview-queue';
 import type { CallerContext } from '../core/context';
 import { getCollection, requireData } from '../core/firestore';
 import { RefusalError } from '../core/refusal';
@@ -59,6 +60,10 @@ export async function logInterview(request: LogInterviewRequest, context: Caller
         'interview_application_closed',
         `Application ${applicationId} has status ${application.status}`,
       );
+    }
+    const earliestDate = getEarliestInterviewDate(application);
+    if (date < earliestDate) {
+      throw new RefusalError('interview_too_long_ago', `date ${date} is before ${earliestDate}`);
     }
     const interview = (await transaction.get(interviewReference)).data();
     const { bookingId, chefId, clientId } = application;

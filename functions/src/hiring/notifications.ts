@@ -1,10 +1,14 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { DELETED_VENUE_NAME } from '../../../domain/accounts/deletion';
 import type { Booking } from '../../../domain/bookings/booking';
 import { formatBookingSummary } from '../../../domain/bookings/format-booking';
 import type { Application } from '../../../domain/hiring/application';
 import { getBookingThreadId } from '../../../domain/messages/thread';
-import type { NotificationContent } from '../notifications/add-notification';
+import type { ServerContext } from '../core/context';
+import { addNotification, addStaffNotifications, type NotificationContent } from '../notifications/add-notification';
 
-type NotificationText = Pick<NotificationContent, 'type' | 'title' | 'body'>;
+export type NotificationText = Pick<NotificationContent, 'type' | 'title' | 'body'>;
 
 const CHEF_TEXTS = {
   hired: { type: 'hire', title: 'You’re hired', body: 'You can now message the venue.' },
@@ -48,6 +52,11 @@ const CHEF_TEXTS = {
     title: 'Application withdrawn',
     body: 'It clashes with a job you’ve just been hired for.',
   },
+  permanent_hire: {
+    type: 'application',
+    title: 'Application withdrawn',
+    body: 'You’ve been hired for another permanent role. You can apply again.',
+  },
   vacancy_reopened: {
     type: 'application',
     title: 'This job is open again',
@@ -60,19 +69,26 @@ function getNotificationId(eventName: string, { id, attemptNumber }: Application
   return `${eventName}_${id}_${attemptNumber}`;
 }
 
+export function formatReason(reason: string): string {
+  return `Their reason: “${reason}”`;
+}
+
 export function buildChefNotification(
   eventName: keyof typeof CHEF_TEXTS,
   application: Application,
 ): NotificationContent {
   const { type, title, body } = CHEF_TEXTS[eventName];
+  const { job, hireEnd } = application;
+  const reasonText = hireEnd?.reason ? ` ${formatReason(hireEnd.reason)}` : '';
   return {
     id: getNotificationId(`chef_${eventName}`, application),
     userId: application.chefId,
     type,
     title,
-    body: `${formatBookingSummary(application.job)}. ${body}`,
+    body: `${formatBookingSummary(job)}. ${body}${reasonText}`,
     payload: { screen: 'job', bookingId: application.bookingId },
-    subjectUserId: application.clientId,
+    // A text that does not name the client outlasts the client's deletion.
+    subjectUserId: job.venueName === DELETED_VENUE_NAME ? null : application.clientId,
   };
 }
 
@@ -86,16 +102,7 @@ export function buildHireNotification(application: Application): NotificationCon
   };
 }
 
-/** The id includes `endedHire`, because a booking can reopen more than once for the same `application`. */
-export function buildVacancyNotification(
-  application: Application,
-  endedHire: Application,
-): NotificationContent {
-  const notification = buildChefNotification('vacancy_reopened', application);
-  return { ...notification, id: getNotificationId(notification.id, endedHire) };
-}
-
-/** Tells the client about the application's chef. `body` follows the job's summary. */
+/** Builds a notification about the application's chef for its client. `body` follows the job's summary. */
 export function buildClientNotification(
   eventName: string,
   application: Application,
@@ -122,9 +129,20 @@ export function buildStaffNotification(
   return {
     ...content,
     id: getNotificationId(`staff_${eventName}`, application),
-    payload: { screen: 'interviews' },
+    payload: { screen: 'staffBooking', bookingId: application.bookingId },
     secondSubjectUserId: application.clientId,
   };
+}
+
+/** Sends `text` to the application's client and to every recruiter. */
+export function notifyClientAndStaff(
+  transaction: Transaction,
+  context: ServerContext,
+  { eventName, application, recruiterIds }: { eventName: string; application: Application; recruiterIds: string[] },
+  text: NotificationText,
+): void {
+  addNotification(transaction, context, buildClientNotification(eventName, application, text));
+  addStaffNotifications(transaction, context, recruiterIds, buildStaffNotification(eventName, application, text));
 }
 
 export function buildExpiryNotification(booking: Booking): NotificationContent {

@@ -1,13 +1,25 @@
 /** Reads inside a transaction. Firestore requires all of them before the transaction's first write. */
 import type { Transaction } from 'firebase-admin/firestore';
 
+import type { User } from '../../../domain/accounts/user';
 import type { Booking } from '../../../domain/bookings/booking';
 import type { Application, ApplicationStatus } from '../../../domain/hiring/application';
 import { findClashingShift, HELD_SHIFT_STATUSES } from '../../../domain/hiring/shift-clash';
-import type { Shift } from '../../../domain/shifts/shift';
+import type { Shift, ShiftStatus } from '../../../domain/shifts/shift';
 import type { CallerContext, ServerContext } from '../core/context';
 import { getCollection, listData, requireData } from '../core/firestore';
 import { requireOwner } from '../core/refusal';
+
+const STARTED_SHIFT_STATUSES: ShiftStatus[] = ['clocked_in', 'clocked_out', 'approved', 'disputed', 'paid'];
+
+/** Returns undefined for a deleted account. */
+export async function readUser(
+  transaction: Transaction,
+  { db }: ServerContext,
+  userId: string,
+): Promise<User | undefined> {
+  return (await transaction.get(getCollection(db, 'users').doc(userId))).data();
+}
 
 export async function readBooking(
   transaction: Transaction,
@@ -56,20 +68,63 @@ export async function hasShiftClash(
   return findClashingShift(booking, listData(await transaction.get(query)), now) !== undefined;
 }
 
+export async function listHireShifts(
+  transaction: Transaction,
+  { db }: ServerContext,
+  { bookingId, chefId }: Pick<Application, 'bookingId' | 'chefId'>,
+): Promise<Shift[]> {
+  const query = getCollection(db, 'shifts').where('bookingId', '==', bookingId).where('chefId', '==', chefId);
+  return listData(await transaction.get(query)).sort((first, second) => first.startsAt - second.startsAt);
+}
+
 /**
- * Lists the shifts of one hire that can be cancelled: not clocked into, and not ended. An ended
- * shift may have been worked without clocking in, so it is left for the no-clock-out dispute.
+ * Lists the input of `listFilledDates`: every shift on each remaining date that has a started shift or
+ * cover. On any other date, only current hires have shifts, and `hiredCount` limits those.
  */
-export async function listUnstartedShifts(
+export async function listShiftsOnFillableDates(
   transaction: Transaction,
   { db, now }: ServerContext,
-  { bookingId, chefId }: Application,
+  bookingId: string,
 ): Promise<Shift[]> {
-  const query = getCollection(db, 'shifts')
-    .where('bookingId', '==', bookingId)
+  const snapshots = await Promise.all([
+    transaction.get(
+      getCollection(db, 'shifts')
+        .where('bookingId', '==', bookingId)
+        .where('status', 'in', STARTED_SHIFT_STATUSES)
+        .where('endsAt', '>', now)
+        .orderBy('endsAt'),
+    ),
+    transaction.get(
+      getCollection(db, 'shifts')
+        .where('bookingId', '==', bookingId)
+        .where('coverStatus', 'in', ['offered', 'posted'])
+        .where('endsAt', '>', now)
+        .orderBy('endsAt'),
+    ),
+  ]);
+  const dates = new Set(snapshots.flatMap(listData).map(({ date }) => date));
+  const dateSnapshots = await Promise.all(
+    [...dates].map((date) =>
+      transaction.get(getCollection(db, 'shifts').where('bookingId', '==', bookingId).where('date', '==', date)),
+    ),
+  );
+  return dateSnapshots.flatMap(listData);
+}
+
+/** Returns the start date of the next permanent role that the chef is hired for, or null. */
+export async function findPermanentStartDate(
+  transaction: Transaction,
+  { db, now }: ServerContext,
+  chefId: string,
+): Promise<string | null> {
+  const query = getCollection(db, 'applications')
     .where('chefId', '==', chefId)
-    .where('status', '==', 'scheduled');
-  return listData(await transaction.get(query)).filter(({ endsAt }) => endsAt > now);
+    .where('status', '==', 'hired')
+    .where('job.type', '==', 'perm')
+    .where('job.startsAt', '>', now)
+    .orderBy('job.startsAt')
+    .limit(1);
+  return listData(await transaction.get(query))[0]?.job.startDate ?? null;
 }
 
 export async function hasClockedInChef(

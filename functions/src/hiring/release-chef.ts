@@ -1,25 +1,27 @@
-import type { ApplicationRequest } from '../../../domain/hiring/contracts';
+import type { HireEndRequest } from '../../../domain/hiring/contracts';
 import type { CallerContext } from '../core/context';
 import { addStaffNotifications, listRecruiterIds } from '../notifications/add-notification';
-import { endHire } from './end-hire';
+import { describeHireEnd, endHire, readEndableHire } from './end-hire';
 import { buildStaffNotification } from './notifications';
 import { readOwnApplication } from './reads';
+import { refreshApplicant } from './refresh-applicant';
 
-export async function releaseChef(
-  { applicationId }: ApplicationRequest,
-  context: CallerContext,
-): Promise<void> {
+export async function releaseChef({ applicationId, reason }: HireEndRequest, context: CallerContext): Promise<void> {
   const recruiterIds = await listRecruiterIds(context);
-  await context.db.runTransaction(async (transaction) => {
+  const cancellation = { cause: 'released_by_client', reason } as const;
+  const { chefId, job } = await context.db.runTransaction(async (transaction) => {
     const application = await readOwnApplication(transaction, context, applicationId);
-    if (application.closeReason === 'released_by_client') return;
+    const hire = await readEndableHire(transaction, context, application, cancellation);
+    if (!hire) return application;
 
-    await endHire(transaction, context, application, 'released_by_client');
+    const isReopened = await endHire(transaction, context, hire, cancellation);
     const notification = buildStaffNotification('released', application, {
       type: 'booking_change',
       title: `${application.chefName} has been released`,
-      body: 'The job is open again.',
+      body: describeHireEnd(isReopened, `The venue’s reason: “${reason}”`),
     });
     addStaffNotifications(transaction, context, recruiterIds, notification);
+    return application;
   });
+  if (job.type === 'perm') await refreshApplicant(context, chefId);
 }

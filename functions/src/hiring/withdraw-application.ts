@@ -19,7 +19,10 @@ export function withdrawApplication(
         `Application ${applicationId} is hired: use withdrawFromHire`,
       );
     }
-    if (!isApplicationPending(application)) return;
+    if (application.closeReason === 'withdrawn_by_chef') return;
+    if (!isApplicationPending(application)) {
+      throw new RefusalError('application_closed', `Application ${applicationId} has closeReason ${application.closeReason}`);
+    }
 
     removeApplicant(transaction, context, application, 'withdrawn_by_chef');
     const notification = buildClientNotification('withdrawn', application, {

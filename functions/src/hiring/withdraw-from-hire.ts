@@ -1,32 +1,26 @@
-import type { HireWithdrawalRequest } from '../../../domain/hiring/contracts';
+import type { HireEndRequest } from '../../../domain/hiring/contracts';
 import type { CallerContext } from '../core/context';
-import { addNotification, addStaffNotifications, listRecruiterIds } from '../notifications/add-notification';
-import { endHire } from './end-hire';
-import { buildClientNotification, buildStaffNotification } from './notifications';
+import { listRecruiterIds } from '../notifications/add-notification';
+import { describeHireEnd, endHire, readEndableHire } from './end-hire';
+import { formatReason, notifyClientAndStaff } from './notifications';
 import { readOwnApplication } from './reads';
+import { refreshApplicant } from './refresh-applicant';
 
-/** `reason` is stored only in the notifications, which the chef's account deletion removes. */
-export async function withdrawFromHire(
-  { applicationId, reason }: HireWithdrawalRequest,
-  context: CallerContext,
-): Promise<void> {
+export async function withdrawFromHire({ applicationId, reason }: HireEndRequest, context: CallerContext): Promise<void> {
   const recruiterIds = await listRecruiterIds(context);
-  await context.db.runTransaction(async (transaction) => {
+  const cancellation = { cause: 'withdrawn_by_chef', reason } as const;
+  const { chefId, job } = await context.db.runTransaction(async (transaction) => {
     const application = await readOwnApplication(transaction, context, applicationId);
-    if (application.closeReason === 'withdrawn_by_chef') return;
+    const hire = await readEndableHire(transaction, context, application, cancellation);
+    if (!hire) return application;
 
-    await endHire(transaction, context, application, 'withdrawn_by_chef');
-    const text = {
+    const isReopened = await endHire(transaction, context, hire, cancellation);
+    notifyClientAndStaff(transaction, context, { eventName: 'hire_withdrawn', application, recruiterIds }, {
       type: 'booking_change',
       title: `${application.chefName} has pulled out`,
-      body: `The job is open again. Their reason: “${reason}”`,
-    } as const;
-    addNotification(transaction, context, buildClientNotification('hire_withdrawn', application, text));
-    addStaffNotifications(
-      transaction,
-      context,
-      recruiterIds,
-      buildStaffNotification('hire_withdrawn', application, text),
-    );
+      body: describeHireEnd(isReopened, formatReason(reason)),
+    });
+    return application;
   });
+  if (job.type === 'perm') await refreshApplicant(context, chefId);
 }

@@ -1,10 +1,12 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import type { Booking } from '../../../domain/bookings/booking';
-import { deriveBookingState } from '../../../domain/bookings/booking-state';
-import type { Application, ApplicationCloseReason } from '../../../domain/hiring/application';
+import { calculatePermanentEndsAt, deriveBookingState, isBookingActive } from '../../../domain/bookings/booking-state';
+import { isShortlisted, type Application, type ApplicationCloseReason } from '../../../domain/hiring/application';
+import { getAbsenceKind, isWorkedShift } from '../../../domain/hiring/cover';
 import { deriveFeedFields } from '../../../domain/matching/feed/feed-fields';
-import type { Shift } from '../../../domain/shifts/shift';
+import type { CancellationCause, Shift } from '../../../domain/shifts/shift';
+import { buildCancellationChanges } from '../../../domain/shifts/shift-history';
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 import { updateHeldIntervals } from '../matching/held-intervals';
@@ -17,44 +19,65 @@ const CLOSED_STATUSES: Record<ApplicationCloseReason, 'declined' | 'withdrawn'> 
   booking_cancelled: 'declined',
   declined_by_client: 'declined',
   released_by_client: 'declined',
+  no_show: 'declined',
+  cancelled_by_staff: 'declined',
   shift_clash: 'withdrawn',
+  permanent_hire: 'withdrawn',
   withdrawn_by_chef: 'withdrawn',
 };
 
-type BookingChanges = Partial<
-  Pick<
-    Booking,
-    'status' | 'closeReason' | 'hiredCount' | 'pendingApplicantCount' | 'endsAt' | 'endDate' | 'shiftCount'
-  >
->;
+/** Returns the fields that follow from a change of `hiredCount` or `chefsNeeded`. */
+function deriveHeadcountFields(previous: Booking, booking: Booking): Partial<Booking> {
+  const hasChanged = booking.hiredCount !== previous.hiredCount || booking.chefsNeeded !== previous.chefsNeeded;
+  if (!hasChanged || !isBookingActive(booking)) return {};
+  if (booking.type === 'perm') return { endsAt: calculatePermanentEndsAt(booking) };
+  return booking.chefsNeeded > previous.chefsNeeded ? { filledDates: [] } : {};
+}
 
-/** Writes `changes` with the `status`, `acceptsApplications` and feed fields that follow from them. */
+/** Writes `changes` with every field that follows from them, and returns the updated booking. */
 export function updateBooking(
   transaction: Transaction,
   { db, now }: ServerContext,
   booking: Booking,
-  changes: BookingChanges,
-): void {
-  const updatedBooking = { ...booking, ...changes };
-  const state = { ...deriveBookingState(updatedBooking, now), ...deriveFeedFields(updatedBooking, now) };
-  transaction.update(getCollection(db, 'bookings').doc(booking.id), { ...changes, ...state });
+  changes: Partial<Booking>,
+): Booking {
+  const allChanges = { ...changes, ...deriveHeadcountFields(booking, { ...booking, ...changes }) };
+  const changedBooking = { ...booking, ...allChanges };
+  const state = { ...deriveBookingState(changedBooking, now), ...deriveFeedFields(changedBooking, now) };
+  transaction.update(getCollection(db, 'bookings').doc(booking.id), { ...allChanges, ...state });
+  return { ...changedBooking, ...state };
 }
 
-/** Closes the application, and notifies its chef unless the chef closed it. The caller updates the booking's counts. */
+/** Closes the application and notifies its chef. The caller updates the booking's counts. */
 export function closeApplication(
   transaction: Transaction,
   context: ServerContext,
   application: Application,
   closeReason: ApplicationCloseReason,
 ): void {
-  transaction.update(getCollection(context.db, 'applications').doc(application.id), {
+  const { id, hireEnd } = application;
+  transaction.update(getCollection(context.db, 'applications').doc(id), {
     status: CLOSED_STATUSES[closeReason],
     closeReason,
+    wasShortlisted: isShortlisted(application),
+    ...(hireEnd && { hireEnd }),
     updatedAt: context.now,
   });
-  if (closeReason !== 'withdrawn_by_chef') {
-    addNotification(transaction, context, buildChefNotification(closeReason, application));
-  }
+  // The chef caused the first of these. The callers of the other two send a notification about the shift.
+  if (closeReason === 'withdrawn_by_chef' || closeReason === 'no_show' || closeReason === 'cancelled_by_staff') return;
+  addNotification(transaction, context, buildChefNotification(closeReason, application));
+}
+
+/** Closes a hired application, and records what its chef had worked. The caller updates the booking's counts. */
+export function closeHire(
+  transaction: Transaction,
+  context: ServerContext,
+  { application, shifts }: { application: Application; shifts: Shift[] },
+  { cause, reason }: { cause: ApplicationCloseReason; reason: string | null },
+): void {
+  const workedShiftCount = shifts.filter(isWorkedShift).length;
+  const hireEnd = { endedAt: context.now, reason, workedShiftCount };
+  closeApplication(transaction, context, { ...application, hireEnd }, cause);
 }
 
 /** Closes one pending application and subtracts it from its booking's count, without reading the booking. */
@@ -70,8 +93,27 @@ export function removeApplicant(
   });
 }
 
-export function cancelShifts(transaction: Transaction, context: ServerContext, shifts: Shift[]): void {
-  for (const { id } of shifts)
-    transaction.update(getCollection(context.db, 'shifts').doc(id), { status: 'cancelled' });
+/** `shifts` belong to one hire and are in order of start. Only the first can count as an absence. */
+export function cancelShifts(
+  transaction: Transaction,
+  context: ServerContext,
+  shifts: Shift[],
+  { cause, reason }: { cause: CancellationCause; reason: string | null },
+): void {
+  const { db, now } = context;
+  for (const [index, shift] of shifts.entries()) {
+    const absenceKind = index === 0 ? getAbsenceKind(shift, cause, now) : null;
+    transaction.update(getCollection(db, 'shifts').doc(shift.id), {
+      ...buildCancellationChanges(shift, { cause, reason, occurredAt: now }),
+      ...(absenceKind && { absenceKind }),
+    });
+  }
   updateHeldIntervals(transaction, context, shifts, 'cancelled');
+}
+
+/** Withdraws the offers of cover among `shifts`, whose dates a reopened vacancy or a closed booking now decides. */
+export function clearCoverOffers(transaction: Transaction, { db }: ServerContext, shifts: Shift[]): void {
+  for (const { id, coverStatus } of shifts) {
+    if (coverStatus === 'offered') transaction.update(getCollection(db, 'shifts').doc(id), { coverStatus: null });
+  }
 }

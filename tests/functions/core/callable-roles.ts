@@ -49,6 +49,11 @@ export const CALLABLE_ROLES = {
   releaseChef: ['client'],
   cancelBooking: ['client'],
   endBooking: ['client'],
+  withdrawFromShift: ['chef'],
+  reportNoShow: ['client'],
+  contestNoShow: ['chef'],
+  findCover: ['client'],
+  cancelShift: ['recruiter'],
 
   // invitations
   inviteChef: ['client', 'recruiter'],

@@ -1,0 +1,14 @@
+import type { Booking } from '../../domain/bookings/booking';
+import type { Shift } from '../../domain/shifts/shift';
+import { useNow } from '../../hooks/core/use-now';
+import { Badge } from '../shared/Badge';
+import { BookingStatusBadge } from '../shared/BookingStatusBadge';
+import { getProblemBadge } from './hire-status';
+
+/** The booking's status, unless one of its current `shifts` has a problem. */
+export function StaffingBadge({ booking, shifts }: { booking: Booking; shifts: Shift[] }) {
+  const problemBadge = getProblemBadge(shifts, useNow());
+  if (problemBadge) return <Badge {...problemBadge} />;
+  if (booking.status === 'in_progress' && booking.acceptsApplications) return <Badge label="Chef needed" tone="accent" />;
+  return <BookingStatusBadge booking={booking} />;
+}

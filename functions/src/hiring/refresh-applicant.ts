@@ -1,0 +1,60 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import type { DocumentReference } from 'firebase-admin/firestore';
+
+import type { ChefProfile } from '../../../domain/chefs/chef-profile';
+import {
+  buildChefCopy,
+  buildMatchCopy,
+  isApplicationPending,
+  PENDING_APPLICATION_STATUSES,
+  type Application,
+} from '../../../domain/hiring/application';
+import { findEligibilityRefusal } from '../../../domain/hiring/eligibility';
+import type { ServerContext } from '../core/context';
+import { getCollection, iteratePages } from '../core/firestore';
+import type { DocumentChange } from '../core/trigger';
+import { isCalendarOnlyChange } from '../matching/calendar-change';
+import { findPermanentStartDate, readBooking } from './reads';
+
+const PAGE_SIZE = 20;
+const MATCH_FIELDS = ['level', 'lat', 'lng', 'radiusKm', 'workTypes', 'minRatePence'] as const;
+
+function refreshApplication(
+  context: ServerContext,
+  reference: DocumentReference<Application>,
+  hasMatchChange: boolean,
+): Promise<void> {
+  const { db, now } = context;
+  return db.runTransaction(async (transaction) => {
+    const application = (await transaction.get(reference)).data();
+    if (!application || !isApplicationPending(application)) return;
+    const chef = (await transaction.get(getCollection(db, 'chefProfiles').doc(application.chefId))).data();
+    if (!chef) return;
+    const booking = await readBooking(transaction, context, application.bookingId);
+    const changes = {
+      ...buildChefCopy(chef, booking.clientId),
+      ...(hasMatchChange && application.distanceKm !== null && buildMatchCopy(chef, booking)),
+      isChefUnavailable: findEligibilityRefusal({ chef, booking }, now) !== null,
+      otherRoleStartDate: booking.type === 'perm' ? await findPermanentStartDate(transaction, context, chef.id) : null,
+    };
+    if (!isDeepStrictEqual({ ...application, ...changes }, { ...application })) transaction.update(reference, changes);
+  });
+}
+
+/** Copies the chef's current state to their pending applications. Only `hasMatchChange` recomputes the match. */
+export async function refreshApplicant(context: ServerContext, chefId: string, hasMatchChange = false): Promise<void> {
+  const query = getCollection(context.db, 'applications')
+    .where('chefId', '==', chefId)
+    .where('status', 'in', PENDING_APPLICATION_STATUSES);
+  for await (const page of iteratePages(query, PAGE_SIZE)) {
+    await Promise.all(page.map(({ ref }) => refreshApplication(context, ref, hasMatchChange)));
+  }
+}
+
+export async function syncApplicant(change: DocumentChange<ChefProfile>, context: ServerContext): Promise<void> {
+  const { before, after } = change;
+  if (!before || !after || isCalendarOnlyChange(change)) return;
+  const hasMatchChange = MATCH_FIELDS.some((field) => !isDeepStrictEqual(before[field], after[field]));
+  await refreshApplicant(context, after.id, hasMatchChange);
+}

@@ -1,0 +1,43 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
+import type { Booking } from '../../../domain/bookings/booking';
+import type { Application } from '../../../domain/hiring/application';
+import { findEligibilityRefusal } from '../../../domain/hiring/eligibility';
+import type { ServerContext } from '../core/context';
+import { getCollection, listData } from '../core/firestore';
+import { addNotification } from '../notifications/add-notification';
+import { buildChefNotification } from './notifications';
+
+/** Lists the applications that closed when `booking` filled, of chefs who could apply again. Empty unless it is full. */
+export async function listEarlierApplications(
+  transaction: Transaction,
+  { db, now }: ServerContext,
+  booking: Booking,
+): Promise<Application[]> {
+  if (booking.acceptsApplications) return [];
+  const query = getCollection(db, 'applications')
+    .where('bookingId', '==', booking.id)
+    .where('closeReason', '==', 'booking_filled');
+  const applications = listData(await transaction.get(query));
+  const profiles = await Promise.all(
+    applications.map(({ chefId }) => transaction.get(getCollection(db, 'chefProfiles').doc(chefId))),
+  );
+  return applications.filter((_, index) => {
+    const chef = profiles[index]?.data();
+    return chef && findEligibilityRefusal({ chef, booking }, now) === null;
+  });
+}
+
+/** `reopenedBooking` is the result of `updateBooking`. Its counts give each reopening its own notification ids. */
+export function notifyEarlierApplicants(
+  transaction: Transaction,
+  context: ServerContext,
+  reopenedBooking: Booking,
+  applications: Application[],
+): void {
+  const { endedHireCount = 0, chefsNeeded } = reopenedBooking;
+  for (const application of applications) {
+    const notification = buildChefNotification('vacancy_reopened', application);
+    addNotification(transaction, context, { ...notification, id: `${notification.id}_${endedHireCount}_${chefsNeeded}` });
+  }
+}
