@@ -29,7 +29,9 @@ function BookingMenuSheet({ booking, onClose }: { booking: Booking; onClose: () 
           icon={Pencil}
           tone="info"
           title="Edit booking"
-          description={canRaiseRate(booking) ? 'Number of chefs, rate and notes' : 'Number of chefs and notes'}
+          description={
+            canRaiseRate(booking) ? 'Number of chefs, rate and notes' : 'Number of chefs and notes'
+          }
           onPress={() => {
             onClose();
             router.navigate(`/client/booking/edit/${booking.id}`);

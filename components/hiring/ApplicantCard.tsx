@@ -86,7 +86,10 @@ export function ApplicantCard({ application, onHire, onDecline }: ApplicantCardP
       <ApplicantHeading application={application} />
       <ApplicantBadges application={application} />
       {otherRoleStartDate && (
-        <MetaItem icon={CalendarClock} text={`Starts a permanent role on ${formatDate(otherRoleStartDate, 'd MMM')}`} />
+        <MetaItem
+          icon={CalendarClock}
+          text={`Starts a permanent role on ${formatDate(otherRoleStartDate, 'd MMM')}`}
+        />
       )}
       {isChefUnavailable && <MetaItem icon={CircleSlash} text="Not available to hire at the moment" />}
       <InterviewNote application={application} />
@@ -100,14 +103,16 @@ export function ApplicantCard({ application, onHire, onDecline }: ApplicantCardP
           className="grow"
           onPress={() => router.navigate(`/client/chef/${chefId}`)}
         />
-        {!isChefUnavailable && <Button
-          label="Hire"
-          accessibilityLabel={`Hire ${chefName}`}
-          offlineLabel="Go online to hire"
-          isCompact
-          className="grow-[6]"
-          onPress={onHire}
-        />}
+        {!isChefUnavailable && (
+          <Button
+            label="Hire"
+            accessibilityLabel={`Hire ${chefName}`}
+            offlineLabel="Go online to hire"
+            isCompact
+            className="grow-[6]"
+            onPress={onHire}
+          />
+        )}
       </View>
     </Card>
   );

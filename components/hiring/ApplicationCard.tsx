@@ -30,7 +30,11 @@ export function ApplicationCard({ application, now, onWithdraw }: ApplicationCar
   const { bookingId, job } = application;
   const canReopen = application.closeReason === 'booking_filled' && (job.type === 'perm' || job.endsAt > now);
   const { data: booking } = useLiveDocument('bookings', canReopen ? bookingId : null);
-  const { badge, description } = describeApplication(application, now, Boolean(booking && isAcceptingApplications(booking, now)));
+  const { badge, description } = describeApplication(
+    application,
+    now,
+    Boolean(booking && isAcceptingApplications(booking, now)),
+  );
   const canWithdraw = useCanEndHire(application) || isApplicationPending(application);
   return (
     <Card>

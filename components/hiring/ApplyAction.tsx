@@ -5,7 +5,11 @@ import { View } from 'react-native';
 import { DELETED_VENUE_NAME } from '../../domain/accounts/deletion';
 import type { Booking } from '../../domain/bookings/booking';
 import { isAcceptingApplications } from '../../domain/bookings/booking-changes';
-import { canReactivateApplication, isApplicationPending, type Application } from '../../domain/hiring/application';
+import {
+  canReactivateApplication,
+  isApplicationPending,
+  type Application,
+} from '../../domain/hiring/application';
 import { findEligibilityRefusal, type EligibilityRefusal } from '../../domain/hiring/eligibility';
 import { getBookingThreadId } from '../../domain/messages/thread';
 import { useChefProfile } from '../../hooks/chefs/use-chef-profile';
@@ -21,11 +25,23 @@ import { ApplyButton } from './ApplyButton';
 import { WithdrawPrompt } from './WithdrawPrompt';
 
 const ELIGIBILITY_TEXTS: Record<EligibilityRefusal, StatusText> = {
-  verification_required: { badge: { label: 'Not verified yet', tone: 'warning' }, description: 'You can apply once verified' },
-  account_suspended: { badge: { label: 'Suspended', tone: 'danger' }, description: 'You can’t apply for jobs' },
-  deletion_requested: { badge: { label: 'Deletion requested', tone: 'warning' }, description: 'Withdraw it in Settings to apply' },
+  verification_required: {
+    badge: { label: 'Not verified yet', tone: 'warning' },
+    description: 'You can apply once verified',
+  },
+  account_suspended: {
+    badge: { label: 'Suspended', tone: 'danger' },
+    description: 'You can’t apply for jobs',
+  },
+  deletion_requested: {
+    badge: { label: 'Deletion requested', tone: 'warning' },
+    description: 'Withdraw it in Settings to apply',
+  },
   job_unavailable: { badge: { label: 'Not available' }, description: 'You can’t apply for this job' },
-  right_to_work_expires: { badge: { label: 'New document needed', tone: 'warning' }, description: 'Your right to work ends first' },
+  right_to_work_expires: {
+    badge: { label: 'New document needed', tone: 'warning' },
+    description: 'Your right to work ends first',
+  },
 };
 
 function StatusSummary({ badge, description }: StatusText) {
@@ -43,7 +59,12 @@ function WithdrawButton({ application, isCompact }: { application: Application; 
   const [isWithdrawing, setIsWithdrawing] = useState(false);
   return (
     <>
-      <Button label="Withdraw" variant="secondary" isCompact={isCompact} onPress={() => setIsWithdrawing(true)} />
+      <Button
+        label="Withdraw"
+        variant="secondary"
+        isCompact={isCompact}
+        onPress={() => setIsWithdrawing(true)}
+      />
       {isWithdrawing && <WithdrawPrompt application={application} onClose={() => setIsWithdrawing(false)} />}
     </>
   );
@@ -57,7 +78,11 @@ function HiredActions({ application }: { application: Application }) {
     <View className="flex-row flex-wrap gap-2">
       {canWithdraw && <WithdrawButton application={application} isCompact={false} />}
       {job.type === 'perm' ? (
-        <Button label="Message the venue" className="grow" onPress={() => router.navigate(`/thread/${getBookingThreadId(bookingId, chefId)}`)} />
+        <Button
+          label="Message the venue"
+          className="grow"
+          onPress={() => router.navigate(`/thread/${getBookingThreadId(bookingId, chefId)}`)}
+        />
       ) : (
         <Button label="See your shifts" className="grow" onPress={() => router.dismissTo('/chef/shifts')} />
       )}

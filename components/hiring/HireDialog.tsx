@@ -19,7 +19,10 @@ function describeHire(booking: Booking, now: number): string {
   if (booking.type === 'perm') return `A permanent role at ${rateText}. You’ll agree the details by message.`;
   const shifts = listRemainingShifts(booking, now);
   const dates = formatBookingDates({
- ...booking, startDate: shifts.at(0)?.date ?? booking.startDate, endDate: shifts.at(-1)?.date ?? booking.endDate });
+    ...booking,
+    startDate: shifts.at(0)?.date ?? booking.startDate,
+    endDate: shifts.at(-1)?.date ?? booking.endDate,
+  });
   return `${dates}, ${formatBookingTimes(booking)}. ${formatCount(shifts.length, 'shift')} at ${rateText}.`;
 }
 

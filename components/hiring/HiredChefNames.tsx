@@ -14,7 +14,10 @@ const MAX_NAME_COUNT = 3;
 
 /** Returns `Amara O., Finn B., Leila M. and 2 more`. */
 function formatNames(chefs: { chefName: string }[]): string {
-  const names = chefs.slice(0, MAX_NAME_COUNT).map(({ chefName }) => chefName).join(', ');
+  const names = chefs
+    .slice(0, MAX_NAME_COUNT)
+    .map(({ chefName }) => chefName)
+    .join(', ');
   return chefs.length > MAX_NAME_COUNT ? `${names} and ${chefs.length - MAX_NAME_COUNT} more` : names;
 }
 
@@ -38,7 +41,9 @@ export function HiredChefNames({ booking, shifts }: { booking: Booking; shifts: 
         </View>
       )}
       {namedHires.length > 0 && <MetaItem icon={ChefHat} text={formatNames(namedHires)} />}
-      {cancelledHires.length > 0 && <MetaItem icon={UserMinus} text={`Stood down: ${formatNames(cancelledHires)}`} />}
+      {cancelledHires.length > 0 && (
+        <MetaItem icon={UserMinus} text={`Stood down: ${formatNames(cancelledHires)}`} />
+      )}
     </>
   );
 }

@@ -36,7 +36,10 @@ export function HiredChefRow({ application, shifts, onPress }: HiredChefRowProps
   const { chefId, chefName, hireEnd } = application;
   const now = useNow();
   const isNarrowScreen = useIsNarrowScreen();
-  const shift = selectStatusShift(shifts.filter((other) => other.chefId === chefId && other.status !== 'cancelled'), now);
+  const shift = selectStatusShift(
+    shifts.filter((other) => other.chefId === chefId && other.status !== 'cancelled'),
+    now,
+  );
   const clockStatus = shift && describeClockStatus(shift, now);
   const flagDescriptions = shift ? describeShiftFlags(shift) : [];
   const avatar = !isNarrowScreen && <Avatar name={chefName} />;
@@ -79,7 +82,11 @@ export function HiredChefRow({ application, shifts, onPress }: HiredChefRowProps
             )}
           </View>
         </SpringPressable>
-        <IconButton icon={MessageCircle} label={`Message ${chefName}`} onPress={() => openHireThread(application)} />
+        <IconButton
+          icon={MessageCircle}
+          label={`Message ${chefName}`}
+          onPress={() => openHireThread(application)}
+        />
       </View>
       {flagDescriptions.length > 0 && (
         <View className="flex-row flex-wrap gap-2">

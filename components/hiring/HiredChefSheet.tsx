@@ -58,12 +58,20 @@ export function HiredChefSheet({ application, onClose }: HiredChefSheetProps) {
           <Badge {...SHORTLISTED_BADGE} />
         </View>
       )}
-      {hireEnd?.reason && <AppText color="textSecondary">{`${describeHire(application, now)}: “${hireEnd.reason}”`}</AppText>}
+      {hireEnd?.reason && (
+        <AppText color="textSecondary">{`${describeHire(application, now)}: “${hireEnd.reason}”`}</AppText>
+      )}
       <InterviewNote application={application} />
       <MenuGroup>
         <MenuRow icon={User} tone="info" title="View profile" onPress={openProfile} />
         {canRelease && (
-          <MenuRow icon={UserMinus} tone="danger" title="Release from booking" description="Reopens the job" onPress={() => setIsReleasing(true)} />
+          <MenuRow
+            icon={UserMinus}
+            tone="danger"
+            title="Release from booking"
+            description="Reopens the job"
+            onPress={() => setIsReleasing(true)}
+          />
         )}
       </MenuGroup>
       {isReleasing && <ReleaseSheet application={application} onClose={onClose} />}

@@ -20,7 +20,9 @@ import { StaffingBadge } from './StaffingBadge';
 function formatAttendance(booking: Booking, shifts: Shift[], now: number): string | null {
   const onShiftCount = shifts.filter(({ status }) => status === 'clocked_in').length;
   const isUnderWay = onShiftCount > 0 || shifts.some((shift) => isShiftLate(shift, now));
-  return isUnderWay && !booking.acceptsApplications ? `${onShiftCount} of ${booking.chefsNeeded} on shift` : null;
+  return isUnderWay && !booking.acceptsApplications
+    ? `${onShiftCount} of ${booking.chefsNeeded} on shift`
+    : null;
 }
 
 function formatHireCount({ hiredCount, endedHireCount, chefsNeeded }: Booking, isActive: boolean): string {
@@ -44,16 +46,26 @@ export function HiredChefsCard({ booking, shifts }: { booking: Booking; shifts: 
         <StaffingBadge booking={booking} shifts={shifts} />
       </View>
       {isActive && attendanceText === null && (
-        <ProgressSteps label="Chefs hired" completedCount={booking.hiredCount} totalCount={booking.chefsNeeded} />
+        <ProgressSteps
+          label="Chefs hired"
+          completedCount={booking.hiredCount}
+          totalCount={booking.chefsNeeded}
+        />
       )}
       {hires.isError && <StaleDataNotice retry={hires.retry} />}
       {hires.data?.map((application, index) => (
         <Fragment key={application.id}>
           {(index > 0 || attendanceText === null) && <Divider />}
-          <HiredChefRow application={application} shifts={shifts} onPress={() => setSelectedId(application.id)} />
+          <HiredChefRow
+            application={application}
+            shifts={shifts}
+            onPress={() => setSelectedId(application.id)}
+          />
         </Fragment>
       ))}
-      {selectedApplication && <HiredChefSheet application={selectedApplication} onClose={() => setSelectedId(null)} />}
+      {selectedApplication && (
+        <HiredChefSheet application={selectedApplication} onClose={() => setSelectedId(null)} />
+      )}
     </Card>
   );
 }

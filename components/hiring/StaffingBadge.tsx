@@ -9,6 +9,7 @@ import { getProblemBadge } from './hire-status';
 export function StaffingBadge({ booking, shifts }: { booking: Booking; shifts: Shift[] }) {
   const problemBadge = getProblemBadge(shifts, useNow());
   if (problemBadge) return <Badge {...problemBadge} />;
-  if (booking.status === 'in_progress' && booking.acceptsApplications) return <Badge label="Chef needed" tone="accent" />;
+  if (booking.status === 'in_progress' && booking.acceptsApplications)
+    return <Badge label="Chef needed" tone="accent" />;
   return <BookingStatusBadge booking={booking} />;
 }

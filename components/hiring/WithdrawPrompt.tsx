@@ -29,7 +29,10 @@ function WithdrawApplicationDialog({ application, onClose }: WithdrawPromptProps
 
 function WithdrawFromHireSheet({ application: { id, job }, onClose }: WithdrawPromptProps) {
   const withdraw = useWithdrawFromHire();
-  const shiftsText = job.type === 'perm' ? '' : 'Every shift you haven’t started will be cancelled. To drop one date, open that shift instead. ';
+  const shiftsText =
+    job.type === 'perm'
+      ? ''
+      : 'Every shift you haven’t started will be cancelled. To drop one date, open that shift instead. ';
   return (
     <ReasonSheet
       title="Pull out of this job?"

@@ -30,7 +30,11 @@ const REOPENED_TEXT: StatusText = {
 };
 
 /** Returns the status in the chef's words. `isJobOpen` is whether the booking accepts applications now. */
-export function describeApplication({ status, closeReason, job }: Application, now: number, isJobOpen = false): StatusText {
+export function describeApplication(
+  { status, closeReason, job }: Application,
+  now: number,
+  isJobOpen = false,
+): StatusText {
   if (closeReason === 'booking_filled' && isJobOpen) return REOPENED_TEXT;
   if (closeReason !== null) return CLOSED_TEXTS[closeReason];
   if (status === 'applied')

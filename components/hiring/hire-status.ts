@@ -36,11 +36,17 @@ function describeScheduledShift(shift: Shift, now: number): HireStatusText {
 export function describeClockStatus(shift: Shift, now: number): HireStatusText {
   const { status, clockInAt, clockOutAt, hours, flags } = shift;
   if (status === 'disputed') {
-    return { text: shift.disputeSource === 'no_clock_out' ? describeDispute(shift) : 'In dispute', color: 'dangerText' };
+    return {
+      text: shift.disputeSource === 'no_clock_out' ? describeDispute(shift) : 'In dispute',
+      color: 'dangerText',
+    };
   }
   if (status === 'clocked_in' && clockInAt !== null) {
     const isOnSite = !flags.includes('outside_geofence') && !flags.includes('location_unavailable');
-    return { text: `Clocked in ${getLondonTime(clockInAt)}${isOnSite ? ', on site' : ''}`, color: 'successText' };
+    return {
+      text: `Clocked in ${getLondonTime(clockInAt)}${isOnSite ? ', on site' : ''}`,
+      color: 'successText',
+    };
   }
   if (status === 'clocked_out' && clockOutAt !== null && hours !== null) {
     return { text: `Clocked out ${getLondonTime(clockOutAt)} · ${formatHours(hours)}`, color: 'infoText' };
@@ -59,7 +65,9 @@ export function describeHire({ closeReason, hireEnd, job }: Application, now: nu
     return job.endsAt <= now ? 'Finished' : 'Hired';
   }
   const label = HIRE_END_LABELS[closeReason] ?? 'Left';
-  return hireEnd?.workedShiftCount ? `${label} · worked ${formatCount(hireEnd.workedShiftCount, 'shift')}` : label;
+  return hireEnd?.workedShiftCount
+    ? `${label} · worked ${formatCount(hireEnd.workedShiftCount, 'shift')}`
+    : label;
 }
 
 /** Returns the badge that replaces a booking's status while one of its `shifts` has a problem, or null. */

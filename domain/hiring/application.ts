@@ -108,7 +108,9 @@ export function isApplicationPending({ status }: Pick<Application, 'status'>): b
 
 /** The chef can reactivate an application that another hire closed, but not one that a person closed. */
 export function canReactivateApplication({ closeReason }: Pick<Application, 'closeReason'>): boolean {
-  return closeReason === 'booking_filled' || closeReason === 'shift_clash' || closeReason === 'permanent_hire';
+  return (
+    closeReason === 'booking_filled' || closeReason === 'shift_clash' || closeReason === 'permanent_hire'
+  );
 }
 
 export function isShortlisted({ status, wasShortlisted }: Application): boolean {

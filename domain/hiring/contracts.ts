@@ -49,7 +49,11 @@ export const cancelBookingContract = createContract('cancelBooking', 'client', b
 export const endBookingContract = createContract('endBooking', 'client', bookingRequestSchema);
 
 export const withdrawFromShiftContract = createContract('withdrawFromShift', 'chef', shiftReasonSchema);
-export const reportNoShowContract = createContract<typeof shiftRequestSchema, ShiftCancellationResult>('reportNoShow', 'client', shiftRequestSchema);
+export const reportNoShowContract = createContract<typeof shiftRequestSchema, ShiftCancellationResult>(
+  'reportNoShow',
+  'client',
+  shiftRequestSchema,
+);
 export const contestNoShowContract = createContract('contestNoShow', 'chef', shiftReasonSchema);
 export const cancelShiftContract = createContract('cancelShift', 'recruiter', shiftReasonSchema);
 export const findCoverContract: CallableContract<typeof shiftRequestSchema, BookingRequest> = {

@@ -10,7 +10,11 @@ import {
   releaseChefContract,
 } from '../../domain/hiring/contracts';
 import { useGateways } from '../../lib/gateways/context';
-import { buildApplicantInterviewQuery, buildBookingApplicationsQuery, buildEndedHiresQuery } from '../../lib/queries/hiring';
+import {
+  buildApplicantInterviewQuery,
+  buildBookingApplicationsQuery,
+  buildEndedHiresQuery,
+} from '../../lib/queries/hiring';
 import { mergeLiveData } from '../core/merge-live-data';
 import { useCallable } from '../core/use-callable';
 import type { LiveData } from '../core/use-live-data';

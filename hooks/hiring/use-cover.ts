@@ -14,13 +14,20 @@ const ABSENCE_PAGE_SIZE = 5;
 
 export function useChefAbsences(chefId: string) {
   const { db } = useGateways();
-  return usePagedQuery(['chefAbsences', chefId], (limitCount) => buildChefAbsencesQuery(db, chefId, limitCount), {
-    pageSize: ABSENCE_PAGE_SIZE,
-  });
+  return usePagedQuery(
+    ['chefAbsences', chefId],
+    (limitCount) => buildChefAbsencesQuery(db, chefId, limitCount),
+    {
+      pageSize: ABSENCE_PAGE_SIZE,
+    },
+  );
 }
 
 export function useWithdrawFromShift() {
-  return useCallable(withdrawFromShiftContract, { successMessage: 'Shift cancelled. We’ve told the venue.', errorDisplay: 'inline' });
+  return useCallable(withdrawFromShiftContract, {
+    successMessage: 'Shift cancelled. We’ve told the venue.',
+    errorDisplay: 'inline',
+  });
 }
 
 export function useReportNoShow() {
@@ -28,7 +35,10 @@ export function useReportNoShow() {
 }
 
 export function useContestNoShow() {
-  return useCallable(contestNoShowContract, { successMessage: 'Sent. Our team will look into it.', errorDisplay: 'inline' });
+  return useCallable(contestNoShowContract, {
+    successMessage: 'Sent. Our team will look into it.',
+    errorDisplay: 'inline',
+  });
 }
 
 export function useFindCover() {

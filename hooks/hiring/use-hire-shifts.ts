@@ -23,9 +23,10 @@ const SHIFT_COUNT_PER_CHEF = 4;
 
 /** A shift can be in both lists until the second listener reports its cancellation. */
 function mergeShifts(uncancelledShifts: Shift[] = [], coverShifts: Shift[] = []): Shift[] {
-  return [...uncancelledShifts.filter(({ id }) => !coverShifts.some((other) => other.id === id)), ...coverShifts].sort(
-    (first, second) => first.startsAt - second.startsAt,
-  );
+  return [
+    ...uncancelledShifts.filter(({ id }) => !coverShifts.some((other) => other.id === id)),
+    ...coverShifts,
+  ].sort((first, second) => first.startsAt - second.startsAt);
 }
 
 export function useCanEndHire(application: Application): boolean {
@@ -33,7 +34,9 @@ export function useCanEndHire(application: Application): boolean {
   const now = useNow();
   const { id, status, job } = application;
   const hasShiftsLeft = status === 'hired' && job.type !== 'perm' && job.endsAt > now;
-  const query = hasShiftsLeft ? buildNextHireShiftsQuery(db, application, getDayStart(getLondonDate(now))) : null;
+  const query = hasShiftsLeft
+    ? buildNextHireShiftsQuery(db, application, getDayStart(getLondonDate(now)))
+    : null;
   return canEndHire(application, useLiveQuery(['nextHireShifts', id], query).data ?? [], now);
 }
 

@@ -106,10 +106,21 @@ export function buildHeldShiftsQuery(db: Firestore, chefId: string, endsAfter: n
 const NEXT_HIRE_SHIFT_COUNT = 2;
 const MAX_CLIENT_SHIFT_COUNT = 100;
 const MAX_COVER_SHIFT_COUNT = 30;
-const UNCANCELLED_SHIFT_STATUSES: ShiftStatus[] = ['scheduled', 'clocked_in', 'clocked_out', 'approved', 'disputed', 'paid'];
+const UNCANCELLED_SHIFT_STATUSES: ShiftStatus[] = [
+  'scheduled',
+  'clocked_in',
+  'clocked_out',
+  'approved',
+  'disputed',
+  'paid',
+];
 
 /** It filters on both parties, so the rules allow it for either. */
-export function buildNextHireShiftsQuery(db: Firestore, { bookingId, chefId, clientId }: Application, dayStart: number) {
+export function buildNextHireShiftsQuery(
+  db: Firestore,
+  { bookingId, chefId, clientId }: Application,
+  dayStart: number,
+) {
   return query(
     getCollection(db, 'shifts'),
     where('clientId', '==', clientId),
@@ -122,7 +133,12 @@ export function buildNextHireShiftsQuery(db: Firestore, { bookingId, chefId, cli
   );
 }
 
-export function buildBookingShiftsQuery(db: Firestore, booking: Booking, minEndsAt: number, limitCount: number) {
+export function buildBookingShiftsQuery(
+  db: Firestore,
+  booking: Booking,
+  minEndsAt: number,
+  limitCount: number,
+) {
   return query(
     getCollection(db, 'shifts'),
     where('clientId', '==', booking.clientId),

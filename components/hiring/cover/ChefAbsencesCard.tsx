@@ -13,10 +13,16 @@ import { PendingState } from '../../shared/states/PendingState';
 
 function AbsenceRow({ shift }: { shift: Shift }) {
   const shiftText = `${shift.venueName}, ${formatDate(shift.date, 'd MMM yyyy')}`;
-  if (shift.absenceKind === 'no_show') return <DetailRow icon={UserX} tone="danger" title="No-show" description={shiftText} />;
+  if (shift.absenceKind === 'no_show')
+    return <DetailRow icon={UserX} tone="danger" title="No-show" description={shiftText} />;
   const reason = getShiftHistory(shift).at(-1)?.reason;
   return (
-    <DetailRow icon={CalendarX} tone="warning" title="Withdrew at short notice" description={reason ? `${shiftText}. “${reason}”` : shiftText} />
+    <DetailRow
+      icon={CalendarX}
+      tone="warning"
+      title="Withdrew at short notice"
+      description={reason ? `${shiftText}. “${reason}”` : shiftText}
+    />
   );
 }
 
@@ -31,7 +37,14 @@ export function ChefAbsencesCard({ chefId }: { chefId: string }) {
         <AbsenceRow key={shift.id} shift={shift} />
       ))}
       {hasMore && (
-        <Button label="Show more" variant="secondary" isCompact offlineLabel="Go online to see more" isLoading={!isSynced} onPress={loadMore} />
+        <Button
+          label="Show more"
+          variant="secondary"
+          isCompact
+          offlineLabel="Go online to see more"
+          isLoading={!isSynced}
+          onPress={loadMore}
+        />
       )}
     </Card>
   );

@@ -30,7 +30,9 @@ export function ContestNoShowButton({ shift }: { shift: Shift }) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      {canContestNoShow(shift) && <Button label="I was there – contest this" variant="secondary" onPress={() => setIsOpen(true)} />}
+      {canContestNoShow(shift) && (
+        <Button label="I was there – contest this" variant="secondary" onPress={() => setIsOpen(true)} />
+      )}
       {isOpen && <ContestNoShowSheet shift={shift} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -8,14 +8,26 @@ import { Button } from '../../shared/controls/Button';
 import { getFirstName } from '../hire-status';
 import { ProblemHero } from './ProblemHero';
 
-export function CoverNeededHero({ shift, now, onFindCover }: { shift: Shift; now: number; onFindCover: () => void }) {
+export function CoverNeededHero({
+  shift,
+  now,
+  onFindCover,
+}: {
+  shift: Shift;
+  now: number;
+  onFindCover: () => void;
+}) {
   const firstName = getFirstName(shift);
   const dateText = formatRelativeDate(shift.date, getLondonDate(now));
   const reason = getShiftHistory(shift).at(-1)?.reason;
   return (
     <ProblemHero
       label={`${dateText} · ${formatTimeRange(shift.startsAt, shift.endsAt)}`}
-      title={shift.cancellationCause === 'no_show' ? `${firstName} didn’t turn up` : `${firstName} can’t make this shift`}
+      title={
+        shift.cancellationCause === 'no_show'
+          ? `${firstName} didn’t turn up`
+          : `${firstName} can’t make this shift`
+      }
       description={`${reason ? `“${reason}” ` : ''}Only this date is cancelled.`}
     >
       <Button

@@ -43,8 +43,18 @@ export function LateChefHero({ shift, now, onReport }: { shift: Shift; now: numb
         />
       </ProblemHero>
       <View className="flex-row flex-wrap gap-2">
-        <Button {...buttonProps} label={`Message ${firstName}`} icon={hasIcons ? MessageCircle : undefined} onPress={() => openHireThread(shift)} />
-        <Button {...buttonProps} label="Call us" icon={hasIcons ? Phone : undefined} onPress={() => callNumber(supportPhone)} />
+        <Button
+          {...buttonProps}
+          label={`Message ${firstName}`}
+          icon={hasIcons ? MessageCircle : undefined}
+          onPress={() => openHireThread(shift)}
+        />
+        <Button
+          {...buttonProps}
+          label="Call us"
+          icon={hasIcons ? Phone : undefined}
+          onPress={() => callNumber(supportPhone)}
+        />
       </View>
     </>
   );

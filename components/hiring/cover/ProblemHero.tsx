@@ -20,7 +20,12 @@ export function ProblemHero({ label, title, description, children }: ProblemHero
     <HeroCard gradient="accent">
       <View className="mb-2 max-w-full flex-row items-center gap-1.5 self-start rounded-full bg-onFillShade px-2.5 py-1">
         <Icon icon={TriangleAlert} size={13} color="onFill" />
-        <AppText variant="badge" color="onFill" className="shrink" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        <AppText
+          variant="badge"
+          color="onFill"
+          className="shrink"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {label}
         </AppText>
       </View>

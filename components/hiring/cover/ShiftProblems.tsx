@@ -20,12 +20,26 @@ export function ShiftProblems({ shifts }: { shifts: Shift[] }) {
   const coveredShifts = shifts.filter(({ coverStatus }) => coverStatus === 'posted');
   return (
     <>
-      {shifts.filter((shift) => isShiftLate(shift, now)).map((shift) => (
-        <LateChefHero key={shift.id} shift={shift} now={now} onReport={() => setDialog({ name: 'no_show', shift })} />
-      ))}
-      {shifts.filter((shift) => canFindCover(shift, now)).map((shift) => (
-        <CoverNeededHero key={shift.id} shift={shift} now={now} onFindCover={() => setDialog({ name: 'cover', shift })} />
-      ))}
+      {shifts
+        .filter((shift) => isShiftLate(shift, now))
+        .map((shift) => (
+          <LateChefHero
+            key={shift.id}
+            shift={shift}
+            now={now}
+            onReport={() => setDialog({ name: 'no_show', shift })}
+          />
+        ))}
+      {shifts
+        .filter((shift) => canFindCover(shift, now))
+        .map((shift) => (
+          <CoverNeededHero
+            key={shift.id}
+            shift={shift}
+            now={now}
+            onFindCover={() => setDialog({ name: 'cover', shift })}
+          />
+        ))}
       {coveredShifts.length > 0 && (
         <MenuGroup>
           {coveredShifts.map((shift) => (

@@ -36,7 +36,9 @@ export function WithdrawFromShiftButton({ shift }: { shift: Shift }) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      {canCancelShift(shift, now) && <Button label="I can’t make this shift" variant="text" onPress={() => setIsOpen(true)} />}
+      {canCancelShift(shift, now) && (
+        <Button label="I can’t make this shift" variant="text" onPress={() => setIsOpen(true)} />
+      )}
       {isOpen && <WithdrawFromShiftSheet shift={shift} now={now} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -72,13 +72,15 @@ export async function applyToBooking({ bookingId }: BookingRequest, context: Cal
     const chef = requireData(await transaction.get(getCollection(db, 'chefProfiles').doc(caller.id)));
     const booking = await readBooking(transaction, context, bookingId);
     // A chef cannot read a draft, so it gets the refusal of a missing booking.
-    if (booking.status === 'draft') throw new RefusalError('not_found', `Booking ${bookingId} has status draft`);
+    if (booking.status === 'draft')
+      throw new RefusalError('not_found', `Booking ${bookingId} has status draft`);
     if (!isAcceptingApplications(booking, now)) {
       throw new RefusalError('job_closed', `Booking ${bookingId} does not accept applications at ${now}`);
     }
     const clientUser = await readUser(transaction, context, booking.clientId);
     const refusal = findEligibilityRefusal({ chef, booking, chefUser: caller, clientUser }, now);
-    if (refusal) throw new RefusalError(refusal, `Chef ${chef.id} is refused booking ${bookingId}: ${refusal}`);
+    if (refusal)
+      throw new RefusalError(refusal, `Chef ${chef.id} is refused booking ${bookingId}: ${refusal}`);
     if (await hasShiftClash(transaction, context, chef.id, booking)) {
       throw new RefusalError(
         'shift_clash',
@@ -89,7 +91,8 @@ export async function applyToBooking({ bookingId }: BookingRequest, context: Cal
     const application: Application = {
       ...buildNewApplication(booking, chef, now),
       ...(previous && buildReactivationFields(previous)),
-      otherRoleStartDate: booking.type === 'perm' ? await findPermanentStartDate(transaction, context, chef.id) : null,
+      otherRoleStartDate:
+        booking.type === 'perm' ? await findPermanentStartDate(transaction, context, chef.id) : null,
     };
     transaction.set(reference, application);
     updateBooking(transaction, context, booking, {

@@ -19,7 +19,12 @@ interface BookingStaffing {
 }
 
 /** Closes `cancelledHires`, and returns the booking's counts without them. */
-function cancelHires(transaction: Transaction, context: ServerContext, booking: Booking, cancelledHires: Hire[]) {
+function cancelHires(
+  transaction: Transaction,
+  context: ServerContext,
+  booking: Booking,
+  cancelledHires: Hire[],
+) {
   for (const hire of cancelledHires) {
     closeHire(transaction, context, hire, { cause: 'booking_cancelled', reason: null });
   }
@@ -58,7 +63,12 @@ function writeEarlyEnd(
   const keepsShift = ({ shifts }: Hire) =>
     shifts.some((shift) => shift.status !== 'cancelled' && !canCancelShift(shift, now));
   updateBooking(transaction, context, booking, {
-    ...cancelHires(transaction, context, booking, hires.filter((hire) => !keepsShift(hire))),
+    ...cancelHires(
+      transaction,
+      context,
+      booking,
+      hires.filter((hire) => !keepsShift(hire)),
+    ),
     ...scheduleEnd,
     status: isChefClockedIn ? 'in_progress' : 'completed',
     closeReason: 'ended_early',

@@ -16,7 +16,10 @@ export function declineApplicant(
     }
     if (application.closeReason === 'declined_by_client') return;
     if (!isApplicationPending(application)) {
-      throw new RefusalError('application_closed', `Application ${applicationId} has closeReason ${application.closeReason}`);
+      throw new RefusalError(
+        'application_closed',
+        `Application ${applicationId} has closeReason ${application.closeReason}`,
+      );
     }
     removeApplicant(transaction, context, application, 'declined_by_client');
   });

@@ -47,7 +47,10 @@ export async function endHire(
   const changes = {
     hiredCount: booking.hiredCount - 1,
     endedHireCount: (booking.endedHireCount ?? 0) + 1,
-    filledDates: listFilledDates(fillableDateShifts.filter((shift) => !isVacated(shift)), booking.chefsNeeded),
+    filledDates: listFilledDates(
+      fillableDateShifts.filter((shift) => !isVacated(shift)),
+      booking.chefsNeeded,
+    ),
   };
   const isClientSuspended = clientUser !== undefined && isUserSuspended(clientUser);
 

@@ -23,12 +23,22 @@ import { RefusalError } from '../core/refusal';
 import { addHeldIntervals } from '../matching/held-intervals';
 import { addNotification } from '../notifications/add-notification';
 import { buildClientNotification, buildHireNotification } from './notifications';
-import { hasShiftClash, listBookingApplications, listShiftsOnFillableDates, readBooking, readOwnApplication, readUser } from './reads';
+import {
+  hasShiftClash,
+  listBookingApplications,
+  listShiftsOnFillableDates,
+  readBooking,
+  readOwnApplication,
+  readUser,
+} from './reads';
 import { closeApplication, removeApplicant, updateBooking } from './writes';
 
 function requireVacancy(booking: Booking, now: number): void {
   if (!hasRemainingWork(booking, now)) {
-    throw new RefusalError('booking_finished', `Booking ${booking.id} has status ${booking.status} and endsAt ${booking.endsAt}`);
+    throw new RefusalError(
+      'booking_finished',
+      `Booking ${booking.id} has status ${booking.status} and endsAt ${booking.endsAt}`,
+    );
   }
   if (booking.hiredCount >= booking.chefsNeeded) {
     throw new RefusalError('no_vacancy', `Booking ${booking.id} has hiredCount ${booking.hiredCount}`);
@@ -70,9 +80,14 @@ async function requireAvailableChef(
   const chef = (await transaction.get(getCollection(context.db, 'chefProfiles').doc(chefId))).data();
   const chefUser = await readUser(transaction, context, chefId);
   const refusal =
-    chef && chefUser ? findEligibilityRefusal({ chef, booking, chefUser, clientUser }, context.now) : 'not_found';
+    chef && chefUser
+      ? findEligibilityRefusal({ chef, booking, chefUser, clientUser }, context.now)
+      : 'not_found';
   if (refusal) {
-    throw new RefusalError('applicant_unavailable', `Chef ${chefId} is refused booking ${booking.id}: ${refusal}`);
+    throw new RefusalError(
+      'applicant_unavailable',
+      `Chef ${chefId} is refused booking ${booking.id}: ${refusal}`,
+    );
   }
 }
 
@@ -143,7 +158,10 @@ export function hireApplicant({ applicationId }: ApplicationRequest, context: Ca
     const clientUser = await readActiveClient(transaction, context);
     const storedBooking = await readBooking(transaction, context, application.bookingId);
     const otherShifts = await listShiftsOnFillableDates(transaction, context, storedBooking.id);
-    const booking = { ...storedBooking, filledDates: listFilledDates(otherShifts, storedBooking.chefsNeeded) };
+    const booking = {
+      ...storedBooking,
+      filledDates: listFilledDates(otherShifts, storedBooking.chefsNeeded),
+    };
     requireVacancy(booking, now);
     await requireAvailableChef(transaction, context, application, { booking, clientUser });
 
@@ -165,7 +183,10 @@ export function hireApplicant({ applicationId }: ApplicationRequest, context: Ca
     updateBooking(transaction, context, booking, {
       hiredCount,
       pendingApplicantCount: booking.pendingApplicantCount - 1 - unsuccessfulApplications.length,
-      filledDates: hiredCount < booking.chefsNeeded ? listFilledDates([...otherShifts, ...shifts], booking.chefsNeeded) : [],
+      filledDates:
+        hiredCount < booking.chefsNeeded
+          ? listFilledDates([...otherShifts, ...shifts], booking.chefsNeeded)
+          : [],
     });
     for (const shift of shifts) transaction.create(getCollection(db, 'shifts').doc(shift.id), shift);
     addHeldIntervals(transaction, context, shifts);

@@ -6,7 +6,11 @@ import { formatBookingSummary } from '../../../domain/bookings/format-booking';
 import type { Application } from '../../../domain/hiring/application';
 import { getBookingThreadId } from '../../../domain/messages/thread';
 import type { ServerContext } from '../core/context';
-import { addNotification, addStaffNotifications, type NotificationContent } from '../notifications/add-notification';
+import {
+  addNotification,
+  addStaffNotifications,
+  type NotificationContent,
+} from '../notifications/add-notification';
 
 export type NotificationText = Pick<NotificationContent, 'type' | 'title' | 'body'>;
 
@@ -138,11 +142,20 @@ export function buildStaffNotification(
 export function notifyClientAndStaff(
   transaction: Transaction,
   context: ServerContext,
-  { eventName, application, recruiterIds }: { eventName: string; application: Application; recruiterIds: string[] },
+  {
+    eventName,
+    application,
+    recruiterIds,
+  }: { eventName: string; application: Application; recruiterIds: string[] },
   text: NotificationText,
 ): void {
   addNotification(transaction, context, buildClientNotification(eventName, application, text));
-  addStaffNotifications(transaction, context, recruiterIds, buildStaffNotification(eventName, application, text));
+  addStaffNotifications(
+    transaction,
+    context,
+    recruiterIds,
+    buildStaffNotification(eventName, application, text),
+  );
 }
 
 export function buildExpiryNotification(booking: Booking): NotificationContent {

@@ -105,7 +105,9 @@ export async function listShiftsOnFillableDates(
   const dates = new Set(snapshots.flatMap(listData).map(({ date }) => date));
   const dateSnapshots = await Promise.all(
     [...dates].map((date) =>
-      transaction.get(getCollection(db, 'shifts').where('bookingId', '==', bookingId).where('date', '==', date)),
+      transaction.get(
+        getCollection(db, 'shifts').where('bookingId', '==', bookingId).where('date', '==', date),
+      ),
     ),
   );
   return dateSnapshots.flatMap(listData);

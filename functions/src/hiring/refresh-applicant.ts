@@ -36,14 +36,20 @@ function refreshApplication(
       ...buildChefCopy(chef, booking.clientId),
       ...(hasMatchChange && application.distanceKm !== null && buildMatchCopy(chef, booking)),
       isChefUnavailable: findEligibilityRefusal({ chef, booking }, now) !== null,
-      otherRoleStartDate: booking.type === 'perm' ? await findPermanentStartDate(transaction, context, chef.id) : null,
+      otherRoleStartDate:
+        booking.type === 'perm' ? await findPermanentStartDate(transaction, context, chef.id) : null,
     };
-    if (!isDeepStrictEqual({ ...application, ...changes }, { ...application })) transaction.update(reference, changes);
+    if (!isDeepStrictEqual({ ...application, ...changes }, { ...application }))
+      transaction.update(reference, changes);
   });
 }
 
 /** Copies the chef's current state to their pending applications. Only `hasMatchChange` recomputes the match. */
-export async function refreshApplicant(context: ServerContext, chefId: string, hasMatchChange = false): Promise<void> {
+export async function refreshApplicant(
+  context: ServerContext,
+  chefId: string,
+  hasMatchChange = false,
+): Promise<void> {
   const query = getCollection(context.db, 'applications')
     .where('chefId', '==', chefId)
     .where('status', 'in', PENDING_APPLICATION_STATUSES);
@@ -52,7 +58,10 @@ export async function refreshApplicant(context: ServerContext, chefId: string, h
   }
 }
 
-export async function syncApplicant(change: DocumentChange<ChefProfile>, context: ServerContext): Promise<void> {
+export async function syncApplicant(
+  change: DocumentChange<ChefProfile>,
+  context: ServerContext,
+): Promise<void> {
   const { before, after } = change;
   if (!before || !after || isCalendarOnlyChange(change)) return;
   const hasMatchChange = MATCH_FIELDS.some((field) => !isDeepStrictEqual(before[field], after[field]));

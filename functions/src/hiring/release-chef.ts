@@ -6,7 +6,10 @@ import { buildStaffNotification } from './notifications';
 import { readOwnApplication } from './reads';
 import { refreshApplicant } from './refresh-applicant';
 
-export async function releaseChef({ applicationId, reason }: HireEndRequest, context: CallerContext): Promise<void> {
+export async function releaseChef(
+  { applicationId, reason }: HireEndRequest,
+  context: CallerContext,
+): Promise<void> {
   const recruiterIds = await listRecruiterIds(context);
   const cancellation = { cause: 'released_by_client', reason } as const;
   const { chefId, job } = await context.db.runTransaction(async (transaction) => {

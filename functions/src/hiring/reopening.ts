@@ -38,6 +38,9 @@ export function notifyEarlierApplicants(
   const { endedHireCount = 0, chefsNeeded } = reopenedBooking;
   for (const application of applications) {
     const notification = buildChefNotification('vacancy_reopened', application);
-    addNotification(transaction, context, { ...notification, id: `${notification.id}_${endedHireCount}_${chefsNeeded}` });
+    addNotification(transaction, context, {
+      ...notification,
+      id: `${notification.id}_${endedHireCount}_${chefsNeeded}`,
+    });
   }
 }

@@ -32,7 +32,9 @@ function cancelHire(context: ServerContext, applicationId: string): Promise<void
 
 /** Ends each hire of the chef that has unstarted work, which reopens its vacancy. The caller notifies the chef. */
 export async function cancelChefHires(context: ServerContext, chefId: string): Promise<void> {
-  const query = getCollection(context.db, 'applications').where('chefId', '==', chefId).where('status', '==', 'hired');
+  const query = getCollection(context.db, 'applications')
+    .where('chefId', '==', chefId)
+    .where('status', '==', 'hired');
   for await (const page of iteratePages(query)) {
     const unfinishedHires = page.filter((hire) => {
       const { startsAt, endsAt } = hire.data().job;
@@ -47,10 +49,19 @@ function closeVacancy(context: ServerContext, bookingId: string): Promise<void> 
   return context.db.runTransaction(async (transaction) => {
     const booking = await readBooking(transaction, context, bookingId);
     if (!booking.acceptsApplications) return;
-    const applications = await listBookingApplications(transaction, context, bookingId, PENDING_APPLICATION_STATUSES);
+    const applications = await listBookingApplications(
+      transaction,
+      context,
+      bookingId,
+      PENDING_APPLICATION_STATUSES,
+    );
 
-    for (const application of applications) closeApplication(transaction, context, application, 'booking_closed');
-    updateBooking(transaction, context, booking, { ...buildVacancyClosure(booking, context.now), pendingApplicantCount: 0 });
+    for (const application of applications)
+      closeApplication(transaction, context, application, 'booking_closed');
+    updateBooking(transaction, context, booking, {
+      ...buildVacancyClosure(booking, context.now),
+      pendingApplicantCount: 0,
+    });
   });
 }
 

@@ -21,7 +21,10 @@ export function withdrawApplication(
     }
     if (application.closeReason === 'withdrawn_by_chef') return;
     if (!isApplicationPending(application)) {
-      throw new RefusalError('application_closed', `Application ${applicationId} has closeReason ${application.closeReason}`);
+      throw new RefusalError(
+        'application_closed',
+        `Application ${applicationId} has closeReason ${application.closeReason}`,
+      );
     }
 
     removeApplicant(transaction, context, application, 'withdrawn_by_chef');

@@ -6,7 +6,10 @@ import { formatReason, notifyClientAndStaff } from './notifications';
 import { readOwnApplication } from './reads';
 import { refreshApplicant } from './refresh-applicant';
 
-export async function withdrawFromHire({ applicationId, reason }: HireEndRequest, context: CallerContext): Promise<void> {
+export async function withdrawFromHire(
+  { applicationId, reason }: HireEndRequest,
+  context: CallerContext,
+): Promise<void> {
   const recruiterIds = await listRecruiterIds(context);
   const cancellation = { cause: 'withdrawn_by_chef', reason } as const;
   const { chefId, job } = await context.db.runTransaction(async (transaction) => {
@@ -15,11 +18,16 @@ export async function withdrawFromHire({ applicationId, reason }: HireEndRequest
     if (!hire) return application;
 
     const isReopened = await endHire(transaction, context, hire, cancellation);
-    notifyClientAndStaff(transaction, context, { eventName: 'hire_withdrawn', application, recruiterIds }, {
-      type: 'booking_change',
-      title: `${application.chefName} has pulled out`,
-      body: describeHireEnd(isReopened, formatReason(reason)),
-    });
+    notifyClientAndStaff(
+      transaction,
+      context,
+      { eventName: 'hire_withdrawn', application, recruiterIds },
+      {
+        type: 'booking_change',
+        title: `${application.chefName} has pulled out`,
+        body: describeHireEnd(isReopened, formatReason(reason)),
+      },
+    );
     return application;
   });
   if (job.type === 'perm') await refreshApplicant(context, chefId);

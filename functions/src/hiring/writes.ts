@@ -1,8 +1,16 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import type { Booking } from '../../../domain/bookings/booking';
-import { calculatePermanentEndsAt, deriveBookingState, isBookingActive } from '../../../domain/bookings/booking-state';
-import { isShortlisted, type Application, type ApplicationCloseReason } from '../../../domain/hiring/application';
+import {
+  calculatePermanentEndsAt,
+  deriveBookingState,
+  isBookingActive,
+} from '../../../domain/bookings/booking-state';
+import {
+  isShortlisted,
+  type Application,
+  type ApplicationCloseReason,
+} from '../../../domain/hiring/application';
 import { getAbsenceKind, isWorkedShift } from '../../../domain/hiring/cover';
 import { deriveFeedFields } from '../../../domain/matching/feed/feed-fields';
 import type { CancellationCause, Shift } from '../../../domain/shifts/shift';
@@ -28,7 +36,8 @@ const CLOSED_STATUSES: Record<ApplicationCloseReason, 'declined' | 'withdrawn'> 
 
 /** Returns the fields that follow from a change of `hiredCount` or `chefsNeeded`. */
 function deriveHeadcountFields(previous: Booking, booking: Booking): Partial<Booking> {
-  const hasChanged = booking.hiredCount !== previous.hiredCount || booking.chefsNeeded !== previous.chefsNeeded;
+  const hasChanged =
+    booking.hiredCount !== previous.hiredCount || booking.chefsNeeded !== previous.chefsNeeded;
   if (!hasChanged || !isBookingActive(booking)) return {};
   if (booking.type === 'perm') return { endsAt: calculatePermanentEndsAt(booking) };
   return booking.chefsNeeded > previous.chefsNeeded ? { filledDates: [] } : {};
@@ -64,7 +73,12 @@ export function closeApplication(
     updatedAt: context.now,
   });
   // The chef caused the first of these. The callers of the other two send a notification about the shift.
-  if (closeReason === 'withdrawn_by_chef' || closeReason === 'no_show' || closeReason === 'cancelled_by_staff') return;
+  if (
+    closeReason === 'withdrawn_by_chef' ||
+    closeReason === 'no_show' ||
+    closeReason === 'cancelled_by_staff'
+  )
+    return;
   addNotification(transaction, context, buildChefNotification(closeReason, application));
 }
 
@@ -114,6 +128,7 @@ export function cancelShifts(
 /** Withdraws the offers of cover among `shifts`, whose dates a reopened vacancy or a closed booking now decides. */
 export function clearCoverOffers(transaction: Transaction, { db }: ServerContext, shifts: Shift[]): void {
   for (const { id, coverStatus } of shifts) {
-    if (coverStatus === 'offered') transaction.update(getCollection(db, 'shifts').doc(id), { coverStatus: null });
+    if (coverStatus === 'offered')
+      transaction.update(getCollection(db, 'shifts').doc(id), { coverStatus: null });
   }
 }

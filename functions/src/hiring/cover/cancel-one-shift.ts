@@ -23,7 +23,10 @@ export const COVER_TEXTS: Record<Cover, string> = {
 export function isRepeatedCancellation(shift: Shift, { cause, reason }: Cancellation, now: number): boolean {
   if (canCancelShift(shift, now)) return false;
   if (shift.status !== 'cancelled' || shift.cancellationCause !== cause) {
-    throw new RefusalError('shift_not_cancellable', `Shift ${shift.id} has status ${shift.status} and endsAt ${shift.endsAt}`);
+    throw new RefusalError(
+      'shift_not_cancellable',
+      `Shift ${shift.id} has status ${shift.status} and endsAt ${shift.endsAt}`,
+    );
   }
   if (getShiftHistory(shift).at(-1)?.reason === reason) return true;
   throw new RefusalError('shift_already_cancelled', `Shift ${shift.id} was cancelled with another reason`);
@@ -44,7 +47,9 @@ export async function cancelOneShift(
   cancellation: Cancellation,
 ): Promise<Cover> {
   const { db, now } = context;
-  const applicationReference = getCollection(db, 'applications').doc(getApplicationId(shift.bookingId, shift.chefId));
+  const applicationReference = getCollection(db, 'applications').doc(
+    getApplicationId(shift.bookingId, shift.chefId),
+  );
   const [application, shifts, clientUser] = await Promise.all([
     transaction.get(applicationReference).then((snapshot) => snapshot.data()),
     listHireShifts(transaction, context, shift),

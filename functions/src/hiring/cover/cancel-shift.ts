@@ -16,9 +16,17 @@ export function cancelShift({ shiftId, reason }: CoverReasonRequest, context: Ca
     const reasonText = `Our reason: “${reason}”`;
     shiftTransaction.notifyChef({ ...message, title: 'We’ve cancelled your shift', body: reasonText });
     shiftTransaction.notifyClient(
-      { ...message, title: `We’ve cancelled a shift of ${shift.chefName}`, body: `${COVER_TEXTS[cover]} ${reasonText}` },
+      {
+        ...message,
+        title: `We’ve cancelled a shift of ${shift.chefName}`,
+        body: `${COVER_TEXTS[cover]} ${reasonText}`,
+      },
       'booking',
     );
-    addAuditEntry(transaction, context, { action: 'shift_cancelled', actorId: context.caller.id, targetId: shiftId });
+    addAuditEntry(transaction, context, {
+      action: 'shift_cancelled',
+      actorId: context.caller.id,
+      targetId: shiftId,
+    });
   });
 }

@@ -9,27 +9,48 @@ import { formatReason } from '../notifications';
 import { readUser } from '../reads';
 
 /** Opens a dispute, which staff resolve by approving hours or by cancelling the shift again. */
-export async function contestNoShow({ shiftId, reason }: CoverReasonRequest, context: CallerContext): Promise<void> {
+export async function contestNoShow(
+  { shiftId, reason }: CoverReasonRequest,
+  context: CallerContext,
+): Promise<void> {
   const recruiterIds = await listRecruiterIds(context);
   await runShiftTransaction(context, shiftId, async (shiftTransaction) => {
     const { transaction, shift } = shiftTransaction;
     requireOwner(shift.chefId, context.caller);
-    const contest = getShiftHistory(shift).find((entry) => entry.kind === 'disputed' && entry.source === 'chef');
+    const contest = getShiftHistory(shift).find(
+      (entry) => entry.kind === 'disputed' && entry.source === 'chef',
+    );
     if (contest && shift.status === 'disputed') {
       if (contest.reason === reason) return;
-      throw new RefusalError('no_show_already_contested', `Shift ${shiftId} was contested with another reason`);
+      throw new RefusalError(
+        'no_show_already_contested',
+        `Shift ${shiftId} was contested with another reason`,
+      );
     }
     if (!canContestNoShow(shift)) {
-      throw new RefusalError('no_show_not_contestable', `Shift ${shiftId} has status ${shift.status} and cancellationCause ${shift.cancellationCause}`);
+      throw new RefusalError(
+        'no_show_not_contestable',
+        `Shift ${shiftId} has status ${shift.status} and cancellationCause ${shift.cancellationCause}`,
+      );
     }
     const clientUser = await readUser(transaction, context, shift.clientId);
     if (!clientUser || clientUser.deletionStartedAt) {
-      throw new RefusalError('no_show_not_contestable', `Client ${shift.clientId} is deleted and cannot be invoiced`);
+      throw new RefusalError(
+        'no_show_not_contestable',
+        `Client ${shift.clientId} is deleted and cannot be invoiced`,
+      );
     }
 
     shiftTransaction.update(buildDisputeChanges(shift, { source: 'chef', reason, occurredAt: context.now }));
-    const message = { event: 'contested', type: 'dispute', title: `${shift.chefName} has contested a no-show` } as const;
-    shiftTransaction.notifyClient({ ...message, body: `Our team will look into it. ${formatReason(reason)}` });
+    const message = {
+      event: 'contested',
+      type: 'dispute',
+      title: `${shift.chefName} has contested a no-show`,
+    } as const;
+    shiftTransaction.notifyClient({
+      ...message,
+      body: `Our team will look into it. ${formatReason(reason)}`,
+    });
     shiftTransaction.notifyStaff(recruiterIds, { ...message, body: formatReason(reason) });
   });
 }

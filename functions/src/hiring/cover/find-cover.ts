@@ -24,7 +24,16 @@ function buildCoverRequest(booking: Booking, date: string): SaveBookingRequest {
     notes,
     chefsNeeded: 1,
     urgent: true,
-    schedule: { type: 'temp_shift', startDate: date, endDate: date, shiftStart, shiftEnd, endsNextDay, workingWeekdays, breakMins },
+    schedule: {
+      type: 'temp_shift',
+      startDate: date,
+      endDate: date,
+      shiftStart,
+      shiftEnd,
+      endsNextDay,
+      workingWeekdays,
+      breakMins,
+    },
   };
 }
 
@@ -35,7 +44,10 @@ export function findCover({ shiftId }: CoverRequest, context: CallerContext): Pr
     requireOwner(shift.clientId, context.caller);
     if (shift.coverBookingId) return { bookingId: shift.coverBookingId };
     if (!canFindCover(shift, context.now)) {
-      throw new RefusalError('cover_not_needed', `Shift ${shiftId} has status ${shift.status}, coverStatus ${shift.coverStatus} and endsAt ${shift.endsAt}`);
+      throw new RefusalError(
+        'cover_not_needed',
+        `Shift ${shiftId} has status ${shift.status}, coverStatus ${shift.coverStatus} and endsAt ${shift.endsAt}`,
+      );
     }
 
     const request = buildCoverRequest(await readBooking(transaction, context, shift.bookingId), shift.date);

@@ -10,19 +10,27 @@ import { readBooking } from '../reads';
 import { cancelOneShift } from './cancel-one-shift';
 
 /** Returns the current state of cover, as the response to a repeated report. */
-async function readCover({ transaction, context, shift }: ShiftTransaction): Promise<ShiftCancellationResult> {
+async function readCover({
+  transaction,
+  context,
+  shift,
+}: ShiftTransaction): Promise<ShiftCancellationResult> {
   if (shift.coverStatus) return { cover: canFindCover(shift, context.now) ? 'offered' : 'none' };
   const booking = await readBooking(transaction, context, shift.bookingId);
   return { cover: isAcceptingApplications(booking, context.now) ? 'reopened' : 'none' };
 }
 
-export async function reportNoShow({ shiftId }: CoverRequest, context: CallerContext): Promise<ShiftCancellationResult> {
+export async function reportNoShow(
+  { shiftId }: CoverRequest,
+  context: CallerContext,
+): Promise<ShiftCancellationResult> {
   const { now, caller } = context;
   const recruiterIds = await listRecruiterIds(context);
   return runShiftTransaction(context, shiftId, async (shiftTransaction) => {
     const { shift } = shiftTransaction;
     requireOwner(shift.clientId, caller);
-    if (shift.status === 'cancelled' && shift.cancellationCause === 'no_show') return readCover(shiftTransaction);
+    if (shift.status === 'cancelled' && shift.cancellationCause === 'no_show')
+      return readCover(shiftTransaction);
     if (!isShiftLate(shift, now)) {
       throw new RefusalError(
         shift.status === 'scheduled' ? 'no_show_too_early' : 'no_show_not_reportable',

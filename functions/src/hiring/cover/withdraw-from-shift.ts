@@ -6,7 +6,10 @@ import { runShiftTransaction } from '../../shifts/shift-transaction';
 import { formatReason } from '../notifications';
 import { cancelOneShift, COVER_TEXTS, isRepeatedCancellation } from './cancel-one-shift';
 
-export async function withdrawFromShift({ shiftId, reason }: CoverReasonRequest, context: CallerContext): Promise<void> {
+export async function withdrawFromShift(
+  { shiftId, reason }: CoverReasonRequest,
+  context: CallerContext,
+): Promise<void> {
   const recruiterIds = await listRecruiterIds(context);
   const cancellation = { cause: 'withdrawn_by_chef', reason } as const;
   await runShiftTransaction(context, shiftId, async (shiftTransaction) => {
@@ -15,8 +18,19 @@ export async function withdrawFromShift({ shiftId, reason }: CoverReasonRequest,
     if (isRepeatedCancellation(shift, cancellation, context.now)) return;
 
     const cover = await cancelOneShift(shiftTransaction, cancellation);
-    const message = { event: 'withdrawn', type: 'booking_change', title: `${shift.chefName} can’t make a shift` } as const;
-    shiftTransaction.notifyClient({ ...message, body: `${COVER_TEXTS[cover]} ${formatReason(reason)}` }, 'booking');
-    shiftTransaction.notifyStaff(recruiterIds, { ...message, body: formatReason(reason) }, { screen: 'staffBooking', bookingId: shift.bookingId });
+    const message = {
+      event: 'withdrawn',
+      type: 'booking_change',
+      title: `${shift.chefName} can’t make a shift`,
+    } as const;
+    shiftTransaction.notifyClient(
+      { ...message, body: `${COVER_TEXTS[cover]} ${formatReason(reason)}` },
+      'booking',
+    );
+    shiftTransaction.notifyStaff(
+      recruiterIds,
+      { ...message, body: formatReason(reason) },
+      { screen: 'staffBooking', bookingId: shift.bookingId },
+    );
   });
 }
