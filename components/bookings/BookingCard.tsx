@@ -5,6 +5,7 @@ import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
 
 import type { Booking } from '../../domain/bookings/booking';
+import { isBookingActive } from '../../domain/bookings/booking-state';
 import {
   formatBookingDates,
   formatBookingLength,
@@ -12,18 +13,28 @@ import {
 } from '../../domain/bookings/format-booking';
 import { formatCount } from '../../domain/core/format-text';
 import { LEVEL_LABELS } from '../../domain/core/levels';
+import type { Shift } from '../../domain/shifts/shift';
+import { HiredChefNames } from '../hiring/HiredChefNames';
+import { StaffingBadge } from '../hiring/StaffingBadge';
 import { AppText } from '../shared/AppText';
-import { BookingStatusBadge } from '../shared/BookingStatusBadge';
 import { Card } from '../shared/layout/Card';
 import { Divider } from '../shared/layout/Divider';
 import { MetaItem } from '../shared/MetaItem';
 import { RateHeading } from '../shared/RateHeading';
 import { UrgentBadge } from '../shared/UrgentBadge';
 
-function formatStaffing({ status, hiredCount, chefsNeeded }: Booking): string {
-  return status === 'draft' || status === 'cancelled'
-    ? formatCount(chefsNeeded, 'chef')
-    : `${hiredCount} of ${chefsNeeded} hired`;
+interface BookingCardProps {
+  booking: Booking;
+  /** The booking's held shifts up to the end of today, and those that need cover. */
+  shifts: Shift[];
+  today: string;
+}
+
+function formatStaffing(booking: Booking): string {
+  const { hiredCount, chefsNeeded } = booking;
+  return isBookingActive(booking)
+    ? `${hiredCount} of ${chefsNeeded} hired`
+    : formatCount(chefsNeeded, 'chef');
 }
 
 function FooterText({ booking }: { booking: Booking }) {
@@ -41,7 +52,7 @@ function FooterText({ booking }: { booking: Booking }) {
   );
 }
 
-export function BookingCard({ booking, today }: { booking: Booking; today: string }) {
+export function BookingCard({ booking, shifts, today }: BookingCardProps) {
   const path =
     booking.status === 'draft'
       ? `/client/booking/new?draftId=${booking.id}`
@@ -54,10 +65,13 @@ export function BookingCard({ booking, today }: { booking: Booking; today: strin
         <MetaItem icon={Clock} text={formatBookingTimes(booking)} />
         <MetaItem icon={Users} text={formatStaffing(booking)} />
       </View>
+      {(booking.hiredCount > 0 || Boolean(booking.endedHireCount)) && (
+        <HiredChefNames booking={booking} shifts={shifts} />
+      )}
       <Divider />
       <View className="flex-row flex-wrap items-center gap-2">
         <View className="grow flex-row gap-2">
-          <BookingStatusBadge booking={booking} />
+          <StaffingBadge booking={booking} shifts={shifts} />
           {booking.urgent && booking.acceptsApplications && <UrgentBadge />}
         </View>
         <FooterText booking={booking} />

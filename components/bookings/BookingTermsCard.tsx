@@ -2,11 +2,9 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import Flame from 'lucide-react-native/icons/flame';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Shirt from 'lucide-react-native/icons/shirt';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 
-import { formatVenueAddress } from '../../domain/accounts/venue';
 import type { Booking } from '../../domain/bookings/booking';
 import {
   formatBookingDates,
@@ -15,7 +13,6 @@ import {
   formatBreak,
   formatWorkingWeekdays,
 } from '../../domain/bookings/format-booking';
-import { preventLineBreaks } from '../../domain/core/format-text';
 import { formatPence } from '../../domain/core/money';
 import { Card } from '../shared/layout/Card';
 import { DetailRow } from '../shared/layout/DetailRow';
@@ -28,10 +25,8 @@ function formatPattern(booking: Booking): string {
 
 export function BookingTermsCard({ booking }: { booking: Booking }) {
   const { duties, dressCode, notes } = booking;
-  const address = formatVenueAddress({ ...booking, venuePostcode: preventLineBreaks(booking.venuePostcode) });
   return (
-    <Card>
-      <DetailRow icon={MapPin} title={booking.venueName} description={address} />
+    <Card label="Booking details">
       <DetailRow
         icon={Calendar}
         title={formatBookingDates(booking)}

@@ -22,7 +22,7 @@ const SEGMENT_CONTENT = {
   booked: {
     icon: ChefHat,
     title: 'Nobody booked right now',
-    description: 'A booking moves here once it’s filled or a chef clocks in.',
+    description: 'A booking moves here once you’ve hired everyone you need.',
   },
   past: {
     icon: CalendarCheck,

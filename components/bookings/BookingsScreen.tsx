@@ -4,6 +4,8 @@ import { useState } from 'react';
 
 import { useBookings, type BookingSegment } from '../../hooks/bookings/use-bookings';
 import { useToday } from '../../hooks/core/use-now';
+import { useClientCurrentShifts } from '../../hooks/hiring/use-hire-shifts';
+import { ShiftProblemNotice } from '../hiring/cover/ShiftProblemNotice';
 import { PushPermissionNotice } from '../notifications/PushPermissionNotice';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/controls/Button';
@@ -41,6 +43,10 @@ export function BookingsScreen() {
     past: useBookings('past'),
     drafts: useBookings('drafts'),
   };
+  const shifts = useClientCurrentShifts();
+  const unlistedShifts = shifts.filter(
+    ({ bookingId }) => !lists[segment].data?.some(({ id }) => id === bookingId),
+  );
   const hasNoBookings = Object.values(lists).every(({ data }) => data?.length === 0);
   return (
     <Screen
@@ -63,13 +69,24 @@ export function BookingsScreen() {
         key={segment}
         list={lists[segment]}
         header={
-          <>
+          hasNoBookings ? (
             <NewBookingHero />
-            {!hasNoBookings && <PushPermissionNotice isDenialHidden />}
-          </>
+          ) : (
+            <>
+              <ShiftProblemNotice shifts={unlistedShifts} />
+              <Button label="New booking" icon={Plus} isCompact onPress={openNewBooking} />
+              <PushPermissionNotice isDenialHidden />
+            </>
+          )
         }
         emptyState={<BookingsEmptyState segment={hasNoBookings ? null : segment} onPost={openNewBooking} />}
-        renderItem={(booking) => <BookingCard booking={booking} today={today} />}
+        renderItem={(booking) => (
+          <BookingCard
+            booking={booking}
+            shifts={shifts.filter(({ bookingId }) => bookingId === booking.id)}
+            today={today}
+          />
+        )}
       />
     </Screen>
   );

@@ -7,9 +7,9 @@ import { Card } from '../shared/layout/Card';
 import { Divider } from '../shared/layout/Divider';
 import { ReceiptRow } from '../shared/layout/ReceiptRow';
 
-export function CostCard({ cost }: { cost: BookingCost }) {
+export function CostRows({ cost }: { cost: BookingCost }) {
   return (
-    <Card label="Estimated cost">
+    <>
       <ReceiptRow
         label={`${formatCount(cost.chefCount, 'chef')} × ${formatCount(cost.hoursPerChef, 'hour')}`}
         value={formatPence(cost.grossPence)}
@@ -24,6 +24,14 @@ export function CostCard({ cost }: { cost: BookingCost }) {
       <AppText variant="caption" color="textMuted">
         You’re invoiced weekly, for the hours worked and approved.
       </AppText>
+    </>
+  );
+}
+
+export function CostCard({ cost }: { cost: BookingCost }) {
+  return (
+    <Card label="Estimated cost">
+      <CostRows cost={cost} />
     </Card>
   );
 }

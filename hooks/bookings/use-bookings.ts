@@ -1,9 +1,9 @@
-import type { BookingStatus } from '../../domain/bookings/booking';
 import { MAX_BADGE_COUNT } from '../../domain/core/limits';
 import { useGateways } from '../../lib/gateways/context';
 import {
-  buildBookingsQuery,
+  buildActiveBookingsQuery,
   buildBookingsWithApplicantsQuery,
+  buildDraftBookingsQuery,
   buildPastBookingsQuery,
 } from '../../lib/queries/bookings';
 import { useUser } from '../auth/use-session';
@@ -11,20 +11,14 @@ import { useLiveQuery, usePagedQuery } from '../core/use-live-query';
 
 export type BookingSegment = 'open' | 'booked' | 'past' | 'drafts';
 
-const SEGMENT_STATUSES: Record<Exclude<BookingSegment, 'past'>, BookingStatus[]> = {
-  open: ['open'],
-  booked: ['filled', 'in_progress'],
-  drafts: ['draft'],
-};
-
 export function useBookings(segment: BookingSegment) {
   const { db } = useGateways();
   const clientId = useUser().id;
-  return usePagedQuery(['bookings', clientId, segment], (limitCount) =>
-    segment === 'past'
-      ? buildPastBookingsQuery(db, clientId, limitCount)
-      : buildBookingsQuery(db, clientId, SEGMENT_STATUSES[segment], limitCount),
-  );
+  return usePagedQuery(['bookings', clientId, segment], (limitCount) => {
+    if (segment === 'past') return buildPastBookingsQuery(db, clientId, limitCount);
+    if (segment === 'drafts') return buildDraftBookingsQuery(db, clientId, limitCount);
+    return buildActiveBookingsQuery(db, clientId, segment === 'open', limitCount);
+  });
 }
 
 /** Counts the bookings whose applicants are waiting for the client's decision. */

@@ -1,19 +1,31 @@
 import { limit, orderBy, query, where, type Firestore } from 'firebase/firestore';
 
-import type { BookingStatus } from '../../domain/bookings/booking';
+import { ACTIVE_BOOKING_STATUSES } from '../../domain/bookings/booking-state';
 import { getCollection } from './collections';
 
-/** Soonest first. */
-export function buildBookingsQuery(
+/** Soonest first. `acceptsApplications` separates open bookings from booked ones, whether or not they have started. */
+export function buildActiveBookingsQuery(
   db: Firestore,
   clientId: string,
-  statuses: BookingStatus[],
+  acceptsApplications: boolean,
   limitCount: number,
 ) {
   return query(
     getCollection(db, 'bookings'),
     where('clientId', '==', clientId),
-    where('status', 'in', statuses),
+    where('status', 'in', ACTIVE_BOOKING_STATUSES),
+    where('acceptsApplications', '==', acceptsApplications),
+    orderBy('startsAt'),
+    limit(limitCount),
+  );
+}
+
+/** Soonest first. */
+export function buildDraftBookingsQuery(db: Firestore, clientId: string, limitCount: number) {
+  return query(
+    getCollection(db, 'bookings'),
+    where('clientId', '==', clientId),
+    where('status', '==', 'draft'),
     orderBy('startsAt'),
     limit(limitCount),
   );

@@ -1,0 +1,57 @@
+import Banknote from 'lucide-react-native/icons/banknote';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState } from 'react';
+
+import { formatVenueAddress } from '../../domain/accounts/venue';
+import type { Booking } from '../../domain/bookings/booking';
+import { estimateBookingCost, type BookingCost } from '../../domain/bookings/booking-cost';
+import { isBookingActive } from '../../domain/bookings/booking-state';
+import { buildShiftSchedule } from '../../domain/bookings/schedule';
+import { formatCount, preventLineBreaks } from '../../domain/core/format-text';
+import { formatPence } from '../../domain/core/money';
+import { useBookingFee } from '../../hooks/pay/use-agency-terms';
+import { SpringPressable } from '../shared/controls/SpringPressable';
+import { Icon } from '../shared/Icon';
+import { Card } from '../shared/layout/Card';
+import { DetailRow } from '../shared/layout/DetailRow';
+import { Divider } from '../shared/layout/Divider';
+import { CostRows } from './CostCard';
+
+function CostEstimate({ cost }: { cost: BookingCost }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <>
+      <Divider />
+      <SpringPressable
+        aria-expanded={isExpanded}
+        pressedScale={0.98}
+        onPress={() => setIsExpanded(!isExpanded)}
+      >
+        <DetailRow
+          icon={Banknote}
+          title={`${formatPence(cost.totalPence)} with VAT`}
+          description={`Estimate for ${formatCount(cost.chefCount, 'chef')}`}
+          trailing={<Icon icon={isExpanded ? ChevronUp : ChevronDown} />}
+        />
+      </SpringPressable>
+      {isExpanded && <CostRows cost={cost} />}
+    </>
+  );
+}
+
+/** The venue and, while the whole schedule still applies, the estimated cost. */
+export function BookingVenueCard({ booking }: { booking: Booking }) {
+  const feeBasisPoints = useBookingFee(booking.id);
+  const hasEstimate = isBookingActive(booking) && booking.type !== 'perm' && booking.closeReason === null;
+  const address = formatVenueAddress({ ...booking, venuePostcode: preventLineBreaks(booking.venuePostcode) });
+  return (
+    <Card>
+      <DetailRow icon={MapPin} title={booking.venueName} description={address} />
+      {hasEstimate && feeBasisPoints !== undefined && (
+        <CostEstimate cost={estimateBookingCost(buildShiftSchedule(booking), booking, feeBasisPoints)} />
+      )}
+    </Card>
+  );
+}
