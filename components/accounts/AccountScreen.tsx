@@ -18,6 +18,7 @@ import { PendingState } from '../shared/states/PendingState';
 import { Skeleton } from '../shared/states/Skeleton';
 import { DeletionRequestNotice } from './deletion/DeletionRequestNotice';
 import { SettingsRow } from './settings/SettingsRow';
+import { SuspensionNotice } from './SuspensionNotice';
 import { VenueList } from './venues/VenueList';
 
 /** Offline or after a failure it shows nothing, because the venue list below reports both. */
@@ -47,6 +48,7 @@ export function AccountScreen() {
   return (
     <Screen header={<TabHeader title="Account" />}>
       <ScrollContent>
+        <SuspensionNotice />
         <DeletionRequestNotice />
         <BusinessSummary venueCount={venues.data?.length} />
         <MenuGroup>

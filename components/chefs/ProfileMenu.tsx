@@ -10,10 +10,12 @@ import { useState } from 'react';
 
 import { DOCUMENT_KIND_LABELS } from '../../domain/chefs/chef-document';
 import type { ChefProfile } from '../../domain/chefs/chef-profile';
+import { describeExpiryDate } from '../../domain/chefs/right-to-work';
 import { formatPhoneNumber } from '../../domain/core/format-phone';
 import { formatCount } from '../../domain/core/format-text';
 import { LEVEL_LABELS } from '../../domain/core/levels';
 import { useUser } from '../../hooks/auth/use-session';
+import { useToday } from '../../hooks/core/use-now';
 import { MatchPreferencesSheet } from '../matching/MatchPreferencesSheet';
 import { MenuGroup, MenuRow } from '../shared/controls/MenuGroup';
 import { SectionHeading } from '../shared/layout/SectionHeading';
@@ -25,6 +27,9 @@ export function ProfileMenu({ profile }: { profile: ChefProfile }) {
   const [isEditingPreferences, setIsEditingPreferences] = useState(false);
   const cuisineCountText = formatCount(profile.cuisines.length, 'cuisine');
   const skillCountText = formatCount(profile.skills.length, 'skill');
+  const today = useToday();
+  const expiresOn = profile.rightToWorkExpiresOn;
+  const verifiedText = expiresOn ? describeExpiryDate(expiresOn, today) : 'Checked by our team';
   return (
     <>
       <SectionHeading title="Your details" />
@@ -71,7 +76,7 @@ export function ProfileMenu({ profile }: { profile: ChefProfile }) {
           icon={IdCard}
           tone="info"
           title={DOCUMENT_KIND_LABELS.right_to_work}
-          description={profile.verification === 'verified' ? 'Checked by our team' : 'View or replace'}
+          description={profile.verification === 'verified' ? verifiedText : 'View or replace'}
           onPress={() => router.navigate('/chef/edit/right-to-work')}
         />
         <MenuRow

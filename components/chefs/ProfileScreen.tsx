@@ -9,6 +9,7 @@ import type { ChefProfile } from '../../domain/chefs/chef-profile';
 import { getSupportThreadId } from '../../domain/messages/thread';
 import { useChefProfile } from '../../hooks/chefs/use-chef-profile';
 import { SHADOWS } from '../../lib/theme';
+import { SuspensionNotice } from '../accounts/SuspensionNotice';
 import { AppText } from '../shared/AppText';
 import { IconButton } from '../shared/controls/IconButton';
 import { SpringPressable } from '../shared/controls/SpringPressable';
@@ -51,6 +52,7 @@ function ProfileContent({ profile }: { profile: ChefProfile }) {
   return (
     <>
       <ChefSummary name={profile.fullName} level={profile.level} verification={profile.verification} />
+      <SuspensionNotice />
       <VerificationCard profile={profile} />
       {(profile.verification === 'verified' || profile.shiftsCompleted > 0) && <ChefStats chef={profile} />}
       <ActionTiles chefId={profile.id} />

@@ -14,7 +14,7 @@ import { ScreenHeader } from '../shared/layout/ScreenHeader';
 import { ScrollContent } from '../shared/layout/ScrollContent';
 import { SectionHeading } from '../shared/layout/SectionHeading';
 import { RatingCard } from '../shared/RatingCard';
-import { DocumentState } from '../shared/states/DocumentState';
+import { AccountState } from '../shared/states/AccountState';
 import { ChefStats, ChefSummary } from './ChefSummary';
 import { ExperienceCard } from './ExperienceCard';
 
@@ -30,7 +30,7 @@ export function PublicProfile({
 }) {
   const live = useLiveDocument('publicChefProfiles', chefId);
   const chef = live.data;
-  if (!chef) return <DocumentState title={title} live={live} skeleton="profile" />;
+  if (!chef) return <AccountState title={title} live={live} />;
   const { recentReviews, completedModules, hasFoodHygieneCertificate } = chef;
   return (
     <Screen header={<ScreenHeader title={title} />}>

@@ -5,6 +5,7 @@ import {
   createNameField,
   createOptionalTextField,
   createParsedField,
+  createRequiredTextField,
   emailField,
   idField,
   phoneField,
@@ -147,4 +148,22 @@ export const completeDeletionContract: CallableContract<typeof userIdSchema, voi
   access: ['recruiter'],
   schema: userIdSchema,
   timeoutSeconds: 540,
+};
+
+export const suspensionReasonField = createRequiredTextField('the reason');
+
+const suspendUserSchema = userIdSchema.extend({ reason: suspensionReasonField });
+
+export const suspendUserContract: CallableContract<typeof suspendUserSchema, void> = {
+  name: 'suspendUser',
+  access: ['recruiter'],
+  schema: suspendUserSchema,
+  timeoutSeconds: 120,
+  maxCallsPerHour: 60,
+};
+
+export const restoreUserContract: CallableContract<typeof userIdSchema, void> = {
+  name: 'restoreUser',
+  access: ['recruiter'],
+  schema: userIdSchema,
 };

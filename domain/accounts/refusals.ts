@@ -2,6 +2,8 @@ import { MAX_VENUE_COUNT } from '../core/limits';
 
 export const accountRefusals = {
   account_suspended: 'Your account is suspended. Message our team if you think that’s a mistake.',
+  user_already_suspended: 'This account is already suspended, with a different reason.',
+  user_not_suspendable: 'This account is being deleted, or has been.',
   venue_access_ended: 'These details are only for an upcoming shift.',
   venue_pin_unconfirmed: 'Confirm the pin under the postcode first.',
   venue_limit_reached: `You’ve reached the limit of ${MAX_VENUE_COUNT} venues. Remove one to add another.`,

@@ -45,3 +45,13 @@ export function buildNewUser(fields: Pick<User, 'id' | 'role' | 'email' | 'creat
 export function isUserSuspended({ suspension }: Pick<User, 'suspension'>): boolean {
   return Boolean(suspension);
 }
+
+/** Staff can suspend or restore a chef or client from the end of setup until their deletion starts. */
+export function canChangeSuspension({ role, hasCompletedSetup, deletionStartedAt }: User): boolean {
+  return role !== 'recruiter' && hasCompletedSetup && deletionStartedAt === null;
+}
+
+/** The value of `receivesJobAlerts` on the user's chef profile. */
+export function canReceiveJobAlerts(user: User): boolean {
+  return user.deletionRequestedAt === null && !isUserSuspended(user);
+}

@@ -21,7 +21,7 @@ export interface ChefDocument {
   fileUrl: string;
   uploadedAt: number;
   /** The record of the right-to-work check. Absent until staff approve the chef on this document. */
-  approval?: { recruiterId: string; approvedAt: number };
+  approval?: { recruiterId: string; approvedAt: number; expiresOn?: string | null };
 }
 
 /** `documents/{id}/files/photo`. `ByteArray` is the SDK's representation of Firestore bytes. */

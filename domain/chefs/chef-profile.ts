@@ -11,6 +11,13 @@ import type { Rating } from '../shifts/rating';
 
 export type Verification = 'none' | 'pending' | 'verified' | 'rejected';
 
+/** The fields that staff check. */
+export type CheckedFields = Pick<ChefProfile, 'fullName' | 'level' | 'rightToWorkDocumentId'>;
+
+export interface RejectedSubmission extends CheckedFields {
+  reason: string;
+}
+
 /** `chefProfiles/{uid}`. The bounding box encloses the chef's radius and serves job alert queries. */
 export interface ChefProfile extends MatchPreferences, BoundingBox, ChefCalendar {
   id: string;
@@ -22,12 +29,16 @@ export interface ChefProfile extends MatchPreferences, BoundingBox, ChefCalendar
   postcode: string;
   verification: Verification;
   rejectReason: string | null;
+  /** Kept from a rejection until the next approval. Read it with `getRejectedSubmission`. */
+  rejectedSubmission?: RejectedSubmission | null;
   /** When the profile last became `pending`. */
   submittedAt: number;
   rightToWorkDocumentId: string;
   foodHygieneDocumentId: string | null;
   /** The last date (`YYYY-MM-DD`) on which the chef may work. Absent or null when there is no time limit. */
   rightToWorkExpiresOn?: string | null;
+  /** When `checkRightToWork` next acts: at the reminder, then at the expiry. */
+  rightToWorkDueAt?: number | null;
   /** True while `users/{id}.suspension` is set. Absent means false. */
   isSuspended?: boolean;
   /** False while a deletion request is open or the chef is suspended. */

@@ -5,6 +5,7 @@ import {
   createNameField,
   createParsedField,
   createRequiredTextField,
+  dateField,
   idField,
   levelField,
   phoneField,
@@ -134,7 +135,7 @@ export const resubmitProfileContract: CallableContract<typeof resubmitProfileSch
   maxCallsPerHour: MAX_EDITS_PER_HOUR,
 };
 
-const approveChefSchema = z.object({
+const reviewSchema = z.object({
   chefId: idField,
   reviewed: z.object({
     fullName: z.string().max(MAX_NAME_LENGTH),
@@ -142,6 +143,11 @@ const approveChefSchema = z.object({
     rightToWorkDocumentId: idField,
     submittedAt: z.int(),
   }),
+});
+
+const approveChefSchema = reviewSchema.extend({
+  /** Null for a right to work with no time limit. */
+  expiresOn: dateField.nullable().default(null),
 });
 
 export const approveChefContract: CallableContract<typeof approveChefSchema, void> = {
@@ -152,10 +158,15 @@ export const approveChefContract: CallableContract<typeof approveChefSchema, voi
 
 export const rejectReasonField = createRequiredTextField('the reason');
 
-const rejectChefSchema = approveChefSchema.extend({ reason: rejectReasonField });
+const rejectChefSchema = reviewSchema.extend({
+  reason: rejectReasonField,
+  /** When true, the chef is also suspended with the same `reason`. */
+  shouldSuspend: z.boolean().default(false),
+});
 
 export const rejectChefContract: CallableContract<typeof rejectChefSchema, void> = {
   name: 'rejectChef',
   access: ['recruiter'],
   schema: rejectChefSchema,
+  timeoutSeconds: 120,
 };

@@ -1,8 +1,5 @@
-import { getLevelRank } from '../core/levels';
-import type { ChefProfile } from './chef-profile';
-
-/** The fields that staff check. */
-type CheckedFields = Pick<ChefProfile, 'fullName' | 'level' | 'rightToWorkDocumentId'>;
+import { getLevelRank, LEVEL_LABELS } from '../core/levels';
+import type { CheckedFields, ChefProfile, RejectedSubmission } from './chef-profile';
 
 /** Identifies the version of a profile that a recruiter has seen. */
 export type ReviewedProfile = CheckedFields & Pick<ChefProfile, 'submittedAt'>;
@@ -30,4 +27,35 @@ export function hasChangedSinceReview(profile: ChefProfile, reviewed: ReviewedPr
     profile.rightToWorkDocumentId !== reviewed.rightToWorkDocumentId ||
     profile.submittedAt !== reviewed.submittedAt
   );
+}
+
+export function buildRejectedSubmission(
+  { fullName, level, rightToWorkDocumentId }: CheckedFields,
+  reason: string,
+): RejectedSubmission {
+  return { fullName, level, rightToWorkDocumentId, reason };
+}
+
+/** A rejected profile in stored format 1 has no `rejectedSubmission`, so its current fields stand in. */
+export function getRejectedSubmission(profile: ChefProfile): RejectedSubmission | null {
+  const { rejectedSubmission, rejectReason } = profile;
+  return (
+    rejectedSubmission ?? (rejectReason === null ? null : buildRejectedSubmission(profile, rejectReason))
+  );
+}
+
+export function hasReplacedRejectedDocument(profile: ChefProfile): boolean {
+  const rejected = getRejectedSubmission(profile);
+  return rejected !== null && rejected.rightToWorkDocumentId !== profile.rightToWorkDocumentId;
+}
+
+/** Returns one line of user text for each checked field that differs from the rejected submission. */
+export function describeChangesSinceRejection(profile: ChefProfile): string[] {
+  const rejected = getRejectedSubmission(profile);
+  if (!rejected) return [];
+  return [
+    hasReplacedRejectedDocument(profile) && 'New right-to-work document',
+    rejected.fullName !== profile.fullName && `Name was ${rejected.fullName}`,
+    rejected.level !== profile.level && `Level was ${LEVEL_LABELS[rejected.level].toLowerCase()}`,
+  ].filter((line) => line !== false);
 }

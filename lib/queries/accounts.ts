@@ -3,7 +3,11 @@ import { limit, orderBy, query, where, type Firestore } from 'firebase/firestore
 import { OUTSTANDING_SHIFT_STATUSES, OUTSTANDING_STATEMENT_STATUSES } from '../../domain/accounts/deletion';
 import { MAX_VENUE_COUNT } from '../../domain/core/limits';
 import { UNPAID_INVOICE_STATUSES } from '../../domain/pay/invoice';
+import type { ShiftStatus } from '../../domain/shifts/shift';
 import { getCollection } from './collections';
+
+const UPCOMING_STATUSES: ShiftStatus[] = ['scheduled', 'clocked_in'];
+const WORKED_STATUSES: ShiftStatus[] = ['clocked_out', 'approved', 'disputed', 'paid'];
 
 export function buildRecruitersQuery(db: Firestore, limitCount: number) {
   return query(
@@ -67,5 +71,80 @@ export function buildVenuesQuery(db: Firestore, clientId: string) {
     where('clientId', '==', clientId),
     orderBy('name'),
     limit(MAX_VENUE_COUNT),
+  );
+}
+
+export function buildAllPeopleQuery(db: Firestore, limitCount: number) {
+  return query(getCollection(db, 'people'), orderBy('name'), limit(limitCount));
+}
+
+export function buildPeopleSearchQuery(db: Firestore, searchKey: string, limitCount: number) {
+  return query(
+    getCollection(db, 'people'),
+    where('searchKeys', 'array-contains', searchKey),
+    orderBy('name'),
+    limit(limitCount),
+  );
+}
+
+export function buildUpcomingChefShiftsQuery(
+  db: Firestore,
+  chefId: string,
+  minEndsAt: number,
+  limitCount: number,
+) {
+  return query(
+    getCollection(db, 'shifts'),
+    where('chefId', '==', chefId),
+    where('status', 'in', UPCOMING_STATUSES),
+    where('endsAt', '>=', minEndsAt),
+    orderBy('endsAt', 'asc'),
+    limit(limitCount),
+  );
+}
+
+export function buildWorkedChefShiftsQuery(db: Firestore, chefId: string, limitCount: number) {
+  return query(
+    getCollection(db, 'shifts'),
+    where('chefId', '==', chefId),
+    where('status', 'in', WORKED_STATUSES),
+    orderBy('endsAt', 'desc'),
+    limit(limitCount),
+  );
+}
+
+export function buildUpcomingClientShiftsQuery(
+  db: Firestore,
+  clientId: string,
+  minEndsAt: number,
+  limitCount: number,
+) {
+  return query(
+    getCollection(db, 'shifts'),
+    where('clientId', '==', clientId),
+    where('status', 'in', UPCOMING_STATUSES),
+    where('endsAt', '>=', minEndsAt),
+    orderBy('endsAt', 'asc'),
+    limit(limitCount),
+  );
+}
+
+export function buildWorkedClientShiftsQuery(db: Firestore, clientId: string, limitCount: number) {
+  return query(
+    getCollection(db, 'shifts'),
+    where('clientId', '==', clientId),
+    where('status', 'in', WORKED_STATUSES),
+    orderBy('endsAt', 'desc'),
+    limit(limitCount),
+  );
+}
+
+export function buildClientVacanciesQuery(db: Firestore, clientId: string, limitCount: number) {
+  return query(
+    getCollection(db, 'bookings'),
+    where('clientId', '==', clientId),
+    where('acceptsApplications', '==', true),
+    orderBy('startsAt', 'asc'),
+    limit(limitCount),
   );
 }

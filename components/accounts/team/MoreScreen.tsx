@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import UserSearch from 'lucide-react-native/icons/user-search';
 import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
 
@@ -33,6 +34,13 @@ export function MoreScreen() {
           </AppText>
         </HeroCard>
         <MenuGroup>
+          <MenuRow
+            icon={UserSearch}
+            tone="brand"
+            title="People"
+            description="Find a chef or client"
+            onPress={() => router.navigate('/staff/people')}
+          />
           <MenuRow
             icon={GraduationCap}
             tone="success"

@@ -1,9 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import History from 'lucide-react-native/icons/history';
+import IdCard from 'lucide-react-native/icons/id-card';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 
 import {
   DOCUMENT_ID_FIELDS,
@@ -11,17 +14,19 @@ import {
   type DocumentKind,
 } from '../../../domain/chefs/chef-document';
 import type { ChefProfile } from '../../../domain/chefs/chef-profile';
+import { describeExpiryDate } from '../../../domain/chefs/right-to-work';
+import { describeChangesSinceRejection, getRejectedSubmission } from '../../../domain/chefs/verification';
 import { formatInstant } from '../../../domain/core/format-dates';
 import { useInitialData } from '../../../hooks/core/use-initial-data';
 import { useLiveDocument } from '../../../hooks/core/use-live-document';
-import { useNow } from '../../../hooks/core/use-now';
+import { useNow, useToday } from '../../../hooks/core/use-now';
 import { CallChefButton } from '../../shared/controls/CallChefButton';
 import { Card } from '../../shared/layout/Card';
 import { DetailRow } from '../../shared/layout/DetailRow';
 import { Screen } from '../../shared/layout/Screen';
 import { ScreenHeader } from '../../shared/layout/ScreenHeader';
 import { ScrollContent } from '../../shared/layout/ScrollContent';
-import { DocumentState } from '../../shared/states/DocumentState';
+import { AccountState } from '../../shared/states/AccountState';
 import { Notice } from '../../shared/states/Notice';
 import { ChefSummary } from '../ChefSummary';
 import { DocumentPhoto } from '../DocumentPhoto';
@@ -43,11 +48,36 @@ function DocumentCard({ profile, kind }: { profile: ChefProfile; kind: DocumentK
   );
 }
 
+function ResubmissionCard({ profile }: { profile: ChefProfile }) {
+  const rejected = getRejectedSubmission(profile);
+  if (!rejected || profile.verification !== 'pending') return null;
+  const changes = describeChangesSinceRejection(profile);
+  return (
+    <Card label="Resubmitted">
+      <DetailRow icon={History} tone="warning" title="Earlier reason" description={rejected.reason} />
+      <DetailRow
+        icon={PencilLine}
+        tone={changes.length > 0 ? 'info' : 'danger'}
+        title="What changed"
+        description={changes.join('\n') || 'Nothing: the same name, level and document'}
+      />
+    </Card>
+  );
+}
+
 function DetailsCard({ profile }: { profile: ChefProfile }) {
   const user = useLiveDocument('users', profile.id).data;
+  const today = useToday();
   return (
     <Card label="Details">
       {user && <DetailRow icon={Mail} title="Email" description={user.email} />}
+      {profile.rightToWorkExpiresOn && (
+        <DetailRow
+          icon={IdCard}
+          title="Last approved right to work"
+          description={describeExpiryDate(profile.rightToWorkExpiresOn, today)}
+        />
+      )}
       <DetailRow icon={MapPin} title="Travels" description={formatTravelArea(profile)} />
       <DetailRow icon={Briefcase} title="Looking for" description={formatWorkTerms(profile)} />
       <DetailRow
@@ -62,11 +92,11 @@ function DetailsCard({ profile }: { profile: ChefProfile }) {
 
 export function ChefReviewScreen() {
   const { chefId } = useLocalSearchParams<{ chefId: string }>();
-  const live = useLiveDocument('chefProfiles', chefId);
-  const openedProfile = useInitialData(live).data;
+  const profileQuery = useLiveDocument('chefProfiles', chefId);
+  const openedProfile = useInitialData(profileQuery).data;
   const now = useNow();
-  const profile = live.data;
-  if (!profile) return <DocumentState title={TITLE} live={live} skeleton="profile" />;
+  const profile = profileQuery.data;
+  if (!profile) return <AccountState title={TITLE} live={profileQuery} />;
   return (
     <Screen
       header={
@@ -85,6 +115,7 @@ export function ChefReviewScreen() {
             />
           )}
         </ChefSummary>
+        <ResubmissionCard profile={profile} />
         <DocumentCard profile={profile} kind="right_to_work" />
         <DetailsCard profile={profile} />
         <ExperienceCard skills={profile.skills} cuisines={profile.cuisines} />

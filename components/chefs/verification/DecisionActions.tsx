@@ -3,17 +3,14 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { ChefProfile } from '../../../domain/chefs/chef-profile';
-import { rejectReasonField } from '../../../domain/chefs/contracts';
 import { hasChangedSinceReview, pickReviewedProfile } from '../../../domain/chefs/verification';
-import { LEVEL_LABELS } from '../../../domain/core/levels';
 import { useDocumentPhoto } from '../../../hooks/chefs/use-document-photo';
-import { useApproveChef, useRejectChef } from '../../../hooks/chefs/use-verification';
 import { useIsOnline } from '../../../hooks/core/use-connectivity';
 import { Button } from '../../shared/controls/Button';
 import { navigateBack } from '../../shared/layout/ScreenHeader';
-import { ConfirmDialog } from '../../shared/overlays/ConfirmDialog';
-import { ReasonSheet } from '../../shared/overlays/ReasonSheet';
 import { Notice } from '../../shared/states/Notice';
+import { ApproveSheet } from './ApproveSheet';
+import { RejectSheet } from './RejectSheet';
 
 type Prompt = 'approve' | 'reject' | null;
 
@@ -32,19 +29,11 @@ export function DecisionActions({ profile, openedProfile }: DecisionActionsProps
   const [prompt, setPrompt] = useState<Prompt>(null);
   const isOnline = useIsOnline();
   const hasPhotoLoaded = useDocumentPhoto(profile.rightToWorkDocumentId).isSuccess;
-  const approveChef = useApproveChef();
-  const rejectChef = useRejectChef();
-  const request = { chefId: profile.id, reviewed };
-
-  function showPrompt(nextPrompt: Prompt) {
-    approveChef.reset();
-    rejectChef.reset();
-    setPrompt(nextPrompt);
-  }
+  const sheetProps = { profile, reviewed, onClose: () => setPrompt(null) };
 
   function renderActions() {
     if (profile.verification !== 'pending') {
-      return <Button label="Back to the queue" variant="secondary" onPress={navigateBack} />;
+      return <Button label="Go back" variant="secondary" onPress={navigateBack} />;
     }
     if (hasChangedSinceReview(profile, reviewed)) {
       return (
@@ -66,19 +55,14 @@ export function DecisionActions({ profile, openedProfile }: DecisionActionsProps
     return (
       <View className="flex-row gap-2">
         {isOnline && (
-          <Button
-            label="Reject"
-            variant="secondary"
-            className="flex-1"
-            onPress={() => showPrompt('reject')}
-          />
+          <Button label="Reject" variant="secondary" className="flex-1" onPress={() => setPrompt('reject')} />
         )}
         <Button
           label="Approve"
           offlineLabel="Can’t approve or reject offline"
           className="flex-1"
           isDisabled={!hasPhotoLoaded}
-          onPress={() => showPrompt('approve')}
+          onPress={() => setPrompt('approve')}
         />
       </View>
     );
@@ -87,32 +71,8 @@ export function DecisionActions({ profile, openedProfile }: DecisionActionsProps
   return (
     <>
       {renderActions()}
-      {prompt === 'approve' && (
-        <ConfirmDialog
-          title="Approve this chef?"
-          message={`You confirm that the document shows ${reviewed.fullName}’s right to work in the UK. They can then apply as a ${LEVEL_LABELS[reviewed.level].toLowerCase()}.`}
-          confirmLabel="Approve chef"
-          offlineLabel="Can’t approve offline"
-          isLoading={approveChef.isPending}
-          errorMessage={approveChef.errorMessage}
-          onConfirm={() => approveChef.mutate(request, { onSuccess: navigateBack })}
-          onCancel={() => setPrompt(null)}
-        />
-      )}
-      {prompt === 'reject' && (
-        <ReasonSheet
-          title="Reject this chef"
-          description="The chef sees your reason and can resubmit, so say what they need to change."
-          reasonField={rejectReasonField}
-          placeholder="For example: the photo is blurred, so please take it again"
-          submitLabel="Reject chef"
-          offlineLabel="Can’t reject offline"
-          isSubmitting={rejectChef.isPending}
-          errorMessage={rejectChef.errorMessage}
-          onSubmit={(reason) => rejectChef.mutate({ ...request, reason }, { onSuccess: navigateBack })}
-          onClose={() => setPrompt(null)}
-        />
-      )}
+      {prompt === 'approve' && <ApproveSheet {...sheetProps} />}
+      {prompt === 'reject' && <RejectSheet {...sheetProps} />}
     </>
   );
 }

@@ -68,6 +68,7 @@ function PendingChefCard({ chef, now }: { chef: ChefProfile; now: number }) {
           label={`Waiting ${formatWaitTime(chef.submittedAt, now)}`}
           tone={isVerificationOverdue(chef.submittedAt, now) ? 'accent' : 'neutral'}
         />
+        {chef.rejectedSubmission && <Badge label="Resubmitted" tone="warning" />}
         {chef.shiftsCompleted > 0 && (
           <Badge label={`${formatCount(chef.shiftsCompleted, 'shift')} worked`} tone="success" />
         )}

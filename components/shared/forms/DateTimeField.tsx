@@ -11,7 +11,11 @@ import { Icon } from '../Icon';
 import { DateTimePrompt } from './DateTimePrompt';
 import { Field, getInputBoxClass, type FieldProps } from './Field';
 
-type DateTimeFieldProps = FieldProps & Omit<DateTimePickerProps, 'onDismiss'>;
+type DateTimeFieldProps = FieldProps &
+  Omit<DateTimePickerProps, 'onDismiss'> & {
+    /** A date-fns pattern for the shown date. */
+    datePattern?: string;
+  };
 
 export function DateTimeField({
   mode,
@@ -20,10 +24,11 @@ export function DateTimeField({
   maximumDate,
   onChange,
   isInvalid = false,
+  datePattern = 'EEEE d MMMM',
   ...fieldProps
 }: DateTimeFieldProps) {
   const [isOpen, setIsOpen] = useState(false);
-  const text = mode === 'date' ? formatDate(value, 'EEEE d MMMM') : value;
+  const text = mode === 'date' ? formatDate(value, datePattern) : value;
   return (
     <Field {...fieldProps}>
       <SpringPressable

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import * as z from 'zod';
 
 import { useSchemaForm } from '../../../hooks/ui/use-schema-form';
@@ -19,6 +20,8 @@ interface ReasonSheetProps {
   errorMessage: string | null;
   onSubmit: (reason: string) => void;
   onClose: () => void;
+  /** Shown first, such as the effects of the action. */
+  children?: ReactNode;
 }
 
 /** Asks for the written reason that a rejection, dispute or withdrawal requires. */
@@ -33,6 +36,7 @@ export function ReasonSheet({
   errorMessage,
   onSubmit,
   onClose,
+  children,
 }: ReasonSheetProps) {
   const { control, handleSubmit, formState } = useSchemaForm(z.object({ reason: reasonField }), {
     reason: '',
@@ -56,6 +60,7 @@ export function ReasonSheet({
         </>
       }
     >
+      {children}
       <AppText color="textSecondary">{description}</AppText>
       <FormTextField control={control} name="reason" label="Reason" placeholder={placeholder} multiline />
     </Sheet>

@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 
 import { buildStateScenarios, createPressSteps, pressControl, type Scenario } from '../scenario';
 
-const VENUE_FORM_HEIGHT = 1300;
+const VENUE_FORM_HEIGHT = 1750;
 
 async function fillFields(page: Page, valuesByLabel: Record<string, string>): Promise<void> {
   for (const [label, value] of Object.entries(valuesByLabel)) {

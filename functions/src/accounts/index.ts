@@ -7,7 +7,9 @@ import {
   removeRecruiterContract,
   removeVenueContract,
   requestDeletionContract,
+  restoreUserContract,
   saveVenueContract,
+  suspendUserContract,
   updateBusinessContract,
   withdrawDeletionContract,
 } from '../../../domain/accounts/contracts';
@@ -19,6 +21,7 @@ import { requestDeletion, withdrawDeletion } from './deletion/deletion-request';
 import { discardUnfinishedAccount } from './discard-unfinished-account';
 import { getVenueAccess } from './get-venue-access';
 import { grantRecruiter } from './grant-recruiter';
+import { restoreUser, suspendUser } from './people/suspension';
 import { removeRecruiter } from './remove-recruiter';
 import { removeVenue } from './remove-venue';
 import { saveVenue } from './save-venue';
@@ -33,6 +36,8 @@ export const accountsFeature: Feature = {
     bindCallable(getVenueAccessContract, getVenueAccess),
     bindCallable(grantRecruiterContract, grantRecruiter),
     bindCallable(removeRecruiterContract, removeRecruiter),
+    bindCallable(suspendUserContract, suspendUser),
+    bindCallable(restoreUserContract, restoreUser),
     bindCallable(discardUnfinishedAccountContract, discardUnfinishedAccount),
     bindCallable(requestDeletionContract, requestDeletion),
     bindCallable(withdrawDeletionContract, withdrawDeletion),

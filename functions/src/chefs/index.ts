@@ -16,18 +16,19 @@ import { bindCallable } from '../core/callable';
 import type { Feature } from '../core/feature';
 import { bindCreateTrigger, bindWriteTrigger } from '../core/trigger';
 import { isCalendarOnlyChange } from '../matching/calendar-change';
-import { approveChef } from './approve-chef';
 import { emailBankChange } from './bank/email-bank-change';
 import { updateBankDetails } from './bank/update-bank-details';
 import { completeChefSetup } from './complete-chef-setup';
 import { refreshPublicChefProfile } from './public-profile';
-import { rejectChef } from './reject-chef';
 import { removeCertificate } from './remove-certificate';
-import { resubmitProfile } from './resubmit-profile';
 import { syncChefName } from './sync-chef-name';
 import { updateExperience } from './update-experience';
 import { updatePersonalDetails } from './update-personal-details';
 import { uploadDocument } from './upload-document';
+import { approveChef } from './verification/approve-chef';
+import { checkRightToWork } from './verification/check-right-to-work';
+import { rejectChef } from './verification/reject-chef';
+import { resubmitProfile } from './verification/resubmit-profile';
 
 export const chefsFeature: Feature = {
   callables: [
@@ -53,4 +54,5 @@ export const chefsFeature: Feature = {
       refreshPublicChefProfile(context, data.chefId),
     ),
   ],
+  scheduledJobs: [{ name: 'checkRightToWork', handler: checkRightToWork }],
 };

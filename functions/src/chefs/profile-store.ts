@@ -1,7 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { ChefProfile } from '../../../domain/chefs/chef-profile';
-import { requiresReverification } from '../../../domain/chefs/verification';
+import { getRejectedSubmission, requiresReverification } from '../../../domain/chefs/verification';
 import type { ServerContext } from '../core/context';
 import { getCollection, requireData } from '../core/firestore';
 import { addStaffNotifications } from '../notifications/add-notification';
@@ -49,6 +49,9 @@ export function saveProfileChanges(
   if (requiresReverification(profile, changes)) {
     submitProfile(transaction, context, { ...profile, ...changes }, recruiterIds);
   } else {
-    transaction.update(getCollection(context.db, 'chefProfiles').doc(profile.id), changes);
+    transaction.update(getCollection(context.db, 'chefProfiles').doc(profile.id), {
+      ...changes,
+      rejectedSubmission: getRejectedSubmission(profile),
+    });
   }
 }

@@ -8,6 +8,8 @@ export const CALLABLE_ROLES = {
   getVenueAccess: ['chef'],
   grantRecruiter: ['recruiter'],
   removeRecruiter: ['recruiter'],
+  suspendUser: ['recruiter'],
+  restoreUser: ['recruiter'],
   discardUnfinishedAccount: ['chef', 'client'],
   requestDeletion: ['chef', 'client'],
   withdrawDeletion: ['chef', 'client'],

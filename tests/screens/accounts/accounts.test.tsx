@@ -25,6 +25,7 @@ describe('client setup', () => {
     await typeText('Business name', 'Quince Tree Ltd');
     await press('Continue');
     await typeText('Contact name', 'Zofia Brandreth');
+    return user;
   }
 
   test('ends on Bookings with a geocoded venue', async () => {
@@ -42,6 +43,14 @@ describe('client setup', () => {
 
     expect(await screen.findByText('No bookings – post your first one')).toBeOnTheScreen();
     expect(await server.listDocuments('venues')).toMatchObject([{ postcode: 'WC2R 0EZ', lat: 51.511 }]);
+  });
+
+  test('resumes at the same step, with what was typed, after a restart', async () => {
+    const user = await renderSetup();
+
+    await renderApp({ user });
+
+    expect(await screen.findByLabelText('Contact name')).toHaveDisplayValue('Zofia Brandreth');
   });
 
   test('keeps what was typed when going back a step', async () => {
@@ -174,6 +183,16 @@ describe('team', () => {
     await press('Give staff access');
 
     expect(await screen.findByRole('button', { name: 'Remove noor@example.com' })).toBeOnTheScreen();
+  });
+
+  test('says that an email is already on the team', async () => {
+    await renderApp({ user: await createRecruiter(server, { id: 'grace' }), path: '/staff/team' });
+    await press('Add a recruiter');
+    await typeText('Work email', 'grace@example.com');
+
+    await press('Give staff access');
+
+    expect(await screen.findByText('That email is already on the team')).toBeOnTheScreen();
   });
 
   test('signs out a recruiter who is removed', async () => {

@@ -1,6 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import type { User } from '../../../../domain/accounts/user';
+import { canReceiveJobAlerts, type User } from '../../../../domain/accounts/user';
 import type { CallerContext } from '../../core/context';
 import { getCollection, requireData } from '../../core/firestore';
 import { RefusalError } from '../../core/refusal';
@@ -15,7 +15,7 @@ function setDeletionRequest(
   transaction.update(getCollection(db, 'users').doc(user.id), { deletionRequestedAt });
   if (user.role === 'chef' && user.hasCompletedSetup) {
     transaction.update(getCollection(db, 'chefProfiles').doc(user.id), {
-      receivesJobAlerts: deletionRequestedAt === null,
+      receivesJobAlerts: canReceiveJobAlerts({ ...user, deletionRequestedAt }),
     });
   }
 }

@@ -1,11 +1,17 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { hasChangedSinceReview, type ReviewedProfile } from '../../../domain/chefs/verification';
-import type { ServerContext } from '../core/context';
-import { getCollection } from '../core/firestore';
-import { RefusalError } from '../core/refusal';
-import { addNotification } from '../notifications/add-notification';
-import { readProfile } from './profile-store';
+import type { ChefProfile } from '../../../../domain/chefs/chef-profile';
+import {
+  buildRejectedSubmission,
+  hasChangedSinceReview,
+  type ReviewedProfile,
+} from '../../../../domain/chefs/verification';
+import type { ServerContext } from '../../core/context';
+import { getCollection } from '../../core/firestore';
+import { hasFields } from '../../core/has-fields';
+import { RefusalError } from '../../core/refusal';
+import { addNotification } from '../../notifications/add-notification';
+import { readProfile } from '../profile-store';
 
 export interface ReviewRequest {
   chefId: string;
@@ -13,7 +19,8 @@ export interface ReviewRequest {
 }
 
 type Decision =
-  { verification: 'verified'; rejectReason: null } | { verification: 'rejected'; rejectReason: string };
+  | { verification: 'verified'; rejectReason: null; rightToWorkExpiresOn: string | null }
+  | { verification: 'rejected'; rejectReason: string };
 
 /** A rejection's text omits the reason, because a push shows on the lock screen. */
 const NOTIFICATIONS = {
@@ -36,14 +43,18 @@ export async function recordDecision(
   if (hasChangedSinceReview(profile, reviewed)) {
     throw new RefusalError('chef_profile_changed', `The profile of chef ${chefId} differs from reviewed`);
   }
-  if (profile.verification === decision.verification && profile.rejectReason === decision.rejectReason)
-    return false;
+  if (hasFields<ChefProfile>({ rightToWorkExpiresOn: null, ...profile }, decision)) return false;
   if (profile.verification !== 'pending') {
     throw new RefusalError('chef_already_reviewed', `Chef ${chefId} is ${profile.verification}, not pending`);
   }
-  transaction.update(getCollection(context.db, 'chefProfiles').doc(chefId), decision);
+  transaction.update(getCollection(context.db, 'chefProfiles').doc(chefId), {
+    ...decision,
+    rejectedSubmission:
+      decision.rejectReason === null ? null : buildRejectedSubmission(profile, decision.rejectReason),
+  });
   addNotification(transaction, context, {
     ...NOTIFICATIONS[decision.verification],
+    ...(profile.isSuspended && { body: 'Your account is still suspended.' }),
     id: `${decision.verification}_${chefId}_${profile.submittedAt}`,
     userId: chefId,
     type: 'verification',
