@@ -2,9 +2,12 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
+import { isUserSuspended } from '../../domain/accounts/user';
+import { useUser } from '../../hooks/auth/use-session';
 import { useBookings, type BookingSegment } from '../../hooks/bookings/use-bookings';
 import { useToday } from '../../hooks/core/use-now';
 import { useClientCurrentShifts } from '../../hooks/hiring/use-hire-shifts';
+import { SuspensionNotice } from '../accounts/SuspensionNotice';
 import { ShiftProblemNotice } from '../hiring/cover/ShiftProblemNotice';
 import { PushPermissionNotice } from '../notifications/PushPermissionNotice';
 import { AppText } from '../shared/AppText';
@@ -36,6 +39,7 @@ function NewBookingHero() {
 export function BookingsScreen() {
   const [segment, setSegment] = useState<BookingSegment>('open');
   const today = useToday();
+  const isSuspended = isUserSuspended(useUser());
   // Every segment stays subscribed, so that each has its count and a copy for offline use.
   const lists = {
     open: useBookings('open'),
@@ -69,7 +73,12 @@ export function BookingsScreen() {
         key={segment}
         list={lists[segment]}
         header={
-          hasNoBookings ? (
+          isSuspended ? (
+            <>
+              <SuspensionNotice />
+              <ShiftProblemNotice shifts={unlistedShifts} />
+            </>
+          ) : hasNoBookings ? (
             <NewBookingHero />
           ) : (
             <>

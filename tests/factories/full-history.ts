@@ -16,7 +16,7 @@ export const CHEF = { id: 'chef', role: 'chef', email: 'ysolde.q@example.com' };
 export const CLIENT = { id: 'client', role: 'client', email: 'zofia.b@example.com' };
 export const RECRUITER = { id: 'recruiter' };
 const VENUE_ID = '0a000000-0000-4000-8000-000000000001';
-const PASSPORT_ID = '0a000000-0000-4000-8000-000000000002';
+export const PASSPORT_ID = '0a000000-0000-4000-8000-000000000002';
 const CERTIFICATE_ID = '0a000000-0000-4000-8000-000000000003';
 
 /** Free text that names both parties, as real notes and messages do. */
@@ -163,7 +163,7 @@ export async function createFullHistory(server) {
   await call(server, 'withdrawFromHire', CHEF, { ...withdrawnHire, reason: FREE_TEXT });
 
   await call(server, 'hireApplicant', CLIENT, await postAndApply(server, BOOKING_IDS.worked));
-  for (const user of [CHEF, CLIENT]) await sendMessage(server, 'worked_chef', user);
+  for (const user of [CHEF, CLIENT]) await sendMessage(server, `${BOOKING_IDS.worked}_chef`, user);
   const [shift] = await server.listDocuments('shifts', { bookingId: BOOKING_IDS.worked });
   await workAndRateShift(server, shift);
   await settlePay(server, shift);

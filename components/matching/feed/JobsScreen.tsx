@@ -8,6 +8,7 @@ import { listGroupJobIds } from '../../../hooks/matching/use-job-application';
 import { useJobFeed } from '../../../hooks/matching/use-job-feed';
 import { useJobFilters } from '../../../hooks/matching/use-job-filters';
 import { DeletionRequestNotice } from '../../accounts/deletion/DeletionRequestNotice';
+import { SuspensionNotice } from '../../accounts/SuspensionNotice';
 import { PushPermissionNotice } from '../../notifications/PushPermissionNotice';
 import { Screen } from '../../shared/layout/Screen';
 import { ScrollContent } from '../../shared/layout/ScrollContent';
@@ -70,6 +71,7 @@ function JobFeed({ profile }: { profile: ChefProfile }) {
         header={
           <>
             <FilterSummary feed={feed} />
+            <SuspensionNotice />
             <DeletionRequestNotice />
             <VerificationNotice profile={profile} />
             {hasOnlyNonMatches && <NoMatchesNotice profile={profile} criteria={criteria} />}

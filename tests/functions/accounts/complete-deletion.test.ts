@@ -4,7 +4,13 @@ import { refreshPublicChefProfile } from '../../../functions/src/chefs/public-pr
 import { syncChefName } from '../../../functions/src/chefs/sync-chef-name';
 import { alertMatchingChefs } from '../../../functions/src/matching/alert-matching-chefs';
 import { deliverMessage } from '../../../functions/src/messages/deliver-message';
-import { BOOKING_IDS, CHEF, CLIENT, requestDeletionAfterSupportChat } from '../../factories/full-history';
+import {
+  BOOKING_IDS,
+  CHEF,
+  CLIENT,
+  PASSPORT_ID,
+  requestDeletionAfterSupportChat,
+} from '../../factories/full-history';
 import { setUpTestServer } from '../../support/test-server';
 import { completeDeletion, getRecordedDeletion, readState, restoreState } from './recorded-deletion';
 
@@ -75,13 +81,13 @@ describe('a deleted chef', () => {
     );
 
     expect(Object.fromEntries(documents.map(([path, data]) => [path, formatRetainUntil(data)]))).toEqual({
-      'documents/passport': '2029-01-11T23:00:00.000Z',
-      'documents/passport/files/photo': '2029-01-11T23:00:00.000Z',
+      [`documents/${PASSPORT_ID}`]: '2029-01-11T23:00:00.000Z',
+      [`documents/${PASSPORT_ID}/files/photo`]: '2029-01-11T23:00:00.000Z',
     });
   });
 
   test('no longer counts as an applicant', () => {
-    expect(deletion.after.documents['bookings/pending']).toMatchObject({
+    expect(deletion.after.documents[`bookings/${BOOKING_IDS.pending}`]).toMatchObject({
       status: 'open',
       pendingApplicantCount: 0,
     });
@@ -153,7 +159,7 @@ describe('deleting the client after the chef', () => {
   test('removes them from a thread whose application is gone', async () => {
     const state = await deleteClientLater();
 
-    expect(state.documents['threads/withdrawn_chef']).toMatchObject({ participantIds: [] });
+    expect(state.documents[`threads/${BOOKING_IDS.withdrawn}_chef`]).toMatchObject({ participantIds: [] });
     expect(searchDocuments(state, ['Medlar'])).toEqual({ Medlar: ['invoices', 'payStatements'] });
   });
 
@@ -190,7 +196,8 @@ describe.each([CHEF, CLIENT])('deleting a $role', (user) => {
   });
 
   test('is not undone by late triggers', async () => {
-    const { 'chefProfiles/chef': profile, 'bookings/pending': booking } = deletion.before.documents;
+    const { 'chefProfiles/chef': profile, [`bookings/${BOOKING_IDS.pending}`]: booking } =
+      deletion.before.documents;
     await restoreState(server, deletion.after);
 
     await syncChefName({ before: { ...profile, fullName: 'Old Name' }, after: profile }, server);
