@@ -1,8 +1,13 @@
+import { HOUR_MS } from '../core/durations';
 import { createRequiredTextField } from '../core/fields';
+import { truncateText } from '../core/truncate-text';
 import type { Message, Thread } from './thread';
 
 export const SUPPORT_TEAM_NAME = 'Hotpass team';
+export const REMOVED_MESSAGE_TEXT = 'This message was removed by Hotpass.';
 const MAX_PREVIEW_LENGTH = 140;
+/** Per sender and thread. firestore.rules has the same number. */
+const MAX_MESSAGES_PER_HOUR = 120;
 
 /** firestore.rules enforces the same limit. */
 export const messageTextField = createRequiredTextField('your message');
@@ -13,9 +18,12 @@ export function getCounterpartName({ participantNames }: Thread, userId: string)
   return counterpart?.[1] ?? SUPPORT_TEAM_NAME;
 }
 
-/** A thread closes when a participant's account is deleted. */
-export function isThreadClosed({ kind, participantIds }: Thread): boolean {
+export function hasDeletedParticipant({ kind, participantIds }: Thread): boolean {
   return participantIds.length < (kind === 'booking' ? 2 : 1);
+}
+
+export function isThreadClosed(thread: Thread): boolean {
+  return thread.isBlocked === true || hasDeletedParticipant(thread);
 }
 
 /** All recruiters share one side of a support thread. */
@@ -23,12 +31,8 @@ export function isFromOwnSide({ participantIds }: Thread, senderId: string, user
   return participantIds.includes(userId) ? senderId === userId : !participantIds.includes(senderId);
 }
 
-/** Returns `text` on one line, shortened between code points so that no emoji is split. */
 export function formatMessagePreview(text: string): string {
-  const characters = [...text.replace(/\s+/g, ' ').trim()];
-  return characters.length > MAX_PREVIEW_LENGTH
-    ? `${characters.slice(0, MAX_PREVIEW_LENGTH - 1).join('')}…`
-    : characters.join('');
+  return truncateText(text.replace(/\s+/g, ' ').trim(), MAX_PREVIEW_LENGTH);
 }
 
 /** Returns `thread` with `message` as its last message, unless it already has a later one. */
@@ -37,8 +41,26 @@ export function applyMessageToThread(thread: Thread, { senderId, text, sentAt }:
   const supportStatus = thread.participantIds.includes(senderId) ? 'unanswered' : 'answered';
   return {
     ...thread,
+    hasMessages: true,
     lastMessage: { senderId, text: formatMessagePreview(text) },
     supportStatus: thread.kind === 'support' ? supportStatus : null,
     updatedAt: sentAt,
   };
+}
+
+/** Returns `thread` with `message` added to its sender's hourly count. */
+export function countSentMessage(thread: Thread, { senderId, sentAt }: Message<number>): Thread {
+  const counter = thread.sendCounters?.[senderId];
+  const nextCounter =
+    counter && sentAt < counter.resetsAt
+      ? { ...counter, messageCount: counter.messageCount + 1 }
+      : { messageCount: 1, resetsAt: sentAt + HOUR_MS };
+  return { ...thread, sendCounters: { ...thread.sendCounters, [senderId]: nextCounter } };
+}
+
+/** Returns the time from which a sender at the hourly limit can send again, or null if they can send now. */
+export function getSendLimitResetTime(thread: Thread, senderId: string, now: number): number | null {
+  const counter = thread.sendCounters?.[senderId];
+  const isAtLimit = counter && counter.messageCount >= MAX_MESSAGES_PER_HOUR && now < counter.resetsAt;
+  return isAtLimit ? counter.resetsAt : null;
 }

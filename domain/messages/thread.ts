@@ -3,6 +3,12 @@ import type { Booking } from '../bookings/booking';
 import { formatBookingDates } from '../bookings/format-booking';
 import { LEVEL_LABELS } from '../core/levels';
 
+/** The number of messages that one user has sent to a thread in the hour before `resetsAt`. */
+interface SendCounter {
+  messageCount: number;
+  resetsAt: number;
+}
+
 export interface Thread {
   id: string;
   kind: 'booking' | 'support';
@@ -15,6 +21,12 @@ export interface Thread {
   subject: string;
   /** `text` is a one-line preview. */
   lastMessage: { senderId: string; text: string } | null;
+  /** True from the first message on. The Messages tab lists only these threads. */
+  hasMessages?: boolean;
+  /** True while either participant has blocked the other. */
+  isBlocked?: boolean;
+  /** By sender's uid. firestore.rules refuses a message from a sender whose allowance is used up. */
+  sendCounters?: Record<string, SendCounter>;
   /** Null for a booking thread, and for a support thread without a message. */
   supportStatus: 'unanswered' | 'answered' | null;
   /** The time of the last message, or of creation while there is none. */
@@ -28,7 +40,13 @@ export interface Message<ServerTime = { toMillis(): number }> {
   shiftId: string | null;
   /** The id of the sender's outbox entry, by which the app recognises a delivered message after a restart. */
   outboxId: string;
+  /** The `auth_time` claim of the sign-in that wrote it. Absent if the server wrote it. */
+  authTime?: number;
   sentAt: ServerTime;
+  /** Set by `deliverMessage`, so that a repeat of the trigger counts nothing twice. */
+  isDelivered?: boolean;
+  /** True once staff have replaced `text` after a report. */
+  isRemoved?: boolean;
 }
 
 /** `users/{uid}/threadReadReceipts/{threadId}` */

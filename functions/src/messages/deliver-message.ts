@@ -1,88 +1,92 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
-
-import { buildEmptyReadReceipt, type Thread } from '../../../domain/messages/thread';
+import { MINUTE_MS } from '../../../domain/core/durations';
+import {
+  buildEmptyReadReceipt,
+  type Message,
+  type Thread,
+  type ThreadReadReceipt,
+} from '../../../domain/messages/thread';
 import {
   applyMessageToThread,
+  countSentMessage,
   formatMessagePreview,
   isThreadClosed,
   SUPPORT_TEAM_NAME,
 } from '../../../domain/messages/thread-rules';
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
-import { buildNotification, listRecruiterIds } from '../notifications/add-notification';
+import {
+  buildNotification,
+  listRecruiterIds,
+  type NotificationContent,
+} from '../notifications/add-notification';
 import { getReadReceiptReference } from './read-receipts';
+
+const NOTIFICATION_WINDOW_MS = 5 * MINUTE_MS;
 
 async function listRecipientIds(thread: Thread, senderId: string, context: ServerContext): Promise<string[]> {
   const isForStaff = thread.kind === 'support' && thread.participantIds.includes(senderId);
   return isForStaff ? listRecruiterIds(context) : thread.participantIds.filter((id) => id !== senderId);
 }
 
-/** The notification's id is derived from the message, so its existence marks the message as delivered. */
-async function readDeliveryState(
-  transaction: Transaction,
-  db: Firestore,
-  { threadId, messageId, userId }: { threadId: string; messageId: string; userId: string },
-) {
-  const notificationReference = getCollection(db, 'notifications').doc(`message_${messageId}_${userId}`);
-  const receiptReference = getReadReceiptReference(db, userId, threadId);
-  const [notification, receipt] = await Promise.all([
-    transaction.get(notificationReference),
-    transaction.get(receiptReference),
-  ]);
+/** Unread messages in one window share an id, so later ones update the notification and send no push. */
+function buildMessageNotification(
+  thread: Thread,
+  { senderId, text, sentAt }: Message<number>,
+  userId: string,
+  { readUntil }: ThreadReadReceipt,
+): NotificationContent {
   return {
+    id: `message_${thread.id}_${userId}_${readUntil}_${Math.floor(sentAt / NOTIFICATION_WINDOW_MS)}`,
     userId,
-    notificationReference,
-    receiptReference,
-    isDelivered: notification.exists,
-    receipt: receipt.data() ?? buildEmptyReadReceipt(threadId),
+    type: 'message',
+    title: thread.participantNames[senderId] ?? SUPPORT_TEAM_NAME,
+    body: formatMessagePreview(text),
+    payload: { screen: 'thread', threadId: thread.id },
+    subjectUserId: senderId,
   };
 }
 
 /**
- * Updates the thread's summary, and each recipient's unread count and notifications. It reads the
+ * Updates the thread's summary, and each recipient's unread count and notification. It reads the
  * message again, because a retry can run after the sender's account and words have been deleted.
  */
 export async function deliverMessage(
-  { params: { threadId, messageId } }: { params: Record<string, string> },
+  { params }: { params: Record<string, string> },
   context: ServerContext,
 ): Promise<void> {
-  if (!threadId || !messageId) throw new TypeError('params must contain threadId and messageId');
+  const { threadId, messageId } = params;
+  if (!threadId || !messageId) {
+    throw new TypeError(`params must contain threadId and messageId, got ${JSON.stringify(params)}`);
+  }
   const { db, now } = context;
   const threadReference = getCollection(db, 'threads').doc(threadId);
+  const messageReference = getCollection(threadReference, 'messages').doc(messageId);
   await db.runTransaction(async (transaction) => {
     const thread = (await transaction.get(threadReference)).data();
-    const message = (await transaction.get(getCollection(threadReference, 'messages').doc(messageId))).data();
-    if (!thread || isThreadClosed(thread) || !message) return;
-    const { senderId, text } = message;
-    const sentAt = message.sentAt.toMillis();
-    const recipientIds = await listRecipientIds(thread, senderId, context);
-    const deliveries = await Promise.all(
-      recipientIds.map((userId) => readDeliveryState(transaction, db, { threadId, messageId, userId })),
+    const storedMessage = (await transaction.get(messageReference)).data();
+    if (!thread || isThreadClosed(thread) || !storedMessage || storedMessage.isDelivered) return;
+    const message = { ...storedMessage, sentAt: storedMessage.sentAt.toMillis() };
+    const recipients = await Promise.all(
+      (await listRecipientIds(thread, message.senderId, context)).map(async (userId) => {
+        const snapshot = await transaction.get(getReadReceiptReference(db, userId, threadId));
+        return { userId, receipt: snapshot.data() ?? buildEmptyReadReceipt(threadId) };
+      }),
     );
 
-    transaction.set(threadReference, applyMessageToThread(thread, { ...message, sentAt }));
-    for (const { userId, notificationReference, receiptReference, isDelivered, receipt } of deliveries) {
-      if (isDelivered) continue;
+    transaction.update(messageReference, { isDelivered: true });
+    transaction.set(threadReference, countSentMessage(applyMessageToThread(thread, message), message));
+    for (const { userId, receipt } of recipients) {
       // With the thread open, the recipient can read the message before this trigger runs.
-      const isRead = sentAt <= receipt.readUntil;
-      transaction.set(receiptReference, {
+      if (message.sentAt <= receipt.readUntil) continue;
+      transaction.set(getReadReceiptReference(db, userId, threadId), {
         ...receipt,
-        unreadCount: receipt.unreadCount + (isRead ? 0 : 1),
-        lastReceivedAt: Math.max(receipt.lastReceivedAt, sentAt),
+        unreadCount: receipt.unreadCount + 1,
+        lastReceivedAt: Math.max(receipt.lastReceivedAt, message.sentAt),
       });
-      const notification = buildNotification(
-        {
-          id: notificationReference.id,
-          userId,
-          type: 'message',
-          title: thread.participantNames[senderId] ?? SUPPORT_TEAM_NAME,
-          body: formatMessagePreview(text),
-          payload: { screen: 'thread', threadId },
-          subjectUserId: senderId,
-        },
-        now,
-      );
-      transaction.create(notificationReference, { ...notification, readAt: isRead ? now : null });
+      // Triggers run in any order, and the notification keeps the latest message.
+      if (message.sentAt < receipt.lastReceivedAt) continue;
+      const notification = buildNotification(buildMessageNotification(thread, message, userId, receipt), now);
+      transaction.set(getCollection(db, 'notifications').doc(notification.id), notification, { merge: true });
     }
   });
 }

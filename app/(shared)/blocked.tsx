@@ -1,0 +1,1 @@
+export { BlocksScreen as default } from '../../components/moderation/BlocksScreen';
