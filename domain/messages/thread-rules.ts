@@ -6,8 +6,8 @@ import type { Message, Thread } from './thread';
 export const SUPPORT_TEAM_NAME = 'Hotpass team';
 export const REMOVED_MESSAGE_TEXT = 'This message was removed by Hotpass.';
 const MAX_PREVIEW_LENGTH = 140;
-/** Per sender and thread. firestore.rules has the same number. */
-const MAX_MESSAGES_PER_HOUR = 120;
+/** From one sender without a reply. firestore.rules has the same number. */
+const MAX_MESSAGES_PER_HOUR = 30;
 
 /** firestore.rules enforces the same limit. */
 export const messageTextField = createRequiredTextField('your message');
@@ -48,19 +48,21 @@ export function applyMessageToThread(thread: Thread, { senderId, text, sentAt }:
   };
 }
 
-/** Returns `thread` with `message` added to its sender's hourly count. */
+function getCurrentSendCounter({ sendCounter }: Thread, senderId: string, now: number) {
+  return sendCounter?.senderId === senderId && now < sendCounter.resetsAt ? sendCounter : null;
+}
+
+/** Returns `thread` with `message` counted. A reply, or the end of the hour, restarts the count. */
 export function countSentMessage(thread: Thread, { senderId, sentAt }: Message<number>): Thread {
-  const counter = thread.sendCounters?.[senderId];
-  const nextCounter =
-    counter && sentAt < counter.resetsAt
-      ? { ...counter, messageCount: counter.messageCount + 1 }
-      : { messageCount: 1, resetsAt: sentAt + HOUR_MS };
-  return { ...thread, sendCounters: { ...thread.sendCounters, [senderId]: nextCounter } };
+  const counter = getCurrentSendCounter(thread, senderId, sentAt);
+  const sendCounter = counter
+    ? { ...counter, messageCount: counter.messageCount + 1 }
+    : { senderId, messageCount: 1, resetsAt: sentAt + HOUR_MS };
+  return { ...thread, sendCounter };
 }
 
 /** Returns the time from which a sender at the hourly limit can send again, or null if they can send now. */
 export function getSendLimitResetTime(thread: Thread, senderId: string, now: number): number | null {
-  const counter = thread.sendCounters?.[senderId];
-  const isAtLimit = counter && counter.messageCount >= MAX_MESSAGES_PER_HOUR && now < counter.resetsAt;
-  return isAtLimit ? counter.resetsAt : null;
+  const counter = getCurrentSendCounter(thread, senderId, now);
+  return counter && counter.messageCount >= MAX_MESSAGES_PER_HOUR ? counter.resetsAt : null;
 }

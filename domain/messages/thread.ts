@@ -3,8 +3,9 @@ import type { Booking } from '../bookings/booking';
 import { formatBookingDates } from '../bookings/format-booking';
 import { LEVEL_LABELS } from '../core/levels';
 
-/** The number of messages that one user has sent to a thread in the hour before `resetsAt`. */
+/** The consecutive messages from the thread's last sender, in the hour before `resetsAt`. */
 interface SendCounter {
+  senderId: string;
   messageCount: number;
   resetsAt: number;
 }
@@ -25,8 +26,7 @@ export interface Thread {
   hasMessages?: boolean;
   /** True while either participant has blocked the other. */
   isBlocked?: boolean;
-  /** By sender's uid. firestore.rules refuses a message from a sender whose allowance is used up. */
-  sendCounters?: Record<string, SendCounter>;
+  sendCounter?: SendCounter;
   /** Null for a booking thread, and for a support thread without a message. */
   supportStatus: 'unanswered' | 'answered' | null;
   /** The time of the last message, or of creation while there is none. */
