@@ -158,7 +158,19 @@ service cloud.firestore {
 
       // Deleting an account removes its uid from participantIds, which closes the thread.
       function isOpen(thread) {
-        return thread.participantIds.size() == (thread.kind == 'booking' ? 2 : 1);
+        return thread.participantIds.size() == (thread.kind == 'booking' ? 2 : 1)
+          && !thread.get('isBlocked', false);
+      }
+
+      function isWithinSendLimit(thread) {
+        return thread.get(['sendCounter', 'senderId'], null) != request.auth.uid
+          || thread.sendCounter.messageCount < 30
+          || request.time.toMillis() >= thread.sendCounter.resetsAt;
+      }
+
+      // A control character other than tab and line feed, or a direction embedding, override or isolate.
+      function hasForbiddenCharacter(text) {
+        return text.matches('(?s).*[\\x00-\\x08\\x0B-\\x1F\\x{202A}-\\x{202E}\\x{2066}-\\x{2069}].*');
       }
 
       function canAttachShift(shiftId) {
@@ -172,13 +184,31 @@ service cloud.firestore {
         allow read: if canAccess(getThread());
         allow create: if canAccess(getThread())
           && isOpen(getThread())
-          && hasExactlyFields(['senderId', 'text', 'shiftId', 'outboxId', 'sentAt'])
+          && isWithinSendLimit(getThread())
+          && hasExactlyFields(['senderId', 'text', 'shiftId', 'outboxId', 'authTime', 'sentAt'])
           && isUser(request.resource.data.senderId)
           && isText(request.resource.data.text, 2000)
+          && request.resource.data.text.trim() != ''
+          && !hasForbiddenCharacter(request.resource.data.text)
           && (request.resource.data.shiftId == null || canAttachShift(request.resource.data.shiftId))
           && isText(request.resource.data.outboxId, 36)
+          // The SDK keeps a pending write across sign-out, and sends it after the user's next sign-in.
+          && request.resource.data.authTime == request.auth.token.auth_time
           && request.resource.data.sentAt == request.time;
       }
+    }
+
+    match /blocks/{blockId} {
+      allow read: if isUser(resource.data.blockerId);
+    }
+
+    match /reports/{reportId} {
+      allow read: if isStaff();
+    }
+
+    // No such document exists. The app reads it to find out whether the server answers.
+    match /probes/connectivity {
+      allow get: if request.auth != null;
     }
 
     match /modules/{moduleId} {

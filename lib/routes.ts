@@ -46,6 +46,8 @@ export function getNotificationPath(payload: NotificationPayload): string {
       return `/chef/statement/${payload.statementId}`;
     case 'invoice':
       return `/client/invoice/${payload.invoiceId}`;
+    case 'report':
+      return `/staff/report/${payload.reportId}`;
     case 'thread':
       return `/thread/${payload.threadId}`;
     default:

@@ -8,13 +8,14 @@ import { useDeletionRequestCount } from '../../hooks/accounts/use-deletions';
 import { usePendingChefCount } from '../../hooks/chefs/use-verification';
 import { useInterviewCount } from '../../hooks/hiring/use-interview-queue';
 import { useUnansweredThreadCount } from '../../hooks/messages/use-threads';
+import { useOpenReportCount } from '../../hooks/moderation/use-reports';
 import { useDisputeCount } from '../../hooks/shifts/use-disputes';
 import { RoleTabs } from './RoleTabs';
 
 export function StaffTabs() {
   const pendingChefCount = usePendingChefCount();
   const interviewCount = useInterviewCount();
-  const unansweredThreadCount = useUnansweredThreadCount();
+  const supportCount = useUnansweredThreadCount() + useOpenReportCount();
   const disputeCount = useDisputeCount();
   const deletionRequestCount = useDeletionRequestCount();
   return (
@@ -22,7 +23,7 @@ export function StaffTabs() {
       tabs={[
         { name: 'verify', label: 'Verify', icon: ShieldCheck, count: pendingChefCount },
         { name: 'interviews', label: 'Interviews', icon: PhoneCall, count: interviewCount },
-        { name: 'support', label: 'Support', icon: LifeBuoy, count: unansweredThreadCount },
+        { name: 'support', label: 'Support', icon: LifeBuoy, count: supportCount },
         { name: 'pay', label: 'Pay', icon: Banknote, count: disputeCount },
         { name: 'more', label: 'More', icon: LayoutGrid, count: deletionRequestCount },
       ]}

@@ -4,6 +4,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Clock from 'lucide-react-native/icons/clock';
+import Flag from 'lucide-react-native/icons/flag';
 import Handshake from 'lucide-react-native/icons/handshake';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -39,6 +40,7 @@ const TILES: Record<NotificationType, { icon: LucideIcon; tone: Tone }> = {
   rating: { icon: Star, tone: 'warning' },
   pay: { icon: Wallet, tone: 'success' },
   message: { icon: MessageCircle, tone: 'info' },
+  report: { icon: Flag, tone: 'warning' },
   account: { icon: User, tone: 'neutral' },
 };
 

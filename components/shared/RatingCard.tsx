@@ -1,4 +1,5 @@
 import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MAX_RATING_SCORE, RATING_SCORES } from '../../domain/shifts/contracts';
@@ -32,14 +33,16 @@ function ScoreRow({ label, score }: { label: string; score: number }) {
 interface RatingCardProps {
   label: string;
   rating: Pick<Rating, 'performance' | 'punctuality' | 'comment'>;
+  children?: ReactNode;
 }
 
-export function RatingCard({ label, rating }: RatingCardProps) {
+export function RatingCard({ label, rating, children }: RatingCardProps) {
   return (
     <Card label={label}>
       <ScoreRow label="Performance" score={rating.performance} />
       <ScoreRow label="Punctuality" score={rating.punctuality} />
       {rating.comment !== '' && <AppText color="textSecondary">“{rating.comment}”</AppText>}
+      {children}
     </Card>
   );
 }

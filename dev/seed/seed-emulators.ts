@@ -9,6 +9,7 @@ import { seedHiring } from './hiring';
 import { seedLearning } from './learning';
 import { seedMatching } from './matching';
 import { seedMessages } from './messages';
+import { seedModeration } from './moderation';
 import { seedNotifications } from './notifications';
 import { seedPay } from './pay';
 import { seedShifts } from './shifts';
@@ -25,6 +26,7 @@ const SEED_STEPS = [
   seedMessages,
   seedLearning,
   seedChefs,
+  seedModeration,
   seedNotifications,
   seedAvailability,
 ];

@@ -5,6 +5,7 @@ export interface AuditEntry {
     | 'sign_in_lock_cleared'
     | 'recruiter_granted'
     | 'recruiter_removed'
+    | 'report_resolved'
     | 'payroll_exported'
     | 'bank_details_changed'
     | 'user_suspended'

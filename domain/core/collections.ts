@@ -13,6 +13,8 @@ import type { UnfilledNotice } from '../hiring/unfilled';
 import type { LearningModule, ModuleCompletion } from '../learning/module';
 import type { AlertRun } from '../matching/alert-run';
 import type { Message, Thread, ThreadReadReceipt } from '../messages/thread';
+import type { Block } from '../moderation/block';
+import type { Report } from '../moderation/report';
 import type { Notification } from '../notifications/notification';
 import type { BookingFee } from '../pay/agency-terms';
 import type { Invoice } from '../pay/invoice';
@@ -55,6 +57,8 @@ export interface DocumentTypes {
   counters: Counter;
   threads: Thread;
   messages: Message;
+  blocks: Block;
+  reports: Report;
   modules: LearningModule;
   completions: ModuleCompletion;
   notifications: Notification;

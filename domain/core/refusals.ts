@@ -4,6 +4,8 @@ import { bookingRefusals } from '../bookings/refusals';
 import { chefRefusals } from '../chefs/refusals';
 import { hiringRefusals } from '../hiring/refusals';
 import { learningRefusals } from '../learning/refusals';
+import { messageRefusals } from '../messages/refusals';
+import { moderationRefusals } from '../moderation/refusals';
 import { payRefusals } from '../pay/refusals';
 import { shiftRefusals } from '../shifts/refusals';
 import { commonRefusals } from './common-refusals';
@@ -19,6 +21,8 @@ export const REFUSAL_MESSAGES = {
   ...shiftRefusals,
   ...payRefusals,
   ...learningRefusals,
+  ...messageRefusals,
+  ...moderationRefusals,
 };
 
 export type RefusalReason = keyof typeof REFUSAL_MESSAGES;

@@ -6,6 +6,7 @@ export const notificationPayloadSchema = z.discriminatedUnion('screen', [
   z.object({ screen: z.literal('statement'), statementId: z.string() }),
   z.object({ screen: z.literal('invoice'), invoiceId: z.string() }),
   z.object({ screen: z.literal('thread'), threadId: z.string() }),
+  z.object({ screen: z.literal('report'), reportId: z.string() }),
   z.object({
     screen: z.enum([
       'jobs',
@@ -39,6 +40,7 @@ export type NotificationType =
   | 'rating'
   | 'pay'
   | 'message'
+  | 'report'
   | 'account';
 
 export interface Notification {

@@ -9,6 +9,7 @@ import { unfilledFeature } from './hiring/unfilled';
 import { learningFeature } from './learning';
 import { matchingFeature } from './matching';
 import { messagesFeature } from './messages';
+import { moderationFeature } from './moderation';
 import { notificationsFeature } from './notifications';
 import { payFeature } from './pay';
 import { postcodesFeature } from './postcodes';
@@ -25,6 +26,7 @@ const features = [
   learningFeature,
   matchingFeature,
   messagesFeature,
+  moderationFeature,
   notificationsFeature,
   payFeature,
   postcodesFeature,

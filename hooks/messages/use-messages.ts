@@ -70,14 +70,22 @@ export function useMessages(threadId: string): PagedData<ThreadMessage> {
 
 /** Returns a function that sends a message, or sends it again when given its `outboxId`. */
 export function useSendMessage(threadId: string): (draft: MessageDraft, outboxId?: string) => void {
-  const { db, getCurrentTime } = useGateways();
+  const { auth, db, getCurrentTime } = useGateways();
   const senderId = useUser().id;
   return ({ text, shiftId }, outboxId = randomUUID()) => {
     addOutboxEntry({ id: outboxId, threadId, text, shiftId, createdAt: getCurrentTime(), status: 'sending' });
     const message = { senderId, text, shiftId, outboxId, sentAt: serverTimestamp() };
-    addDoc(getCollection(db, 'messages', `threads/${threadId}`), message).then(
-      () => removeOutboxEntry(outboxId),
-      () => markOutboxEntryFailed(outboxId),
-    );
+    auth.currentUser
+      ?.getIdTokenResult()
+      .then(({ claims }) =>
+        addDoc(getCollection(db, 'messages', `threads/${threadId}`), {
+          ...message,
+          authTime: Number(claims.auth_time),
+        }),
+      )
+      .then(
+        () => removeOutboxEntry(outboxId),
+        () => markOutboxEntryFailed(outboxId),
+      );
   };
 }

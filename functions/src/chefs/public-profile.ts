@@ -6,7 +6,7 @@ import type { LearningModule } from '../../../domain/learning/module';
 import type { ServerContext } from '../core/context';
 import { getCollection, listData } from '../core/firestore';
 
-const MAX_REVIEW_COUNT = 10;
+export const MAX_REVIEW_COUNT = 10;
 
 async function listCompletedModules(
   transaction: Transaction,

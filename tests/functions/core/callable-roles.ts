@@ -71,6 +71,15 @@ export const CALLABLE_ROLES = {
   updateAvailability: ['chef'],
   updateMatchPreferences: ['chef'],
 
+  // messages
+  markSupportDone: ['recruiter'],
+
+  // moderation
+  blockUser: ['chef', 'client'],
+  unblockUser: ['chef', 'client'],
+  submitReport: ['chef', 'client'],
+  resolveReport: ['recruiter'],
+
   // pay
   getAgencyTerms: ['chef', 'client', 'recruiter'],
   previewPayRun: ['recruiter'],

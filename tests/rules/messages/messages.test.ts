@@ -41,6 +41,7 @@ function sendMessage(actor, threadId, overrides = {}) {
     text: 'Hello',
     shiftId: null,
     outboxId: 'entry',
+    authTime: 0,
     sentAt: serverTimestamp(),
   };
   return addDoc(collection(getDatabase(actor), `threads/${threadId}/messages`), { ...message, ...overrides });

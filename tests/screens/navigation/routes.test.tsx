@@ -33,6 +33,7 @@ const PARAMETER_SOURCES = {
   invoiceId: ['invoices', { clientId: 'priya' }],
   moduleId: ['modules', { isPublished: true }],
   payRunId: ['payRuns', {}],
+  reportId: ['reports', { status: 'open' }],
   shiftId: ['shifts', { chefId: 'amara', clientId: 'priya', status: 'approved' }],
   statementId: ['payStatements', { chefId: 'amara' }],
   threadId: ['threads', { id: 'support_amara' }],
