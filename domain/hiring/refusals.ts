@@ -15,7 +15,7 @@ export const hiringRefusals = {
   no_vacancy: 'You’ve already hired everyone you need for this booking.',
   hire_not_active: 'That hire has already ended.',
   hire_already_ended: 'That hire has already ended, with the reason you gave the first time.',
-  hire_has_no_work_left: 'There’s nothing left to cancel: the work has already started or finished.',
+  hire_started: 'There’s nothing left to cancel: the work has already started.',
   shift_not_cancellable: 'This shift has already started, finished or been cancelled.',
   shift_already_cancelled: 'This shift is already cancelled, with the reason you gave the first time.',
   no_show_too_early: 'It’s too soon to report this. Give the chef a few more minutes.',

@@ -5,6 +5,7 @@ import {
 } from '../../domain/accounts/contracts';
 import type { User } from '../../domain/accounts/user';
 import { MAX_BADGE_COUNT } from '../../domain/core/limits';
+import type { Application } from '../../domain/hiring/application';
 import type { Invoice } from '../../domain/pay/invoice';
 import type { PayStatement } from '../../domain/pay/pay-statement';
 import type { Shift } from '../../domain/shifts/shift';
@@ -21,6 +22,7 @@ import { useCallable } from '../core/use-callable';
 import type { LiveData } from '../core/use-live-data';
 import { useLiveDocument } from '../core/use-live-document';
 import { useLiveQuery, usePagedQuery } from '../core/use-live-query';
+import { useUnstartedPermanentHires } from '../hiring/use-permanent-hires';
 
 const COUNT_LIMIT = MAX_BADGE_COUNT + 1;
 
@@ -28,6 +30,7 @@ export interface OutstandingItems {
   shifts: Shift[];
   statements: PayStatement[];
   invoices: Invoice[];
+  permanentHires: Application[];
   totalCount: number;
 }
 
@@ -70,11 +73,17 @@ export function useOutstandingItems({ id, role }: User): LiveData<OutstandingIte
     isChef ? null : buildOutstandingInvoicesQuery(db, id, COUNT_LIMIT),
   );
   const payRecords: LiveData<unknown[]> = isChef ? statements : invoices;
-  return mergeLiveData(shifts, payRecords, (outstandingShifts, outstandingPayRecords) => ({
+  const hires = useUnstartedPermanentHires({ id, role }, COUNT_LIMIT);
+  const work = mergeLiveData(shifts, hires, (outstandingShifts, permanentHires) => ({
+    outstandingShifts,
+    permanentHires,
+  }));
+  return mergeLiveData(work, payRecords, ({ outstandingShifts, permanentHires }, outstandingPayRecords) => ({
+    permanentHires,
     shifts: outstandingShifts,
     statements: statements.data ?? [],
     invoices: invoices.data ?? [],
-    totalCount: outstandingShifts.length + outstandingPayRecords.length,
+    totalCount: outstandingShifts.length + permanentHires.length + outstandingPayRecords.length,
   }));
 }
 

@@ -62,6 +62,40 @@ export function buildEndedHiresQuery(db: Firestore, booking: Booking, limitCount
   );
 }
 
+export function buildChefPermanentHiresQuery(
+  db: Firestore,
+  chefId: string,
+  dayStart: number,
+  limitCount: number,
+) {
+  return query(
+    getCollection(db, 'applications'),
+    where('chefId', '==', chefId),
+    where('status', '==', 'hired'),
+    where('job.type', '==', 'perm'),
+    where('job.startsAt', '>', dayStart),
+    orderBy('job.startsAt'),
+    limit(limitCount),
+  );
+}
+
+export function buildClientPermanentHiresQuery(
+  db: Firestore,
+  clientId: string,
+  dayStart: number,
+  limitCount: number,
+) {
+  return query(
+    getCollection(db, 'applications'),
+    where('clientId', '==', clientId),
+    where('status', '==', 'hired'),
+    where('job.type', '==', 'perm'),
+    where('job.startsAt', '>', dayStart),
+    orderBy('job.startsAt'),
+    limit(limitCount),
+  );
+}
+
 export function buildApplicantInterviewQuery(db: Firestore, { id, clientId }: Application) {
   return query(
     getCollection(db, 'interviews'),

@@ -1,4 +1,5 @@
 import { alertExpiryMigration, heldIntervalsMigration, unfilledNoticeMigration } from './availability';
+import { HIRING_MIGRATIONS } from './hiring';
 import { moduleRetirementMigration } from './learning';
 import type { Migration, MigrationContext } from './migration';
 import { cancelledShiftRatingMigration, shiftReminderMigration } from './shifts';
@@ -8,7 +9,7 @@ const MIGRATIONS: Migration[] = [
   // accounts, chefs
   shiftReminderMigration,
   cancelledShiftRatingMigration,
-  // hiring
+  ...HIRING_MIGRATIONS,
   heldIntervalsMigration,
   alertExpiryMigration,
   unfilledNoticeMigration,

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -33,7 +34,10 @@ interface OutstandingRow extends DetailRowProps {
   staffPath: string;
 }
 
-function buildRows({ statements, invoices, shifts }: OutstandingItems, accountRole: Role): OutstandingRow[] {
+function buildRows(
+  { statements, invoices, shifts, permanentHires }: OutstandingItems,
+  accountRole: Role,
+): OutstandingRow[] {
   return [
     ...statements.map(({ id, payRunId, totalPence, weekStart }) => ({
       id: `statement-${id}`,
@@ -48,6 +52,13 @@ function buildRows({ statements, invoices, shifts }: OutstandingItems, accountRo
       title: `Invoice ${formatInvoiceNumber(invoice)}`,
       description: `${formatPence(invoice.totalPence)} is due`,
       staffPath: `/staff/invoice/${invoice.id}`,
+    })),
+    ...permanentHires.map(({ id, bookingId, chefName, job }) => ({
+      id: `hire-${id}`,
+      icon: Briefcase,
+      title: `Permanent role · ${accountRole === 'chef' ? job.venueName : chefName}`,
+      description: `Starts on ${formatDate(job.startDate, 'd MMM')}, unless it’s cancelled`,
+      staffPath: `/staff/booking/${bookingId}`,
     })),
     ...shifts.map(({ id, date, status, venueName, chefName }) => ({
       id: `shift-${id}`,

@@ -29,7 +29,14 @@ function updateBookingCopies(
     ]);
 
     transaction.set(bookingReference, booking);
-    for (const { ref } of applications.docs) transaction.update(ref, { job: buildApplicationJob(booking) });
+    // Recomputing `distanceKm` or `isMatch` for each new position would let the client locate the chef.
+    const hasMoved = booking.lat !== storedBooking.lat || booking.lng !== storedBooking.lng;
+    for (const { ref } of applications.docs) {
+      transaction.update(ref, {
+        job: buildApplicationJob(booking),
+        ...(hasMoved && { distanceKm: null, isMatch: false }),
+      });
+    }
     for (const { ref } of threads.docs) {
       transaction.update(ref, {
         [`participantNames.${booking.clientId}`]: booking.venueName,

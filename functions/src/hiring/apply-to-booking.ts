@@ -91,6 +91,7 @@ export async function applyToBooking({ bookingId }: BookingRequest, context: Cal
     const application: Application = {
       ...buildNewApplication(booking, chef, now),
       ...(previous && buildReactivationFields(previous)),
+      isChefUnavailable: false,
       otherRoleStartDate:
         booking.type === 'perm' ? await findPermanentStartDate(transaction, context, chef.id) : null,
     };

@@ -81,7 +81,8 @@ export async function readEndableHire(
   if (status !== 'hired') throw new RefusalError('hire_not_active', `Application ${id} has status ${status}`);
   const shifts = await listHireShifts(transaction, context, application);
   if (!canEndHire(application, shifts, context.now)) {
-    throw new RefusalError('booking_finished', `Application ${id} has no unstarted work at ${context.now}`);
+    const refusal = application.job.endsAt > context.now ? 'hire_started' : 'booking_finished';
+    throw new RefusalError(refusal, `Application ${id} has no unstarted work at ${context.now}`);
   }
   return { application, shifts };
 }

@@ -23,7 +23,7 @@ export async function readUser(
 
 export async function readBooking(
   transaction: Transaction,
-  { db }: ServerContext,
+  { db }: Pick<ServerContext, 'db'>,
   bookingId: string,
 ): Promise<Booking> {
   return requireData(await transaction.get(getCollection(db, 'bookings').doc(bookingId)));
@@ -70,7 +70,7 @@ export async function hasShiftClash(
 
 export async function listHireShifts(
   transaction: Transaction,
-  { db }: ServerContext,
+  { db }: Pick<ServerContext, 'db'>,
   { bookingId, chefId }: Pick<Application, 'bookingId' | 'chefId'>,
 ): Promise<Shift[]> {
   const query = getCollection(db, 'shifts').where('bookingId', '==', bookingId).where('chefId', '==', chefId);
@@ -116,7 +116,7 @@ export async function listShiftsOnFillableDates(
 /** Returns the start date of the next permanent role that the chef is hired for, or null. */
 export async function findPermanentStartDate(
   transaction: Transaction,
-  { db, now }: ServerContext,
+  { db, now }: Pick<ServerContext, 'db' | 'now'>,
   chefId: string,
 ): Promise<string | null> {
   const query = getCollection(db, 'applications')

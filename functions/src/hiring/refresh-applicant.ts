@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import type { DocumentReference } from 'firebase-admin/firestore';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 
 import type { ChefProfile } from '../../../domain/chefs/chef-profile';
 import {
@@ -20,25 +20,36 @@ import { findPermanentStartDate, readBooking } from './reads';
 const PAGE_SIZE = 20;
 const MATCH_FIELDS = ['level', 'lat', 'lng', 'radiusKm', 'workTypes', 'minRatePence'] as const;
 
+/** Returns the current values of the fields that a pending application copies from its chef. */
+export async function deriveApplicantFields(
+  transaction: Transaction,
+  context: Pick<ServerContext, 'db' | 'now'>,
+  application: Application,
+  hasMatchChange = false,
+): Promise<Partial<Application>> {
+  const { db, now } = context;
+  if (!isApplicationPending(application)) return {};
+  const chef = (await transaction.get(getCollection(db, 'chefProfiles').doc(application.chefId))).data();
+  if (!chef) return {};
+  const booking = await readBooking(transaction, context, application.bookingId);
+  return {
+    ...buildChefCopy(chef, booking.clientId),
+    ...(hasMatchChange && application.distanceKm !== null && buildMatchCopy(chef, booking)),
+    isChefUnavailable: findEligibilityRefusal({ chef, booking }, now) !== null,
+    otherRoleStartDate:
+      booking.type === 'perm' ? await findPermanentStartDate(transaction, context, chef.id) : null,
+  };
+}
+
 function refreshApplication(
   context: ServerContext,
   reference: DocumentReference<Application>,
   hasMatchChange: boolean,
 ): Promise<void> {
-  const { db, now } = context;
-  return db.runTransaction(async (transaction) => {
+  return context.db.runTransaction(async (transaction) => {
     const application = (await transaction.get(reference)).data();
-    if (!application || !isApplicationPending(application)) return;
-    const chef = (await transaction.get(getCollection(db, 'chefProfiles').doc(application.chefId))).data();
-    if (!chef) return;
-    const booking = await readBooking(transaction, context, application.bookingId);
-    const changes = {
-      ...buildChefCopy(chef, booking.clientId),
-      ...(hasMatchChange && application.distanceKm !== null && buildMatchCopy(chef, booking)),
-      isChefUnavailable: findEligibilityRefusal({ chef, booking }, now) !== null,
-      otherRoleStartDate:
-        booking.type === 'perm' ? await findPermanentStartDate(transaction, context, chef.id) : null,
-    };
+    if (!application) return;
+    const changes = await deriveApplicantFields(transaction, context, application, hasMatchChange);
     if (!isDeepStrictEqual({ ...application, ...changes }, { ...application }))
       transaction.update(reference, changes);
   });

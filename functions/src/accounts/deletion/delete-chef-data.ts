@@ -62,7 +62,7 @@ export async function deleteChefData(user: DeletingUser, context: ServerContext)
   // A hired application stays, because it accounts for the booking's `hiredCount`.
   await writeInPages(applications, (batch, application) => {
     if (application.data().status !== 'hired') batch.delete(application.ref);
-    else batch.update(application.ref, { chefSkills: [], distanceKm: 0, ratingAvg: 0, ratingCount: 0 });
+    else batch.update(application.ref, { chefSkills: [], distanceKm: null, ratingAvg: 0, ratingCount: 0 });
   });
   await writeInPages(shifts, (batch, { ref }) =>
     batch.update(ref, { disputeNote: null, resolutionNote: null }),

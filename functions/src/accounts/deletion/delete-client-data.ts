@@ -44,7 +44,10 @@ export async function deleteClientData(
     if (booking.data().status === 'draft') batch.delete(booking.ref);
     else batch.update(booking.ref, { venueName, duties: '', dressCode: '', notes: '' });
   });
-  await writeInPages(applications, (batch, { ref }) => batch.update(ref, { 'job.venueName': venueName }));
+  await writeInPages(applications, (batch, application) => {
+    const { hireEnd } = application.data();
+    batch.update(application.ref, { 'job.venueName': venueName, ...(hireEnd && { 'hireEnd.reason': null }) });
+  });
   await writeInPages(shifts, (batch, { ref }) =>
     batch.update(ref, { venueName, disputeNote: null, resolutionNote: null }),
   );

@@ -12,7 +12,7 @@ import { RefusalError } from '../../core/refusal';
 
 export type DeletingUser = User & { deletionStartedAt: number };
 
-async function hasOutstandingItems(transaction: Transaction, { db }: ServerContext, { id, role }: User) {
+async function hasOutstandingItems(transaction: Transaction, { db, now }: ServerContext, { id, role }: User) {
   const queries =
     role === 'chef'
       ? [
@@ -22,6 +22,12 @@ async function hasOutstandingItems(transaction: Transaction, { db }: ServerConte
           getCollection(db, 'payStatements')
             .where('chefId', '==', id)
             .where('status', 'in', OUTSTANDING_STATEMENT_STATUSES),
+          getCollection(db, 'applications')
+            .where('chefId', '==', id)
+            .where('status', '==', 'hired')
+            .where('job.type', '==', 'perm')
+            .where('job.startsAt', '>', now)
+            .orderBy('job.startsAt'),
         ]
       : [
           getCollection(db, 'shifts')
@@ -30,6 +36,12 @@ async function hasOutstandingItems(transaction: Transaction, { db }: ServerConte
           getCollection(db, 'invoices')
             .where('clientId', '==', id)
             .where('status', 'in', UNPAID_INVOICE_STATUSES),
+          getCollection(db, 'applications')
+            .where('clientId', '==', id)
+            .where('status', '==', 'hired')
+            .where('job.type', '==', 'perm')
+            .where('job.startsAt', '>', now)
+            .orderBy('job.startsAt'),
         ];
   const results = await Promise.all(queries.map((query) => transaction.get(query.select().limit(1))));
   return results.some((result) => !result.empty);
@@ -52,7 +64,7 @@ export function startDeletion(userId: string, context: ServerContext): Promise<D
     if (await hasOutstandingItems(transaction, context, user)) {
       throw new RefusalError(
         'deletion_has_outstanding_items',
-        `User ${userId} has unpaid shifts or pay records`,
+        `User ${userId} has unpaid shifts or pay records, or a permanent hire that has not started`,
       );
     }
     transaction.update(reference, { deletionStartedAt: now, notificationsEnabled: false });

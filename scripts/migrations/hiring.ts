@@ -1,0 +1,91 @@
+import { ACTIVE_BOOKING_STATUSES, calculatePermanentEndsAt } from '../../domain/bookings/booking-state';
+import { PENDING_APPLICATION_STATUSES } from '../../domain/hiring/application';
+import { isWorkedShift } from '../../domain/hiring/cover';
+import { deriveFeedFields } from '../../domain/matching/feed/feed-fields';
+import { getBookingThreadId } from '../../domain/messages/thread';
+import { getCollection, listData } from '../../functions/src/core/firestore';
+import { listHireShifts } from '../../functions/src/hiring/reads';
+import { deriveApplicantFields } from '../../functions/src/hiring/refresh-applicant';
+import { migrateDocuments, type Migration } from './migration';
+
+const clientShiftCountMigration: Migration = {
+  name: 'chefProfiles.shiftCountsByClient',
+  run: ({ db }) =>
+    migrateDocuments(getCollection(db, 'chefProfiles'), async ({ id }, transaction) => {
+      const query = getCollection(db, 'shifts')
+        .where('chefId', '==', id)
+        .where('status', 'in', ['approved', 'paid']);
+      const shiftCountsByClient: Record<string, number> = {};
+      for (const { clientId } of listData(await transaction.get(query))) {
+        shiftCountsByClient[clientId] = (shiftCountsByClient[clientId] ?? 0) + 1;
+      }
+      return { shiftCountsByClient };
+    }),
+};
+
+const applicantMigration: Migration = {
+  name: 'the chef fields of pending applications',
+  run: (context) =>
+    migrateDocuments(
+      getCollection(context.db, 'applications').where('status', 'in', PENDING_APPLICATION_STATUSES),
+      (application, transaction) => deriveApplicantFields(transaction, context, application),
+    ),
+};
+
+/** Only a hire creates a thread, so a closed application that has one is an ended hire. */
+const hireEndMigration: Migration = {
+  name: 'applications.hireEnd',
+  run: ({ db }) =>
+    migrateDocuments(
+      getCollection(db, 'applications').where('status', 'in', ['declined', 'withdrawn']),
+      async (application, transaction) => {
+        const { bookingId, chefId, hireEnd, updatedAt } = application;
+        const threadReference = getCollection(db, 'threads').doc(getBookingThreadId(bookingId, chefId));
+        if (hireEnd || !(await transaction.get(threadReference)).exists) return {};
+        const shifts = await listHireShifts(transaction, { db }, application);
+        return {
+          hireEnd: {
+            endedAt: updatedAt,
+            reason: null,
+            workedShiftCount: shifts.filter(isWorkedShift).length,
+          },
+        };
+      },
+    ),
+};
+
+/** A stored count is never lowered: a chef's deletion removes their ended hires, and notification ids include it. */
+const endedHireCountMigration: Migration = {
+  name: 'bookings.endedHireCount',
+  run: ({ db }) =>
+    migrateDocuments(getCollection(db, 'bookings'), async ({ id, endedHireCount = 0 }, transaction) => {
+      const query = getCollection(db, 'applications')
+        .where('bookingId', '==', id)
+        .where('status', 'in', ['declined', 'withdrawn']);
+      const endedHires = listData(await transaction.get(query)).filter(({ hireEnd }) => hireEnd);
+      return endedHires.length > endedHireCount ? { endedHireCount: endedHires.length } : {};
+    }),
+};
+
+const permanentRoleMigration: Migration = {
+  name: 'bookings.endsAt of permanent roles with a hire',
+  run: ({ db, now }) =>
+    migrateDocuments(
+      getCollection(db, 'bookings')
+        .where('type', '==', 'perm')
+        .where('status', 'in', ACTIVE_BOOKING_STATUSES),
+      (booking) => {
+        if (booking.hiredCount === 0) return {};
+        const endsAt = calculatePermanentEndsAt(booking);
+        return { endsAt, ...deriveFeedFields({ ...booking, endsAt }, now) };
+      },
+    ),
+};
+
+export const HIRING_MIGRATIONS = [
+  clientShiftCountMigration,
+  applicantMigration,
+  hireEndMigration,
+  endedHireCountMigration,
+  permanentRoleMigration,
+];
