@@ -100,14 +100,5 @@ module.exports = defineConfig([
     files: ['app/**', 'components/**'],
     rules: restrictImports(['firebase', 'firebase/*'], 'Components reach Firebase through hooks.'),
   },
-  {
-    files: ['app/**', 'components/**', 'hooks/**', 'lib/**'],
-    rules: {
-      'no-restricted-properties': [
-        'error',
-        { object: 'router', property: 'push', message: 'A double tap pushes twice: use router.navigate.' },
-      ],
-    },
-  },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } } },
 ]);

@@ -23,7 +23,11 @@ function BookingMenuSheet({ booking, onClose }: { booking: Booking; onClose: () 
   const now = useNow();
   const [dialog, setDialog] = useState<'cancel' | 'end' | null>(null);
   return (
-    <Sheet title="Manage booking" onClose={onClose}>
+    <Sheet
+      title="Manage booking"
+      onClose={onClose}
+      overlay={dialog && <Dialog booking={booking} onClose={onClose} />}
+    >
       <MenuGroup>
         <MenuRow
           icon={Pencil}
@@ -66,8 +70,6 @@ function BookingMenuSheet({ booking, onClose }: { booking: Booking; onClose: () 
           />
         )}
       </MenuGroup>
-      {dialog === 'cancel' && <CancelBookingDialog booking={booking} onClose={onClose} />}
-      {dialog === 'end' && <EndBookingDialog booking={booking} onClose={onClose} />}
     </Sheet>
   );
 }

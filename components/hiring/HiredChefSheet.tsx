@@ -52,7 +52,11 @@ export function HiredChefSheet({ application, onClose }: HiredChefSheetProps) {
     router.navigate(`/client/chef/${chefId}`);
   }
   return (
-    <Sheet title={chefName} onClose={onClose}>
+    <Sheet
+      title={chefName}
+      onClose={onClose}
+      overlay={isReleasing && <ReleaseSheet application={application} onClose={onClose} />}
+    >
       {isShortlisted(application) && (
         <View className="flex-row">
           <Badge {...SHORTLISTED_BADGE} />
@@ -74,7 +78,6 @@ export function HiredChefSheet({ application, onClose }: HiredChefSheetProps) {
           />
         )}
       </MenuGroup>
-      {isReleasing && <ReleaseSheet application={application} onClose={onClose} />}
     </Sheet>
   );
 }

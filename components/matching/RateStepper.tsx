@@ -50,6 +50,7 @@ export function RateStepper({ label, value, error, firstStepPence, onChange }: R
         <View className="flex-row items-center gap-1">
           <IconButton
             icon={Minus}
+            isRepeatable
             label={`Decrease ${label.toLowerCase()}`}
             isDisabled={isOptional ? isAny : ratePence <= MIN_RATE_PENCE}
             onPress={decreaseRate}
@@ -70,6 +71,7 @@ export function RateStepper({ label, value, error, firstStepPence, onChange }: R
           />
           <IconButton
             icon={Plus}
+            isRepeatable
             label={`Increase ${label.toLowerCase()}`}
             isDisabled={ratePence >= MAX_RATE_PENCE}
             onPress={() => changeRate(isAny ? firstStepPence : ratePence + RATE_STEP_PENCE)}

@@ -91,7 +91,6 @@ export function MessageList({ thread, messages, ref }: MessageListProps) {
         ref={ref}
         inverted
         aria-label="Conversation"
-        tabIndex={0}
         data={data}
         renderItem={renderMessage}
         initialNumToRender={15}

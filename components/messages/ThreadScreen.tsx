@@ -80,11 +80,7 @@ function Conversation({ thread, shiftId }: { thread: Thread; shiftId: string | n
         {messages.data?.length ? (
           <MessageList ref={listRef} thread={thread} messages={messages} />
         ) : (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="grow justify-center p-4"
-          >
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow justify-center p-4">
             {messages.data ? (
               <EmptyThread thread={thread} />
             ) : (

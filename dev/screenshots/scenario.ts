@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import type { ServerContext } from '../../functions/src/core/context';
+import { SINGLE_TAP } from '../stack/browser';
 
 export interface ScenarioServer extends ServerContext {
   /** Registers a step that undoes a change to server data after the capture. */
@@ -37,7 +38,7 @@ export function buildStateScenarios(scenario: Scenario): Scenario[] {
 export function pressControl(page: Page, name: string | RegExp): Promise<void> {
   const options = { name, exact: true };
   const control = page.getByRole('button', options).or(page.getByRole('tab', options));
-  return control.or(page.getByRole('radio', options)).first().click();
+  return control.or(page.getByRole('radio', options)).first().click(SINGLE_TAP);
 }
 
 /** Returns a `prepare` function that presses each of `names` in order. */

@@ -1,9 +1,12 @@
 import { chromium, type Browser, type BrowserContextOptions, type Page } from 'playwright-core';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '../../lib/double-tap';
 import { addCleanup } from './lifecycle';
 import { findExecutable, SetupError } from './preflight';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
+/** Click options under which two clicks in one position are not a double tap. */
+export const SINGLE_TAP = { delay: DOUBLE_TAP_INTERVAL_MS };
 /** The first load waits for Metro to build the bundle. */
 const NAVIGATION_TIMEOUT_MS = 300_000;
 

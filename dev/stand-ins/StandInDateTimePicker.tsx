@@ -57,12 +57,14 @@ function CalendarGrid({ value, minimumDate = '0000', maximumDate = '9999', onCha
       <View className="flex-row items-center justify-between">
         <IconButton
           icon={ChevronLeft}
+          isRepeatable
           label="Previous month"
           onPress={() => setMonthStart(getMonthStart(addDays(monthStart, -1)))}
         />
         <AppText variant="subheading">{formatDate(monthStart, 'MMMM yyyy')}</AppText>
         <IconButton
           icon={ChevronRight}
+          isRepeatable
           label="Next month"
           onPress={() => setMonthStart(getMonthStart(addDays(monthStart, 31)))}
         />

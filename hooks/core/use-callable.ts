@@ -1,4 +1,4 @@
-import { hashKey, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import type * as z from 'zod';
 
@@ -14,25 +14,6 @@ interface ActionOptions {
   errorDisplay?: 'toast' | 'inline';
 }
 
-/**
- * Returns `action`, except that a repeat of the latest request shares its promise while it is pending.
- * The second press of a double tap can arrive before the render that disables the button.
- */
-function useDeduplicatedAction<Request, Response>(action: (request: Request) => Promise<Response>) {
-  const pendingRef = useRef<{ requestHash: string; promise: Promise<Response> } | null>(null);
-  return async (request: Request): Promise<Response> => {
-    const requestHash = hashKey([request]);
-    if (pendingRef.current?.requestHash === requestHash) return pendingRef.current.promise;
-    const promise = action(request);
-    pendingRef.current = { requestHash, promise };
-    try {
-      return await promise;
-    } finally {
-      if (pendingRef.current?.promise === promise) pendingRef.current = null;
-    }
-  };
-}
-
 /** Returns a TanStack mutation for `action`, with the user text for its failure in `errorMessage`. */
 export function useAction<Request, Response>(
   action: (request: Request) => Promise<Response>,
@@ -45,7 +26,7 @@ export function useAction<Request, Response>(
     return () => void (isMountedRef.current = false);
   }, []);
   const mutation = useMutation({
-    mutationFn: useDeduplicatedAction(action),
+    mutationFn: (request: Request) => action(request),
     onSuccess() {
       if (successMessage) showToast(successMessage);
     },

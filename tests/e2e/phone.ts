@@ -1,6 +1,6 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { openPhonePage } from '../../dev/stack/browser';
+import { openPhonePage, SINGLE_TAP } from '../../dev/stack/browser';
 import { getPreviewUrl } from '../../dev/stack/metro';
 import { formatDate } from '../../domain/core/format-dates';
 
@@ -39,11 +39,11 @@ export class Phone {
 
   /** Presses each button in turn. */
   async press(...names) {
-    for (const name of names) await this.findControl(name).click();
+    for (const name of names) await this.findControl(name).click(SINGLE_TAP);
   }
 
   choose(name, role = 'radio') {
-    return this.findControl(name, role).click();
+    return this.findControl(name, role).click(SINGLE_TAP);
   }
 
   openTab(label) {

@@ -109,12 +109,14 @@ export function CalendarCard({ availability, bookedDates, today, onChange }: Cal
         />
         <IconButton
           icon={ChevronLeft}
+          isRepeatable
           label="Earlier weeks"
           isDisabled={pageIndex === 0}
           onPress={() => setPageIndex(pageIndex - 1)}
         />
         <IconButton
           icon={ChevronRight}
+          isRepeatable
           label="Later weeks"
           isDisabled={pageIndex === LAST_PAGE_INDEX}
           onPress={() => setPageIndex(pageIndex + 1)}

@@ -38,6 +38,7 @@ function WeekPicker({ weekStart, isCurrentWeek, onChange }: WeekPickerProps) {
     <View className="flex-row items-center rounded-full border border-border bg-surfaceSunken">
       <IconButton
         icon={ChevronLeft}
+        isRepeatable
         label="Previous week"
         onPress={() => onChange(addWeeks(weekStart, -1))}
       />
@@ -47,6 +48,7 @@ function WeekPicker({ weekStart, isCurrentWeek, onChange }: WeekPickerProps) {
       </AppText>
       <IconButton
         icon={ChevronRight}
+        isRepeatable
         label="Next week"
         isDisabled={isCurrentWeek}
         onPress={() => onChange(addWeeks(weekStart, 1))}

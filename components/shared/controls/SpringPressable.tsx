@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View, type PressableProps, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
+import { acceptTap } from '../../../lib/double-tap';
 import { SPRING_CONFIG } from '../../../lib/theme';
 
 interface SpringPressableProps extends Omit<PressableProps, 'children' | 'style' | 'onPress'> {
@@ -13,6 +14,8 @@ interface SpringPressableProps extends Omit<PressableProps, 'children' | 'style'
   containerClassName?: string;
   style?: ViewStyle;
   pressedScale?: number;
+  /** Lets both taps of a double tap count. It is the default for a checkbox and a switch. */
+  isRepeatable?: boolean;
 }
 
 /** The base of every control: it shrinks on a spring while pressed and gives one haptic. */
@@ -24,6 +27,7 @@ export function SpringPressable({
   style,
   pressedScale = 0.96,
   role = 'button',
+  isRepeatable = role === 'checkbox' || role === 'switch',
   ...pressableProps
 }: SpringPressableProps) {
   const scale = useSharedValue(1);
@@ -35,7 +39,8 @@ export function SpringPressable({
       className={containerClassName}
       onPressIn={() => scale.set(withSpring(pressedScale, SPRING_CONFIG))}
       onPressOut={() => scale.set(withSpring(1, SPRING_CONFIG))}
-      onPress={() => {
+      onPress={(event) => {
+        if (!acceptTap(event, isRepeatable)) return;
         void selectionAsync();
         onPress();
       }}

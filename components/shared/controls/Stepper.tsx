@@ -32,6 +32,7 @@ export function Stepper({
       <RowLabel title={label} description={hint} />
       <IconButton
         icon={Minus}
+        isRepeatable
         label={`Decrease ${label.toLowerCase()}`}
         isDisabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
@@ -41,6 +42,7 @@ export function Stepper({
       </AppText>
       <IconButton
         icon={Plus}
+        isRepeatable
         label={`Increase ${label.toLowerCase()}`}
         isDisabled={value >= max}
         onPress={() => onChange(Math.min(max, value + step))}

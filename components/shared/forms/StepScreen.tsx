@@ -2,7 +2,6 @@ import { useEffect, type ReactNode } from 'react';
 import { BackHandler } from 'react-native';
 
 import { AppText } from '../AppText';
-import { DoubleTapGuard } from '../controls/DoubleTapGuard';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { ScrollContent } from '../layout/ScrollContent';
@@ -44,12 +43,7 @@ export function StepScreen({
   return (
     <Screen
       offlineMessage="Offline. Reconnect to finish setting up."
-      footer={
-        <>
-          {footer}
-          <DoubleTapGuard key={stepNumber} />
-        </>
-      }
+      footer={footer}
       header={
         <ScreenHeader title={title} subtitle={progressText} onBack={onBack}>
           <ProgressSteps

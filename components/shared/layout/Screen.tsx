@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../../../hooks/core/use-connectivity';
 import { BottomClearanceContext, FooterHeightContext } from '../../../hooks/ui/use-bottom-clearance';
 import { AppText } from '../AppText';
-import { DoubleTapGuard } from '../controls/DoubleTapGuard';
 import { Icon } from '../Icon';
 
 const FOOTER_PADDING = 12;
@@ -64,7 +63,6 @@ export function Screen({
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height - coveredPadding)}
           >
             {footer}
-            <DoubleTapGuard />
           </View>
         </KeyboardStickyView>
       )}

@@ -10,7 +10,7 @@ export function ScrollContent({ children }: { children: ReactNode }) {
   const paddingBottom = useBottomClearance();
   const bottomOffset = use(FooterHeightContext) + INPUT_CLEARANCE;
   return (
-    <KeyboardAwareScrollView tabIndex={0} bottomOffset={bottomOffset} keyboardShouldPersistTaps="handled">
+    <KeyboardAwareScrollView bottomOffset={bottomOffset} keyboardShouldPersistTaps="handled">
       <View className="gap-3 px-4 pt-4" style={{ paddingBottom }}>
         {children}
       </View>

@@ -1,9 +1,9 @@
-import { createContext, use, useLayoutEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Keyboard, Modal, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DoubleTapGuard } from '../controls/DoubleTapGuard';
+import { acceptTap } from '../../../lib/double-tap';
 import { ModalToastHost } from './ToastHost';
 
 interface ModalFrameProps {
@@ -11,70 +11,68 @@ interface ModalFrameProps {
   alignment: 'center' | 'flex-end';
   onClose: () => void;
   children: ReactNode;
+  /**
+   * A dialog or sheet that is drawn over this one, in the same native modal. When two native modals
+   * unmount together, iOS can dismiss only the inner one, and the outer one then blocks every touch.
+   */
+  overlay?: ReactNode;
 }
 
-type SetOverlay = (overlay: ModalFrameProps | null) => void;
+const IsOverlayContext = createContext(false);
 
-/** Sets what the enclosing modal draws over its own content. Null outside a modal. */
-const OverlayContext = createContext<SetOverlay | null>(null);
+/** One handler per open frame, topmost last. A native modal keeps Android's back button from `BackHandler`. */
+const closeHandlers = new Set<() => void>();
 
-function Scrim({ alignment, onClose, children }: ModalFrameProps) {
+function closeTopFrame(): void {
+  [...closeHandlers].at(-1)?.();
+}
+
+function Frame({ alignment, onClose, children, overlay }: ModalFrameProps) {
   const { top } = useSafeAreaInsets();
+  const closeFrame = useEffectEvent(onClose);
+  useEffect(() => {
+    const handleClose = () => closeFrame();
+    closeHandlers.add(handleClose);
+    return () => void closeHandlers.delete(handleClose);
+  }, []);
   return (
-    <View className="flex-1 bg-scrim">
-      <Pressable accessible={false} tabIndex={-1} className="absolute inset-0" onPress={onClose} />
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={{ flex: 1, justifyContent: alignment, paddingTop: top + 12, pointerEvents: 'box-none' }}
-      >
-        {children}
-      </KeyboardAvoidingView>
-      <DoubleTapGuard />
-    </View>
+    <>
+      <View aria-hidden={Boolean(overlay)} className="absolute inset-0 bg-scrim">
+        <Pressable
+          accessible={false}
+          className="absolute inset-0"
+          onPress={(event) => acceptTap(event) && onClose()}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={{ flex: 1, justifyContent: alignment, paddingTop: top + 12, pointerEvents: 'box-none' }}
+        >
+          {children}
+        </KeyboardAvoidingView>
+      </View>
+      <IsOverlayContext value>{overlay}</IsOverlayContext>
+    </>
   );
 }
 
-function NativeModal(props: ModalFrameProps) {
-  const [overlay, setOverlay] = useState<ModalFrameProps | null>(null);
+/** Dims the screen and keeps its content above the keyboard. Android's back button and the scrim close it. */
+export function ModalFrame(props: ModalFrameProps) {
+  const isOverlay = use(IsOverlayContext);
+  useEffect(() => {
+    if (isOverlay) Keyboard.dismiss();
+  }, [isOverlay]);
+  if (isOverlay) return <Frame {...props} />;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      aria-label={(overlay ?? props).label}
-      onRequestClose={(overlay ?? props).onClose}
+      aria-label={props.label}
+      onRequestClose={closeTopFrame}
     >
-      <OverlayContext value={setOverlay}>
-        <View aria-hidden={overlay !== null} className="flex-1">
-          <Scrim {...props} />
-        </View>
-      </OverlayContext>
-      {overlay && (
-        <View className="absolute inset-0">
-          <Scrim {...overlay} />
-        </View>
-      )}
+      <Frame {...props} />
       <ModalToastHost />
     </Modal>
   );
-}
-
-/**
- * Draws a nested frame inside the enclosing native modal. When two native modals unmount together,
- * iOS can dismiss only the inner one, and the outer one then blocks every touch.
- */
-function NestedModal({ setOverlay, ...props }: ModalFrameProps & { setOverlay: SetOverlay }) {
-  useLayoutEffect(() => setOverlay(props));
-  useLayoutEffect(() => {
-    Keyboard.dismiss();
-    return () => setOverlay(null);
-  }, [setOverlay]);
-  return null;
-}
-
-/** Dims the screen and keeps its content above the keyboard. Android's back button and the scrim close it. */
-export function ModalFrame(props: ModalFrameProps) {
-  const setOverlay = use(OverlayContext);
-  return setOverlay ? <NestedModal {...props} setOverlay={setOverlay} /> : <NativeModal {...props} />;
 }

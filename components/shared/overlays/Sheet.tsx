@@ -20,12 +20,14 @@ interface SheetProps {
   children: ReactNode;
   /** The main action and its error. It stays visible while the content scrolls. */
   footer?: ReactNode;
+  /** A dialog or sheet that opens over this one. Pass it here and not in `children`: see `ModalFrame`. */
+  overlay?: ReactNode;
 }
 
 function SheetContent({ children }: { children: ReactNode }) {
   const { scrollRef, contentRef, scrollHandlers } = useFocusedInputScroll();
   return (
-    <ScrollView tabIndex={0} ref={scrollRef} keyboardShouldPersistTaps="handled" {...scrollHandlers}>
+    <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" {...scrollHandlers}>
       <View ref={contentRef} collapsable={false} className="gap-4 px-5 py-2">
         {children}
       </View>
@@ -33,13 +35,24 @@ function SheetContent({ children }: { children: ReactNode }) {
   );
 }
 
-/** A bottom sheet, open while it is mounted. iOS shows one modal at a time unless one is nested in the other. */
-export function Sheet({ title, onClose, hasChanges = false, action, children, footer }: SheetProps) {
+/** A bottom sheet, open while it is mounted. */
+export function Sheet({ title, onClose, hasChanges = false, action, children, footer, overlay }: SheetProps) {
   const { bottom } = useSafeAreaInsets();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const requestClose = hasChanges ? () => setIsConfirmingDiscard(true) : onClose;
   return (
-    <ModalFrame label={title} alignment="flex-end" onClose={requestClose}>
+    <ModalFrame
+      label={title}
+      alignment="flex-end"
+      onClose={requestClose}
+      overlay={
+        isConfirmingDiscard ? (
+          <DiscardDialog onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
+        ) : (
+          overlay
+        )
+      }
+    >
       <Animated.View entering={SlideInDown.duration(220)} style={{ flexShrink: 1 }}>
         <View className="shrink rounded-t-sheet bg-surface" style={{ paddingBottom: Math.max(bottom, 16) }}>
           <View className="mt-2.5 h-1 w-12 self-center rounded-full bg-border" />
@@ -54,9 +67,6 @@ export function Sheet({ title, onClose, hasChanges = false, action, children, fo
           {footer && <View className="gap-2 px-5 pt-2">{footer}</View>}
         </View>
       </Animated.View>
-      {isConfirmingDiscard && (
-        <DiscardDialog onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
-      )}
     </ModalFrame>
   );
 }

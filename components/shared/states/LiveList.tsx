@@ -60,7 +60,6 @@ export function LiveList<Item extends { id: string }>({
         setIsAtTop(event.nativeEvent.contentOffset.y < TOP_THRESHOLD);
         onScroll?.(event);
       }}
-      tabIndex={0}
       getItemType={getItemType}
       data={list.data ?? []}
       keyExtractor={(item) => item.id}

@@ -17,7 +17,6 @@ import { useRecordClockEvent } from '../../../hooks/shifts/use-clock-queue';
 import type { LocalShift } from '../../../lib/clock-queue/local-shift';
 import { AppText } from '../../shared/AppText';
 import { Button } from '../../shared/controls/Button';
-import { DoubleTapGuard } from '../../shared/controls/DoubleTapGuard';
 import { Icon } from '../../shared/Icon';
 import type { GradientName } from '../../shared/layout/GradientFill';
 import { HeroCard } from '../../shared/layout/HeroCard';
@@ -148,7 +147,6 @@ function ClockOutHero({ shift, clockInAt, now }: { shift: LocalShift; clockInAt:
           variant={isOnShift ? 'onSuccessHero' : 'onBrandHero'}
           onPress={() => setIsConfirming(true)}
         />
-        <DoubleTapGuard />
       </View>
       {shift.isWaitingToSync && (
         <View className="flex-row items-center justify-center gap-1.5">
