@@ -22,6 +22,7 @@ export function openBookAgain({ id }: Booking): void {
 function BookingMenuSheet({ booking, onClose }: { booking: Booking; onClose: () => void }) {
   const now = useNow();
   const [dialog, setDialog] = useState<'cancel' | 'end' | null>(null);
+  const Dialog = dialog === 'cancel' ? CancelBookingDialog : EndBookingDialog;
   return (
     <Sheet
       title="Manage booking"
