@@ -13,7 +13,10 @@ import { saveBookingFee } from '../pay/booking-fees';
 import { buildDraft, findPostedBooking, refuseAsPosted } from './drafts';
 
 /** Reads the account in `transaction`, so that a simultaneous suspension or deletion cannot miss the booking. */
-async function requirePostingAllowed(transaction: Transaction, { db, caller }: CallerContext): Promise<void> {
+export async function requirePostingAllowed(
+  transaction: Transaction,
+  { db, caller }: CallerContext,
+): Promise<void> {
   const client = requireData(await transaction.get(getCollection(db, 'users').doc(caller.id)));
   if (isUserSuspended(client))
     throw new RefusalError('account_suspended', `Client ${client.id} is suspended`);
