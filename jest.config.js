@@ -13,39 +13,57 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
 ];
 
+/** Jest runs CommonJS, and the functions load some libraries with `import()`. */
+const BABEL_PLUGINS = ['@babel/plugin-transform-dynamic-import'];
+const WORKER_BACKEND_SETUP = '<rootDir>/tests/support/worker-backend.ts';
+
 const nodeProject = {
   testEnvironment: 'node',
   transform: {
-    '\\.ts$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'], caller: SERVER_CALLER }],
+    '\\.ts$': [
+      'babel-jest',
+      { configFile: false, presets: ['babel-preset-expo'], plugins: BABEL_PLUGINS, caller: SERVER_CALLER },
+    ],
   },
 };
 
 /** Renders the app with a phone's Jest preset, against the emulators. */
 function createScreensProject(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, babelOptions] = transform['\\.[jt]sx?$'];
+  const babelTransform = [transformer, { ...babelOptions, plugins: BABEL_PLUGINS }];
   return {
     preset: `jest-expo/${platform}`,
     testEnvironment: 'node',
     testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
     resolver: '<rootDir>/tests/support/screen-resolver.js',
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
+    // Reading a global through Jest's sandbox is slow, and React reads these for every element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
-    setupFiles: ['<rootDir>/tests/support/screen-setup.js'],
+    setupFiles: [WORKER_BACKEND_SETUP, '<rootDir>/tests/support/screen-setup.js'],
   };
 }
 
 module.exports = {
   testTimeout: 90_000,
+  testSequencer: '<rootDir>/tests/support/test-sequencer.js',
   projects: [
     {
       ...nodeProject,
       displayName: 'unit',
       testMatch: ['<rootDir>/{domain,lib,stores,functions/src,scripts,dev}/**/*.test.ts'],
     },
-    { ...nodeProject, displayName: 'rules', testMatch: ['<rootDir>/tests/rules/**/*.test.ts'] },
+    {
+      ...nodeProject,
+      displayName: 'rules',
+      setupFiles: [WORKER_BACKEND_SETUP],
+      testMatch: ['<rootDir>/tests/rules/**/*.test.ts'],
+    },
     {
       ...nodeProject,
       displayName: 'functions',
+      setupFiles: [WORKER_BACKEND_SETUP],
       testMatch: ['<rootDir>/tests/{functions,queries}/**/*.test.ts'],
     },
     {

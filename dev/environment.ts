@@ -1,6 +1,8 @@
 /** The addresses of the local stack. Node scripts, the dev functions and the dev apps share them. */
 export const DEV_PROJECT_ID = 'demo-hotpass';
 export const LOOPBACK_HOST = '127.0.0.1';
+/** The distance between the port offsets of two stacks in one checkout. */
+export const PORT_OFFSET_STEP = 20;
 
 /** `offset` moves every port, so that several stacks can run at once. */
 export function getPorts(offset: number) {
@@ -25,4 +27,12 @@ export type Ports = ReturnType<typeof getPorts>;
 /** The `EXPO_PUBLIC_` prefix lets Metro inline the value into the dev apps. */
 export function getPortOffset(): number {
   return Number(process.env.EXPO_PUBLIC_PORT_OFFSET ?? 0);
+}
+
+/** Points the Admin SDK, in this process and its children, at the emulators. */
+export function setEmulatorEnvironment(): void {
+  const ports = getPorts(getPortOffset());
+  process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.firestore}`;
+  process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.auth}`;
+  process.env.METADATA_SERVER_DETECTION = 'none';
 }

@@ -1,11 +1,53 @@
-/** `npm test`: starts the backend on its own ports and passes the arguments on to Jest. */
-import { startBackend, switchToIsolatedPorts } from './stack/backend';
+/** `npm test`: starts a backend for each Jest worker, and passes the arguments on to Jest. */
+import { execFileSync } from 'node:child_process';
+import { availableParallelism, totalmem } from 'node:os';
+
+import { getPortOffset, PORT_OFFSET_STEP } from './environment';
+import { switchToIsolatedPorts } from './stack/backend';
+import { requireEmulatorTools } from './stack/emulators';
 import { runScript } from './stack/lifecycle';
-import { runCommand } from './stack/service';
+import { runCommand, startService } from './stack/service';
+
+/** The ports of four backends stay below those of a second checkout at offset 100. */
+const MAX_WORKER_COUNT = 4;
+const BYTES_PER_WORKER = 3.5 * 2 ** 30;
+/** With fewer files, a worker saves less time than its backend takes to start. */
+const MIN_FILES_PER_WORKER = 15;
+/** The JVM's optimising compiler and parallel collector cost more CPU than they save in a run of minutes. */
+const JAVA_OPTIONS = '-Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1';
+
+function chooseWorkerCount(jestArgs: string[]): number {
+  if (process.env.TEST_WORKERS) return Number(process.env.TEST_WORKERS);
+  const fileList = execFileSync('jest', ['--listTests', ...jestArgs], { encoding: 'utf8' });
+  const fileCount = fileList.match(/\.test\.tsx?$/gm)?.length ?? 0;
+  const limits = [
+    MAX_WORKER_COUNT,
+    availableParallelism(),
+    totalmem() / BYTES_PER_WORKER,
+    fileCount / MIN_FILES_PER_WORKER,
+  ];
+  return Math.max(1, Math.floor(Math.min(...limits)));
+}
+
+/** A Functions emulator serves one project, so workers cannot share one. `worker-backend.ts` selects theirs. */
+function startWorkerBackend(workerIndex: number): Promise<void> {
+  return startService({
+    name: `backend-${workerIndex + 1}`,
+    command: process.execPath,
+    args: ['--import', 'tsx', 'dev/stack/run-backend.ts'],
+    env: {
+      EXPO_PUBLIC_PORT_OFFSET: String(getPortOffset() + workerIndex * PORT_OFFSET_STEP),
+      JAVA_TOOL_OPTIONS: process.env.JAVA_TOOL_OPTIONS ?? JAVA_OPTIONS,
+    },
+    readyPattern: /Backend ready/,
+  });
+}
 
 runScript(async () => {
+  const jestArgs = process.argv.slice(2);
+  requireEmulatorTools();
   switchToIsolatedPorts();
-  await startBackend();
-  // Screen tests share the one project that the Functions emulator serves, so files run one at a time.
-  return runCommand('jest', ['--maxWorkers=1', '--workerIdleMemoryLimit=1500MB', ...process.argv.slice(2)]);
+  const workerCount = chooseWorkerCount(jestArgs);
+  await Promise.all(Array.from({ length: workerCount }, (_, workerIndex) => startWorkerBackend(workerIndex)));
+  return runCommand('jest', [`--maxWorkers=${workerCount}`, '--workerIdleMemoryLimit=1500MB', ...jestArgs]);
 });

@@ -8,11 +8,11 @@ import { parseArgs } from 'node:util';
 import type { Browser } from 'playwright-core';
 
 import { createEmulatorAdminApp } from '../admin-app';
+import { setEmulatorEnvironment } from '../environment';
 import { setClockOffset } from '../functions/dev-time';
 import { seedEmulators } from '../seed/seed-emulators';
 import { startBackend, switchToIsolatedPorts } from '../stack/backend';
 import { launchBrowser, PHONE_VIEWPORT } from '../stack/browser';
-import { setEmulatorEnvironment } from '../stack/emulators';
 import { runScript } from '../stack/lifecycle';
 import { servePreviewBuild } from '../stack/metro';
 import { captureScenario } from './capture-scenario';

@@ -1,14 +1,12 @@
 import { createEmulatorAdminApp } from '../admin-app';
 import type { ReceivedMail } from '../dev-collections';
-import { getPortOffset } from '../environment';
+import { getPortOffset, PORT_OFFSET_STEP } from '../environment';
 import { startEmulators } from './emulators';
 import { startSmtpServer } from './smtp-server';
 
-const ISOLATED_PORT_OFFSET = 20;
-
 /** Moves this process and its children to their own ports, so that they can run beside `npm run dev`. */
 export function switchToIsolatedPorts(): void {
-  process.env.EXPO_PUBLIC_PORT_OFFSET = String(getPortOffset() + ISOLATED_PORT_OFFSET);
+  process.env.EXPO_PUBLIC_PORT_OFFSET = String(getPortOffset() + PORT_OFFSET_STEP);
 }
 
 /** Starts the three emulators and the test SMTP server, and creates the default Admin SDK app. */

@@ -4,7 +4,15 @@ import { dirname } from 'node:path';
 import { context as createBuildContext, type BuildResult } from 'esbuild';
 
 import baseConfig from '../../firebase.dev.json';
-import { DEV_PROJECT_ID, getPortOffset, getPorts, LOOPBACK_HOST, type Ports } from '../environment';
+import { FUNCTIONS_BUNDLE_OPTIONS } from '../../scripts/functions-bundle';
+import {
+  DEV_PROJECT_ID,
+  getPortOffset,
+  getPorts,
+  LOOPBACK_HOST,
+  setEmulatorEnvironment,
+  type Ports,
+} from '../environment';
 import { setClockOffset } from '../functions/dev-time';
 import { addCleanup } from './lifecycle';
 import { requireExecutable, requireFreePorts } from './preflight';
@@ -12,14 +20,6 @@ import { startService } from './service';
 import { getStackDirectory } from './stack-directory';
 
 export type EmulatorName = 'auth' | 'firestore' | 'functions';
-
-/** Points the Admin SDK, in this process and its children, at the emulators. */
-export function setEmulatorEnvironment(): void {
-  const ports = getPorts(getPortOffset());
-  process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.firestore}`;
-  process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.auth}`;
-  process.env.METADATA_SERVER_DETECTION = 'none';
-}
 
 /** Every running stack restarts its functions when the bundle is written, so an identical one is not. */
 function writeChangedFiles({ outputFiles = [] }: BuildResult): void {
@@ -32,11 +32,9 @@ function writeChangedFiles({ outputFiles = [] }: BuildResult): void {
 
 async function buildAndWatchFunctions(): Promise<void> {
   const build = await createBuildContext({
+    ...FUNCTIONS_BUNDLE_OPTIONS,
     entryPoints: ['dev/functions/index.ts'],
     outfile: 'dev/functions/lib/index.js',
-    bundle: true,
-    platform: 'node',
-    packages: 'external',
     write: false,
     plugins: [{ name: 'write-changed-files', setup: (pluginBuild) => pluginBuild.onEnd(writeChangedFiles) }],
   });
@@ -63,10 +61,14 @@ function writeEmulatorConfig(host: string, ports: Ports): string {
   return configPath;
 }
 
-export async function startEmulators(names: EmulatorName[], host = LOOPBACK_HOST): Promise<void> {
-  const ports = getPorts(getPortOffset());
+export function requireEmulatorTools(): void {
   requireExecutable('java', 'install Java 17 or later');
   requireExecutable('firebase', 'run "npm install --global firebase-tools@14"');
+}
+
+export async function startEmulators(names: EmulatorName[], host = LOOPBACK_HOST): Promise<void> {
+  const ports = getPorts(getPortOffset());
+  requireEmulatorTools();
   await requireFreePorts(host, [...names.map((name) => ports[name]), ports.hub]);
   const args = ['emulators:start', '--project', DEV_PROJECT_ID, '--only', names.join(',')];
   if (names.includes('functions')) {

@@ -1,5 +1,8 @@
 /** Test doubles for third-party native modules, as their own docs advise. Project modules are never mocked. */
 
+// React's development build captures a stack for every element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
+
 // Firestore sends transactions through XMLHttpRequest, which a phone has and Node does not.
 globalThis.XMLHttpRequest = require('xhr2');
 
