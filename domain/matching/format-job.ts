@@ -2,6 +2,7 @@
 import type { Booking } from '../bookings/booking';
 import { formatBookingDates } from '../bookings/format-booking';
 import { formatDate, formatTimeRange } from '../core/format-dates';
+import { formatCount } from '../core/format-text';
 import { getLondonDate } from '../core/london-time';
 import { formatPence } from '../core/money';
 import { listRemainingShifts } from '../hiring/shift-clash';
@@ -32,11 +33,11 @@ export function formatJobPay({ type }: Booking, grossPence: number): string {
   return `${formatPence(grossPence)} gross${type === 'perm' ? ' a day' : ''}`;
 }
 
-/** Returns `Wed 13 Jan, Thu 14 Jan and 2 more`, naming at most `maxCount` distinct `dates`. */
+/** Returns `Wed 13 Jan, Thu 14 Jan and 2 more days`, naming at most `maxCount` distinct `dates`. */
 function formatDateList(dates: string[], maxCount = MAX_NAMED_DATE_COUNT): string {
   const distinctDates = [...new Set(dates)];
   const parts = distinctDates.slice(0, maxCount).map((date) => formatDate(date));
-  if (distinctDates.length > maxCount) parts.push(`${distinctDates.length - maxCount} more`);
+  if (distinctDates.length > maxCount) parts.push(formatCount(distinctDates.length - maxCount, 'more day'));
   const lastPart = parts.pop() ?? '';
   return parts.length === 0 ? lastPart : `${parts.join(', ')} and ${lastPart}`;
 }
@@ -44,7 +45,8 @@ function formatDateList(dates: string[], maxCount = MAX_NAMED_DATE_COUNT): strin
 /** Returns the line that leads a card, or null when the chef is free. */
 export function summarizeConflict({ clashes, dayOffDates }: AvailabilityResult): string | null {
   const clashDates = clashes.map(({ date }) => date);
-  if (clashDates.length > 0) return `Clashes with your shift on ${formatDateList(clashDates, 1)}`;
+  if (clashDates.length === 1) return `Clashes with your shift on ${formatDateList(clashDates)}`;
+  if (clashDates.length > 1) return `Clashes on ${formatDateList(clashDates, 1)}`;
   return dayOffDates.length > 0 ? `You’re off on ${formatDateList(dayOffDates, 1)}` : null;
 }
 

@@ -52,3 +52,13 @@ test('lists each preference that a card’s job misses', () => {
     'Permanent, not temp',
   ]);
 });
+
+test.each([
+  [{ ratePence: 1450 }, '50p under your rate'],
+  [{ distanceKm: 30 }, 'Outside your 10 km'],
+  [{ level: 'head' }, 'Above your level'],
+])('labels a job with %j as %s', (overrides, expectedLabel) => {
+  const job = buildJob('other', overrides);
+
+  expect(listDifferences(chef, job, evaluateMatch(chef, job))).toEqual([expectedLabel]);
+});

@@ -1,5 +1,6 @@
 import { alertExpiryMigration, heldIntervalsMigration, unfilledNoticeMigration } from './availability';
 import { HIRING_MIGRATIONS } from './hiring';
+import { feedFieldsMigration } from './feed';
 import { moduleRetirementMigration } from './learning';
 import type { Migration, MigrationContext } from './migration';
 import { cancelledShiftRatingMigration, shiftReminderMigration } from './shifts';
@@ -13,7 +14,7 @@ const MIGRATIONS: Migration[] = [
   heldIntervalsMigration,
   alertExpiryMigration,
   unfilledNoticeMigration,
-  // feed
+  feedFieldsMigration,
   // pay
   // messages
   moduleRetirementMigration,

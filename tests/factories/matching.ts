@@ -1,5 +1,7 @@
 import { buildChefProfile, buildVenue } from '../../dev/builders/accounts';
 import { buildBooking } from '../../dev/builders/bookings';
+import { buildScheduledShift } from '../../domain/bookings/schedule';
+import { addDays } from '../../domain/core/calendar';
 import { DEFAULT_JOB_FILTERS } from '../../domain/matching/feed/filters';
 
 /** Monday 11 January 2027, 08:00 in London. */
@@ -21,7 +23,24 @@ export function buildJob(id, { distanceKm = 2, ...overrides } = {}, now = FEED_N
   });
 }
 
-/** Defaults to Show all, for a sous chef with a 10 km radius who wants temp work from £15. */
+/** Returns `count` jobs that match the default chef, one a day from 13 January. */
+export function buildDailyJobs(count, overrides = {}) {
+  return Array.from({ length: count }, (_, index) =>
+    buildJob(`job-${index}`, { startDate: addDays('2027-01-13', index), ...overrides }),
+  );
+}
+
+/** Returns a profile's `heldIntervals`, with one shift on each of `dates`. */
+export function buildHeldIntervals(dates, shiftStart = '09:00', shiftEnd = '17:30') {
+  const times = { shiftStart, shiftEnd, endsNextDay: false };
+  return Object.fromEntries(dates.map((date) => [`held_${date}`, { bookingId: 'held', ...buildScheduledShift(date, times) }]));
+}
+
+export function buildDatesOff(datesOff) {
+  return { weekdaysOff: [], datesOff, datesOn: [] };
+}
+
+/** Defaults to Show all, for a sous chef with a 10 km radius, `workTypes` temp and a £15 minimum. */
 export function buildFeedCriteria(filters = {}, chef = {}) {
   return { chef: buildChefProfile(chef), filters: { ...DEFAULT_JOB_FILTERS, ...filters }, invitedBookingIds: [], now: FEED_NOW };
 }

@@ -1,42 +1,64 @@
-import { buildFeedCriteria, buildJob } from '../../../tests/factories/matching';
-import { buildFeedPage, collectJobs } from './paging';
+import { buildDailyJobs, buildFeedCriteria, FEED_NOW } from '../../../tests/factories/matching';
+import { reduceFeedPaging, resolveFeedPaging } from './paging';
 
-const buildJobs = (count, overrides = {}) =>
-  Array.from({ length: count }, (_, index) => buildJob(`job-${index}`, overrides));
+const criteria = buildFeedCriteria();
 
-async function listRequestedWindowSizes(criteria, getWindow) {
-  const windowSizes = [];
-  await collectJobs(criteria, 20, async (windowSize) => {
-    windowSizes.push(windowSize);
-    return getWindow(windowSize);
-  });
-  return windowSizes;
+function buildLoadEvent(size, jobCount, jobOverrides = {}) {
+  return { type: 'windowLoaded', criteria, window: { size, bookings: buildDailyJobs(jobCount, jobOverrides) } };
 }
 
-test('stops at the first window that has enough jobs', async () => {
-  expect(await listRequestedWindowSizes(buildFeedCriteria(), buildJobs)).toEqual([30]);
+const FULL_PAGE_EVENT = buildLoadEvent(30, 30);
+const END_EVENT = { type: 'endReached', criteria, listedCount: 30 };
+const reduceEvents = (...events) => events.reduce(reduceFeedPaging, null);
+
+test('starts with a limit of 30 and no visible window', () => {
+  expect(resolveFeedPaging(null, criteria)).toMatchObject({ windowSize: 30, visibleWindow: null });
 });
 
-test('doubles the limit until a window is not full', async () => {
-  const distantJobs = buildJobs(70, { distanceKm: 11 });
-
-  const windowSizes = await listRequestedWindowSizes(buildFeedCriteria(), (limitCount) =>
-    distantJobs.slice(0, limitCount),
-  );
-
-  expect(windowSizes).toEqual([30, 60, 120]);
+test('shows a window that lists enough jobs', () => {
+  expect(reduceEvents(FULL_PAGE_EVENT)).toMatchObject({ windowSize: 30, visibleWindow: { size: 30 } });
 });
 
-test('doubles the radius up to the chef’s own', async () => {
-  expect(await listRequestedWindowSizes(buildFeedCriteria({ sortKey: 'distance' }), () => [])).toEqual([
-    1, 2, 4, 8, 10,
-  ]);
+test('shows a short window when no more jobs exist', () => {
+  expect(reduceEvents(buildLoadEvent(30, 3))).toMatchObject({ windowSize: 30, visibleWindow: { size: 30 } });
 });
 
-test('the distance sort holds back a job beyond the current radius', () => {
-  const jobs = [buildJob('inside', { distanceKm: 1.9 }), buildJob('beyond', { distanceKm: 2.1 })];
+test('doubles a full window that lists too few jobs, without showing it', () => {
+  expect(reduceEvents(buildLoadEvent(30, 30, { distanceKm: 11 }))).toMatchObject({ windowSize: 60, visibleWindow: null });
+});
 
-  const page = buildFeedPage(jobs, buildFeedCriteria({ sortKey: 'distance' }), 2);
+test('keeps the visible window while the next one loads', () => {
+  expect(reduceEvents(FULL_PAGE_EVENT, END_EVENT)).toMatchObject({ windowSize: 60, visibleWindow: { size: 30 } });
+});
 
-  expect(page.jobs.map(({ id }) => id)).toEqual(['inside']);
+test('doubles once for repeated endReached events', () => {
+  expect(reduceEvents(FULL_PAGE_EVENT, END_EVENT, END_EVENT).windowSize).toBe(60);
+});
+
+test('shows the larger window when it loads', () => {
+  expect(reduceEvents(FULL_PAGE_EVENT, END_EVENT, buildLoadEvent(60, 45)).visibleWindow.size).toBe(60);
+});
+
+test('ignores a late result of a smaller window', () => {
+  expect(reduceEvents(FULL_PAGE_EVENT, END_EVENT, buildLoadEvent(60, 45), FULL_PAGE_EVENT).visibleWindow.size).toBe(60);
+});
+
+test('ignores endReached before the first window', () => {
+  expect(reduceEvents(END_EVENT)).toMatchObject({ windowSize: 30, requiredCount: 20 });
+});
+
+test('does not grow past the last job', () => {
+  expect(reduceEvents(buildLoadEvent(30, 25), { ...END_EVENT, listedCount: 25 }).windowSize).toBe(30);
+});
+
+test('restarts when a filter changes', () => {
+  const paging = resolveFeedPaging(reduceEvents(FULL_PAGE_EVENT, END_EVENT), buildFeedCriteria({ sortKey: 'distance' }));
+
+  expect(paging).toMatchObject({ windowSize: 1, requiredCount: 20, visibleWindow: null });
+});
+
+test('does not restart when only the time changes', () => {
+  const paging = reduceEvents(FULL_PAGE_EVENT, END_EVENT);
+
+  expect(resolveFeedPaging(paging, { ...criteria, now: FEED_NOW + 60_000 })).toBe(paging);
 });

@@ -1,23 +1,25 @@
 import fc from 'fast-check';
 import { deleteApp, initializeApp } from 'firebase/app';
-import { connectFirestoreEmulator, getFirestore, terminate } from 'firebase/firestore';
+import { connectFirestoreEmulator, getDocs, getFirestore, terminate } from 'firebase/firestore';
 
 import { getSortValue, listJobsByBruteForce } from '../../../dev/brute-force-jobs';
-import { buildVenue } from '../../../dev/builders/accounts';
-import { buildRandomBooking } from '../../../dev/builders/marketplace';
+import { buildAgedBooking, buildRandomCalendar } from '../../../dev/builders/aged-marketplace';
 import { getPortOffset, getPorts, LOOPBACK_HOST } from '../../../dev/environment';
 import { SeededRandom } from '../../../dev/random';
 import { saveDocuments } from '../../../dev/seed/writers';
-import { addDays } from '../../../domain/core/calendar';
+import { listDates } from '../../../domain/core/calendar';
 import { DAY_MS } from '../../../domain/core/durations';
 import { CHEF_LEVELS } from '../../../domain/core/levels';
-import { JOB_SORT_KEYS } from '../../../domain/matching/feed/filters';
-import { collectJobs } from '../../../domain/matching/feed/paging';
-import { fetchFeedWindow } from '../../../lib/queries/matching';
+import { selectJobs } from '../../../domain/matching/feed/feed';
+import { JOB_SORT_KEYS, START_PERIODS } from '../../../domain/matching/feed/filters';
+import { collectJobs } from '../../../domain/matching/feed/feed-window';
+import { buildOpenBookingsQuery, createWindowFetcher } from '../../../lib/queries/matching';
 import { buildFeedCriteria, buildJob, FEED_NOW } from '../../factories/matching';
+import { FORMAT_1_NOW, loadMigratedFormat1 } from '../../support/format-1';
 import { setUpTestServer } from '../../support/test-server';
 
 const SEED = 20270111;
+const BOOKING_COUNT = 200;
 const RADII_KM = [1, 7, 25, 100];
 const ONE_MILLIMETRE_KM = 0.000001;
 const HOMES = {
@@ -38,8 +40,8 @@ afterAll(async () => {
   await deleteApp(app);
 });
 
-const fetchJobs = (criteria, requiredCount = Infinity) =>
-  collectJobs(criteria, requiredCount, (windowSize) => fetchFeedWindow(db, criteria, windowSize));
+const fetchWindow = createWindowFetcher(db);
+const fetchJobs = (criteria, requiredCount = BOOKING_COUNT) => collectJobs(criteria, requiredCount, fetchWindow);
 const listIds = (jobs) => jobs.map(({ id }) => id).sort();
 
 /** Follows a great circle from `home`, with the spherical destination formula. */
@@ -54,37 +56,45 @@ function calculateDestination(home, bearingDegrees, distanceKm) {
   return { lat: (Math.asin(sinLat) * 180) / Math.PI, lng: home.lng + (lngOffset * 180) / Math.PI };
 }
 
-/** Bookings at random distances from `home`, posted up to 10 days ago. Some have ended and some are filled. */
+/** An aged marketplace around `home`. Some bookings are filled, and the scheduled jobs last ran up to 5 days ago. */
 function buildScatteredBookings(home) {
   const random = new SeededRandom(SEED);
-  return Array.from({ length: 120 }, (_, index) => {
+  return Array.from({ length: BOOKING_COUNT }, (_, index) => {
     const distanceKm = random.pickItem(RADII_KM) * 1.4 * random.nextFraction();
-    const venue = buildVenue(calculateDestination(home, random.nextInteger(0, 359), distanceKm));
-    const postedAt = FEED_NOW - random.nextInteger(0, 10) * DAY_MS;
-    return buildRandomBooking(random, venue, postedAt, {
+    const position = calculateDestination(home, random.nextInteger(0, 359), distanceKm);
+    const lastJobRunAt = FEED_NOW - random.pickItem([0, 0, 1, 5]) * DAY_MS;
+    return buildAgedBooking(random, position, lastJobRunAt, {
       id: `job-${index}`,
+      clientId: `client-${index % 10}`,
       hiredCount: random.pickItem([0, 0, 0, 1]),
     });
   });
 }
 
-const criteriaArbitrary = fc.record({
+/** Half of the values turn the filter off, so that most combinations list some jobs. */
+const buildSelectionArbitrary = (options) => fc.oneof(fc.constant([]), fc.subarray([...options], { minLength: 1 }));
+
+const feedArbitrary = fc.record({
   chef: fc.record({
-    level: fc.constantFrom(...CHEF_LEVELS),
+    level: fc.constantFrom(...CHEF_LEVELS.slice(1)),
     radiusKm: fc.constantFrom(...RADII_KM),
     workTypes: fc.constantFrom(['temp'], ['perm'], ['temp', 'perm']),
     minRatePence: fc.constantFrom(1000, 1500, 1800),
+    blockedClientIds: fc.constantFrom([], ['client-3']),
   }),
+  calendar: fc.integer({ min: 1, max: 1_000_000 }).map((seed) => buildRandomCalendar(new SeededRandom(seed), FEED_NOW)),
   filters: fc.record({
     isMatchesOnly: fc.boolean(),
+    isFreeOnly: fc.boolean(),
     sortKey: fc.constantFrom(...JOB_SORT_KEYS),
-    date: fc.option(
-      fc.nat(20).map((dayCount) => addDays('2027-01-11', dayCount)),
-      { freq: 2 },
-    ),
-    minRatePence: fc.constantFrom(null, null, 1600, 2000),
-    workType: fc.constantFrom(null, null, 'temp', 'perm'),
+    dates: buildSelectionArbitrary(listDates('2027-01-11', '2027-01-24')),
+    startPeriods: buildSelectionArbitrary(START_PERIODS),
+    levels: buildSelectionArbitrary(CHEF_LEVELS),
+    minRatePence: fc.constantFrom(null, null, null, 1600, 2000),
+    workType: fc.constantFrom(null, null, null, 'temp', 'perm'),
   }),
+  /** A small count ends paging at a window that does not cover the whole feed. */
+  requiredCount: fc.constantFrom(1, 3, 8, BOOKING_COUNT),
 });
 
 describe.each(Object.entries(HOMES))('for a chef %s', (_name, home) => {
@@ -92,17 +102,18 @@ describe.each(Object.entries(HOMES))('for a chef %s', (_name, home) => {
     const bookings = buildScatteredBookings(home);
     await saveDocuments(server, 'bookings', bookings);
 
-    const property = fc.asyncProperty(criteriaArbitrary, async ({ chef, filters }) => {
-      const criteria = buildFeedCriteria(filters, { ...chef, ...home });
+    const property = fc.asyncProperty(feedArbitrary, async ({ chef, calendar, filters, requiredCount }) => {
+      const criteria = buildFeedCriteria(filters, { ...chef, ...calendar, ...home });
       const listSortValues = (jobs) => jobs.map((job) => getSortValue(job, criteria));
       const expectedJobs = listJobsByBruteForce(bookings, criteria);
 
-      const jobs = await fetchJobs(criteria);
+      const jobs = await fetchJobs(criteria, requiredCount);
 
-      expect(listIds(jobs)).toEqual(listIds(expectedJobs));
-      expect(listSortValues(jobs)).toEqual(listSortValues(expectedJobs));
+      const expectedPage = expectedJobs.slice(0, Math.max(requiredCount, jobs.length));
+      expect(listSortValues(jobs)).toEqual(listSortValues(expectedPage));
+      expect(listIds(jobs)).toEqual(listIds(expectedJobs).filter((id) => listIds(jobs).includes(id)));
     });
-    await fc.assert(property, { seed: SEED, numRuns: 25 });
+    await fc.assert(property, { seed: SEED, numRuns: 60 });
   });
 
   test.each([1, 100])('a %d km radius is exact to a millimetre on every bearing', async (radiusKm) => {
@@ -139,7 +150,7 @@ test.each(JOB_SORT_KEYS)('the first page by %s is the start of the whole feed', 
 test('the date filter finds a permanent role that starts after its listing expires', async () => {
   await saveDocuments(server, 'bookings', [buildJob('summer', { type: 'perm', startDate: '2027-07-01' })]);
 
-  expect(listIds(await fetchJobs(buildFeedCriteria({ date: '2027-07-01' })))).toEqual(['summer']);
+  expect(listIds(await fetchJobs(buildFeedCriteria({ dates: ['2027-07-01'] })))).toEqual(['summer']);
 });
 
 test('the date filter does not read a temp job that ends before that date', async () => {
@@ -148,9 +159,46 @@ test('the date filter does not read a temp job that ends before that date', asyn
     buildJob('on-date', { startDate: '2027-01-20' }),
   ]);
 
-  const bookings = await fetchFeedWindow(db, buildFeedCriteria({ date: '2027-01-20' }), 30);
+  const bookings = await fetchWindow(buildFeedCriteria({ dates: ['2027-01-20'] }), 30);
 
   expect(listIds(bookings)).toEqual(['on-date']);
+});
+
+test('the query’s order equals the feed’s, down to the id', async () => {
+  const jobs = ['b', 'a', 'B'].flatMap((id) =>
+    [1700, 1600].flatMap((ratePence) =>
+      ['sous', 'demi'].map((level) => buildJob(`${id}-${level}-${ratePence}`, { level, ratePence })),
+    ),
+  );
+  await saveDocuments(server, 'bookings', jobs);
+  const criteria = buildFeedCriteria();
+
+  const bookings = await fetchWindow(criteria, 30);
+
+  expect(bookings.map(({ id }) => id)).toEqual(selectJobs(jobs, criteria).map(({ id }) => id));
+});
+
+test('a chef can list the open bookings of their invitations', async () => {
+  await saveDocuments(server, 'bookings', [buildJob('open'), buildJob('filled', { hiredCount: 1 })]);
+
+  const { docs } = await getDocs(buildOpenBookingsQuery(db, ['open', 'filled']));
+
+  expect(listIds(docs)).toEqual(['open']);
+});
+
+test('the feed lists format 1 bookings after data:migrate', async () => {
+  await loadMigratedFormat1(server);
+
+  const jobs = await fetchJobs({ ...buildFeedCriteria({}, { level: 'head' }), now: FORMAT_1_NOW });
+
+  expect(jobs.map(({ id }) => id)).toEqual([
+    'booking-open',
+    'booking-long-term',
+    'hiring-applied',
+    'hiring-shortlisted',
+    'hiring-withdrawn',
+    'booking-permanent',
+  ]);
 });
 
 test('the feed is empty when the filter excludes the chef’s only work type', async () => {
