@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 
 import { formatRelativeDate, formatTimeRange } from '../../domain/core/format-dates';
-import { formatCount } from '../../domain/core/format-text';
 import { getLondonDate } from '../../domain/core/london-time';
 import type { ChefCalendar } from '../../domain/matching/availability';
 import { MenuGroup, MenuRow } from '../shared/controls/MenuGroup';
@@ -23,10 +21,10 @@ export function HiredShiftsCard({ bookingId, calendar, now }: HiredShiftsCardPro
     .map(([shiftId, interval]) => ({ shiftId, ...interval }))
     .filter((shift) => shift.bookingId === bookingId && shift.endsAt > now)
     .sort((first, second) => first.startsAt - second.startsAt);
-  const unlistedCount = heldShifts.length - MAX_LISTED_SHIFT_COUNT;
+  if (heldShifts.length === 0) return null;
   return (
     <>
-      <SectionHeading title="Your shifts" />
+      <SectionHeading title={heldShifts.length === 1 ? 'Your next shift' : 'Your next shifts'} />
       <MenuGroup>
         {heldShifts.slice(0, MAX_LISTED_SHIFT_COUNT).map(({ shiftId, date, startsAt, endsAt }) => (
           <MenuRow
@@ -38,21 +36,6 @@ export function HiredShiftsCard({ bookingId, calendar, now }: HiredShiftsCardPro
             onPress={() => router.navigate(`/chef/shift/${shiftId}`)}
           />
         ))}
-        {unlistedCount > 0 && (
-          <MenuRow
-            icon={CalendarClock}
-            title={formatCount(unlistedCount, 'more shift')}
-            onPress={() => router.dismissTo('/chef/shifts?period=upcoming')}
-          />
-        )}
-        {heldShifts.length === 0 && (
-          <MenuRow
-            icon={CalendarClock}
-            title="See my shifts"
-            description="You have none left on this job"
-            onPress={() => router.dismissTo('/chef/shifts')}
-          />
-        )}
       </MenuGroup>
     </>
   );

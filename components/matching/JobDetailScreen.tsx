@@ -1,7 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 
+import { DELETED_VENUE_NAME } from '../../domain/accounts/deletion';
 import { formatVenueArea, VENUE_TYPE_LABELS } from '../../domain/accounts/venue';
 import type { Booking } from '../../domain/bookings/booking';
 import { isAcceptingApplications } from '../../domain/bookings/booking-changes';
@@ -18,7 +20,10 @@ import { useLiveDocument } from '../../hooks/core/use-live-document';
 import { useNow } from '../../hooks/core/use-now';
 import { useOwnApplication } from '../../hooks/hiring/use-applications';
 import { useChefInvitations } from '../../hooks/hiring/use-invitations';
+import { SuspensionNotice } from '../accounts/SuspensionNotice';
+import { describeApplication } from '../hiring/application-status';
 import { ApplyAction } from '../hiring/ApplyAction';
+import { ModerationMenu } from '../moderation/ModerationMenu';
 import { Button } from '../shared/controls/Button';
 import { FooterTotal } from '../shared/layout/FooterTotal';
 import { Screen } from '../shared/layout/Screen';
@@ -85,6 +90,14 @@ function JobDetail({ booking, profile }: { booking: Booking; profile: ChefProfil
         <ScreenHeader
           title={booking.venueName}
           subtitle={`${VENUE_TYPE_LABELS[booking.venueType]} · ${formatVenueArea(booking)}`}
+          action={
+            booking.venueName !== DELETED_VENUE_NAME && (
+              <ModerationMenu
+                jobId={booking.id}
+                counterpart={{ userId: booking.clientId, name: booking.venueName, bookingId: booking.id }}
+              />
+            )
+          }
         />
       }
       footer={
@@ -111,9 +124,15 @@ function JobDetail({ booking, profile }: { booking: Booking; profile: ChefProfil
             <OtherJobsButton isCompact />
           </Notice>
         )}
-        {isHired && booking.type !== 'perm' && booking.status !== 'cancelled' && (
-          <HiredShiftsCard bookingId={booking.id} calendar={profile} now={now} />
+        {isHired && !isUnavailable && (
+          <Notice
+            tone="success"
+            icon={CircleCheck}
+            title={describeApplication(application, now).description}
+          />
         )}
+        <HiredShiftsCard bookingId={booking.id} calendar={profile} now={now} />
+        {isOnOffer && <SuspensionNotice />}
         {isOnOffer && <VerificationNotice profile={profile} />}
         {isOnOffer && <AvailabilityNotices availability={evaluateAvailability(profile, booking, now)} />}
         <JobSummaryCard booking={booking} now={now} isOnOffer={isOnOffer} isInvited={isInvited} />

@@ -1,6 +1,6 @@
 import { alertExpiryMigration, heldIntervalsMigration, unfilledNoticeMigration } from './availability';
-import { HIRING_MIGRATIONS } from './hiring';
 import { feedFieldsMigration } from './feed';
+import { HIRING_MIGRATIONS } from './hiring';
 import { moduleRetirementMigration } from './learning';
 import type { Migration, MigrationContext } from './migration';
 import { cancelledShiftRatingMigration, shiftReminderMigration } from './shifts';

@@ -67,7 +67,7 @@ export function JobCard({ job, chef, now, groupJobIds }: JobCardProps) {
           <MetaItem icon={MapPin} text={formatJobDistance(job.match.distanceKm, chef.radiusKm)} />
         </View>
         <View className="flex-row flex-wrap items-center gap-1.5">
-          {hasApplied && <Badge {...describeApplication(application, now).badge} />}
+          {application && <Badge {...describeApplication(application, now, true).badge} />}
           {job.match.isMatch && <MatchedBadge isMuted={conflictText !== null} />}
           {job.isInvited && !hasApplied && <InvitedBadge />}
           {listDifferences(chef, job, job.match).map((difference) => (

@@ -15,9 +15,12 @@ export interface FeedFields {
 
 /**
  * Returns the fields to store with a booking's schedule at `now`. `nextStartsAt` is the start of the first
- * shift that has not ended. For a permanent role it is `startsAt` until `startDate` has passed, then `endsAt`.
+ * shift that a new hire would get. For a permanent role it is `startsAt` until `startDate` has passed, then `endsAt`.
  */
-export function deriveFeedFields(booking: ScheduleTerms & Interval, now: number): FeedFields {
+export function deriveFeedFields(
+  booking: ScheduleTerms & Interval & { filledDates?: readonly string[] },
+  now: number,
+): FeedFields {
   const relevantUntil = Math.max(booking.startsAt, booking.endsAt);
   if (booking.type === 'perm') {
     const startDateEndsAt = getLondonInstant(addDays(booking.startDate, 1), '00:00');
