@@ -10,6 +10,7 @@ const HOME_PATHS: Record<Role, string> = {
 const TAB_PATHS = {
   jobs: '/chef/jobs',
   profile: '/chef/profile',
+  account: '/client/account',
   shifts: '/chef/shifts',
   timesheets: '/client/timesheets',
   verificationQueue: '/staff/verify',
@@ -48,6 +49,8 @@ export function getNotificationPath(payload: NotificationPayload): string {
       return `/client/invoice/${payload.invoiceId}`;
     case 'report':
       return `/staff/report/${payload.reportId}`;
+    case 'person':
+      return `/staff/person/${payload.userId}`;
     case 'thread':
       return `/thread/${payload.threadId}`;
     default:

@@ -21,7 +21,7 @@ import { SettingsRow } from './settings/SettingsRow';
 import { SuspensionNotice } from './SuspensionNotice';
 import { VenueList } from './venues/VenueList';
 
-/** Offline or after a failure it shows nothing, because the venue list below reports both. */
+/** Renders nothing when offline or failed, because the venue list's `PendingState` reports both. */
 function BusinessSummary({ venueCount }: { venueCount: number | undefined }) {
   const isOnline = useIsOnline();
   const { data: client, isError } = useClient();

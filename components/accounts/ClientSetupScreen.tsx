@@ -76,7 +76,7 @@ function ClientSetupSteps({ storedDraft }: { storedDraft: ClientSetupDraft | nul
     unsavedVenue: useWatch({ control: venueForm.form.control }),
   });
   const [isLeaving, setIsLeaving] = useState(false);
-  const completeSetup = useCompleteClientSetup();
+  const completeSetupMutation = useCompleteClientSetup();
 
   const progress = {
     title: 'Set up your business',
@@ -93,10 +93,10 @@ function ClientSetupSteps({ storedDraft }: { storedDraft: ClientSetupDraft | nul
         venueForm={venueForm}
         venues={venues}
         onChangeVenues={setVenues}
-        isSubmitting={completeSetup.isPending || completeSetup.isSuccess}
-        errorMessage={completeSetup.errorMessage}
+        isSubmitting={completeSetupMutation.isPending || completeSetupMutation.isSuccess}
+        errorMessage={completeSetupMutation.errorMessage}
         onBack={showPreviousStep}
-        onSubmit={() => completeSetup.mutate({ business: form.getValues(), venues })}
+        onSubmit={() => completeSetupMutation.mutate({ business: form.getValues(), venues })}
       />
     );
   }

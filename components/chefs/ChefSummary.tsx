@@ -12,7 +12,7 @@ import { Badge, type BadgeProps } from '../shared/Badge';
 import { Card } from '../shared/layout/Card';
 import { StatStrip } from '../shared/layout/StatStrip';
 
-/** A longer name is set smaller, so that it does not break inside a word. */
+/** Maximum name length for the `title` variant, which would wrap a longer name mid-word. */
 const MAX_TITLE_NAME_LENGTH = 24;
 
 const VERIFICATION_BADGES: Record<Verification, BadgeProps> = {

@@ -32,7 +32,7 @@ export function PhotoImage({ jpegBase64, label }: PhotoProps) {
       aria-label={label}
       source={{ uri: `data:image/jpeg;base64,${jpegBase64}` }}
       resizeMode="contain"
-      // Android otherwise decodes at the view's size, which blurs the photo when it is zoomed.
+      // Without this prop Android decodes at the view's size, which blurs the photo when it is zoomed.
       resizeMethod="scale"
       style={StyleSheet.absoluteFill}
     />

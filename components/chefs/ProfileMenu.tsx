@@ -21,7 +21,6 @@ import { MenuGroup, MenuRow } from '../shared/controls/MenuGroup';
 import { SectionHeading } from '../shared/layout/SectionHeading';
 import { formatTravelArea, formatWorkTerms } from './format-preferences';
 
-/** The rows that lead to editing each part of the profile. */
 export function ProfileMenu({ profile }: { profile: ChefProfile }) {
   const { phone } = useUser();
   const [isEditingPreferences, setIsEditingPreferences] = useState(false);

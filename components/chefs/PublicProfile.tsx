@@ -28,9 +28,9 @@ export function PublicProfile({
   title: string;
   notice?: ReactNode;
 }) {
-  const live = useLiveDocument('publicChefProfiles', chefId);
-  const chef = live.data;
-  if (!chef) return <AccountState title={title} live={live} />;
+  const profileQuery = useLiveDocument('publicChefProfiles', chefId);
+  const chef = profileQuery.data;
+  if (!chef) return <AccountState title={title} live={profileQuery} />;
   const { recentReviews, completedModules, hasFoodHygieneCertificate } = chef;
   return (
     <Screen header={<ScreenHeader title={title} />}>

@@ -9,7 +9,7 @@ import { saveAccount } from '../builders/save-account';
 import { saveHire } from './hire-writer';
 import { saveChef, saveClient, saveDocuments } from './writers';
 
-/** A chef and a client who have both asked to leave, and who still have shifts booked together. */
+/** A chef and a client whose deletion requests are blocked by their `scheduled` shifts. */
 async function seedBlockedRequests(context: ServerContext): Promise<void> {
   const { now } = context;
   const chef = buildChefProfile({ id: 'dmitri', fullName: 'Dmitri Volkonsky', receivesJobAlerts: false });

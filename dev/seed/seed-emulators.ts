@@ -12,6 +12,7 @@ import { seedMessages } from './messages';
 import { seedModeration } from './moderation';
 import { seedNotifications } from './notifications';
 import { seedPay } from './pay';
+import { seedPeople, seedPeopleSearch } from './people';
 import { seedShifts } from './shifts';
 
 /** In order: a step can use what earlier steps wrote. */
@@ -25,10 +26,12 @@ const SEED_STEPS = [
   seedPay,
   seedMessages,
   seedLearning,
+  seedPeople,
   seedChefs,
   seedModeration,
   seedNotifications,
   seedAvailability,
+  seedPeopleSearch,
 ];
 
 /** Replaces the emulators' content with the seed data, dated from today. No trigger fires. */

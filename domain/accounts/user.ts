@@ -18,7 +18,7 @@ export interface User {
   notificationsEnabled: boolean;
   createdAt: number;
   deletionRequestedAt: number | null;
-  /** Set when staff start the deletion. From then on it cannot be withdrawn, and the user can call nothing. */
+  /** While this is set, the deletion cannot be withdrawn and every callable refuses the user. */
   deletionStartedAt: number | null;
   /** Absent or null unless staff have suspended the account. */
   suspension?: Suspension | null;

@@ -64,7 +64,7 @@ interface PublicReview {
   performance: number;
   punctuality: number;
   comment: string;
-  /** `YYYY-MM`: a full date would identify the shift. */
+  /** `YYYY-MM`, because a full date would identify the shift. */
   month: string;
 }
 

@@ -36,7 +36,7 @@ export function buildRejectedSubmission(
   return { fullName, level, rightToWorkDocumentId, reason };
 }
 
-/** A rejected profile in stored format 1 has no `rejectedSubmission`, so its current fields stand in. */
+/** A rejected profile in stored format 1 has no `rejectedSubmission`, so it is built from the current fields. */
 export function getRejectedSubmission(profile: ChefProfile): RejectedSubmission | null {
   const { rejectedSubmission, rejectReason } = profile;
   return (

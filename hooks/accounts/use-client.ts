@@ -3,7 +3,6 @@ import { useUser } from '../auth/use-session';
 import { useCallable } from '../core/use-callable';
 import { useLiveDocument } from '../core/use-live-document';
 
-/** Returns the signed-in client's own business. */
 export function useClient() {
   return useLiveDocument('clients', useUser().id);
 }

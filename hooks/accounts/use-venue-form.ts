@@ -27,15 +27,15 @@ export function buildEmptyVenueValues(): VenueValues {
 export function useVenueForm(defaultValues: VenueValues) {
   const form = useSchemaForm(venueSchema, defaultValues);
   const [postcode, pin] = useWatch({ control: form.control, name: ['postcode', 'pin'] });
-  const lookup = usePostcodePosition(postcode);
-  const isPinConfirmationRequired = pin === null && lookup.position?.precision !== 'unit';
+  const postcodeQuery = usePostcodePosition(postcode);
+  const isPinConfirmationRequired = pin === null && postcodeQuery.position?.precision !== 'unit';
 
   function setPin(position: Position | null): void {
     const nextPin = position && { lat: position.lat, lng: position.lng };
     form.setValue('pin', nextPin, { shouldDirty: true, shouldValidate: true });
   }
 
-  /** A pin belongs to its postcode: another postcode clears it, and the saved one restores the saved pin. */
+  /** Clears `pin` when the postcode changes, and restores the saved `pin` for the saved postcode. */
   function resetPinForPostcode(text: string): void {
     const nextPostcode = parsePostcode(text);
     if (nextPostcode === parsePostcode(postcode)) return;
@@ -47,9 +47,9 @@ export function useVenueForm(defaultValues: VenueValues) {
   /** Returns a submit handler that calls `onValid` once the venue has a usable position. */
   function createSubmitHandler(onValid: (values: VenueValues) => void) {
     return form.handleSubmit((values) => {
-      if (!lookup.position) {
+      if (!postcodeQuery.position) {
         form.setFocus('postcode');
-        void lookup.retry();
+        void postcodeQuery.retry();
       } else if (isPinConfirmationRequired) {
         // The keyboard would cover the pin.
         Keyboard.dismiss();
@@ -60,7 +60,15 @@ export function useVenueForm(defaultValues: VenueValues) {
     });
   }
 
-  return { form, lookup, pin, isPinConfirmationRequired, setPin, resetPinForPostcode, createSubmitHandler };
+  return {
+    form,
+    postcodeQuery,
+    pin,
+    isPinConfirmationRequired,
+    setPin,
+    resetPinForPostcode,
+    createSubmitHandler,
+  };
 }
 
 export type VenueForm = ReturnType<typeof useVenueForm>;

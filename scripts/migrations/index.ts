@@ -1,3 +1,4 @@
+import { peopleSearchMigration } from './accounts';
 import { alertExpiryMigration, heldIntervalsMigration, unfilledNoticeMigration } from './availability';
 import { feedFieldsMigration } from './feed';
 import { HIRING_MIGRATIONS } from './hiring';
@@ -7,7 +8,7 @@ import { cancelledShiftRatingMigration, shiftReminderMigration } from './shifts'
 
 /** In order: a migration can read what earlier ones wrote. */
 const MIGRATIONS: Migration[] = [
-  // accounts, chefs
+  peopleSearchMigration,
   shiftReminderMigration,
   cancelledShiftRatingMigration,
   ...HIRING_MIGRATIONS,

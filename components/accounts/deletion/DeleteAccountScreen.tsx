@@ -23,7 +23,7 @@ import { OutstandingCard } from './OutstandingCard';
 
 function RequestButton() {
   const [isConfirming, setIsConfirming] = useState(false);
-  const requestDeletion = useRequestDeletion();
+  const requestDeletionMutation = useRequestDeletion();
   return (
     <>
       <Button
@@ -39,9 +39,9 @@ function RequestButton() {
           confirmLabel="Send request"
           offlineLabel="Can’t send offline"
           isDestructive
-          isLoading={requestDeletion.isPending || requestDeletion.isSuccess}
-          errorMessage={requestDeletion.errorMessage}
-          onConfirm={() => requestDeletion.mutate({})}
+          isLoading={requestDeletionMutation.isPending || requestDeletionMutation.isSuccess}
+          errorMessage={requestDeletionMutation.errorMessage}
+          onConfirm={() => requestDeletionMutation.mutate({})}
           onCancel={() => setIsConfirming(false)}
         />
       )}
@@ -50,13 +50,13 @@ function RequestButton() {
 }
 
 function WithdrawButton() {
-  const withdrawDeletion = useWithdrawDeletion();
+  const withdrawDeletionMutation = useWithdrawDeletion();
   return (
     <Button
       label="Withdraw my request"
       offlineLabel="Can’t withdraw offline"
-      isLoading={withdrawDeletion.isPending}
-      onPress={() => withdrawDeletion.mutate({})}
+      isLoading={withdrawDeletionMutation.isPending}
+      onPress={() => withdrawDeletionMutation.mutate({})}
     />
   );
 }

@@ -15,8 +15,12 @@ type DeletionEffects = Record<'removed' | 'kept', DetailRowProps[]>;
 
 const CHEF_EFFECTS: DeletionEffects = {
   removed: [
-    { icon: User, title: 'Sign-in and profile', description: 'With bank details and open applications' },
-    { icon: MessageCircle, title: 'Messages and notifications' },
+    {
+      icon: User,
+      title: 'Sign-in and profile',
+      description: 'With bank details, availability and open applications',
+    },
+    { icon: MessageCircle, title: 'Messages, notifications, reports and blocks' },
     { icon: Star, title: 'Reviews and interview notes' },
     { icon: MapPin, title: 'Clock-in positions' },
   ],
@@ -38,7 +42,7 @@ const CLIENT_EFFECTS: DeletionEffects = {
   removed: [
     { icon: User, title: 'Sign-in and business details' },
     { icon: Store, title: 'Venues and drafts', description: 'Bookings that are still open are closed' },
-    { icon: MessageCircle, title: 'Messages and notifications' },
+    { icon: MessageCircle, title: 'Messages, notifications, reports and blocks' },
     { icon: Star, title: 'Written reviews of chefs' },
   ],
   kept: [

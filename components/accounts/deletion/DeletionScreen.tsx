@@ -50,7 +50,7 @@ function ClosedRequest({ outcome }: { outcome: keyof typeof OUTCOMES }) {
 }
 
 function CompleteDeletionDialog({ user, onClose }: { user: User; onClose: () => void }) {
-  const completeDeletion = useCompleteDeletion();
+  const completeDeletionMutation = useCompleteDeletion();
   return (
     <ConfirmDialog
       title="Delete this account?"
@@ -58,17 +58,17 @@ function CompleteDeletionDialog({ user, onClose }: { user: User; onClose: () => 
       confirmLabel="Delete for good"
       offlineLabel="Can’t delete offline"
       isDestructive
-      isLoading={completeDeletion.isPending}
-      errorMessage={completeDeletion.errorMessage}
-      onConfirm={() => completeDeletion.mutate({ userId: user.id }, { onSuccess: navigateBack })}
+      isLoading={completeDeletionMutation.isPending}
+      errorMessage={completeDeletionMutation.errorMessage}
+      onConfirm={() => completeDeletionMutation.mutate({ userId: user.id }, { onSuccess: navigateBack })}
       onCancel={onClose}
     />
   );
 }
 
 function DeletionDetail({ user, onDelete }: { user: User; onDelete: () => void }) {
-  const outstanding = useOutstandingItems(user);
-  const outstandingCount = outstanding.data?.totalCount;
+  const outstandingQuery = useOutstandingItems(user);
+  const outstandingCount = outstandingQuery.data?.totalCount;
   const hasStarted = user.deletionStartedAt !== null;
   const actionLabel = hasStarted ? 'Finish deleting' : 'Delete account';
   return (
@@ -105,8 +105,8 @@ function DeletionDetail({ user, onDelete }: { user: User; onDelete: () => void }
             description="They can no longer use the app. If it has stopped, it’s safe to run again."
           />
         )}
-        {outstanding.data ? (
-          <OutstandingCard items={outstanding.data} accountRole={user.role} />
+        {outstandingQuery.data ? (
+          <OutstandingCard items={outstandingQuery.data} accountRole={user.role} />
         ) : (
           <PendingState {...outstanding} skeleton="section" />
         )}
@@ -118,14 +118,14 @@ function DeletionDetail({ user, onDelete }: { user: User; onDelete: () => void }
 
 export function DeletionScreen() {
   const { userId } = useLocalSearchParams<{ userId: string }>();
-  const live = useLiveDocument('users', userId);
-  // A copy of the user, because the document is deleted before the callable returns.
+  const userQuery = useLiveDocument('users', userId);
+  // `userToDelete` is a copy, because `users/{userId}` is deleted before the callable returns.
   const [userToDelete, setUserToDelete] = useState<User | null>(null);
-  const isWithdrawn = live.data?.deletionRequestedAt === null;
-  const user = isWithdrawn ? null : (userToDelete ?? live.data);
+  const isWithdrawn = userQuery.data?.deletionRequestedAt === null;
+  const user = isWithdrawn ? null : (userToDelete ?? userQuery.data);
   if (!user) {
-    // A cached user can be older than the request.
-    if (!live.isSynced) return <DocumentState title={TITLE} live={{ ...live, data: undefined }} />;
+    // A cached user can predate `deletionRequestedAt`, so only a synced one shows the outcome.
+    if (!userQuery.isSynced) return <DocumentState title={TITLE} live={{ ...live, data: undefined }} />;
     return <ClosedRequest outcome={isWithdrawn ? 'withdrawn' : 'completed'} />;
   }
   return (

@@ -5,6 +5,7 @@ import { formatDate } from '../../../domain/core/format-dates';
 import { getLondonDate } from '../../../domain/core/london-time';
 import { useLiveDocument } from '../../../hooks/core/use-live-document';
 import { ChefAbsencesCard } from '../../hiring/cover/ChefAbsencesCard';
+import { PersonReports } from '../../moderation/PersonReports';
 import { Screen } from '../../shared/layout/Screen';
 import { ScreenHeader } from '../../shared/layout/ScreenHeader';
 import { ScrollContent } from '../../shared/layout/ScrollContent';
@@ -31,6 +32,7 @@ function PersonPage({ user }: { user: User }) {
         <UpcomingShiftsCard user={user} profile={profile} />
         <WorkedShiftsCard user={user} />
         {isChef && <ChefAbsencesCard chefId={user.id} />}
+        <PersonReports userId={user.id} />
         <SuspendButton user={user} />
       </ScrollContent>
     </Screen>

@@ -3,12 +3,14 @@ import Bell from 'lucide-react-native/icons/bell';
 import Building from 'lucide-react-native/icons/building';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import History from 'lucide-react-native/icons/history';
 import House from 'lucide-react-native/icons/house';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 
 import type { Role } from '../../../domain/accounts/user';
 import { useUser } from '../../../hooks/auth/use-session';
@@ -23,14 +25,23 @@ const CONTACT_DATA: DetailRowProps = {
   icon: Mail,
   tone: 'info',
   title: 'Email and phone',
-  description: 'To sign you in, and so the recruitment team can reach you.',
+  description: 'To sign you in. Only our team sees them, and can look you up by name, email or phone.',
 };
 
 const MESSAGE_DATA: DetailRowProps = {
   icon: MessageCircle,
   tone: 'info',
   title: 'Messages',
-  description: 'Seen by the people in the conversation. Our team sees only support messages.',
+  description:
+    'Seen by the people in the conversation. Our team sees support messages, and a reported message with the four before it.',
+};
+
+const SAFETY_DATA: DetailRowProps = {
+  icon: ShieldAlert,
+  tone: 'danger',
+  title: 'Reports, blocks and suspensions',
+  description:
+    'Our team sees reports by or about you, and why you were suspended. Nobody is told that you blocked or reported them.',
 };
 
 const DEVICE_DATA: DetailRowProps = {
@@ -52,28 +63,38 @@ const HELD_DATA: Record<Role, DetailRowProps[]> = {
       icon: House,
       tone: 'accent',
       title: 'Home postcode',
-      description: 'To find jobs near you. Venues see only a rounded distance.',
+      description: 'To find jobs near you. Our team sees it. Venues see only a rounded distance.',
+    },
+    {
+      icon: CalendarClock,
+      tone: 'info',
+      title: 'Availability and work history',
+      description:
+        'Our team sees your days off, shifts, no-shows and late withdrawals. A venue sees your work for them, your shift count and when you start a permanent role.',
     },
     {
       icon: IdCard,
       tone: 'warning',
       title: 'Documents',
-      description: 'The law requires a right-to-work check. Only you and our team can see them.',
+      description:
+        'The law requires a right-to-work check. Only you and our team can see them, and any expiry date.',
     },
     {
       icon: Banknote,
       tone: 'success',
       title: 'Bank details and pay',
-      description: 'To pay you each week. Bank details are stored encrypted.',
+      description:
+        'To pay you each week. Bank details are stored encrypted, and our team sees them to run payroll. We email you when they change.',
     },
     {
       icon: MapPin,
       tone: 'accent',
       title: 'Clock times and position',
       description:
-        'Taken only when you clock in or out, to confirm your hours. Venues see how far away you were.',
+        'Taken only when you clock in or out, to confirm your hours. Our team can see the position. Venues see how far away you were.',
     },
     MESSAGE_DATA,
+    SAFETY_DATA,
     DEVICE_DATA,
   ],
   client: [
@@ -91,12 +112,20 @@ const HELD_DATA: Record<Role, DetailRowProps[]> = {
       description: 'Shown to chefs with your bookings, and used to check clock-ins.',
     },
     {
+      icon: DoorOpen,
+      tone: 'warning',
+      title: 'How to get in',
+      description:
+        'Who to ask for, their number and your directions. Seen by our team, and by chefs with an upcoming shift there.',
+    },
+    {
       icon: CalendarClock,
       tone: 'success',
       title: 'Bookings, timesheets and ratings',
-      description: 'To staff your kitchen, pay chefs and bill you.',
+      description: 'To staff your kitchen, pay chefs and bill you. Our team sees them, and your applicants.',
     },
     MESSAGE_DATA,
+    SAFETY_DATA,
     DEVICE_DATA,
   ],
   recruiter: [
@@ -110,7 +139,8 @@ const HELD_DATA: Record<Role, DetailRowProps[]> = {
       icon: History,
       tone: 'warning',
       title: 'An audit log',
-      description: 'It records who changed the team, exported payroll or deleted an account.',
+      description:
+        'It records who changed the team, pay or a shift, handled a report, and unlocked, suspended or deleted an account.',
     },
     {
       ...MESSAGE_DATA,

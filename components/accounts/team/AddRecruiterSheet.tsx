@@ -13,7 +13,7 @@ import { ErrorNotice } from '../../shared/states/Notice';
 
 export function AddRecruiterSheet({ onClose }: { onClose: () => void }) {
   const { control, handleSubmit, formState, setError } = useSchemaForm(grantRecruiterSchema, { email: '' });
-  const grantRecruiter = useGrantRecruiter();
+  const grantRecruiterMutation = useGrantRecruiter();
 
   function showOutcome(outcome: GrantOutcome) {
     if (outcome === 'already_recruiter') {
@@ -25,7 +25,9 @@ export function AddRecruiterSheet({ onClose }: { onClose: () => void }) {
     onClose();
   }
 
-  const submitEmail = handleSubmit((values) => grantRecruiter.mutate(values, { onSuccess: showOutcome }));
+  const submitEmail = handleSubmit((values) =>
+    grantRecruiterMutation.mutate(values, { onSuccess: showOutcome }),
+  );
   return (
     <Sheet
       title="Add a recruiter"
@@ -33,11 +35,11 @@ export function AddRecruiterSheet({ onClose }: { onClose: () => void }) {
       hasChanges={formState.isDirty}
       footer={
         <>
-          <ErrorNotice message={grantRecruiter.errorMessage} />
+          <ErrorNotice message={grantRecruiterMutation.errorMessage} />
           <Button
             label="Give staff access"
             offlineLabel="Can’t add offline"
-            isLoading={grantRecruiter.isPending}
+            isLoading={grantRecruiterMutation.isPending}
             onPress={submitEmail}
           />
         </>

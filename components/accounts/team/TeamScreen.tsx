@@ -23,7 +23,7 @@ import { LiveList } from '../../shared/states/LiveList';
 import { AddRecruiterSheet } from './AddRecruiterSheet';
 
 function RemoveRecruiterDialog({ recruiter, onClose }: { recruiter: User; onClose: () => void }) {
-  const removeRecruiter = useRemoveRecruiter();
+  const removeRecruiterMutation = useRemoveRecruiter();
   const isSelf = recruiter.id === useUser().id;
   return (
     <ConfirmDialog
@@ -32,9 +32,9 @@ function RemoveRecruiterDialog({ recruiter, onClose }: { recruiter: User; onClos
       confirmLabel="Remove"
       offlineLabel="Can’t remove offline"
       isDestructive
-      isLoading={removeRecruiter.isPending}
-      errorMessage={removeRecruiter.errorMessage}
-      onConfirm={() => removeRecruiter.mutate({ userId: recruiter.id }, { onSuccess: onClose })}
+      isLoading={removeRecruiterMutation.isPending}
+      errorMessage={removeRecruiterMutation.errorMessage}
+      onConfirm={() => removeRecruiterMutation.mutate({ userId: recruiter.id }, { onSuccess: onClose })}
       onCancel={onClose}
     />
   );

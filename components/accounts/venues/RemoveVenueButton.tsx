@@ -13,10 +13,10 @@ interface RemoveVenueButtonProps {
 
 export function RemoveVenueButton({ venue, onRemoved }: RemoveVenueButtonProps) {
   const [isConfirming, setIsConfirming] = useState(false);
-  const removeVenue = useRemoveVenue();
+  const removeVenueMutation = useRemoveVenue();
 
   function openDialog() {
-    removeVenue.reset();
+    removeVenueMutation.reset();
     setIsConfirming(true);
   }
 
@@ -36,9 +36,9 @@ export function RemoveVenueButton({ venue, onRemoved }: RemoveVenueButtonProps) 
           cancelLabel="Keep venue"
           offlineLabel="Can’t remove offline"
           isDestructive
-          isLoading={removeVenue.isPending}
-          errorMessage={removeVenue.errorMessage}
-          onConfirm={() => removeVenue.mutate({ venueId: venue.id }, { onSuccess: finishRemoval })}
+          isLoading={removeVenueMutation.isPending}
+          errorMessage={removeVenueMutation.errorMessage}
+          onConfirm={() => removeVenueMutation.mutate({ venueId: venue.id }, { onSuccess: finishRemoval })}
           onCancel={() => setIsConfirming(false)}
         />
       )}

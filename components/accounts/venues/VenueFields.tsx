@@ -12,7 +12,7 @@ import { VenueAccessFields } from './VenueAccessFields';
 import { VenuePinCard } from './VenuePinCard';
 
 export function VenueFields({ venueForm }: { venueForm: VenueForm }) {
-  const { form, lookup, resetPinForPostcode } = venueForm;
+  const { form, postcodeQuery, resetPinForPostcode } = venueForm;
   const { control } = form;
   return (
     <>
@@ -65,8 +65,12 @@ export function VenueFields({ venueForm }: { venueForm: VenueForm }) {
               {...INPUT_PRESETS.postcode}
               ref={ref}
               label="Postcode"
-              hint={lookup.isFetching ? 'Finding it on the map…' : lookup.position && 'Check the pin below.'}
-              error={fieldState.error?.message ?? lookup.errorMessage}
+              hint={
+                postcodeQuery.isFetching
+                  ? 'Finding it on the map…'
+                  : postcodeQuery.position && 'Check the pin below.'
+              }
+              error={fieldState.error?.message ?? postcodeQuery.errorMessage}
               returnKeyType="done"
               value={value}
               onBlur={onBlur}

@@ -54,15 +54,15 @@ function DistantPinNotice({
 
 /** Shows the venue's position once there is one, and the ways to correct it. */
 export function VenuePinCard({ venueForm }: { venueForm: VenueForm }) {
-  const { lookup, pin, isPinConfirmationRequired, setPin } = venueForm;
+  const { postcodeQuery, pin, isPinConfirmationRequired, setPin } = venueForm;
   const hasMap = useGateways().MapView !== null;
-  const locate = useRequestPosition();
-  const position = pin ?? lookup.position;
+  const positionMutation = useRequestPosition();
+  const position = pin ?? postcodeQuery.position;
   if (!position) return null;
 
   const correctionText = `${hasMap ? 'Tap the map to move the pin, or use' : 'Use'} your position while you’re there.`;
   function pinCurrentPosition() {
-    locate.mutate(undefined, {
+    positionMutation.mutate(undefined, {
       onSuccess(result) {
         if (result.status === 'found') setPin(result.position);
       },
@@ -96,18 +96,22 @@ export function VenuePinCard({ venueForm }: { venueForm: VenueForm }) {
             description={`Chefs clock in within ${DEFAULT_GEOFENCE_M} m of it. ${correctionText}`}
           />
         )}
-        {pin && lookup.position && (
-          <DistantPinNotice pin={pin} postcodePosition={lookup.position} onReset={() => setPin(null)} />
+        {pin && postcodeQuery.position && (
+          <DistantPinNotice
+            pin={pin}
+            postcodePosition={postcodeQuery.position}
+            onReset={() => setPin(null)}
+          />
         )}
         <Button
           label="Use my position"
           icon={LocateFixed}
           variant="secondary"
           isCompact
-          isLoading={locate.isPending}
+          isLoading={positionMutation.isPending}
           onPress={pinCurrentPosition}
         />
-        <FieldError message={locate.data && LOCATION_ERRORS[locate.data.status]} />
+        <FieldError message={positionMutation.data && LOCATION_ERRORS[positionMutation.data.status]} />
       </View>
     </Card>
   );

@@ -21,7 +21,7 @@ export function VenueSubmitButton({ venueForm, label, isSaving = false, onSubmit
       <Button
         label={label}
         offlineLabel="Can’t save a venue offline"
-        isLoading={isSaving || venueForm.lookup.isFetching}
+        isLoading={isSaving || venueForm.postcodeQuery.isFetching}
         onPress={venueForm.createSubmitHandler(onSubmit)}
       />
     </>

@@ -98,8 +98,8 @@ function ChefSetupSteps({ draft }: { draft: ChefSetupDraft }) {
   const isOnline = useIsOnline();
   const postcodeCheck = usePostcodeCheck();
   const [isLeaving, setIsLeaving] = useState(false);
-  const completeSetup = useCompleteChefSetup();
-  const isSubmitting = completeSetup.isPending || completeSetup.isSuccess;
+  const completeSetupMutation = useCompleteChefSetup();
+  const isSubmitting = completeSetupMutation.isPending || completeSetupMutation.isSuccess;
   // The experience step is taller than the screen, so the footer repeats its first error.
   const { level, cuisines, skills } = forms.experience.formState.errors;
   const experienceError = level ?? cuisines ?? skills;
@@ -107,7 +107,7 @@ function ChefSetupSteps({ draft }: { draft: ChefSetupDraft }) {
   const nextStepName = STEP_NAMES[stepIndex + 1];
 
   function showStep(name: StepName) {
-    completeSetup.reset();
+    completeSetupMutation.reset();
     postcodeCheck.reset();
     setStepName(name);
   }
@@ -144,7 +144,7 @@ function ChefSetupSteps({ draft }: { draft: ChefSetupDraft }) {
       rightToWork: forms.rightToWork.getValues(),
       bankDetails: forms.bankDetails.getValues(),
     };
-    completeSetup.mutate(request, { onError: showRefusedField });
+    completeSetupMutation.mutate(request, { onError: showRefusedField });
   }
 
   function showPreviousStep() {
@@ -173,7 +173,7 @@ function ChefSetupSteps({ draft }: { draft: ChefSetupDraft }) {
           </>
         ) : (
           <>
-            <ErrorNotice message={completeSetup.errorMessage} />
+            <ErrorNotice message={completeSetupMutation.errorMessage} />
             <Button
               label="Submit for verification"
               offlineLabel="Can’t submit offline"

@@ -10,9 +10,14 @@ import { ProfileEditor, ProfileFormLoader, type ProfileFormProps } from './Profi
 
 function BankDetailsForm({ title, profile }: ProfileFormProps) {
   const form = useSchemaForm(bankDetailsSchema, EMPTY_BANK_DETAILS);
-  const updateBankDetails = useUpdateBankDetails();
+  const updateBankDetailsMutation = useUpdateBankDetails();
   return (
-    <ProfileEditor title={title} form={form} saveState={updateBankDetails} onSave={updateBankDetails.mutate}>
+    <ProfileEditor
+      title={title}
+      form={form}
+      saveState={updateBankDetailsMutation}
+      onSave={updateBankDetailsMutation.mutate}
+    >
       <Card>
         <DetailRow
           icon={Landmark}

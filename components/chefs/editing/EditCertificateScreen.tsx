@@ -13,7 +13,7 @@ import { ProfileEditor, ProfileFormLoader, type ProfileFormProps } from './Profi
 
 function RemoveCertificateButton({ documentId }: { documentId: string }) {
   const [isConfirming, setIsConfirming] = useState(false);
-  const removeCertificate = useRemoveCertificate();
+  const removeCertificateMutation = useRemoveCertificate();
   return (
     <>
       <Button label="Remove certificate" variant="text" icon={Trash} onPress={() => setIsConfirming(true)} />
@@ -24,9 +24,9 @@ function RemoveCertificateButton({ documentId }: { documentId: string }) {
           confirmLabel="Remove"
           offlineLabel="Can’t remove offline"
           isDestructive
-          isLoading={removeCertificate.isPending || removeCertificate.isSuccess}
-          errorMessage={removeCertificate.errorMessage}
-          onConfirm={() => removeCertificate.mutate({ documentId })}
+          isLoading={removeCertificateMutation.isPending || removeCertificateMutation.isSuccess}
+          errorMessage={removeCertificateMutation.errorMessage}
+          onConfirm={() => removeCertificateMutation.mutate({ documentId })}
           onCancel={() => setIsConfirming(false)}
         />
       )}
@@ -36,13 +36,13 @@ function RemoveCertificateButton({ documentId }: { documentId: string }) {
 
 function CertificateForm({ title, profile: { foodHygieneDocumentId } }: ProfileFormProps) {
   const form = useSchemaForm(documentPhotoSchema, { photo: undefined });
-  const uploadDocument = useUploadDocument();
+  const uploadDocumentMutation = useUploadDocument();
   return (
     <ProfileEditor
       title={title}
       form={form}
-      saveState={uploadDocument}
-      onSave={({ photo }) => uploadDocument.mutate({ kind: 'food_hygiene', photo })}
+      saveState={uploadDocumentMutation}
+      onSave={({ photo }) => uploadDocumentMutation.mutate({ kind: 'food_hygiene', photo })}
     >
       <AppText color="textSecondary">
         This is optional. Venues see a badge on your profile, but not the certificate itself.

@@ -8,13 +8,13 @@ import { ProfileEditor, ProfileFormLoader, type ProfileFormProps } from './Profi
 function ExperienceForm({ title, profile }: ProfileFormProps) {
   const { level, cuisines, skills } = profile;
   const form = useSchemaForm(experienceSchema, { level, cuisines, skills });
-  const updateExperience = useUpdateExperience();
+  const updateExperienceMutation = useUpdateExperience();
   return (
     <ProfileEditor
       title={title}
       form={form}
-      saveState={updateExperience}
-      onSave={updateExperience.mutate}
+      saveState={updateExperienceMutation}
+      onSave={updateExperienceMutation.mutate}
       requiresReverification={(values) => requiresReverification(profile, values)}
     >
       <ExperienceFields control={form.control} />

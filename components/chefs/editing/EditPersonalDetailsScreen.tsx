@@ -10,13 +10,13 @@ import { ProfileEditor, ProfileFormLoader, type ProfileFormProps } from './Profi
 function PersonalDetailsForm({ title, profile }: ProfileFormProps) {
   const phone = formatPhoneNumber(useUser().phone ?? '');
   const form = useSchemaForm(personalDetailsSchema, { fullName: profile.fullName, phone });
-  const updateDetails = useUpdatePersonalDetails();
+  const updateDetailsMutation = useUpdatePersonalDetails();
   return (
     <ProfileEditor
       title={title}
       form={form}
-      saveState={updateDetails}
-      onSave={updateDetails.mutate}
+      saveState={updateDetailsMutation}
+      onSave={updateDetailsMutation.mutate}
       requiresReverification={(values) =>
         requiresReverification(profile, personalDetailsSchema.parse(values))
       }

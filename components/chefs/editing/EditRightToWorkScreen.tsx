@@ -9,13 +9,13 @@ import { RIGHT_TO_WORK_GUIDANCE, RightToWorkFields } from './RightToWorkFields';
 
 function RightToWorkForm({ title, profile }: ProfileFormProps) {
   const form = useSchemaForm(documentPhotoSchema, { photo: undefined });
-  const uploadDocument = useUploadDocument();
+  const uploadDocumentMutation = useUploadDocument();
   return (
     <ProfileEditor
       title={title}
       form={form}
-      saveState={uploadDocument}
-      onSave={({ photo }) => uploadDocument.mutate({ kind: 'right_to_work', photo })}
+      saveState={uploadDocumentMutation}
+      onSave={({ photo }) => uploadDocumentMutation.mutate({ kind: 'right_to_work', photo })}
       requiresReverification={({ photo }) =>
         requiresReverification(profile, { rightToWorkDocumentId: photo.documentId })
       }

@@ -29,12 +29,13 @@ const SOURCE_BUTTONS = [
 
 const DOCUMENT_ICONS = { right_to_work: IdCard, food_hygiene: FileBadge };
 
-function PickFailure({ pickPhoto }: { pickPhoto: ReturnType<typeof usePickPhoto> }) {
-  if (pickPhoto.isError) return <ErrorNotice message="We couldn’t open that photo. Please try again." />;
-  if (pickPhoto.data?.status === 'too_large') {
+function PickFailure({ pickPhotoMutation }: { pickPhotoMutation: ReturnType<typeof usePickPhoto> }) {
+  if (pickPhotoMutation.isError)
+    return <ErrorNotice message="We couldn’t open that photo. Please try again." />;
+  if (pickPhotoMutation.data?.status === 'too_large') {
     return <ErrorNotice message="That photo is too large. Crop it to the document, or take a new one." />;
   }
-  if (pickPhoto.data?.status !== 'denied') return null;
+  if (pickPhotoMutation.data?.status !== 'denied') return null;
   return (
     <Notice
       tone="warning"
@@ -57,7 +58,9 @@ interface PhotoFieldProps {
 /** Access to the camera is requested only when its button is pressed. */
 export function PhotoField({ control, kind, currentDocumentId }: PhotoFieldProps) {
   const { field, fieldState } = useController({ control, name: 'photo' });
-  const pickPhoto = usePickPhoto((jpegBase64) => field.onChange({ documentId: randomUUID(), jpegBase64 }));
+  const pickPhotoMutation = usePickPhoto((jpegBase64) =>
+    field.onChange({ documentId: randomUUID(), jpegBase64 }),
+  );
   const label = DOCUMENT_KIND_LABELS[kind];
 
   function renderPhoto() {
@@ -85,13 +88,13 @@ export function PhotoField({ control, kind, currentDocumentId }: PhotoFieldProps
             variant="secondary"
             isCompact
             className="flex-1"
-            isLoading={pickPhoto.isPending && pickPhoto.variables === source}
-            isDisabled={pickPhoto.isPending && pickPhoto.variables !== source}
-            onPress={() => pickPhoto.mutate(source)}
+            isLoading={pickPhotoMutation.isPending && pickPhotoMutation.variables === source}
+            isDisabled={pickPhotoMutation.isPending && pickPhotoMutation.variables !== source}
+            onPress={() => pickPhotoMutation.mutate(source)}
           />
         ))}
       </View>
-      <PickFailure pickPhoto={pickPhoto} />
+      <PickFailure pickPhotoMutation={pickPhotoMutation} />
     </Card>
   );
 }

@@ -55,7 +55,7 @@ export function TagPicker({ control, name, label, noun, suggestions }: TagPicker
 
   function changeTags(tags: string[]) {
     field.onChange(tags);
-    // Chips have no focus to lose, and the form validates a field only after its blur.
+    // Chips emit no blur event, and `onTouched` mode validates a field only after one.
     field.onBlur();
   }
 

@@ -21,8 +21,8 @@ interface DecisionActionsProps {
 }
 
 /**
- * A decision names the version of the profile that the recruiter opened. The screen is live, so a
- * later change has to be acknowledged before a decision can name it.
+ * `reviewed` is the version of the profile that a decision applies to. When `profile` changes, the
+ * recruiter must acknowledge the change before `reviewed` is updated.
  */
 export function DecisionActions({ profile, openedProfile }: DecisionActionsProps) {
   const [reviewed, setReviewed] = useState(() => pickReviewedProfile(openedProfile));

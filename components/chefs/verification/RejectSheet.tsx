@@ -13,7 +13,7 @@ import type { DecisionSheetProps } from './ApproveSheet';
 
 export function RejectSheet({ profile, reviewed, onClose }: DecisionSheetProps) {
   const now = useNow();
-  // Fixed on opening, so that the choice stays visible while a suspension cancels the shifts.
+  // `requiresChoice` is state, so that it stays true while the suspension cancels the shifts.
   const [requiresChoice] = useState(() => !profile.isSuspended && listHeldIntervals(profile, now).length > 0);
   const [shouldSuspend, setShouldSuspend] = useState<boolean | undefined>();
   const [isChoiceMissing, setIsChoiceMissing] = useState(false);

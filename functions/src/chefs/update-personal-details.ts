@@ -14,7 +14,7 @@ export async function updatePersonalDetails(
   const recruiterIds = await listRecruiterIds(context);
   await db.runTransaction(async (transaction) => {
     const profile = await readProfile(transaction, context, caller.id);
-    // Otherwise the trigger could copy the new name after the deletion has replaced the copies.
+    // `syncChefName` could otherwise copy `fullName` after the deletion has anonymised the copies.
     if (caller.deletionRequestedAt !== null && fullName !== profile.fullName) {
       throw new RefusalError(
         'deletion_requested',

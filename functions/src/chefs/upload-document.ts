@@ -9,7 +9,7 @@ import { listRecruiterIds } from '../notifications/add-notification';
 import { addDocument, decodeJpeg, deleteDocument, hasPhoto } from './document-store';
 import { readProfile, saveProfileChanges } from './profile-store';
 
-/** The replaced document is deleted, unless staff approved it: it is then the evidence of that check. */
+/** Deletes the replaced document unless it has an `approval`, which makes it right-to-work evidence. */
 export async function uploadDocument(
   { kind, photo: { documentId, jpegBase64 } }: z.output<typeof uploadDocumentContract.schema>,
   context: CallerContext,

@@ -24,7 +24,7 @@ test('removes a venue while another venue has an open booking', async () => {
   expect(await server.listDocuments('venues')).toMatchObject([{ id: 'other-venue' }]);
 });
 
-test.each(['completed', 'cancelled'])('leaves a %s booking with its copy of the venue', async (status) => {
+test.each(['completed', 'cancelled'])('keeps the venue copy of a %s booking', async (status) => {
   await createBooking(server, venue, { status });
 
   await removeVenue();

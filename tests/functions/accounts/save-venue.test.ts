@@ -162,7 +162,7 @@ describe('an edit', () => {
     ['in_progress', 'The Medlar Room'],
     ['completed', 'The Copper Larder'],
     ['cancelled', 'The Copper Larder'],
-  ])('leaves a %s booking with the name %s', async (status, expectedName) => {
+  ])('gives a %s booking the venueName %s', async (status, expectedName) => {
     const { client, venue } = await createClientWithVenue(server, { id: VENUE_ID });
     const booking = await createBooking(server, venue, { status });
 
@@ -207,7 +207,7 @@ describe('an edit', () => {
     expect(await server.listDocuments('shifts', { venueName: 'The Medlar Room' })).toHaveLength(205);
   });
 
-  test('tells a hired chef of a new address once', async () => {
+  test('notifies a hired chef of a new address once', async () => {
     const { client } = await createHire();
 
     await saveVenue(client);

@@ -41,6 +41,13 @@ test('keeps a chef verified when only the phone number changes', async () => {
   await updateDetails(chef, ' Amara  Okafor');
 
   expect(await getProfile(chef)).toMatchObject({ verification: 'verified' });
+});
+
+test('stores a changed phone number', async () => {
+  const chef = await createChef(server);
+
+  await updateDetails(chef, 'Amara Okafor');
+
   expect(await server.getDocument('users', chef.id)).toMatchObject({ phone: '+447700900789' });
 });
 

@@ -71,7 +71,7 @@ function saveSuspension(
     type: 'account',
     title: suspension ? 'Your account has been suspended' : 'Your account has been restored',
     body: NOTIFICATION_TEXTS[isChef ? 'chef' : 'client'][action],
-    payload: { screen: isChef ? 'profile' : 'timesheets' },
+    payload: { screen: isChef ? 'profile' : 'account' },
     subjectUserId: null,
   });
 }

@@ -59,7 +59,7 @@ function addRecruiterNotifications(
     type: 'verification',
     title: `${profile.fullName}’s ${describeExpiry(dueChef)}`,
     body: `They hold ${shiftCount === 0 ? 'no shifts' : formatCount(shiftCount, 'shift')} after that date.`,
-    payload: { screen: 'verificationQueue' },
+    payload: { screen: 'person', userId: profile.id },
     subjectUserId: profile.id,
   });
 }
