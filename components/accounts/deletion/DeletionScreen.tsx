@@ -108,7 +108,7 @@ function DeletionDetail({ user, onDelete }: { user: User; onDelete: () => void }
         {outstandingQuery.data ? (
           <OutstandingCard items={outstandingQuery.data} accountRole={user.role} />
         ) : (
-          <PendingState {...outstanding} skeleton="section" />
+          <PendingState {...outstandingQuery} skeleton="section" />
         )}
         <DeletionEffectsCard accountRole={user.role} />
       </ScrollContent>
@@ -125,7 +125,7 @@ export function DeletionScreen() {
   const user = isWithdrawn ? null : (userToDelete ?? userQuery.data);
   if (!user) {
     // A cached user can predate `deletionRequestedAt`, so only a synced one shows the outcome.
-    if (!userQuery.isSynced) return <DocumentState title={TITLE} live={{ ...live, data: undefined }} />;
+    if (!userQuery.isSynced) return <DocumentState title={TITLE} live={{ ...userQuery, data: undefined }} />;
     return <ClosedRequest outcome={isWithdrawn ? 'withdrawn' : 'completed'} />;
   }
   return (
