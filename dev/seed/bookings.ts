@@ -1,5 +1,6 @@
 /** Seed data: Priya's bookings that have no applicants. */
 import type { Booking } from '../../domain/bookings/booking';
+import { NO_RATE_PENCE } from '../../domain/bookings/booking-limits';
 import { getWeekStart } from '../../domain/bookings/schedule';
 import { addDays } from '../../domain/core/calendar';
 import { DAY_MS } from '../../domain/core/durations';
@@ -73,7 +74,7 @@ function buildDrafts(now: number): Booking[] {
       status: 'draft',
       level: 'commis',
       startDate: addDays(getWeekStart(today), 27),
-      ratePence: 1400,
+      ratePence: NO_RATE_PENCE,
       duties: 'Vegetable prep and Yorkshire puddings for the Sunday roast.',
     }),
   ];

@@ -132,6 +132,14 @@ const detailScenarios: Scenario[] = [
   { ...detail, name: 'bookings-detail-missing', path: '/client/booking/missing' },
   { ...detail, name: 'bookings-detail-menu', prepare: createPressSteps('Manage booking') },
   { ...edit, prepare: waitForMatchCount },
+  {
+    ...edit,
+    name: 'bookings-edit-rate-rise',
+    async prepare(page) {
+      await fillRate(page, '165');
+      await pressControl(page, 'Save changes');
+    },
+  },
   { ...edit, name: 'bookings-edit-hired', path: '/client/booking/edit/hiring-partly-hired' },
 ];
 
