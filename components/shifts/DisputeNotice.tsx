@@ -1,33 +1,41 @@
-import Scale from 'lucide-react-native/icons/scale';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
 
-import { describeDispute } from '../../domain/shifts/format-shift';
-import type { Shift } from '../../domain/shifts/shift';
+import { describeDispute, LATE_SYNC_DESCRIPTION } from '../../domain/shifts/format-shift';
+import type { DisputeSource, Shift } from '../../domain/shifts/shift';
 import { Notice } from '../shared/states/Notice';
 
-const DISPUTE_TITLES: Record<NonNullable<Shift['disputeSource']>, string> = {
-  client: 'Disputed by the venue',
-  staff: 'Disputed by Hotpass',
-  chef: 'No-show contested',
-  overlap: 'Hours need checking',
-  late_sync: 'Hours need checking',
-  no_clock_out: 'Hours need checking',
-  cancelled_shift: 'Hours need checking',
+const DEFAULT_TITLE = 'Hours need checking';
+const TITLES: Partial<Record<DisputeSource, string>> = {
+  client: 'The venue disputes the hours',
+  staff: 'Hotpass is checking the hours',
+  chef: 'The no-show is contested',
 };
 
-/** Shows why the shift is disputed, or how staff resolved it. */
-export function DisputeNotice({ shift }: { shift: Shift }) {
-  const { status, disputeSource, resolutionNote } = shift;
-  if (status === 'disputed' && disputeSource !== null) {
+/** Shows why the shift's hours are in question, with `children` as its actions. The timeline has past disputes. */
+export function DisputeNotice({ shift, children }: { shift: Shift; children?: ReactNode }) {
+  const { status, disputeSource, isAwaitingAdjustment } = shift;
+  if (isAwaitingAdjustment) {
     return (
       <Notice
-        tone="danger"
+        tone="warning"
         icon={TriangleAlert}
-        title={DISPUTE_TITLES[disputeSource]}
-        description={describeDispute(shift)}
-      />
+        title={DEFAULT_TITLE}
+        description={`${LATE_SYNC_DESCRIPTION}. Any difference goes in a later pay run.`}
+      >
+        {children}
+      </Notice>
     );
   }
-  if (resolutionNote === null) return null;
-  return <Notice tone="info" icon={Scale} title="Resolved by Hotpass" description={resolutionNote} />;
+  if (status !== 'disputed' || disputeSource === null) return null;
+  return (
+    <Notice
+      tone="danger"
+      icon={TriangleAlert}
+      title={TITLES[disputeSource] ?? DEFAULT_TITLE}
+      description={describeDispute(shift)}
+    >
+      {children}
+    </Notice>
+  );
 }

@@ -4,7 +4,7 @@ import { useShiftRating } from '../../hooks/shifts/use-timesheets';
 import { ReportReviewButton } from '../moderation/ReportReviewButton';
 import { RatingCard } from '../shared/RatingCard';
 
-/** It renders nothing until the shift is rated. */
+/** Renders nothing until the shift is rated. */
 export function ShiftRatingCard({ shift, label }: { shift: Shift; label: string }) {
   const rating = useShiftRating(shift);
   const isChef = useUser().role === 'chef';

@@ -13,7 +13,8 @@ import { RowLabel } from '../shared/controls/RowLabel';
 /** Returns `07:00–11:02 · 4.00 h`. */
 export function formatShiftHours(shift: Shift): string {
   const times = formatShiftTimes(shift);
-  return shift.hours === null ? times : `${times} · ${formatHours(shift.hours)}`;
+  const pay = getShiftPay(shift);
+  return pay && !pay.isEstimate ? `${times} · ${formatHours(pay.hours)}` : times;
 }
 
 interface ShiftSummaryRowProps {
@@ -35,11 +36,9 @@ export function ShiftSummaryRow({ shift, leading, title, description }: ShiftSum
       {pay && (
         <View className="items-end">
           <AppText variant="heading">{formatPence(pay.grossPence)}</AppText>
-          {pay.isEstimate && (
-            <AppText variant="caption" color="textMuted">
-              estimate
-            </AppText>
-          )}
+          <AppText variant="caption" color="textMuted">
+            gross
+          </AppText>
         </View>
       )}
     </View>

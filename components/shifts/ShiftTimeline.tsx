@@ -1,11 +1,13 @@
 import { clsx } from 'clsx';
 import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
 import type { Shift } from '../../domain/shifts/shift';
 import { listTimelineSteps, type TimelineStep } from '../../domain/shifts/shift-timeline';
 import { useNow } from '../../hooks/core/use-now';
+import { AppText } from '../shared/AppText';
 import { RowLabel } from '../shared/controls/RowLabel';
 import { Icon } from '../shared/Icon';
 import { Card } from '../shared/layout/Card';
@@ -14,6 +16,7 @@ import { ShiftFlags } from './ShiftFlags';
 const MARKERS = {
   complete: { label: 'Done', icon: Check, className: 'bg-successFill' },
   incomplete: { label: 'Not done', icon: null, className: 'border border-borderControl' },
+  disputed: { label: 'Problem', icon: TriangleAlert, className: 'bg-dangerFill' },
   cancelled: { label: 'Stopped', icon: X, className: 'bg-borderControl' },
 };
 
@@ -30,24 +33,30 @@ function TimelineRow({ step, nextStep }: { step: TimelineStep; nextStep: Timelin
           <View className={clsx('w-0.5 flex-1', isLineComplete ? 'bg-successFill' : 'bg-skeleton')} />
         )}
       </View>
-      <View className={clsx('flex-1 flex-row', nextStep && 'pb-3.5')}>
-        <RowLabel
+      <View className={clsx('flex-1 gap-1.5', nextStep && 'pb-3.5')}>
+<View className="flex-row">        <RowLabel
           title={step.title}
           description={step.description}
           titleColor={step.state === 'incomplete' ? 'textMuted' : 'textPrimary'}
-        />
+        /></View>
+        {step.reason && (
+          <View className="rounded-tile bg-surfaceSunken px-3 py-2">
+            <AppText variant="caption">{step.reason}</AppText>
+          </View>
+        )}
       </View>
     </View>
   );
 }
 
-export function ShiftTimeline({ shift }: { shift: Shift }) {
-  const steps = listTimelineSteps(shift, useNow());
+/** `isInPayRun` is for the chef, whose last step is the payment and not the pay run. */
+export function ShiftTimeline({ shift, isInPayRun = false }: { shift: Shift; isInPayRun?: boolean }) {
+  const steps = listTimelineSteps(shift, useNow(), isInPayRun);
   return (
     <Card label="Timeline">
       <View>
         {steps.map((step, index) => (
-          <TimelineRow key={step.title} step={step} nextStep={steps[index + 1]} />
+          <TimelineRow key={index} step={step} nextStep={steps[index + 1]} />
         ))}
       </View>
       <ShiftFlags shift={shift} />

@@ -4,6 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { getLondonTime } from '../../domain/core/london-time';
 import { getClockInOpensAt } from '../../domain/shifts/clocking';
+import { formatCancellationCause } from '../../domain/shifts/format-shift';
 import type { Shift, ShiftStatus } from '../../domain/shifts/shift';
 import type { LocalShift } from '../../lib/clock-queue/local-shift';
 import type { BadgeProps } from '../shared/Badge';
@@ -18,6 +19,10 @@ export const STATUS_BADGES: Record<ShiftStatus, BadgeProps> = {
   cancelled: { label: 'Cancelled', tone: 'neutral' },
 };
 
+export const IN_PAY_RUN_BADGE: BadgeProps = { label: 'In pay run', tone: 'info' };
+
+export const AWAITING_ADJUSTMENT_BADGE: BadgeProps = { label: 'Being checked', tone: 'warning', icon: TriangleAlert };
+
 export const WAITING_TO_SYNC_BADGE: BadgeProps = {
   label: 'Waiting to sync',
   tone: 'warning',
@@ -27,16 +32,16 @@ export const WAITING_TO_SYNC_BADGE: BadgeProps = {
 /** The steps are booked, clocked in, clocked out, approved and paid. */
 export const SHIFT_STEP_COUNT = 5;
 
-export function countCompletedSteps({ status, clockInAt, clockOutAt }: Shift): number {
-  if (status === 'cancelled') return 0;
-  if (status === 'paid') return SHIFT_STEP_COUNT;
-  if (status === 'approved') return SHIFT_STEP_COUNT - 1;
+export function countCompletedSteps({ status, clockInAt, clockOutAt }: Shift, isInPayRun: boolean): number {
+  if (status === 'paid' && !isInPayRun) return SHIFT_STEP_COUNT;
+  if (status === 'paid' || status === 'approved') return SHIFT_STEP_COUNT - 1;
   return 1 + [clockInAt, clockOutAt].filter((instant) => instant !== null).length;
 }
 
-/** Tells the chef what happens next. */
-export function describeNextStep(shift: LocalShift, now: number): string {
+/** Returns the chef's text for what happens next. */
+export function describeNextStep(shift: LocalShift, isInPayRun: boolean, now: number): string {
   if (shift.isWaitingToSync) return 'Saved on your phone';
+  if (isInPayRun) return 'Payment is being prepared';
   switch (shift.status) {
     case 'scheduled':
       if (now > shift.endsAt) return 'You didn’t clock in';
@@ -47,12 +52,12 @@ export function describeNextStep(shift: LocalShift, now: number): string {
     case 'clocked_out':
       return 'Waiting for the venue to approve';
     case 'approved':
-      return 'In the next pay run';
+      return 'Waiting for a pay run';
     case 'disputed':
       return 'Hours under review';
     case 'paid':
       return 'On your pay statement';
     case 'cancelled':
-      return 'Nothing to be paid';
+      return shift.cancellationCause ? formatCancellationCause(shift.cancellationCause) : 'Nothing to be paid';
   }
 }

@@ -12,9 +12,14 @@ interface ShiftTiming extends Interval {
   runningLateMins?: RunningLateMins;
 }
 
+/** Returns when a chef who is `delayMins` late arrives. */
+export function getArrivalTime({ startsAt, expectedAt = startsAt }: ShiftTiming, delayMins: number): number {
+  return expectedAt + delayMins * MINUTE_MS;
+}
+
 /** Returns the instant from which a chef without a clock-in is late. `runningLateMins` delays it. */
-export function getLateAt({ startsAt, expectedAt = startsAt, runningLateMins }: ShiftTiming): number {
-  return expectedAt + (runningLateMins ?? 0) * MINUTE_MS + REMINDER_DELAY_MS;
+export function getLateAt(shift: ShiftTiming): number {
+  return getArrivalTime(shift, shift.runningLateMins ?? 0) + REMINDER_DELAY_MS;
 }
 
 export function isShiftLate(shift: ShiftTiming & { status: string }, now: number): boolean {
@@ -32,6 +37,6 @@ export function listRunningLateOptions(
 ): RunningLateMins[] {
   if (shift.status !== 'scheduled' || now < shift.startsAt - DAY_MS) return [];
   return RUNNING_LATE_MINS.filter(
-    (delayMins) => delayMins > (shift.runningLateMins ?? 0) && now < shift.startsAt + delayMins * MINUTE_MS,
+    (delayMins) => delayMins > (shift.runningLateMins ?? 0) && now < getArrivalTime(shift, delayMins),
   );
 }

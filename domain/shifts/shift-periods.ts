@@ -3,11 +3,19 @@ import { getDayStart, getLondonDate } from '../core/london-time';
 import { canClockOut, getClockInOpensAt } from './clocking';
 import type { Shift } from './shift';
 
+/** Clocking works offline for this many days after today. */
+const OFFLINE_DAY_COUNT = 14;
+
 export type ShiftPeriod = 'today' | 'upcoming' | 'past';
 
 /** Returns the earliest `endsAt` of a current shift. It covers last night's, which may lack a clock-out. */
 export function getCurrentShiftsStart(today: string): number {
   return getDayStart(addDays(today, -1));
+}
+
+/** Returns the latest `endsAt` of a current shift. It covers an overnight shift on the last offline day. */
+export function getCurrentShiftsEnd(today: string): number {
+  return getDayStart(addDays(today, OFFLINE_DAY_COUNT + 2));
 }
 
 /**

@@ -1,53 +1,114 @@
 import { formatInstant, formatTimeRange } from '../core/format-dates';
-import { preventLineBreaks } from '../core/format-text';
-import { formatClockDistance } from './format-shift';
-import type { Shift } from './shift';
+import { formatHours, preventLineBreaks } from '../core/format-text';
+import type { WorkedPeriod } from '../pay/pay';
+import { formatCancellationCause, formatClockDistance } from './format-shift';
+import { getBookedPeriod } from './payable-period';
+import type { DisputeSource, Shift, ShiftHistoryEntry } from './shift';
+import { getShiftHistory } from './shift-history';
 
 export interface TimelineStep {
   title: string;
   description?: string;
-  state: 'complete' | 'incomplete' | 'cancelled';
+  reason?: string | null;
+  state: 'complete' | 'incomplete' | 'disputed' | 'cancelled';
 }
 
-function buildPeriodStep(title: string, startsAt: number, endsAt: number, breakMins: number): TimelineStep {
+const DISPUTE_TITLES: Record<DisputeSource, string> = {
+  client: 'Disputed by the venue',
+  staff: 'Disputed by Hotpass',
+  chef: 'No-show contested',
+  no_clock_out: 'Held for a missing clock time',
+  cancelled_shift: 'Reopened by a clock time',
+  overlap: 'Held for checking',
+  late_sync: 'Clock times arrived late',
+};
+
+function formatPeriod({ clockInAt, clockOutAt, breakMins }: WorkedPeriod): string {
   const breakText = breakMins === 0 ? 'no break' : `${breakMins} min break`;
-  const description = `${formatTimeRange(startsAt, endsAt)} · ${preventLineBreaks(breakText)}`;
-  return { title, description, state: 'complete' };
+  return `${formatTimeRange(clockInAt, clockOutAt)} · ${preventLineBreaks(breakText)}`;
 }
 
-export function listTimelineSteps(shift: Shift, now: number): TimelineStep[] {
-  function buildInstantStep(
-    title: string,
-    instant: number | null,
-    distanceM: number | null = null,
-  ): TimelineStep {
-    if (instant === null) return { title, state: 'incomplete' };
+function describeChange(entry: ShiftHistoryEntry): TimelineStep {
+  switch (entry.kind) {
+    case 'cancelled':
+      return { title: formatCancellationCause(entry.cause), state: 'cancelled' };
+    case 'disputed':
+      return { title: DISPUTE_TITLES[entry.source], state: 'disputed' };
+    case 'approved':
+      return { title: `Approved for ${formatHours(entry.hours)}`, state: 'complete' };
+    case 'corrected':
+      return {
+        title: `Set to ${formatHours(entry.hours)} by Hotpass`,
+        description: formatPeriod(entry.period),
+        state: 'complete',
+      };
+    case 'adjusted':
+      return { title: `Adjusted to ${formatHours(entry.hours)} by Hotpass`, state: 'complete' };
+    case 'hours_kept':
+      return { title: 'Hours confirmed by Hotpass', state: 'complete' };
+  }
+}
+
+function buildHistoryStep(entry: ShiftHistoryEntry, now: number): TimelineStep {
+  const step = describeChange(entry);
+  const lines = [entry.occurredAt !== null && formatInstant(entry.occurredAt, now), step.description];
+  return { ...step, description: lines.filter(Boolean).join('\n'), reason: entry.reason };
+}
+
+/** Lists the clocked times and the history in the order in which they occurred, and not of their arrival. */
+function listPastSteps(shift: Shift, now: number): TimelineStep[] {
+  const clockSteps = [
+    { title: 'Clock-in', occurredAt: shift.clockInAt, distanceM: shift.clockInDistanceM },
+    { title: 'Clock-out', occurredAt: shift.clockOutAt, distanceM: shift.clockOutDistanceM },
+  ].flatMap(({ title, occurredAt, distanceM }) => {
+    if (occurredAt === null) return [];
     const location = distanceM === null ? '' : ` · ${formatClockDistance(distanceM)}`;
-    return { title, description: formatInstant(instant, now) + location, state: 'complete' };
-  }
-  const { correction, status } = shift;
-  function buildClockStep(title: string, instant: number | null, distanceM: number | null): TimelineStep {
-    const step = buildInstantStep(title, instant, distanceM);
-    return instant === null && correction ? { ...step, description: 'Not recorded' } : step;
-  }
-  const steps = [
-    buildPeriodStep('Booked', shift.startsAt, shift.endsAt, shift.breakMins),
-    buildClockStep('Clock-in', shift.clockInAt, shift.clockInDistanceM),
-    buildClockStep('Clock-out', shift.clockOutAt, shift.clockOutDistanceM),
+    const step: TimelineStep = { title, description: formatInstant(occurredAt, now) + location, state: 'complete' };
+    return { occurredAt, step };
+  });
+  const history = getShiftHistory(shift);
+  // An entry without a time is placed directly before the next entry that has one, or last.
+  const historySteps = history.map((entry, index) => ({
+    occurredAt: history.slice(index).find(({ occurredAt }) => occurredAt !== null)?.occurredAt ?? Number.MAX_VALUE,
+    step: buildHistoryStep(entry, now),
+  }));
+  return [...clockSteps, ...historySteps]
+    .sort((first, second) => first.occurredAt - second.occurredAt)
+    .map(({ step }) => step);
+}
+
+function listMissingClockTitles({ clockInAt, clockOutAt }: Shift): string[] {
+  return [...(clockInAt === null ? ['Clock-in'] : []), ...(clockOutAt === null ? ['Clock-out'] : [])];
+}
+
+function listRemainingSteps(shift: Shift, isInPayRun: boolean): TimelineStep[] {
+  const { status } = shift;
+  if (status === 'cancelled') return [];
+  if (isInPayRun) return [{ title: 'Pay run', description: 'Payment is being prepared', state: 'incomplete' }];
+  if (status === 'paid') return [{ title: 'Pay run', state: 'complete' }];
+  const isUnfinished = status === 'scheduled' || status === 'clocked_in';
+  const titles = [
+    ...(isUnfinished ? listMissingClockTitles(shift) : []),
+    ...(status === 'approved' ? [] : ['Approval']),
+    'Pay run',
   ];
-  if (status === 'cancelled') {
-    return [
-      ...steps.filter(({ state }) => state === 'complete'),
-      { title: 'Cancelled', description: 'No pay and no charge', state: 'cancelled' },
-    ];
-  }
-  if (correction) {
-    const { clockInAt, clockOutAt, breakMins } = correction;
-    steps.push(buildPeriodStep('Corrected by Hotpass', clockInAt, clockOutAt, breakMins));
-  }
+  return titles.map((title) => ({ title, state: 'incomplete' }));
+}
+
+/** Lists the clocked times that a disputed or approved shift lacks. */
+function listUnrecordedSteps(shift: Shift): TimelineStep[] {
+  if (shift.status !== 'disputed' && shift.correction === null) return [];
+  return listMissingClockTitles(shift).map((title) => ({ title, description: 'Not recorded', state: 'incomplete' }));
+}
+
+export function listTimelineSteps(shift: Shift, now: number, isInPayRun = false): TimelineStep[] {
+  const pastSteps = listPastSteps(shift, now);
+  const indexAfterClockIn = pastSteps.findIndex(({ title }) => title === 'Clock-in') + 1;
   return [
-    ...steps,
-    buildInstantStep('Approval', shift.approvedAt),
-    { title: 'Pay run', state: status === 'paid' ? 'complete' : 'incomplete' },
+    { title: 'Booked', description: formatPeriod(getBookedPeriod(shift)), state: 'complete' },
+    ...pastSteps.slice(0, indexAfterClockIn),
+    ...listUnrecordedSteps(shift),
+    ...pastSteps.slice(indexAfterClockIn),
+    ...listRemainingSteps(shift, isInPayRun),
   ];
 }

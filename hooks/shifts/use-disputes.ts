@@ -7,6 +7,7 @@ import type { Shift } from '../../domain/shifts/shift';
 import { invokeCallable } from '../../lib/callable-client';
 import { useGateways } from '../../lib/gateways/context';
 import {
+  buildAwaitingAdjustmentQuery,
   buildClosedShiftsQuery,
   buildDisputesQuery,
   buildOverdueTimesheetsQuery,
@@ -15,6 +16,7 @@ import {
 import { useCallable } from '../core/use-callable';
 import { useLiveQuery, usePagedQuery } from '../core/use-live-query';
 import { useNow } from '../core/use-now';
+import { concatenatePages } from './concatenate-pages';
 
 const OVERDUE_AFTER_MS = 48 * HOUR_MS;
 const CUTOFF_STEP_MS = 15 * MINUTE_MS;
@@ -24,9 +26,13 @@ function useOverdueCutoff(): number {
   return Math.floor(useNow() / CUTOFF_STEP_MS) * CUTOFF_STEP_MS - OVERDUE_AFTER_MS;
 }
 
+/** Returns the shifts that await an adjustment, and then the disputed ones. */
 export function useDisputes() {
   const { db } = useGateways();
-  return usePagedQuery(['disputes'], (limitCount) => buildDisputesQuery(db, limitCount));
+  return concatenatePages(
+    usePagedQuery(['awaitingAdjustment'], (limitCount) => buildAwaitingAdjustmentQuery(db, limitCount)),
+    usePagedQuery(['disputes'], (limitCount) => buildDisputesQuery(db, limitCount)),
+  );
 }
 
 export function useOverdueTimesheets() {
@@ -45,16 +51,17 @@ export function useClosedShifts(status: ClosedShiftStatus, maxDate: string) {
   );
 }
 
-/** Returns the number of disputes plus overdue timesheets, each up to the badge's limit. */
+/** Returns the number of shifts under Open and Overdue. Each query stops at the badge's limit. */
 export function useDisputeCount(): number {
   const { db } = useGateways();
   const limitCount = MAX_BADGE_COUNT + 1;
   const disputes = useLiveQuery(['disputeCount'], buildDisputesQuery(db, limitCount));
+  const awaitingShifts = useLiveQuery(['awaitingAdjustmentCount'], buildAwaitingAdjustmentQuery(db, limitCount));
   const overdueTimesheets = useLiveQuery(
     ['overdueTimesheetCount'],
     buildOverdueTimesheetsQuery(db, useOverdueCutoff(), limitCount),
   );
-  return (disputes.data?.length ?? 0) + (overdueTimesheets.data?.length ?? 0);
+  return [disputes, awaitingShifts, overdueTimesheets].flatMap(({ data }) => data ?? []).length;
 }
 
 /** Fetches the shift's clock events, and again whenever a clocked time changes. */

@@ -1,28 +1,46 @@
 import { MAX_BADGE_COUNT } from '../../domain/core/limits';
-import { approveTimesheetContract, rateShiftContract } from '../../domain/shifts/contracts';
-import type { Shift, ShiftStatus } from '../../domain/shifts/shift';
+import { approveTimesheetContract, approveTimesheetsContract, MAX_BULK_APPROVAL_COUNT } from '../../domain/shifts/contracts';
+import type { Shift } from '../../domain/shifts/shift';
 import { getCurrentShiftsStart } from '../../domain/shifts/shift-periods';
 import { useGateways } from '../../lib/gateways/context';
-import { buildHiredChefShiftsQuery, buildTimesheetsQuery } from '../../lib/queries/shifts';
+import { buildCancelledTimesheetsQuery, buildHiredChefShiftsQuery, buildTimesheetsQuery } from '../../lib/queries/shifts';
 import { useUser } from '../auth/use-session';
 import { useCallable } from '../core/use-callable';
 import { useLiveDocument } from '../core/use-live-document';
 import { useLiveQuery, usePagedQuery } from '../core/use-live-query';
 import { useToday } from '../core/use-now';
+import { concatenatePages } from './concatenate-pages';
 
-const FILTER_STATUSES = {
-  pending: ['clocked_out'],
-  disputed: ['disputed'],
-  approved: ['approved', 'paid'],
-} satisfies Record<string, ShiftStatus[]>;
-
-export type TimesheetFilter = keyof typeof FILTER_STATUSES;
-
-export function useTimesheets(filter: TimesheetFilter) {
+export function useWaitingTimesheets() {
   const { db } = useGateways();
   const clientId = useUser().id;
-  return usePagedQuery(['timesheets', clientId, filter], (limitCount) =>
-    buildTimesheetsQuery(db, clientId, FILTER_STATUSES[filter], limitCount),
+  return usePagedQuery(
+    ['timesheets', clientId, 'pending'],
+    (limitCount) => buildTimesheetsQuery(db, clientId, ['clocked_out'], limitCount),
+    { pageSize: MAX_BULK_APPROVAL_COUNT },
+  );
+}
+
+/** Returns the disputed shifts, and then the cancelled ones up to today. Later ones belong to their booking. */
+export function useDisputedTimesheets() {
+  const { db } = useGateways();
+  const clientId = useUser().id;
+  const today = useToday();
+  return concatenatePages(
+    usePagedQuery(['timesheets', clientId, 'disputed'], (limitCount) =>
+      buildTimesheetsQuery(db, clientId, ['disputed'], limitCount),
+    ),
+    usePagedQuery(['timesheets', clientId, 'cancelled'], (limitCount) =>
+      buildCancelledTimesheetsQuery(db, clientId, today, limitCount),
+    ),
+  );
+}
+
+export function useApprovedTimesheets() {
+  const { db } = useGateways();
+  const clientId = useUser().id;
+  return usePagedQuery(['timesheets', clientId, 'approved'], (limitCount) =>
+    buildTimesheetsQuery(db, clientId, ['approved', 'paid'], limitCount),
   );
 }
 
@@ -30,7 +48,7 @@ export function useTimesheets(filter: TimesheetFilter) {
 export function useTimesheetCount(): number {
   const { db } = useGateways();
   const clientId = useUser().id;
-  const query = buildTimesheetsQuery(db, clientId, FILTER_STATUSES.pending, MAX_BADGE_COUNT + 1);
+  const query = buildTimesheetsQuery(db, clientId, ['clocked_out'], MAX_BADGE_COUNT + 1);
   return useLiveQuery(['timesheetCount', clientId], query).data?.length ?? 0;
 }
 
@@ -48,8 +66,8 @@ export function useApproveTimesheet() {
   return useCallable(approveTimesheetContract, { successMessage: 'Timesheet approved' });
 }
 
-export function useRateShift() {
-  return useCallable(rateShiftContract, { successMessage: 'Thanks for your rating', errorDisplay: 'inline' });
+export function useApproveTimesheets() {
+  return useCallable(approveTimesheetsContract);
 }
 
 export function useShiftRating({ id, isRated }: Shift) {

@@ -3,8 +3,8 @@ import { limit, orderBy, query, where, type Firestore } from 'firebase/firestore
 import type { Shift, ShiftStatus } from '../../domain/shifts/shift';
 import { getCollection } from './collections';
 
-/** More than the 182 shifts of the longest booking. */
-const MAX_CURRENT_SHIFT_COUNT = 200;
+/** Two shifts a day, from yesterday to 14 days ahead. */
+const MAX_CURRENT_SHIFT_COUNT = 32;
 /** Yesterday's, today's and the next, with one more for a shift that ended after midnight yesterday. */
 const MAX_STATUS_SHIFT_COUNT = 4;
 const MAX_LATE_SHIFT_COUNT = 50;
@@ -19,14 +19,25 @@ const UNCANCELLED_STATUSES: ShiftStatus[] = [
   'paid',
 ];
 
-export function buildCurrentShiftsQuery(db: Firestore, chefId: string, minEndsAt: number) {
+export function buildCurrentShiftsQuery(db: Firestore, chefId: string, minEndsAt: number, maxEndsAt: number) {
   return query(
     getCollection(db, 'shifts'),
     where('chefId', '==', chefId),
     where('status', 'in', UNCANCELLED_STATUSES),
     where('endsAt', '>=', minEndsAt),
+    where('endsAt', '<', maxEndsAt),
     orderBy('endsAt', 'asc'),
     limit(MAX_CURRENT_SHIFT_COUNT),
+  );
+}
+
+export function buildFutureShiftsQuery(db: Firestore, chefId: string, dayStart: number, limitCount: number) {
+  return query(
+    getCollection(db, 'shifts'),
+    where('chefId', '==', chefId),
+    where('endsAt', '>=', dayStart),
+    orderBy('endsAt', 'asc'),
+    limit(limitCount),
   );
 }
 
@@ -80,6 +91,26 @@ export function buildTimesheetsQuery(
     where('clientId', '==', clientId),
     where('status', 'in', statuses),
     orderBy('endsAt', 'desc'),
+    limit(limitCount),
+  );
+}
+
+export function buildCancelledTimesheetsQuery(db: Firestore, clientId: string, maxDate: string, limitCount: number) {
+  return query(
+    getCollection(db, 'shifts'),
+    where('clientId', '==', clientId),
+    where('status', '==', 'cancelled'),
+    where('date', '<=', maxDate),
+    orderBy('date', 'desc'),
+    limit(limitCount),
+  );
+}
+
+export function buildAwaitingAdjustmentQuery(db: Firestore, limitCount: number) {
+  return query(
+    getCollection(db, 'shifts'),
+    where('isAwaitingAdjustment', '==', true),
+    orderBy('endsAt', 'asc'),
     limit(limitCount),
   );
 }

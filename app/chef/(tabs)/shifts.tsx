@@ -1,1 +1,1 @@
-export { ShiftsScreen as default } from '../../../components/shifts/ShiftsScreen';
+export { ShiftsScreen as default } from '../../../components/shifts/lists/ShiftsScreen';

@@ -1,1 +1,1 @@
-export { ShiftScreen as default } from '../../../components/shifts/ShiftScreen';
+export { ShiftScreen as default } from '../../../components/shifts/detail/ShiftScreen';

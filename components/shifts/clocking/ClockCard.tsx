@@ -24,6 +24,12 @@ import { ConfirmDialog } from '../../shared/overlays/ConfirmDialog';
 
 const REFRESH_INTERVAL_MS = 5 * SECOND_MS;
 
+interface ClockCardProps {
+  shift: LocalShift;
+  /** Replaces the venue and level before clock-in, on a screen whose header names them. */
+  payText?: string;
+}
+
 interface ClockHeroProps {
   gradient: GradientName;
   status: string;
@@ -89,7 +95,7 @@ function ClockInButton({ shiftId }: { shiftId: string }) {
   );
 }
 
-function ClockInHero({ shift, now }: { shift: LocalShift; now: number }) {
+function ClockInHero({ shift, now, payText }: ClockCardProps & { now: number }) {
   const { startsAt, endsAt } = shift;
   const isOpen = canClockIn(shift, now);
   const remainingMs = Math.ceil((startsAt - now) / MINUTE_MS) * MINUTE_MS;
@@ -99,7 +105,7 @@ function ClockInHero({ shift, now }: { shift: LocalShift; now: number }) {
       status={now < startsAt ? `Starts in ${formatDuration(remainingMs)}` : 'Started'}
       detail={`${formatPence(shift.ratePence)} an hour`}
       figure={formatTimeRange(startsAt, endsAt)}
-      caption={`${shift.venueName} · ${LEVEL_LABELS[shift.level]}`}
+      caption={payText ?? `${shift.venueName} · ${LEVEL_LABELS[shift.level]}`}
     >
       {isOpen ? (
         <ClockInButton shiftId={shift.id} />
@@ -174,11 +180,11 @@ function ClockOutHero({ shift, clockInAt, now }: { shift: LocalShift; clockInAt:
 }
 
 /** The hero card of an unfinished shift, with its Clock in or Clock out button. */
-export function ClockCard({ shift }: { shift: LocalShift }) {
+export function ClockCard({ shift, payText }: ClockCardProps) {
   const now = useNow(REFRESH_INTERVAL_MS);
   return shift.clockInAt !== null && canClockOut(shift) ? (
     <ClockOutHero shift={shift} clockInAt={shift.clockInAt} now={now} />
   ) : (
-    <ClockInHero shift={shift} now={now} />
+    <ClockInHero shift={shift} now={now} payText={payText} />
   );
 }

@@ -39,7 +39,7 @@ function ClockLogRow({ entry, now }: { entry: ClockLogEntry; now: number }) {
   );
 }
 
-/** Every tap that the server received for the shift, including those that did not change it. */
+/** Every clock event that the server received for the shift, including those that did not change it. */
 export function ClockLogCard({ shift }: { shift: Shift }) {
   const { data: entries, isLoading, isError, isPaused, refetch } = useClockLog(shift);
   const now = useNow();

@@ -1,10 +1,12 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useController, useWatch } from 'react-hook-form';
 
 import { formatHours } from '../../../domain/core/format-text';
+import { MAX_SHIFT_HOURS } from '../../../domain/core/limits';
 import { formatPence } from '../../../domain/core/money';
 import type { WorkedPeriod } from '../../../domain/pay/pay';
 import { CLOCK_OUT_GRACE_MS } from '../../../domain/shifts/clocking';
-import { calculateShiftPay } from '../../../domain/shifts/payable-period';
+import { calculateShiftPay, getBookedPeriod } from '../../../domain/shifts/payable-period';
 import { correctShiftContract, MAX_CORRECTED_BREAK_MINS } from '../../../domain/shifts/contracts';
 import type { Shift } from '../../../domain/shifts/shift';
 import { useCorrectShift } from '../../../hooks/shifts/use-disputes';
@@ -16,27 +18,22 @@ import { FormTextField } from '../../shared/forms/FormTextField';
 import { Card } from '../../shared/layout/Card';
 import { Divider } from '../../shared/layout/Divider';
 import { ReceiptRow } from '../../shared/layout/ReceiptRow';
+import { Notice } from '../../shared/states/Notice';
 import { InstantField } from './InstantField';
 
 const BREAK_STEP_MINS = 5;
 
-/** The booked time stands in for a missing clocked one, and for a forgotten clock-out. */
-function getDefaultPeriod({
-  correction,
-  clockInAt,
-  clockOutAt,
-  startsAt,
-  endsAt,
-  breakMins,
-}: Shift): WorkedPeriod {
+/** Prefers an earlier correction unless clocked times have contradicted it, then the clocked and booked times. */
+function getDefaultPeriod(shift: Shift): WorkedPeriod {
+  const { correction, disputeSource, clockInAt, clockOutAt, endsAt } = shift;
+  if (correction && disputeSource !== 'late_sync') return correction;
+  const fallback = correction ?? getBookedPeriod(shift);
   const isClockOutUsable = clockOutAt !== null && clockOutAt <= endsAt + CLOCK_OUT_GRACE_MS;
-  return (
-    correction ?? {
-      clockInAt: clockInAt ?? startsAt,
-      clockOutAt: isClockOutUsable ? clockOutAt : endsAt,
-      breakMins,
-    }
-  );
+  return {
+    clockInAt: clockInAt ?? fallback.clockInAt,
+    clockOutAt: isClockOutUsable ? clockOutAt : fallback.clockOutAt,
+    breakMins: fallback.breakMins,
+  };
 }
 
 export function CorrectionForm({ shift, onCancelShift }: { shift: Shift; onCancelShift: () => void }) {
@@ -76,6 +73,15 @@ export function CorrectionForm({ shift, onCancelShift }: { shift: Shift; onCance
         label={`${formatHours(hours)} at ${formatPence(shift.ratePence)}`}
         value={formatPence(grossPence)}
       />
+      {hours === MAX_SHIFT_HOURS && (
+        <Notice
+          tone="warning"
+          icon={TriangleAlert}
+          title={`Pay stops at ${MAX_SHIFT_HOURS} hours a shift`}
+          description="Any time beyond that isn’t paid. Check the start and finish dates."
+        />
+      )}
+      {hours === 0 && <Notice tone="warning" icon={TriangleAlert} title="These times pay nothing" />}
       <Button
         label="Approve these times"
         offlineLabel="Reconnect to approve"

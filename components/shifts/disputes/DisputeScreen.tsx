@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
+import Info from 'lucide-react-native/icons/info';
 import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactNode } from 'react';
 
@@ -17,6 +18,7 @@ import { Screen } from '../../shared/layout/Screen';
 import { ScreenHeader } from '../../shared/layout/ScreenHeader';
 import { ScrollContent } from '../../shared/layout/ScrollContent';
 import { DocumentState } from '../../shared/states/DocumentState';
+import { Notice } from '../../shared/states/Notice';
 import { DisputeNotice } from '../DisputeNotice';
 import { ShiftPayCard } from '../ShiftPayCard';
 import { ShiftTimeline } from '../ShiftTimeline';
@@ -25,7 +27,7 @@ import { ShiftReasonSheet, type ShiftReasonAction } from '../timesheets/ShiftRea
 import { TimesheetSummary } from '../timesheets/TimesheetSummary';
 import { ClockLogCard } from './ClockLogCard';
 import { CorrectionForm } from './CorrectionForm';
-import { CANCEL_ACTION, DISPUTE_ACTION, REOPEN_ACTION } from './staff-actions';
+import { CANCEL_ACTION, DISPUTE_ACTION, KEEP_HOURS_ACTION, REOPEN_ACTION } from './staff-actions';
 
 export function DisputeScreen() {
   const { shiftId } = useLocalSearchParams<{ shiftId: string }>();
@@ -53,6 +55,16 @@ function LoadedDisputeScreen({ shift }: { shift: Shift }) {
         />
       );
     }
+    if (shift.isAwaitingAdjustment) {
+      return (
+        <Button
+          label="Keep the paid hours"
+          variant="secondary"
+          offlineLabel="Reconnect to resolve"
+          onPress={() => setAction(KEEP_HOURS_ACTION)}
+        />
+      );
+    }
     if (!canReopen) return null;
     return (
       <Button
@@ -68,7 +80,7 @@ function LoadedDisputeScreen({ shift }: { shift: Shift }) {
   return (
     <Screen
       header={
-        <ScreenHeader title={isDisputed ? 'Dispute' : 'Timesheet'} subtitle={LEVEL_LABELS[shift.level]} />
+        <ScreenHeader title={isDisputed || shift.isAwaitingAdjustment ? 'Dispute' : 'Timesheet'} subtitle={LEVEL_LABELS[shift.level]} />
       }
       footer={renderFooter(shift)}
     >
@@ -77,6 +89,14 @@ function LoadedDisputeScreen({ shift }: { shift: Shift }) {
           <TimesheetSummary shift={shift} today={today} />
         </Card>
         <DisputeNotice shift={shift} />
+        {isDisputed && shift.disputeSource === 'overlap' && (
+          <Notice
+            tone="info"
+            icon={Info}
+            title="They overlap another of this chef’s shifts"
+            description="The venue isn’t told about the chef’s other work, so leave it out of your note."
+          />
+        )}
         <ShiftTimeline shift={shift} />
         <ClockLogCard shift={shift} />
         <MenuGroup>

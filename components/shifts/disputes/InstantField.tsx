@@ -15,7 +15,7 @@ interface InstantFieldProps {
   shiftDate: string;
 }
 
-/** A date and a time that edit one instant. Left alone, the instant keeps its seconds. */
+/** A date and a time that edit one instant. An unedited instant keeps its seconds. */
 export function InstantField({ control, name, label, shiftDate }: InstantFieldProps) {
   const {
     field: { value, onChange },

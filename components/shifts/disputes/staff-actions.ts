@@ -1,6 +1,7 @@
 import {
   cancelDisputedShiftContract,
   disputeTimesheetContract,
+  keepPaidHoursContract,
   reopenShiftContract,
 } from '../../../domain/shifts/contracts';
 import type { ShiftReasonAction } from '../timesheets/ShiftReasonSheet';
@@ -28,4 +29,13 @@ export const REOPEN_ACTION: ShiftReasonAction = {
   ...DISPUTE_ACTION,
   contract: reopenShiftContract,
   title: 'Reopen this shift',
+};
+
+export const KEEP_HOURS_ACTION: ShiftReasonAction = {
+  contract: keepPaidHoursContract,
+  title: 'Keep the paid hours?',
+  description: 'The pay and the invoice stay as they are. The chef and the venue can read your reason.',
+  placeholder: 'How you confirmed the hours',
+  submitLabel: 'Keep these hours',
+  successMessage: 'Hours kept',
 };

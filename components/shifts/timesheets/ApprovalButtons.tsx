@@ -36,6 +36,7 @@ export function ApprovalButtons({
       <Button
         {...sharedProps}
         label="Approve"
+        variant={subject === undefined ? 'primary' : 'secondary'}
         offlineLabel="Reconnect to review"
         accessibilityLabel={subject && `Approve ${subject}`}
         isLoading={isApproving}

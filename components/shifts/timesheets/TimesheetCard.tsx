@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { describeDispute } from '../../../domain/shifts/format-shift';
+import { describeDispute, formatCancellationCause, LATE_SYNC_DESCRIPTION } from '../../../domain/shifts/format-shift';
 import type { Shift } from '../../../domain/shifts/shift';
+import { getShiftHistory } from '../../../domain/shifts/shift-history';
 import { AppText } from '../../shared/AppText';
 import { SpringPressable } from '../../shared/controls/SpringPressable';
 import { Card } from '../../shared/layout/Card';
@@ -18,8 +19,12 @@ interface TimesheetCardProps {
 }
 
 function getStatusReason(shift: Shift): string | null {
+  if (shift.isAwaitingAdjustment) return LATE_SYNC_DESCRIPTION;
   if (shift.status === 'disputed') return describeDispute(shift);
-  return shift.status === 'cancelled' ? shift.resolutionNote : null;
+  if (shift.status !== 'cancelled') return null;
+  const reason = getShiftHistory(shift).at(-1)?.reason;
+  const causeText = shift.cancellationCause && formatCancellationCause(shift.cancellationCause);
+  return [causeText, reason].filter(Boolean).join(': ') || null;
 }
 
 export function TimesheetCard({ shift, today, onPress, actions }: TimesheetCardProps) {

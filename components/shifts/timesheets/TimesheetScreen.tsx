@@ -3,11 +3,16 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Star from 'lucide-react-native/icons/star';
+import { useState } from 'react';
 
 import { LEVEL_LABELS } from '../../../domain/core/levels';
+import { getRatingRefusal } from '../../../domain/shifts/rating';
 import { useLiveDocument } from '../../../hooks/core/use-live-document';
 import { useToday } from '../../../hooks/core/use-now';
 import { useReportProblem } from '../../../hooks/shifts/use-chef-shifts';
+import { useApproveTimesheet } from '../../../hooks/shifts/use-timesheets';
+import { Button } from '../../shared/controls/Button';
 import { MenuGroup, MenuRow } from '../../shared/controls/MenuGroup';
 import { Card } from '../../shared/layout/Card';
 import { Screen } from '../../shared/layout/Screen';
@@ -19,21 +24,35 @@ import { openBookingThread } from '../ShiftContactButtons';
 import { ShiftPayCard } from '../ShiftPayCard';
 import { ShiftRatingCard } from '../ShiftRatingCard';
 import { ShiftTimeline } from '../ShiftTimeline';
+import { ApprovalButtons } from './ApprovalButtons';
+import { ClientDisputeSheet } from './ClientDisputeSheet';
+import { RatingSheet } from './RatingSheet';
 import { TimesheetSummary } from './TimesheetSummary';
-import { useTimesheetReview } from './use-timesheet-review';
 
 export function TimesheetScreen() {
   const { shiftId } = useLocalSearchParams<{ shiftId: string }>();
-  const live = useLiveDocument('shifts', shiftId);
+  const shiftQuery = useLiveDocument('shifts', shiftId);
   const today = useToday();
   const reportProblem = useReportProblem();
-  const { renderActions, renderSheet } = useTimesheetReview('footer');
-  const shift = live.data;
-  if (!shift) return <DocumentState title="Timesheet" live={live} />;
+  const [isRating, setIsRating] = useState(false);
+  const [isDisputing, setIsDisputing] = useState(false);
+  const approveTimesheet = useApproveTimesheet();
+  const shift = shiftQuery.data;
+  if (!shift) return <DocumentState title="Timesheet" live={shiftQuery} />;
+  const approvalButtons = shift.status === 'clocked_out' && (
+    <ApprovalButtons
+      isApproving={approveTimesheet.isPending}
+      onApprove={() => approveTimesheet.mutate({ shiftId }, { onSuccess: () => setIsRating(true) })}
+      onDispute={() => setIsDisputing(true)}
+    />
+  );
+  const rateButton = getRatingRefusal(shift) === null && (
+    <Button label="Rate this shift" icon={Star} offlineLabel="Reconnect to rate" onPress={() => setIsRating(true)} />
+  );
   return (
     <Screen
       header={<ScreenHeader title="Timesheet" subtitle={LEVEL_LABELS[shift.level]} />}
-      footer={renderActions(shift)}
+      footer={approvalButtons || rateButton}
     >
       <ScrollContent>
         <Card>
@@ -72,7 +91,8 @@ export function TimesheetScreen() {
           />
         </MenuGroup>
       </ScrollContent>
-      {renderSheet()}
+      {isRating && <RatingSheet shifts={[shift]} onClose={() => setIsRating(false)} />}
+{isDisputing && <ClientDisputeSheet shiftId={shiftId} onClose={() => setIsDisputing(false)} />}
     </Screen>
   );
 }

@@ -9,8 +9,9 @@ import { AppText } from '../../shared/AppText';
 import { Avatar } from '../../shared/Avatar';
 import { Badge, type BadgeProps } from '../../shared/Badge';
 import { MetaItem } from '../../shared/MetaItem';
-import { STATUS_BADGES } from '../shift-status';
+import { AWAITING_ADJUSTMENT_BADGE, STATUS_BADGES } from '../shift-status';
 import { formatShiftHours, ShiftSummaryRow } from '../ShiftSummaryRow';
+import { TimesheetBadges } from './TimesheetBadges';
 
 /** A client's word for `paid` is Invoiced: the chef's pay does not wait for the invoice. */
 const TIMESHEET_BADGES: Record<Shift['status'], BadgeProps> = {
@@ -39,8 +40,9 @@ export function TimesheetSummary({ shift, today }: { shift: Shift; today: string
         ) : (
           <MetaItem icon={Clock} text={hoursText} />
         )}
-        <Badge {...TIMESHEET_BADGES[shift.status]} />
+        <Badge {...(shift.isAwaitingAdjustment ? AWAITING_ADJUSTMENT_BADGE : TIMESHEET_BADGES[shift.status])} />
       </View>
+      {shift.status === 'clocked_out' && <TimesheetBadges shift={shift} />}
     </>
   );
 }

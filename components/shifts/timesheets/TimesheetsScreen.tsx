@@ -1,77 +1,106 @@
-import { router } from 'expo-router';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
+import { View } from 'react-native';
 
+import { getRatingRefusal } from '../../../domain/shifts/rating';
+import type { Shift } from '../../../domain/shifts/shift';
 import { useToday } from '../../../hooks/core/use-now';
-import { useTimesheetCount, useTimesheets, type TimesheetFilter } from '../../../hooks/shifts/use-timesheets';
+import { useApprovedTimesheets, useDisputedTimesheets, useTimesheetCount } from '../../../hooks/shifts/use-timesheets';
 import { Button } from '../../shared/controls/Button';
 import { SegmentedControl } from '../../shared/controls/SegmentedControl';
 import { Screen } from '../../shared/layout/Screen';
+import { SectionHeading } from '../../shared/layout/SectionHeading';
 import { TabHeader } from '../../shared/layout/TabHeader';
-import { EmptyState } from '../../shared/states/EmptyState';
 import { LiveList } from '../../shared/states/LiveList';
+import { NoTimesheets } from './NoTimesheets';
+import { RatingSheet } from './RatingSheet';
 import { TimesheetCard } from './TimesheetCard';
-import { useTimesheetReview } from './use-timesheet-review';
+import { formatTimesheetSubject, openTimesheet } from './TimesheetRow';
+import { WaitingTimesheets } from './WaitingTimesheets';
 
-const EMPTY_TEXTS: Record<TimesheetFilter, { title: string; description: string }> = {
-  pending: {
-    title: 'Nothing to approve',
-    description: 'A timesheet appears here as soon as a chef clocks out.',
-  },
-  disputed: {
-    title: 'No disputes',
-    description: 'Timesheets that the Hotpass team is checking appear here.',
-  },
-  approved: {
-    title: 'No approved timesheets',
-    description: 'Approve a timesheet, then rate the chef from here.',
-  },
-};
+function DisputedTimesheets() {
+  const timesheets = useDisputedTimesheets();
+  const today = useToday();
+  return (
+    <LiveList
+      list={timesheets}
+      emptyState={
+        <NoTimesheets
+          title="No disputes"
+          description="Timesheets that the Hotpass team is checking appear here, with cancelled shifts."
+        />
+      }
+      renderItem={(shift, index) => (
+        <View className="gap-3">
+          {timesheets.data?.[index - 1]?.status !== shift.status && (
+            <SectionHeading title={shift.status === 'cancelled' ? 'Cancelled, no charge' : 'With the Hotpass team'} />
+          )}
+          <TimesheetCard shift={shift} today={today} onPress={() => openTimesheet(shift)} />
+        </View>
+      )}
+    />
+  );
+}
+
+function ApprovedTimesheets() {
+  const timesheets = useApprovedTimesheets();
+  const today = useToday();
+  const [shiftToRate, setShiftToRate] = useState<Shift | null>(null);
+  return (
+    <>
+      <LiveList
+        list={timesheets}
+        emptyState={
+          <NoTimesheets title="No approved timesheets" description="Approve a timesheet, then rate the chef from here." />
+        }
+        renderItem={(shift) => (
+          <TimesheetCard
+            shift={shift}
+            today={today}
+            onPress={() => openTimesheet(shift)}
+            actions={
+              getRatingRefusal(shift) === null && (
+                <Button
+                  label="Rate this shift"
+                  accessibilityLabel={`Rate this shift: ${formatTimesheetSubject(shift)}`}
+                  icon={Star}
+                  variant="secondary"
+                  isCompact
+                  offlineLabel="Reconnect to rate"
+                  onPress={() => setShiftToRate(shift)}
+                />
+              )
+            }
+          />
+        )}
+      />
+      {shiftToRate && <RatingSheet shifts={[shiftToRate]} onClose={() => setShiftToRate(null)} />}
+    </>
+  );
+}
 
 export function TimesheetsScreen() {
-  const [filter, setFilter] = useState<TimesheetFilter>('pending');
-  const timesheets = useTimesheets(filter);
-  const pendingCount = useTimesheetCount();
-  const today = useToday();
-  const { renderActions, renderSheet } = useTimesheetReview('list');
+  const [segment, setSegment] = useState<'waiting' | 'disputed' | 'approved'>('waiting');
+  const waitingCount = useTimesheetCount();
   return (
     <Screen
       header={
         <TabHeader title="Timesheets">
           <SegmentedControl
             segments={[
-              { value: 'pending', label: 'Waiting', count: pendingCount },
+              { value: 'waiting', label: 'Waiting', count: waitingCount },
               { value: 'disputed', label: 'Disputed' },
               { value: 'approved', label: 'Approved' },
             ]}
-            value={filter}
-            onChange={setFilter}
+            value={segment}
+            onChange={setSegment}
           />
         </TabHeader>
       }
     >
-      <LiveList
-        key={filter}
-        list={timesheets}
-        emptyState={
-          <EmptyState icon={ClipboardCheck} {...EMPTY_TEXTS[filter]}>
-            <Button
-              label="See your bookings"
-              variant="secondary"
-              onPress={() => router.navigate('/client/bookings')}
-            />
-          </EmptyState>
-        }
-        renderItem={(shift) => (
-          <TimesheetCard
-            shift={shift}
-            today={today}
-            onPress={() => router.navigate(`/client/timesheet/${shift.id}`)}
-            actions={renderActions(shift)}
-          />
-        )}
-      />
-      {renderSheet()}
+      {segment === 'waiting' && <WaitingTimesheets />}
+      {segment === 'disputed' && <DisputedTimesheets />}
+      {segment === 'approved' && <ApprovedTimesheets />}
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
-import { MINUTE_MS } from '../../../domain/core/durations';
 import { getLondonTime } from '../../../domain/core/london-time';
 import type { RunningLateRequest } from '../../../domain/shifts/contracts';
-import { getLateAt, listRunningLateOptions } from '../../../domain/shifts/lateness';
+import { getArrivalTime, getLateAt, listRunningLateOptions } from '../../../domain/shifts/lateness';
 import type { CallerContext } from '../core/context';
 import { RefusalError, requireOwner } from '../core/refusal';
 import { postBookingMessage } from '../messages/post-booking-message';
@@ -22,7 +21,7 @@ export function reportRunningLate(
         `Shift ${shiftId} with status ${shift.status} does not accept delayMins ${delayMins} at ${context.now}`,
       );
     }
-    const arrivalTime = getLondonTime(shift.startsAt + delayMins * MINUTE_MS);
+    const arrivalTime = getLondonTime(getArrivalTime(shift, delayMins));
     const isPosted = await postBookingMessage(transaction, context, {
       id: `running_late_${shiftId}_${delayMins}`,
       senderId: shift.chefId,

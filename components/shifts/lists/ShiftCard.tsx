@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 
-import type { LocalShift } from '../../lib/clock-queue/local-shift';
-import { Card } from '../shared/layout/Card';
-import { VenueTile } from '../shared/VenueTile';
-import { ShiftProgress } from './ShiftProgress';
-import { formatShiftHours, ShiftSummaryRow } from './ShiftSummaryRow';
+import type { LocalShift } from '../../../lib/clock-queue/local-shift';
+import { Card } from '../../shared/layout/Card';
+import { VenueTile } from '../../shared/VenueTile';
+import { ShiftProgress } from '../ShiftProgress';
+import { formatShiftHours, ShiftSummaryRow } from '../ShiftSummaryRow';
 
 export function ShiftCard({ shift, now }: { shift: LocalShift; now: number }) {
   return (
