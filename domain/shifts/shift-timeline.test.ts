@@ -24,3 +24,46 @@ test('a corrected shift describes its missing clock-out as not recorded', () => 
 
   expect(steps).toContainEqual({ title: 'Clock-out', description: 'Not recorded', state: 'incomplete' });
 });
+
+test('a clock-in that synced after the cancellation precedes it', () => {
+  const history = [
+    {
+      kind: 'cancelled',
+      cause: 'booking_cancelled',
+      reason: null,
+      occurredAt: Date.parse('2027-01-12T11:00Z'),
+    },
+    {
+      kind: 'disputed',
+      source: 'cancelled_shift',
+      reason: null,
+      occurredAt: Date.parse('2027-01-12T18:00Z'),
+    },
+  ];
+  const clockTimes = {
+    clockInAt: Date.parse('2027-01-12T08:55Z'),
+    clockOutAt: Date.parse('2027-01-12T17:30Z'),
+  };
+
+  expect(listTitles({ status: 'disputed', history, ...clockTimes })).toEqual([
+    'Booked',
+    'Clock-in',
+    'Cancelled by the venue',
+    'Clock-out',
+    'Reopened by a clock time',
+    'Approval',
+    'Pay run',
+  ]);
+});
+
+test('a shift stored without a history shows the client’s reason and then staff’s', () => {
+  const correction = { clockInAt: shift.startsAt, clockOutAt: shift.endsAt, breakMins: 30 };
+  const notes = { disputeSource: 'client', disputeNote: 'Left early', resolutionNote: 'Agreed' };
+
+  const steps = listTimelineSteps(
+    { ...shift, ...notes, status: 'approved', hours: 8, approvedAt: 1, correction },
+    0,
+  );
+
+  expect(steps.flatMap(({ reason }) => reason ?? [])).toEqual(['Left early', 'Agreed']);
+});

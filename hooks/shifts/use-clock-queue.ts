@@ -14,7 +14,7 @@ import { useAction } from '../core/use-callable';
 
 /** Opens the signed-in user's queue, and flushes it at start, on reconnect and on return to the foreground. */
 export function useClockQueueSync(): void {
-  const { functions, location, getCurrentTime } = useGateways();
+  const { functions, location, errors, getCurrentTime } = useGateways();
   const userId = useUser().id;
   useEffect(() => {
     const queue = new ClockQueue({
@@ -26,6 +26,7 @@ export function useClockQueueSync(): void {
       sendEvent: (request) => sendClockEvent(functions, request),
       onChange: (contents) => useClockQueueStore.setState({ contents }),
       onStorageError: () => useClockQueueStore.setState({ hasStorageError: true }),
+      reportError: (error) => errors.report(error, 'clock_queue'),
     });
     useClockQueueStore.setState({ queue });
     const flushQueue = () => void queue.flush();
@@ -38,7 +39,7 @@ export function useClockQueueSync(): void {
       queue.stop();
       useClockQueueStore.setState(useClockQueueStore.getInitialState());
     };
-  }, [userId, functions, location, getCurrentTime]);
+  }, [userId, functions, location, errors, getCurrentTime]);
 }
 
 export function useClockQueueContents() {

@@ -1,9 +1,12 @@
 import { MAX_BADGE_COUNT } from '../../domain/core/limits';
-import { approveTimesheetContract, approveTimesheetsContract, MAX_BULK_APPROVAL_COUNT } from '../../domain/shifts/contracts';
+import {
+  approveTimesheetContract,
+  approveTimesheetsContract,
+  MAX_BULK_APPROVAL_COUNT,
+} from '../../domain/shifts/contracts';
 import type { Shift } from '../../domain/shifts/shift';
-import { getCurrentShiftsStart } from '../../domain/shifts/shift-periods';
 import { useGateways } from '../../lib/gateways/context';
-import { buildCancelledTimesheetsQuery, buildHiredChefShiftsQuery, buildTimesheetsQuery } from '../../lib/queries/shifts';
+import { buildCancelledTimesheetsQuery, buildTimesheetsQuery } from '../../lib/queries/shifts';
 import { useUser } from '../auth/use-session';
 import { useCallable } from '../core/use-callable';
 import { useLiveDocument } from '../core/use-live-document';
@@ -50,16 +53,6 @@ export function useTimesheetCount(): number {
   const clientId = useUser().id;
   const query = buildTimesheetsQuery(db, clientId, ['clocked_out'], MAX_BADGE_COUNT + 1);
   return useLiveQuery(['timesheetCount', clientId], query).data?.length ?? 0;
-}
-
-/** Returns a hired chef's shifts around today, on one of the signed-in client's bookings. */
-export function useHiredChefShifts(bookingId: string, chefId: string) {
-  const { db } = useGateways();
-  const clientId = useUser().id;
-  return useLiveQuery(
-    ['hiredChefShifts', bookingId, chefId],
-    buildHiredChefShiftsQuery(db, { clientId, bookingId, chefId }, getCurrentShiftsStart(useToday())),
-  );
 }
 
 export function useApproveTimesheet() {

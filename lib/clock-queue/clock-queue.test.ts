@@ -101,6 +101,25 @@ test('keeps an event through 50 failed requests', async () => {
   expect(device.receivedEvents).toMatchObject([{ occurredAt: START_TIME }]);
 });
 
+test('reports the cause of a series of failed requests once', async () => {
+  const device = new ClockQueueDevice();
+  device.requestFaults = Array(3).fill('request_lost');
+
+  await device.enqueueEvent('clock_in');
+  await jest.runAllTimersAsync();
+
+  expect(device.reportedErrors).toEqual([new Error('The request was lost')]);
+});
+
+test('reports the cause of a failed write', async () => {
+  const device = new ClockQueueDevice();
+  device.isStorageFull = true;
+
+  await Promise.allSettled([device.enqueueEvent('clock_in')]);
+
+  expect(device.reportedErrors).toEqual([new Error('The storage is full')]);
+});
+
 test('keeps a refusal for display and sends the next event', async () => {
   const device = new ClockQueueDevice();
   device.requestFaults = ['refused'];

@@ -32,6 +32,8 @@ interface ClockQueueOptions {
   /** Called after every successful storage operation. */
   onChange: (contents: ClockQueueContents) => void;
   onStorageError: () => void;
+  /** Receives the cause of each storage failure, and of the first failed request in a series. */
+  reportError: (error: unknown) => void;
 }
 
 /** Returns a function that starts each task once the previous one has settled. */
@@ -119,10 +121,13 @@ export class ClockQueue {
   }
 
   private async sendPendingEvents(): Promise<void> {
-    const { isOnline, sendEvent, getCurrentTime } = this.options;
+    const { isOnline, sendEvent, getCurrentTime, reportError } = this.options;
     const [event] = (await this.updateContents((contents) => contents)).pending;
     if (!event || this.isStopped || !isOnline() || this.idsAwaitingPosition.has(event.id)) return;
-    const message = await sendEvent({ ...event, sentAt: getCurrentTime() });
+    const message = await sendEvent({ ...event, sentAt: getCurrentTime() }).catch((error: unknown) => {
+      if (this.failureCount === 0) reportError(error);
+      throw error;
+    });
     await this.updateContents(({ pending, accepted, refused, ...contents }) => ({
       ...contents,
       pending: pending.filter(({ id }) => id !== event.id),
@@ -137,13 +142,14 @@ export class ClockQueue {
 
   /** Moves an unreadable value to a backup key, so that it is kept and does not block new events. */
   private async readContents(): Promise<ClockQueueContents> {
-    const { userId, storage, getCurrentTime } = this.options;
+    const { userId, storage, getCurrentTime, reportError } = this.options;
     const key = getClockQueueKey(userId);
     const text = await storage.getItem(key);
     if (text === null) return EMPTY_CLOCK_QUEUE;
     try {
       return parseClockQueue(text);
-    } catch {
+    } catch (error) {
+      reportError(error);
       const contents = { ...EMPTY_CLOCK_QUEUE, wasReset: true };
       await storage.setItem(getClockQueueBackupKey(userId, getCurrentTime()), text);
       await storage.setItem(key, JSON.stringify(contents));
@@ -155,7 +161,7 @@ export class ClockQueue {
   private updateContents(
     change: (contents: ClockQueueContents) => ClockQueueContents,
   ): Promise<ClockQueueContents> {
-    const { userId, storage, onChange, onStorageError } = this.options;
+    const { userId, storage, onChange, onStorageError, reportError } = this.options;
     const key = getClockQueueKey(userId);
     return runStorageTask(async () => {
       try {
@@ -165,6 +171,7 @@ export class ClockQueue {
         if (!this.isStopped) onChange(contents);
         return contents;
       } catch (error) {
+        reportError(error);
         if (!this.isStopped) onStorageError();
         throw error;
       }

@@ -5,8 +5,6 @@ import { getCollection } from './collections';
 
 /** Two shifts a day, from yesterday to 14 days ahead. */
 const MAX_CURRENT_SHIFT_COUNT = 32;
-/** Yesterday's, today's and the next, with one more for a shift that ended after midnight yesterday. */
-const MAX_STATUS_SHIFT_COUNT = 4;
 const MAX_LATE_SHIFT_COUNT = 50;
 /** A booking has at most 20 chefs on a date, plus those whom they replaced. */
 const MAX_DATE_SHIFT_COUNT = 100;
@@ -51,23 +49,6 @@ export function buildPastShiftsQuery(db: Firestore, chefId: string, dayStart: nu
   );
 }
 
-export function buildHiredChefShiftsQuery(
-  db: Firestore,
-  { clientId, bookingId, chefId }: { clientId: string; bookingId: string; chefId: string },
-  minEndsAt: number,
-) {
-  return query(
-    getCollection(db, 'shifts'),
-    where('clientId', '==', clientId),
-    where('bookingId', '==', bookingId),
-    where('chefId', '==', chefId),
-    where('status', 'in', UNCANCELLED_STATUSES),
-    where('endsAt', '>=', minEndsAt),
-    orderBy('endsAt', 'asc'),
-    limit(MAX_STATUS_SHIFT_COUNT),
-  );
-}
-
 /** Selects the shifts without a clock-in that start in the range. `isShiftLate` decides which are late. */
 export function buildUnstartedShiftsQuery(db: Firestore, minStartsAt: number, maxStartsAt: number) {
   return query(
@@ -95,7 +76,12 @@ export function buildTimesheetsQuery(
   );
 }
 
-export function buildCancelledTimesheetsQuery(db: Firestore, clientId: string, maxDate: string, limitCount: number) {
+export function buildCancelledTimesheetsQuery(
+  db: Firestore,
+  clientId: string,
+  maxDate: string,
+  limitCount: number,
+) {
   return query(
     getCollection(db, 'shifts'),
     where('clientId', '==', clientId),

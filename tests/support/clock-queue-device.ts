@@ -20,6 +20,7 @@ export class ClockQueueDevice {
   storedItems = new Map();
   receivedEvents = [];
   storageErrorCount = 0;
+  reportedErrors = [];
   private eventCount = 0;
   private process;
 
@@ -61,6 +62,7 @@ export class ClockQueueDevice {
       getCurrentTime: () => Date.now(),
       isOnline: () => this.isOnline,
       sendEvent: (request) => this.sendEvent(request),
+      reportError: (error) => this.reportedErrors.push(error),
       onChange: () => {},
       onStorageError: () => (this.storageErrorCount += 1),
     });

@@ -3,14 +3,18 @@ import ChefHat from 'lucide-react-native/icons/chef-hat';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Reply from 'lucide-react-native/icons/reply';
+import UserX from 'lucide-react-native/icons/user-x';
 import Wallet from 'lucide-react-native/icons/wallet';
 
 import { formatDate } from '../../../domain/core/format-dates';
+import { canContestNoShow } from '../../../domain/hiring/cover';
 import { useIsInPayRun, useReportProblem } from '../../../hooks/shifts/use-chef-shifts';
 import type { LocalShift } from '../../../lib/clock-queue/local-shift';
+import { ContestNoShowButton } from '../../hiring/cover/ContestNoShowButton';
 import { Button } from '../../shared/controls/Button';
 import { MenuGroup, MenuRow } from '../../shared/controls/MenuGroup';
 import { Card } from '../../shared/layout/Card';
+import { Notice } from '../../shared/states/Notice';
 import { VenueTile } from '../../shared/VenueTile';
 import { ClockCard } from '../clocking/ClockCard';
 import { DisputeNotice } from '../DisputeNotice';
@@ -47,6 +51,16 @@ export function FinishedShift({ shift, hasClockCard, now }: FinishedShiftProps) 
           <ShiftProgress shift={shift} now={now} hasSteps={false} />
         </Card>
       )}
+      {canContestNoShow(shift) && (
+        <Notice
+          tone="danger"
+          icon={UserX}
+          title="The venue says you didn’t turn up"
+          description="This shift won’t be paid. If that’s wrong, tell us and we’ll check."
+        >
+          <ContestNoShowButton shift={shift} />
+        </Notice>
+      )}
       <DisputeNotice shift={shift}>
         <Button
           label="Reply to Hotpass"
@@ -68,7 +82,12 @@ export function FinishedShift({ shift, hasClockCard, now }: FinishedShiftProps) 
             onPress={() => router.navigate(`/chef/statement/${shift.statementId}`)}
           />
         )}
-        <MenuRow icon={MessageCircle} tone="info" title="Message the venue" onPress={() => openBookingThread(shift)} />
+        <MenuRow
+          icon={MessageCircle}
+          tone="info"
+          title="Message the venue"
+          onPress={() => openBookingThread(shift)}
+        />
         <MenuRow
           icon={ChefHat}
           tone="brand"

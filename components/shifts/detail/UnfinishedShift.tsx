@@ -12,6 +12,7 @@ import type { Shift } from '../../../domain/shifts/shift';
 import { useIsOnline } from '../../../hooks/core/use-connectivity';
 import { useLiveDocument } from '../../../hooks/core/use-live-document';
 import type { LocalShift } from '../../../lib/clock-queue/local-shift';
+import { WithdrawFromShiftButton } from '../../hiring/cover/WithdrawFromShiftButton';
 import { AppText } from '../../shared/AppText';
 import { Card } from '../../shared/layout/Card';
 import { DetailRow } from '../../shared/layout/DetailRow';
@@ -67,7 +68,9 @@ function WorkCard({ bookingId }: { bookingId: string }) {
       ))}
       {rows.length === 0 && (
         <AppText color="textSecondary">
-          {booking ? 'The venue hasn’t listed duties or a dress code.' : 'Reconnect to see the duties and dress code.'}
+          {booking
+            ? 'The venue hasn’t listed duties or a dress code.'
+            : 'Reconnect to see the duties and dress code.'}
         </AppText>
       )}
     </Card>
@@ -78,11 +81,16 @@ function WorkCard({ bookingId }: { bookingId: string }) {
 export function UnfinishedShift({ shift, hasClockCard }: { shift: LocalShift; hasClockCard: boolean }) {
   return (
     <>
-      {hasClockCard ? <ClockCard shift={shift} payText={formatBookedPay(shift)} /> : <BookedHero shift={shift} />}
+      {hasClockCard ? (
+        <ClockCard shift={shift} payText={formatBookedPay(shift)} />
+      ) : (
+        <BookedHero shift={shift} />
+      )}
       <ShiftFlags shift={shift} />
       <GettingThereCard shift={shift} />
       <WorkCard bookingId={shift.bookingId} />
       <ShiftContactButtons shift={shift} />
+      <WithdrawFromShiftButton shift={shift} />
     </>
   );
 }

@@ -23,10 +23,8 @@ export function cancelDisputedShift(
       throw new RefusalError('shift_not_disputed', `Shift ${shiftId} has status ${shift.status}`);
     }
     if (shift.isRated) await removeRating(transaction, context.db, shift);
-    // A no-show that staff uphold still counts as one.
-    const cause = shift.cancellationCause === 'no_show' ? 'no_show' : 'not_worked';
     shiftTransaction.update({
-      ...buildCancellationChanges(shift, { cause, reason, occurredAt: context.now }),
+      ...buildCancellationChanges(shift, { cause: 'not_worked', reason, occurredAt: context.now }),
       resolutionNote: reason,
       correction: null,
       hours: null,
