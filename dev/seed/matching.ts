@@ -8,6 +8,7 @@ import { buildChefProfile } from '../builders/accounts';
 import { buildBooking } from '../builders/bookings';
 import { buildRandomBooking } from '../builders/marketplace';
 import { SeededRandom } from '../random';
+import { seedBusyChef } from './busy-chef';
 import { buildLocalChefs } from './marketplace/chefs';
 import { buildVenueOwner, LONDON_VENUES, NEAR_RIPON_VENUES, REGIONAL_VENUES } from './marketplace/venues';
 import { saveChef, saveClient, saveDocuments } from './writers';
@@ -49,7 +50,7 @@ function buildRandomBookings(
 function buildFeaturedBookings(now: number): Booking[] {
   const today = getLondonDate(now);
   const variants: Partial<Booking>[] = [
-    // It ends after midnight, so that it is open at any hour of today.
+    // This shift ends after midnight, so the job is open at any hour of today.
     {
       id: 'job-urgent',
       startDate: today,
@@ -108,5 +109,6 @@ export async function seedMatching(context: ServerContext): Promise<void> {
     saveDocuments(context, 'bookings', bookings),
     ...venues.map((venue) => saveClient(context, buildVenueOwner(venue))),
     ...chefs.map((chef) => saveChef(context, chef)),
+    seedBusyChef(context),
   ]);
 }

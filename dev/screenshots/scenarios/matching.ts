@@ -1,13 +1,32 @@
 import type { Page } from 'playwright-core';
 
+import { SINGLE_TAP } from '../../stack/browser';
 import { buildStateScenarios, createPressSteps, pressControl, type Scenario } from '../scenario';
 
 const jobs: Scenario = { name: 'jobs', userId: 'amara', path: '/chef/jobs' };
 const jobDetail: Scenario = { name: 'job-detail', userId: 'amara', path: '/chef/job/job-urgent' };
+const busyJobs: Scenario = { ...jobs, userId: 'jobs-busy' };
+const busyJobDetail: Scenario = { ...jobDetail, userId: 'jobs-busy' };
 
 const waitForButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).waitFor();
-const showMatchesOnly = createPressSteps('Matches only');
+const showMatchesOnly = createPressSteps('Matches');
 const openPreferences = createPressSteps(/^What you’re looking for/);
+const toggleOption = (page: Page, name: string | RegExp) =>
+  page.getByRole('checkbox', { name }).click(SINGLE_TAP);
+
+async function selectDays(page: Page, dayOffsets: number[]): Promise<void> {
+  const cells = page.getByRole('group', { name: 'Dates' }).getByRole('checkbox');
+  // The first cell is "Any day".
+  for (const dayOffset of dayOffsets) await cells.nth(dayOffset + 1).click(SINGLE_TAP);
+}
+
+async function draftFreeEvenings(page: Page): Promise<void> {
+  await selectDays(page, [2, 3, 4]);
+  await toggleOption(page, 'I’m free');
+  await pressControl(page, 'Filters');
+  for (const name of [/^Evening/, 'CDP', 'Sous']) await toggleOption(page, name);
+  await waitForButton(page, /^Show \d+ job/);
+}
 
 export const scenarios: Scenario[] = [
   jobs,
@@ -22,15 +41,48 @@ export const scenarios: Scenario[] = [
       await page.mouse.wheel(0, 900);
     },
   },
+  { ...busyJobs, name: 'jobs-clashes', height: 1500, prepare: (page) => selectDays(page, [2, 5]) },
+  { ...busyJobs, name: 'jobs-filters-sheet', prepare: draftFreeEvenings },
+  {
+    ...busyJobs,
+    name: 'jobs-free-evenings',
+    prepare: (page) => draftFreeEvenings(page).then(() => pressControl(page, /^Show \d+ job/)),
+  },
   {
     ...jobs,
-    name: 'jobs-filtered',
-    prepare: createPressSteps(/^Sort by/, /^Nearest/, /^Rate/, /^Show jobs/, 'Later date', 'Done'),
+    name: 'jobs-filters-invalid',
+    async prepare(page) {
+      await pressControl(page, 'Filters');
+      await page.getByLabel('Rate from', { exact: true }).fill('9');
+      await pressControl(page, 'Show jobs');
+    },
+  },
+  {
+    ...jobs,
+    name: 'jobs-permanent',
+    height: 1500,
+    async prepare(page) {
+      await pressControl(page, 'Filters');
+      await toggleOption(page, 'Permanent');
+      await pressControl(page, /^Show \d+ job/);
+    },
+  },
+  { ...jobs, name: 'jobs-later-date', prepare: createPressSteps('Later date', 'Done') },
+  {
+    ...jobs,
+    name: 'jobs-no-matches',
+    userId: 'jobs-high-rate',
+    prepare: (page) => waitForButton(page, /^Lower my minimum/),
+  },
+  {
+    ...jobs,
+    name: 'jobs-offline-empty',
+    userId: 'jobs-high-rate',
+    state: 'offline',
+    prepare: showMatchesOnly,
   },
   { ...jobs, name: 'jobs-offline-filtered', state: 'offline', prepare: showMatchesOnly },
   { ...jobs, name: 'jobs-deletion-requested', userId: 'dmitri' },
-  { ...jobs, name: 'jobs-sort-sheet', prepare: createPressSteps(/^Sort by/) },
-  { ...jobs, name: 'jobs-rate-sheet', prepare: createPressSteps(/^Rate/) },
   {
     ...jobs,
     name: 'jobs-empty-radius',
@@ -48,7 +100,9 @@ export const scenarios: Scenario[] = [
     name: 'jobs-empty-filter',
     async prepare(page) {
       await showMatchesOnly(page);
-      await page.getByRole('checkbox', { name: 'Permanent' }).click();
+      await pressControl(page, 'Filters');
+      await toggleOption(page, 'Permanent');
+      await pressControl(page, 'Apply – no jobs fit');
       await waitForButton(page, 'Remove that filter');
     },
   },
@@ -74,6 +128,23 @@ export const scenarios: Scenario[] = [
   { ...jobDetail, name: 'job-detail-long-term', path: '/chef/job/job-long-term', height: 1100 },
   { ...jobDetail, name: 'job-detail-permanent', path: '/chef/job/job-permanent' },
   { ...jobDetail, name: 'job-detail-no-match', userId: 'hannah', path: '/chef/job/job-permanent' },
+  { ...busyJobDetail, name: 'job-detail-clash', path: '/chef/job/job-clash' },
+  { ...busyJobDetail, name: 'job-detail-day-off', path: '/chef/job/job-day-off' },
+  { ...busyJobDetail, name: 'job-detail-invited', path: '/chef/job/job-invited' },
+  { ...busyJobDetail, name: 'job-detail-hired', path: '/chef/job/job-held' },
+  { ...jobDetail, name: 'job-detail-start-now', path: '/chef/job/job-start-now' },
+  { ...jobDetail, name: 'job-detail-suspended', userId: 'viktor' },
+  {
+    ...busyJobDetail,
+    name: 'job-detail-blocked',
+    isExclusive: true,
+    async prepare(page, { db, addRestoreStep }) {
+      const profileReference = db.doc('chefProfiles/jobs-busy');
+      addRestoreStep(() => profileReference.update({ blockedClientIds: [] }));
+      await profileReference.update({ blockedClientIds: ['london-client-0'] });
+      await waitForButton(page, 'See other jobs');
+    },
+  },
   { ...jobDetail, name: 'job-detail-pending', userId: 'callum' },
   { ...jobDetail, name: 'job-detail-unavailable', path: '/chef/job/job-cancelled' },
 ];
