@@ -16,6 +16,8 @@ import {
   buildOutstandingClientShiftsQuery,
   buildOutstandingInvoicesQuery,
   buildOutstandingStatementsQuery,
+  buildUnadjustedChefShiftsQuery,
+  buildUnadjustedClientShiftsQuery,
 } from '../../lib/queries/accounts';
 import { mergeLiveData } from '../core/merge-live-data';
 import { useCallable } from '../core/use-callable';
@@ -54,16 +56,23 @@ export function useAccountName({ id, role, email }: User): string {
   return profile?.fullName ?? client?.businessName ?? email;
 }
 
+/** Returns the unpaid shifts, then the paid ones that wait for an adjustment. */
+function useOutstandingShifts(userId: string, isChef: boolean): LiveData<Shift[]> {
+  const { db } = useGateways();
+  const buildUnpaidQuery = isChef ? buildOutstandingChefShiftsQuery : buildOutstandingClientShiftsQuery;
+  const buildUnadjustedQuery = isChef ? buildUnadjustedChefShiftsQuery : buildUnadjustedClientShiftsQuery;
+  return mergeLiveData(
+    useLiveQuery(['outstandingShifts', userId], buildUnpaidQuery(db, userId, COUNT_LIMIT)),
+    useLiveQuery(['unadjustedShifts', userId], buildUnadjustedQuery(db, userId, COUNT_LIMIT)),
+    (unpaidShifts, unadjustedShifts) => [...unpaidShifts, ...unadjustedShifts],
+  );
+}
+
 /** Returns the first ten of each kind of document that blocks the deletion of a chef or client. */
 export function useOutstandingItems({ id, role }: User): LiveData<OutstandingItems> {
   const { db } = useGateways();
   const isChef = role === 'chef';
-  const shifts = useLiveQuery(
-    ['outstandingShifts', id],
-    isChef
-      ? buildOutstandingChefShiftsQuery(db, id, COUNT_LIMIT)
-      : buildOutstandingClientShiftsQuery(db, id, COUNT_LIMIT),
-  );
+  const shifts = useOutstandingShifts(id, isChef);
   const statements = useLiveQuery(
     ['outstandingStatements', id],
     isChef ? buildOutstandingStatementsQuery(db, id, COUNT_LIMIT) : null,

@@ -47,6 +47,26 @@ export function buildOutstandingClientShiftsQuery(db: Firestore, clientId: strin
   );
 }
 
+export function buildUnadjustedChefShiftsQuery(db: Firestore, chefId: string, limitCount: number) {
+  return query(
+    getCollection(db, 'shifts'),
+    where('chefId', '==', chefId),
+    where('status', '==', 'paid'),
+    where('isAwaitingAdjustment', '==', true),
+    limit(limitCount),
+  );
+}
+
+export function buildUnadjustedClientShiftsQuery(db: Firestore, clientId: string, limitCount: number) {
+  return query(
+    getCollection(db, 'shifts'),
+    where('clientId', '==', clientId),
+    where('status', '==', 'paid'),
+    where('isAwaitingAdjustment', '==', true),
+    limit(limitCount),
+  );
+}
+
 export function buildOutstandingStatementsQuery(db: Firestore, chefId: string, limitCount: number) {
   return query(
     getCollection(db, 'payStatements'),

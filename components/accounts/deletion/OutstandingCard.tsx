@@ -26,6 +26,7 @@ const SHIFT_BLOCKERS: Partial<Record<ShiftStatus, string>> = {
   clocked_out: 'Timesheet waiting for approval',
   approved: 'Waiting for the next pay run',
   disputed: 'Dispute to be resolved',
+  paid: 'Late clock times to be checked',
 };
 
 interface OutstandingRow extends DetailRowProps {

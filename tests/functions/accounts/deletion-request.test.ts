@@ -73,7 +73,7 @@ test.each([
 describe('deletion is blocked', () => {
   const BLOCKED = { reason: 'deletion_has_outstanding_items' };
 
-  async function createLeavingParties() {
+  async function createRequestingParties() {
     const chef = await createChef(server, {}, { deletionRequestedAt: 1 });
     const client = await createClient(server, {}, { deletionRequestedAt: 1 });
     const booking = await createBooking(server, await createVenue(server, client));
@@ -83,7 +83,7 @@ describe('deletion is blocked', () => {
   test.each(['scheduled', 'clocked_in', 'clocked_out', 'approved', 'disputed'])(
     'for both parties to a %s shift',
     async (status) => {
-      const { chef, client, booking } = await createLeavingParties();
+      const { chef, client, booking } = await createRequestingParties();
       await createShift(server, booking, chef, { status });
 
       await expect(completeDeletion(chef)).rejects.toMatchObject(BLOCKED);
@@ -91,8 +91,15 @@ describe('deletion is blocked', () => {
     },
   );
 
+  test.each(['chef', 'client'])('for the %s of a paid shift that awaits an adjustment', async (role) => {
+    const parties = await createRequestingParties();
+    await createShift(server, parties.booking, parties.chef, { status: 'paid', isAwaitingAdjustment: true });
+
+    await expect(completeDeletion(parties[role])).rejects.toMatchObject(BLOCKED);
+  });
+
   test.each(['draft', 'sent'])('for a chef with a %s statement', async (status) => {
-    const { chef, booking } = await createLeavingParties();
+    const { chef, booking } = await createRequestingParties();
     await server.saveDocument(
       'payStatements',
       buildStatement([buildApprovedShift(booking, chef)], { status }),
@@ -102,7 +109,7 @@ describe('deletion is blocked', () => {
   });
 
   test.each(['issued', 'failed'])('for a client whose invoice is %s', async (status) => {
-    const { chef, client, booking } = await createLeavingParties();
+    const { chef, client, booking } = await createRequestingParties();
     await server.saveDocument('invoices', buildInvoice([buildApprovedShift(booking, chef)], { status }));
 
     await expect(completeDeletion(client)).rejects.toMatchObject(BLOCKED);

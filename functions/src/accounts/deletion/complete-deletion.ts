@@ -6,6 +6,7 @@ import { addAuditEntry } from '../../core/audit-log';
 import { deleteInPages } from '../../core/batch-writes';
 import type { CallerContext } from '../../core/context';
 import { getCollection } from '../../core/firestore';
+import { deleteModerationData } from '../../moderation/delete-moderation-data';
 import { deleteChefData } from './delete-chef-data';
 import { deleteClientData } from './delete-client-data';
 import { deleteSupportThread } from './delete-threads';
@@ -46,12 +47,15 @@ export async function completeDeletion(
   if (user.role === 'chef') await deleteChefData(user, context);
   else await deleteClientData(user, context);
   await deleteSupportThread(userId, context);
+  await deleteModerationData(userId, context);
 
   // After the steps above, which can create notifications.
   await deleteInPages(getCollection(db, 'notifications').where('subjectUserId', '==', userId));
   await deleteInPages(getCollection(db, 'notifications').where('secondSubjectUserId', '==', userId));
   await deleteUserOwnedData(userId, context);
 
+  const addressHash = getSignInCodeReference(context, user.email).id;
+  await deleteInPages(getCollection(db, 'signInCodes').where('addressHash', '==', addressHash));
   await deleteSignIn(userId, context);
   if (!(await deleteUserDocument(user, context))) return;
   // A retry would need the stored address, so a failed send is reported to the operator.

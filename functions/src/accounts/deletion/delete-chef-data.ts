@@ -4,6 +4,7 @@ import {
   RIGHT_TO_WORK_RETENTION_YEARS,
 } from '../../../../domain/accounts/deletion';
 import { PENDING_APPLICATION_STATUSES } from '../../../../domain/hiring/application';
+import { buildReasonErasure } from '../../../../domain/shifts/shift-history';
 import { replaceChefNameCopies } from '../../chefs/name-copies';
 import { deleteInPages, writeInPages } from '../../core/batch-writes';
 import type { ServerContext } from '../../core/context';
@@ -64,9 +65,7 @@ export async function deleteChefData(user: DeletingUser, context: ServerContext)
     if (application.data().status !== 'hired') batch.delete(application.ref);
     else batch.update(application.ref, { chefSkills: [], distanceKm: null, ratingAvg: 0, ratingCount: 0 });
   });
-  await writeInPages(shifts, (batch, { ref }) =>
-    batch.update(ref, { disputeNote: null, resolutionNote: null }),
-  );
+  await writeInPages(shifts, (batch, shift) => batch.update(shift.ref, buildReasonErasure(shift.data())));
 
   await deleteInPages(getCollection(db, 'interviews').where('chefId', '==', id));
   await deleteInPages(getCollection(db, 'invitations').where('chefId', '==', id));

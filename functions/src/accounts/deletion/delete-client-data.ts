@@ -1,5 +1,6 @@
 import { DELETED_VENUE_NAME } from '../../../../domain/accounts/deletion';
 import { isBookingActive } from '../../../../domain/bookings/booking-state';
+import { buildReasonErasure } from '../../../../domain/shifts/shift-history';
 import { refreshPublicChefProfile } from '../../chefs/public-profile';
 import { deleteInPages, writeInPages } from '../../core/batch-writes';
 import type { ServerContext } from '../../core/context';
@@ -48,8 +49,8 @@ export async function deleteClientData(
     const { hireEnd } = application.data();
     batch.update(application.ref, { 'job.venueName': venueName, ...(hireEnd && { 'hireEnd.reason': null }) });
   });
-  await writeInPages(shifts, (batch, { ref }) =>
-    batch.update(ref, { venueName, disputeNote: null, resolutionNote: null }),
+  await writeInPages(shifts, (batch, shift) =>
+    batch.update(shift.ref, { venueName, ...buildReasonErasure(shift.data()) }),
   );
   await emptyBookingThreads(applications, { userId: id, replacementName: venueName }, context);
   await deleteInPages(getCollection(db, 'interviews').where('clientId', '==', id));

@@ -22,6 +22,7 @@ async function hasOutstandingItems(transaction: Transaction, { db, now }: Server
           getCollection(db, 'payStatements')
             .where('chefId', '==', id)
             .where('status', 'in', OUTSTANDING_STATEMENT_STATUSES),
+          getCollection(db, 'shifts').where('chefId', '==', id).where('isAwaitingAdjustment', '==', true),
           getCollection(db, 'applications')
             .where('chefId', '==', id)
             .where('status', '==', 'hired')
@@ -36,6 +37,7 @@ async function hasOutstandingItems(transaction: Transaction, { db, now }: Server
           getCollection(db, 'invoices')
             .where('clientId', '==', id)
             .where('status', 'in', UNPAID_INVOICE_STATUSES),
+          getCollection(db, 'shifts').where('clientId', '==', id).where('isAwaitingAdjustment', '==', true),
           getCollection(db, 'applications')
             .where('clientId', '==', id)
             .where('status', '==', 'hired')
