@@ -39,10 +39,15 @@ function listOversizedValues(schema, path = []) {
     return [{ path, value: OVERSIZED_ARRAY }, ...itemCases.map((item) => ({ ...item, value: [item.value] }))];
   }
   if (schema.type === 'object') {
-    return Object.entries(schema.properties ?? {}).flatMap(([name, child]) =>
+    const properties = Object.entries(schema.properties ?? {});
+    // A discriminated union checks no other field until its constant tag matches.
+    const tags = Object.fromEntries(
+      properties.filter(([, child]) => 'const' in child).map(([name, child]) => [name, child.const]),
+    );
+    return properties.flatMap(([name, child]) =>
       listOversizedValues(child, [...path, name]).map((field) => ({
         ...field,
-        value: { [name]: field.value },
+        value: { ...tags, [name]: field.value },
       })),
     );
   }
