@@ -26,7 +26,7 @@ interface AlertPageRequest {
   excludedChefIds: Set<string>;
 }
 
-function buildJobAlert(booking: Booking, run: AlertRun, chefId: string, now: number): Notification {
+export function buildJobAlert(booking: Booking, run: AlertRun, chefId: string, now: number): Notification {
   return buildNotification(
     {
       id: getAlertId(run, chefId),

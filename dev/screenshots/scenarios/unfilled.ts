@@ -1,0 +1,56 @@
+import type { Page } from 'playwright-core';
+
+import { getCollection, listData } from '../../../functions/src/core/firestore';
+import { saveDocuments } from '../../seed/writers';
+import { runWithoutTriggers } from '../../stack/emulator-api';
+import { buildStateScenarios, createPressSteps, type Scenario, type ScenarioServer } from '../scenario';
+
+const list: Scenario = {
+  name: 'unfilled',
+  userId: 'grace',
+  path: '/staff/interviews',
+  prepare: createPressSteps('Unfilled'),
+};
+
+const booking: Scenario = { name: 'unfilled-booking', userId: 'grace', path: '/staff/booking/booking-open' };
+
+async function waitForFreeChefs(page: Page): Promise<void> {
+  await page.getByRole('button', { name: /^Invite / }).first().waitFor();
+}
+
+/** Deletes the open bookings, and restores them after the capture. */
+async function clearOpenBookings(page: Page, server: ScenarioServer): Promise<void> {
+  const snapshot = await getCollection(server.db, 'bookings').where('acceptsApplications', '==', true).get();
+  server.addRestoreStep(() => runWithoutTriggers(() => saveDocuments(server, 'bookings', listData(snapshot))));
+  await runWithoutTriggers(async () => void (await Promise.all(snapshot.docs.map(({ ref }) => ref.delete()))));
+  await createPressSteps('Unfilled')(page);
+  await page.getByText('Every booking is filled').waitFor();
+}
+
+export const scenarios: Scenario[] = [
+  list,
+  ...buildStateScenarios(list),
+  { ...list, name: 'unfilled-empty', isExclusive: true, prepare: clearOpenBookings },
+  { ...booking, prepare: waitForFreeChefs },
+  ...buildStateScenarios(booking),
+  {
+    ...booking,
+    name: 'unfilled-booking-applicants',
+    path: '/staff/booking/hiring-partly-hired',
+    height: 1300,
+    prepare: waitForFreeChefs,
+  },
+  { ...booking, name: 'unfilled-booking-filled', path: '/staff/booking/hiring-filled' },
+  {
+    ...booking,
+    name: 'unfilled-booking-nobody-free',
+    path: '/staff/booking/ripon-job-0',
+    prepare: (page) => page.getByText('Nobody else matches and is free').waitFor(),
+  },
+  {
+    name: 'unfilled-book-again-invitations',
+    userId: 'priya',
+    path: '/client/booking/booking-long-term?inviteFrom=hiring-filled',
+    prepare: waitForFreeChefs,
+  },
+];
