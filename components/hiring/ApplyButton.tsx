@@ -5,7 +5,7 @@ import { useApplyToBooking } from '../../hooks/hiring/use-applications';
 import { getErrorMessage, getRefusalReason } from '../../lib/callable-client';
 import { showToast } from '../../stores/toast-store';
 import { Button } from '../shared/controls/Button';
-import { ShiftClashDialog } from './ShiftClash';
+import { ShiftClashDialog } from './ShiftClashDialog';
 
 const isShiftClash = (error: unknown) => getRefusalReason(error) === 'shift_clash';
 

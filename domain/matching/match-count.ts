@@ -4,7 +4,7 @@ import type { MatchCount } from './match-count-contracts';
 /** A client's counts are multiples of this. */
 export const CHEF_COUNT_STEP = 5;
 /** Counting stops above this, which bounds the documents read. */
-export const MAX_EXACT_COUNT = 50;
+export const MAX_SHOWN_CHEF_COUNT = 50;
 
 export interface ChefTally {
   /** Chefs for whom `isDisclosedMatch` holds. */
@@ -26,16 +26,11 @@ export function maskChefCount({ matchingCount, unavailableCount }: ChefTally): n
   return roundDownToStep(matchingCount) - roundDownToStep(unavailableCount);
 }
 
-/** Returns `23`, or `50+` for a count above 50. */
-export function formatCappedCount(count: number): string {
-  return count > MAX_EXACT_COUNT ? `${MAX_EXACT_COUNT}+` : String(count);
-}
-
 /** Returns `about 20` or `over 50`, and null for a count under 5. It rounds the exact counts of format 1. */
 export function formatChefCount(chefCount: number): string | null {
   const roundedCount = roundDownToStep(chefCount);
   if (roundedCount === 0) return null;
-  return roundedCount > MAX_EXACT_COUNT ? `over ${MAX_EXACT_COUNT}` : `about ${roundedCount}`;
+  return roundedCount > MAX_SHOWN_CHEF_COUNT ? `over ${MAX_SHOWN_CHEF_COUNT}` : `about ${roundedCount}`;
 }
 
 /**
@@ -44,7 +39,8 @@ export function formatChefCount(chefCount: number): string | null {
  */
 export function describeHigherRates(counts: MatchCount[]): string | null {
   const increases = counts.filter(
-    ({ chefCount }, index) => index > 0 && counts.slice(0, index).every((lower) => chefCount > lower.chefCount),
+    ({ chefCount }, index) =>
+      index > 0 && counts.slice(0, index).every((lower) => chefCount > lower.chefCount),
   );
   if (increases.length === 0) return null;
   return increases

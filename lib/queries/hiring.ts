@@ -122,20 +122,6 @@ export function buildApplicationInterviewQuery(db: Firestore, applicationId: str
   return query(getCollection(db, 'interviews'), where('id', '==', applicationId), limit(1));
 }
 
-/** Over a year of daily shifts. A clash beyond the limit has no label, and the server still refuses it. */
-const MAX_HELD_SHIFT_COUNT = 400;
-
-export function buildHeldShiftsQuery(db: Firestore, chefId: string, endsAfter: number) {
-  return query(
-    getCollection(db, 'shifts'),
-    where('chefId', '==', chefId),
-    where('status', 'in', HELD_SHIFT_STATUSES),
-    where('endsAt', '>', endsAfter),
-    orderBy('endsAt'),
-    limit(MAX_HELD_SHIFT_COUNT),
-  );
-}
-
 /** At most one shift of a hire ends on a day, so the second result has not ended. */
 const NEXT_HIRE_SHIFT_COUNT = 2;
 const MAX_CLIENT_SHIFT_COUNT = 100;

@@ -20,3 +20,16 @@ export function buildStaffApplicationsQuery(db: Firestore, bookingId: string, li
     limit(limitCount),
   );
 }
+
+const MAX_COVER_SHIFT_COUNT = 10;
+
+/** A booking's cancelled shifts for which cover was offered or posted, latest first. */
+export function buildStaffCoverShiftsQuery(db: Firestore, bookingId: string) {
+  return query(
+    getCollection(db, 'shifts'),
+    where('bookingId', '==', bookingId),
+    where('coverStatus', 'in', ['offered', 'posted']),
+    orderBy('startsAt', 'desc'),
+    limit(MAX_COVER_SHIFT_COUNT),
+  );
+}

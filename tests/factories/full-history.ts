@@ -84,6 +84,7 @@ function buildBookingRequest(server, bookingId, startDate) {
 async function postAndApply(server, bookingId, startDate) {
   await call(server, 'postBooking', CLIENT, buildBookingRequest(server, bookingId, startDate));
   await alertMatchingChefs({ after: await server.getDocument('bookings', bookingId) }, server);
+  await call(server, 'inviteChef', RECRUITER, { bookingId, chefId: CHEF.id });
   await call(server, 'applyToBooking', CHEF, { bookingId });
   const applicationId = `${bookingId}_${CHEF.id}`;
   const interview = {

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Avatar } from '../../shared/Avatar';
@@ -9,14 +10,15 @@ interface ChefContactRowProps {
   chefId: string;
   name: string;
   description: string;
-  onPress: () => void;
+  /** Defaults to opening the chef's page. */
+  onPress?: () => void;
 }
 
 export function ChefContactRow({ chefId, name, description, onPress }: ChefContactRowProps) {
   return (
     <View className="flex-row items-center gap-3">
       <SpringPressable
-        onPress={onPress}
+        onPress={onPress ?? (() => router.navigate(`/staff/person/${chefId}`))}
         pressedScale={0.98}
         containerClassName="flex-1"
         className="flex-row items-center gap-3"

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { View } from 'react-native';
 
@@ -31,15 +30,18 @@ function ExperienceBadge({ chef: { clientShiftCount, shiftsCompleted } }: { chef
   return <Badge label={`Worked here ${countText}`} tone="success" />;
 }
 
-function FreeChefCard({ bookingId, chef, isInvited }: { bookingId: string; chef: FreeChef; isInvited: boolean }) {
+function FreeChefCard({
+  bookingId,
+  chef,
+  isInvited,
+}: {
+  bookingId: string;
+  chef: FreeChef;
+  isInvited: boolean;
+}) {
   return (
     <Card>
-      <ChefContactRow
-        chefId={chef.id}
-        name={chef.fullName}
-        description={formatChefSummary(chef)}
-        onPress={() => router.navigate(`/staff/person/${chef.id}`)}
-      />
+      <ChefContactRow chefId={chef.id} name={chef.fullName} description={formatChefSummary(chef)} />
       <View className="-mt-1 flex-row items-center gap-2">
         <View className="flex-1 flex-row flex-wrap gap-2">
           <ExperienceBadge chef={chef} />
@@ -72,7 +74,12 @@ export function FreeChefList({ booking }: { booking: Booking }) {
         />
       )}
       {chefs?.map((chef) => (
-        <FreeChefCard key={chef.id} bookingId={booking.id} chef={chef} isInvited={invitedChefIds.includes(chef.id)} />
+        <FreeChefCard
+          key={chef.id}
+          bookingId={booking.id}
+          chef={chef}
+          isInvited={invitedChefIds.includes(chef.id)}
+        />
       ))}
       {chefs?.length === MAX_FREE_CHEF_COUNT && (
         <AppText variant="caption" color="textMuted" className="text-center">

@@ -13,7 +13,8 @@ import { ChefContactRow } from './ChefContactRow';
 interface LateChefsCardProps {
   shifts: Shift[];
   now: number;
-  onPress: (shift: Shift) => void;
+  /** Defaults to opening the chef's page. */
+  onPress?: (shift: Shift) => void;
 }
 
 export function LateChefsCard({ shifts, now, onPress }: LateChefsCardProps) {
@@ -27,7 +28,7 @@ export function LateChefsCard({ shifts, now, onPress }: LateChefsCardProps) {
             chefId={shift.chefId}
             name={shift.chefName}
             description={`${shift.venueName} · ${formatTimeRange(shift.startsAt, shift.endsAt)}`}
-            onPress={() => onPress(shift)}
+            onPress={onPress && (() => onPress(shift))}
           />
           <View className="flex-row flex-wrap gap-2">
             <Badge
@@ -35,7 +36,9 @@ export function LateChefsCard({ shifts, now, onPress }: LateChefsCardProps) {
               tone="danger"
               icon={Clock}
             />
-            {shift.runningLateMins !== undefined && <Badge label={`Said ${shift.runningLateMins} min late`} />}
+            {shift.runningLateMins !== undefined && (
+              <Badge label={`Said ${shift.runningLateMins} min late`} />
+            )}
           </View>
         </Fragment>
       ))}

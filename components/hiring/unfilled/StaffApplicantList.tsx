@@ -6,9 +6,11 @@ import { LEVEL_LABELS } from '../../../domain/core/levels';
 import {
   isApplicationPending,
   type Application,
+  type ApplicationCloseReason,
   type ApplicationStatus,
 } from '../../../domain/hiring/application';
 import { useStaffApplications } from '../../../hooks/hiring/use-unfilled';
+import { AppText } from '../../shared/AppText';
 import { Badge, type BadgeProps } from '../../shared/Badge';
 import { Button } from '../../shared/controls/Button';
 import { Card } from '../../shared/layout/Card';
@@ -25,17 +27,23 @@ const STATUS_BADGES: Record<ApplicationStatus, BadgeProps> = {
   withdrawn: { label: 'Withdrew' },
 };
 
+/** The close reasons that the status alone would misdescribe. */
+const CLOSE_REASON_BADGES: Partial<Record<ApplicationCloseReason, BadgeProps>> = {
+  released_by_client: { label: 'Released' },
+  no_show: { label: 'Didn’t turn up', tone: 'danger' },
+  cancelled_by_staff: { label: 'Cancelled by our team' },
+  booking_cancelled: { label: 'Booking cancelled' },
+  shift_clash: { label: 'Took another job' },
+  permanent_hire: { label: 'Took another job' },
+};
+
 function StaffApplicantCard({ application }: { application: Application }) {
-  const { id, chefId, chefName, chefLevel, status, closeReason, isInterviewed } = application;
-  const badge = closeReason === 'released_by_client' ? { label: 'Released' } : STATUS_BADGES[status];
+  const { id, chefId, chefName, chefLevel, status, closeReason, isInterviewed, hireEnd } = application;
+  const badge = (closeReason && CLOSE_REASON_BADGES[closeReason]) ?? STATUS_BADGES[status];
   return (
     <Card>
-      <ChefContactRow
-        chefId={chefId}
-        name={chefName}
-        description={LEVEL_LABELS[chefLevel]}
-        onPress={() => router.navigate(`/staff/person/${chefId}`)}
-      />
+      <ChefContactRow chefId={chefId} name={chefName} description={LEVEL_LABELS[chefLevel]} />
+      {hireEnd?.reason && <AppText variant="caption" color="textSecondary">{`“${hireEnd.reason}”`}</AppText>}
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Badge {...badge} />
         {isApplicationPending(application) && (

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 
 import type { Booking } from '../../../domain/bookings/booking';
 import { isAcceptingApplications } from '../../../domain/bookings/booking-changes';
@@ -11,6 +11,7 @@ import { Screen } from '../../shared/layout/Screen';
 import { ScreenHeader } from '../../shared/layout/ScreenHeader';
 import { ScrollContent } from '../../shared/layout/ScrollContent';
 import { DocumentState } from '../../shared/states/DocumentState';
+import { AbsencesCard } from './AbsencesCard';
 import { BookingOverviewCard } from './BookingOverviewCard';
 import { FreeChefList } from './FreeChefList';
 import { LateChefsCard } from './LateChefsCard';
@@ -23,12 +24,9 @@ function StaffBooking({ booking }: { booking: Booking }) {
   return (
     <Screen header={<ScreenHeader title={booking.venueName} subtitle={subtitle} />}>
       <ScrollContent>
-        <LateChefsCard
-          shifts={lateShifts}
-          now={now}
-          onPress={({ chefId }) => router.navigate(`/staff/person/${chefId}`)}
-        />
+        <LateChefsCard shifts={lateShifts} now={now} />
         <BookingOverviewCard booking={booking} now={now} />
+        <AbsencesCard bookingId={booking.id} now={now} />
         <StaffApplicantList bookingId={booking.id} />
         {isAcceptingApplications(booking, now) && <FreeChefList booking={booking} />}
       </ScrollContent>

@@ -7,10 +7,10 @@ import { View } from 'react-native';
 
 import { formatVenueArea } from '../../../domain/accounts/venue';
 import type { Booking } from '../../../domain/bookings/booking';
-import { formatBookingDates, formatBookingTimes } from '../../../domain/bookings/format-booking';
+import { formatBookingTimes } from '../../../domain/bookings/format-booking';
 import { formatCount } from '../../../domain/core/format-text';
 import { LEVEL_LABELS } from '../../../domain/core/levels';
-import { getLondonDate } from '../../../domain/core/london-time';
+import { formatJobDates } from '../../../domain/matching/format-job';
 import { useNow } from '../../../hooks/core/use-now';
 import { useUnfilledBookings } from '../../../hooks/hiring/use-unfilled';
 import { useLateShifts } from '../../../hooks/shifts/use-late-shifts';
@@ -38,7 +38,7 @@ function UnfilledBookingCard({ booking, now }: { booking: Booking; now: number }
         description={`${LEVEL_LABELS[level]} · ${formatVenueArea(booking)}`}
       />
       <View className="flex-row flex-wrap gap-x-3 gap-y-1">
-        <MetaItem icon={Calendar} text={formatBookingDates(booking, getLondonDate(now))} />
+        <MetaItem icon={Calendar} text={formatJobDates(booking, now)} />
         <MetaItem icon={Clock} text={formatBookingTimes(booking)} />
         <MetaItem icon={Users} text={`${hiredCount} of ${chefsNeeded} hired`} />
       </View>
@@ -61,7 +61,9 @@ export function UnfilledList({ onShowApplicants }: { onShowApplicants: () => voi
   return (
     <LiveList
       list={bookings}
-      header={<LateChefsCard shifts={lateShifts} now={now} onPress={({ bookingId }) => openBooking(bookingId)} />}
+      header={
+        <LateChefsCard shifts={lateShifts} now={now} onPress={({ bookingId }) => openBooking(bookingId)} />
+      }
       emptyState={
         <EmptyState
           icon={CalendarCheck}

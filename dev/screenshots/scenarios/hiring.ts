@@ -29,7 +29,7 @@ export const scenarios: Scenario[] = [
   buildJobScenario('clash', 'hiring-clash', {
     async prepare(page) {
       await pressControl(page, 'Apply');
-      await page.getByText(/overlaps your shift at/).waitFor();
+      await page.getByText(/overlaps your shift on/).waitFor();
     },
   }),
   buildJobScenario('withdraw', 'hiring-applied', { prepare: createPressSteps('Withdraw') }),

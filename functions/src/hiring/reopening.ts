@@ -35,11 +35,13 @@ export function notifyEarlierApplicants(
   reopenedBooking: Booking,
   applications: Application[],
 ): void {
-  const { endedHireCount = 0, chefsNeeded } = reopenedBooking;
+  const { endedHireCount = 0, chefsNeeded, urgent } = reopenedBooking;
   for (const application of applications) {
     const notification = buildChefNotification('vacancy_reopened', application);
     addNotification(transaction, context, {
       ...notification,
+      // These types observe quiet hours, and show when the job has closed again.
+      type: urgent ? 'urgent_invitation' : 'invitation',
       id: `${notification.id}_${endedHireCount}_${chefsNeeded}`,
     });
   }

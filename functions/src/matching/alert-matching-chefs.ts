@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import type { Booking } from '../../../domain/bookings/booking';
+import { canReactivateApplication, type Application } from '../../../domain/hiring/application';
 import {
   advanceAlertRun,
   buildInitialAlertRun,
@@ -14,6 +15,11 @@ import type { DocumentChange } from '../core/trigger';
 import { listExcludedChefIds } from './excluded-chefs';
 import { sendAlertPage, type AlertContext } from './send-alert-page';
 
+/** `notifyEarlierApplicants` tells the applicants whose `closeReason` is `booking_filled`. */
+function canAlertApplicant(application: Application): boolean {
+  return canReactivateApplication(application) && application.closeReason !== 'booking_filled';
+}
+
 /** Brings the run up to date with the stored booking. The event can be late or repeated, so it does not decide. */
 function startAlertRun(bookingId: string, previous: Booking | undefined, { db }: AlertContext) {
   const runReference = getCollection(db, 'alertRuns').doc(bookingId);
@@ -21,7 +27,10 @@ function startAlertRun(bookingId: string, previous: Booking | undefined, { db }:
     const booking = (await transaction.get(getCollection(db, 'bookings').doc(bookingId))).data();
     if (!booking) return null;
     const storedRun = (await transaction.get(runReference)).data();
-    const run = advanceAlertRun(storedRun ?? buildInitialAlertRun(bookingId, previous), getAlertTerms(booking));
+    const run = advanceAlertRun(
+      storedRun ?? buildInitialAlertRun(bookingId, previous),
+      getAlertTerms(booking),
+    );
     if (!isDeepStrictEqual(run, storedRun)) transaction.set(runReference, run);
     return { booking, run };
   });
@@ -62,7 +71,7 @@ export async function alertMatchingChefs(
   if (!start?.run.pass) return;
 
   const { booking } = start;
-  const excludedChefIds = await listExcludedChefIds(booking, context);
+  const excludedChefIds = await listExcludedChefIds(booking, canAlertApplicant, context);
   let run: AlertRun | null = start.run;
   while (run?.pass) {
     const progress = await sendAlertPage({ booking, run, pass: run.pass, excludedChefIds }, context);

@@ -1,7 +1,7 @@
 import type * as z from 'zod';
 
 import type { ChefProfile } from '../../../domain/chefs/chef-profile';
-import { CHEF_COUNT_STEP, maskChefCount, MAX_EXACT_COUNT } from '../../../domain/matching/match-count';
+import { CHEF_COUNT_STEP, maskChefCount, MAX_SHOWN_CHEF_COUNT } from '../../../domain/matching/match-count';
 import type { MatchCount, matchCountSchema } from '../../../domain/matching/match-count-contracts';
 import type { CallerContext } from '../core/context';
 import { getCollection, iteratePages, requireData } from '../core/firestore';
@@ -9,7 +9,7 @@ import { requireOwner } from '../core/refusal';
 import { buildCandidateChefsQuery, isChefAvailable, tallyChefs } from './matching-chefs';
 
 const RATE_INCREASES_PENCE = [0, 100, 200];
-const CAPPED_COUNT = MAX_EXACT_COUNT + CHEF_COUNT_STEP;
+const CAPPED_COUNT = MAX_SHOWN_CHEF_COUNT + CHEF_COUNT_STEP;
 const PAGE_SIZE = 50;
 
 export async function countMatchingChefs(

@@ -87,7 +87,10 @@ describe('a posted booking', () => {
     ['takes only permanent work', { workTypes: ['perm'] }],
     ['has the venue inside the bounding box but outside the radius', { radiusKm: 5 }],
     ['has the day off', DAY_OFF],
-    ['holds an overlapping shift', { heldIntervals: { shift: { bookingId: 'other', ...OVERLAPPING_SHIFT } } }],
+    [
+      'holds an overlapping shift',
+      { heldIntervals: { shift: { bookingId: 'other', ...OVERLAPPING_SHIFT } } },
+    ],
     ['has a block with the client', { blockedClientIds: ['client'] }],
     ['has a right to work that expires the day before', { rightToWorkExpiresOn: '2027-01-11' }],
     ['is a sous chef and chose their own level', { alertPreference: 'own_level' }],
@@ -113,7 +116,10 @@ describe('a posted booking', () => {
 
   test('skips the chef whose shift it covers', async () => {
     const chef = await createChef(server);
-    await createShift(server, await createOpenBooking(), chef, { status: 'cancelled', coverBookingId: 'cover' });
+    await createShift(server, await createOpenBooking(), chef, {
+      status: 'cancelled',
+      coverBookingId: 'cover',
+    });
 
     await postBooking({ id: 'cover', isCover: true });
 
@@ -174,6 +180,19 @@ describe('a changed booking', () => {
     for (const changes of [FILLED, REOPENED]) await changeBooking(booking, changes);
 
     expect(await listAlertedChefIds()).not.toContain('tomasz');
+  });
+
+  test('alerts an applicant whose application closed over a clash that has gone', async () => {
+    const booking = await postBooking();
+    const { applicationId } = await createApplicant(server, booking, { id: 'tomasz' });
+    await updateDocument(server, 'applications', applicationId, {
+      status: 'withdrawn',
+      closeReason: 'shift_clash',
+    });
+
+    for (const changes of [FILLED, REOPENED]) await changeBooking(booking, changes);
+
+    expect(await listAlertedChefIds()).toContain('tomasz');
   });
 
   test('posted in format 1 does not repeat its first alert after a rate rise', async () => {

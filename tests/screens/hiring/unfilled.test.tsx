@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createChef, createRecruiter } from '../../factories/accounts';
 import { createBooking } from '../../factories/bookings';
 import { createApplicant, createHiredChef, createPostedBooking } from '../../factories/hiring';
-import { createShiftStartingIn } from '../../factories/shifts';
+import { createHiredShift, createShiftStartingIn } from '../../factories/shifts';
 import { press, setUpTestApp } from '../../support/test-app';
 
 const { server, renderApp } = setUpTestApp();
@@ -42,6 +42,15 @@ describe('staff', () => {
 
     await screen.findByRole('button', { name: 'Call Priya Shah', disabled: false });
     expect(await screen.findByRole('button', { name: 'Call Amara O.', disabled: false })).toBeOnTheScreen();
+  });
+
+  test('see a shift that needs cover on a booking that is still filled', async () => {
+    const shift = { status: 'cancelled', cancellationCause: 'withdrawn_by_chef', coverStatus: 'offered' };
+    const { booking } = await createHiredShift(server, { shift });
+
+    await renderApp({ user: await createRecruiter(server), path: `/staff/booking/${booking.id}` });
+
+    expect(await screen.findByText('The venue hasn’t posted cover')).toBeOnTheScreen();
   });
 
   test('invite a chef who matches and is free', async () => {

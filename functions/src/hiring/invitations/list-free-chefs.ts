@@ -5,6 +5,7 @@ import { calculateBoundingBox, calculateDistanceKm } from '../../../../domain/co
 import { getLevelRank } from '../../../../domain/core/levels';
 import { MAX_RADIUS_KM } from '../../../../domain/core/limits';
 import { getWorkType } from '../../../../domain/core/work-types';
+import { canReactivateApplication } from '../../../../domain/hiring/application';
 import { findEligibilityRefusal } from '../../../../domain/hiring/eligibility';
 import { getClientShiftCount } from '../../../../domain/hiring/invitation';
 import {
@@ -17,6 +18,7 @@ import { evaluateMatch } from '../../../../domain/matching/matching';
 import type { ServerContext } from '../../core/context';
 import { getCollection, listData, requireData } from '../../core/firestore';
 import { listExcludedChefIds } from '../../matching/excluded-chefs';
+import { countNoShows } from '../cover/absences';
 
 const SEARCH_RADII_KM = [1, 2, 4, 8, 16, 32, 64, MAX_RADIUS_KM];
 const MAX_CHEFS_PER_SEARCH = 200;
@@ -100,7 +102,7 @@ export async function listFreeChefs(
   const { db, now } = context;
   const booking = requireData(await getCollection(db, 'bookings').doc(bookingId).get());
   if (!isAcceptingApplications(booking, now)) return [];
-  const excludedChefIds = await listExcludedChefIds(booking, context);
+  const excludedChefIds = await listExcludedChefIds(booking, canReactivateApplication, context);
   const isSuitable = (chef: ChefProfile) =>
     !excludedChefIds.has(chef.id) &&
     evaluateMatch(chef, booking).isMatch &&
@@ -123,5 +125,7 @@ export async function listFreeChefs(
         first.distanceKm - second.distanceKm,
     )
     .slice(0, MAX_FREE_CHEF_COUNT);
-  return Promise.all(rankedChefs.map(async (chef) => ({ ...chef, noShowCount: 0 })));
+  return Promise.all(
+    rankedChefs.map(async (chef) => ({ ...chef, noShowCount: await countNoShows(context, chef.id) })),
+  );
 }
