@@ -111,7 +111,6 @@ export function CalendarCard({ availability, bookedDates, today, onChange }: Cal
           icon={ChevronLeft}
           isRepeatable
           label="Earlier weeks"
-          isRepeatable
           isDisabled={pageIndex === 0}
           onPress={() => setPageIndex(pageIndex - 1)}
         />
@@ -119,7 +118,6 @@ export function CalendarCard({ availability, bookedDates, today, onChange }: Cal
           icon={ChevronRight}
           isRepeatable
           label="Later weeks"
-          isRepeatable
           isDisabled={pageIndex === LAST_PAGE_INDEX}
           onPress={() => setPageIndex(pageIndex + 1)}
         />
