@@ -80,7 +80,15 @@ const SEED_CLIENTS = {
 };
 
 export const SEED_VENUES = {
-  copperLarder: buildVenue({ id: 'copper-larder', clientId: 'priya' }),
+  copperLarder: buildVenue({
+    id: 'copper-larder',
+    clientId: 'priya',
+    access: {
+      contactName: 'Marta',
+      contactPhone: '+442079460654',
+      entryInstructions: 'Staff door in the alley, past the bins.',
+    },
+  }),
   marloweHouse: buildVenue({
     id: 'marlowe-house',
     clientId: 'priya',
@@ -91,6 +99,11 @@ export const SEED_VENUES = {
     postcode: 'WC1B 3DG',
     lat: 51.519,
     lng: -0.127,
+    access: {
+      contactName: 'Dev',
+      contactPhone: '+442079460321',
+      entryInstructions: 'Green door in Quill Mews. Ring twice.',
+    },
   }),
   wrenAndAnchor: buildVenue({
     id: 'wren-and-anchor',
