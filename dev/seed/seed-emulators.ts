@@ -13,6 +13,7 @@ import { seedModeration } from './moderation';
 import { seedNotifications } from './notifications';
 import { seedPay } from './pay';
 import { seedPeople, seedPeopleSearch } from './people';
+import { seedAwaitingAdjustment } from './shift-reviews';
 import { seedShifts } from './shifts';
 
 /** In order: a step can use what earlier steps wrote. */
@@ -24,6 +25,7 @@ const SEED_STEPS = [
   seedHiring,
   seedShifts,
   seedPay,
+  seedAwaitingAdjustment,
   seedMessages,
   seedLearning,
   seedPeople,

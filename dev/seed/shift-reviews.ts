@@ -1,7 +1,9 @@
 /** Seed data: what the client and staff did with the past shifts, through the real handlers. */
-import { HOUR_MS } from '../../domain/core/durations';
-import type { ServerContext } from '../../functions/src/core/context';
-import { getCollection } from '../../functions/src/core/firestore';
+import { HOUR_MS, MINUTE_MS } from '../../domain/core/durations';
+import { getBookedPeriod } from '../../domain/shifts/payable-period';
+import type { Shift } from '../../domain/shifts/shift';
+import type { CallerContext, ServerContext } from '../../functions/src/core/context';
+import { getCollection, listData, requireData } from '../../functions/src/core/firestore';
 import { approveTimesheet } from '../../functions/src/shifts/approve-timesheet';
 import { cancelDisputedShift } from '../../functions/src/shifts/cancel-disputed-shift';
 import { correctShift } from '../../functions/src/shifts/correct-shift';
@@ -9,7 +11,7 @@ import { disputeMissedClockOuts } from '../../functions/src/shifts/dispute-misse
 import { disputeTimesheet } from '../../functions/src/shifts/dispute-timesheet';
 import { rateShift } from '../../functions/src/shifts/rate-shift';
 import { SEED_CHEFS } from './core-accounts';
-import { buildCallerContext, buildDayInterval } from './shift-writer';
+import { buildCallerContext, buildDayInterval, recordSeedClockEvent } from './shift-writer';
 
 const { amara, tomasz } = SEED_CHEFS;
 
@@ -22,10 +24,41 @@ async function restoreChefTotals({ db }: ServerContext): Promise<void> {
   }
 }
 
+async function readShift({ db }: ServerContext, shiftId: string): Promise<Shift> {
+  return requireData(await getCollection(db, 'shifts').doc(shiftId).get());
+}
+
+/** Staff approve the booked times of a shift that was clocked offline, and its events arrive afterwards. */
+async function syncAfterCorrection(recruiter: CallerContext): Promise<void> {
+  const shift = await readShift(recruiter, 'late-sync-tomasz');
+  const note = 'The venue confirmed the booked times.';
+  await correctShift({ shiftId: shift.id, ...getBookedPeriod(shift), note }, recruiter);
+  const syncDelayMins = (recruiter.now + HOUR_MS - shift.startsAt) / MINUTE_MS;
+  await recordSeedClockEvent(recruiter, shift, 'clock_in', { offsetMins: -5, syncDelayMins });
+  await recordSeedClockEvent(recruiter, shift, 'clock_out', { offsetMins: 150, syncDelayMins: syncDelayMins - 600 });
+}
+
+/** Gives Tomasz's latest paid shift a corrected finish, and a later clock-out that syncs after the pay run. */
+export async function seedAwaitingAdjustment(context: ServerContext): Promise<void> {
+  const shifts = getCollection(context.db, 'shifts');
+  const paidShifts = listData(await shifts.where('chefId', '==', tomasz.id).where('status', '==', 'paid').get());
+  const [shift] = paidShifts.sort((first, second) => second.endsAt - first.endsAt);
+  if (!shift) throw new Error(`Chef ${tomasz.id} has no paid shift`);
+  await shifts.doc(shift.id).update({
+    clockOutAt: null,
+    correction: getBookedPeriod(shift),
+    resolutionNote: 'The venue confirmed the booked times.',
+  });
+  const syncDelayMins = (context.now - 5 * HOUR_MS - shift.endsAt) / MINUTE_MS;
+  await recordSeedClockEvent(context, shift, 'clock_out', { offsetMins: 60, syncDelayMins });
+}
+
 export async function reviewPastShifts(context: ServerContext): Promise<void> {
   const client = buildCallerContext(context, 'priya', 'client', context.now - 20 * HOUR_MS);
   const recruiter = buildCallerContext(context, 'grace', 'recruiter', context.now - 18 * HOUR_MS);
   const { startsAt, endsAt } = buildDayInterval(context.now, -4);
+  const overlappingShift = await readShift(context, 'overlap-maximilian');
+  await recordSeedClockEvent(context, overlappingShift, 'clock_out', { offsetMins: 180, distanceM: 2000 });
   await disputeMissedClockOuts(client);
   await approveTimesheet({ shiftId: 'rated-amara' }, client);
   await approveTimesheet({ shiftId: 'unrated-tomasz' }, client);
@@ -59,5 +92,6 @@ export async function reviewPastShifts(context: ServerContext): Promise<void> {
     { shiftId: 'no-show-leila', reason: 'Leila was unwell and told the venue that morning.' },
     recruiter,
   );
+  await syncAfterCorrection(recruiter);
   await restoreChefTotals(context);
 }

@@ -1,4 +1,4 @@
-/** Writes a seeded shift, and takes it through its life with the real handlers. */
+/** Writes a seeded shift, and clocks it with the real handlers. */
 import type { Role } from '../../domain/accounts/user';
 import type { Venue } from '../../domain/accounts/venue';
 import type { Booking } from '../../domain/bookings/booking';
@@ -17,10 +17,10 @@ import { saveHire } from './hire-writer';
 
 const METRES_PER_DEGREE = 111_195;
 
-interface SeedTap {
+interface SeedClockEvent {
   /** Minutes after the booked start or end. */
   offsetMins: number;
-  /** Null for a tap without a position. */
+  /** Null for an event without a position. */
   distanceM?: number | null;
   syncDelayMins?: number;
 }
@@ -30,8 +30,8 @@ export interface SeedShift extends Interval {
   chef: ChefProfile;
   venue: Venue;
   booking?: Partial<Booking>;
-  clockIn?: SeedTap;
-  clockOut?: SeedTap;
+  clockIn?: SeedClockEvent;
+  clockOut?: SeedClockEvent;
 }
 
 export function buildCallerContext(
@@ -67,8 +67,8 @@ export function buildIntervalTerms({ startsAt, endsAt }: Interval): Partial<Book
   };
 }
 
-async function recordSeedTap(context: ServerContext, shift: Shift, kind: ClockKind, tap: SeedTap) {
-  const { offsetMins, distanceM = 15, syncDelayMins = 0 } = tap;
+export async function recordSeedClockEvent(context: ServerContext, shift: Shift, kind: ClockKind, event: SeedClockEvent) {
+  const { offsetMins, distanceM = 15, syncDelayMins = 0 } = event;
   const occurredAt = (kind === 'clock_in' ? shift.startsAt : shift.endsAt) + offsetMins * MINUTE_MS;
   const sentAt = occurredAt + syncDelayMins * MINUTE_MS;
   const position =
@@ -93,6 +93,6 @@ export async function saveSeedShift(context: ServerContext, seed: SeedShift): Pr
   const status = booking.status === 'cancelled' ? 'cancelled' : 'scheduled';
   const shift = buildShift(booking, chef, { id: `${bookingId}-${chef.id}`, startsAt, endsAt, status });
   await saveHire(context, booking, chef, [shift]);
-  if (clockIn) await recordSeedTap(context, shift, 'clock_in', clockIn);
-  if (clockOut) await recordSeedTap(context, shift, 'clock_out', clockOut);
+  if (clockIn) await recordSeedClockEvent(context, shift, 'clock_in', clockIn);
+  if (clockOut) await recordSeedClockEvent(context, shift, 'clock_out', clockOut);
 }

@@ -60,6 +60,13 @@ function listCurrentShifts(now: number): SeedShift[] {
       ...buildDayInterval(now, 2, '07:00', '15:30'),
       booking: { ratePence: 1800 },
     },
+    {
+      bookingId: 'cancelled-ahead',
+      chef: amara,
+      venue: copperLarder,
+      ...buildDayInterval(now, 3),
+      booking: { status: 'cancelled', closeReason: 'cancelled_by_client' },
+    },
   ];
 }
 
@@ -117,6 +124,32 @@ function listPastShifts(now: number): SeedShift[] {
       booking: { ...headChefTerms, status: 'cancelled', closeReason: 'cancelled_by_client' },
     },
     { bookingId: 'no-show', chef: leila, venue: wrenAndAnchor, ...buildInterval(-6) },
+    { bookingId: 'as-booked', chef: leila, venue: copperLarder, ...buildInterval(-2), ...ON_TIME },
+    {
+      bookingId: 'slightly-over',
+      chef: tomasz,
+      venue: copperLarder,
+      ...buildInterval(-4, '09:00', '17:30'),
+      clockIn: { offsetMins: 0 },
+      clockOut: { offsetMins: 14 },
+    },
+    {
+      bookingId: 'zero-hours',
+      chef: leila,
+      venue: copperLarder,
+      ...buildInterval(-4),
+      clockIn: { offsetMins: 0 },
+      clockOut: { offsetMins: -385 },
+    },
+    { bookingId: 'late-sync', chef: tomasz, venue: wrenAndAnchor, ...buildInterval(-5, '09:00', '17:00') },
+    {
+      bookingId: 'overlap',
+      chef: maximilian,
+      venue: copperLarder,
+      ...buildInterval(-4, '06:00', '09:00'),
+      clockIn: { offsetMins: 0 },
+      booking: headChefTerms,
+    },
   ];
 }
 
