@@ -10,7 +10,7 @@ import { clockOut, waitForShift } from '../../support/shift-steps';
 import { tapElement } from '../../support/touches';
 import { pickTime, press, setOnline, setUpTestApp, typeText } from '../../support/test-app';
 
-const { server, renderApp } = setUpTestApp();
+const { server, renderApp, setTime } = setUpTestApp();
 
 /** Makes the ID token behave as an expired one does without a connection. */
 function failTokenRefresh({ auth }) {
@@ -46,6 +46,7 @@ describe('a chef', () => {
     await clockOut();
     await screen.findByText('Clocked out');
     tokenSpy.mockRestore();
+    setTime(shift.endsAt);
     await setOnline(gateways, true);
 
     await waitForShift(server, shift, { clockInAt: shift.startsAt, clockOutAt: shift.endsAt, hours: 7.5 });
@@ -66,6 +67,7 @@ describe('a chef', () => {
 
   test('sees a failed storage write, and retries it with the original time', async () => {
     const { chef, shift } = await createHiredShift(server);
+    setTime(shift.startsAt);
     let deviceTime = shift.startsAt;
     await renderApp({ user: chef, path: '/chef/shifts', configureGateways: setDeviceTime(() => deviceTime) });
     const writeItem = AsyncStorage.setItem.getMockImplementation();
@@ -83,11 +85,10 @@ describe('a chef', () => {
   });
 
   test('is asked to clock out of one shift before the next', async () => {
-    const { chef, booking, shift } = await createShiftStartingIn(server, 0);
+    const { chef, shift } = await createShiftStartingIn(server, 0);
     await server.saveDocument('shifts', {
       ...shift,
       id: 'earlier',
-      bookingId: booking.id,
       status: 'clocked_in',
       startsAt: shift.startsAt - 6 * HOUR_MS,
       endsAt: shift.startsAt,
@@ -114,7 +115,11 @@ describe('a chef', () => {
 
   test('is told to correct the phone’s clock when an event is refused', async () => {
     const { chef, shift } = await createHiredShift(server);
-    await renderApp({ user: chef, path: '/chef/shifts', configureGateways: setDeviceTime(() => shift.startsAt) });
+    await renderApp({
+      user: chef,
+      path: '/chef/shifts',
+      configureGateways: setDeviceTime(() => shift.startsAt),
+    });
 
     await press('Clock in');
 
@@ -166,7 +171,6 @@ describe('a client', () => {
 
     expect(await screen.findByText('Not clocked in yet')).toBeOnTheScreen();
   });
-
 });
 
 describe('staff', () => {
@@ -200,7 +204,9 @@ describe('staff', () => {
 
     await renderApp({ user: await createRecruiter(server), path: '/staff/disputes' });
 
-    expect(await screen.findByText('Clocked times arrived after other times were approved')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Clocked times arrived after other times were approved'),
+    ).toBeOnTheScreen();
   });
 
   test('find a cancelled no-show and return it to disputed', async () => {
