@@ -141,6 +141,11 @@ describe('a deleted client', () => {
     ]);
   });
 
+  test('leaves no invitation', () => {
+    expect(listCollection(deletion.before, 'invitations')).toHaveLength(3);
+    expect(listCollection(deletion.after, 'invitations')).toEqual([]);
+  });
+
   test('leaves the chef’s scores', () => {
     expect(listCollection(deletion.after, 'ratings')).toMatchObject([{ chefId: 'chef', performance: 5 }]);
   });
