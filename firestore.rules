@@ -138,6 +138,10 @@ service cloud.firestore {
       allow get: if isUser(resource.data.clientId) || isStaff();
     }
 
+    match /adjustments/{adjustmentId} {
+      allow read: if isUser(resource.data.partyId) || isStaff();
+    }
+
     match /payRuns/{payRunId} {
       allow read: if isStaff();
     }

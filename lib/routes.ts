@@ -51,6 +51,8 @@ export function getNotificationPath(payload: NotificationPayload): string {
       return `/staff/report/${payload.reportId}`;
     case 'person':
       return `/staff/person/${payload.userId}`;
+    case 'staffInvoice':
+      return `/staff/invoice/${payload.invoiceId}`;
     case 'thread':
       return `/thread/${payload.threadId}`;
     default:

@@ -8,7 +8,7 @@ import { useBookingFee } from '../../hooks/pay/use-agency-terms';
 import { useColors } from '../../lib/theme';
 import { ReceiptRow } from '../shared/layout/ReceiptRow';
 
-/** The rule is SVG, because iOS does not draw a dashed border on one side of a view. */
+/** The divider is SVG, because iOS does not draw a dashed border on one side of a view. */
 function TotalRow({ label, totalPence }: { label: string; totalPence: number }) {
   const colors = useColors();
   return (
@@ -22,13 +22,14 @@ function TotalRow({ label, totalPence }: { label: string; totalPence: number }) 
 }
 
 export function StatementBreakdown({ amounts }: { amounts: Omit<Charges, 'vatPence'> }) {
+  const isReduction = amounts.holidayPayPence < 0;
   return (
     <View className="gap-2">
       <ReceiptRow label="Gross pay" value={formatPence(amounts.grossPence)} />
       <ReceiptRow
         label={HOLIDAY_PAY_LABEL}
-        value={`+ ${formatPence(amounts.holidayPayPence)}`}
-        color="successText"
+        value={`${isReduction ? '' : '+ '}${formatPence(amounts.holidayPayPence)}`}
+        color={isReduction ? undefined : 'successText'}
       />
       <TotalRow label="Total before tax" totalPence={amounts.totalPence} />
     </View>

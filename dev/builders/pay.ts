@@ -71,7 +71,7 @@ export function buildStatement(
 /** Defaults to an `issued` invoice for approved `shifts`. */
 export function buildInvoice(shifts: [Shift, ...Shift[]], overrides: Partial<Invoice> = {}): Invoice {
   const { agencyName, agencyAddress, agencyVatNumber } = DEV_SERVER_SETTINGS;
-  const lines = shifts.map(buildInvoiceLine);
+  const lines = shifts.map((shift) => buildInvoiceLine(shift));
   return {
     ...buildDocumentFields(shifts[0]),
     clientId: shifts[0].clientId,

@@ -19,8 +19,9 @@ export function renderSamplePhoto(): Promise<PhotoResult> {
 }
 
 /** Downloads the file, in place of the share sheet. */
-export function downloadFile({ name, mimeType, content }: SharedFile): Promise<void> {
-  const href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+export function downloadFile({ name, mimeType, content, encoding }: SharedFile): Promise<void> {
+  const data = encoding === 'base64' ? Uint8Array.from(atob(content), (byte) => byte.charCodeAt(0)) : content;
+  const href = URL.createObjectURL(new Blob([data], { type: mimeType }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   return Promise.resolve();
 }

@@ -4,12 +4,12 @@ import { getLondonInstant } from '../../domain/core/london-time';
 import { formatInvoiceNumber } from '../../domain/pay/invoice';
 import type { CallerContext, ServerContext } from '../../functions/src/core/context';
 import { getCollection, listData } from '../../functions/src/core/firestore';
-import { confirmPayroll } from '../../functions/src/pay/confirm-payroll';
-import { exportPayroll } from '../../functions/src/pay/export-payroll';
+import { confirmPayroll } from '../../functions/src/pay/payroll/confirm-payroll';
+import { exportPayroll } from '../../functions/src/pay/payroll/export-payroll';
 import { payInvoice } from '../../functions/src/pay/invoices/pay-invoice';
 import { recordBankTransfer } from '../../functions/src/pay/invoices/record-bank-transfer';
 import { reversePayment } from '../../functions/src/pay/invoices/reverse-payment';
-import { runPayRun } from '../../functions/src/pay/run-pay-run';
+import { runPayRun } from '../../functions/src/pay/runs/run-pay-run';
 import { buildUser } from '../builders/accounts';
 import {
   EVENTS_CLIENT,

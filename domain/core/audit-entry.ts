@@ -7,6 +7,8 @@ export interface AuditEntry {
     | 'recruiter_removed'
     | 'report_resolved'
     | 'payroll_exported'
+    | 'shift_adjusted'
+    | 'adjustment_written_off'
     | 'bank_details_changed'
     | 'user_suspended'
     | 'user_restored'
@@ -14,7 +16,7 @@ export interface AuditEntry {
     | 'shift_cancelled';
   /** The caller's uid, or `operator` for a script. */
   actorId: string;
-  /** The uid or pay run id that the action applies to. */
+  /** The id of the document that the action applies to. */
   targetId: string;
   createdAt: number;
 }

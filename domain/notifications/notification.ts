@@ -4,7 +4,7 @@ export const notificationPayloadSchema = z.discriminatedUnion('screen', [
   z.object({ screen: z.enum(['job', 'booking', 'staffBooking']), bookingId: z.string() }),
   z.object({ screen: z.enum(['shift', 'timesheet', 'dispute']), shiftId: z.string() }),
   z.object({ screen: z.literal('statement'), statementId: z.string() }),
-  z.object({ screen: z.literal('invoice'), invoiceId: z.string() }),
+  z.object({ screen: z.enum(['invoice', 'staffInvoice']), invoiceId: z.string() }),
   z.object({ screen: z.literal('person'), userId: z.string() }),
   z.object({ screen: z.literal('thread'), threadId: z.string() }),
   z.object({ screen: z.literal('report'), reportId: z.string() }),

@@ -2,19 +2,38 @@ import * as z from 'zod';
 
 import { getWeekday } from '../core/calendar';
 import type { CallableContract } from '../core/contract';
-import { createNameField, createRequiredTextField, dateField, idField } from '../core/fields';
+import { createNameField, createRequiredTextField, dateField, idField, uuidField } from '../core/fields';
+import { MAX_SHIFT_HOURS } from '../core/limits';
 import type { Shift } from '../shifts/shift';
+import type { PayAdjustment } from './adjustment';
 import type { AgencyTerms } from './agency-terms';
-import type { PayRunTotals } from './pay-run';
+import type { PayRunTotals, SetAsideSummary } from './pay-run';
 
 const BATCH_TIMEOUT_SECONDS = 540;
+const PDF_TIMEOUT_SECONDS = 60;
+const MAX_ADJUSTMENT_REASON_LENGTH = 300;
+
 /** Statement, invoice and notification ids extend the pay run's id. */
 const payRunIdField = idField.max(64);
+const adjustmentReasonField = createRequiredTextField('the reason', MAX_ADJUSTMENT_REASON_LENGTH);
 const weekStartField = dateField.refine((date) => getWeekday(date) === 1, 'Choose a Monday');
 
 type WaitingShift = Pick<Shift, 'id' | 'date' | 'status' | 'chefName' | 'venueName'>;
 
-export interface PayRunPreview extends PayRunTotals {
+/** A statement or an invoice that the run would issue. */
+export interface PreviewDocument {
+  name: string;
+  shiftCount: number;
+  adjustmentCount: number;
+  hours: number;
+  totalPence: number;
+}
+
+export interface PayRunPreview extends PayRunTotals, SetAsideSummary {
+  /** Identifies the previewed lines and amounts. */
+  previewHash: string;
+  statements: PreviewDocument[];
+  invoices: PreviewDocument[];
   isSupplementary: boolean;
   /** Approved shifts from before the week. */
   lateShiftCount: number;
@@ -22,11 +41,23 @@ export interface PayRunPreview extends PayRunTotals {
   disputedCount: number;
   /** The oldest of the unapproved and disputed shifts. */
   waitingShifts: WaitingShift[];
+  waitingAdjustmentCount: number;
+  /** The oldest of the adjustments that no document of this run can absorb. */
+  waitingAdjustments: PayAdjustment[];
 }
 
 export interface PayrollFile {
   name: string;
   content: string;
+}
+
+export interface PdfFile {
+  pdfBase64: string;
+}
+
+export interface UnpaidInvoiceTotals {
+  invoiceCount: number;
+  totalPence: number;
 }
 
 export type PayInvoiceOutcome = 'paid' | 'declined' | 'error' | 'not_configured';
@@ -37,9 +68,27 @@ export type VisibleAgencyTerms = Pick<AgencyTerms, 'payWeekday'> &
 
 const emptySchema = z.object({});
 const previewPayRunSchema = z.object({ weekStart: weekStartField });
-const runPayRunSchema = z.object({ payRunId: payRunIdField, weekStart: weekStartField });
+const runPayRunSchema = z.object({
+  payRunId: payRunIdField,
+  weekStart: weekStartField,
+  /** From `previewPayRun`. Without it, a new run takes whatever is payable when it starts. */
+  previewHash: z.hash('sha256').optional(),
+});
 const payRunSchema = z.object({ payRunId: payRunIdField });
-const payInvoiceSchema = z.object({ invoiceId: idField });
+const invoiceSchema = z.object({ invoiceId: idField });
+const statementSchema = z.object({ statementId: idField });
+
+export const adjustPaidShiftSchema = z.object({
+  id: uuidField,
+  shiftId: idField,
+  hours: z.number().min(0).max(MAX_SHIFT_HOURS).multipleOf(0.25),
+  reason: adjustmentReasonField,
+});
+
+export const writeOffAdjustmentSchema = z.object({ adjustmentId: idField, reason: adjustmentReasonField });
+
+export type RunPayRunRequest = z.output<typeof runPayRunSchema>;
+export type AdjustPaidShiftRequest = z.output<typeof adjustPaidShiftSchema>;
 
 export const recordBankTransferSchema = z.object({
   invoiceId: idField,
@@ -88,10 +137,10 @@ export const confirmPayrollContract: CallableContract<typeof payRunSchema, void>
   timeoutSeconds: BATCH_TIMEOUT_SECONDS,
 };
 
-export const payInvoiceContract: CallableContract<typeof payInvoiceSchema, { outcome: PayInvoiceOutcome }> = {
+export const payInvoiceContract: CallableContract<typeof invoiceSchema, { outcome: PayInvoiceOutcome }> = {
   name: 'payInvoice',
   access: ['client'],
-  schema: payInvoiceSchema,
+  schema: invoiceSchema,
   timeoutSeconds: 60,
 };
 
@@ -105,4 +154,44 @@ export const reversePaymentContract: CallableContract<typeof reversePaymentSchem
   name: 'reversePayment',
   access: ['recruiter'],
   schema: reversePaymentSchema,
+};
+
+export const recordPayrollSharedContract: CallableContract<typeof payRunSchema, void> = {
+  name: 'recordPayrollShared',
+  access: ['recruiter'],
+  schema: payRunSchema,
+};
+
+export const sumUnpaidInvoicesContract: CallableContract<typeof emptySchema, UnpaidInvoiceTotals> = {
+  name: 'sumUnpaidInvoices',
+  access: ['recruiter'],
+  schema: emptySchema,
+};
+
+export const exportInvoiceContract: CallableContract<typeof invoiceSchema, PdfFile> = {
+  name: 'exportInvoice',
+  access: ['client', 'recruiter'],
+  schema: invoiceSchema,
+  timeoutSeconds: PDF_TIMEOUT_SECONDS,
+  maxCallsPerHour: 120,
+};
+
+export const exportStatementContract: CallableContract<typeof statementSchema, PdfFile> = {
+  name: 'exportStatement',
+  access: ['chef', 'recruiter'],
+  schema: statementSchema,
+  timeoutSeconds: PDF_TIMEOUT_SECONDS,
+  maxCallsPerHour: 120,
+};
+
+export const adjustPaidShiftContract: CallableContract<typeof adjustPaidShiftSchema, void> = {
+  name: 'adjustPaidShift',
+  access: ['recruiter'],
+  schema: adjustPaidShiftSchema,
+};
+
+export const writeOffAdjustmentContract: CallableContract<typeof writeOffAdjustmentSchema, void> = {
+  name: 'writeOffAdjustment',
+  access: ['recruiter'],
+  schema: writeOffAdjustmentSchema,
 };

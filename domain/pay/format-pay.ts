@@ -1,12 +1,21 @@
-/** Text that the statement and invoice screens share with the invoice email. */
+/** Text that the statement and invoice screens share with the PDFs and the invoice email. */
 import { formatDate } from '../core/format-dates';
 import { formatCount, formatHours, preventLineBreaks } from '../core/format-text';
 import { getLondonDate } from '../core/london-time';
 import { formatPence } from '../core/money';
+import { formatInvoiceNumber, type Invoice } from './invoice';
 import { listFeeRates, type ChargeableWages, type Charges } from './pay';
+import { countLines } from './pay-documents';
 import type { PayLine } from './pay-statement';
 
 export const HOLIDAY_PAY_LABEL = 'Holiday pay (12.07%)';
+export const NOT_A_PAYSLIP_NOTE =
+  'This isn’t a payslip. Tax and National Insurance come off before the money reaches your bank.';
+
+export interface LabelledValue {
+  label: string;
+  value: string;
+}
 
 /** Returns `11 January 2027`. */
 export function formatFullDate(date: string): string {
@@ -17,9 +26,34 @@ export function formatFullDateAt(instant: number): string {
   return formatFullDate(getLondonDate(instant));
 }
 
-/** Returns `4 shifts · 32.00 h`, or `1 extra shift · 8.00 h` for a supplementary document. */
-export function formatWorkSummary(shiftCount: number, hours: number, isSupplementary = false): string {
-  return `${formatCount(shiftCount, isSupplementary ? 'extra shift' : 'shift')} · ${preventLineBreaks(formatHours(hours))}`;
+interface WorkSummary {
+  shiftCount: number;
+  adjustmentCount?: number;
+  hours: number;
+  isSupplementary?: boolean;
+}
+
+/** Returns `4 shifts · 1 correction · 32.00 h`, or `1 extra shift · 8.00 h` for a supplementary document. */
+export function formatWorkSummary({
+  shiftCount,
+  adjustmentCount = 0,
+  hours,
+  isSupplementary,
+}: WorkSummary): string {
+  const parts = [
+    shiftCount > 0 && formatCount(shiftCount, isSupplementary ? 'extra shift' : 'shift'),
+    adjustmentCount > 0 && formatCount(adjustmentCount, 'correction'),
+    formatHours(hours),
+  ];
+  return parts.flatMap((part) => (part ? preventLineBreaks(part) : [])).join(' · ');
+}
+
+export function formatDocumentSummary(document: {
+  lines: PayLine[];
+  hours: number;
+  isSupplementary?: boolean;
+}): string {
+  return formatWorkSummary({ ...document, ...countLines(document.lines) });
 }
 
 /** Returns `8.00 h × £16.00`. */
@@ -34,7 +68,7 @@ export function formatFeeLabel(feeRates: readonly number[]): string {
 }
 
 /** Lists the rows above an invoice's total. A fee of 0 has no row. */
-export function listChargeRows(charges: Charges, wages: readonly ChargeableWages[] = []) {
+export function listChargeRows(charges: Charges, wages: readonly ChargeableWages[] = []): LabelledValue[] {
   const { grossPence, holidayPayPence, feePence = 0, vatPence, totalPence } = charges;
   const feeRow = { label: formatFeeLabel(listFeeRates(wages)), value: formatPence(feePence) };
   return [
@@ -43,5 +77,17 @@ export function listChargeRows(charges: Charges, wages: readonly ChargeableWages
     ...(feePence === 0 ? [] : [feeRow]),
     { label: 'Total before VAT', value: formatPence(totalPence - vatPence) },
     { label: 'VAT (20%)', value: formatPence(vatPence) },
+  ];
+}
+
+/** Returns no rows for an invoice without a `transferAccount`. */
+export function listTransferRows(invoice: Invoice): LabelledValue[] {
+  if (!invoice.transferAccount) return [];
+  const { accountName, sortCode, accountNumber } = invoice.transferAccount;
+  return [
+    { label: 'Account name', value: accountName },
+    { label: 'Sort code', value: sortCode.replace(/(\d\d)(?=\d)/g, '$1-') },
+    { label: 'Account number', value: accountNumber },
+    { label: 'Reference', value: formatInvoiceNumber(invoice) },
   ];
 }

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../core/durations';
+import type { TransferAccount } from './agency-terms';
 import type { Charges } from './pay';
 import type { PayLine } from './pay-statement';
 
@@ -13,6 +14,8 @@ export type PaymentMethod = 'card' | 'bank_transfer';
 export interface InvoiceLine extends PayLine {
   /** From `formatShortName`. */
   chefName: string;
+  /** The fee of the shift's booking. Absent means 0. */
+  feeBasisPoints?: number;
 }
 
 export interface InvoiceParty {
@@ -21,6 +24,8 @@ export interface InvoiceParty {
 }
 
 interface PaymentReversal {
+  /** The `paidAt` of the reversed payment. Absent in stored format 1. */
+  paidAt?: number;
   paymentRef: string | null;
   reason: string;
   reversedAt: number;
@@ -34,6 +39,9 @@ export interface Invoice extends Charges {
   /** Sequential from 1, without gaps. */
   number: number;
   issueDate: string;
+  /** `dueDate` and `transferAccount` are absent in stored format 1. */
+  dueDate?: string;
+  transferAccount?: TransferAccount;
   /** The pay run's week. A line that was approved late has an earlier date. */
   weekStart: string;
   isSupplementary: boolean;
@@ -42,19 +50,32 @@ export interface Invoice extends Charges {
   lines: InvoiceLine[];
   hours: number;
   status: InvoiceStatus;
-  /** These three are set while a payment stands. An invoice of £0 is `paid` without one. */
+  /** `paymentMethod`, `paymentRef` and `paidAt` are null unless `status` is `paid` and `totalPence` is above 0. */
   paymentMethod: PaymentMethod | null;
   paymentRef: string | null;
   paidAt: number | null;
-  /** Set while a card payment is with the provider. */
+  /** Set while `payInvoice` waits for the card provider. */
   paymentLockExpiresAt: number | null;
   reversals: PaymentReversal[];
   /** When the SMTP server accepted the invoice email. */
   emailedAt: number | null;
+  /** When the SMTP server permanently refused the billing address. */
+  emailRejectedAt?: number;
+  /** In the future while `emailInvoice` is sending. */
+  emailLockExpiresAt?: number;
+  overdueRemindedAt?: number | null;
   createdAt: number;
 }
 
 /** Returns `HP-000042`. */
 export function formatInvoiceNumber({ number }: Pick<Invoice, 'number'>): string {
   return `HP-${String(number).padStart(6, '0')}`;
+}
+
+/** An invoice without a `dueDate` is never overdue. */
+export function isInvoiceOverdue(
+  { status, dueDate }: Pick<Invoice, 'status' | 'dueDate'>,
+  today: string,
+): boolean {
+  return UNPAID_INVOICE_STATUSES.includes(status) && dueDate !== undefined && dueDate < today;
 }

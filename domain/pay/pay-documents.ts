@@ -1,12 +1,10 @@
 /** The amounts of statements and invoices. The pay run, its preview and the Earnings screen share them. */
 import type { Shift } from '../shifts/shift';
+import type { PayAdjustment } from './adjustment';
 import type { InvoiceLine } from './invoice';
 import { calculateCharges, calculateHolidayPayPence, sumBy, type ChargeableWages, type Charges } from './pay';
 import type { DocumentTotals } from './pay-run';
 import type { PayLine } from './pay-statement';
-
-/** A line is at most about 1.2 KB, so this keeps a document well under Firestore's 1 MiB. */
-export const MAX_LINE_COUNT = 500;
 
 export const EMPTY_TOTALS: DocumentTotals = {
   documentCount: 0,
@@ -19,19 +17,35 @@ export const EMPTY_TOTALS: DocumentTotals = {
   totalPence: 0,
 };
 
-export type LineAmounts = Pick<PayLine, 'hours' | 'grossPence'>;
+type LineAmounts = Pick<PayLine, 'hours' | 'grossPence'>;
 type DocumentAmounts = LineAmounts & Omit<Charges, 'vatPence'> & { vatPence?: number };
 
-export function buildPayLine(shift: Shift): PayLine {
-  const { id, date, venueName, level, hours, ratePence, grossPence } = shift;
+export type LineSource = Shift | PayAdjustment;
+
+export function buildPayLine(source: LineSource): PayLine {
+  const { id, date, venueName, level, hours, ratePence, grossPence } = source;
   if (hours === null || grossPence === null) {
-    throw new TypeError(`Shift ${id} has status ${shift.status} but no hours or grossPence`);
+    throw new TypeError(
+      `Shift ${id} has status ${source.status}, hours ${hours} and grossPence ${grossPence}`,
+    );
   }
-  return { shiftId: id, date, venueName, level, hours, ratePence, grossPence };
+  const values = { date, venueName, level, hours, ratePence, grossPence };
+  return 'party' in source
+    ? { shiftId: source.shiftId, ...values, adjustment: { id, reason: source.reason } }
+    : { shiftId: id, ...values };
 }
 
-export function buildInvoiceLine(shift: Shift): InvoiceLine {
-  return { ...buildPayLine(shift), chefName: shift.chefName };
+export function buildInvoiceLine(source: LineSource, feeBasisPoints = 0): InvoiceLine {
+  return {
+    ...buildPayLine(source),
+    chefName: source.chefName,
+    ...(feeBasisPoints > 0 && { feeBasisPoints }),
+  };
+}
+
+export function countLines(lines: readonly PayLine[]): { shiftCount: number; adjustmentCount: number } {
+  const adjustmentCount = lines.filter((line) => line.adjustment).length;
+  return { shiftCount: lines.length - adjustmentCount, adjustmentCount };
 }
 
 /** Holiday pay is rounded once, on the sum of the lines. */
@@ -50,11 +64,11 @@ export function calculateInvoiceAmounts(lines: readonly (LineAmounts & Chargeabl
 
 export function addToTotals(
   totals: DocumentTotals,
-  documents: readonly (DocumentAmounts & { lines: readonly unknown[] })[],
+  documents: readonly (DocumentAmounts & { lines: readonly PayLine[] })[],
 ): DocumentTotals {
   return {
     documentCount: totals.documentCount + documents.length,
-    shiftCount: totals.shiftCount + sumBy(documents, ({ lines }) => lines.length),
+    shiftCount: totals.shiftCount + sumBy(documents, ({ lines }) => countLines(lines).shiftCount),
     hours: totals.hours + sumBy(documents, ({ hours }) => hours),
     grossPence: totals.grossPence + sumBy(documents, ({ grossPence }) => grossPence),
     holidayPayPence: totals.holidayPayPence + sumBy(documents, ({ holidayPayPence }) => holidayPayPence),
@@ -62,27 +76,4 @@ export function addToTotals(
     vatPence: totals.vatPence + sumBy(documents, ({ vatPence = 0 }) => vatPence),
     totalPence: totals.totalPence + sumBy(documents, ({ totalPence }) => totalPence),
   };
-}
-
-/** The items of one statement or invoice. */
-export type ItemGroup<Item> = [Item, ...Item[]];
-
-/** Returns one group per party, in order of first appearance. A party with over `MAX_LINE_COUNT` items gets several. */
-export function groupByParty<Item>(
-  items: readonly Item[],
-  getPartyId: (item: Item) => string,
-): ItemGroup<Item>[] {
-  const groups: ItemGroup<Item>[] = [];
-  const openGroups = new Map<string, ItemGroup<Item>>();
-  for (const item of items) {
-    const openGroup = openGroups.get(getPartyId(item));
-    if (openGroup && openGroup.length < MAX_LINE_COUNT) {
-      openGroup.push(item);
-    } else {
-      const group: ItemGroup<Item> = [item];
-      groups.push(group);
-      openGroups.set(getPartyId(item), group);
-    }
-  }
-  return groups;
 }

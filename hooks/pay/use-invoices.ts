@@ -1,22 +1,27 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+
 import { MAX_BADGE_COUNT } from '../../domain/core/limits';
 import {
   payInvoiceContract,
   recordBankTransferContract,
   reversePaymentContract,
+  sumUnpaidInvoicesContract,
 } from '../../domain/pay/contracts';
-import { UNPAID_INVOICE_STATUSES } from '../../domain/pay/invoice';
+import type { Invoice } from '../../domain/pay/invoice';
+import { invokeCallable } from '../../lib/callable-client';
 import { useGateways } from '../../lib/gateways/context';
 import {
   buildClientInvoicesQuery,
   buildClientUnpaidInvoicesQuery,
-  buildInvoicesByStatusQuery,
+  buildPaidInvoicesQuery,
+  buildUnpaidInvoicesQuery,
 } from '../../lib/queries/pay';
 import { useUser } from '../auth/use-session';
 import { useCallable } from '../core/use-callable';
 import { useLiveDocument } from '../core/use-live-document';
 import { useLiveQuery, usePagedQuery } from '../core/use-live-query';
 
-/** Nearly four years of weekly invoices. */
+/** This limit covers nearly four years of weekly invoices. */
 const MAX_UNPAID_INVOICE_COUNT = 200;
 
 export type InvoiceFilter = 'unpaid' | 'paid';
@@ -53,13 +58,25 @@ export function useAllInvoices(filter: InvoiceFilter, pageSize?: number) {
   return usePagedQuery(
     ['allInvoices', filter, pageSize],
     (limitCount) =>
-      buildInvoicesByStatusQuery(db, filter === 'paid' ? ['paid'] : UNPAID_INVOICE_STATUSES, limitCount),
+      filter === 'paid' ? buildPaidInvoicesQuery(db, limitCount) : buildUnpaidInvoicesQuery(db, limitCount),
     { pageSize },
   );
 }
 
 export function useAllUnpaidInvoiceCount(): number {
   return useAllInvoices('unpaid', MAX_BADGE_COUNT + 1).data?.length ?? 0;
+}
+
+/** Returns the total of every unpaid invoice. A sum has no listener, so it is fetched when `listedInvoices` changes. */
+export function useUnpaidInvoiceTotals(listedInvoices: Invoice[]) {
+  const { functions } = useGateways();
+  return useQuery({
+    queryKey: ['unpaidInvoiceTotals', listedInvoices.map(({ id }) => id)],
+    queryFn: () => invokeCallable(functions, sumUnpaidInvoicesContract, {}),
+    placeholderData: keepPreviousData,
+    staleTime: 0,
+    gcTime: 0,
+  });
 }
 
 export function usePayInvoice() {

@@ -5,14 +5,26 @@ import {
   confirmPayrollContract,
   exportPayrollContract,
   previewPayRunContract,
+  recordPayrollSharedContract,
   runPayRunContract,
 } from '../../domain/pay/contracts';
+import type { Invoice } from '../../domain/pay/invoice';
+import type { PayStatement } from '../../domain/pay/pay-statement';
 import { invokeCallable } from '../../lib/callable-client';
 import { useGateways } from '../../lib/gateways/context';
-import { buildPayRunsQuery, buildPayRunStatementsQuery } from '../../lib/queries/pay';
+import {
+  buildBankChangeStatementsQuery,
+  buildPayRunInvoicesQuery,
+  buildPayRunsQuery,
+  buildPayRunStatementsQuery,
+} from '../../lib/queries/pay';
 import { useAction, useCallable } from '../core/use-callable';
 import { useLiveDocument } from '../core/use-live-document';
-import { usePagedQuery } from '../core/use-live-query';
+import { useLiveQuery, usePagedQuery } from '../core/use-live-query';
+
+const MAX_BANK_CHANGE_COUNT = 100;
+
+export type PayDocumentKind = 'statements' | 'invoices';
 
 export function usePayRuns() {
   const { db } = useGateways();
@@ -23,14 +35,24 @@ export function usePayRun(payRunId: string | null) {
   return useLiveDocument('payRuns', payRunId);
 }
 
-export function usePayRunStatements(payRunId: string) {
+export function usePayRunDocuments(payRunId: string, kind: PayDocumentKind) {
   const { db } = useGateways();
-  return usePagedQuery(['payRunStatements', payRunId], (limitCount) =>
-    buildPayRunStatementsQuery(db, payRunId, limitCount),
+  return usePagedQuery<PayStatement | Invoice>(['payRunDocuments', payRunId, kind], (limitCount) =>
+    kind === 'statements'
+      ? buildPayRunStatementsQuery(db, payRunId, limitCount)
+      : buildPayRunInvoicesQuery(db, payRunId, limitCount),
   );
 }
 
-/** Fetches again whenever the screen regains focus, since staff leave it to resolve waiting shifts. */
+export function useBankChangeStatements(payRunId: string) {
+  const { db } = useGateways();
+  return useLiveQuery(
+    ['bankChangeStatements', payRunId],
+    buildBankChangeStatementsQuery(db, payRunId, MAX_BANK_CHANGE_COUNT),
+  );
+}
+
+/** The preview is fetched whenever the screen regains focus, because staff leave it to resolve waiting shifts. */
 export function usePayRunPreview(weekStart: string) {
   const { functions } = useGateways();
   return useQuery({
@@ -50,6 +72,7 @@ export function useExportPayroll() {
   async function sharePayroll(payRunId: string): Promise<void> {
     const file = await invokeCallable(functions, exportPayrollContract, { payRunId });
     await sharing.shareFile({ ...file, mimeType: 'text/csv' });
+    await invokeCallable(functions, recordPayrollSharedContract, { payRunId });
   }
   return useAction(sharePayroll, { successMessage: 'Payroll file exported' });
 }

@@ -10,7 +10,7 @@ import { createErrorReportGateway } from './error-report-gateway';
 import { expoLocationGateway } from './expo-location-gateway';
 import { expoPhotoGateway } from './expo-photo-gateway';
 import { expoPushGateway } from './expo-push-gateway';
-import { expoSharingGateway } from './expo-sharing-gateway';
+import { createExpoSharingGateway } from './expo-sharing-gateway';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativeMap } from './NativeMap';
 import { createNetInfoGateway } from './netinfo-gateway';
@@ -29,7 +29,7 @@ export function createPhoneGateways(firebase: FirebaseConnection): AppGateways {
     connectivity: createNetInfoGateway(firebase.db),
     location: expoLocationGateway,
     photos: expoPhotoGateway,
-    sharing: expoSharingGateway,
+    sharing: createExpoSharingGateway(),
     push: expoPushGateway,
     dateTimePicker: { presentation: isIos ? 'inline' : 'dialog', Picker: NativeDateTimePicker },
     MapView: canRenderMap ? NativeMap : null,

@@ -48,6 +48,8 @@ export interface SharedFile {
   name: string;
   mimeType: string;
   content: string;
+  /** How `content` is encoded. It defaults to `utf8`. */
+  encoding?: 'utf8' | 'base64';
 }
 
 export interface SharingGateway {

@@ -1,3 +1,5 @@
+import './esm-packages';
+
 import { randomUUID } from 'node:crypto';
 
 import { deleteApp } from 'firebase-admin/app';

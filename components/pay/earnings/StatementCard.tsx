@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { formatPence } from '../../../domain/core/money';
-import { formatWorkSummary } from '../../../domain/pay/format-pay';
+import { formatDocumentSummary } from '../../../domain/pay/format-pay';
 import type { PayStatement } from '../../../domain/pay/pay-statement';
 import { formatWeek } from '../../../domain/pay/pay-weeks';
 import { Badge } from '../../shared/Badge';
@@ -10,7 +10,7 @@ import { Card } from '../../shared/layout/Card';
 import { Divider } from '../../shared/layout/Divider';
 import { AmountCard } from '../AmountCard';
 import { StatementBreakdown } from '../Breakdown';
-import { STATEMENT_BADGES } from '../pay-badges';
+import { getStatementBadge } from '../pay-badges';
 
 interface StatementCardProps {
   statement: PayStatement;
@@ -18,30 +18,29 @@ interface StatementCardProps {
 }
 
 export function CompactStatementCard({ statement, onPress }: StatementCardProps) {
-  const { weekStart, lines, hours, isSupplementary, grossPence, holidayPayPence } = statement;
+  const { weekStart, grossPence, holidayPayPence } = statement;
   const pay = `${formatPence(grossPence)} + ${formatPence(holidayPayPence)} holiday`;
   return (
     <AmountCard
       title={formatWeek(weekStart)}
-      description={`${formatWorkSummary(lines.length, hours, isSupplementary)}\n${pay}`}
+      description={`${formatDocumentSummary(statement)}\n${pay}`}
       amountPence={statement.totalPence}
-      badge={STATEMENT_BADGES[statement.status]}
+      badge={getStatementBadge(statement)}
       onPress={onPress}
     />
   );
 }
 
 export function StatementCard({ statement, onPress }: StatementCardProps) {
-  const { weekStart, lines, hours, isSupplementary, status } = statement;
   return (
     <Card onPress={onPress}>
       <View className="flex-row items-center gap-3">
         <RowLabel
-          title={formatWeek(weekStart)}
-          description={formatWorkSummary(lines.length, hours, isSupplementary)}
+          title={formatWeek(statement.weekStart)}
+          description={formatDocumentSummary(statement)}
           titleVariant="subheading"
         />
-        <Badge {...STATEMENT_BADGES[status]} />
+        <Badge {...getStatementBadge(statement)} />
       </View>
       <Divider />
       <StatementBreakdown amounts={statement} />

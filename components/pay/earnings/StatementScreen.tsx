@@ -2,16 +2,19 @@ import { router, useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 
-import { LEVEL_LABELS } from '../../../domain/core/levels';
-import { formatFullDateAt } from '../../../domain/pay/format-pay';
+import { formatFullDateAt, NOT_A_PAYSLIP_NOTE } from '../../../domain/pay/format-pay';
+import type { PayStatement } from '../../../domain/pay/pay-statement';
 import { useStatement } from '../../../hooks/pay/use-earnings';
+import { useShareStatement } from '../../../hooks/pay/use-share-pdf';
 import { AppText } from '../../shared/AppText';
+import { Card } from '../../shared/layout/Card';
 import { Screen } from '../../shared/layout/Screen';
 import { ScreenHeader } from '../../shared/layout/ScreenHeader';
 import { ScrollContent } from '../../shared/layout/ScrollContent';
 import { DocumentState } from '../../shared/states/DocumentState';
 import { Notice } from '../../shared/states/Notice';
-import { PayLinesCard } from '../PayLinesCard';
+import { PayLines } from '../PayLines';
+import { SharePdfButton } from '../SharePdfButton';
 import { StatementCard } from './StatementCard';
 
 function PaymentNotice({ paidAt }: { paidAt: number | null }) {
@@ -32,29 +35,51 @@ function PaymentNotice({ paidAt }: { paidAt: number | null }) {
   );
 }
 
-export function StatementScreen() {
-  const { statementId } = useLocalSearchParams<{ statementId: string }>();
-  const live = useStatement(statementId);
-  const statement = live.data;
-  if (!statement) return <DocumentState title="Pay statement" live={live} />;
+type Audience = 'chef' | 'staff';
+
+function StatementDocument({ statement, audience }: { statement: PayStatement; audience: Audience }) {
+  const shareMutation = useShareStatement(statement);
+  const isChef = audience === 'chef';
+  function openShift(shiftId: string) {
+    router.navigate(isChef ? `/chef/shift/${shiftId}` : `/staff/dispute/${shiftId}`);
+  }
   return (
     <Screen
       header={
-        <ScreenHeader title="Pay statement" subtitle={`Issued ${formatFullDateAt(statement.createdAt)}`} />
+        <ScreenHeader
+          title={isChef ? 'Pay statement' : statement.chefFullName}
+          subtitle={`${isChef ? 'Issued' : 'Statement issued'} ${formatFullDateAt(statement.createdAt)}`}
+        />
       }
     >
       <ScrollContent>
         <StatementCard statement={statement} />
-        <PaymentNotice paidAt={statement.paidAt} />
-        <PayLinesCard
-          lines={statement.lines}
-          describeLine={({ venueName, level }) => ({ title: venueName, description: LEVEL_LABELS[level] })}
-          onOpenShift={(shiftId) => router.navigate(`/chef/shift/${shiftId}`)}
-        />
-        <AppText variant="caption" color="textMuted" className="px-4 text-center">
-          This isn’t a payslip. Tax and National Insurance come off before the money reaches your bank.
-        </AppText>
+        {isChef && statement.totalPence > 0 && <PaymentNotice paidAt={statement.paidAt} />}
+        <SharePdfButton share={shareMutation} />
+        <Card label="Shifts">
+          <PayLines lines={statement.lines} onOpenShift={openShift} />
+        </Card>
+        {isChef && (
+          <AppText variant="caption" color="textMuted" className="px-4 text-center">
+            {NOT_A_PAYSLIP_NOTE}
+          </AppText>
+        )}
       </ScrollContent>
     </Screen>
   );
+}
+
+function RoutedStatement({ audience }: { audience: Audience }) {
+  const { statementId } = useLocalSearchParams<{ statementId: string }>();
+  const statementQuery = useStatement(statementId);
+  if (!statementQuery.data) return <DocumentState title="Pay statement" live={statementQuery} />;
+  return <StatementDocument statement={statementQuery.data} audience={audience} />;
+}
+
+export function StatementScreen() {
+  return <RoutedStatement audience="chef" />;
+}
+
+export function StaffStatementScreen() {
+  return <RoutedStatement audience="staff" />;
 }

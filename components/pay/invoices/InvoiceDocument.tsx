@@ -1,23 +1,38 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import MailX from 'lucide-react-native/icons/mail-x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { LEVEL_LABELS } from '../../../domain/core/levels';
-import { formatFullDate, formatFullDateAt, formatWorkSummary } from '../../../domain/pay/format-pay';
-import { formatInvoiceNumber, type Invoice, type PaymentMethod } from '../../../domain/pay/invoice';
+import {
+  formatDocumentSummary,
+  formatFullDate,
+  formatFullDateAt,
+  listTransferRows,
+} from '../../../domain/pay/format-pay';
+import {
+  formatInvoiceNumber,
+  isInvoiceOverdue,
+  type Invoice,
+  type PaymentMethod,
+} from '../../../domain/pay/invoice';
 import { formatWeek } from '../../../domain/pay/pay-weeks';
+import { useToday } from '../../../hooks/core/use-now';
+import { useShareInvoice } from '../../../hooks/pay/use-share-pdf';
 import { Badge } from '../../shared/Badge';
 import { RowLabel } from '../../shared/controls/RowLabel';
 import { Card } from '../../shared/layout/Card';
 import { Divider } from '../../shared/layout/Divider';
+import { ReceiptRow } from '../../shared/layout/ReceiptRow';
 import { Screen } from '../../shared/layout/Screen';
 import { ScreenHeader } from '../../shared/layout/ScreenHeader';
 import { ScrollContent } from '../../shared/layout/ScrollContent';
 import { Notice } from '../../shared/states/Notice';
 import { InvoiceBreakdown } from '../Breakdown';
-import { INVOICE_BADGES } from '../pay-badges';
-import { PayLinesCard } from '../PayLinesCard';
+import { getInvoiceBadge } from '../pay-badges';
+import { PayLines } from '../PayLines';
+import { SharePdfButton } from '../SharePdfButton';
+import { TransferDetails } from './TransferDetails';
 
 const PAYMENT_TITLES: Record<PaymentMethod, string> = {
   card: 'Paid by card',
@@ -66,7 +81,10 @@ interface InvoiceDocumentProps {
 
 /** The complete VAT invoice, as its client and staff see it. */
 export function InvoiceDocument({ invoice, footer, onOpenShift }: InvoiceDocumentProps) {
-  const { supplier, customer, lines } = invoice;
+  const { supplier, customer, lines, dueDate } = invoice;
+  const today = useToday();
+  const shareMutation = useShareInvoice(invoice);
+  const isUnpaid = invoice.status !== 'paid';
   return (
     <Screen
       header={
@@ -79,27 +97,43 @@ export function InvoiceDocument({ invoice, footer, onOpenShift }: InvoiceDocumen
     >
       <ScrollContent>
         <PaymentNotice invoice={invoice} />
+        {isUnpaid && invoice.emailRejectedAt !== undefined && (
+          <Notice
+            tone="warning"
+            icon={MailX}
+            title="The invoice email wasn’t delivered"
+            description="The billing email address was refused, so it needs checking. Share the PDF instead."
+          />
+        )}
         <Card>
           <View className="flex-row items-center gap-3">
             <RowLabel
               title={formatWeek(invoice.weekStart)}
-              description={formatWorkSummary(lines.length, invoice.hours, invoice.isSupplementary)}
+              description={formatDocumentSummary(invoice)}
               titleVariant="subheading"
             />
-            <Badge {...INVOICE_BADGES[invoice.status]} />
+            <Badge {...getInvoiceBadge(invoice, today)} />
           </View>
           <Divider />
-          <InvoiceBreakdown amounts={invoice} />
+          <InvoiceBreakdown amounts={invoice} lines={lines} />
+          {isUnpaid && dueDate && (
+            <ReceiptRow
+              label="Due by"
+              value={formatFullDate(dueDate)}
+              color={isInvoiceOverdue(invoice, today) ? 'dangerText' : undefined}
+            />
+          )}
         </Card>
+        <SharePdfButton share={shareMutation} />
+        {isUnpaid && invoice.transferAccount && (
+          <Card label="Pay by bank transfer">
+            <TransferDetails rows={listTransferRows(invoice)} />
+          </Card>
+        )}
         <PartyCard label="Billed to" name={customer.name} details={customer.address} />
-        <PayLinesCard
-          lines={lines}
-          describeLine={({ chefName, level, venueName }) => ({
-            title: chefName,
-            description: `${LEVEL_LABELS[level]} · ${venueName}`,
-          })}
-          onOpenShift={onOpenShift}
-        />
+        <Card label="Shifts">
+          <PayLines lines={lines} onOpenShift={onOpenShift} />
+        </Card>
         <PartyCard
           label="From"
           name={supplier.name}

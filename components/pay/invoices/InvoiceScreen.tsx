@@ -1,9 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Landmark from 'lucide-react-native/icons/landmark';
 import { useState } from 'react';
 
 import { formatPence } from '../../../domain/core/money';
 import { useInvoice } from '../../../hooks/pay/use-invoices';
+import { useGateways } from '../../../lib/gateways/context';
 import { Button } from '../../shared/controls/Button';
 import { FooterTotal } from '../../shared/layout/FooterTotal';
 import { DocumentState } from '../../shared/states/DocumentState';
@@ -12,10 +14,11 @@ import { PaymentSheet } from './PaymentSheet';
 
 export function InvoiceScreen() {
   const { invoiceId } = useLocalSearchParams<{ invoiceId: string }>();
-  const live = useInvoice(invoiceId);
+  const invoiceQuery = useInvoice(invoiceId);
+  const { CardForm } = useGateways();
   const [isPaymentOpen, setIsPaymentOpen] = useState(false);
-  const invoice = live.data;
-  if (!invoice) return <DocumentState title="Invoice" live={live} />;
+  const invoice = invoiceQuery.data;
+  if (!invoice) return <DocumentState title="Invoice" live={invoiceQuery} />;
   return (
     <>
       <InvoiceDocument
@@ -26,8 +29,8 @@ export function InvoiceScreen() {
             <FooterTotal label="Amount due" value={formatPence(invoice.totalPence)}>
               <Button
                 label="Pay"
-                icon={CreditCard}
-                offlineLabel="You’re offline"
+                icon={CardForm ? CreditCard : Landmark}
+                offlineLabel={CardForm ? 'You’re offline' : undefined}
                 onPress={() => setIsPaymentOpen(true)}
               />
             </FooterTotal>

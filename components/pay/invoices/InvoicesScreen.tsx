@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 
-import { formatCount } from '../../../domain/core/format-text';
+import { formatDate } from '../../../domain/core/format-dates';
+import { formatCount, preventLineBreaks } from '../../../domain/core/format-text';
 import { formatPence } from '../../../domain/core/money';
-import { formatWorkSummary } from '../../../domain/pay/format-pay';
-import { formatInvoiceNumber, type Invoice } from '../../../domain/pay/invoice';
+import { formatDocumentSummary } from '../../../domain/pay/format-pay';
+import { formatInvoiceNumber, isInvoiceOverdue, type Invoice } from '../../../domain/pay/invoice';
 import { sumBy } from '../../../domain/pay/pay';
 import { formatWeek } from '../../../domain/pay/pay-weeks';
+import { useToday } from '../../../hooks/core/use-now';
 import { useClientInvoices, useUnpaidInvoices } from '../../../hooks/pay/use-invoices';
 import { Button } from '../../shared/controls/Button';
 import { Screen } from '../../shared/layout/Screen';
@@ -15,23 +17,32 @@ import { EmptyState } from '../../shared/states/EmptyState';
 import { LiveList } from '../../shared/states/LiveList';
 import { AmountCard } from '../AmountCard';
 import { AmountHero } from '../AmountHero';
-import { INVOICE_BADGES } from '../pay-badges';
+import { getInvoiceBadge } from '../pay-badges';
 
 function openInvoice({ id }: Invoice): void {
   router.navigate(`/client/invoice/${id}`);
 }
 
-function AmountDueHero({ unpaidInvoices }: { unpaidInvoices: Invoice[] }) {
+/** Returns `HP-000042`, followed by the due date while the invoice is unpaid. */
+function formatInvoiceReference(invoice: Invoice): string {
+  const { status, dueDate } = invoice;
+  const dueText =
+    status !== 'paid' && dueDate ? ` · ${preventLineBreaks(`due ${formatDate(dueDate, 'd MMM')}`)}` : '';
+  return formatInvoiceNumber(invoice) + dueText;
+}
+
+function AmountDueHero({ unpaidInvoices, today }: { unpaidInvoices: Invoice[]; today: string }) {
   const figure = formatPence(sumBy(unpaidInvoices, (invoice) => invoice.totalPence));
   const oldestInvoice = unpaidInvoices.at(-1);
   if (!oldestInvoice) {
     return <AmountHero gradient="success" label="Amount due" figure={figure} caption="You’re all paid up" />;
   }
+  const overdueCount = unpaidInvoices.filter((invoice) => isInvoiceOverdue(invoice, today)).length;
   return (
     <AmountHero
       label="Amount due"
       figure={figure}
-      caption={`${formatCount(unpaidInvoices.length, 'unpaid invoice')} · includes VAT`}
+      caption={`${formatCount(unpaidInvoices.length, 'unpaid invoice')} · ${overdueCount > 0 ? `${overdueCount} overdue` : 'includes VAT'}`}
     >
       <Button
         label={unpaidInvoices.length === 1 ? 'Review and pay' : 'Pay the oldest first'}
@@ -46,13 +57,16 @@ function AmountDueHero({ unpaidInvoices }: { unpaidInvoices: Invoice[] }) {
 export function InvoicesScreen() {
   const invoices = useClientInvoices();
   const unpaidInvoices = useUnpaidInvoices().data;
+  const today = useToday();
   const hasInvoices = Boolean(invoices.data?.length);
   return (
     <Screen header={<TabHeader title="Invoices" />}>
       <LiveList
         list={invoices}
         skeleton="rows"
-        header={hasInvoices && unpaidInvoices && <AmountDueHero unpaidInvoices={unpaidInvoices} />}
+        header={
+          hasInvoices && unpaidInvoices && <AmountDueHero unpaidInvoices={unpaidInvoices} today={today} />
+        }
         emptyState={
           <EmptyState
             icon={ReceiptText}
@@ -65,9 +79,9 @@ export function InvoicesScreen() {
         renderItem={(invoice) => (
           <AmountCard
             title={formatWeek(invoice.weekStart)}
-            description={`${formatInvoiceNumber(invoice)}\n${formatWorkSummary(invoice.lines.length, invoice.hours, invoice.isSupplementary)}`}
+            description={`${formatInvoiceReference(invoice)}\n${formatDocumentSummary(invoice)}`}
             amountPence={invoice.totalPence}
-            badge={INVOICE_BADGES[invoice.status]}
+            badge={getInvoiceBadge(invoice, today)}
             onPress={() => openInvoice(invoice)}
           />
         )}

@@ -9,15 +9,18 @@ import type { ComponentProps } from 'react';
 
 import { formatPence } from '../../../domain/core/money';
 import { getSupportThreadId } from '../../../domain/messages/thread';
+import { listTransferRows } from '../../../domain/pay/format-pay';
 import { formatInvoiceNumber, type Invoice } from '../../../domain/pay/invoice';
 import { usePayInvoice } from '../../../hooks/pay/use-invoices';
 import { useAnnouncement } from '../../../hooks/ui/use-announcement';
 import { useGateways } from '../../../lib/gateways/context';
+import { AppText } from '../../shared/AppText';
 import { Button } from '../../shared/controls/Button';
 import { callNumber } from '../../shared/controls/call-number';
 import { Sheet } from '../../shared/overlays/Sheet';
 import { EmptyState } from '../../shared/states/EmptyState';
 import { ErrorNotice } from '../../shared/states/Notice';
+import { TransferDetails } from './TransferDetails';
 
 const FAILURES = {
   declined: {
@@ -42,7 +45,8 @@ function PaymentResult(resultProps: ComponentProps<typeof EmptyState>) {
   return <EmptyState {...resultProps} />;
 }
 
-function CardPaymentUnavailable({ invoice, onClose }: PaymentSheetProps) {
+/** For an invoice in stored format 1, which has no `transferAccount`. */
+function ContactTeamStep({ invoice, onClose }: PaymentSheetProps) {
   const { supportPhone } = useGateways();
   function callSupport() {
     onClose();
@@ -65,10 +69,23 @@ function CardPaymentUnavailable({ invoice, onClose }: PaymentSheetProps) {
   );
 }
 
+function BankTransferStep({ invoice, onClose }: PaymentSheetProps) {
+  const amountRow = { label: 'Amount', value: formatPence(invoice.totalPence) };
+  return (
+    <>
+      <AppText color="textSecondary">
+        Send a bank transfer with this reference. We’ll mark the invoice as paid when it arrives.
+      </AppText>
+      <TransferDetails rows={[...listTransferRows(invoice), amountRow]} />
+      <Button label="Done" onPress={onClose} />
+    </>
+  );
+}
+
 function PaymentStep({ invoice, onClose }: PaymentSheetProps) {
   const { CardForm } = useGateways();
-  const payment = usePayInvoice();
-  const outcome = invoice.status === 'paid' ? 'paid' : payment.data?.outcome;
+  const paymentMutation = usePayInvoice();
+  const outcome = invoice.status === 'paid' ? 'paid' : paymentMutation.data?.outcome;
   if (outcome === 'paid') {
     return (
       <PaymentResult
@@ -82,23 +99,24 @@ function PaymentStep({ invoice, onClose }: PaymentSheetProps) {
     );
   }
   if (!CardForm || outcome === 'not_configured') {
-    return <CardPaymentUnavailable invoice={invoice} onClose={onClose} />;
+    const Step = invoice.transferAccount ? BankTransferStep : ContactTeamStep;
+    return <Step invoice={invoice} onClose={onClose} />;
   }
   if (outcome) {
     return (
       <PaymentResult {...FAILURES[outcome]} tone="danger">
-        <Button label="Try again" offlineLabel="Can’t pay offline" onPress={payment.reset} />
+        <Button label="Try again" offlineLabel="Can’t pay offline" onPress={paymentMutation.reset} />
       </PaymentResult>
     );
   }
   return (
     <>
-      <ErrorNotice message={payment.errorMessage} />
+      <ErrorNotice message={paymentMutation.errorMessage} />
       <CardForm
         invoiceId={invoice.id}
         totalPence={invoice.totalPence}
-        isPaying={payment.isPending}
-        onSubmit={() => payment.mutate({ invoiceId: invoice.id })}
+        isPaying={paymentMutation.isPending}
+        onSubmit={() => paymentMutation.mutate({ invoiceId: invoice.id })}
       />
     </>
   );

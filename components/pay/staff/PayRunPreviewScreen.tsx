@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import History from 'lucide-react-native/icons/history';
 import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -13,6 +14,7 @@ import type { PayRunPreview } from '../../../domain/pay/contracts';
 import { addWeeks, formatWeek, getLastWeekStart } from '../../../domain/pay/pay-weeks';
 import { useToday } from '../../../hooks/core/use-now';
 import { usePayRunPreview } from '../../../hooks/pay/use-pay-runs';
+import { useAnnouncement } from '../../../hooks/ui/use-announcement';
 import { AppText } from '../../shared/AppText';
 import { Button } from '../../shared/controls/Button';
 import { IconButton } from '../../shared/controls/IconButton';
@@ -23,7 +25,11 @@ import { ScrollContent } from '../../shared/layout/ScrollContent';
 import { EmptyState } from '../../shared/states/EmptyState';
 import { Notice } from '../../shared/states/Notice';
 import { PendingState } from '../../shared/states/PendingState';
+import { AdjustmentsCard } from '../adjustments/AdjustmentsCard';
+import { CaptionedHeading } from './CaptionedHeading';
 import { PayRunTotalsCards } from './PayRunTotalsCards';
+import { PreviewDocumentsCard } from './PreviewDocumentsCard';
+import { SetAsideShifts } from './SetAsideShifts';
 import { StartPayRunDialog } from './StartPayRunDialog';
 import { WaitingShifts } from './WaitingShifts';
 
@@ -57,8 +63,12 @@ function WeekPicker({ weekStart, isCurrentWeek, onChange }: WeekPickerProps) {
   );
 }
 
+function hasDocuments({ statements, invoices }: PayRunPreview): boolean {
+  return statements.length + invoices.length > 0;
+}
+
 function PayableSummary({ preview }: { preview: PayRunPreview }) {
-  if (preview.statementTotals.shiftCount === 0) {
+  if (!hasDocuments(preview)) {
     return (
       <EmptyState
         icon={CheckCheck}
@@ -77,7 +87,7 @@ function PayableSummary({ preview }: { preview: PayRunPreview }) {
           tone="info"
           icon={Info}
           title="This week has been run before"
-          description="Only shifts approved since then are included."
+          description="Only shifts and corrections that are still to pay are included."
         />
       )}
       <PayRunTotalsCards {...preview} />
@@ -88,6 +98,43 @@ function PayableSummary({ preview }: { preview: PayRunPreview }) {
           title={`Includes ${formatCount(preview.lateShiftCount, 'earlier shift')}`}
         />
       )}
+      <PreviewDocumentsCard label="Each chef, before tax" documents={preview.statements} />
+      <PreviewDocumentsCard label="Each client, with VAT" documents={preview.invoices} />
+    </>
+  );
+}
+
+function ChangedTotalNotice({
+  stalePreview,
+  preview,
+}: {
+  stalePreview: PayRunPreview;
+  preview: PayRunPreview;
+}) {
+  const title = 'Nothing was issued: the run has changed';
+  useAnnouncement(title);
+  return (
+    <Notice
+      tone="warning"
+      icon={TriangleAlert}
+      title={title}
+      description={`You confirmed ${formatPence(stalePreview.statementTotals.totalPence)} to chefs, and it’s now ${formatPence(preview.statementTotals.totalPence)}. Check it, then run pay again.`}
+    />
+  );
+}
+
+function WaitingAdjustments({ preview, onChange }: { preview: PayRunPreview; onChange: () => void }) {
+  const { waitingAdjustments, waitingAdjustmentCount } = preview;
+  if (waitingAdjustmentCount === 0) return null;
+  return (
+    <>
+      <CaptionedHeading
+        title="Corrections that wait"
+        caption="Nothing in this run is large enough to take them off"
+        listedCount={waitingAdjustments.length}
+        totalCount={waitingAdjustmentCount}
+      />
+      <AdjustmentsCard adjustments={waitingAdjustments} onWriteOffClosed={onChange} />
     </>
   );
 }
@@ -95,16 +142,31 @@ function PayableSummary({ preview }: { preview: PayRunPreview }) {
 export function PayRunPreviewScreen() {
   const today = useToday();
   const [weekStart, setWeekStart] = useState(getLastWeekStart(today));
-  const [isConfirming, setIsConfirming] = useState(false);
+  // A copy, so that a refetch cannot change the amounts in the open dialog.
+  const [previewToConfirm, setPreviewToConfirm] = useState<PayRunPreview | null>(null);
+  const [stalePreview, setStalePreview] = useState<PayRunPreview | null>(null);
   const { data: preview, isError, isFetching, refetch } = usePayRunPreview(weekStart);
   const isCurrentWeek = weekStart === getWeekStart(today);
-  const canRun = preview !== undefined && !isError && preview.statementTotals.shiftCount > 0;
+  const canRun = preview !== undefined && !isError && hasDocuments(preview);
+
+  function selectWeek(selectedWeekStart: string) {
+    setStalePreview(null);
+    setWeekStart(selectedWeekStart);
+  }
+
+  function showNewTotal() {
+    setStalePreview(previewToConfirm);
+    setPreviewToConfirm(null);
+    void refetch();
+  }
+
+  const isReloadingStalePreview = stalePreview !== null && isFetching;
   return (
     <Screen
       offlineMessage="Offline. A pay run needs a connection."
       header={
         <ScreenHeader title="Pay run preview" subtitle="Nothing is issued until you confirm">
-          <WeekPicker weekStart={weekStart} isCurrentWeek={isCurrentWeek} onChange={setWeekStart} />
+          <WeekPicker weekStart={weekStart} isCurrentWeek={isCurrentWeek} onChange={selectWeek} />
         </ScreenHeader>
       }
       footer={
@@ -114,28 +176,32 @@ export function PayRunPreviewScreen() {
               label="Run pay"
               offlineLabel="You’re offline"
               isLoading={isFetching}
-              onPress={() => setIsConfirming(true)}
+              onPress={() => setPreviewToConfirm(preview)}
             />
           </FooterTotal>
         )
       }
     >
       <ScrollContent>
-        {preview && !isError ? (
+        {preview && !isError && !isReloadingStalePreview ? (
           <>
+            {stalePreview && <ChangedTotalNotice stalePreview={stalePreview} preview={preview} />}
+            <SetAsideShifts {...preview} />
             <PayableSummary preview={preview} />
+            <WaitingAdjustments preview={preview} onChange={() => void refetch()} />
             <WaitingShifts {...preview} />
           </>
         ) : (
           <PendingState isError={isError && !isFetching} retry={() => void refetch()} skeleton="detail" />
         )}
       </ScrollContent>
-      {isConfirming && preview && (
+      {previewToConfirm && (
         <StartPayRunDialog
           weekStart={weekStart}
           isCurrentWeek={isCurrentWeek}
-          totals={preview}
-          onCancel={() => setIsConfirming(false)}
+          preview={previewToConfirm}
+          onPreviewStale={showNewTotal}
+          onCancel={() => setPreviewToConfirm(null)}
         />
       )}
     </Screen>

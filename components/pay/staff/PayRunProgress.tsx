@@ -67,7 +67,7 @@ function StepsCard({ payRun, isRunning }: { payRun: PayRun; isRunning: boolean }
 
 /** The screen of an unfinished run. */
 export function PayRunProgress({ payRun, header }: { payRun: PayRun; header: ReactElement }) {
-  const resume = useRunPayRun();
+  const resumeMutation = useRunPayRun();
   const isInterrupted = payRun.leaseExpiresAt <= useNow(LEASE_CHECK_INTERVAL_MS);
   return (
     <Screen
@@ -77,8 +77,8 @@ export function PayRunProgress({ payRun, header }: { payRun: PayRun; header: Rea
           <Button
             label="Resume pay run"
             offlineLabel="Can’t resume offline"
-            isLoading={resume.isPending}
-            onPress={() => resume.mutate({ payRunId: payRun.id, weekStart: payRun.weekStart })}
+            isLoading={resumeMutation.isPending}
+            onPress={() => resumeMutation.mutate({ payRunId: payRun.id, weekStart: payRun.weekStart })}
           />
         )
       }
@@ -92,7 +92,7 @@ export function PayRunProgress({ payRun, header }: { payRun: PayRun; header: Rea
             description="Resume it to carry on where it stopped. No shift is paid twice."
           />
         )}
-        <ErrorNotice message={resume.errorMessage} />
+        <ErrorNotice message={resumeMutation.errorMessage} />
         <StepsCard payRun={payRun} isRunning={!isInterrupted} />
         {!isInterrupted && (
           <AppText variant="caption" color="textMuted" className="text-center">

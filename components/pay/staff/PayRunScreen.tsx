@@ -1,26 +1,36 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { formatFullDateAt, formatWorkSummary } from '../../../domain/pay/format-pay';
-import { isPayRunStep, type PayRun } from '../../../domain/pay/pay-run';
+import { formatDocumentSummary, formatFullDateAt } from '../../../domain/pay/format-pay';
+import { isPayrollShared, isPayRunStep, type PayRun } from '../../../domain/pay/pay-run';
 import { formatWeek } from '../../../domain/pay/pay-weeks';
-import { usePayRun, usePayRunStatements } from '../../../hooks/pay/use-pay-runs';
+import { useToday } from '../../../hooks/core/use-now';
+import { usePayRun, usePayRunDocuments, type PayDocumentKind } from '../../../hooks/pay/use-pay-runs';
 import { AppText } from '../../shared/AppText';
+import { SegmentedControl } from '../../shared/controls/SegmentedControl';
 import { Screen } from '../../shared/layout/Screen';
 import { ScreenHeader } from '../../shared/layout/ScreenHeader';
-import { SectionHeading } from '../../shared/layout/SectionHeading';
 import { DocumentState } from '../../shared/states/DocumentState';
 import { LiveList } from '../../shared/states/LiveList';
 import { Notice } from '../../shared/states/Notice';
 import { AmountCard } from '../AmountCard';
 import { PayrollActions } from './PayrollActions';
+import { BankChanges, OmittedStatements } from './PayrollWarnings';
 import { PayRunProgress } from './PayRunProgress';
 import { PayRunTotalsCards } from './PayRunTotalsCards';
+import { SetAsideShifts } from './SetAsideShifts';
+import { StaffInvoiceCard } from './StaffInvoiceCard';
 
-function PayrollNotice({ exportedAt, paidAt }: PayRun) {
+const SEGMENTS = [
+  { value: 'statements', label: 'Statements' },
+  { value: 'invoices', label: 'Invoices' },
+] as const;
+
+function PayrollNotice({ payRun }: { payRun: PayRun }) {
+  const { exportedAt, paidAt } = payRun;
   if (paidAt !== null) {
     return (
       <Notice
@@ -31,7 +41,7 @@ function PayrollNotice({ exportedAt, paidAt }: PayRun) {
       />
     );
   }
-  if (exportedAt !== null) {
+  if (exportedAt !== null && isPayrollShared(payRun)) {
     return (
       <Notice
         tone="warning"
@@ -52,27 +62,38 @@ function PayrollNotice({ exportedAt, paidAt }: PayRun) {
 }
 
 function PayRunSummary({ payRun, header }: { payRun: PayRun; header: ReactElement }) {
-  const statements = usePayRunStatements(payRun.id);
+  const [kind, setKind] = useState<PayDocumentKind>('statements');
+  const documents = usePayRunDocuments(payRun.id, kind);
+  const today = useToday();
+  const isPaid = payRun.status === 'paid';
   return (
-    <Screen header={header} footer={payRun.status !== 'paid' && <PayrollActions payRun={payRun} />}>
+    <Screen header={header} footer={!isPaid && <PayrollActions payRun={payRun} />}>
       <LiveList
-        list={statements}
+        list={documents}
         skeleton="rows"
         header={
           <>
-            <PayrollNotice {...payRun} />
+            <PayrollNotice payRun={payRun} />
+            {!isPaid && <BankChanges payRunId={payRun.id} />}
+            <OmittedStatements {...payRun} />
+            <SetAsideShifts {...payRun} />
             <PayRunTotalsCards {...payRun} />
-            <SectionHeading title="Statements" />
+            <SegmentedControl segments={SEGMENTS} value={kind} onChange={setKind} />
           </>
         }
-        emptyState={<AppText color="textSecondary">This run has no statements.</AppText>}
-        renderItem={({ chefFullName, lines, hours, totalPence }) => (
-          <AmountCard
-            title={chefFullName}
-            description={formatWorkSummary(lines.length, hours)}
-            amountPence={totalPence}
-          />
-        )}
+        emptyState={<AppText color="textSecondary">This run has no {kind}.</AppText>}
+        renderItem={(document) =>
+          'chefId' in document ? (
+            <AmountCard
+              title={document.chefFullName}
+              description={formatDocumentSummary(document)}
+              amountPence={document.totalPence}
+              onPress={() => router.navigate(`/staff/statement/${document.id}`)}
+            />
+          ) : (
+            <StaffInvoiceCard invoice={document} today={today} />
+          )
+        }
       />
     </Screen>
   );
@@ -80,9 +101,9 @@ function PayRunSummary({ payRun, header }: { payRun: PayRun; header: ReactElemen
 
 export function PayRunScreen() {
   const { payRunId } = useLocalSearchParams<{ payRunId: string }>();
-  const live = usePayRun(payRunId);
-  const payRun = live.data;
-  if (!payRun) return <DocumentState title="Pay run" live={live} />;
+  const payRunQuery = usePayRun(payRunId);
+  const payRun = payRunQuery.data;
+  if (!payRun) return <DocumentState title="Pay run" live={payRunQuery} />;
   const header = (
     <ScreenHeader
       title={formatWeek(payRun.weekStart)}

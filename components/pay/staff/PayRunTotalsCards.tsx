@@ -6,7 +6,7 @@ import { InvoiceBreakdown, StatementBreakdown } from '../Breakdown';
 
 export function PayRunTotalsCards({ statementTotals, invoiceTotals }: PayRunTotals) {
   const { shiftCount, documentCount: chefCount, hours } = statementTotals;
-  // A third of a narrow screen fits six characters.
+  // The maximum value length per column is six characters on a narrow screen.
   const maximumFractionDigits = hours < 1000 ? 2 : 0;
   return (
     <>

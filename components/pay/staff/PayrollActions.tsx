@@ -2,17 +2,18 @@ import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 
 import { formatCount } from '../../../domain/core/format-text';
-import type { PayRun } from '../../../domain/pay/pay-run';
+import { isPayrollShared, type PayRun } from '../../../domain/pay/pay-run';
 import { useConfirmPayroll, useExportPayroll } from '../../../hooks/pay/use-pay-runs';
 import { Button } from '../../shared/controls/Button';
 import { ConfirmDialog } from '../../shared/overlays/ConfirmDialog';
 
 function ConfirmPayrollDialog({ payRun, onClose }: { payRun: PayRun; onClose: () => void }) {
   const confirmPayroll = useConfirmPayroll();
+  const exportedCount = payRun.statementTotals.documentCount - (payRun.omittedStatementIds?.length ?? 0);
   return (
     <ConfirmDialog
       title="Has the money been sent?"
-      message={`We’ll mark ${formatCount(payRun.statementTotals.documentCount, 'statement')} as paid and tell the chefs. The payroll file can’t be exported after this.`}
+      message={`We’ll mark ${formatCount(exportedCount, 'statement')} as paid and tell the chefs. The payroll file can’t be exported after this.`}
       confirmLabel="Yes, mark as paid"
       offlineLabel="Can’t confirm offline"
       isLoading={confirmPayroll.isPending}
@@ -27,7 +28,7 @@ function ConfirmPayrollDialog({ payRun, onClose }: { payRun: PayRun; onClose: ()
 export function PayrollActions({ payRun }: { payRun: PayRun }) {
   const exportPayroll = useExportPayroll();
   const [isConfirming, setIsConfirming] = useState(false);
-  const isExported = payRun.status === 'exported';
+  const isExported = isPayrollShared(payRun);
   return (
     <>
       {isExported && (

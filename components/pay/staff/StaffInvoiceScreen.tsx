@@ -37,11 +37,11 @@ function ReversalSheet({ invoiceId, paidAt, onClose }: ReversalSheetProps) {
 
 export function StaffInvoiceScreen() {
   const { invoiceId } = useLocalSearchParams<{ invoiceId: string }>();
-  const live = useInvoice(invoiceId);
+  const invoiceQuery = useInvoice(invoiceId);
   const [isRecordingTransfer, setIsRecordingTransfer] = useState(false);
   const [paidAtToReverse, setPaidAtToReverse] = useState<number | null>(null);
-  const invoice = live.data;
-  if (!invoice) return <DocumentState title="Invoice" live={live} />;
+  const invoice = invoiceQuery.data;
+  if (!invoice) return <DocumentState title="Invoice" live={invoiceQuery} />;
   const footer =
     invoice.status === 'paid' ? (
       invoice.paidAt !== null && (

@@ -1,18 +1,20 @@
-import { router } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 
-import { formatFullDate } from '../../../domain/pay/format-pay';
-import { formatInvoiceNumber } from '../../../domain/pay/invoice';
-import { useAllInvoices, type InvoiceFilter } from '../../../hooks/pay/use-invoices';
+import { formatCount } from '../../../domain/core/format-text';
+import { formatPence } from '../../../domain/core/money';
+import type { Invoice } from '../../../domain/pay/invoice';
+import { useToday } from '../../../hooks/core/use-now';
+import { useAllInvoices, useUnpaidInvoiceTotals, type InvoiceFilter } from '../../../hooks/pay/use-invoices';
 import { Button } from '../../shared/controls/Button';
 import { SegmentedControl } from '../../shared/controls/SegmentedControl';
 import { Screen } from '../../shared/layout/Screen';
 import { navigateBack, ScreenHeader } from '../../shared/layout/ScreenHeader';
 import { EmptyState } from '../../shared/states/EmptyState';
 import { LiveList } from '../../shared/states/LiveList';
-import { AmountCard } from '../AmountCard';
-import { INVOICE_BADGES } from '../pay-badges';
+import { Skeleton } from '../../shared/states/Skeleton';
+import { AmountHero } from '../AmountHero';
+import { StaffInvoiceCard } from './StaffInvoiceCard';
 
 const SEGMENTS = [
   { value: 'unpaid', label: 'Unpaid' },
@@ -24,9 +26,22 @@ const EMPTY_TEXT = {
   paid: { title: 'No paid invoices yet', description: 'An invoice moves here once it’s paid.' },
 };
 
+function TotalOwedHero({ invoices }: { invoices: Invoice[] }) {
+  const { data: totals, isFetching } = useUnpaidInvoiceTotals(invoices);
+  if (!totals) return isFetching && <Skeleton shape="hero" />;
+  return (
+    <AmountHero
+      label="Total owed"
+      figure={formatPence(totals.totalPence)}
+      caption={`${formatCount(totals.invoiceCount, 'unpaid invoice')} · oldest first`}
+    />
+  );
+}
+
 export function StaffInvoicesScreen() {
   const [filter, setFilter] = useState<InvoiceFilter>('unpaid');
   const invoices = useAllInvoices(filter);
+  const today = useToday();
   return (
     <Screen
       header={
@@ -39,20 +54,15 @@ export function StaffInvoicesScreen() {
         key={filter}
         list={invoices}
         skeleton="rows"
+        header={
+          filter === 'unpaid' && invoices.data?.length ? <TotalOwedHero invoices={invoices.data} /> : null
+        }
         emptyState={
           <EmptyState icon={ReceiptText} {...EMPTY_TEXT[filter]}>
             <Button label="Go back" variant="secondary" onPress={navigateBack} />
           </EmptyState>
         }
-        renderItem={(invoice) => (
-          <AmountCard
-            title={invoice.customer.name}
-            description={`${formatInvoiceNumber(invoice)}\n${formatFullDate(invoice.issueDate)}`}
-            amountPence={invoice.totalPence}
-            badge={INVOICE_BADGES[invoice.status]}
-            onPress={() => router.navigate(`/staff/invoice/${invoice.id}`)}
-          />
-        )}
+        renderItem={(invoice) => <StaffInvoiceCard invoice={invoice} today={today} />}
       />
     </Screen>
   );

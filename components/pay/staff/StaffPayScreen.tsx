@@ -21,7 +21,7 @@ import { EmptyState } from '../../shared/states/EmptyState';
 import { LiveList } from '../../shared/states/LiveList';
 import { AmountCard } from '../AmountCard';
 import { AmountHero } from '../AmountHero';
-import { PAY_RUN_BADGES } from '../pay-badges';
+import { getPayRunBadge } from '../pay-badges';
 
 function openPayRun({ id }: PayRun): void {
   router.navigate(`/staff/pay-run/${id}`);
@@ -116,9 +116,9 @@ export function StaffPayScreen() {
         renderItem={(payRun) => (
           <AmountCard
             title={formatWeek(payRun.weekStart)}
-            description={`Run ${payRun.number}\n${formatWorkSummary(payRun.shiftCount, payRun.statementTotals.hours, payRun.isSupplementary)}`}
+            description={`Run ${payRun.number}\n${formatWorkSummary({ ...payRun, hours: payRun.statementTotals.hours })}`}
             amountPence={payRun.statementTotals.totalPence}
-            badge={PAY_RUN_BADGES[payRun.status]}
+            badge={getPayRunBadge(payRun)}
             onPress={() => openPayRun(payRun)}
           />
         )}

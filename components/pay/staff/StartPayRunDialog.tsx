@@ -3,9 +3,11 @@ import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { formatCount, preventLineBreaks } from '../../../domain/core/format-text';
-import type { PayRunTotals } from '../../../domain/pay/pay-run';
+import { formatPence } from '../../../domain/core/money';
+import type { PayRunPreview } from '../../../domain/pay/contracts';
 import { formatWeek } from '../../../domain/pay/pay-weeks';
 import { usePayRun, useRunPayRun } from '../../../hooks/pay/use-pay-runs';
+import { getRefusalReason } from '../../../lib/callable-client';
 import { ConfirmDialog } from '../../shared/overlays/ConfirmDialog';
 
 const CURRENT_WEEK_WARNING = 'Shifts approved from now on will need another run. ';
@@ -13,12 +15,20 @@ const CURRENT_WEEK_WARNING = 'Shifts approved from now on will need another run.
 interface StartPayRunDialogProps {
   weekStart: string;
   isCurrentWeek: boolean;
-  totals: PayRunTotals;
+  preview: PayRunPreview;
+  /** Called when the server refuses, because `preview` is no longer what is payable. */
+  onPreviewStale: () => void;
   onCancel: () => void;
 }
 
 /** Opens the run's screen as soon as its document exists, while the request is still working. */
-export function StartPayRunDialog({ weekStart, isCurrentWeek, totals, onCancel }: StartPayRunDialogProps) {
+export function StartPayRunDialog({
+  weekStart,
+  isCurrentWeek,
+  preview,
+  onPreviewStale,
+  onCancel,
+}: StartPayRunDialogProps) {
   const [payRunId] = useState(randomUUID);
   const runPayRun = useRunPayRun();
   const hasStarted = Boolean(usePayRun(payRunId).data);
@@ -26,8 +36,20 @@ export function StartPayRunDialog({ weekStart, isCurrentWeek, totals, onCancel }
     if (hasStarted) router.replace(`/staff/pay-run/${payRunId}`);
   }, [hasStarted, payRunId]);
 
-  const statements = preventLineBreaks(formatCount(totals.statementTotals.documentCount, 'statement'));
-  const invoices = preventLineBreaks(formatCount(totals.invoiceTotals.documentCount, 'invoice'));
+  const { statementTotals, invoiceTotals, previewHash } = preview;
+  function startPayRun() {
+    runPayRun.mutate(
+      { payRunId, weekStart, previewHash },
+      {
+        onError(error) {
+          if (getRefusalReason(error) === 'pay_run_changed') onPreviewStale();
+        },
+      },
+    );
+  }
+
+  const statements = `${preventLineBreaks(formatCount(statementTotals.documentCount, 'statement'))} for ${formatPence(statementTotals.totalPence)}`;
+  const invoices = `${preventLineBreaks(formatCount(invoiceTotals.documentCount, 'invoice'))} for ${formatPence(invoiceTotals.totalPence)}`;
   return (
     <ConfirmDialog
       title={
@@ -40,7 +62,7 @@ export function StartPayRunDialog({ weekStart, isCurrentWeek, totals, onCancel }
       offlineLabel="Can’t run pay offline"
       isLoading={runPayRun.isPending || runPayRun.isSuccess}
       errorMessage={runPayRun.errorMessage}
-      onConfirm={() => runPayRun.mutate({ payRunId, weekStart })}
+      onConfirm={startPayRun}
       onCancel={onCancel}
     />
   );

@@ -4,20 +4,19 @@ import Scale from 'lucide-react-native/icons/scale';
 
 import { formatDate } from '../../../domain/core/format-dates';
 import type { PayRunPreview } from '../../../domain/pay/contracts';
-import { AppText } from '../../shared/AppText';
 import { MenuGroup, MenuRow } from '../../shared/controls/MenuGroup';
-import { SectionHeading } from '../../shared/layout/SectionHeading';
+import { CaptionedHeading } from './CaptionedHeading';
 
 export function WaitingShifts({ waitingShifts, unapprovedCount, disputedCount }: PayRunPreview) {
   if (waitingShifts.length === 0) return null;
-  const isTruncated = waitingShifts.length < unapprovedCount + disputedCount;
   return (
     <>
-      <SectionHeading title="Waiting for a later run" />
-      <AppText variant="caption" color="textSecondary" className="-mt-2">
-        {unapprovedCount} not approved · {disputedCount} disputed
-        {isTruncated && ` · showing the oldest ${waitingShifts.length}`}
-      </AppText>
+      <CaptionedHeading
+        title="Waiting for a later run"
+        caption={`${unapprovedCount} not approved · ${disputedCount} disputed`}
+        listedCount={waitingShifts.length}
+        totalCount={unapprovedCount + disputedCount}
+      />
       <MenuGroup>
         {waitingShifts.map(({ id, status, chefName, venueName, date }) => {
           const isDisputed = status === 'disputed';

@@ -72,3 +72,22 @@ export function buildPaymentReversedNotification(invoice: Invoice): Notification
     body: `Invoice ${formatInvoiceNumber(invoice)} for ${formatPence(invoice.totalPence)} is due again.`,
   });
 }
+
+export function buildInvoiceOverdueNotification(invoice: Invoice): NotificationContent {
+  return buildInvoiceNotification(invoice, {
+    event: 'overdue',
+    title: `Invoice ${formatInvoiceNumber(invoice)} is overdue`,
+    body: `${formatPence(invoice.totalPence)} for ${formatWeek(invoice.weekStart)} is still to pay. If you’ve just sent it, thank you.`,
+  });
+}
+
+export function buildEmailRejectedNotification(invoice: Invoice): Omit<NotificationContent, 'userId'> {
+  return {
+    id: `invoice_${invoice.id}_email_rejected`,
+    type: 'pay',
+    title: `Invoice ${formatInvoiceNumber(invoice)} wasn’t delivered`,
+    body: `The billing email for ${invoice.customer.name} was refused. Ask them to correct it, and share the PDF.`,
+    payload: { screen: 'staffInvoice', invoiceId: invoice.id },
+    subjectUserId: invoice.clientId,
+  };
+}

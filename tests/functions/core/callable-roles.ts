@@ -89,6 +89,12 @@ export const CALLABLE_ROLES = {
   payInvoice: ['client'],
   recordBankTransfer: ['recruiter'],
   reversePayment: ['recruiter'],
+  recordPayrollShared: ['recruiter'],
+  sumUnpaidInvoices: ['recruiter'],
+  exportInvoice: ['client', 'recruiter'],
+  exportStatement: ['chef', 'recruiter'],
+  adjustPaidShift: ['recruiter'],
+  writeOffAdjustment: ['recruiter'],
 
   // postcodes
   geocodePostcode: ['chef', 'client'],

@@ -2,6 +2,7 @@ import type { BankDetails } from '../../../../domain/chefs/bank-account';
 import { addAuditEntry } from '../../core/audit-log';
 import type { CallerContext } from '../../core/context';
 import { getCollection } from '../../core/firestore';
+import { markUnpaidStatements } from '../../pay/payroll/bank-changes';
 import { readProfile } from '../profile-store';
 import { hasBankDetails, saveBankAccount } from './bank-account-store';
 
@@ -11,6 +12,7 @@ export async function updateBankDetails(details: BankDetails, context: CallerCon
   await db.runTransaction(async (transaction) => {
     const profile = await readProfile(transaction, context, caller.id);
     if (await hasBankDetails(transaction, context, profile, details)) return;
+    await markUnpaidStatements(transaction, context, caller.id);
     transaction.update(getCollection(db, 'chefProfiles').doc(caller.id), {
       ...saveBankAccount(transaction, context, profile, details, now),
       bankDetailsChangedAt: now,

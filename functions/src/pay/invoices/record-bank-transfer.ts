@@ -13,7 +13,10 @@ export function recordBankTransfer(
     const isRepeat = invoice.paymentMethod === 'bank_transfer' && invoice.paymentRef === paymentRef;
     if (isRepeat) return;
     if (invoice.status === 'paid') {
-      throw new RefusalError('invoice_already_paid', `Invoice ${invoiceId} has another payment`);
+      throw new RefusalError(
+        'invoice_already_paid',
+        `Invoice ${invoiceId} has status paid and paymentRef ${invoice.paymentRef}`,
+      );
     }
     requireNoPaymentInProgress(invoice, context.now);
     markInvoicePaid(transaction, context, invoice, { paymentMethod: 'bank_transfer', paymentRef });

@@ -1,12 +1,19 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
 
-import { isPayRunStep, type PayRun, type PayRunStatus, type PayRunStep } from '../../../domain/pay/pay-run';
-import type { CallerContext, ServerContext } from '../core/context';
-import { getCollection, requireData } from '../core/firestore';
+import type { RunPayRunRequest } from '../../../../domain/pay/contracts';
+import {
+  isPayRunStep,
+  type PayRun,
+  type PayRunStatus,
+  type PayRunStep,
+} from '../../../../domain/pay/pay-run';
+import type { CallerContext, ServerContext } from '../../core/context';
+import { getCollection, requireData } from '../../core/firestore';
 import { claimShifts } from './claim-shifts';
+import { createPayRun } from './create-pay-run';
 import { issueInvoices } from './issue-invoices';
 import { issueStatements } from './issue-statements';
-import { acquirePayRun, getLeaseExpiry, type PayRunRequest } from './pay-run-lease';
+import { acquireLease, getLeaseExpiry } from './pay-run-lease';
 import type { StepHandler } from './pay-run-step';
 
 const STEP_HANDLERS: Record<PayRunStep, StepHandler> = {
@@ -29,9 +36,10 @@ function advancePayRun(
   });
 }
 
-export async function runPayRun(request: PayRunRequest, context: CallerContext): Promise<void> {
+export async function runPayRun(request: RunPayRunRequest, context: CallerContext): Promise<void> {
   const reference = getCollection(context.db, 'payRuns').doc(request.payRunId);
-  let { status } = await acquirePayRun(request, context);
+  const newRun = (await reference.get()).exists ? null : await createPayRun(request, context);
+  let { status } = newRun ?? (await acquireLease(request, context));
   try {
     while (isPayRunStep(status)) status = await advancePayRun(reference, context);
   } catch (error) {

@@ -1,7 +1,7 @@
 import { stringify } from 'csv-stringify/sync';
 
-import type { BankDetails } from '../../../domain/chefs/bank-account';
-import type { PayStatement } from '../../../domain/pay/pay-statement';
+import type { BankDetails } from '../../../../domain/chefs/bank-account';
+import type { PayStatement } from '../../../../domain/pay/pay-statement';
 
 const formatPounds = (pence: number) => (pence / 100).toFixed(2);
 

@@ -1,6 +1,6 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
-import { getCollection } from '../core/firestore';
+import { getCollection } from '../../core/firestore';
 
 /** Reads a counter. `setValue` writes in the same transaction, so a rollback leaves no gap in the sequence. */
 export async function readCounter(transaction: Transaction, db: Firestore, name: 'payRuns' | 'invoices') {

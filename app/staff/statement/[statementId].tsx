@@ -1,0 +1,1 @@
+export { StaffStatementScreen as default } from '../../../components/pay/earnings/StatementScreen';

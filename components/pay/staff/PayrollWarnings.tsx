@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import Landmark from 'lucide-react-native/icons/landmark';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+
+import { formatCount } from '../../../domain/core/format-text';
+import { formatPence } from '../../../domain/core/money';
+import { formatFullDateAt } from '../../../domain/pay/format-pay';
+import { MAX_LISTED_COUNT, type PayRun } from '../../../domain/pay/pay-run';
+import { useStatement } from '../../../hooks/pay/use-earnings';
+import { useBankChangeStatements } from '../../../hooks/pay/use-pay-runs';
+import { MenuGroup, MenuRow } from '../../shared/controls/MenuGroup';
+import { SectionHeading } from '../../shared/layout/SectionHeading';
+import { CaptionedHeading } from './CaptionedHeading';
+
+/** Lists the chefs whom the run would be the first to pay at changed bank details. */
+export function BankChanges({ payRunId }: { payRunId: string }) {
+  const statements = useBankChangeStatements(payRunId).data;
+  if (!statements?.length) return null;
+  return (
+    <>
+      <SectionHeading title="Check before you pay" />
+      <MenuGroup>
+        {statements.map(({ id, chefId, chefFullName, bankDetailsChangedAt = 0 }) => (
+          <MenuRow
+            key={id}
+            icon={Landmark}
+            tone="warning"
+            title={chefFullName}
+            description={`Bank details changed on ${formatFullDateAt(bankDetailsChangedAt)}`}
+            onPress={() => router.navigate(`/staff/person/${chefId}`)}
+          />
+        ))}
+      </MenuGroup>
+    </>
+  );
+}
+
+function OmittedStatementRow({ statementId }: { statementId: string }) {
+  const statement = useStatement(statementId).data;
+  return (
+    <MenuRow
+      icon={TriangleAlert}
+      tone="danger"
+      title={statement?.chefFullName ?? 'Statement'}
+      description={statement ? `${formatPence(statement.totalPence)} to settle directly` : undefined}
+      onPress={() => router.navigate(`/staff/statement/${statementId}`)}
+    />
+  );
+}
+
+export function OmittedStatements({ omittedStatementIds = [] }: Pick<PayRun, 'omittedStatementIds'>) {
+  if (omittedStatementIds.length === 0) return null;
+  const listedIds = omittedStatementIds.slice(0, MAX_LISTED_COUNT);
+  return (
+    <>
+      <CaptionedHeading
+        title="Not in the payroll file"
+        caption={`${formatCount(omittedStatementIds.length, 'statement')} without bank details`}
+        listedCount={listedIds.length}
+        totalCount={omittedStatementIds.length}
+      />
+      <MenuGroup>
+        {listedIds.map((statementId) => (
+          <OmittedStatementRow key={statementId} statementId={statementId} />
+        ))}
+      </MenuGroup>
+    </>
+  );
+}

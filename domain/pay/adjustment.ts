@@ -1,0 +1,40 @@
+import type { Shift } from '../shifts/shift';
+import type { InvoiceLine } from './invoice';
+
+export type PayParty = 'chef' | 'client';
+
+/**
+ * `adjustments/{requestId}_{party}`: one party's side of a change to a paid shift's hours. The sides are separate,
+ * because a reduction can wait longer on one than on the other. `hours` and `grossPence` are differences.
+ */
+export interface PayAdjustment extends Omit<InvoiceLine, 'adjustment' | 'feeBasisPoints'> {
+  id: string;
+  party: PayParty;
+  /** `chefId` or `clientId`, according to `party`. */
+  partyId: string;
+  chefId: string;
+  clientId: string;
+  bookingId: string;
+  /** The shift's hours after this adjustment. */
+  finalHours: number;
+  reason: string;
+  status: 'open' | 'issued' | 'written_off';
+  /** Set when a pay run claims the adjustment. */
+  payRunId: string | null;
+  statementId: string | null;
+  invoiceId: string | null;
+  writeOffReason: string | null;
+  createdAt: number;
+}
+
+export function getAdjustmentId(requestId: string, party: PayParty): string {
+  return `${requestId}_${party}`;
+}
+
+export function canAdjustShift({ status }: Pick<Shift, 'status'>): boolean {
+  return status === 'paid';
+}
+
+export function canWriteOffAdjustment({ status, payRunId, grossPence }: PayAdjustment): boolean {
+  return status === 'open' && payRunId === null && grossPence < 0;
+}
