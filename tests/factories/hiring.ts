@@ -1,5 +1,14 @@
+import { MINUTE_MS } from '../../domain/core/durations';
 import { getApplicationId } from '../../domain/hiring/application';
-import { applyToBookingContract, hireApplicantContract } from '../../domain/hiring/contracts';
+import {
+  applyToBookingContract,
+  findCoverContract,
+  hireApplicantContract,
+  releaseChefContract,
+  reportNoShowContract,
+  withdrawFromHireContract,
+  withdrawFromShiftContract,
+} from '../../domain/hiring/contracts';
 import { createChef, createClientWithVenue } from './accounts';
 import { createBooking } from './bookings';
 
@@ -52,10 +61,14 @@ export async function listNotificationTitles(server, user) {
   return notifications.map(({ title }) => title).sort();
 }
 
-/** Returns the statuses in date order. */
-export async function listShiftStatuses(server, chef) {
+/** Returns the chef's shifts in date order. */
+export async function listShifts(server, chef) {
   const shifts = await server.listDocuments('shifts', { chefId: chef.id });
-  return shifts.sort((first, second) => first.startsAt - second.startsAt).map(({ status }) => status);
+  return shifts.sort((first, second) => first.startsAt - second.startsAt);
+}
+
+export async function listShiftStatuses(server, chef) {
+  return (await listShifts(server, chef)).map(({ status }) => status);
 }
 
 /** Reads everything that hiring writes, to compare before and after a request. */
@@ -66,4 +79,36 @@ export function readHiringState(server) {
 
 export function expectRefusal(request, reason) {
   return expect(request).rejects.toMatchObject({ reason });
+}
+
+/** Tuesday 12 to Thursday 14 January 2027, at the default times of 09:00–17:30. */
+export const THREE_DAY_TERMS = { type: 'long_temp', startDate: '2027-01-12', endDate: '2027-01-14' };
+
+/** Returns a posted booking with one hired chef, and that chef's `shifts` in date order. */
+export async function createHire(server, bookingOverrides = {}) {
+  const posted = await createPostedBooking(server, bookingOverrides);
+  const hire = await createHiredChef(server, posted.booking);
+  return { ...posted, ...hire, shifts: await listShifts(server, hire.chef) };
+}
+
+export function withdrawFromHire(server, { chef, applicationId }, reason = 'I’ve broken my wrist') {
+  return server.call(withdrawFromHireContract, chef, { applicationId, reason });
+}
+
+export function releaseChef(server, { client, applicationId }, reason = 'Covers are down') {
+  return server.call(releaseChefContract, client, { applicationId, reason });
+}
+
+export function withdrawFromShift(server, shift, reason = 'I have flu') {
+  return server.call(withdrawFromShiftContract, { id: shift.chefId }, { shiftId: shift.id, reason });
+}
+
+export function findCover(server, shift) {
+  return server.call(findCoverContract, { id: shift.clientId }, { shiftId: shift.id });
+}
+
+/** Reports `shift` at `delayMins` after its start, and moves `server.now` there. */
+export function reportNoShow(server, shift, delayMins = 15) {
+  server.now = shift.startsAt + delayMins * MINUTE_MS;
+  return server.call(reportNoShowContract, { id: shift.clientId }, { shiftId: shift.id });
 }

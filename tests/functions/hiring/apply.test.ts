@@ -1,8 +1,4 @@
-import {
-  declineApplicantContract,
-  releaseChefContract,
-  withdrawApplicationContract,
-} from '../../../domain/hiring/contracts';
+import { declineApplicantContract, withdrawApplicationContract } from '../../../domain/hiring/contracts';
 import { createChef, createRecruiter } from '../../factories/accounts';
 import { createBooking, createShift } from '../../factories/bookings';
 import {
@@ -11,7 +7,9 @@ import {
   createPostedBooking,
   expectRefusal,
   listNotificationTitles,
+  releaseChef,
   submitApplication,
+  updateDocument,
 } from '../../factories/hiring';
 import { setUpTestServer } from '../../support/test-server';
 
@@ -28,6 +26,13 @@ test('stores an application with the whole-kilometre distance and the match', as
     distanceKm: 5,
     isMatch: true,
   });
+});
+
+test('counts the application on its booking', async () => {
+  const { booking } = await createPostedBooking(server);
+
+  await createApplicant(server, booking);
+
   expect(await server.getDocument('bookings', booking.id)).toMatchObject({ pendingApplicantCount: 1 });
 });
 
@@ -56,7 +61,7 @@ test.each([
     ['Amara O. has applied'],
   ],
   ['any other booking', {}, []],
-])('notifies staff only when the interview cannot wait: %s', async (_, overrides, expectedTitles) => {
+])('notifies staff only of a priority application: %s', async (_, overrides, expectedTitles) => {
   const recruiter = await createRecruiter(server);
   const { booking } = await createPostedBooking(server, overrides);
 
@@ -78,14 +83,17 @@ test('refuses a chef who has requested deletion', async () => {
   await expectRefusal(submitApplication(server, booking, chef), 'deletion_requested');
 });
 
-test.each([{ status: 'draft' }, { status: 'cancelled' }, { hiredCount: 1 }])(
-  'refuses a booking with %j',
-  async (overrides) => {
-    const { booking } = await createPostedBooking(server, overrides);
+test.each([{ status: 'cancelled' }, { hiredCount: 1 }])('refuses a booking with %j', async (overrides) => {
+  const { booking } = await createPostedBooking(server, overrides);
 
-    await expectRefusal(createApplicant(server, booking), 'job_closed');
-  },
-);
+  await expectRefusal(createApplicant(server, booking), 'job_closed');
+});
+
+test('refuses a draft like a missing booking', async () => {
+  const { booking } = await createPostedBooking(server, { status: 'draft' });
+
+  await expectRefusal(createApplicant(server, booking), 'not_found');
+});
 
 test('refuses a booking that has ended before the scheduled job closes it', async () => {
   const { booking } = await createPostedBooking(server);
@@ -134,11 +142,12 @@ describe('for a chef who holds Friday 22:00–04:00', () => {
 });
 
 describe('reactivation', () => {
-  async function createReopenedBooking() {
+  async function createReopenedBooking(applicationChanges = { status: 'applied' }) {
     const { client, booking } = await createPostedBooking(server);
     const applicant = await createApplicant(server, booking, { fullName: 'Leila Mansour' });
+    await updateDocument(server, 'applications', applicant.applicationId, applicationChanges);
     const { applicationId } = await createHiredChef(server, booking);
-    await server.call(releaseChefContract, client, { applicationId });
+    await releaseChef(server, { client, applicationId });
     return { client, booking, ...applicant };
   }
 
@@ -152,6 +161,20 @@ describe('reactivation', () => {
       closeReason: null,
     });
     expect(await server.getDocument('bookings', booking.id)).toMatchObject({ pendingApplicantCount: 1 });
+  });
+
+  test('keeps the shortlisting and the interview of the earlier attempt', async () => {
+    const { booking, chef, applicationId } = await createReopenedBooking({
+      status: 'shortlisted',
+      isInterviewed: true,
+    });
+
+    await submitApplication(server, booking, chef);
+
+    expect(await server.getDocument('applications', applicationId)).toMatchObject({
+      status: 'shortlisted',
+      isInterviewed: true,
+    });
   });
 
   test('sends the client a second notification', async () => {

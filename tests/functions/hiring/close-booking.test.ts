@@ -10,6 +10,7 @@ import {
   listShiftStatuses,
   readHiringState,
   startFirstShift,
+  THREE_DAY_TERMS,
 } from '../../factories/hiring';
 import { setUpTestServer } from '../../support/test-server';
 
@@ -17,12 +18,7 @@ const server = setUpTestServer();
 
 /** Returns a booking for 12–14 January with one of two chefs hired and one applicant waiting. */
 async function createStaffedBooking() {
-  const { client, booking } = await createPostedBooking(server, {
-    type: 'long_temp',
-    startDate: '2027-01-12',
-    endDate: '2027-01-14',
-    chefsNeeded: 2,
-  });
+  const { client, booking } = await createPostedBooking(server, { ...THREE_DAY_TERMS, chefsNeeded: 2 });
   const { chef: hiredChef } = await createHiredChef(server, booking);
   const { chef: applicant } = await createApplicant(server, booking);
   return { client, booking, hiredChef, applicant };
@@ -42,7 +38,7 @@ const endBooking = ({ client, booking }) =>
 const getBooking = ({ booking }) => server.getDocument('bookings', booking.id);
 
 describe('cancelBooking', () => {
-  test('closes the booking and cancels its shifts', async () => {
+  test('closes the booking', async () => {
     const staffing = await createStaffedBooking();
 
     await cancelBooking(staffing);
@@ -54,6 +50,13 @@ describe('cancelBooking', () => {
       hiredCount: 0,
       pendingApplicantCount: 0,
     });
+  });
+
+  test('cancels every shift', async () => {
+    const staffing = await createStaffedBooking();
+
+    await cancelBooking(staffing);
+
     expect(await listShiftStatuses(server, staffing.hiredChef)).toEqual([
       'cancelled',
       'cancelled',
@@ -61,13 +64,36 @@ describe('cancelBooking', () => {
     ]);
   });
 
-  test('notifies hired chefs and applicants', async () => {
+  test('notifies hired chefs', async () => {
     const staffing = await createStaffedBooking();
 
     await cancelBooking(staffing);
 
     expect(await listNotificationTitles(server, staffing.hiredChef)).toContain('Booking cancelled');
+  });
+
+  test('notifies applicants', async () => {
+    const staffing = await createStaffedBooking();
+
+    await cancelBooking(staffing);
+
     expect(await listNotificationTitles(server, staffing.applicant)).toEqual(['Booking cancelled']);
+  });
+
+  test('records which closed applications were hires', async () => {
+    const staffing = await createStaffedBooking();
+
+    await cancelBooking(staffing);
+
+    expect(await server.listDocuments('applications', { 'hireEnd.workedShiftCount': 0 })).toMatchObject([
+      { chefId: staffing.hiredChef.id },
+    ]);
+  });
+
+  test('is refused once the booking has expired', async () => {
+    const posted = await createPostedBooking(server, { status: 'cancelled', closeReason: 'expired' });
+
+    await expectRefusal(cancelBooking(posted), 'booking_finished');
   });
 
   test('is refused after the first clock-in', async () => {
@@ -76,7 +102,7 @@ describe('cancelBooking', () => {
 });
 
 describe('endBooking', () => {
-  test('moves endsAt and completes the booking when nobody is clocked in', async () => {
+  test('completes the booking at the current time when nobody is clocked in', async () => {
     const staffing = await createStartedBooking('clocked_out');
 
     await endBooking(staffing);
@@ -97,12 +123,19 @@ describe('endBooking', () => {
     expect(await getBooking(staffing)).toMatchObject({ endDate: '2027-01-12', shiftCount: 1 });
   });
 
-  test('lets a chef who is clocked in finish the shift', async () => {
+  test('keeps the booking in progress while a chef is clocked in', async () => {
     const staffing = await createStartedBooking('clocked_in');
 
     await endBooking(staffing);
 
     expect(await getBooking(staffing)).toMatchObject({ status: 'in_progress', acceptsApplications: false });
+  });
+
+  test('cancels only the shifts that have not started', async () => {
+    const staffing = await createStartedBooking('clocked_in');
+
+    await endBooking(staffing);
+
     expect(await listShiftStatuses(server, staffing.hiredChef)).toEqual([
       'clocked_in',
       'cancelled',
@@ -110,13 +143,45 @@ describe('endBooking', () => {
     ]);
   });
 
-  test('notifies hired chefs and applicants', async () => {
+  test('notifies hired chefs', async () => {
     const staffing = await createStartedBooking('clocked_in');
 
     await endBooking(staffing);
 
     expect(await listNotificationTitles(server, staffing.hiredChef)).toContain('Booking ended early');
+  });
+
+  test('notifies applicants', async () => {
+    const staffing = await createStartedBooking('clocked_in');
+
+    await endBooking(staffing);
+
     expect(await listNotificationTitles(server, staffing.applicant)).toEqual(['This job has closed']);
+  });
+
+  describe('with a second hire who has started no shift', () => {
+    async function endWithUnstartedHire() {
+      const staffing = await createStartedBooking('clocked_in');
+      const { applicationId } = await createHiredChef(server, staffing.booking);
+      await endBooking(staffing);
+      return { ...staffing, applicationId };
+    }
+
+    test('closes that hire as cancelled', async () => {
+      const { applicationId } = await endWithUnstartedHire();
+
+      expect(await server.getDocument('applications', applicationId)).toMatchObject({
+        status: 'declined',
+        closeReason: 'booking_cancelled',
+      });
+    });
+
+    test('counts only the hire who worked', async () => {
+      expect(await getBooking(await endWithUnstartedHire())).toMatchObject({
+        hiredCount: 1,
+        endedHireCount: 1,
+      });
+    });
   });
 
   test('is refused before the first clock-in', async () => {
@@ -142,15 +207,29 @@ describe('closeEndedBookings', () => {
     });
   });
 
-  test('declines and notifies the remaining applicants', async () => {
+  test('resets the count of applicants', async () => {
     const staffing = await createStaffedBooking();
 
     await runJobAt(staffing.booking.endsAt);
 
     expect(await getBooking(staffing)).toMatchObject({ pendingApplicantCount: 0 });
+  });
+
+  test('declines the remaining applicants', async () => {
+    const staffing = await createStaffedBooking();
+
+    await runJobAt(staffing.booking.endsAt);
+
     expect(await server.listDocuments('applications', { chefId: staffing.applicant.id })).toMatchObject([
       { status: 'declined' },
     ]);
+  });
+
+  test('notifies the remaining applicants', async () => {
+    const staffing = await createStaffedBooking();
+
+    await runJobAt(staffing.booking.endsAt);
+
     expect(await listNotificationTitles(server, staffing.applicant)).toEqual(['This job has closed']);
   });
 
@@ -162,16 +241,23 @@ describe('closeEndedBookings', () => {
     expect(await getBooking(staffing)).toMatchObject({ status: 'in_progress', acceptsApplications: false });
   });
 
-  test('expires an ended booking with no hire, and tells the client', async () => {
+  test('expires an ended booking with no hire', async () => {
     const posted = await createPostedBooking(server);
 
     await runJobAt(posted.booking.endsAt);
 
     expect(await getBooking(posted)).toMatchObject({ status: 'cancelled', closeReason: 'expired' });
+  });
+
+  test('notifies the client of an expiry', async () => {
+    const posted = await createPostedBooking(server);
+
+    await runJobAt(posted.booking.endsAt);
+
     expect(await listNotificationTitles(server, posted.client)).toEqual(['Booking expired']);
   });
 
-  test('completes a worked booking whose chef has since left', async () => {
+  test('completes a worked booking whose hire has since ended', async () => {
     const posted = await createPostedBooking(server, { firstClockInAt: server.now, hiredCount: 0 });
 
     await runJobAt(posted.booking.endsAt);
@@ -179,7 +265,7 @@ describe('closeEndedBookings', () => {
     expect(await getBooking(posted)).toMatchObject({ status: 'completed' });
   });
 
-  test('leaves a booking that has not ended', async () => {
+  test('does not close a booking before its endsAt', async () => {
     const posted = await createPostedBooking(server);
 
     await runJobAt(posted.booking.endsAt - 1);
@@ -187,7 +273,7 @@ describe('closeEndedBookings', () => {
     expect(await getBooking(posted)).toMatchObject({ status: 'open', acceptsApplications: true });
   });
 
-  test('leaves a draft', async () => {
+  test('does not close a draft', async () => {
     const posted = await createPostedBooking(server, { status: 'draft' });
 
     await runJobAt(posted.booking.endsAt);

@@ -9,13 +9,12 @@ import {
   hireApplication,
   listNotificationTitles,
   submitApplication,
+  THREE_DAY_TERMS,
   updateDocument,
 } from '../../factories/hiring';
 import { setUpTestServer } from '../../support/test-server';
 
 const server = setUpTestServer();
-
-const THREE_DAY_TERMS = { type: 'long_temp', startDate: '2027-01-12', endDate: '2027-01-14' };
 
 test('creates a shift for each working date', async () => {
   const { booking } = await createPostedBooking(server, { ...THREE_DAY_TERMS, workingWeekdays: [2, 4] });
@@ -80,6 +79,19 @@ test('keeps a thread that already exists', async () => {
   expect(await server.getDocument('threads', thread.id)).toMatchObject({ updatedAt: 1 });
 });
 
+test('records that a hired chef was shortlisted', async () => {
+  const { booking } = await createPostedBooking(server);
+  const { applicationId } = await createApplicant(server, booking);
+  await updateDocument(server, 'applications', applicationId, { status: 'shortlisted' });
+
+  await hireApplication(server, booking, applicationId);
+
+  expect(await server.getDocument('applications', applicationId)).toMatchObject({
+    status: 'hired',
+    wasShortlisted: true,
+  });
+});
+
 test('notifies the hired chef', async () => {
   const { booking } = await createPostedBooking(server);
 
@@ -102,10 +114,9 @@ test('keeps the booking open while a vacancy remains', async () => {
   });
 });
 
-test('fills the booking with the last hire and declines the other applicants', async () => {
+test('fills the booking with the last hire', async () => {
   const { booking } = await createPostedBooking(server);
-  const other = await createApplicant(server, booking);
-  await updateDocument(server, 'applications', other.applicationId, { status: 'shortlisted' });
+  await createApplicant(server, booking);
 
   await createHiredChef(server, booking);
 
@@ -115,6 +126,15 @@ test('fills the booking with the last hire and declines the other applicants', a
     hiredCount: 1,
     pendingApplicantCount: 0,
   });
+});
+
+test('declines the other applicants with the last hire', async () => {
+  const { booking } = await createPostedBooking(server);
+  const other = await createApplicant(server, booking);
+  await updateDocument(server, 'applications', other.applicationId, { status: 'shortlisted' });
+
+  await createHiredChef(server, booking);
+
   expect(await server.getDocument('applications', other.applicationId)).toMatchObject({
     status: 'declined',
     closeReason: 'booking_filled',

@@ -94,6 +94,16 @@ test('refuses a time six minutes ahead of the server', async () => {
   await expect(logInterview({ time: '08:06' })).rejects.toMatchObject({ reason: 'interview_in_future' });
 });
 
+test('accepts a date 30 days before the application', async () => {
+  await expect(logInterview({ date: '2026-12-12' })).resolves.toBeUndefined();
+});
+
+test('refuses a date 31 days before the application', async () => {
+  await expect(logInterview({ date: '2026-12-11' })).rejects.toMatchObject({
+    reason: 'interview_too_long_ago',
+  });
+});
+
 test('refuses a blank note', async () => {
   await expect(logInterview({ note: '  ' })).rejects.toMatchObject({ reason: 'invalid_request' });
 });

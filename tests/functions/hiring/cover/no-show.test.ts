@@ -1,0 +1,193 @@
+import { contestNoShowContract } from '../../../../domain/hiring/contracts';
+import { cancelDisputedShiftContract } from '../../../../domain/shifts/contracts';
+import { countNoShows } from '../../../../functions/src/hiring/cover/absences';
+import { createRecruiter } from '../../../factories/accounts';
+import {
+  createHire,
+  createHiredChef,
+  expectRefusal,
+  listNotificationTitles,
+  listShiftStatuses,
+  reportNoShow,
+  startFirstShift,
+  THREE_DAY_TERMS,
+  updateDocument,
+} from '../../../factories/hiring';
+import { sendClockEvent } from '../../../factories/shifts';
+import { setUpTestServer } from '../../../support/test-server';
+
+const server = setUpTestServer();
+
+const SHIFT_LENGTH_MINS = 510;
+
+const getShift = ({ id }) => server.getDocument('shifts', id);
+const contestNoShow = (shift) =>
+  server.call(
+    contestNoShowContract,
+    { id: shift.chefId },
+    { shiftId: shift.id, reason: 'I was in the prep room' },
+  );
+
+async function createNoShow(terms = {}) {
+  const hire = await createHire(server, terms);
+  await reportNoShow(server, hire.shifts[0]);
+  return { ...hire, shift: hire.shifts[0] };
+}
+
+describe('reportNoShow', () => {
+  test('cancels only that shift', async () => {
+    const { chef } = await createNoShow(THREE_DAY_TERMS);
+
+    expect(await listShiftStatuses(server, chef)).toEqual(['cancelled', 'scheduled', 'scheduled']);
+  });
+
+  test.each([
+    ['offered', 'the hire has more shifts', THREE_DAY_TERMS, 15],
+    ['reopened', 'it was the only shift', {}, 15],
+    ['none', 'the shift has ended', THREE_DAY_TERMS, SHIFT_LENGTH_MINS],
+  ])('responds that cover is %s when %s', async (cover, _, terms, delayMins) => {
+    const { shifts } = await createHire(server, terms);
+
+    expect(await reportNoShow(server, shifts[0], delayMins)).toEqual({ cover });
+  });
+
+  test('responds to a repeat that cover is still offered', async () => {
+    const { shift } = await createNoShow(THREE_DAY_TERMS);
+
+    expect(await reportNoShow(server, shift, 16)).toEqual({ cover: 'offered' });
+  });
+
+  test('ends a hire whose only shift has ended', async () => {
+    const { applicationId, shifts } = await createHire(server);
+
+    await reportNoShow(server, shifts[0], SHIFT_LENGTH_MINS);
+
+    expect(await server.getDocument('applications', applicationId)).toMatchObject({ closeReason: 'no_show' });
+  });
+
+  test('notifies the chef', async () => {
+    const { chef } = await createNoShow();
+
+    expect(await listNotificationTitles(server, chef)).toEqual([
+      'The venue says you didn’t turn up',
+      'You’re hired',
+    ]);
+  });
+
+  test('notifies staff', async () => {
+    const recruiter = await createRecruiter(server);
+
+    await createNoShow();
+
+    expect(await listNotificationTitles(server, recruiter)).toEqual(['Amara O. didn’t turn up']);
+  });
+
+  test('counts against the chef', async () => {
+    const { chef } = await createNoShow();
+
+    expect(await countNoShows(server, chef.id)).toBe(1);
+  });
+
+  test('is refused 14 minutes after the start', async () => {
+    const { shifts } = await createHire(server);
+
+    await expectRefusal(reportNoShow(server, shifts[0], 14), 'no_show_too_early');
+  });
+
+  test('is refused 34 minutes after the start when the chef is running 20 minutes late', async () => {
+    const { shifts } = await createHire(server);
+    await updateDocument(server, 'shifts', shifts[0].id, { runningLateMins: 20 });
+
+    await expectRefusal(reportNoShow(server, shifts[0], 34), 'no_show_too_early');
+  });
+
+  test('is refused after a clock-in', async () => {
+    const { booking, chef, shifts } = await createHire(server);
+    await startFirstShift(server, booking, chef);
+
+    await expectRefusal(reportNoShow(server, shifts[0]), 'no_show_not_reportable');
+  });
+});
+
+test('a clock-in that syncs after the report opens a dispute', async () => {
+  const { shift } = await createNoShow();
+
+  await sendClockEvent(server, shift, 'clock_in', '2027-01-12T08:55Z', {
+    receivedAt: Date.parse('2027-01-12T11:00Z'),
+  });
+
+  expect(await getShift(shift)).toMatchObject({ status: 'disputed' });
+});
+
+describe('contestNoShow', () => {
+  async function createContest() {
+    const recruiter = await createRecruiter(server);
+    const noShow = await createNoShow();
+    await contestNoShow(noShow.shift);
+    return { ...noShow, recruiter };
+  }
+
+  const upholdNoShow = ({ recruiter, shift }) =>
+    server.call(cancelDisputedShiftContract, recruiter, {
+      shiftId: shift.id,
+      reason: 'Not on the door camera',
+    });
+
+  test('opens a dispute with the chef’s reason', async () => {
+    const { shift } = await createContest();
+
+    expect(await getShift(shift)).toMatchObject({
+      status: 'disputed',
+      disputeSource: 'chef',
+      disputeNote: 'I was in the prep room',
+    });
+  });
+
+  test.each(['client', 'recruiter'])('notifies the %s', async (role) => {
+    const user = (await createContest())[role];
+
+    expect(await listNotificationTitles(server, user)).toContain('Amara O. has contested a no-show');
+  });
+
+  test('stops the no-show from counting', async () => {
+    const { chef } = await createContest();
+
+    expect(await countNoShows(server, chef.id)).toBe(0);
+  });
+
+  test('counts the no-show again when staff uphold it', async () => {
+    const contest = await createContest();
+
+    await upholdNoShow(contest);
+
+    expect(await countNoShows(server, contest.chef.id)).toBe(1);
+  });
+
+  test('does not stop the client from hiring a replacement', async () => {
+    const { booking } = await createContest();
+
+    const { chef } = await createHiredChef(server, booking);
+
+    expect(await listShiftStatuses(server, chef)).toEqual(['scheduled']);
+  });
+
+  test('is refused after staff have upheld the no-show', async () => {
+    const contest = await createContest();
+    await upholdNoShow(contest);
+
+    await expectRefusal(contestNoShow(contest.shift), 'no_show_not_contestable');
+  });
+
+  test('is refused for a shift that is not a no-show', async () => {
+    const { shifts } = await createHire(server);
+
+    await expectRefusal(contestNoShow(shifts[0]), 'no_show_not_contestable');
+  });
+
+  test('is refused once the client’s deletion has started', async () => {
+    const { client, shift } = await createNoShow();
+    await updateDocument(server, 'users', client.id, { deletionStartedAt: 1 });
+
+    await expectRefusal(contestNoShow(shift), 'no_show_not_contestable');
+  });
+});

@@ -1,0 +1,71 @@
+import { HIRING_MIGRATIONS } from '../../../scripts/migrations/hiring';
+import { updateDocument } from '../../factories/hiring';
+import { loadFormat1 } from '../../support/format-1';
+import { setUpTestServer } from '../../support/test-server';
+
+const server = setUpTestServer();
+
+beforeEach(() => loadFormat1(server));
+
+async function runMigrations() {
+  const changedCounts = [];
+  for (const { run } of HIRING_MIGRATIONS) changedCounts.push(await run(server));
+  return changedCounts;
+}
+
+test('counts each chef’s approved and paid shifts by client', async () => {
+  await runMigrations();
+
+  expect((await server.getDocument('chefProfiles', 'amara')).shiftCountsByClient).toEqual({ priya: 12 });
+});
+
+test('marks the pending application of a chef who cannot be hired', async () => {
+  await updateDocument(server, 'chefProfiles', 'amara', { verification: 'pending' });
+
+  await runMigrations();
+
+  expect(await server.getDocument('applications', 'hiring-applied_amara')).toMatchObject({
+    isChefUnavailable: true,
+  });
+});
+
+describe('with a hire that ended in format 1', () => {
+  beforeEach(() =>
+    updateDocument(server, 'applications', 'marlowe-house-amara-week-3_amara', {
+      status: 'withdrawn',
+      closeReason: 'withdrawn_by_chef',
+    }),
+  );
+
+  test('adds hireEnd only to that application', async () => {
+    await runMigrations();
+
+    expect(await server.listDocuments('applications', { 'hireEnd.reason': null })).toMatchObject([
+      { id: 'marlowe-house-amara-week-3_amara', hireEnd: { workedShiftCount: 3 } },
+    ]);
+  });
+
+  test('counts it on the booking', async () => {
+    await runMigrations();
+
+    expect(await server.getDocument('bookings', 'marlowe-house-amara-week-3')).toMatchObject({
+      endedHireCount: 1,
+    });
+  });
+
+  test('changes nothing on a second run', async () => {
+    await runMigrations();
+
+    expect(await runMigrations()).toEqual([0, 0, 0, 0, 0]);
+  });
+});
+
+test('ends a filled permanent role at its start', async () => {
+  await updateDocument(server, 'bookings', 'booking-permanent', { status: 'filled', hiredCount: 1 });
+
+  await runMigrations();
+
+  expect(await server.getDocument('bookings', 'booking-permanent')).toMatchObject({
+    endsAt: Date.parse('2027-02-08T11:00Z'),
+  });
+});
