@@ -1,6 +1,8 @@
-import { getDocsFromServer, writeBatch, type Query } from 'firebase/firestore';
+import { getDocsFromServer, type Firestore, type Query } from 'firebase/firestore';
 
 import type { Notification } from '../domain/notifications/notification';
+import { buildUnreadPayloadQuery } from './queries/notifications';
+import { writeToServer } from './server-write';
 
 const BATCH_SIZE = 200;
 
@@ -9,9 +11,19 @@ export async function markNotificationsRead(
   buildUnreadQuery: (limitCount: number) => Query<Notification, Notification>,
   readAt: number,
 ): Promise<void> {
-  const unread = await getDocsFromServer(buildUnreadQuery(BATCH_SIZE));
-  const batch = writeBatch(unread.query.firestore);
-  for (const { ref } of unread.docs) batch.update(ref, { readAt });
-  await batch.commit();
-  if (unread.size === BATCH_SIZE) await markNotificationsRead(buildUnreadQuery, readAt);
+  const { docs, query } = await getDocsFromServer(buildUnreadQuery(BATCH_SIZE));
+  if (docs.length === 0) return;
+  await writeToServer(query.firestore, (transaction) => {
+    for (const { ref } of docs) transaction.update(ref, { readAt });
+  });
+  if (docs.length === BATCH_SIZE) await markNotificationsRead(buildUnreadQuery, readAt);
+}
+
+/** Marks the user's notifications that open the screen of `payload`. */
+export function markPayloadRead(
+  db: Firestore,
+  filter: Pick<Notification, 'userId' | 'payload'>,
+  readAt: number,
+): Promise<void> {
+  return markNotificationsRead((limitCount) => buildUnreadPayloadQuery(db, filter, limitCount), readAt);
 }

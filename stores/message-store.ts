@@ -7,16 +7,18 @@ export interface MessageDraft {
   shiftId: string | null;
 }
 
-/** A message that the user has sent and the server has not confirmed. */
+export type MessageStatus = 'sending' | 'sent' | 'failed';
+
+/** A message that the user has sent and the thread's listener has not confirmed. */
 export interface OutboxEntry extends MessageDraft {
   id: string;
   threadId: string;
   createdAt: number;
-  status: 'sending' | 'failed';
+  status: MessageStatus;
 }
 
 interface MessageState {
-  /** By thread id. */
+  /** By thread id, or by `threadId/shiftId` for a draft that was started about a shift. */
   drafts: Record<string, MessageDraft>;
   /** Newest first. */
   outbox: OutboxEntry[];
@@ -32,15 +34,23 @@ export const useMessageStore = create<MessageState>()(
     // Firestore loses a pending write when the app stops, so after a restart the entry needs a retry.
     partialize: ({ drafts, outbox }): MessageState => ({
       drafts,
-      outbox: outbox.map((entry) => ({ ...entry, status: 'failed' })),
+      outbox: outbox.filter(({ status }) => status !== 'sent').map((entry) => ({ ...entry, status: 'failed' })),
     }),
   }),
 );
 
+/** Returns the key of the thread's draft about `shiftId`, or of any of its drafts when `shiftId` is null. */
+export function findDraftKey(drafts: MessageState['drafts'], threadId: string, shiftId: string | null): string {
+  const existingKey = Object.keys(drafts).find(
+    (key) => key.split('/')[0] === threadId && (shiftId === null || drafts[key]?.shiftId === shiftId),
+  );
+  return existingKey ?? (shiftId === null ? threadId : `${threadId}/${shiftId}`);
+}
+
 /** A draft without text is removed. */
-export function saveDraft(threadId: string, draft: MessageDraft): void {
-  useMessageStore.setState(({ drafts: { [threadId]: _previousDraft, ...otherDrafts } }) => ({
-    drafts: draft.text === '' ? otherDrafts : { ...otherDrafts, [threadId]: draft },
+export function saveDraft(draftKey: string, draft: MessageDraft): void {
+  useMessageStore.setState(({ drafts: { [draftKey]: _previousDraft, ...otherDrafts } }) => ({
+    drafts: draft.text === '' ? otherDrafts : { ...otherDrafts, [draftKey]: draft },
   }));
 }
 
@@ -50,9 +60,9 @@ export function addOutboxEntry(entry: OutboxEntry): void {
   }));
 }
 
-export function markOutboxEntryFailed(id: string): void {
+export function setOutboxStatus(id: string, status: MessageStatus): void {
   useMessageStore.setState(({ outbox }) => ({
-    outbox: outbox.map((entry) => (entry.id === id ? { ...entry, status: 'failed' } : entry)),
+    outbox: outbox.map((entry) => (entry.id === id ? { ...entry, status } : entry)),
   }));
 }
 

@@ -4,12 +4,13 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
+import { cleanText } from '../../domain/core/clean-text';
 import { MAX_TEXT_LENGTH } from '../../domain/core/limits';
 import { messageTextField } from '../../domain/messages/thread-rules';
 import { useIsOnline } from '../../hooks/core/use-connectivity';
 import { useLiveDocument } from '../../hooks/core/use-live-document';
 import { getMaxFontScale, TEXT_STYLES, useColors } from '../../lib/theme';
-import { saveDraft, useMessageStore, type MessageDraft } from '../../stores/message-store';
+import { findDraftKey, saveDraft, useMessageStore, type MessageDraft } from '../../stores/message-store';
 import { AppText } from '../shared/AppText';
 import { IconButton } from '../shared/controls/IconButton';
 import { SpringPressable } from '../shared/controls/SpringPressable';
@@ -44,23 +45,24 @@ interface ComposerProps {
   onSend: (draft: MessageDraft) => void;
 }
 
-/** The input has no `maxLength`, which would cut pasted text without a word. */
+/** The input has no `maxLength`, which would silently truncate pasted text. */
 export function Composer({ threadId, initialShiftId, onSend }: ComposerProps) {
   const colors = useColors();
   const isOnline = useIsOnline();
-  const draft = useMessageStore((state) => state.drafts[threadId]);
+  const [draftKey] = useState(() => findDraftKey(useMessageStore.getState().drafts, threadId, initialShiftId));
+  const draft = useMessageStore((state) => state.drafts[draftKey]);
   const [requestedShiftId, setRequestedShiftId] = useState(initialShiftId ?? draft?.shiftId ?? null);
   const { data: shift } = useLiveDocument('shifts', requestedShiftId);
   const shiftId = shift === null ? null : requestedShiftId;
   const text = draft?.text ?? '';
   const parsedText = messageTextField.safeParse(text);
-  const characterCount = text.trim().length;
+  const characterCount = cleanText(text).length;
   const errorMessage = characterCount > 0 ? parsedText.error?.issues[0]?.message : undefined;
   const { fontFamily, fontSize } = TEXT_STYLES.input;
 
   function detachShift(remainingText: string) {
     setRequestedShiftId(null);
-    saveDraft(threadId, { text: remainingText, shiftId: null });
+    saveDraft(draftKey, { text: remainingText, shiftId: null });
   }
 
   function sendDraft() {
@@ -94,7 +96,7 @@ export function Composer({ threadId, initialShiftId, onSend }: ComposerProps) {
             placeholderTextColor={colors.textMuted}
             maxFontSizeMultiplier={getMaxFontScale('input')}
             value={text}
-            onChangeText={(nextText) => saveDraft(threadId, { text: nextText, shiftId })}
+            onChangeText={(nextText) => saveDraft(draftKey, { text: nextText, shiftId })}
             className="px-0 py-1"
             style={{
               fontFamily,

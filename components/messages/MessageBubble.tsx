@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
+import Flag from 'lucide-react-native/icons/flag';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { View } from 'react-native';
 
@@ -8,6 +9,7 @@ import { getLondonTime } from '../../domain/core/london-time';
 import type { ThreadMessage } from '../../hooks/messages/use-messages';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/controls/Button';
+import { IconButton } from '../shared/controls/IconButton';
 import { FieldError } from '../shared/forms/Field';
 import { Icon } from '../shared/Icon';
 import { ShiftAttachment } from './ShiftAttachment';
@@ -16,9 +18,11 @@ const APPEARANCES = {
   own: { className: 'border-brandFill bg-brandFill', color: 'onFill' },
   other: { className: 'border-border bg-surface', color: 'textPrimary' },
   failed: { className: 'border-dangerBorder bg-dangerTint', color: 'textPrimary' },
+  removed: { className: 'border-border bg-surfaceSunken', color: 'textMuted' },
 } as const;
 
-function getAppearance({ status }: ThreadMessage, isOwnSide: boolean) {
+function getAppearance({ status, isRemoved }: ThreadMessage, isOwnSide: boolean) {
+  if (isRemoved) return APPEARANCES.removed;
   if (status === 'failed') return APPEARANCES.failed;
   return isOwnSide ? APPEARANCES.own : APPEARANCES.other;
 }
@@ -28,16 +32,18 @@ interface MessageBubbleProps {
   isOwnSide: boolean;
   /** Read out by screen readers, for which the bubble's side and colour do not identify the sender. */
   senderName: string;
+  onReport: (() => void) | null;
 }
 
-export function MessageBubble({ message, isOwnSide, senderName }: MessageBubbleProps) {
+export function MessageBubble({ message, isOwnSide, senderName, onReport }: MessageBubbleProps) {
   const { className, color } = getAppearance(message, isOwnSide);
   return (
     <View className={clsx('gap-1', isOwnSide ? 'items-end' : 'items-start')}>
       {message.shiftId !== null && <ShiftAttachment shiftId={message.shiftId} />}
+      <View className={clsx('w-full flex-row items-center gap-2', isOwnSide && 'justify-end')}>
       <View
         className={clsx(
-          'max-w-[85%] rounded-card border px-3.5 py-2.5',
+          'max-w-[85%] shrink rounded-card border px-3.5 py-2.5',
           isOwnSide ? 'rounded-br-md' : 'rounded-bl-md',
           className,
         )}
@@ -46,6 +52,8 @@ export function MessageBubble({ message, isOwnSide, senderName }: MessageBubbleP
           {message.text}
         </AppText>
       </View>
+      {onReport && <IconButton icon={Flag} tone="danger" label={`Report “${message.text}”`} onPress={onReport} />}
+</View>
     </View>
   );
 }
@@ -54,7 +62,7 @@ export function MessageCaption({
   message: { status, sentAt },
   isOwnSide,
   isFromColleague,
-}: Omit<MessageBubbleProps, 'senderName'> & { isFromColleague: boolean }) {
+}: Pick<MessageBubbleProps, 'message' | 'isOwnSide'> & { isFromColleague: boolean }) {
   const isSending = status === 'sending';
   return (
     <View className={clsx('flex-row items-center gap-1 px-1 pb-2', isOwnSide && 'justify-end')}>

@@ -6,6 +6,7 @@ import { formatRelativeDate } from '../../domain/core/format-dates';
 import { getLondonDate } from '../../domain/core/london-time';
 import type { Thread } from '../../domain/messages/thread';
 import { getCounterpartName, isFromOwnSide, isThreadClosed } from '../../domain/messages/thread-rules';
+import { canReportMessage } from '../../domain/moderation/report';
 import { useUser } from '../../hooks/auth/use-session';
 import { useIsOnline } from '../../hooks/core/use-connectivity';
 import type { PagedData } from '../../hooks/core/use-live-query';
@@ -18,8 +19,9 @@ import { ConfirmDialog } from '../shared/overlays/ConfirmDialog';
 import { FailedMessageActions, MessageBubble, MessageCaption } from './MessageBubble';
 
 const GROUP_INTERVAL_MS = 5 * MINUTE_MS;
-/** A new message scrolls into view only while the list is within 80 points of its newest end. */
-const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
+/** Within this many points of the list's newest end, a new message scrolls into view and counts as read. */
+const NEWEST_END_THRESHOLD = 80;
+const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: NEWEST_END_THRESHOLD };
 
 function isSameDay(first: ThreadMessage, second: ThreadMessage): boolean {
   return getLondonDate(first.sentAt) === getLondonDate(second.sentAt);
@@ -38,17 +40,20 @@ function isSameGroup(message: ThreadMessage, newer: ThreadMessage): boolean {
 interface MessageListProps {
   thread: Thread;
   messages: PagedData<ThreadMessage>;
+  onAtNewestChange: (isAtNewest: boolean) => void;
+  /** When set, each message that the user can report has a button that calls it. */
+  onReport: ((messageId: string) => void) | null;
   ref: Ref<FlatList<ThreadMessage>>;
 }
 
 /** An inverted list, so that the newest message stays above the composer and older pages add no jump. */
-export function MessageList({ thread, messages, ref }: MessageListProps) {
-  const { data = [], hasMore, loadMore, isSynced } = messages;
+export function MessageList({ thread, messages, onAtNewestChange, onReport, ref }: MessageListProps) {
+  const { data = [], hasMore, loadMore } = messages;
   const userId = useUser().id;
   const today = useToday();
   const colors = useColors();
   const isOnline = useIsOnline();
-  const sendMessage = useSendMessage(thread.id);
+  const { retryMessage } = useSendMessage(thread.id);
   const [discardedId, setDiscardedId] = useState<string | null>(null);
 
   function renderMessage({ item: message, index }: { item: ThreadMessage; index: number }) {
@@ -69,12 +74,12 @@ export function MessageList({ thread, messages, ref }: MessageListProps) {
           message={message}
           isOwnSide={isOwnSide}
           senderName={isOwnSide ? ownSideName : getCounterpartName(thread, userId)}
+          onReport={onReport && canReportMessage(thread, message, userId) ? () => onReport(message.id) : null}
         />
         {hasFailed && (
           <FailedMessageActions
-            // Until the server has answered, the message may turn out to be delivered already.
-            canRetry={isOnline && isSynced && !isThreadClosed(thread)}
-            onRetry={() => sendMessage(message, message.outboxId)}
+            canRetry={isOnline && !isThreadClosed(thread)}
+            onRetry={() => retryMessage(message.outboxId)}
             onDiscard={() => setDiscardedId(message.outboxId)}
           />
         )}
@@ -94,6 +99,7 @@ export function MessageList({ thread, messages, ref }: MessageListProps) {
         data={data}
         renderItem={renderMessage}
         initialNumToRender={15}
+        onScroll={({ nativeEvent }) => onAtNewestChange(nativeEvent.contentOffset.y <= NEWEST_END_THRESHOLD)}
         onEndReached={loadMore}
         onEndReachedThreshold={0.5}
         maintainVisibleContentPosition={SCROLL_ANCHORING}

@@ -3,7 +3,6 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 
 import { useUser } from '../../hooks/auth/use-session';
 import { useBookingThreads, useUnreadCounts } from '../../hooks/messages/use-threads';
-import { getStartPath } from '../../lib/routes';
 import { Button } from '../shared/controls/Button';
 import { Card } from '../shared/layout/Card';
 import { Screen } from '../shared/layout/Screen';
@@ -15,16 +14,23 @@ import { SupportCard } from './SupportCard';
 import { ThreadRow } from './ThreadRow';
 
 const EMPTY_STATE_TEXT = {
-  chef: { description: 'Once a venue hires you, you can message them here.', action: 'Find a job' },
-  client: { description: 'Once you hire a chef, you can message them here.', action: 'Go to bookings' },
-};
+  chef: {
+    description: 'Once a venue hires you, open the shift to message them.',
+    action: 'Go to my shifts',
+    path: '/chef/shifts',
+  },
+  client: {
+    description: 'Once you hire a chef, open the booking to message them.',
+    action: 'Go to bookings',
+    path: '/client/bookings',
+  },
+} as const;
 
 export function MessagesScreen() {
-  const user = useUser();
   const threads = useBookingThreads();
   const unreadCounts = useUnreadCounts();
-  const isChef = user.role === 'chef';
-  const { description, action } = isChef ? EMPTY_STATE_TEXT.chef : EMPTY_STATE_TEXT.client;
+  const isChef = useUser().role === 'chef';
+  const { description, action, path } = isChef ? EMPTY_STATE_TEXT.chef : EMPTY_STATE_TEXT.client;
   return (
     <Screen header={<TabHeader title="Messages" />}>
       <LiveList
@@ -40,7 +46,7 @@ export function MessagesScreen() {
         skeleton="rows"
         emptyState={
           <EmptyState icon={MessageCircle} title="No messages" description={description}>
-            <Button label={action} variant="secondary" onPress={() => router.navigate(getStartPath(user))} />
+            <Button label={action} variant="secondary" onPress={() => router.navigate(path)} />
           </EmptyState>
         }
         renderItem={(thread) => (

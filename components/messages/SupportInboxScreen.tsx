@@ -1,9 +1,13 @@
 import { router } from 'expo-router';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import { useState } from 'react';
 import { View } from 'react-native';
 
-import { useSupportInbox, useUnreadCounts } from '../../hooks/messages/use-threads';
+import { useSupportInbox, useUnansweredThreadCount, useUnreadCounts } from '../../hooks/messages/use-threads';
+import { useOpenReportCount } from '../../hooks/moderation/use-reports';
+import { ReportQueue } from '../moderation/ReportQueue';
 import { Button } from '../shared/controls/Button';
+import { SegmentedControl } from '../shared/controls/SegmentedControl';
 import { Card } from '../shared/layout/Card';
 import { Screen } from '../shared/layout/Screen';
 import { SectionHeading } from '../shared/layout/SectionHeading';
@@ -12,11 +16,10 @@ import { EmptyState } from '../shared/states/EmptyState';
 import { LiveList } from '../shared/states/LiveList';
 import { ThreadRow } from './ThreadRow';
 
-export function SupportInboxScreen() {
+function SupportThreadList() {
   const inbox = useSupportInbox();
   const unreadCounts = useUnreadCounts();
   return (
-    <Screen header={<TabHeader title="Support" />}>
       <LiveList
         list={inbox}
         skeleton="rows"
@@ -39,7 +42,7 @@ export function SupportInboxScreen() {
           return (
             <View className="gap-3">
               {isFirstOfSection && (
-                <SectionHeading title={isUnanswered ? 'Waiting for a reply' : 'Answered'} />
+                <SectionHeading title={isUnanswered ? 'Waiting for a reply' : 'Done'} />
               )}
               <Card isFlush>
                 {/* Once a colleague has answered, the thread needs nobody else's attention. */}
@@ -49,6 +52,24 @@ export function SupportInboxScreen() {
           );
         }}
       />
+  );
+}
+
+export function SupportInboxScreen() {
+  const [segment, setSegment] = useState<'messages' | 'reports'>('messages');
+  const segments = [
+    { value: 'messages', label: 'Messages', count: useUnansweredThreadCount() },
+    { value: 'reports', label: 'Reports', count: useOpenReportCount() },
+  ] as const;
+  return (
+    <Screen
+      header={
+        <TabHeader title="Support">
+          <SegmentedControl segments={segments} value={segment} onChange={setSegment} />
+        </TabHeader>
+      }
+    >
+      {segment === 'messages' ? <SupportThreadList /> : <ReportQueue onShowMessages={() => setSegment('messages')} />}
     </Screen>
   );
 }

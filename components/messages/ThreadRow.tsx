@@ -6,10 +6,11 @@ import { countDaysBetween } from '../../domain/core/calendar';
 import { formatDate } from '../../domain/core/format-dates';
 import { getLondonDate, getLondonTime } from '../../domain/core/london-time';
 import type { Thread } from '../../domain/messages/thread';
-import { getCounterpartName, isThreadClosed } from '../../domain/messages/thread-rules';
+import { getCounterpartName, hasDeletedParticipant, isThreadClosed } from '../../domain/messages/thread-rules';
 import { useUser } from '../../hooks/auth/use-session';
 import { useToday } from '../../hooks/core/use-now';
-import { useMessageStore } from '../../stores/message-store';
+import { useIsBookingCancelled } from '../../hooks/messages/use-threads';
+import { findDraftKey, useMessageStore } from '../../stores/message-store';
 import { AppText } from '../shared/AppText';
 import { Avatar } from '../shared/Avatar';
 import { SpringPressable } from '../shared/controls/SpringPressable';
@@ -25,8 +26,9 @@ function formatActivityTime(instant: number, today: string): string {
 }
 
 function formatLastMessage(thread: Thread, userId: string): string {
-  if (isThreadClosed(thread)) return 'This account has been closed';
-  if (!thread.lastMessage) return thread.kind === 'support' ? 'Ask us anything' : 'Say hello';
+  if (hasDeletedParticipant(thread)) return 'This account has been deleted';
+  if (thread.isBlocked) return 'This conversation is closed';
+  if (!thread.lastMessage) return 'Ask us anything';
   const { senderId, text } = thread.lastMessage;
   return `${senderId === userId ? 'You: ' : ''}${text}`;
 }
@@ -37,7 +39,7 @@ function useUnsentPreview(thread: Thread): string | null {
     if (isThreadClosed(thread)) return null;
     const failedEntry = outbox.find((entry) => entry.threadId === thread.id && entry.status === 'failed');
     if (failedEntry) return `Not sent: ${failedEntry.text}`;
-    const draft = drafts[thread.id];
+    const draft = drafts[findDraftKey(drafts, thread.id, null)];
     return draft ? `Draft: ${draft.text}` : null;
   });
 }
@@ -55,6 +57,7 @@ export function ThreadRow({ thread, unreadCount = 0 }: { thread: Thread; unreadC
   const user = useUser();
   const today = useToday();
   const unsentPreview = useUnsentPreview(thread);
+  const isCancelled = useIsBookingCancelled(thread);
   const isUnread = unreadCount > 0;
   const preview = unsentPreview ?? formatLastMessage(thread, user.id);
   const storedPreviewColor = isUnread ? 'textPrimary' : 'textSecondary';
@@ -79,8 +82,13 @@ export function ThreadRow({ thread, unreadCount = 0 }: { thread: Thread; unreadC
             </AppText>
           )}
         </View>
-        <AppText variant="caption" color="textMuted" numberOfLines={1}>
-          {getThreadSubtitle(thread, user.role)}
+        <AppText variant="caption" color="textMuted" numberOfLines={2}>
+          {getThreadSubtitle(thread, user)}
+          {isCancelled && (
+            <AppText variant="captionStrong" color="dangerText">
+              {' · Cancelled'}
+            </AppText>
+          )}
         </AppText>
         <View className="flex-row items-center gap-2">
           <AppText

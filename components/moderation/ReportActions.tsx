@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { hasRemovableContent, type Report, type ReportOutcome } from '../../doma
 import { useResolveReport } from '../../hooks/moderation/use-reports';
 import { Button } from '../shared/controls/Button';
 import { ConfirmDialog } from '../shared/overlays/ConfirmDialog';
+import { SuspendSheet } from './SuspendSheet';
 
 const REMOVAL_EFFECTS = {
   message: 'Its text is removed from the conversation for both sides.',
@@ -52,9 +52,10 @@ function ResolveDialog({ report, outcome, onClose }: { report: Report; outcome: 
   );
 }
 
-/** Suspension has its own screen, which shows its effects. The report is closed on return from it. */
+/** A suspension is its own request. The report then stays open until it is closed as suspended. */
 export function ReportActions({ report, isAuthorSuspended }: { report: Report; isAuthorSuspended: boolean }) {
   const [outcome, setOutcome] = useState<ReportOutcome | null>(null);
+  const [isSuspending, setIsSuspending] = useState(false);
   const isRemovable = hasRemovableContent(report);
   return (
     <>
@@ -70,10 +71,11 @@ export function ReportActions({ report, isAuthorSuspended }: { report: Report; i
             accessibilityLabel={`Suspend ${report.authorName}`}
             variant={isRemovable ? 'secondary' : 'danger'}
             className="flex-1"
-            onPress={() => router.navigate(`/staff/person/${report.authorId}`)}
+            onPress={() => setIsSuspending(true)}
           />
         )}
       </View>
+      {isSuspending && <SuspendSheet userId={report.authorId} onClose={() => setIsSuspending(false)} />}
       {outcome !== null && <ResolveDialog report={report} outcome={outcome} onClose={() => setOutcome(null)} />}
     </>
   );

@@ -68,6 +68,10 @@ export function getSupportThreadId(userId: string): string {
   return `support_${userId}`;
 }
 
+export function isSupportThreadId(threadId: string): boolean {
+  return threadId.startsWith(getSupportThreadId(''));
+}
+
 export function buildBookingThread(
   booking: Booking,
   chef: { chefId: string; chefName: string },

@@ -1,3 +1,5 @@
+import type { Message, Thread } from '../messages/thread';
+
 export const REPORT_REASONS = ['abuse', 'discrimination', 'safety', 'misleading', 'spam', 'other'] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
@@ -52,4 +54,13 @@ export interface Report {
 
 export function hasRemovableContent({ target }: Pick<Report, 'target'>): boolean {
   return target.kind !== 'person';
+}
+
+/** A user can report the other participant's message in a booking thread. */
+export function canReportMessage(
+  { kind, participantIds }: Thread,
+  { senderId, isRemoved }: Pick<Message, 'senderId' | 'isRemoved'>,
+  userId: string,
+): boolean {
+  return kind === 'booking' && participantIds.includes(userId) && senderId !== userId && !isRemoved;
 }

@@ -1,7 +1,6 @@
-import { updateDoc } from 'firebase/firestore';
-
 import { useGateways } from '../../lib/gateways/context';
 import { getDocumentReference } from '../../lib/queries/collections';
+import { writeToServer } from '../../lib/server-write';
 import { useUser } from '../auth/use-session';
 import { useAction } from '../core/use-callable';
 
@@ -9,6 +8,6 @@ export function useSetNotificationsEnabled() {
   const { db } = useGateways();
   const userId = useUser().id;
   return useAction((notificationsEnabled: boolean) =>
-    updateDoc(getDocumentReference(db, 'users', userId), { notificationsEnabled }),
+    writeToServer(db, (transaction) => transaction.update(getDocumentReference(db, 'users', userId), { notificationsEnabled })),
   );
 }

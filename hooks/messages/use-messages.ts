@@ -1,24 +1,26 @@
 import { randomUUID } from 'expo-crypto';
-import { addDoc, serverTimestamp, type QueryDocumentSnapshot } from 'firebase/firestore';
+import type { QueryDocumentSnapshot } from 'firebase/firestore';
 import { useEffect } from 'react';
 
 import type { Message } from '../../domain/messages/thread';
 import { useGateways } from '../../lib/gateways/context';
-import { getCollection } from '../../lib/queries/collections';
 import { buildMessagesQuery } from '../../lib/queries/messages';
+import { sendMessage } from '../../lib/send-message';
 import {
   addOutboxEntry,
-  markOutboxEntryFailed,
   removeOutboxEntry,
+  setOutboxStatus,
   useMessageStore,
   type MessageDraft,
+  type MessageStatus,
+  type OutboxEntry,
 } from '../../stores/message-store';
 import { useUser } from '../auth/use-session';
 import { usePagedQuery, type PagedData } from '../core/use-live-query';
 
 export interface ThreadMessage extends Message<number> {
   id: string;
-  status: 'sending' | 'sent' | 'failed';
+  status: MessageStatus;
 }
 
 function readMessage(document: QueryDocumentSnapshot<Message>): ThreadMessage {
@@ -32,22 +34,24 @@ function readMessage(document: QueryDocumentSnapshot<Message>): ThreadMessage {
   };
 }
 
+/** The cache can hold a pending write that a restart lost or that the user discarded. */
+function isFailedPendingWrite({ status, outboxId }: ThreadMessage, outbox: OutboxEntry[]): boolean {
+  return status === 'sending' && !outbox.some((entry) => entry.id === outboxId && entry.status !== 'failed');
+}
+
 /** Returns the thread's messages, newest first, preceded by the user's own that are not stored yet. */
 export function useMessages(threadId: string): PagedData<ThreadMessage> {
   const { db } = useGateways();
   const senderId = useUser().id;
   const outbox = useMessageStore((state) => state.outbox);
-  const stored = usePagedQuery(
+  const messagesQuery = usePagedQuery(
     ['messages', threadId],
     (limitCount) => buildMessagesQuery(db, threadId, limitCount),
     { readItem: readMessage },
   );
-  // The cache can hold a pending write that Firestore lost when the app stopped. Its outbox entry replaces it.
-  const isLost = ({ status, outboxId }: ThreadMessage) =>
-    status === 'sending' && outbox.some((entry) => entry.id === outboxId && entry.status === 'failed');
-  const data = stored.data?.filter((message) => !isLost(message));
+  const data = messagesQuery.data?.filter((message) => !isFailedPendingWrite(message, outbox));
 
-  // The app can stop after the server has stored a message and before `addDoc` has resolved.
+  // The listener confirms an entry, because the app can stop before `sendMessage` resolves.
   useEffect(() => {
     for (const { id } of outbox) {
       if (data?.some(({ outboxId, status }) => outboxId === id && status === 'sent')) removeOutboxEntry(id);
@@ -55,7 +59,8 @@ export function useMessages(threadId: string): PagedData<ThreadMessage> {
   }, [data, outbox]);
 
   const unstoredMessages = outbox
-    .filter((entry) => entry.threadId === threadId && !data?.some(({ outboxId }) => outboxId === entry.id))
+    .filter((entry) => entry.threadId === threadId && entry.status !== 'sent')
+    .filter((entry) => !data?.some(({ outboxId }) => outboxId === entry.id))
     .map(({ id, text, shiftId, createdAt, status }) => ({
       id,
       outboxId: id,
@@ -65,27 +70,31 @@ export function useMessages(threadId: string): PagedData<ThreadMessage> {
       sentAt: createdAt,
       status,
     }));
-  return { ...stored, data: unstoredMessages.length > 0 ? [...unstoredMessages, ...(data ?? [])] : data };
+  return { ...messagesQuery, data: unstoredMessages.length > 0 ? [...unstoredMessages, ...(data ?? [])] : data };
 }
 
-/** Returns a function that sends a message, or sends it again when given its `outboxId`. */
-export function useSendMessage(threadId: string): (draft: MessageDraft, outboxId?: string) => void {
-  const { auth, db, getCurrentTime } = useGateways();
-  const senderId = useUser().id;
-  return ({ text, shiftId }, outboxId = randomUUID()) => {
-    addOutboxEntry({ id: outboxId, threadId, text, shiftId, createdAt: getCurrentTime(), status: 'sending' });
-    const message = { senderId, text, shiftId, outboxId, sentAt: serverTimestamp() };
-    auth.currentUser
-      ?.getIdTokenResult()
-      .then(({ claims }) =>
-        addDoc(getCollection(db, 'messages', `threads/${threadId}`), {
-          ...message,
-          authTime: Number(claims.auth_time),
-        }),
-      )
-      .then(
-        () => removeOutboxEntry(outboxId),
-        () => markOutboxEntryFailed(outboxId),
-      );
+export function useSendMessage(threadId: string) {
+  const gateways = useGateways();
+
+  function sendEntry({ text, shiftId }: MessageDraft, outboxId: string, options: { isRetry: boolean }) {
+    const createdAt = gateways.getCurrentTime();
+    addOutboxEntry({ id: outboxId, threadId, text, shiftId, createdAt, status: 'sending' });
+    sendMessage(gateways, threadId, { text, shiftId, outboxId }, options).then(
+      () => setOutboxStatus(outboxId, 'sent'),
+      () => setOutboxStatus(outboxId, 'failed'),
+    );
+  }
+
+  return {
+    sendDraft: (draft: MessageDraft) => sendEntry(draft, randomUUID(), { isRetry: false }),
+    /** It reads the store's current state, so that the second press of a double tap does nothing. */
+    retryMessage(outboxId: string) {
+      const entry = useMessageStore.getState().outbox.find(({ id }) => id === outboxId);
+      if (entry?.status === 'failed') sendEntry(entry, outboxId, { isRetry: true });
+    },
   };
+}
+
+export function useUnsentMessageCount(): number {
+  return useMessageStore(({ outbox }) => outbox.filter(({ status }) => status !== 'sent').length);
 }

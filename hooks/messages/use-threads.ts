@@ -1,20 +1,16 @@
-import { useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
-
 import { MAX_BADGE_COUNT } from '../../domain/core/limits';
+import { markSupportDoneContract } from '../../domain/messages/contracts';
+import type { Thread } from '../../domain/messages/thread';
 import { useGateways } from '../../lib/gateways/context';
-import { markNotificationsRead } from '../../lib/mark-notifications-read';
 import {
   buildBookingThreadsQuery,
   buildSupportInboxQuery,
   buildUnansweredThreadsQuery,
   buildUnreadReceiptsQuery,
 } from '../../lib/queries/messages';
-import { buildUnreadPayloadQuery } from '../../lib/queries/notifications';
-import { saveReadReceipt } from '../../lib/read-receipt';
 import { useUser } from '../auth/use-session';
+import { useCallable } from '../core/use-callable';
+import { useLiveDocument } from '../core/use-live-document';
 import { useLiveQuery, usePagedQuery } from '../core/use-live-query';
 
 const MAX_UNREAD_THREAD_COUNT = 100;
@@ -32,58 +28,31 @@ export function useSupportInbox() {
   return usePagedQuery(['supportInbox'], (limitCount) => buildSupportInboxQuery(db, limitCount));
 }
 
-/** Returns the number of unread messages by thread id, for the threads that have any. */
-export function useUnreadCounts(): Map<string, number> {
+/** Returns the number of unread messages by thread id, for the latest `limitCount` threads that have any. */
+export function useUnreadCounts(limitCount = MAX_UNREAD_THREAD_COUNT): Map<string, number> {
   const { db } = useGateways();
   const userId = useUser().id;
   const { data = [] } = useLiveQuery(
-    ['unreadReceipts', userId],
-    buildUnreadReceiptsQuery(db, userId, MAX_UNREAD_THREAD_COUNT),
+    ['unreadReceipts', userId, limitCount],
+    buildUnreadReceiptsQuery(db, userId, limitCount),
   );
   return new Map(data.map(({ id, unreadCount }) => [id, unreadCount]));
 }
 
-/** The count on a chef's or client's Messages tab. */
 export function useUnreadThreadCount(): number {
-  return useUnreadCounts().size;
+  return useUnreadCounts(MAX_BADGE_COUNT + 1).size;
 }
 
-/** The count on the staff Support tab. */
 export function useUnansweredThreadCount(): number {
   const { db } = useGateways();
   const { data } = useLiveQuery(['unansweredThreads'], buildUnansweredThreadsQuery(db, MAX_BADGE_COUNT + 1));
   return data?.length ?? 0;
 }
 
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
+export function useIsBookingCancelled({ bookingId }: Thread): boolean {
+  return useLiveDocument('bookings', bookingId).data?.status === 'cancelled';
 }
 
-/** While the screen is visible, marks the thread and its notifications as read up to `readUntil`. */
-export function useMarkThreadRead(threadId: string, readUntil: number | null): void {
-  const { db, getCurrentTime } = useGateways();
-  const userId = useUser().id;
-  const isFocused = useIsFocused();
-  const isInBackground = useSyncExternalStore(
-    subscribeToAppState,
-    () => AppState.currentState === 'background',
-  );
-  // A query and not a mutation, because it waits for a connection and stops when the screen closes.
-  useQuery({
-    queryKey: ['markThreadRead', threadId, readUntil],
-    async queryFn() {
-      if (readUntil === null) return null;
-      await saveReadReceipt(db, { userId, threadId, readUntil });
-      await markNotificationsRead(
-        (limitCount) =>
-          buildUnreadPayloadQuery(db, { userId, payload: { screen: 'thread', threadId } }, limitCount),
-        getCurrentTime(),
-      );
-      return readUntil;
-    },
-    enabled: isFocused && !isInBackground,
-    gcTime: 0,
-    retry: 3,
-  });
+export function useMarkSupportDone() {
+  return useCallable(markSupportDoneContract, { successMessage: 'Marked as done for the whole team' });
 }

@@ -1,21 +1,22 @@
 import { useMutation } from '@tanstack/react-query';
-import { updateDoc } from 'firebase/firestore';
 
 import { MAX_BADGE_COUNT } from '../../domain/core/limits';
 import type { Notification, NotificationPayload } from '../../domain/notifications/notification';
 import { useGateways } from '../../lib/gateways/context';
-import { markNotificationsRead } from '../../lib/mark-notifications-read';
-import { openPath } from '../../lib/open-path';
+import { markNotificationsRead, markPayloadRead } from '../../lib/mark-notifications-read';
 import { getDocumentReference } from '../../lib/queries/collections';
 import {
   buildNotificationsQuery,
   buildUnreadNotificationsQuery,
-  buildUnreadPayloadQuery,
 } from '../../lib/queries/notifications';
-import { getNotificationPath } from '../../lib/routes';
+import { writeToServer } from '../../lib/server-write';
 import { useUser } from '../auth/use-session';
 import { useAction } from '../core/use-callable';
 import { useLiveQuery, usePagedQuery } from '../core/use-live-query';
+import { useOpenPayload } from './use-open-payload';
+
+/** Opening a notification works offline, so its write waits for a connection and reports no failure. */
+const DEFERRED_WRITE_OPTIONS = { networkMode: 'online', retry: 3 } as const;
 
 export function useNotifications() {
   const { db } = useGateways();
@@ -35,34 +36,30 @@ export function useUnreadNotifications() {
   );
 }
 
-function useMarkNotificationRead() {
-  const { db, getCurrentTime } = useGateways();
-  return useAction((id: string) =>
-    updateDoc(getDocumentReference(db, 'notifications', id), { readAt: getCurrentTime() }),
-  );
-}
-
 /** Returns a function that marks a notification as read and opens its screen. */
 export function useOpenNotification(): (notification: Notification) => void {
-  const markRead = useMarkNotificationRead();
+  const { db, getCurrentTime } = useGateways();
+  const openPayload = useOpenPayload();
+  const markReadMutation = useMutation({
+    ...DEFERRED_WRITE_OPTIONS,
+    mutationFn: (id: string) =>
+      writeToServer(db, (transaction) =>
+        transaction.update(getDocumentReference(db, 'notifications', id), { readAt: getCurrentTime() }),
+      ),
+  });
   return ({ id, readAt, payload }) => {
-    if (readAt === null) markRead.mutate(id);
-    openPath(getNotificationPath(payload));
+    if (readAt === null) markReadMutation.mutate(id);
+    openPayload(payload);
   };
 }
 
-/** A push has no notification id, so this marks those with its `payload`. It waits for a connection. */
+/** A push has no notification id, so this marks the notifications that have its `payload`. */
 export function useMarkPushRead(): (payload: NotificationPayload) => void {
   const { db, getCurrentTime } = useGateways();
   const userId = useUser().id;
   return useMutation({
-    mutationFn: (payload: NotificationPayload) =>
-      markNotificationsRead(
-        (limitCount) => buildUnreadPayloadQuery(db, { userId, payload }, limitCount),
-        getCurrentTime(),
-      ),
-    networkMode: 'online',
-    retry: 3,
+    ...DEFERRED_WRITE_OPTIONS,
+    mutationFn: (payload: NotificationPayload) => markPayloadRead(db, { userId, payload }, getCurrentTime()),
   }).mutate;
 }
 

@@ -1,82 +1,82 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { usePathname } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { AppState } from 'react-native';
 
+import type { NotificationPayload } from '../../domain/notifications/notification';
+import { retryWithBackoff } from '../../lib/backoff';
 import { useGateways } from '../../lib/gateways/context';
 import type { PushPermission } from '../../lib/gateways/types';
-import { openPath } from '../../lib/open-path';
-import { savePushToken } from '../../lib/push-token';
-import { getNotificationPath } from '../../lib/routes';
-import { useUser } from '../auth/use-session';
+import { createPushTokenSync } from '../../lib/push-token';
+import { refreshPushPermission, usePushPermissionStore } from '../../stores/push-permission-store';
+import { useOptionalUser } from '../auth/use-session';
 import { useAction } from '../core/use-callable';
+import { useIsOnline } from '../core/use-connectivity';
 import { useMarkPushRead } from './use-notifications';
-
-const PERMISSION_KEY = ['pushPermission'];
+import { useOpenPayload } from './use-open-payload';
 
 export function usePushPermission(): PushPermission | undefined {
-  const { push } = useGateways();
-  return useQuery({ queryKey: PERMISSION_KEY, queryFn: () => push.getPermission(), networkMode: 'always' })
-    .data;
+  return usePushPermissionStore((state) => state.permission);
 }
 
-/** Shows the system prompt. `usePushSync` stores the token once permission is granted. */
+/** Shows the system prompt. `usePushTokenSync` stores the token once permission is granted. */
 export function useRequestPushPermission() {
   const { push } = useGateways();
-  const queryClient = useQueryClient();
   return useAction<void, void>(async () => {
     await push.register();
-    await queryClient.invalidateQueries({ queryKey: PERMISSION_KEY });
+    await refreshPushPermission(push);
   });
+}
+
+/** The user can change the permission in system settings while the app is in the background. */
+function usePushPermissionSync(): void {
+  const { push } = useGateways();
+  useEffect(() => {
+    const refreshPermission = () => void refreshPushPermission(push);
+    refreshPermission();
+    const subscription = AppState.addEventListener('change', refreshPermission);
+    return () => {
+      subscription.remove();
+      usePushPermissionStore.setState({ permission: undefined });
+    };
+  }, [push]);
+}
+
+/** Keeps the phone's token stored for the signed-in user only. It runs while signed out too, to remove it. */
+export function usePushTokenSync(): void {
+  usePushPermissionSync();
+  const gateways = useGateways();
+  const user = useOptionalUser();
+  const permission = usePushPermission();
+  const canSync = useIsOnline() && permission !== undefined;
+  const syncToken = useMemo(() => createPushTokenSync(gateways), [gateways]);
+  const ownerId = user?.hasCompletedSetup && permission === 'granted' ? user.id : null;
+  useEffect(
+    () => (canSync ? retryWithBackoff(() => syncToken(ownerId)) : undefined),
+    [canSync, ownerId, syncToken],
+  );
 }
 
 /**
  * Opens the screen of a tapped push. On a cold start it waits for the index route's redirect,
  * which would otherwise replace that screen.
  */
-function usePushNavigation(): void {
+export function usePushNavigation(): void {
   const { push } = useGateways();
   const markPushRead = useMarkPushRead();
+  const openPayload = useOpenPayload();
   const isRedirecting = usePathname() === '/';
-  const pendingPathRef = useRef<string | null>(null);
+  const pendingPayloadRef = useRef<NotificationPayload | null>(null);
   useEffect(() => {
-    function openPendingPath() {
-      if (isRedirecting || pendingPathRef.current === null) return;
-      openPath(pendingPathRef.current);
-      pendingPathRef.current = null;
+    function openPendingPayload() {
+      if (isRedirecting || pendingPayloadRef.current === null) return;
+      openPayload(pendingPayloadRef.current);
+      pendingPayloadRef.current = null;
     }
-    openPendingPath();
+    openPendingPayload();
     return push.onReceive((payload) => {
       markPushRead(payload);
-      pendingPathRef.current = getNotificationPath(payload);
-      openPendingPath();
+      pendingPayloadRef.current = payload;
+      openPendingPayload();
     });
-  }, [push, isRedirecting, markPushRead]);
-}
-
-/** Keeps the device's token stored while permission is granted, and opens the screen of a tapped push. */
-export function usePushSync(): void {
-  const gateways = useGateways();
-  const queryClient = useQueryClient();
-  const userId = useUser().id;
-  const permission = usePushPermission();
-
-  // The user can change the permission in system settings while the app is in the background.
-  useEffect(() => {
-    const subscription = AppState.addEventListener(
-      'change',
-      () => void queryClient.invalidateQueries({ queryKey: PERMISSION_KEY }),
-    );
-    return () => subscription.remove();
-  }, [queryClient]);
-
-  useQuery({
-    queryKey: ['pushToken', userId],
-    queryFn: () => savePushToken(gateways, userId),
-    enabled: permission === 'granted',
-    staleTime: Infinity,
-    retry: 3,
-  });
-
-  usePushNavigation();
+  }, [push, isRedirecting, markPushRead, openPayload]);
 }

@@ -2,6 +2,7 @@ import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
   clearLastNotificationResponse,
+  dismissAllNotificationsAsync,
   getDevicePushTokenAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
@@ -37,12 +38,15 @@ export const expoPushGateway: PushGateway = {
     }
   },
 
-  unregister: unregisterForNotificationsAsync,
+  async unregister() {
+    await Promise.all([dismissAllNotificationsAsync(), unregisterForNotificationsAsync()]);
+  },
 
   onReceive(callback) {
     function handleResponse({ notification }: NotificationResponse) {
       clearLastNotificationResponse();
-      // A push that names no known screen only opens the app.
+      // expo-notifications fills `data` from the push's `body` key. A push that names no known screen
+      // only opens the app.
       const payload = notificationPayloadSchema.safeParse(notification.request.content.data);
       if (payload.success) callback(payload.data);
     }

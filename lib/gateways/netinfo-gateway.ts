@@ -2,6 +2,7 @@ import { addEventListener, configure, refresh } from '@react-native-community/ne
 import { disableNetwork, enableNetwork, type Firestore } from 'firebase/firestore';
 import { AppState } from 'react-native';
 
+import { SERVER_RESPONSE_TIMEOUT_MS } from '../connection-monitor';
 import type { ConnectivityGateway } from './types';
 
 /** On a phone Firestore gets no network events, and its own retry delay grows to a minute. */
@@ -14,6 +15,8 @@ export function createNetInfoGateway(db: Firestore): ConnectivityGateway {
   // `isInternetReachable` is not used. On iOS, NetInfo would poll a Google address to compute it.
   configure({ reachabilityShouldRun: () => false });
   return {
+    responseTimeoutMs: SERVER_RESPONSE_TIMEOUT_MS,
+    reconnect: () => reconnectFirestore(db),
     subscribe(listener) {
       let wasOnline = true;
       const unsubscribe = addEventListener(({ isConnected }) => {

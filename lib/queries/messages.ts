@@ -7,6 +7,7 @@ export function buildBookingThreadsQuery(db: Firestore, userId: string, limitCou
     getCollection(db, 'threads'),
     where('participantIds', 'array-contains', userId),
     where('kind', '==', 'booking'),
+    where('hasMessages', '==', true),
     orderBy('updatedAt', 'desc'),
     limit(limitCount),
   );
@@ -39,6 +40,10 @@ export function buildMessagesQuery(db: Firestore, threadId: string, limitCount: 
     orderBy('sentAt', 'desc'),
     limit(limitCount),
   );
+}
+
+export function buildOutboxMessageQuery(db: Firestore, threadId: string, outboxId: string) {
+  return query(getCollection(db, 'messages', `threads/${threadId}`), where('outboxId', '==', outboxId), limit(1));
 }
 
 export function buildUnreadReceiptsQuery(db: Firestore, userId: string, limitCount: number) {

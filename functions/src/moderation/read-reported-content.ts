@@ -1,7 +1,7 @@
 import { formatBookingSummary } from '../../../domain/bookings/format-booking';
 import { cleanText } from '../../../domain/core/clean-text';
 import type { RequestedTarget } from '../../../domain/moderation/contracts';
-import { CONTEXT_MESSAGE_COUNT, type ExcerptEntry, type Report } from '../../../domain/moderation/report';
+import { canReportMessage, CONTEXT_MESSAGE_COUNT, type ExcerptEntry, type Report } from '../../../domain/moderation/report';
 import type { Rating } from '../../../domain/shifts/rating';
 import { MAX_REVIEW_COUNT } from '../chefs/public-profile';
 import type { CallerContext } from '../core/context';
@@ -21,23 +21,23 @@ async function readMessage(
   { db, caller }: CallerContext,
 ): Promise<ReportedContent> {
   const threadReference = getCollection(db, 'threads').doc(target.threadId);
-  const { kind, participantIds, participantNames } = requireData(await threadReference.get());
-  if (kind !== 'booking' || !participantIds.includes(caller.id)) {
-    throw new RefusalError('not_found', `User ${caller.id} is not in booking thread ${target.threadId}`);
-  }
+  const thread = requireData(await threadReference.get());
   const snapshot = await getCollection(threadReference, 'messages').doc(target.messageId).get();
   const message = requireData(snapshot);
+  if (!canReportMessage(thread, message, caller.id)) {
+    throw new RefusalError('not_found', `User ${caller.id} cannot report message ${snapshot.ref.path}`);
+  }
   const earlierMessages = await getCollection(threadReference, 'messages')
     .orderBy('sentAt', 'desc')
     .startAfter(snapshot)
     .limit(CONTEXT_MESSAGE_COUNT)
     .get();
   const excerpt = [...listData(earlierMessages).reverse(), message].map(({ senderId, text, sentAt }) => ({
-    label: participantNames[senderId] ?? '',
+    label: thread.participantNames[senderId] ?? '',
     text,
     sentAt: sentAt.toMillis(),
   }));
-  return { target, authorId: message.senderId, excerpt, userIds: participantIds };
+  return { target, authorId: message.senderId, excerpt, userIds: thread.participantIds };
 }
 
 async function readJob(bookingId: string, { db, caller }: CallerContext): Promise<ReportedContent> {

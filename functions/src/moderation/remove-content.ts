@@ -1,30 +1,31 @@
-import { isBookingActive } from '../../../domain/bookings/booking-state';
 import type { ReportTarget } from '../../../domain/moderation/report';
 import { refreshPublicChefProfile } from '../chefs/public-profile';
 import type { ServerContext } from '../core/context';
-import { getCollection } from '../core/firestore';
-import { closeBookingEarly } from '../hiring/close-booking-early';
+import { getCollection, requireData } from '../core/firestore';
+import { closeVacancy } from '../hiring/suspension';
 import { removeMessage } from '../messages/remove-message';
+import { removeRating } from '../shifts/remove-rating';
 
-function removeJob(bookingId: string, context: ServerContext): Promise<void> {
-  const reference = getCollection(context.db, 'bookings').doc(bookingId);
-  return context.db.runTransaction(async (transaction) => {
-    const booking = (await transaction.get(reference)).data();
-    if (!booking) return;
-    if (isBookingActive(booking)) await closeBookingEarly(transaction, context, booking);
-    transaction.update(reference, { duties: '', dressCode: '', notes: '' });
-  });
+/** Hired chefs keep their shifts. */
+async function removeJob(bookingId: string, context: ServerContext): Promise<void> {
+  await closeVacancy(context, bookingId);
+  await getCollection(context.db, 'bookings').doc(bookingId).update({ duties: '', dressCode: '', notes: '' });
 }
 
 async function removeReview(shiftId: string, context: ServerContext): Promise<void> {
-  const reference = getCollection(context.db, 'ratings').doc(shiftId);
-  const rating = (await reference.get()).data();
-  if (!rating) return;
-  await reference.update({ comment: '' });
-  await refreshPublicChefProfile(context, rating.chefId);
+  const { db } = context;
+  const reference = getCollection(db, 'shifts').doc(shiftId);
+  const chefId = await db.runTransaction(async (transaction) => {
+    const shift = requireData(await transaction.get(reference));
+    await removeRating(transaction, db, shift);
+    // `isRated` stays as it was, so that the author cannot post the review again.
+    transaction.update(reference, { isRated: shift.isRated });
+    return shift.chefId;
+  });
+  await refreshPublicChefProfile(context, chefId);
 }
 
-/** It is safe to repeat, and does nothing for a person or for content that no longer exists. */
+/** It is safe to repeat, and does nothing for a person. */
 export async function removeContent(target: ReportTarget, context: ServerContext): Promise<void> {
   if (target.kind === 'message') await removeMessage(target, context);
   if (target.kind === 'job') await removeJob(target.bookingId, context);

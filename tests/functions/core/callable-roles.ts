@@ -80,6 +80,9 @@ export const CALLABLE_ROLES = {
   submitReport: ['chef', 'client'],
   resolveReport: ['recruiter'],
 
+  // notifications
+  removePushToken: 'public',
+
   // pay
   getAgencyTerms: ['chef', 'client', 'recruiter'],
   previewPayRun: ['recruiter'],
