@@ -51,6 +51,12 @@ const BARREL_IMPORTS = ['lucide-react-native', 'date-fns', '@expo-google-fonts/p
   }),
 );
 
+const QUEUED_WRITE_IMPORTS = {
+  name: 'firebase/firestore',
+  importNames: ['setDoc', 'updateDoc', 'deleteDoc', 'writeBatch'],
+  message: 'Listeners show such a write before the server has it: use writeToServer.',
+};
+
 const restrictImports = (packages, message) => ({
   'no-restricted-imports': ['error', { paths: BARREL_IMPORTS, patterns: [{ group: packages, message }] }],
 });
@@ -88,6 +94,10 @@ module.exports = defineConfig([
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       'import/no-restricted-paths': ['error', { zones: importZones }],
     },
+  },
+  {
+    files: ['hooks/**', 'stores/**', 'lib/**'],
+    rules: { 'no-restricted-imports': ['error', { paths: [...BARREL_IMPORTS, QUEUED_WRITE_IMPORTS] }] },
   },
   {
     files: ['domain/**'],

@@ -9,8 +9,7 @@ function startMonitor() {
       probes.push({ respond });
       return () => undefined;
     },
-    reconnect,
-    responseTimeoutMs: 4000,
+    connectivity: { reconnect, responseTimeoutMs: 4000 },
     onChange: (isServerResponding) => states.push(isServerResponding),
   });
   monitor.check();

@@ -1,4 +1,5 @@
 import { SECOND_MS } from '../domain/core/durations';
+import type { ConnectivityGateway } from './gateways/types';
 
 export const SERVER_RESPONSE_TIMEOUT_MS = 4 * SECOND_MS;
 /** A slow connection gets this long to answer before `check` can restart it. */
@@ -7,8 +8,7 @@ const MIN_RECONNECT_INTERVAL_MS = 15 * SECOND_MS;
 interface ConnectionMonitorOptions {
   /** Sends a request that stays pending until the server answers. Returns a function that cancels it. */
   sendProbe: (onResponse: () => void) => () => void;
-  reconnect: () => void;
-  responseTimeoutMs: number;
+  connectivity: Pick<ConnectivityGateway, 'responseTimeoutMs' | 'reconnect'>;
   onChange: (isServerResponding: boolean) => void;
 }
 
@@ -22,17 +22,17 @@ export class ConnectionMonitor {
 
   /** Sends a probe unless one is pending. If that one is long overdue, it restarts the connection. */
   check(): void {
-    const { sendProbe, reconnect, responseTimeoutMs, onChange } = this.options;
+    const { sendProbe, connectivity, onChange } = this.options;
     if (this.cancelProbe === null) {
       this.attemptStartedAt = Date.now();
-      this.timeoutTimer = setTimeout(() => onChange(false), responseTimeoutMs);
+      this.timeoutTimer = setTimeout(() => onChange(false), connectivity.responseTimeoutMs);
       this.cancelProbe = sendProbe(() => {
         this.stop();
         onChange(true);
       });
     } else if (Date.now() - this.attemptStartedAt >= MIN_RECONNECT_INTERVAL_MS) {
       this.attemptStartedAt = Date.now();
-      reconnect();
+      void connectivity.reconnect();
     }
   }
 

@@ -27,9 +27,19 @@ function ModerationSheet({
 }: ModerationMenuProps & { onClose: () => void }) {
   const { userId, name } = counterpart;
   const hasBlocked = useHasBlocked(userId);
-  const [action, setAction] = useState<'reportJob' | 'reportPerson' | 'block' | 'unblock' | null>(null);
+  const overlays = {
+    reportJob: jobId !== undefined && (
+      <ReportSheet title="Report this job" target={{ kind: 'job', bookingId: jobId }} onClose={onClose} />
+    ),
+    reportPerson: (
+      <ReportSheet title={`Report ${name}`} target={{ kind: 'person', userId }} onClose={onClose} />
+    ),
+    block: <BlockDialog counterpart={counterpart} onClose={onClose} />,
+    unblock: <UnblockDialog counterpart={counterpart} onClose={onClose} />,
+  };
+  const [action, setAction] = useState<keyof typeof overlays | null>(null);
   return (
-    <Sheet title={name} onClose={onClose}>
+    <Sheet title={name} onClose={onClose} overlay={action && overlays[action]}>
       <MenuGroup>
         {extraRows.map((row) => (
           <MenuRow
@@ -65,14 +75,6 @@ function ModerationSheet({
           onPress={() => setAction(hasBlocked ? 'unblock' : 'block')}
         />
       </MenuGroup>
-      {action === 'reportJob' && jobId !== undefined && (
-        <ReportSheet title="Report this job" target={{ kind: 'job', bookingId: jobId }} onClose={onClose} />
-      )}
-      {action === 'reportPerson' && (
-        <ReportSheet title={`Report ${name}`} target={{ kind: 'person', userId }} onClose={onClose} />
-      )}
-      {action === 'block' && <BlockDialog counterpart={counterpart} onClose={onClose} />}
-      {action === 'unblock' && <UnblockDialog counterpart={counterpart} onClose={onClose} />}
     </Sheet>
   );
 }

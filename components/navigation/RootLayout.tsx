@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useOptionalUser, useSessionSync } from '../../hooks/auth/use-session';
 import { useConnectivitySync } from '../../hooks/core/use-connectivity';
+import { usePushTokenSync } from '../../hooks/notifications/use-push';
 import { FONTS } from '../../lib/fonts';
 import { createQueryClient } from '../../lib/query-cache';
 import { useColors } from '../../lib/theme';
@@ -26,6 +27,7 @@ function useNavigationTheme() {
 function AppShell() {
   useConnectivitySync();
   const isSessionRestored = useSessionSync();
+  usePushTokenSync({ isSessionRestored });
   const user = useOptionalUser();
   const navigationTheme = useNavigationTheme();
   const [areFontsLoaded, fontError] = useFonts(FONTS);

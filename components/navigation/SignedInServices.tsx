@@ -1,10 +1,10 @@
-import { usePushSync } from '../../hooks/notifications/use-push';
+import { usePushNavigation } from '../../hooks/notifications/use-push';
 import { useClockQueueSync } from '../../hooks/shifts/use-clock-queue';
 import { NotificationBanner } from '../notifications/NotificationBanner';
 
 /** What runs on every screen for as long as a user is signed in. */
 export function SignedInServices() {
-  usePushSync();
+  usePushNavigation();
   useClockQueueSync();
   return <NotificationBanner />;
 }

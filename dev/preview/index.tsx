@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { browserLocalPersistence } from 'firebase/auth';
 
+import { SERVER_RESPONSE_TIMEOUT_MS } from '../../lib/connection-monitor';
 import { registerApp } from '../../register-app';
 import { connectToEmulators, signInAsUser } from '../emulator-connection';
 import { getPorts } from '../environment';
@@ -19,7 +20,10 @@ const firebase = connectToEmulators({
 });
 const gateways = createStandInGateways(firebase, getDevClockTime);
 gateways.photos.pickPhoto = renderSamplePhoto;
-if (!navigator.webdriver) gateways.sharing.shareFile = downloadFile;
+if (!navigator.webdriver) {
+  gateways.sharing.shareFile = downloadFile;
+  gateways.connectivity.responseTimeoutMs = SERVER_RESPONSE_TIMEOUT_MS;
+}
 
 const controls: PreviewControls = {
   gateways,

@@ -60,4 +60,6 @@ export interface Notification {
   retainUntil?: Date;
   createdAt: number;
   readAt: number | null;
+  /** Set before the push is sent, so that a repeat of the trigger sends none. */
+  pushedAt?: number;
 }

@@ -8,15 +8,11 @@ import { SECOND_MS } from '../../domain/core/durations';
 import { invokeCallable } from '../../lib/callable-client';
 import { listDeviceTokens, saveDeviceToken } from '../../lib/device-tokens';
 import { useGateways } from '../../lib/gateways/context';
-import { deletePushToken } from '../../lib/push-token';
 import { waitWithTimeout } from '../../lib/timeout';
 import { useSessionStore } from '../../stores/session-store';
 import { useAction } from '../core/use-callable';
-import { useIsOnline } from '../core/use-connectivity';
-import { useUser } from './use-session';
 
 const SIGN_IN_TIMEOUT_MS = 15 * SECOND_MS;
-const TOKEN_REMOVAL_TIMEOUT_MS = 3 * SECOND_MS;
 
 export function useRequestCode() {
   const { functions } = useGateways();
@@ -66,19 +62,4 @@ export function useDiscardUnfinishedAccount() {
     },
     { errorDisplay: 'inline' },
   );
-}
-
-/**
- * Stops this device's pushes and signs out, which clears the user's cache. Signing out must work
- * without a connection, so the token is both deleted and invalidated, and neither step can block it.
- */
-export function useSignOut() {
-  const gateways = useGateways();
-  const userId = useUser().id;
-  const isOnline = useIsOnline();
-  return useAction<void, void>(async () => {
-    const removals = [gateways.push.unregister(), ...(isOnline ? [deletePushToken(gateways, userId)] : [])];
-    await waitWithTimeout(Promise.allSettled(removals), TOKEN_REMOVAL_TIMEOUT_MS).catch(() => undefined);
-    await signOut(gateways.auth);
-  });
 }

@@ -42,8 +42,7 @@ export function useConnectivitySync(): void {
     }
     const monitor = new ConnectionMonitor({
       sendProbe: (onResponse) => sendProbe(db, onResponse),
-      reconnect: () => void connectivity.reconnect(),
-      responseTimeoutMs: connectivity.responseTimeoutMs,
+      connectivity,
       onChange: (isServerResponding) => updateState({ isServerResponding }),
     });
     const checkServer = () => monitor.check();

@@ -1,5 +1,3 @@
-import { setDoc } from 'firebase/firestore';
-
 import { retireModuleContract, saveModuleContract } from '../../domain/learning/contracts';
 import { buildModuleCompletion, type LearningModule } from '../../domain/learning/module';
 import { useGateways } from '../../lib/gateways/context';
@@ -9,6 +7,7 @@ import {
   buildCompletionsQuery,
   buildPublishedModulesQuery,
 } from '../../lib/queries/learning';
+import { writeToServer } from '../../lib/server-write';
 import { useUser } from '../auth/use-session';
 import { mergeLiveData } from '../core/merge-live-data';
 import { useAction, useCallable } from '../core/use-callable';
@@ -40,7 +39,8 @@ export function useCompleteModule() {
   return useAction(
     (moduleId: string) => {
       const completion = buildModuleCompletion(chefId, moduleId, getCurrentTime());
-      return setDoc(getDocumentReference(db, 'completions', completion.id), completion);
+      const reference = getDocumentReference(db, 'completions', completion.id);
+      return writeToServer(db, (transaction) => transaction.set(reference, completion));
     },
     { successMessage: 'Badge added to your profile' },
   );

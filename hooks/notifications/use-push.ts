@@ -42,12 +42,12 @@ function usePushPermissionSync(): void {
 }
 
 /** Keeps the phone's token stored for the signed-in user only. It runs while signed out too, to remove it. */
-export function usePushTokenSync(): void {
+export function usePushTokenSync({ isSessionRestored }: { isSessionRestored: boolean }): void {
   usePushPermissionSync();
   const gateways = useGateways();
   const user = useOptionalUser();
   const permission = usePushPermission();
-  const canSync = useIsOnline() && permission !== undefined;
+  const canSync = useIsOnline() && isSessionRestored && permission !== undefined;
   const syncToken = useMemo(() => createPushTokenSync(gateways), [gateways]);
   const ownerId = user?.hasCompletedSetup && permission === 'granted' ? user.id : null;
   useEffect(

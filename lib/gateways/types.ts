@@ -18,6 +18,10 @@ export interface FirebaseConnection {
 export interface ConnectivityGateway {
   /** Calls `listener` with the current state, then on every change. */
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+  /** The app behaves as offline once the server has left a probe unanswered for this long. */
+  responseTimeoutMs: number;
+  /** Restarts Firestore's connection without waiting for its retry delay. */
+  reconnect(): Promise<void>;
 }
 
 /** `accuracyM` is the radius of uncertainty. It is kilometres when the user allows only approximate location. */
@@ -63,7 +67,7 @@ export interface PushGateway {
   getPermission(): Promise<PushPermission>;
   /** Asks for permission if needed. Returns null when it is denied or the device has no token. */
   register(): Promise<string | null>;
-  /** Invalidates the device's token. */
+  /** Invalidates the device's token, and clears the pushes that it has received. */
   unregister(): Promise<void>;
   /** Calls `callback` when the user opens a push, including the one that started the app. */
   onReceive(callback: (payload: NotificationPayload) => void): Unsubscribe;

@@ -3,6 +3,7 @@ import { alertExpiryMigration, heldIntervalsMigration, unfilledNoticeMigration }
 import { feedFieldsMigration } from './feed';
 import { HIRING_MIGRATIONS } from './hiring';
 import { moduleRetirementMigration } from './learning';
+import { threadMigration } from './messages';
 import type { Migration, MigrationContext } from './migration';
 import { cancelledShiftRatingMigration, shiftReminderMigration } from './shifts';
 
@@ -17,7 +18,7 @@ const MIGRATIONS: Migration[] = [
   unfilledNoticeMigration,
   feedFieldsMigration,
   // pay
-  // messages
+  threadMigration,
   moduleRetirementMigration,
 ];
 

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserX from 'lucide-react-native/icons/user-x';
 
@@ -20,17 +21,18 @@ import { SignOutButton } from './SignOutButton';
 
 function NotificationsCard() {
   const { notificationsEnabled } = useUser();
-  const { mutate, isPending, variables } = useSetNotificationsEnabled();
+  const { mutate, isPending } = useSetNotificationsEnabled();
   const isOnline = useIsOnline();
+  const idleHint = isOnline
+    ? 'Alerts on your phone. The bell always lists every update.'
+    : 'Reconnect to change this.';
   return (
     <Card>
       <SwitchRow
         label="Notifications"
-        hint={
-          isOnline ? 'Alerts on your phone. The bell always lists every update.' : 'Reconnect to change this.'
-        }
-        value={isPending ? variables : notificationsEnabled}
-        isDisabled={!isOnline}
+        hint={isPending ? 'Saving…' : idleHint}
+        value={notificationsEnabled}
+        isDisabled={!isOnline || isPending}
         onChange={(isEnabled) => mutate(isEnabled)}
       />
       <PushPermissionNotice />
@@ -53,6 +55,15 @@ export function SettingsScreen() {
             description="What we hold and why"
             onPress={() => router.navigate('/your-data')}
           />
+          {role !== 'recruiter' && (
+            <MenuRow
+              icon={Ban}
+              tone="neutral"
+              title={role === 'chef' ? 'Blocked venues' : 'Blocked chefs'}
+              description="See and undo your blocks"
+              onPress={() => router.navigate('/blocked')}
+            />
+          )}
           {role === 'recruiter' && (
             <MenuRow
               icon={UserX}

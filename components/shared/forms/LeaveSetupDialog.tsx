@@ -1,4 +1,5 @@
-import { useDiscardUnfinishedAccount, useSignOut } from '../../../hooks/auth/use-auth';
+import { useDiscardUnfinishedAccount } from '../../../hooks/auth/use-auth';
+import { useSignOut } from '../../../hooks/auth/use-sign-out';
 import { useIsOnline } from '../../../hooks/core/use-connectivity';
 import { ConfirmDialog } from '../overlays/ConfirmDialog';
 

@@ -45,7 +45,7 @@ export async function cancelChefHires(context: ServerContext, chefId: string): P
   }
 }
 
-function closeVacancy(context: ServerContext, bookingId: string): Promise<void> {
+export function closeVacancy(context: ServerContext, bookingId: string): Promise<void> {
   return context.db.runTransaction(async (transaction) => {
     const booking = await readBooking(transaction, context, bookingId);
     if (!booking.acceptsApplications) return;
