@@ -1,4 +1,3 @@
-import type { PayStatement } from '../pay/pay-statement';
 import type { ShiftStatus } from '../shifts/shift';
 
 /** A document in one of these statuses blocks the deletion of its chef or client. */
@@ -9,7 +8,6 @@ export const OUTSTANDING_SHIFT_STATUSES: ShiftStatus[] = [
   'approved',
   'disputed',
 ];
-export const OUTSTANDING_STATEMENT_STATUSES: PayStatement['status'][] = ['draft', 'sent'];
 
 export const PAY_RECORD_RETENTION_YEARS = 6;
 export const RIGHT_TO_WORK_RETENTION_YEARS = 2;

@@ -6,6 +6,7 @@ import {
 import type { User } from '../../domain/accounts/user';
 import { MAX_BADGE_COUNT } from '../../domain/core/limits';
 import type { Application } from '../../domain/hiring/application';
+import type { PayAdjustment } from '../../domain/pay/adjustment';
 import type { Invoice } from '../../domain/pay/invoice';
 import type { PayStatement } from '../../domain/pay/pay-statement';
 import type { Shift } from '../../domain/shifts/shift';
@@ -25,6 +26,7 @@ import type { LiveData } from '../core/use-live-data';
 import { useLiveDocument } from '../core/use-live-document';
 import { useLiveQuery, usePagedQuery } from '../core/use-live-query';
 import { useUnstartedPermanentHires } from '../hiring/use-permanent-hires';
+import { useOpenAdjustments } from '../pay/use-adjustments';
 
 const COUNT_LIMIT = MAX_BADGE_COUNT + 1;
 
@@ -32,6 +34,7 @@ export interface OutstandingItems {
   shifts: Shift[];
   statements: PayStatement[];
   invoices: Invoice[];
+  adjustments: PayAdjustment[];
   permanentHires: Application[];
   totalCount: number;
 }
@@ -81,7 +84,9 @@ export function useOutstandingItems({ id, role }: User): LiveData<OutstandingIte
     ['outstandingInvoices', id],
     isChef ? null : buildOutstandingInvoicesQuery(db, id, COUNT_LIMIT),
   );
-  const payRecords: LiveData<unknown[]> = isChef ? statements : invoices;
+  const adjustments = useOpenAdjustments(id);
+  const documents: LiveData<unknown[]> = isChef ? statements : invoices;
+  const payRecords = mergeLiveData(documents, adjustments, (first, second) => [...first, ...second]);
   const hires = useUnstartedPermanentHires({ id, role }, COUNT_LIMIT);
   const work = mergeLiveData(shifts, hires, (outstandingShifts, permanentHires) => ({
     outstandingShifts,
@@ -92,6 +97,7 @@ export function useOutstandingItems({ id, role }: User): LiveData<OutstandingIte
     shifts: outstandingShifts,
     statements: statements.data ?? [],
     invoices: invoices.data ?? [],
+    adjustments: adjustments.data ?? [],
     totalCount: outstandingShifts.length + permanentHires.length + outstandingPayRecords.length,
   }));
 }

@@ -1,8 +1,9 @@
 import { limit, orderBy, query, where, type Firestore } from 'firebase/firestore';
 
-import { OUTSTANDING_SHIFT_STATUSES, OUTSTANDING_STATEMENT_STATUSES } from '../../domain/accounts/deletion';
+import { OUTSTANDING_SHIFT_STATUSES } from '../../domain/accounts/deletion';
 import { MAX_VENUE_COUNT } from '../../domain/core/limits';
 import { UNPAID_INVOICE_STATUSES } from '../../domain/pay/invoice';
+import { UNPAID_STATEMENT_STATUSES } from '../../domain/pay/pay-statement';
 import type { ShiftStatus } from '../../domain/shifts/shift';
 import { getCollection } from './collections';
 
@@ -71,7 +72,7 @@ export function buildOutstandingStatementsQuery(db: Firestore, chefId: string, l
   return query(
     getCollection(db, 'payStatements'),
     where('chefId', '==', chefId),
-    where('status', 'in', OUTSTANDING_STATEMENT_STATUSES),
+    where('status', 'in', UNPAID_STATEMENT_STATUSES),
     limit(limitCount),
   );
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { View } from 'react-native';
@@ -36,7 +37,7 @@ interface OutstandingRow extends DetailRowProps {
 }
 
 function buildRows(
-  { statements, invoices, shifts, permanentHires }: OutstandingItems,
+  { statements, invoices, adjustments, shifts, permanentHires }: OutstandingItems,
   accountRole: Role,
 ): OutstandingRow[] {
   return [
@@ -53,6 +54,13 @@ function buildRows(
       title: `Invoice ${formatInvoiceNumber(invoice)}`,
       description: `${formatPence(invoice.totalPence)} is due`,
       staffPath: `/staff/invoice/${invoice.id}`,
+    })),
+    ...adjustments.map(({ id, shiftId, date, grossPence }) => ({
+      id: `adjustment-${id}`,
+      icon: PencilLine,
+      title: `Correction of ${formatPence(grossPence)}`,
+      description: `For ${formatDate(date)}, not settled yet`,
+      staffPath: `/staff/dispute/${shiftId}` as const,
     })),
     ...permanentHires.map(({ id, bookingId, chefName, job }) => ({
       id: `hire-${id}`,

@@ -7,6 +7,7 @@ import { deleteInPages } from '../../core/batch-writes';
 import type { CallerContext } from '../../core/context';
 import { getCollection } from '../../core/firestore';
 import { deleteModerationData } from '../../moderation/delete-moderation-data';
+import { deleteAdjustments } from './delete-adjustments';
 import { deleteChefData } from './delete-chef-data';
 import { deleteClientData } from './delete-client-data';
 import { deleteSupportThread } from './delete-threads';
@@ -46,6 +47,7 @@ export async function completeDeletion(
 
   if (user.role === 'chef') await deleteChefData(user, context);
   else await deleteClientData(user, context);
+  await deleteAdjustments(user, context);
   await deleteSupportThread(userId, context);
   await deleteModerationData(userId, context);
 

@@ -15,17 +15,17 @@ async function setRetainUntil(references: DocumentReference[], retainUntil: Date
   await batch.commit();
 }
 
-/** Sets `retainUntil` on every statement and invoice with a line for one of `shifts`: each names both parties. */
+/** Sets `retainUntil` on every statement and invoice with a line for one of `sources`: each names both parties. */
 export async function retainPayRecords(
-  shifts: Query<Shift>,
+  sources: Query<Pick<Shift, 'statementId' | 'invoiceId'>>,
   deletedAt: number,
   context: ServerContext,
 ): Promise<void> {
   const { db } = context;
   const retainUntil = calculateRetainUntil(deletedAt, PAY_RECORD_RETENTION_YEARS);
-  for await (const page of iteratePages(shifts)) {
-    const statementIds = new Set(page.flatMap((shift) => shift.data().statementId ?? []));
-    const invoiceIds = new Set(page.flatMap((shift) => shift.data().invoiceId ?? []));
+  for await (const page of iteratePages(sources)) {
+    const statementIds = new Set(page.flatMap((source) => source.data().statementId ?? []));
+    const invoiceIds = new Set(page.flatMap((source) => source.data().invoiceId ?? []));
     const references = [
       ...[...statementIds].map((id) => getCollection(db, 'payStatements').doc(id)),
       ...[...invoiceIds].map((id) => getCollection(db, 'invoices').doc(id)),

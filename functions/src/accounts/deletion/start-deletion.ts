@@ -1,11 +1,9 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import {
-  OUTSTANDING_SHIFT_STATUSES,
-  OUTSTANDING_STATEMENT_STATUSES,
-} from '../../../../domain/accounts/deletion';
+import { OUTSTANDING_SHIFT_STATUSES } from '../../../../domain/accounts/deletion';
 import type { User } from '../../../../domain/accounts/user';
 import { UNPAID_INVOICE_STATUSES } from '../../../../domain/pay/invoice';
+import { UNPAID_STATEMENT_STATUSES } from '../../../../domain/pay/pay-statement';
 import type { ServerContext } from '../../core/context';
 import { getCollection } from '../../core/firestore';
 import { RefusalError } from '../../core/refusal';
@@ -21,7 +19,7 @@ async function hasOutstandingItems(transaction: Transaction, { db, now }: Server
             .where('status', 'in', OUTSTANDING_SHIFT_STATUSES),
           getCollection(db, 'payStatements')
             .where('chefId', '==', id)
-            .where('status', 'in', OUTSTANDING_STATEMENT_STATUSES),
+            .where('status', 'in', UNPAID_STATEMENT_STATUSES),
           getCollection(db, 'shifts').where('chefId', '==', id).where('isAwaitingAdjustment', '==', true),
           getCollection(db, 'applications')
             .where('chefId', '==', id)
@@ -45,7 +43,12 @@ async function hasOutstandingItems(transaction: Transaction, { db, now }: Server
             .where('job.startsAt', '>', now)
             .orderBy('job.startsAt'),
         ];
-  const results = await Promise.all(queries.map((query) => transaction.get(query.select().limit(1))));
+  const openAdjustments = getCollection(db, 'adjustments')
+    .where('partyId', '==', id)
+    .where('status', '==', 'open');
+  const results = await Promise.all(
+    [...queries, openAdjustments].map((query) => transaction.get(query.select().limit(1))),
+  );
   return results.some((result) => !result.empty);
 }
 
@@ -66,7 +69,7 @@ export function startDeletion(userId: string, context: ServerContext): Promise<D
     if (await hasOutstandingItems(transaction, context, user)) {
       throw new RefusalError(
         'deletion_has_outstanding_items',
-        `User ${userId} has unpaid shifts or pay records, or a permanent hire that has not started`,
+        `User ${userId} has unpaid shifts or pay records, an open adjustment, or a permanent hire that has not started`,
       );
     }
     transaction.update(reference, { deletionStartedAt: now, notificationsEnabled: false });
