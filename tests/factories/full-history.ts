@@ -40,7 +40,7 @@ async function signUp(server) {
       buildVenueValues({
         id: VENUE_ID,
         pin: { lat: 51.5111, lng: -0.1191 },
-        access: { contactName: 'Zofia', contactPhone: '07700 900456', entryInstructions: FREE_TEXT },
+        access: { contactName: 'Zofia', contactPhone: '07700 900456', entryInstructions: 'Ask for Zofia' },
       }),
     ],
   });
