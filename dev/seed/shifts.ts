@@ -169,7 +169,8 @@ async function markOldNotificationsRead(context: ServerContext): Promise<void> {
 
 export async function seedShifts(context: ServerContext): Promise<void> {
   const shifts = [...listCurrentShifts(context.now), ...listPastShifts(context.now)];
-  await Promise.all(shifts.map((shift) => saveSeedShift(context, shift)));
+  // Sequential, because concurrent clock events contend for the same locks in the emulator.
+  for (const shift of shifts) await saveSeedShift(context, shift);
   await reviewPastShifts(context);
   await markOldNotificationsRead(context);
 }
