@@ -21,7 +21,13 @@ export function openBookingThread({ bookingId, chefId }: Shift): void {
   router.navigate(`/thread/${getBookingThreadId(bookingId, chefId)}`);
 }
 
-export function ShiftContactButtons({ shift, hasDirections = false }: { shift: Shift; hasDirections?: boolean }) {
+export function ShiftContactButtons({
+  shift,
+  hasDirections = false,
+}: {
+  shift: Shift;
+  hasDirections?: boolean;
+}) {
   const directionsMutation = useAction(openDirections);
   const delayOptions = listRunningLateOptions(shift, useNow());
   const [isReportingDelay, setIsReportingDelay] = useState(false);
@@ -62,7 +68,11 @@ export function ShiftContactButtons({ shift, hasDirections = false }: { shift: S
         )}
       </View>
       {isReportingDelay && (
-        <RunningLateSheet shift={shift} delayOptions={delayOptions} onClose={() => setIsReportingDelay(false)} />
+        <RunningLateSheet
+          shift={shift}
+          delayOptions={delayOptions}
+          onClose={() => setIsReportingDelay(false)}
+        />
       )}
     </>
   );

@@ -34,11 +34,14 @@ function TimelineRow({ step, nextStep }: { step: TimelineStep; nextStep: Timelin
         )}
       </View>
       <View className={clsx('flex-1 gap-1.5', nextStep && 'pb-3.5')}>
-<View className="flex-row">        <RowLabel
-          title={step.title}
-          description={step.description}
-          titleColor={step.state === 'incomplete' ? 'textMuted' : 'textPrimary'}
-        /></View>
+        <View className="flex-row">
+          {' '}
+          <RowLabel
+            title={step.title}
+            description={step.description}
+            titleColor={step.state === 'incomplete' ? 'textMuted' : 'textPrimary'}
+          />
+        </View>
         {step.reason && (
           <View className="rounded-tile bg-surfaceSunken px-3 py-2">
             <AppText variant="caption">{step.reason}</AppText>

@@ -21,7 +21,11 @@ export const STATUS_BADGES: Record<ShiftStatus, BadgeProps> = {
 
 export const IN_PAY_RUN_BADGE: BadgeProps = { label: 'In pay run', tone: 'info' };
 
-export const AWAITING_ADJUSTMENT_BADGE: BadgeProps = { label: 'Being checked', tone: 'warning', icon: TriangleAlert };
+export const AWAITING_ADJUSTMENT_BADGE: BadgeProps = {
+  label: 'Being checked',
+  tone: 'warning',
+  icon: TriangleAlert,
+};
 
 export const WAITING_TO_SYNC_BADGE: BadgeProps = {
   label: 'Waiting to sync',
@@ -58,6 +62,8 @@ export function describeNextStep(shift: LocalShift, isInPayRun: boolean, now: nu
     case 'paid':
       return 'On your pay statement';
     case 'cancelled':
-      return shift.cancellationCause ? formatCancellationCause(shift.cancellationCause) : 'Nothing to be paid';
+      return shift.cancellationCause
+        ? formatCancellationCause(shift.cancellationCause)
+        : 'Nothing to be paid';
   }
 }

@@ -35,13 +35,18 @@ async function syncAfterCorrection(recruiter: CallerContext): Promise<void> {
   await correctShift({ shiftId: shift.id, ...getBookedPeriod(shift), note }, recruiter);
   const syncDelayMins = (recruiter.now + HOUR_MS - shift.startsAt) / MINUTE_MS;
   await recordSeedClockEvent(recruiter, shift, 'clock_in', { offsetMins: -5, syncDelayMins });
-  await recordSeedClockEvent(recruiter, shift, 'clock_out', { offsetMins: 150, syncDelayMins: syncDelayMins - 600 });
+  await recordSeedClockEvent(recruiter, shift, 'clock_out', {
+    offsetMins: 150,
+    syncDelayMins: syncDelayMins - 600,
+  });
 }
 
 /** Gives Tomasz's latest paid shift a corrected finish, and a later clock-out that syncs after the pay run. */
 export async function seedAwaitingAdjustment(context: ServerContext): Promise<void> {
   const shifts = getCollection(context.db, 'shifts');
-  const paidShifts = listData(await shifts.where('chefId', '==', tomasz.id).where('status', '==', 'paid').get());
+  const paidShifts = listData(
+    await shifts.where('chefId', '==', tomasz.id).where('status', '==', 'paid').get(),
+  );
   const [shift] = paidShifts.sort((first, second) => second.endsAt - first.endsAt);
   if (!shift) throw new Error(`Chef ${tomasz.id} has no paid shift`);
   await shifts.doc(shift.id).update({

@@ -67,7 +67,12 @@ export function buildIntervalTerms({ startsAt, endsAt }: Interval): Partial<Book
   };
 }
 
-export async function recordSeedClockEvent(context: ServerContext, shift: Shift, kind: ClockKind, event: SeedClockEvent) {
+export async function recordSeedClockEvent(
+  context: ServerContext,
+  shift: Shift,
+  kind: ClockKind,
+  event: SeedClockEvent,
+) {
   const { offsetMins, distanceM = 15, syncDelayMins = 0 } = event;
   const occurredAt = (kind === 'clock_in' ? shift.startsAt : shift.endsAt) + offsetMins * MINUTE_MS;
   const sentAt = occurredAt + syncDelayMins * MINUTE_MS;

@@ -63,13 +63,18 @@ function listPastSteps(shift: Shift, now: number): TimelineStep[] {
   ].flatMap(({ title, occurredAt, distanceM }) => {
     if (occurredAt === null) return [];
     const location = distanceM === null ? '' : ` · ${formatClockDistance(distanceM)}`;
-    const step: TimelineStep = { title, description: formatInstant(occurredAt, now) + location, state: 'complete' };
+    const step: TimelineStep = {
+      title,
+      description: formatInstant(occurredAt, now) + location,
+      state: 'complete',
+    };
     return { occurredAt, step };
   });
   const history = getShiftHistory(shift);
   // An entry without a time is placed directly before the next entry that has one, or last.
   const historySteps = history.map((entry, index) => ({
-    occurredAt: history.slice(index).find(({ occurredAt }) => occurredAt !== null)?.occurredAt ?? Number.MAX_VALUE,
+    occurredAt:
+      history.slice(index).find(({ occurredAt }) => occurredAt !== null)?.occurredAt ?? Number.MAX_VALUE,
     step: buildHistoryStep(entry, now),
   }));
   return [...clockSteps, ...historySteps]
@@ -84,7 +89,8 @@ function listMissingClockTitles({ clockInAt, clockOutAt }: Shift): string[] {
 function listRemainingSteps(shift: Shift, isInPayRun: boolean): TimelineStep[] {
   const { status } = shift;
   if (status === 'cancelled') return [];
-  if (isInPayRun) return [{ title: 'Pay run', description: 'Payment is being prepared', state: 'incomplete' }];
+  if (isInPayRun)
+    return [{ title: 'Pay run', description: 'Payment is being prepared', state: 'incomplete' }];
   if (status === 'paid') return [{ title: 'Pay run', state: 'complete' }];
   const isUnfinished = status === 'scheduled' || status === 'clocked_in';
   const titles = [
@@ -98,7 +104,11 @@ function listRemainingSteps(shift: Shift, isInPayRun: boolean): TimelineStep[] {
 /** Lists the clocked times that a disputed or approved shift lacks. */
 function listUnrecordedSteps(shift: Shift): TimelineStep[] {
   if (shift.status !== 'disputed' && shift.correction === null) return [];
-  return listMissingClockTitles(shift).map((title) => ({ title, description: 'Not recorded', state: 'incomplete' }));
+  return listMissingClockTitles(shift).map((title) => ({
+    title,
+    description: 'Not recorded',
+    state: 'incomplete',
+  }));
 }
 
 export function listTimelineSteps(shift: Shift, now: number, isInPayRun = false): TimelineStep[] {

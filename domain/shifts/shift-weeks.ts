@@ -31,5 +31,7 @@ export function groupShiftsByWeek(allShifts: Shift[]): ShiftWeek[] {
 
 /** Returns `This week` or `18–24 January`. */
 export function formatWeekTitle(weekStart: string, today: string): string {
-  return weekStart === getWeekStart(today) ? 'This week' : formatDateRange(weekStart, addDays(weekStart, 6), 'MMMM');
+  return weekStart === getWeekStart(today)
+    ? 'This week'
+    : formatDateRange(weekStart, addDays(weekStart, 6), 'MMMM');
 }

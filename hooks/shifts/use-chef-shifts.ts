@@ -4,11 +4,19 @@ import { getDayStart } from '../../domain/core/london-time';
 import { getSupportThreadId } from '../../domain/messages/thread';
 import { reportRunningLateContract } from '../../domain/shifts/contracts';
 import type { Shift } from '../../domain/shifts/shift';
-import { getCurrentShiftsEnd, getCurrentShiftsStart, getShiftPeriod } from '../../domain/shifts/shift-periods';
+import {
+  getCurrentShiftsEnd,
+  getCurrentShiftsStart,
+  getShiftPeriod,
+} from '../../domain/shifts/shift-periods';
 import { buildLocalShift, type LocalShift } from '../../lib/clock-queue/local-shift';
 import { useGateways } from '../../lib/gateways/context';
 import { buildOutstandingStatementsQuery } from '../../lib/queries/accounts';
-import { buildCurrentShiftsQuery, buildFutureShiftsQuery, buildPastShiftsQuery } from '../../lib/queries/shifts';
+import {
+  buildCurrentShiftsQuery,
+  buildFutureShiftsQuery,
+  buildPastShiftsQuery,
+} from '../../lib/queries/shifts';
 import { useUser } from '../auth/use-session';
 import { useCallable } from '../core/use-callable';
 import type { LiveData } from '../core/use-live-data';
@@ -96,7 +104,10 @@ export function useIsInPayRun({ status, payRunId, statementId, chefId }: Shift):
 }
 
 export function useReportRunningLate() {
-  return useCallable(reportRunningLateContract, { successMessage: 'We’ve told the venue', errorDisplay: 'inline' });
+  return useCallable(reportRunningLateContract, {
+    successMessage: 'We’ve told the venue',
+    errorDisplay: 'inline',
+  });
 }
 
 /** Returns a function that opens the user's support thread with a shift attached. */

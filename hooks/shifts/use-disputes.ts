@@ -56,7 +56,10 @@ export function useDisputeCount(): number {
   const { db } = useGateways();
   const limitCount = MAX_BADGE_COUNT + 1;
   const disputes = useLiveQuery(['disputeCount'], buildDisputesQuery(db, limitCount));
-  const awaitingShifts = useLiveQuery(['awaitingAdjustmentCount'], buildAwaitingAdjustmentQuery(db, limitCount));
+  const awaitingShifts = useLiveQuery(
+    ['awaitingAdjustmentCount'],
+    buildAwaitingAdjustmentQuery(db, limitCount),
+  );
   const overdueTimesheets = useLiveQuery(
     ['overdueTimesheetCount'],
     buildOverdueTimesheetsQuery(db, useOverdueCutoff(), limitCount),

@@ -22,5 +22,8 @@ export function useRateShifts() {
     }
   }
 
-  return { ...useAction(sendRatings, { successMessage: 'Thanks for rating', errorDisplay: 'inline' }), ratedShiftIds };
+  return {
+    ...useAction(sendRatings, { successMessage: 'Thanks for rating', errorDisplay: 'inline' }),
+    ratedShiftIds,
+  };
 }

@@ -26,7 +26,9 @@ export function RunningLateSheet({ shift, delayOptions, onClose }: RunningLateSh
       footer={
         <>
           <ErrorNotice message={errorMessage} />
-          {!isOnline && <Notice tone="warning" icon={WifiOff} title="Reconnect to send this, or ring the venue" />}
+          {!isOnline && (
+            <Notice tone="warning" icon={WifiOff} title="Reconnect to send this, or ring the venue" />
+          )}
           {delayOptions.map((delayMins) => (
             <Button
               key={delayMins}

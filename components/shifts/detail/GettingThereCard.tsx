@@ -27,12 +27,21 @@ export function GettingThereCard({ shift }: { shift: Shift }) {
       <DetailRow
         icon={MapPin}
         title={`${shift.venueAddress}, ${preventLineBreaks(shift.venuePostcode)}`}
-        description={profile ? `${calculateDistanceKm(profile, shift).toFixed(1)} km from home` : shift.venueTown}
+        description={
+          profile ? `${calculateDistanceKm(profile, shift).toFixed(1)} km from home` : shift.venueTown
+        }
         trailing={
-          <IconButton icon={Navigation} tone="info" label="Directions" onPress={() => directionsMutation.mutate(shift)} />
+          <IconButton
+            icon={Navigation}
+            tone="info"
+            label="Directions"
+            onPress={() => directionsMutation.mutate(shift)}
+          />
         }
       />
-      {entryInstructions !== '' && <DetailRow icon={DoorOpen} title="How to get in" description={entryInstructions} />}
+      {entryInstructions !== '' && (
+        <DetailRow icon={DoorOpen} title="How to get in" description={entryInstructions} />
+      )}
       {(contactName !== '' || phoneText !== '') && (
         <DetailRow
           icon={User}
@@ -40,7 +49,12 @@ export function GettingThereCard({ shift }: { shift: Shift }) {
           description={phoneText}
           trailing={
             phoneText !== '' && (
-              <IconButton icon={Phone} tone="success" label={`Call ${phoneText}`} onPress={() => callNumber(phoneText)} />
+              <IconButton
+                icon={Phone}
+                tone="success"
+                label={`Call ${phoneText}`}
+                onPress={() => callNumber(phoneText)}
+              />
             )
           }
         />

@@ -33,7 +33,9 @@ export function ShiftScreen() {
           title={shift.venueName}
           subtitle={`${LEVEL_LABELS[shift.level]} · ${formatVenueArea(shift)}`}
           action={
-            isUnfinished && <IconButton icon={LifeBuoy} label="Report a problem" onPress={() => reportProblem(shiftId)} />
+            isUnfinished && (
+              <IconButton icon={LifeBuoy} label="Report a problem" onPress={() => reportProblem(shiftId)} />
+            )
           }
         />
       }

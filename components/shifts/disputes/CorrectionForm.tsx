@@ -4,9 +4,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { formatHours } from '../../../domain/core/format-text';
 import { MAX_SHIFT_HOURS } from '../../../domain/core/limits';
 import { formatPence } from '../../../domain/core/money';
-import type { WorkedPeriod } from '../../../domain/pay/pay';
-import { CLOCK_OUT_GRACE_MS } from '../../../domain/shifts/clocking';
-import { calculateShiftPay, getBookedPeriod } from '../../../domain/shifts/payable-period';
+import { calculateShiftPay } from '../../../domain/shifts/payable-period';
 import { correctShiftContract, MAX_CORRECTED_BREAK_MINS } from '../../../domain/shifts/contracts';
 import type { Shift } from '../../../domain/shifts/shift';
 import { useCorrectShift } from '../../../hooks/shifts/use-disputes';
@@ -20,27 +18,15 @@ import { Divider } from '../../shared/layout/Divider';
 import { ReceiptRow } from '../../shared/layout/ReceiptRow';
 import { Notice } from '../../shared/states/Notice';
 import { InstantField } from './InstantField';
+import { getSuggestedPeriod } from './suggested-period';
 
 const BREAK_STEP_MINS = 5;
-
-/** Prefers an earlier correction unless clocked times have contradicted it, then the clocked and booked times. */
-function getDefaultPeriod(shift: Shift): WorkedPeriod {
-  const { correction, disputeSource, clockInAt, clockOutAt, endsAt } = shift;
-  if (correction && disputeSource !== 'late_sync') return correction;
-  const fallback = correction ?? getBookedPeriod(shift);
-  const isClockOutUsable = clockOutAt !== null && clockOutAt <= endsAt + CLOCK_OUT_GRACE_MS;
-  return {
-    clockInAt: clockInAt ?? fallback.clockInAt,
-    clockOutAt: isClockOutUsable ? clockOutAt : fallback.clockOutAt,
-    breakMins: fallback.breakMins,
-  };
-}
 
 export function CorrectionForm({ shift, onCancelShift }: { shift: Shift; onCancelShift: () => void }) {
   const correctShift = useCorrectShift();
   const { control, handleSubmit, formState } = useSchemaForm(correctShiftContract.schema, {
     shiftId: shift.id,
-    ...getDefaultPeriod(shift),
+    ...getSuggestedPeriod(shift),
     note: '',
   });
   const [clockInAt, clockOutAt] = useWatch({ control, name: ['clockInAt', 'clockOutAt'] });

@@ -6,11 +6,15 @@ import { useState, type ReactNode } from 'react';
 
 import { LEVEL_LABELS } from '../../../domain/core/levels';
 import { getSupportThreadId } from '../../../domain/messages/thread';
+import { canAdjustShift } from '../../../domain/pay/adjustment';
+import { calculateWorkedHours } from '../../../domain/pay/pay';
 import type { Shift } from '../../../domain/shifts/shift';
 import { useLiveDocument } from '../../../hooks/core/use-live-document';
 import { useToday } from '../../../hooks/core/use-now';
 import { useCanReopenShift } from '../../../hooks/shifts/use-can-reopen-shift';
 import { useApproveTimesheet } from '../../../hooks/shifts/use-timesheets';
+import { ShiftAdjustmentsCard } from '../../pay/adjustments/AdjustmentsCard';
+import { AdjustShiftSheet } from '../../pay/adjustments/AdjustShiftSheet';
 import { Button } from '../../shared/controls/Button';
 import { MenuGroup, MenuRow } from '../../shared/controls/MenuGroup';
 import { Card } from '../../shared/layout/Card';
@@ -28,6 +32,7 @@ import { TimesheetSummary } from '../timesheets/TimesheetSummary';
 import { ClockLogCard } from './ClockLogCard';
 import { CorrectionForm } from './CorrectionForm';
 import { CANCEL_ACTION, DISPUTE_ACTION, KEEP_HOURS_ACTION, REOPEN_ACTION } from './staff-actions';
+import { getSuggestedPeriod } from './suggested-period';
 
 export function DisputeScreen() {
   const { shiftId } = useLocalSearchParams<{ shiftId: string }>();
@@ -42,6 +47,7 @@ function LoadedDisputeScreen({ shift }: { shift: Shift }) {
   const today = useToday();
   const approveTimesheet = useApproveTimesheet();
   const [action, setAction] = useState<ShiftReasonAction | null>(null);
+  const [isAdjusting, setIsAdjusting] = useState(false);
   const openSupportThread = (userId: string) =>
     router.navigate(`/thread/${getSupportThreadId(userId)}?shiftId=${shiftId}`);
 
@@ -55,14 +61,26 @@ function LoadedDisputeScreen({ shift }: { shift: Shift }) {
         />
       );
     }
-    if (shift.isAwaitingAdjustment) {
+    if (canAdjustShift(shift) || shift.isAwaitingAdjustment) {
       return (
-        <Button
-          label="Keep the paid hours"
-          variant="secondary"
-          offlineLabel="Reconnect to resolve"
-          onPress={() => setAction(KEEP_HOURS_ACTION)}
-        />
+        <>
+          {canAdjustShift(shift) && (
+            <Button
+              label="Correct paid hours"
+              variant={shift.isAwaitingAdjustment ? 'primary' : 'secondary'}
+              offlineLabel="Reconnect to correct"
+              onPress={() => setIsAdjusting(true)}
+            />
+          )}
+          {shift.isAwaitingAdjustment && (
+            <Button
+              label="Keep the paid hours"
+              variant="secondary"
+              offlineLabel="Reconnect to resolve"
+              onPress={() => setAction(KEEP_HOURS_ACTION)}
+            />
+          )}
+        </>
       );
     }
     if (!canReopen) return null;
@@ -80,7 +98,10 @@ function LoadedDisputeScreen({ shift }: { shift: Shift }) {
   return (
     <Screen
       header={
-        <ScreenHeader title={isDisputed || shift.isAwaitingAdjustment ? 'Dispute' : 'Timesheet'} subtitle={LEVEL_LABELS[shift.level]} />
+        <ScreenHeader
+          title={isDisputed || shift.isAwaitingAdjustment ? 'Dispute' : 'Timesheet'}
+          subtitle={LEVEL_LABELS[shift.level]}
+        />
       }
       footer={renderFooter(shift)}
     >
@@ -93,11 +114,12 @@ function LoadedDisputeScreen({ shift }: { shift: Shift }) {
           <Notice
             tone="info"
             icon={Info}
-            title="They overlap another of this chef’s shifts"
+            title="These times overlap another of this chef’s shifts"
             description="The venue isn’t told about the chef’s other work, so leave it out of your note."
           />
         )}
         <ShiftTimeline shift={shift} />
+        {canAdjustShift(shift) && <ShiftAdjustmentsCard shiftId={shiftId} />}
         <ClockLogCard shift={shift} />
         <MenuGroup>
           <MenuRow
@@ -120,6 +142,15 @@ function LoadedDisputeScreen({ shift }: { shift: Shift }) {
         )}
       </ScrollContent>
       {action && <ShiftReasonSheet shiftId={shiftId} action={action} onClose={() => setAction(null)} />}
+      {isAdjusting && (
+        <AdjustShiftSheet
+          shift={shift}
+          suggestedHours={
+            shift.isAwaitingAdjustment ? calculateWorkedHours(getSuggestedPeriod(shift)) : undefined
+          }
+          onClose={() => setIsAdjusting(false)}
+        />
+      )}
     </Screen>
   );
 }

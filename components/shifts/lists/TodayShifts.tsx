@@ -43,7 +43,9 @@ function TodayContent({ shifts }: { shifts: LocalShift[] }) {
     (shift, index) => index === 0 || canClockIn(shift, now) || canClockOut(shift),
   );
   const latestClockShift = clockShifts.at(-1);
-  const nextShift = shifts.find((shift) => shift.status !== 'cancelled' && getShiftPeriod(shift, now) === 'upcoming');
+  const nextShift = shifts.find(
+    (shift) => shift.status !== 'cancelled' && getShiftPeriod(shift, now) === 'upcoming',
+  );
   return (
     <>
       {todayShifts.length === 0 && (
@@ -73,22 +75,28 @@ function TodayContent({ shifts }: { shifts: LocalShift[] }) {
           />
         )}
         <MenuRow
-      icon={FileText}
-      tone="info"
-      title="My applications"
-      description="Jobs you’ve applied for"
-      onPress={() => router.navigate('/chef/applications')}
-    />
+          icon={FileText}
+          tone="info"
+          title="My applications"
+          description="Jobs you’ve applied for"
+          onPress={() => router.navigate('/chef/applications')}
+        />
       </MenuGroup>
       <ShiftSection
         title="Later today"
         shifts={unfinishedShifts.filter((shift) => !clockShifts.includes(shift))}
         now={now}
       />
-      <ShiftSection title="Cancelled" shifts={todayShifts.filter(({ status }) => status === 'cancelled')} now={now} />
+      <ShiftSection
+        title="Cancelled"
+        shifts={todayShifts.filter(({ status }) => status === 'cancelled')}
+        now={now}
+      />
       <ShiftSection
         title="Earlier today"
-        shifts={todayShifts.filter((shift) => shift.status !== 'cancelled' && !unfinishedShifts.includes(shift)).reverse()}
+        shifts={todayShifts
+          .filter((shift) => shift.status !== 'cancelled' && !unfinishedShifts.includes(shift))
+          .reverse()}
         now={now}
       />
     </>

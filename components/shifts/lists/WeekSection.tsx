@@ -41,7 +41,11 @@ function ShiftRow({ shift }: { shift: Shift }) {
         titleColor={pay ? 'textPrimary' : 'textMuted'}
         description={formatTimeRange(shift.startsAt, shift.endsAt)}
       />
-      {pay ? <AppText variant="button">{formatPence(pay.grossPence)}</AppText> : <Badge {...STATUS_BADGES[shift.status]} />}
+      {pay ? (
+        <AppText variant="button">{formatPence(pay.grossPence)}</AppText>
+      ) : (
+        <Badge {...STATUS_BADGES[shift.status]} />
+      )}
       {!isNarrowScreen && <Icon icon={ChevronRight} size={18} color="textMuted" />}
     </SpringPressable>
   );
@@ -85,7 +89,11 @@ export function WeekSection({ week, today, isExpanded, onExpand }: WeekSectionPr
           <ShiftRow key={shift.id} shift={shift} />
         ))}
         {isCollapsed && (
-          <Button label={`Show ${cancelledShifts.length} cancelled shifts`} variant="text" onPress={onExpand} />
+          <Button
+            label={`Show ${cancelledShifts.length} cancelled shifts`}
+            variant="text"
+            onPress={onExpand}
+          />
         )}
       </MenuGroup>
     </View>

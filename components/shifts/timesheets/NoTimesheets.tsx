@@ -7,7 +7,11 @@ import { EmptyState } from '../../shared/states/EmptyState';
 export function NoTimesheets(texts: { title: string; description: string }) {
   return (
     <EmptyState icon={ClipboardCheck} {...texts}>
-      <Button label="See your bookings" variant="secondary" onPress={() => router.navigate('/client/bookings')} />
+      <Button
+        label="See your bookings"
+        variant="secondary"
+        onPress={() => router.navigate('/client/bookings')}
+      />
     </EmptyState>
   );
 }

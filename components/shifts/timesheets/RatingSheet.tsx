@@ -82,9 +82,17 @@ export function RatingSheet({ shifts, onClose }: { shifts: Shift[]; onClose: () 
       hasChanges={drafts.length > 0}
       footer={
         <>
-          <ErrorNotice message={isSubmitted && !isValid && !singleShift ? 'Finish the ratings marked above.' : errorMessage} />
+          <ErrorNotice
+            message={
+              isSubmitted && !isValid && !singleShift ? 'Finish the ratings marked above.' : errorMessage
+            }
+          />
           {drafts.length === 0 ? (
-            <Button label={unratedShifts.length > 0 ? 'Skip for now' : 'Done'} variant="secondary" onPress={onClose} />
+            <Button
+              label={unratedShifts.length > 0 ? 'Skip for now' : 'Done'}
+              variant="secondary"
+              onPress={onClose}
+            />
           ) : (
             <Button
               label={drafts.length === 1 ? 'Send rating' : `Send ${drafts.length} ratings`}

@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { describeDispute, formatCancellationCause, LATE_SYNC_DESCRIPTION } from '../../../domain/shifts/format-shift';
+import {
+  describeDispute,
+  formatCancellationCause,
+  LATE_SYNC_DESCRIPTION,
+} from '../../../domain/shifts/format-shift';
 import type { Shift } from '../../../domain/shifts/shift';
 import { getShiftHistory } from '../../../domain/shifts/shift-history';
 import { AppText } from '../../shared/AppText';

@@ -47,7 +47,12 @@ export function TimesheetScreen() {
     />
   );
   const rateButton = getRatingRefusal(shift) === null && (
-    <Button label="Rate this shift" icon={Star} offlineLabel="Reconnect to rate" onPress={() => setIsRating(true)} />
+    <Button
+      label="Rate this shift"
+      icon={Star}
+      offlineLabel="Reconnect to rate"
+      onPress={() => setIsRating(true)}
+    />
   );
   return (
     <Screen
@@ -92,7 +97,7 @@ export function TimesheetScreen() {
         </MenuGroup>
       </ScrollContent>
       {isRating && <RatingSheet shifts={[shift]} onClose={() => setIsRating(false)} />}
-{isDisputing && <ClientDisputeSheet shiftId={shiftId} onClose={() => setIsDisputing(false)} />}
+      {isDisputing && <ClientDisputeSheet shiftId={shiftId} onClose={() => setIsDisputing(false)} />}
     </Screen>
   );
 }

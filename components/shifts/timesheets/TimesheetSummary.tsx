@@ -40,7 +40,9 @@ export function TimesheetSummary({ shift, today }: { shift: Shift; today: string
         ) : (
           <MetaItem icon={Clock} text={hoursText} />
         )}
-        <Badge {...(shift.isAwaitingAdjustment ? AWAITING_ADJUSTMENT_BADGE : TIMESHEET_BADGES[shift.status])} />
+        <Badge
+          {...(shift.isAwaitingAdjustment ? AWAITING_ADJUSTMENT_BADGE : TIMESHEET_BADGES[shift.status])}
+        />
       </View>
       {shift.status === 'clocked_out' && <TimesheetBadges shift={shift} />}
     </>

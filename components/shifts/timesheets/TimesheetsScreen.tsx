@@ -5,7 +5,11 @@ import { View } from 'react-native';
 import { getRatingRefusal } from '../../../domain/shifts/rating';
 import type { Shift } from '../../../domain/shifts/shift';
 import { useToday } from '../../../hooks/core/use-now';
-import { useApprovedTimesheets, useDisputedTimesheets, useTimesheetCount } from '../../../hooks/shifts/use-timesheets';
+import {
+  useApprovedTimesheets,
+  useDisputedTimesheets,
+  useTimesheetCount,
+} from '../../../hooks/shifts/use-timesheets';
 import { Button } from '../../shared/controls/Button';
 import { SegmentedControl } from '../../shared/controls/SegmentedControl';
 import { Screen } from '../../shared/layout/Screen';
@@ -33,7 +37,9 @@ function DisputedTimesheets() {
       renderItem={(shift, index) => (
         <View className="gap-3">
           {timesheets.data?.[index - 1]?.status !== shift.status && (
-            <SectionHeading title={shift.status === 'cancelled' ? 'Cancelled, no charge' : 'With the Hotpass team'} />
+            <SectionHeading
+              title={shift.status === 'cancelled' ? 'Cancelled, no charge' : 'With the Hotpass team'}
+            />
           )}
           <TimesheetCard shift={shift} today={today} onPress={() => openTimesheet(shift)} />
         </View>
@@ -51,7 +57,10 @@ function ApprovedTimesheets() {
       <LiveList
         list={timesheets}
         emptyState={
-          <NoTimesheets title="No approved timesheets" description="Approve a timesheet, then rate the chef from here." />
+          <NoTimesheets
+            title="No approved timesheets"
+            description="Approve a timesheet, then rate the chef from here."
+          />
         }
         renderItem={(shift) => (
           <TimesheetCard

@@ -32,7 +32,10 @@ function buildListItems(shifts: Shift[]): ListItem[] {
   const items: ListItem[] = shifts.filter(needsIndividualReview).map((shift) => ({ id: shift.id, shift }));
   const asBookedShifts = shifts.filter((shift) => !needsIndividualReview(shift));
   for (let index = 0; index < asBookedShifts.length; index += MAX_BULK_APPROVAL_COUNT) {
-    items.push({ id: `group-${index}`, shifts: asBookedShifts.slice(index, index + MAX_BULK_APPROVAL_COUNT) });
+    items.push({
+      id: `group-${index}`,
+      shifts: asBookedShifts.slice(index, index + MAX_BULK_APPROVAL_COUNT),
+    });
   }
   return items;
 }
@@ -114,9 +117,14 @@ export function WaitingTimesheets() {
         list={{ ...timesheets, data: timesheets.data && buildListItems(timesheets.data) }}
         header={<SkippedNotice shifts={approvals.skippedShifts} />}
         getItemType={(item) => ('shift' in item ? 'single' : 'group')}
-        renderItem={(item, index) => ('shift' in item ? renderSingle(item.shift, index) : renderGroup(item.shifts))}
+        renderItem={(item, index) =>
+          'shift' in item ? renderSingle(item.shift, index) : renderGroup(item.shifts)
+        }
         emptyState={
-          <NoTimesheets title="Nothing to approve" description="A timesheet appears here as soon as a chef clocks out." />
+          <NoTimesheets
+            title="Nothing to approve"
+            description="A timesheet appears here as soon as a chef clocks out."
+          />
         }
       />
       {disputedShiftId !== null && (

@@ -35,14 +35,18 @@ export function useTimesheetApprovals(waitingShifts: Shift[], onFinished: (appro
   }
 
   function approveAll(shifts: Shift[]) {
-    const timesheets = shifts.map((shift) => ({ shiftId: shift.id, grossPence: getShiftPay(shift)?.grossPence ?? 0 }));
+    const timesheets = shifts.map((shift) => ({
+      shiftId: shift.id,
+      grossPence: getShiftPay(shift)?.grossPence ?? 0,
+    }));
     bulkMutation.mutate(
       { timesheets },
       {
         onSuccess({ skippedShiftIds }) {
           const approvedShifts = shifts.filter(({ id }) => !skippedShiftIds.includes(id));
           setSkippedShifts(shifts.filter(({ id }) => skippedShiftIds.includes(id)));
-          if (approvedShifts.length > 0) showToast(`${formatCount(approvedShifts.length, 'timesheet')} approved`);
+          if (approvedShifts.length > 0)
+            showToast(`${formatCount(approvedShifts.length, 'timesheet')} approved`);
           approvedShiftsRef.current.push(...approvedShifts);
           finishApprovals();
         },

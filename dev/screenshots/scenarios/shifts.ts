@@ -32,14 +32,24 @@ async function storeClockQueue(page: Page, text: string): Promise<void> {
 }
 
 function storeRefusedEvent(page: Page, occurredAt: number): Promise<void> {
-  const event = { id: 'refused', shiftId: 'tomorrow-amara', kind: 'clock_in', occurredAt, position: null } as const;
+  const event = {
+    id: 'refused',
+    shiftId: 'tomorrow-amara',
+    kind: 'clock_in',
+    occurredAt,
+    position: null,
+  } as const;
   const refused = [{ ...event, message: shiftRefusals.clock_event_in_future }];
   const contents: ClockQueueContents = { version: 1, pending: [], accepted: [], refused };
   return storeClockQueue(page, JSON.stringify(contents));
 }
 
 /** Returns a `prepare` step that changes a seeded shift until the capture ends, and waits for `expectedText`. */
-function createShiftChange(shiftId: string, getChanges: (shift: Shift) => Partial<Shift>, expectedText: string) {
+function createShiftChange(
+  shiftId: string,
+  getChanges: (shift: Shift) => Partial<Shift>,
+  expectedText: string,
+) {
   return async (page: Page, { db, addRestoreStep }: ScenarioServer): Promise<void> => {
     const reference = getCollection(db, 'shifts').doc(shiftId);
     const shift = requireData(await reference.get());
@@ -146,11 +156,26 @@ export const scenarios: Scenario[] = [
     ...today,
     name: 'shifts-running-late',
     isExclusive: true,
-    prepare: createShiftChange('clock-in-now-amara', () => ({ runningLateMins: 20 }), 'Running 20 minutes late'),
+    prepare: createShiftChange(
+      'clock-in-now-amara',
+      () => ({ runningLateMins: 20 }),
+      'Running 20 minutes late',
+    ),
   },
   { ...detail, name: 'shifts-detail-upcoming', path: '/chef/shift/breakfast-amara' },
-  { ...detail, name: 'shifts-detail-on-shift', userId: 'maximilian', path: '/chef/shift/off-site-maximilian' },
-  { ...detail, name: 'shifts-detail-late-sync', userId: 'tomasz', path: '/chef/shift/late-sync-tomasz', height: 1500 },
+  {
+    ...detail,
+    name: 'shifts-detail-on-shift',
+    userId: 'maximilian',
+    path: '/chef/shift/off-site-maximilian',
+  },
+  {
+    ...detail,
+    name: 'shifts-detail-late-sync',
+    userId: 'tomasz',
+    path: '/chef/shift/late-sync-tomasz',
+    height: 1500,
+  },
   {
     ...detail,
     name: 'shifts-detail-no-show',
@@ -185,7 +210,11 @@ export const scenarios: Scenario[] = [
   { ...timesheets, name: 'timesheets-empty', userId: 'owen' },
   { ...timesheets, name: 'timesheets-whole', height: 1400 },
   {
- ...timesheets, name: 'timesheets-rate-all', isExclusive: true, prepare: approveAll },
+    ...timesheets,
+    name: 'timesheets-rate-all',
+    isExclusive: true,
+    prepare: approveAll,
+  },
   { ...timesheets, name: 'timesheets-disputed', height: 2000, prepare: createPressSteps('Disputed') },
   { ...timesheets, name: 'timesheets-approved', prepare: createPressSteps('Approved') },
   { ...timesheets, name: 'timesheets-dispute-sheet', prepare: createPressSteps(/^Dispute /) },
@@ -213,7 +242,12 @@ export const scenarios: Scenario[] = [
   },
   { ...dispute, name: 'dispute-late-sync', path: '/staff/dispute/late-sync-tomasz', height: 2000 },
   { ...dispute, name: 'dispute-overlap', path: '/staff/dispute/overlap-maximilian', height: 1000 },
-  { ...disputes, name: 'dispute-awaiting-adjustment', height: 1500, prepare: createPressSteps(/Being checked/) },
+  {
+    ...disputes,
+    name: 'dispute-awaiting-adjustment',
+    height: 1500,
+    prepare: createPressSteps(/Being checked/),
+  },
   { ...dispute, name: 'dispute-overdue', path: '/staff/dispute/overdue-maximilian', height: 1400 },
   { ...dispute, name: 'dispute-cancelled', path: '/staff/dispute/no-show-leila', height: 1000 },
   { ...dispute, name: 'dispute-resolved', path: '/staff/dispute/corrected-amara', height: 1400 },

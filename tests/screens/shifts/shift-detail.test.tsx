@@ -26,7 +26,11 @@ test('a chef reports a delay of 20 minutes', async () => {
 });
 
 test('the reply to a dispute opens the support thread with the shift attached', async () => {
-  const hire = await createTimesheet(server, { status: 'disputed', disputeSource: 'client', disputeNote: 'Left' });
+  const hire = await createTimesheet(server, {
+    status: 'disputed',
+    disputeSource: 'client',
+    disputeNote: 'Left',
+  });
   await renderShift(hire);
 
   await press('Reply to Hotpass');

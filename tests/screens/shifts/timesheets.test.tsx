@@ -47,7 +47,9 @@ test('the ratings screen rates only the shifts that were given scores', async ()
   await press('Send rating');
 
   await screen.findByText('Thanks for rating');
-  expect(await server.listDocuments('ratings')).toMatchObject([{ shiftId: 'shift-1', performance: 5, punctuality: 4 }]);
+  expect(await server.listDocuments('ratings')).toMatchObject([
+    { shiftId: 'shift-1', performance: 5, punctuality: 4 },
+  ]);
 });
 
 test('names a timesheet that changed during the approval', async () => {
