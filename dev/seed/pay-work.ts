@@ -25,6 +25,9 @@ export const EVENTS_CLIENT = buildClient({
   billingPostcode: 'SE1 7PB',
 });
 
+/** The events client's bookings are the only seeded ones with a fee. */
+const EVENTS_FEE_BASIS_POINTS = 1500;
+
 export const EVENTS_VENUE = buildVenue({
   id: 'saltmarsh-hall',
   clientId: EVENTS_CLIENT.id,
@@ -181,5 +184,11 @@ export async function saveWork(context: ServerContext, work: Work): Promise<void
       comment: review ?? '',
       createdAt: endsAt + 2 * HOUR_MS,
     }));
-  await Promise.all([saveHire(context, booking, chef, shifts), saveDocuments(context, 'ratings', ratings)]);
+  const { id, clientId } = booking;
+  const feeBasisPoints = clientId === EVENTS_CLIENT.id ? EVENTS_FEE_BASIS_POINTS : 0;
+  await Promise.all([
+    saveHire(context, booking, chef, shifts),
+    saveDocuments(context, 'ratings', ratings),
+    saveDocuments(context, 'bookingFees', [{ id, clientId, feeBasisPoints }]),
+  ]);
 }

@@ -3,9 +3,10 @@ import { HOUR_MS } from '../../domain/core/durations';
 import { getLondonInstant } from '../../domain/core/london-time';
 import { formatInvoiceNumber } from '../../domain/pay/invoice';
 import type { CallerContext, ServerContext } from '../../functions/src/core/context';
-import { getCollection, listData } from '../../functions/src/core/firestore';
+import { getCollection, listData, requireData } from '../../functions/src/core/firestore';
+import { adjustPaidShift } from '../../functions/src/pay/adjustments/adjust-paid-shift';
 import { confirmPayroll } from '../../functions/src/pay/payroll/confirm-payroll';
-import { exportPayroll } from '../../functions/src/pay/payroll/export-payroll';
+import { exportPayroll, recordPayrollShared } from '../../functions/src/pay/payroll/export-payroll';
 import { payInvoice } from '../../functions/src/pay/invoices/pay-invoice';
 import { recordBankTransfer } from '../../functions/src/pay/invoices/record-bank-transfer';
 import { reversePayment } from '../../functions/src/pay/invoices/reverse-payment';
@@ -25,6 +26,8 @@ import { saveClient, saveDocuments } from './writers';
 const SETTLED_WEEKS_AGO = [7, 6, 5, 4, 3];
 const REVERSED_WEEKS_AGO = 3;
 const LATEST_WEEKS_AGO = 2;
+/** This invoice's email was refused, and it is never paid. */
+const OVERDUE_INVOICE_ID = 'week-6_2';
 
 /** Returns the recruiter's context at 10:00 on the Monday after the week, plus `delayMs`. */
 function buildRunContext(context: ServerContext, weeksAgo: number, delayMs = 0): CallerContext {
@@ -37,8 +40,19 @@ async function runWeek(context: ServerContext, weeksAgo: number, payRunId: strin
   await runPayRun({ payRunId, weekStart }, buildRunContext(context, weeksAgo, delayMs));
 }
 
-async function payChefs(context: CallerContext, payRunId: string): Promise<void> {
+async function exportAndSharePayroll(context: CallerContext, payRunId: string): Promise<void> {
   await exportPayroll({ payRunId }, context);
+  await recordPayrollShared({ payRunId }, context);
+}
+
+/** Changes the hours of the first shift on a statement. */
+async function adjustFirstShift(context: CallerContext, statementId: string, hours: number, reason: string) {
+  const { lines } = requireData(await getCollection(context.db, 'payStatements').doc(statementId).get());
+  await adjustPaidShift({ id: statementId, shiftId: lines[0]?.shiftId ?? '', hours, reason }, context);
+}
+
+async function payChefs(context: CallerContext, payRunId: string): Promise<void> {
+  await exportAndSharePayroll(context, payRunId);
   await confirmPayroll({ payRunId }, context);
 }
 
@@ -47,7 +61,11 @@ async function payInvoices(context: CallerContext, payRunId: string): Promise<vo
   const invoices = await getCollection(context.db, 'invoices').where('payRunId', '==', payRunId).get();
   for (const invoice of listData(invoices)) {
     const { id: invoiceId, clientId } = invoice;
-    if (clientId === EVENTS_CLIENT.id) {
+    if (invoiceId === OVERDUE_INVOICE_ID) {
+      await getCollection(context.db, 'invoices')
+        .doc(invoiceId)
+        .update({ emailRejectedAt: invoice.createdAt });
+    } else if (clientId === EVENTS_CLIENT.id) {
       await recordBankTransfer({ invoiceId, paymentRef: formatInvoiceNumber(invoice) }, context);
     } else {
       await payInvoice({ invoiceId }, { ...context, caller: buildUser({ id: clientId, role: 'client' }) });
@@ -86,12 +104,23 @@ export async function seedPay(context: ServerContext): Promise<void> {
   );
 
   const latestRunId = `week-${LATEST_WEEKS_AGO}`;
+  const latestContext = buildRunContext(context, LATEST_WEEKS_AGO, HOUR_MS);
+  await adjustFirstShift(
+    buildRunContext(context, LATEST_WEEKS_AGO, -HOUR_MS),
+    'week-3_1',
+    9.5,
+    'Stayed on to cover a late lunch party.',
+  );
   await runWeek(context, LATEST_WEEKS_AGO, latestRunId);
-  await exportPayroll({ payRunId: latestRunId }, buildRunContext(context, LATEST_WEEKS_AGO, HOUR_MS));
+  await exportAndSharePayroll(latestContext, latestRunId);
+  await adjustFirstShift(latestContext, 'week-3_2', 10, 'The banquet finished early.');
   await saveWork(context, SUPPLEMENTARY_WORK);
   await runWeek(context, LATEST_WEEKS_AGO, `${latestRunId}-extra`, 48 * HOUR_MS);
   await Promise.all([
     ...UNPAID_WORK.map((work) => saveWork(context, work)),
+    getCollection(context.db, 'payStatements')
+      .doc(`${latestRunId}-extra_1`)
+      .update({ bankDetailsChangedAt: latestContext.now }),
     markPayNotificationsRead(context),
   ]);
 }

@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
 
 import { MINUTE_MS } from '../../domain/core/durations';
 import type { SharingGateway } from './types';
@@ -24,8 +23,9 @@ function deleteRemainingFiles(): void {
 }
 
 /** Shared files hold bank details or pay, so none stays in the cache. Call it once, when the app starts. */
-export function createExpoSharingGateway(): SharingGateway {
-  deleteRemainingFiles();
+export function createExpoSharingGateway({ isIos }: { isIos: boolean }): SharingGateway {
+  // Deferred, so that a file system error is reported as an unhandled rejection and does not stop the launch.
+  void Promise.resolve().then(deleteRemainingFiles);
   return {
     async shareFile({ name, mimeType, content, encoding = 'utf8' }) {
       // One directory per share, so that a timer cannot delete a later file of the same name.
@@ -40,8 +40,8 @@ export function createExpoSharingGateway(): SharingGateway {
         deleteDirectory(directory);
         throw error;
       }
-      if (Platform.OS === 'android') setTimeout(() => deleteDirectory(directory), ANDROID_DELETION_DELAY_MS);
-      else deleteDirectory(directory);
+      if (isIos) deleteDirectory(directory);
+      else setTimeout(() => deleteDirectory(directory), ANDROID_DELETION_DELAY_MS);
     },
   };
 }

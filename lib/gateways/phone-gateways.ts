@@ -29,7 +29,7 @@ export function createPhoneGateways(firebase: FirebaseConnection): AppGateways {
     connectivity: createNetInfoGateway(firebase.db),
     location: expoLocationGateway,
     photos: expoPhotoGateway,
-    sharing: createExpoSharingGateway(),
+    sharing: createExpoSharingGateway({ isIos }),
     push: expoPushGateway,
     dateTimePicker: { presentation: isIos ? 'inline' : 'dialog', Picker: NativeDateTimePicker },
     MapView: canRenderMap ? NativeMap : null,

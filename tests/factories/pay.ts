@@ -4,7 +4,7 @@ import { buildBooking } from '../../dev/builders/bookings';
 import { buildApprovedShift, buildInvoice } from '../../dev/builders/pay';
 import { DEV_SERVER_SETTINGS } from '../../dev/server-settings';
 import { getLondonDate } from '../../domain/core/london-time';
-import { runPayRunContract } from '../../domain/pay/contracts';
+import { adjustPaidShiftContract, runPayRunContract } from '../../domain/pay/contracts';
 import { getLastWeekStart } from '../../domain/pay/pay-weeks';
 import { encryptBankDetails } from '../../functions/src/chefs/bank-encryption';
 import { createChef, createClientWithVenue, createRecruiter } from './accounts';
@@ -62,3 +62,31 @@ export async function createPayRun(server, { recruiter }, overrides = {}) {
   await server.call(runPayRunContract, recruiter, request);
   return server.getDocument('payRuns', request.payRunId);
 }
+
+/** Returns an 8-hour shift at £16 that the run `first` has paid. */
+export async function createPaidShift(server, parties, bookingOverrides = {}) {
+  const { id } = await createPayableShift(server, parties, bookingOverrides);
+  await createPayRun(server, parties, { payRunId: 'first' });
+  return server.getDocument('shifts', id);
+}
+
+/** Returns the request that it sent. */
+export async function adjustShift(server, { recruiter }, shift, hours, overrides = {}) {
+  const request = { id: randomUUID(), shiftId: shift.id, hours, reason: 'Agreed by phone', ...overrides };
+  await server.call(adjustPaidShiftContract, recruiter, request);
+  return request;
+}
+
+export function setAgencyTerms(server, parameters) {
+  const settings = {
+    ...DEV_SERVER_SETTINGS,
+    agencyTerms: { ...DEV_SERVER_SETTINGS.agencyTerms, ...parameters },
+  };
+  server.gateways.getSettings = () => settings;
+}
+
+export const INVOICE_TERMS = {
+  dueDate: '2027-01-18',
+  transferAccount: { accountName: 'Hotpass Staffing Ltd', sortCode: '000001', accountNumber: '00012345' },
+  overdueRemindedAt: null,
+};

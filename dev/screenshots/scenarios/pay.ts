@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 
 import { HOUR_MS } from '../../../domain/core/durations';
 import { EMPTY_TOTALS } from '../../../domain/pay/pay-documents';
+import type { PayRun } from '../../../domain/pay/pay-run';
 import { getCollection, requireData } from '../../../functions/src/core/firestore';
 import {
   buildStateScenarios,
@@ -19,6 +20,11 @@ const staffPay: Scenario = { name: 'pay-staff', userId: 'grace', path: '/staff/p
 const preview: Scenario = { name: 'pay-preview', userId: 'grace', path: '/staff/pay-run/new' };
 const exportedRun: Scenario = { name: 'pay-run-exported', userId: 'grace', path: '/staff/pay-run/week-2' };
 const unfinishedRun: Scenario = { ...exportedRun, path: '/staff/pay-run/unfinished' };
+const staffStatement: Scenario = {
+  name: 'pay-staff-statement',
+  userId: 'grace',
+  path: '/staff/statement/week-3_2',
+};
 const staffInvoices: Scenario = { name: 'pay-staff-invoices', userId: 'grace', path: '/staff/invoices' };
 
 async function payWithCard(page: Page, lastDigits: string, expectedText: RegExp): Promise<void> {
@@ -61,6 +67,41 @@ async function saveUnfinishedRun(
   await page.getByText(/^Step 2|under way$/).waitFor();
 }
 
+/** Gives the exported run a set-aside shift and a statement without bank details. */
+async function addRunExceptions(page: Page, { db, addRestoreStep }: ScenarioServer): Promise<void> {
+  const reference = getCollection(db, 'payRuns').doc('week-2');
+  const payRun = requireData(await reference.get());
+  addRestoreStep(() => reference.set(payRun));
+  const exceptions: Partial<PayRun> = {
+    setAsideCount: 1,
+    setAsideShifts: [{ shiftId: 'corrected-amara', reason: 'chef_deleted' }],
+    omittedStatementIds: ['week-2_2'],
+  };
+  await reference.update(exceptions);
+  await page.getByText(/^Amara O\. ·/).waitFor();
+}
+
+/** Changes an approved shift while the confirmation is open, so that the run is refused. */
+async function confirmStalePreview(page: Page, { db, addRestoreStep }: ScenarioServer): Promise<void> {
+  await pressControl(page, 'Run pay');
+  const shifts = await getCollection(db, 'shifts')
+    .where('status', '==', 'approved')
+    .where('chefId', '==', 'leila')
+    .get();
+  for (const shift of shifts.docs) {
+    addRestoreStep(() => shift.ref.set(shift.data()));
+    await shift.ref.update({ hours: 10, grossPence: 10 * shift.data().ratePence });
+  }
+  await pressControl(page, 'Start pay run');
+  await page.getByText(/^You confirmed/).waitFor();
+}
+
+/** Opens the shift that the seed reduced after payment, from its statement. */
+async function openAdjustedShift(page: Page): Promise<void> {
+  await pressControl(page, /^Saltmarsh Hall/);
+  await page.getByText('Corrections since payment').waitFor();
+}
+
 async function stepWeeks(page: Page, buttonName: string, weekCount: number): Promise<void> {
   for (let index = 0; index < weekCount; index += 1) await pressControl(page, buttonName);
 }
@@ -69,14 +110,22 @@ export const scenarios: Scenario[] = [
   earnings,
   ...buildStateScenarios(earnings),
   { ...earnings, name: 'pay-earnings-empty', userId: 'hannah' },
-  { ...statement, height: 1000 },
+  { ...earnings, name: 'pay-earnings-next', prepare: createPressSteps(/^See \d+ shift/) },
+  { ...earnings, name: 'pay-earnings-unapproved', prepare: createPressSteps(/^Waiting for approval/) },
+  {
+    ...earnings,
+    name: 'pay-earnings-reduction',
+    userId: 'maximilian',
+    prepare: createPressSteps(/^Corrections to come/),
+  },
+  { ...statement, height: 1200 },
   { ...statement, name: 'pay-statement-paid', path: '/chef/statement/week-4_1' },
   { ...statement, name: 'pay-statement-missing', path: '/chef/statement/missing' },
 
   invoices,
   ...buildStateScenarios(invoices),
   { ...invoices, name: 'pay-invoices-empty', userId: 'owen' },
-  { ...invoice, height: 1400 },
+  { ...invoice, height: 1900 },
   { ...invoice, name: 'pay-invoice-offline', state: 'offline' },
   { ...invoice, name: 'pay-invoice-paid', path: '/client/invoice/week-4_1' },
   { ...invoice, name: 'pay-invoice-failed', path: '/client/invoice/week-3_1' },
@@ -101,7 +150,9 @@ export const scenarios: Scenario[] = [
     isExclusive: true,
     prepare: (page, server) => saveUnfinishedRun(page, server, HOUR_MS),
   },
-  { ...preview, height: 1300 },
+  { ...preview, height: 2300 },
+  { ...preview, name: 'pay-preview-changed', isExclusive: true, prepare: confirmStalePreview },
+  { ...preview, name: 'pay-preview-write-off', prepare: createPressSteps('Write off') },
   { ...preview, name: 'pay-preview-offline', state: 'offline' },
   { ...preview, name: 'pay-preview-supplementary', prepare: (page) => stepWeeks(page, 'Previous week', 1) },
   { ...preview, name: 'pay-preview-empty', prepare: (page) => stepWeeks(page, 'Previous week', 2) },
@@ -128,10 +179,24 @@ export const scenarios: Scenario[] = [
   },
   { ...exportedRun, name: 'pay-run-issued', path: '/staff/pay-run/week-2-extra' },
   { ...exportedRun, height: 1300 },
+  { ...exportedRun, name: 'pay-run-invoices', height: 1300, prepare: createPressSteps('Invoices') },
+  { ...exportedRun, name: 'pay-run-exceptions', isExclusive: true, prepare: addRunExceptions },
   { ...exportedRun, name: 'pay-run-confirm', prepare: createPressSteps('Confirm payment') },
   { ...exportedRun, name: 'pay-run-paid', path: '/staff/pay-run/week-3' },
 
+  staffStatement,
+  { ...staffStatement, name: 'pay-adjusted-shift', height: 1700, prepare: openAdjustedShift },
+  {
+    ...staffStatement,
+    name: 'pay-adjust-sheet',
+    async prepare(page) {
+      await openAdjustedShift(page);
+      await createPressSteps('Correct paid hours', 'Increase true hours')(page);
+    },
+  },
+
   staffInvoices,
+  { ...staffInvoices, name: 'pay-staff-invoice-overdue', path: '/staff/invoice/week-6_2' },
   {
     ...staffInvoices,
     name: 'pay-staff-invoices-paid',

@@ -1,5 +1,12 @@
 import { emailInvoice } from '../../../functions/src/pay/invoices/email-invoice';
-import { createInvoice, createPayableShift, createPayParties, createPayRun } from '../../factories/pay';
+import { MailRejectedError } from '../../../functions/src/gateways/types';
+import {
+  INVOICE_TERMS,
+  createInvoice,
+  createPayableShift,
+  createPayParties,
+  createPayRun,
+} from '../../factories/pay';
 import { setUpTestServer } from '../../support/test-server';
 
 const server = setUpTestServer();
@@ -40,6 +47,23 @@ test('is a complete VAT invoice', async () => {
   ]);
 });
 
+test('gives the due date', async () => {
+  const { text } = await sendInvoiceMail(INVOICE_TERMS);
+
+  expect(text).toContain('Due: 18 January 2027');
+});
+
+test('gives the transfer details, with the invoice number as the reference', async () => {
+  const { text } = await sendInvoiceMail(INVOICE_TERMS);
+
+  expect(text.split('\n').slice(-4)).toEqual([
+    'Account name: Hotpass Staffing Ltd',
+    'Sort code: 00-00-01',
+    'Account number: 00012345',
+    'Reference: HP-000001',
+  ]);
+});
+
 test('does not ask for payment of an invoice that is paid', async () => {
   const { text } = await sendInvoiceMail({ status: 'paid' });
 
@@ -61,6 +85,45 @@ test('is sent once when the trigger is delivered twice', async () => {
   expect(server.gateways.mail.sentMails).toHaveLength(1);
 });
 
+test('is sent once when two deliveries of the trigger overlap', async () => {
+  const invoice = await createInvoice(server, parties);
+
+  await Promise.allSettled([1, 2].map(() => emailInvoice({ data: invoice }, server)));
+
+  expect(server.gateways.mail.sentMails).toHaveLength(1);
+});
+
+test('is sent once the lock of a crashed invocation has expired', async () => {
+  expect(await sendInvoiceMail({ emailLockExpiresAt: server.now })).toMatchObject({
+    to: parties.client.billingEmail,
+  });
+});
+
+describe('when the billing address is refused permanently', () => {
+  beforeEach(async () => {
+    server.gateways.mail.send = jest.fn().mockRejectedValue(new MailRejectedError('550 No such user'));
+    await sendInvoiceMail({ id: 'invoice' });
+  });
+
+  test('staff are notified', async () => {
+    expect(await server.listDocuments('notifications')).toMatchObject([
+      {
+        userId: parties.recruiter.id,
+        title: 'Invoice HP-000001 wasn’t delivered',
+        payload: { screen: 'staffInvoice', invoiceId: 'invoice' },
+      },
+    ]);
+  });
+
+  test('a later delivery of the trigger sends nothing', async () => {
+    server.now += 3_600_000;
+
+    await emailInvoice({ data: { id: 'invoice' } }, server);
+
+    expect(server.gateways.mail.send).toHaveBeenCalledTimes(1);
+  });
+});
+
 describe('while the SMTP server is down', () => {
   beforeEach(() => {
     server.gateways.mail.send = () => Promise.reject(new Error('Connection refused'));
@@ -75,6 +138,9 @@ describe('while the SMTP server is down', () => {
   test('the trigger fails and leaves the email due, so that it is retried', async () => {
     await expect(sendInvoiceMail({ id: 'invoice' })).rejects.toThrow('Connection refused');
 
-    expect(await server.getDocument('invoices', 'invoice')).toMatchObject({ emailedAt: null });
+    expect(await server.getDocument('invoices', 'invoice')).toMatchObject({
+      emailedAt: null,
+      emailLockExpiresAt: 0,
+    });
   });
 });

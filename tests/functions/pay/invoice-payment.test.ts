@@ -21,8 +21,8 @@ const getInvoice = () => server.getDocument('invoices', invoiceId);
 const payByCard = (client = parties.client) => server.call(payInvoiceContract, client, { invoiceId });
 const recordTransfer = (paymentRef = 'BACS 1') =>
   server.call(recordBankTransferContract, parties.recruiter, { invoiceId, paymentRef });
-const reversePayment = (paidAt) =>
-  server.call(reversePaymentContract, parties.recruiter, { invoiceId, paidAt, reason: 'Chargeback' });
+const reversePayment = (paidAt, reason = 'Chargeback') =>
+  server.call(reversePaymentContract, parties.recruiter, { invoiceId, paidAt, reason });
 const lockInvoice = (paymentLockExpiresAt) =>
   createInvoice(server, parties, { id: invoiceId, paymentLockExpiresAt });
 
@@ -160,6 +160,12 @@ describe('a reversal', () => {
     await reversePayment(paidAt);
 
     expect((await getInvoice()).reversals).toHaveLength(1);
+  });
+
+  test('is refused when repeated with another reason', async () => {
+    await expect(reversePayment(paidAt, 'Recalled')).rejects.toMatchObject({
+      reason: 'invoice_payment_changed',
+    });
   });
 
   test('cannot undo a later payment when repeated', async () => {

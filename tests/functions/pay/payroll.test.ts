@@ -1,6 +1,11 @@
 import Papa from 'papaparse';
 
-import { confirmPayrollContract, exportPayrollContract } from '../../../domain/pay/contracts';
+import { updateBankDetailsContract } from '../../../domain/chefs/contracts';
+import {
+  confirmPayrollContract,
+  exportPayrollContract,
+  recordPayrollSharedContract,
+} from '../../../domain/pay/contracts';
 import { createChefWithBank, createPayableShift, createPayParties, createPayRun } from '../../factories/pay';
 import { setUpTestServer } from '../../support/test-server';
 
@@ -113,5 +118,112 @@ describe('confirming payment', () => {
     expect(await server.listDocuments('notifications', { title: 'You’ve been paid' })).toMatchObject([
       { userId: parties.chef.id },
     ]);
+  });
+});
+
+describe('a statement of £0', () => {
+  test('sends no payment message', async () => {
+    await createPayableShift(server, parties, {}, { hours: 0 });
+    await createPayRun(server, parties, { payRunId: 'run' });
+    await exportPayroll();
+
+    await confirmPayroll();
+
+    expect(await server.listDocuments('notifications', { title: 'You’ve been paid' })).toEqual([]);
+  });
+});
+
+describe('a chef whose bank details were deleted after the run', () => {
+  beforeEach(async () => {
+    const deletedChef = await createChefWithBank(server, { id: '0-deleted', fullName: 'Finn Brody' });
+    await createPayableShift(server, { ...parties, chef: deletedChef });
+    await runWeek();
+    await server.db.doc(`bankAccounts/${deletedChef.bankRef}`).delete();
+  });
+
+  test('does not block the other chefs’ rows', async () => {
+    expect(await exportRows()).toMatchObject([{ Name: 'Amara Okafor' }]);
+  });
+
+  test('is listed on the run', async () => {
+    await exportPayroll();
+
+    const [{ id }] = await server.listDocuments('payStatements', { chefId: '0-deleted' });
+    expect(await server.getDocument('payRuns', 'run')).toMatchObject({ omittedStatementIds: [id] });
+  });
+
+  test('is not marked paid', async () => {
+    await exportPayroll();
+
+    await confirmPayroll();
+
+    expect(await server.listDocuments('payStatements', { chefId: '0-deleted' })).toMatchObject([
+      { status: 'draft' },
+    ]);
+  });
+});
+
+describe('isAwaitingShare', () => {
+  const recordShared = () => server.call(recordPayrollSharedContract, parties.recruiter, { payRunId: 'run' });
+
+  beforeEach(async () => {
+    await runWeek();
+    await exportPayroll();
+  });
+
+  test('stays true when the export is repeated without a share', async () => {
+    await exportPayroll();
+
+    expect(await server.getDocument('payRuns', 'run')).toMatchObject({ isAwaitingShare: true });
+  });
+
+  test('stays false when a shared file is exported again', async () => {
+    await recordShared();
+
+    await exportPayroll();
+
+    expect(await server.getDocument('payRuns', 'run')).toMatchObject({ isAwaitingShare: false });
+  });
+});
+
+describe('changed bank details', () => {
+  const changeBankDetails = () =>
+    server.call(updateBankDetailsContract, parties.chef, {
+      accountName: 'A Okafor',
+      sortCode: '200000',
+      accountNumber: '55779911',
+    });
+
+  test('mark the statement of a later run', async () => {
+    await changeBankDetails();
+
+    await runWeek();
+
+    expect(await server.getDocument('payStatements', 'run_1')).toMatchObject({
+      bankDetailsChangedAt: server.now,
+    });
+  });
+
+  test('mark a statement that is waiting for export', async () => {
+    await runWeek();
+
+    await changeBankDetails();
+
+    expect(await server.getDocument('payStatements', 'run_1')).toMatchObject({
+      bankDetailsChangedAt: server.now,
+    });
+  });
+
+  test('do not mark a statement after the first payment to them', async () => {
+    await changeBankDetails();
+    server.now += 60_000;
+    await runWeek();
+    await exportPayroll();
+    await confirmPayroll();
+    await createPayableShift(server, parties);
+
+    await createPayRun(server, parties, { payRunId: 'second' });
+
+    expect(await server.getDocument('payStatements', 'second_1')).not.toHaveProperty('bankDetailsChangedAt');
   });
 });

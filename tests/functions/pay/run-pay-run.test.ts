@@ -46,6 +46,23 @@ describe('a run', () => {
     ]);
   });
 
+  test('gives the invoice a due date and the account for transfers', async () => {
+    await createPayableShift(server, parties);
+
+    await createPayRun(server, parties);
+
+    expect(await server.listDocuments('invoices')).toMatchObject([
+      {
+        dueDate: '2027-01-25',
+        transferAccount: {
+          accountName: 'Hotpass Staffing Ltd',
+          sortCode: '000001',
+          accountNumber: '00012345',
+        },
+      },
+    ]);
+  });
+
   test('notifies the chef and the client', async () => {
     await createPayableShift(server, parties);
 
@@ -57,7 +74,7 @@ describe('a run', () => {
     ]);
   });
 
-  test.each(['clocked_out', 'disputed'])('leaves a %s shift waiting', async (status) => {
+  test.each(['clocked_out', 'disputed'])('does not change a %s shift', async (status) => {
     await createPayableShift(server, parties);
     const shift = await createPayableShift(server, parties, {}, { status });
 
@@ -76,7 +93,7 @@ describe('a run', () => {
     ]);
   });
 
-  test('addresses the invoice to the venue when the client’s account is gone', async () => {
+  test('addresses the invoice to the venue when the client’s account is deleted', async () => {
     await createPayableShift(server, parties, {}, { clientId: 'deleted-client' });
 
     await createPayRun(server, parties);
@@ -136,6 +153,14 @@ describe('a second request', () => {
     expect(await server.listDocuments('invoices')).toHaveLength(1);
   });
 
+  test('with the same id and another week is refused', async () => {
+    await expect(
+      createPayRun(server, parties, { payRunId: 'first', weekStart: '2026-12-28' }),
+    ).rejects.toMatchObject({
+      reason: 'pay_run_already_started',
+    });
+  });
+
   test('for the same week issues a supplementary invoice for the new shift only', async () => {
     await createPayRun(server, parties, { payRunId: 'second' });
 
@@ -180,6 +205,15 @@ describe('the preview', () => {
       statementTotals: { documentCount: 1, shiftCount: 2, hours: 16, totalPence: 28_690 },
       invoiceTotals: { documentCount: 2, vatPence: 5738, totalPence: 34_428 },
       lateShiftCount: 1,
+    });
+  });
+
+  test('lists each chef and client', async () => {
+    await createPayableShift(server, parties);
+
+    expect(await previewLastWeek()).toMatchObject({
+      statements: [{ name: 'Amara Okafor', shiftCount: 1, hours: 8, totalPence: 14_345 }],
+      invoices: [{ name: 'Copper Larder Ltd', shiftCount: 1, hours: 8, totalPence: 17_214 }],
     });
   });
 
