@@ -49,7 +49,7 @@ async function saveClosedThread(context: ServerContext): Promise<void> {
   });
   const thread = buildBookingThread(booking, { chefId: 'deleted', chefName: DELETED_CHEF_NAME }, hiredAt);
   await saveDocuments(context, 'bookings', [booking]);
-  await saveDocuments(context, 'threads', [{ ...thread, participantIds: [booking.clientId] }]);
+  await saveDocuments(context, 'threads', [{ ...thread, participantIds: [booking.clientId], hasMessages: true }]);
 }
 
 export async function seedMessages(context: ServerContext): Promise<void> {
@@ -106,6 +106,13 @@ export async function seedMessages(context: ServerContext): Promise<void> {
         'I’ve drafted a prep plan for 220 covers. Is there a blast chiller, and how many ovens will we have?',
       ],
     ],
+    { unreadCount: 0 },
+  );
+
+  await saveConversation(
+    context,
+    getBookingThreadId('called-off', 'amara'),
+    [['priya', 6 * DAY_MINUTES, 'So sorry Amara, the party has cancelled on us.']],
     { unreadCount: 0 },
   );
 

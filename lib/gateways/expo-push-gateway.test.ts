@@ -1,16 +1,19 @@
-import { getLastNotificationResponse, getPermissionsAsync } from 'expo-notifications';
+import { dismissAllNotificationsAsync, getLastNotificationResponse, unregisterForNotificationsAsync, getPermissionsAsync } from 'expo-notifications';
 
 import { expoPushGateway } from './expo-push-gateway';
 
 jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
 }));
 
-function listLaunchPayloads(data) {
-  getLastNotificationResponse.mockReturnValue({ notification: { request: { content: { data } } } });
+function listLaunchPayloads(data, pushPayload) {
+  const request = { content: { data }, trigger: { type: 'push', payload: pushPayload } };
+  getLastNotificationResponse.mockReturnValue({ notification: { request } });
   const payloads = [];
   expoPushGateway.onReceive((payload) => payloads.push(payload));
   return payloads;
@@ -27,10 +30,24 @@ test.each([
   expect(await expoPushGateway.getPermission()).toBe(expectedPermission);
 });
 
-test('reports the push that started the app', () => {
-  expect(listLaunchPayloads({ screen: 'job', bookingId: 'dinner' })).toEqual([
-    { screen: 'job', bookingId: 'dinner' },
-  ]);
+const JOB = { screen: 'job', bookingId: 'dinner' };
+
+// Each `data` is what expo-notifications 57 gives the app for that push.
+test.each([
+  ['APNs with the fields under `body`', JOB, { aps: {}, body: JOB }],
+  ['APNs with the fields beside `aps`', null, { aps: {}, ...JOB }],
+  ['FCM with the fields as JSON in `data.body`', JOB, undefined],
+  ['FCM with the fields in `data`', { ...JOB, 'google.message_id': '0:1' }, undefined],
+])('reads the push that started the app from %s', (_description, data, pushPayload) => {
+  expect(listLaunchPayloads(data, pushPayload)).toEqual([{ screen: 'job', bookingId: 'dinner' }]);
+});
+
+test('clears received pushes even when the token cannot be invalidated', async () => {
+  unregisterForNotificationsAsync.mockRejectedValue(new Error('No network'));
+
+  await expect(expoPushGateway.unregister()).rejects.toThrow('No network');
+
+  expect(dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
 });
 
 test.each([[undefined], [{}], [{ screen: 'job' }], [{ screen: 'rota' }]])(

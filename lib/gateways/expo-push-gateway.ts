@@ -9,11 +9,21 @@ import {
   requestPermissionsAsync,
   setNotificationChannelAsync,
   unregisterForNotificationsAsync,
+  type NotificationRequest,
   type NotificationResponse,
 } from 'expo-notifications';
 
-import { notificationPayloadSchema } from '../../domain/notifications/notification';
+import { notificationPayloadSchema, type NotificationPayload } from '../../domain/notifications/notification';
 import type { PushGateway } from './types';
+
+/**
+ * On iOS, `content.data` holds only the APNs payload's `body` key, and `trigger.payload` holds all of it.
+ * Returns null for a push that names no known screen, which only opens the app.
+ */
+function readPayload({ content, trigger }: NotificationRequest): NotificationPayload | null {
+  const apnsPayload = trigger && 'payload' in trigger ? trigger.payload : undefined;
+  return notificationPayloadSchema.safeParse(content.data ?? apnsPayload).data ?? null;
+}
 
 export const expoPushGateway: PushGateway = {
   async getPermission() {
@@ -45,10 +55,8 @@ export const expoPushGateway: PushGateway = {
   onReceive(callback) {
     function handleResponse({ notification }: NotificationResponse) {
       clearLastNotificationResponse();
-      // expo-notifications fills `data` from the push's `body` key. A push that names no known screen
-      // only opens the app.
-      const payload = notificationPayloadSchema.safeParse(notification.request.content.data);
-      if (payload.success) callback(payload.data);
+      const payload = readPayload(notification.request);
+      if (payload) callback(payload);
     }
     const launchResponse = getLastNotificationResponse();
     if (launchResponse) handleResponse(launchResponse);

@@ -10,7 +10,7 @@ export async function createBookingThread(server) {
   const [chef, { client, venue }] = await Promise.all([createChef(server), createClientWithVenue(server)]);
   const booking = await createBooking(server, venue, { status: 'filled', hiredCount: 1 });
   const thread = buildBookingThread(booking, { chefId: chef.id, chefName: 'Amara O.' }, server.now);
-  return { chef, client, booking, thread: await server.saveDocument('threads', thread) };
+  return { chef, client, venue, booking, thread: await server.saveDocument('threads', thread) };
 }
 
 /** Returns the message's path parameters, as its trigger receives them. */

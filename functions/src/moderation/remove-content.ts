@@ -1,10 +1,10 @@
 import type { ReportTarget } from '../../../domain/moderation/report';
+import { calculateRatingScore, calculateRatingTotals } from '../../../domain/shifts/rating';
 import { refreshPublicChefProfile } from '../chefs/public-profile';
 import type { ServerContext } from '../core/context';
 import { getCollection, requireData } from '../core/firestore';
 import { closeVacancy } from '../hiring/suspension';
 import { removeMessage } from '../messages/remove-message';
-import { removeRating } from '../shifts/remove-rating';
 
 /** Hired chefs keep their shifts. */
 async function removeJob(bookingId: string, context: ServerContext): Promise<void> {
@@ -12,17 +12,20 @@ async function removeJob(bookingId: string, context: ServerContext): Promise<voi
   await getCollection(context.db, 'bookings').doc(bookingId).update({ duties: '', dressCode: '', notes: '' });
 }
 
+/** The shift keeps `isRated`, so that the author cannot post the review again. */
 async function removeReview(shiftId: string, context: ServerContext): Promise<void> {
   const { db } = context;
-  const reference = getCollection(db, 'shifts').doc(shiftId);
+  const reference = getCollection(db, 'ratings').doc(shiftId);
   const chefId = await db.runTransaction(async (transaction) => {
-    const shift = requireData(await transaction.get(reference));
-    await removeRating(transaction, db, shift);
-    // `isRated` stays as it was, so that the author cannot post the review again.
-    transaction.update(reference, { isRated: shift.isRated });
-    return shift.chefId;
+    const rating = (await transaction.get(reference)).data();
+    if (!rating) return null;
+    const profileReference = getCollection(db, 'chefProfiles').doc(rating.chefId);
+    const profile = requireData(await transaction.get(profileReference));
+    transaction.delete(reference);
+    transaction.update(profileReference, calculateRatingTotals(profile, calculateRatingScore(rating), -1));
+    return rating.chefId;
   });
-  await refreshPublicChefProfile(context, chefId);
+  if (chefId !== null) await refreshPublicChefProfile(context, chefId);
 }
 
 /** It is safe to repeat, and does nothing for a person. */

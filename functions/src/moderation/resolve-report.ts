@@ -30,11 +30,12 @@ function notifyUser(
   });
 }
 
-/** Returns false for a repeat of the request that resolved `report`. */
-function requireUnresolved(report: Report, outcome: ReportOutcome): boolean {
-  if (report.status === 'open') return true;
-  if (report.status === outcome) return false;
-  throw new RefusalError('report_resolved', `Report ${report.id} has status ${report.status}, not ${outcome}`);
+/** Refuses if `report` was closed with another outcome. */
+function isRepeatedResolution({ id, status }: Report, outcome: ReportOutcome): boolean {
+  if (status !== 'open' && status !== outcome) {
+    throw new RefusalError('report_resolved', `Report ${id} has status ${status}, not ${outcome}`);
+  }
+  return status === outcome;
 }
 
 async function requireApplicableOutcome(report: Report, outcome: ReportOutcome, { db }: ServerContext) {
@@ -56,12 +57,12 @@ export async function resolveReport(
   const { db, caller, now } = context;
   const reference = getCollection(db, 'reports').doc(reportId);
   const report = requireData(await reference.get());
-  if (!requireUnresolved(report, outcome)) return;
+  if (isRepeatedResolution(report, outcome)) return;
   await requireApplicableOutcome(report, outcome, context);
   if (outcome !== 'dismissed') await removeContent(report.target, context);
 
   await db.runTransaction(async (transaction) => {
-    if (!requireUnresolved(requireData(await transaction.get(reference)), outcome)) return;
+    if (isRepeatedResolution(requireData(await transaction.get(reference)), outcome)) return;
     transaction.update(reference, { status: outcome, resolvedAt: now });
     addAuditEntry(transaction, context, { action: 'report_resolved', actorId: caller.id, targetId: reportId });
     notifyUser(transaction, context, {

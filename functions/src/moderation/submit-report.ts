@@ -3,16 +3,17 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { SubmitReportRequest } from '../../../domain/moderation/contracts';
 import { REPORT_REASON_LABELS } from '../../../domain/moderation/report';
 import type { CallerContext, ServerContext } from '../core/context';
-import { getCollection, listData, requireData } from '../core/firestore';
+import { getCollection, listData } from '../core/firestore';
 import { RefusalError } from '../core/refusal';
 import { addStaffNotifications, listRecruiterIds } from '../notifications/add-notification';
 import { readReportedContent } from './read-reported-content';
 
-/** Refuses with `not_found` unless `userId` is a chef or a client. */
 async function readAccountName(transaction: Transaction, { db }: ServerContext, userId: string) {
   const profile = (await transaction.get(getCollection(db, 'chefProfiles').doc(userId))).data();
   if (profile) return profile.fullName;
-  return requireData(await transaction.get(getCollection(db, 'clients').doc(userId))).businessName;
+  const client = (await transaction.get(getCollection(db, 'clients').doc(userId))).data();
+  if (client) return client.businessName;
+  throw new RefusalError('author_deleted', `User ${userId} has no chef profile and no client`);
 }
 
 /** A user has at most one open report of each target. */

@@ -56,6 +56,37 @@ describe('a booking thread', () => {
     expect((await getReadReceipt(server, chef, thread.id)).unreadCount).toBe(2);
   });
 
+  test('makes one notification of a burst, with its latest text', async () => {
+    await sendMessage(thread.id, client, { text: 'First', sentAt: server.now });
+    await sendMessage(thread.id, client, { text: 'Third', sentAt: server.now + 2 });
+    await sendMessage(thread.id, client, { text: 'Second', sentAt: server.now + 1 });
+
+    expect(await server.listDocuments('notifications')).toMatchObject([{ body: 'Third' }]);
+  });
+
+  test('notifies again of a message five minutes later', async () => {
+    await sendMessage(thread.id, client, { sentAt: server.now });
+    await sendMessage(thread.id, client, { sentAt: server.now + 300_000 });
+
+    expect(await server.listDocuments('notifications')).toHaveLength(2);
+  });
+
+  test('notifies again once the recipient has read the thread', async () => {
+    await sendMessage(thread.id, client, { sentAt: server.now });
+    await server.db.doc(`users/${chef.id}/threadReadReceipts/${thread.id}`).update({ readUntil: server.now });
+
+    await sendMessage(thread.id, client, { sentAt: server.now + 1 });
+
+    expect(await server.listDocuments('notifications')).toHaveLength(2);
+  });
+
+  test('counts a sender’s consecutive messages for the rules’ limit', async () => {
+    await sendMessage(thread.id, client);
+    await sendMessage(thread.id, client);
+
+    expect((await server.getDocument('threads', thread.id)).sendCounter.messageCount).toBe(2);
+  });
+
   test('counts a message once when its trigger repeats', async () => {
     const params = await sendMessage(thread.id, client);
 

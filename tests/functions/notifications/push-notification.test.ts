@@ -5,11 +5,11 @@ import { setUpTestServer } from '../../support/test-server';
 
 const server = setUpTestServer();
 
-function createNotification(user) {
+function createNotification(user, overrides = {}) {
   const content = { id: 'hire', userId: user.id, type: 'hire', title: 'Hired', body: 'See you at 09:00' };
   return server.saveDocument(
     'notifications',
-    buildNotification({ ...content, payload: { screen: 'shifts' }, subjectUserId: null }, server.now),
+    buildNotification({ ...content, payload: { screen: 'shifts' }, subjectUserId: null, ...overrides }, server.now),
   );
 }
 
@@ -38,4 +38,30 @@ test('keeps the document when the send fails', async () => {
   await pushNotification({ data: await createNotification(user) }, server);
 
   expect(await server.getDocument('notifications', 'hire')).toMatchObject({ readAt: null });
+});
+
+test('sends one push when the trigger is replayed', async () => {
+  const event = { data: await createNotification(await createUser(server)) };
+
+  await Promise.all([pushNotification(event, server), pushNotification(event, server)]);
+
+  expect(server.gateways.push.sentPushes).toHaveLength(1);
+});
+
+test('sends no push for a notification that has since been deleted', async () => {
+  const notification = await createNotification(await createUser(server));
+  await server.db.doc('notifications/hire').delete();
+
+  await pushNotification({ data: notification }, server);
+
+  expect(server.gateways.push.sentPushes).toEqual([]);
+});
+
+test('keeps a push of 2,000 four-byte characters under 3 KB', async () => {
+  const text = '🔥'.repeat(2000);
+  const notification = await createNotification(await createUser(server), { title: text, body: text });
+
+  await pushNotification({ data: notification }, server);
+
+  expect(Buffer.byteLength(JSON.stringify(server.gateways.push.sentPushes[0]))).toBeLessThan(3072);
 });

@@ -30,6 +30,7 @@ beforeEach(() =>
     'threads/booking/messages/first': { senderId: 'chef', text: 'Hello' },
     'threads/support': { kind: 'support', participantIds: ['chef'] },
     'threads/closed': { kind: 'booking', participantIds: ['chef'] },
+    'threads/blocked': { kind: 'booking', participantIds: ['chef', 'client'], isBlocked: true },
     'shifts/own': { chefId: 'chef', clientId: 'client' },
     'shifts/other': { chefId: 'otherChef', clientId: 'client' },
   }),
@@ -84,6 +85,21 @@ describe('threads', () => {
   });
 
   test('a closed thread takes no message', () => expectDenied(sendMessage('chef', 'closed')));
+
+  test('a blocked thread takes a message from nobody', async () => {
+    expect(await listAllowedActors((_db, actor) => sendMessage(actor, 'blocked'))).toEqual([]);
+  });
+
+  test.each([
+    ['29 in a row', { messageCount: 29, resetsAt: 9e12 }, ['chef', 'client']],
+    ['30 in a row', { messageCount: 30, resetsAt: 9e12 }, ['client']],
+    ['30 in a row in an hour that has ended', { messageCount: 30, resetsAt: 0 }, ['chef', 'client']],
+  ])('after the chef’s %s, a thread takes messages only from those under the limit', async (_description, counter, expectedActors) => {
+    const sendCounter = { senderId: 'chef', ...counter };
+    await saveDocuments({ 'threads/busy': { kind: 'booking', participantIds: ['chef', 'client'], sendCounter } });
+
+    expect(await listAllowedActors((_db, actor) => sendMessage(actor, 'busy'))).toEqual(expectedActors);
+  });
 });
 
 describe('messages', () => {
@@ -98,6 +114,7 @@ describe('messages', () => {
 
   test.each([
     ['2,000 two-byte characters', { text: '£'.repeat(2000) }],
+    ['line breaks and a joined emoji', { text: 'On my way\n👩‍🍳' }],
     ['the sender’s own shift', { shiftId: 'own' }],
   ])('accepts %s', (_description, overrides) =>
     expect(sendMessage('chef', 'booking', overrides)).resolves.toBeDefined(),
@@ -106,6 +123,11 @@ describe('messages', () => {
   test.each([
     ['another sender’s id', { senderId: 'client' }],
     ['empty text', { text: '' }],
+    ['only spaces', { text: '   ' }],
+    ['a NUL', { text: 'On my\nway\u0000' }],
+    ['a direction override', { text: 'Pay \u202e001' }],
+    ['a message from an earlier sign-in', { authTime: 1 }],
+    ['the server’s delivery mark', { isDelivered: true }],
     ['2,001 characters', { text: 'a'.repeat(2001) }],
     ['a time that the sender chose', { sentAt: Timestamp.fromMillis(0) }],
     ['another chef’s shift', { shiftId: 'other' }],

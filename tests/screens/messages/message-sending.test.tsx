@@ -4,7 +4,7 @@ import { signOut } from 'firebase/auth';
 import { disableNetwork } from 'firebase/firestore';
 
 import { getSupportThreadId } from '../../../domain/messages/thread';
-import { useMessageStore } from '../../../stores/message-store';
+import { clearMessageStore, useMessageStore } from '../../../stores/message-store';
 import { createShift } from '../../factories/bookings';
 import { createBookingThread, createMessage, listMessages } from '../../factories/messages';
 import { press, setOnline, setUpTestApp, typeText } from '../../support/test-app';
@@ -12,6 +12,8 @@ import { press, setOnline, setUpTestApp, typeText } from '../../support/test-app
 const { server, renderApp } = setUpTestApp();
 
 const STORAGE_KEY = 'hotpass.messages';
+
+afterEach(clearMessageStore);
 
 async function openThreadAsChef() {
   const fixture = await createBookingThread(server);
@@ -142,4 +144,52 @@ test('sends a refused message when Retry is pressed', async () => {
   await waitFor(async () =>
     expect(await listMessages(server, thread.id)).toMatchObject([{ text: 'Running late' }]),
   );
+});
+
+test('does not duplicate a stored message that is older than the loaded page when Retry is pressed', async () => {
+  const { chef, client, thread } = await createBookingThread(server);
+  await createMessage(server, thread.id, chef, { text: 'Running late', outboxId: 'entry' });
+  for (let number = 1; number <= 30; number += 1) {
+    await createMessage(server, thread.id, client, { sentAt: server.now + number });
+  }
+  saveOutboxEntry(thread.id, { status: 'failed' });
+  await renderApp({ user: chef, path: `/thread/${thread.id}` });
+
+  await press('Retry');
+
+  await waitFor(() => expect(screen.queryByText('Running late')).toBeNull());
+  expect(await listMessages(server, thread.id)).toHaveLength(31);
+});
+
+test('stores a message without the invisible characters that were pasted with it', async () => {
+  const { thread } = await openThreadAsChef();
+  await typeText('Message', '\u202eOn my\u200b way\u0000');
+
+  await press('Send');
+
+  await waitFor(async () => expect(await listMessages(server, thread.id)).toMatchObject([{ text: 'On my way' }]));
+});
+
+describe('a support draft about one shift', () => {
+  let chef, threadPath;
+  beforeEach(async () => {
+    let booking;
+    ({ chef, booking } = await createBookingThread(server));
+    for (const id of ['lunch', 'dinner']) await createShift(server, booking, chef, { id });
+    threadPath = `/thread/${getSupportThreadId(chef.id)}`;
+    await renderApp({ user: chef, path: `${threadPath}?shiftId=lunch` });
+    await typeText('Message', 'My lunch hours are wrong');
+  });
+
+  test('does not appear with another shift', async () => {
+    await renderApp({ user: chef, path: `${threadPath}?shiftId=dinner` });
+
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue('');
+  });
+
+  test('appears when the thread opens without a shift', async () => {
+    await renderApp({ user: chef, path: threadPath });
+
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue('My lunch hours are wrong');
+  });
 });

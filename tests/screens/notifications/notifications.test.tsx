@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { DAY_MS } from '../../../domain/core/durations';
 import { buildNotification } from '../../../functions/src/notifications/add-notification';
@@ -95,6 +96,21 @@ test('a tapped push opens its screen', async () => {
   await act(async () => push.openPush({ screen: 'applications' }));
 
   await waitFor(() => expect(screen).toHavePathname('/chef/applications'));
+});
+
+test.each([
+  [['/chef/applications']],
+  [['/chef/applications', '/notifications']],
+  [['/chef/applications', '/settings', '/your-data']],
+  [['/notifications', '/chef/applications']],
+])('a push for a tab leaves no screen to go back to after opening %j', async (paths) => {
+  const { push } = await renderApp({ user: await createChef(server), path: '/chef/jobs' });
+  for (const path of paths) await act(async () => router.navigate(path));
+
+  await act(async () => push.openPush({ screen: 'shifts' }));
+
+  await waitFor(() => expect(screen).toHavePathname('/chef/shifts'));
+  expect(router.canDismiss()).toBe(false);
 });
 
 test('a tapped push marks only the notifications for its screen as read', async () => {

@@ -1,0 +1,152 @@
+import { suspendUserContract } from '../../../domain/accounts/contracts';
+import { resolveReportContract } from '../../../domain/moderation/contracts';
+import { deliverMessage } from '../../../functions/src/messages/deliver-message';
+import { createChef, createRecruiter } from '../../factories/accounts';
+import {
+  createHiredChef,
+  createPostedBooking,
+  expectRefusal,
+  listNotificationTitles,
+  listShiftStatuses,
+} from '../../factories/hiring';
+import { createBookingThread, createMessage, listMessages } from '../../factories/messages';
+import { createRatedShift, submitReport } from '../../factories/moderation';
+import { setUpTestServer } from '../../support/test-server';
+
+const server = setUpTestServer();
+
+const resolveReport = ({ id }, outcome) => server.call(resolveReportContract, { id: 'grace' }, { reportId: id, outcome });
+
+beforeEach(() => createRecruiter(server, { id: 'grace' }));
+
+describe('a reported message', () => {
+  let chef, client, thread, report;
+  beforeEach(async () => {
+    ({ chef, client, thread } = await createBookingThread(server));
+    const params = await createMessage(server, thread.id, client, { text: 'You are useless' });
+    await deliverMessage({ params }, server);
+    report = await submitReport(server, chef, { kind: 'message', ...params });
+  });
+
+  test('stays when the report is dismissed', async () => {
+    await resolveReport(report, 'dismissed');
+
+    expect(await listMessages(server, thread.id)).toMatchObject([{ text: 'You are useless' }]);
+  });
+
+  test.each([
+    ['dismissed', 'We’re taking no action this time. Message us if there’s more we should know.'],
+    ['content_removed', 'We’ve removed it. Thank you for telling us.'],
+  ])('tells the reporter of the outcome %s', async (outcome, body) => {
+    await resolveReport(report, outcome);
+
+    expect(await server.listDocuments('notifications', { userId: chef.id, type: 'report' })).toMatchObject([
+      { title: 'We’ve looked at the message you reported', body },
+    ]);
+  });
+
+  test('loses its text when it is removed', async () => {
+    await resolveReport(report, 'content_removed');
+
+    expect(await listMessages(server, thread.id)).toMatchObject([
+      { text: 'This message was removed by Hotpass.', isRemoved: true },
+    ]);
+  });
+
+  test('leaves no copy in the thread’s summary or a notification when it is removed', async () => {
+    await resolveReport(report, 'content_removed');
+
+    const copies = [await server.getDocument('threads', thread.id), await server.listDocuments('notifications')];
+    expect(JSON.stringify(copies)).not.toContain('You are useless');
+  });
+
+  test('has its author told when it is removed', async () => {
+    await resolveReport(report, 'content_removed');
+
+    expect(await listNotificationTitles(server, client)).toEqual(['We removed a message of yours']);
+  });
+
+  test('gets one audit entry when the request repeats', async () => {
+    await resolveReport(report, 'dismissed');
+
+    await resolveReport(report, 'dismissed');
+
+    expect(await server.listDocuments('auditLog')).toMatchObject([
+      { action: 'report_resolved', actorId: 'grace', targetId: report.id },
+    ]);
+  });
+
+  test('refuses a second, different outcome', async () => {
+    await resolveReport(report, 'dismissed');
+
+    await expectRefusal(resolveReport(report, 'content_removed'), 'report_resolved');
+  });
+
+  test('cannot close as suspended while its author is not', async () => {
+    await expectRefusal(resolveReport(report, 'author_suspended'), 'author_not_suspended');
+  });
+
+  test('is removed when the report closes as suspended', async () => {
+    await server.call(suspendUserContract, { id: 'grace' }, { userId: client.id, reason: 'Abuse' });
+
+    await resolveReport(report, 'author_suspended');
+
+    expect(await listMessages(server, thread.id)).toMatchObject([{ isRemoved: true }]);
+  });
+});
+
+describe('a removed job', () => {
+  async function removeJob({ id }) {
+    const report = await submitReport(server, await createChef(server), { kind: 'job', bookingId: id });
+    await resolveReport(report, 'content_removed');
+  }
+
+  test('takes no applications and has no free text', async () => {
+    const { booking } = await createPostedBooking(server, { notes: 'Cash only' });
+
+    await removeJob(booking);
+
+    expect(await server.getDocument('bookings', booking.id)).toMatchObject({
+      acceptsApplications: false,
+      duties: '',
+      dressCode: '',
+      notes: '',
+    });
+  });
+
+  test('keeps a hired chef’s shift', async () => {
+    const { booking } = await createPostedBooking(server, { chefsNeeded: 2 });
+    const { chef } = await createHiredChef(server, booking);
+
+    await removeJob(booking);
+
+    expect(await listShiftStatuses(server, chef)).toEqual(['scheduled']);
+  });
+});
+
+describe('a removed review', () => {
+  let chef, shift;
+  beforeEach(async () => {
+    ({ chef, shift } = await createRatedShift(server));
+    await resolveReport(await submitReport(server, chef, { kind: 'review', shiftId: shift.id }), 'content_removed');
+  });
+
+  test('leaves the chef’s public profile and average', async () => {
+    expect(await server.getDocument('publicChefProfiles', chef.id)).toMatchObject({
+      recentReviews: [],
+      ratingCount: 0,
+      ratingAvg: 0,
+    });
+  });
+
+  test('leaves the shift rated, so that its author cannot post it again', async () => {
+    expect((await server.getDocument('shifts', shift.id)).isRated).toBe(true);
+  });
+});
+
+test('refuses to remove content for a reported person', async () => {
+  const { chef, client } = await createBookingThread(server);
+  const report = await submitReport(server, chef, { kind: 'person', userId: client.id });
+
+  await expectRefusal(resolveReport(report, 'content_removed'), 'invalid_request');
+});
