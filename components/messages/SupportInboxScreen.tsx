@@ -1,6 +1,5 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useSupportInbox, useUnansweredThreadCount, useUnreadCounts } from '../../hooks/messages/use-threads';
@@ -56,7 +55,8 @@ function SupportThreadList() {
 }
 
 export function SupportInboxScreen() {
-  const [segment, setSegment] = useState<'messages' | 'reports'>('messages');
+  const segment = useLocalSearchParams().segment === 'reports' ? 'reports' : 'messages';
+  const setSegment = (value: typeof segment) => router.setParams({ segment: value });
   const segments = [
     { value: 'messages', label: 'Messages', count: useUnansweredThreadCount() },
     { value: 'reports', label: 'Reports', count: useOpenReportCount() },

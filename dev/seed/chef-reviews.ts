@@ -46,7 +46,7 @@ export function buildEarlierRatings(now: number): Rating[] {
     ...review,
     id: `earlier-shift-${index}`,
     shiftId: `earlier-shift-${index}`,
-    clientId: 'earlier-client',
+    clientId: 'saltmarsh',
     createdAt: now - (FIRST_REVIEW_AGE_DAYS + index * REVIEW_INTERVAL_DAYS) * DAY_MS,
   }));
 }
