@@ -5,7 +5,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatDate } from '../../domain/core/format-dates';
+import { useUser } from '../../hooks/auth/use-session';
 import { useLiveDocument } from '../../hooks/core/use-live-document';
+import { ModerationMenu } from '../moderation/ModerationMenu';
+import { ReportReviewButton } from '../moderation/ReportReviewButton';
 import { Badge } from '../shared/Badge';
 import { Card } from '../shared/layout/Card';
 import { DetailRow } from '../shared/layout/DetailRow';
@@ -33,7 +36,14 @@ export function PublicProfile({
   if (!chef) return <AccountState title={title} live={profileQuery} />;
   const { recentReviews, completedModules, hasFoodHygieneCertificate } = chef;
   return (
-    <Screen header={<ScreenHeader title={title} />}>
+    <Screen
+      header={
+        <ScreenHeader
+          title={title}
+          action={isClient && <ModerationMenu counterpart={{ userId: chefId, name: chef.chefName }} />}
+        />
+      }
+    >
       <ScrollContent>
         {notice}
         <ChefSummary
@@ -57,7 +67,11 @@ export function PublicProfile({
         )}
         <SectionHeading title={chef.ratingCount > recentReviews.length ? 'Recent reviews' : 'Reviews'} />
         {recentReviews.map((review, index) => (
-          <RatingCard key={index} label={formatDate(`${review.month}-01`, 'MMMM yyyy')} rating={review} />
+          <RatingCard key={index} label={formatDate(`${review.month}-01`, 'MMMM yyyy')} rating={review}>
+            {review.comment !== '' && (
+              <ReportReviewButton target={{ kind: 'public_review', chefId, comment: review.comment }} />
+            )}
+          </RatingCard>
         ))}
         {recentReviews.length === 0 && (
           <Card>
