@@ -32,6 +32,7 @@ export function PublicProfile({
   notice?: ReactNode;
 }) {
   const profileQuery = useLiveDocument('publicChefProfiles', chefId);
+  const isClient = useUser().role === 'client';
   const chef = profileQuery.data;
   if (!chef) return <AccountState title={title} live={profileQuery} />;
   const { recentReviews, completedModules, hasFoodHygieneCertificate } = chef;
