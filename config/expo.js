@@ -29,7 +29,7 @@ function createExpoConfig({
       googleServicesFile,
       adaptiveIcon: { foregroundImage: `${assetDirectory}/logo-mark.png`, backgroundColor: fills.brandFill },
       allowBackup: false,
-      // Dependencies declare these. WRITE_EXTERNAL_STORAGE stays: the camera needs it on Android 9 and earlier.
+      // Dependencies declare these unused permissions. WRITE_EXTERNAL_STORAGE stays: the camera needs it on Android 9 and earlier.
       blockedPermissions: [
         'android.permission.ACCESS_WIFI_STATE',
         'android.permission.READ_EXTERNAL_STORAGE',

@@ -5,9 +5,9 @@ import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-
 
 import { DAY_MS } from '../domain/core/durations';
 
-/** Long enough that a chef who has been offline for days still has today's shift. */
+/** The cache's maximum age covers the 14 days for which offline clocking must work. */
 const CACHE_LIFETIME_MS = 14 * DAY_MS;
-/** Change it when a cached shape changes: the old copy is then discarded and fetched again. */
+/** Increment `CACHE_VERSION` when a cached shape changes: the old copy is then discarded and fetched again. */
 const CACHE_VERSION = '1';
 /** Android allows about 2 MB per AsyncStorage entry and 6 MB in total, which the clock queue shares. */
 const MAX_PERSISTED_CHARACTER_COUNT = 750_000;

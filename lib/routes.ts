@@ -19,7 +19,7 @@ const TAB_PATHS = {
 
 const LIST_PATHS = { ...TAB_PATHS, applications: '/chef/applications', deletions: '/staff/deletions' };
 
-/** Covers the tabs that a notification can open. */
+/** Matches only the tab paths that a notification can open. */
 export function isTabPath(path: string): boolean {
   return Object.values(TAB_PATHS).includes(path);
 }

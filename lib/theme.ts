@@ -31,7 +31,7 @@ export const GRADIENTS = {
   success: [fills.successGradientStart, fills.successGradientEnd],
 } as const;
 
-/** Styles and not classes: NativeWind remounts a view whose shadow class changes. */
+/** `SHADOWS` are style objects, because NativeWind remounts a view whose shadow class changes. */
 export const SHADOWS = {
   card: { boxShadow: `0 1px 3px ${fills.cardShadow}` },
   floating: { boxShadow: `0 8px 20px ${fills.floatingShadow}` },
@@ -40,7 +40,7 @@ export const SHADOWS = {
 
 export const SPRING_CONFIG = { damping: 20, stiffness: 320, mass: 0.6 };
 
-/** Room below a focused input for its hint or error. */
+/** The margin below a focused input that keeps its hint or error visible, in points. */
 export const INPUT_CLEARANCE = 44;
 
 const MEDIUM = 'PlusJakartaSans_500Medium';
@@ -66,7 +66,7 @@ export const TEXT_STYLES = {
 /** The limit for a label that cannot wrap or must share one row, such as a tab's. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;
 
-/** iOS offers text sizes of up to 357%, at which a heading has room for only a few letters. */
+/** Returns a style's `maxFontSizeMultiplier`. iOS scales text up to 357%, which would truncate a heading. */
 export function getMaxFontScale(variant: keyof typeof TEXT_STYLES): number {
   return TEXT_STYLES[variant].fontSize >= TEXT_STYLES.heading.fontSize ? 1.5 : 2;
 }

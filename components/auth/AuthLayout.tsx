@@ -9,7 +9,7 @@ import { AppText } from '../shared/AppText';
 import { HeroBackdrop } from '../shared/layout/HeroCard';
 import { Wordmark } from '../shared/Wordmark';
 
-/** Room for the submit button between the focused input and the keyboard. */
+/** The offset between the focused input and the keyboard that keeps the submit button visible. */
 const KEYBOARD_CLEARANCE = 110;
 
 export function AuthLayout({

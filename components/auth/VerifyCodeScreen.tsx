@@ -49,7 +49,7 @@ function CodeForm({ email, role }: { email: string; role: SignUpRole }) {
   const [code, setCode] = useState('');
   const signIn = useSignIn();
   const isBusy = signIn.isPending || signIn.isSuccess;
-  // Only a request that failed is worth repeating: a refused code would use up another attempt.
+  // `isRefused` disables the retry, because resending a refused code consumes another attempt.
   const isRefused = getRefusalReason(signIn.error) !== null;
 
   function changeCode(nextCode: string) {

@@ -21,7 +21,7 @@ function NextStepButton({ modules }: { modules: ChefModule[] }) {
   );
 }
 
-/** It reads from the cached list, so every listed module opens offline. */
+/** The screen reads the cached list, so every listed module opens offline. */
 export function ModuleScreen() {
   const { moduleId } = useLocalSearchParams<{ moduleId: string }>();
   const modules = useChefModules();

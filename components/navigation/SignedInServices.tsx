@@ -2,7 +2,7 @@ import { usePushNavigation } from '../../hooks/notifications/use-push';
 import { useClockQueueSync } from '../../hooks/shifts/use-clock-queue';
 import { NotificationBanner } from '../notifications/NotificationBanner';
 
-/** What runs on every screen for as long as a user is signed in. */
+/** Mounts the subscriptions and the banner that stay active while a user is signed in. */
 export function SignedInServices() {
   usePushNavigation();
   useClockQueueSync();

@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 
 const AVATAR_TONES = [TONES.success, TONES.info, TONES.accent, TONES.brand, TONES.warning];
 
-/** The tone follows from the initials, so a person has the same one under their full and short names. */
+/** Derives the tone from the initials, so that a full name and its short form get the same tone. */
 export function Avatar({ name, isLarge = false }: { name: string; isLarge?: boolean }) {
   const initials = formatInitials(name);
   const codeSum = [...initials].reduce((sum, character) => sum + character.charCodeAt(0), 0);

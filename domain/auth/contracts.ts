@@ -31,7 +31,7 @@ export const requestCodeSchema = z.object({
 const verifyCodeSchema = requestCodeSchema.extend({
   code: createParsedField(parseSignInCode, 'Enter the six-digit code'),
   role: z.enum(['chef', 'client']),
-  /** Random, and the same for a retry. It lets the request that used the code be repeated. */
+  /** `requestId` is random and is reused by a retry, so that only that request can repeat a used code. */
   requestId: uuidField.optional(),
 });
 

@@ -1,6 +1,6 @@
 export const MIN_CHEF_COUNT = 1;
 export const MAX_CHEF_COUNT = 20;
-/** Long enough for a split shift. */
+/** `MAX_BREAK_MINS` allows the gap in a split shift. */
 export const MAX_BREAK_MINS = 240;
 export const MAX_BOOKING_WEEKS = 26;
 export const MAX_BOOKING_DAYS = MAX_BOOKING_WEEKS * 7;

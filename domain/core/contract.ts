@@ -15,6 +15,6 @@ export interface CallableContract<Schema extends z.ZodType = z.ZodType, Response
   timeoutSeconds?: number;
   /** Set on requests that fan out or send email. `bindCallable` counts them per user. */
   maxCallsPerHour?: number;
-  /** Never set: it carries the `Response` type. */
+  /** `responseType` is never assigned: it only carries the `Response` type. */
   responseType?: Response;
 }

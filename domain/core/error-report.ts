@@ -7,7 +7,7 @@ const IDENTIFIER_PATTERN = /^[\w/-]{1,60}$/;
 /** A function name, then a line and column in the app's bundle: `saveClockEvent:1:482113`. */
 const FRAME_PATTERN = /^[\w$.]{1,80}:\d{1,9}:\d{1,9}$/;
 
-/** It has no free text: an error's message can quote a name, an address or a stored value. */
+/** The report has no free text: an error's message can quote a name, an address or a stored value. */
 const errorReportSchema = z.object({
   source: z.enum(['render', 'action', 'clock_queue']),
   name: z.string().regex(IDENTIFIER_PATTERN),

@@ -21,7 +21,7 @@ import { parsePostcode } from './postcode';
 const MAX_EMAIL_LENGTH = 254;
 /** RFC 5322's unquoted local part, and a domain with a top-level label. */
 const EMAIL_PATTERN = /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z\d][a-z\d-]*\.)+[a-z]{2,}$/;
-/** After its prefix a number has ten digits. Only some that start with 1 or 800 have nine. */
+/** A national number has 10 digits after its prefix, or 9 when it starts with 1 or 800. */
 const UK_PHONE_PATTERN = /^(?:(?:\+44|0044|44)0?|0)([1-9]\d{9}|1\d{8}|800\d{6})$/;
 
 /** Builds a text field whose value is the result of `parseText`; null is reported with `message`. */

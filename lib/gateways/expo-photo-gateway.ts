@@ -11,7 +11,7 @@ import {
 import { MAX_PHOTO_BASE64_LENGTH } from '../../domain/core/limits';
 import type { PhotoGateway, PhotoResult } from './types';
 
-/** Tried in order, until the JPEG fits. */
+/** The encodings are tried in order until the JPEG is within the size limit. */
 const ENCODINGS = [
   { maxSideLength: 2000, compress: 0.7 },
   { maxSideLength: 1600, compress: 0.6 },

@@ -1,9 +1,8 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import type { Query, Transaction, UpdateData } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../../functions/src/core/context';
 import { iteratePages } from '../../functions/src/core/firestore';
+import { hasFields } from '../../functions/src/core/has-fields';
 
 const PAGE_SIZE = 50;
 
@@ -32,7 +31,7 @@ export async function migrateDocuments<Data extends object>(
           const data = (await transaction.get(ref)).data();
           if (!data) return false;
           const fields = await deriveFields(data, transaction);
-          if (isDeepStrictEqual({ ...data, ...fields }, { ...data })) return false;
+          if (hasFields(data, fields)) return false;
           transaction.update(ref, fields as UpdateData<Data>);
           return true;
         }),

@@ -16,7 +16,7 @@ type AreaRows = Map<string, DistrictRows>;
 export interface ImportSummary {
   rowCount: number;
   droppedCount: number;
-  /** Northern Ireland units that were left out for want of a licence. */
+  /** Northern Ireland units that were dropped because `hasNorthernIrelandLicence` is false. */
   unlicensedCount: number;
   areaCount: number;
 }

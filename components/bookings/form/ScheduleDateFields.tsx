@@ -22,7 +22,7 @@ export function ScheduleDateFields({ schedule, issue, today, onChange }: Schedul
   const { type, startDate, endDate, endsNextDay, workingWeekdays } = schedule;
   const getError = (field: ScheduleIssue['field']) => (issue?.field === field ? issue.message : null);
 
-  /** A first day after the last day moves the whole range. */
+  /** When `nextStartDate` is after `endDate`, `endDate` moves by the same number of days. */
   function changeStartDate(nextStartDate: string) {
     const movedEndDate = addDays(nextStartDate, countDaysBetween(startDate, endDate));
     onChange({ startDate: nextStartDate, endDate: nextStartDate > endDate ? movedEndDate : endDate });

@@ -3,7 +3,7 @@ import { useSignOut } from '../../../hooks/auth/use-sign-out';
 import { useIsOnline } from '../../../hooks/core/use-connectivity';
 import { ConfirmDialog } from '../overlays/ConfirmDialog';
 
-/** The way out of account setup, which has no screen to go back to. Offline, it only signs out. */
+/** Exits account setup, which has no previous screen. Offline, it signs out without discarding the account. */
 export function LeaveSetupDialog({ onCancel }: { onCancel: () => void }) {
   const isOnline = useIsOnline();
   const discardAccount = useDiscardUnfinishedAccount();

@@ -40,7 +40,7 @@ export function Screen({
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const footerPadding = Math.max(insets.bottom, FOOTER_PADDING);
-  // The keyboard covers the home bar, so the footer needs no room for it then.
+  // An open keyboard covers the home bar, so `coveredPadding` is subtracted from the footer's offset.
   const coveredPadding = footerPadding - FOOTER_PADDING;
   const [footerHeight, setFooterHeight] = useState(0);
   const inheritedClearance = use(BottomClearanceContext);

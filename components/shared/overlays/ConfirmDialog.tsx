@@ -18,7 +18,7 @@ interface ConfirmDialogProps {
   errorMessage?: string | null;
 }
 
-/** A question with two answers, open while it is mounted. A request that has been sent cannot be cancelled. */
+/** A confirmation dialog, open while it is mounted. `isLoading` disables Cancel, since a sent request cannot be aborted. */
 export function ConfirmDialog({
   title,
   message,

@@ -24,7 +24,7 @@ interface EmptyStateProps {
   title: string;
   description: string;
   tone?: Tone;
-  /** How many dots orbit the icon, up to 6. */
+  /** The number of decorative dots around the icon, at most 6. */
   dotCount?: number;
   /** The next actions. */
   children?: ReactNode;

@@ -19,7 +19,7 @@ import { identifySource, type SignInSource } from './device-tokens';
 import { getSignInCodeReference, hashCode, isLockedOut, listRecentFailures } from './sign-in-codes';
 
 const MAX_SENDS_PER_HOUR = 5;
-/** A mobile network puts many phones behind one address, so this is far above one person's use. */
+/** A mobile network puts many phones behind one address, so `maxCallsPerHour` is far above one person's use. */
 const IP_ADDRESS_LIMIT = { name: 'requestCode', maxCallsPerHour: 60 };
 
 /** Replaces the code of `source`, unless a rate limit applies. */

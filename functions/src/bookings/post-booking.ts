@@ -1,5 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { isUserSuspended } from '../../../domain/accounts/user';
@@ -8,6 +6,7 @@ import { normalizeSchedule } from '../../../domain/bookings/booking-schedule';
 import type { SaveBookingRequest } from '../../../domain/bookings/contracts';
 import type { CallerContext } from '../core/context';
 import { getCollection, requireData } from '../core/firestore';
+import { hasFields } from '../core/has-fields';
 import { RefusalError } from '../core/refusal';
 import { saveBookingFee } from '../pay/booking-fees';
 import { buildDraft, findPostedBooking, refuseAsPosted } from './drafts';
@@ -47,7 +46,7 @@ export async function writePostedBooking(
 
 function hasRequestedTerms(booking: Booking, { bookingId, schedule, rate, ...details }: SaveBookingRequest) {
   const terms = { ...details, ...normalizeSchedule(schedule, booking.createdAt), ratePence: rate };
-  return isDeepStrictEqual({ ...booking, ...terms }, { ...booking });
+  return hasFields(booking, terms);
 }
 
 /** A repeat with the posted terms succeeds and changes nothing; one with other terms is refused. */

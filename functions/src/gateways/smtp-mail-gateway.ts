@@ -4,7 +4,7 @@ import { SECOND_MS } from '../../../domain/core/durations';
 import { MailRejectedError, type Mail, type MailGateway } from './types';
 
 const IMPLICIT_TLS_PORT = 465;
-/** Below the app's 15-second timeout, so that the app reports a failed email and not a weak signal. */
+/** `SEND_TIMEOUT_MS` is below the app's 15 s timeout, so that the app receives `code_delivery_failed`. */
 const SEND_TIMEOUT_MS = 9 * SECOND_MS;
 
 export interface SmtpSettings {

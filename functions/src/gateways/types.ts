@@ -62,7 +62,7 @@ export interface ServerGateways {
   push: PushGateway;
   payment: PaymentGateway;
   postcodes: PostcodeTable;
-  /** A function, because secrets have values only while a request runs. */
+  /** `getSettings` is a function, because secrets have values only while a request runs. */
   getSettings: () => ServerSettings;
   getCurrentTime: () => number;
 }
