@@ -27,8 +27,7 @@ const MODES = [
   { value: 'write', label: 'Write' },
   { value: 'preview', label: 'Preview' },
 ] as const;
-const RENAME_HINT =
-  'A new title makes a new module and badge. Chefs who completed this one keep the badge they earned.';
+const RENAME_HINT = 'Once a chef has completed it, a new title makes a new module. They keep their badge.';
 
 function buildFormValues(editId: string, stored: LearningModule | null): SaveModuleRequest {
   const { id = null, title = '', body = '', isPublished = false, updatedAt = null } = stored ?? {};

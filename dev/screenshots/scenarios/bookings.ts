@@ -19,7 +19,8 @@ const draft: Scenario = {
 const detail: Scenario = { name: 'bookings-detail', userId: 'priya', path: '/client/booking/booking-open' };
 const edit: Scenario = { name: 'bookings-edit', userId: 'priya', path: '/client/booking/edit/booking-open' };
 
-const waitForMatchCount = (page: Page) => page.getByText('chefs match and are free').waitFor();
+const waitForMatchCount = (page: Page) =>
+  page.getByText(/chefs (match and are free|are likely to match)/).waitFor();
 const fillRate = (page: Page, rate: string) => page.getByRole('textbox', { name: 'Hourly rate' }).fill(rate);
 
 async function enterRate(page: Page, rate: string): Promise<void> {
