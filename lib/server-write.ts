@@ -13,6 +13,7 @@ export async function writeToServer(
   db: Firestore,
   addWrites: (transaction: Transaction) => unknown,
 ): Promise<void> {
+  // When an expired ID token cannot be refreshed, the SDK's retry throws an uncaught assertion error.
   const commit = runTransaction(db, async (transaction) => await addWrites(transaction), { maxAttempts: 1 });
   await waitWithTimeout(commit, WRITE_TIMEOUT_MS);
 }
