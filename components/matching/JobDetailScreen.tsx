@@ -59,7 +59,7 @@ function BlockedJob() {
           icon={Ban}
           tone="neutral"
           title="This job isn’t available to you"
-          description="Any shifts that you already hold are not affected."
+          description="Shifts that you already hold aren’t affected."
         >
           <OtherJobsButton />
         </EmptyState>
@@ -83,7 +83,8 @@ function JobDetail({ booking, profile }: { booking: Booking; profile: ChefProfil
   const isUnavailable = !isOpen && (booking.closeReason !== null || !(isHired || isApplicationLoading));
 
   if (isPairBlocked(profile, booking.clientId) && !isHired) return <BlockedJob />;
-  const action = <ApplyAction booking={booking} />;
+  // Without an application, the footer of an unavailable job would only repeat the notice.
+  const action = isUnavailable && !application ? null : <ApplyAction booking={booking} />;
   return (
     <Screen
       header={

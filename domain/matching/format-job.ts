@@ -1,14 +1,25 @@
 /** The text for a job's dates and pay, and for how it fits a chef's calendar. */
+import { formatVenueArea } from '../accounts/venue';
 import type { Booking } from '../bookings/booking';
 import { formatBookingDates } from '../bookings/format-booking';
 import { formatDate, formatTimeRange } from '../core/format-dates';
-import { formatCount } from '../core/format-text';
+import { formatCount, preventLineBreaks } from '../core/format-text';
+import { LEVEL_LABELS, LEVEL_SHORT_LABELS } from '../core/levels';
 import { getLondonDate } from '../core/london-time';
 import { formatPence } from '../core/money';
 import { listRemainingShifts } from '../hiring/shift-clash';
 import { MIN_REST_HOURS, type AvailabilityResult } from './availability';
 
 const MAX_NAMED_DATE_COUNT = 5;
+/** The longest area that fits one line of a card beside a full level name, at 390 points wide. */
+const MAX_SHORT_AREA_LENGTH = 11;
+
+/** Returns `Chef de partie · Soho`, or `CDP · Covent Garden` for a long area. */
+export function formatLevelAndArea(booking: Booking): string {
+  const area = formatVenueArea(booking);
+  const levelLabels = area.length > MAX_SHORT_AREA_LENGTH ? LEVEL_SHORT_LABELS : LEVEL_LABELS;
+  return `${levelLabels[booking.level]} · ${area}`;
+}
 
 /** Returns the dates that can still be worked, or `Start now` for a permanent role whose start date has passed. */
 export function formatJobDates(booking: Booking, now: number): string {
@@ -36,7 +47,7 @@ export function formatJobPay({ type }: Booking, grossPence: number): string {
 /** Returns `Wed 13 Jan, Thu 14 Jan and 2 more days`, naming at most `maxCount` distinct `dates`. */
 function formatDateList(dates: string[], maxCount = MAX_NAMED_DATE_COUNT): string {
   const distinctDates = [...new Set(dates)];
-  const parts = distinctDates.slice(0, maxCount).map((date) => formatDate(date));
+  const parts = distinctDates.slice(0, maxCount).map((date) => preventLineBreaks(formatDate(date)));
   if (distinctDates.length > maxCount) parts.push(formatCount(distinctDates.length - maxCount, 'more day'));
   const lastPart = parts.pop() ?? '';
   return parts.length === 0 ? lastPart : `${parts.join(', ')} and ${lastPart}`;
@@ -65,7 +76,11 @@ export function listAvailabilityWarnings(availability: AvailabilityResult): Avai
     const timesText = formatTimeRange(firstClash.startsAt, firstClash.endsAt);
     return [
       clashes.length === 1
-        ? { kind: 'clash', title: 'Clashes with your shift', description: `You’re working ${datesText}, ${timesText}.` }
+        ? {
+            kind: 'clash',
+            title: 'Clashes with your shift',
+            description: `You’re working ${datesText}, ${timesText}.`,
+          }
         : { kind: 'clash', title: 'Clashes with your shifts', description: `You’re working ${datesText}.` },
     ];
   }
@@ -74,7 +89,7 @@ export function listAvailabilityWarnings(availability: AvailabilityResult): Avai
     warnings.push({
       kind: 'dayOff',
       title: dayOffDates.length === 1 ? 'Falls on a day off' : 'Falls on your days off',
-      description: `You’re off on ${formatDateList(dayOffDates)}. That doesn’t stop you applying.`,
+      description: `You’re off on ${formatDateList(dayOffDates)}. You can still apply.`,
     });
   }
   if (shortRestDates.length > 0) {

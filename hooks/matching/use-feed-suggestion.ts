@@ -8,6 +8,7 @@ import {
   isSuggestionCurrent,
   suggestFeedChange,
   type FeedSuggestion,
+  type SuggestionScope,
 } from '../../domain/matching/feed/suggestion';
 import { invokeCallable } from '../../lib/callable-client';
 import { useGateways } from '../../lib/gateways/context';
@@ -19,11 +20,11 @@ import { useJobFilters } from './use-job-filters';
 const SUGGESTION_KEY = 'feedSuggestion';
 
 /** Searches once for each `getFeedKey`. `data` is null when no change would list a job. */
-export function useFeedSuggestion(criteria: FeedCriteria) {
+export function useFeedSuggestion(criteria: FeedCriteria, scope: SuggestionScope) {
   const { db } = useGateways();
   return useQuery({
-    queryKey: [SUGGESTION_KEY, getFeedKey(criteria)],
-    queryFn: () => suggestFeedChange(criteria, createWindowFetcher(db)),
+    queryKey: [SUGGESTION_KEY, getFeedKey(criteria), scope],
+    queryFn: () => suggestFeedChange(criteria, scope, createWindowFetcher(db)),
     gcTime: 0,
   });
 }

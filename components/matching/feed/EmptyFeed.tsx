@@ -35,11 +35,14 @@ interface EmptyFeedProps {
 }
 
 export function EmptyFeed({ profile, criteria, onEditPreferences }: EmptyFeedProps) {
-  const { data: suggestion, isLoading } = useFeedSuggestion(criteria);
+  const { data: suggestion, isLoading } = useFeedSuggestion(criteria, 'filtersAndPreferences');
   if (isLoading) return <Skeleton />;
   if (!suggestion) {
     return (
-      <EmptyState icon={ChefHat} {...(suggestion === null ? describeNoOpenJobs(profile) : UNKNOWN_CAUSE_TEXT)}>
+      <EmptyState
+        icon={ChefHat}
+        {...(suggestion === null ? describeNoOpenJobs(profile) : UNKNOWN_CAUSE_TEXT)}
+      >
         <Button label={EDIT_LABEL} variant="secondary" onPress={onEditPreferences} />
       </EmptyState>
     );

@@ -9,10 +9,13 @@ import { SuggestionButton } from './SuggestionButton';
 
 /** Offers a change that would give a match, above a list that has none. */
 export function NoMatchesNotice({ profile, criteria }: { profile: ChefProfile; criteria: FeedCriteria }) {
-  const { data: suggestion } = useFeedSuggestion({
-    ...criteria,
-    filters: { ...criteria.filters, isMatchesOnly: true },
-  });
+  const { data: suggestion } = useFeedSuggestion(
+    {
+      ...criteria,
+      filters: { ...criteria.filters, isMatchesOnly: true },
+    },
+    'preferences',
+  );
   if (!suggestion) return null;
   return (
     <Notice

@@ -4,9 +4,8 @@ import { SINGLE_TAP } from '../../stack/browser';
 import { buildStateScenarios, createPressSteps, pressControl, type Scenario } from '../scenario';
 
 const jobs: Scenario = { name: 'jobs', userId: 'amara', path: '/chef/jobs' };
-const jobDetail: Scenario = { name: 'job-detail', userId: 'amara', path: '/chef/job/job-urgent' };
+const jobDetail: Scenario = { name: 'job-detail', userId: 'jobs-busy', path: '/chef/job/job-urgent' };
 const busyJobs: Scenario = { ...jobs, userId: 'jobs-busy' };
-const busyJobDetail: Scenario = { ...jobDetail, userId: 'jobs-busy' };
 
 const waitForButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).waitFor();
 const showMatchesOnly = createPressSteps('Matches');
@@ -128,14 +127,14 @@ export const scenarios: Scenario[] = [
   { ...jobDetail, name: 'job-detail-long-term', path: '/chef/job/job-long-term', height: 1100 },
   { ...jobDetail, name: 'job-detail-permanent', path: '/chef/job/job-permanent' },
   { ...jobDetail, name: 'job-detail-no-match', userId: 'hannah', path: '/chef/job/job-permanent' },
-  { ...busyJobDetail, name: 'job-detail-clash', path: '/chef/job/job-clash' },
-  { ...busyJobDetail, name: 'job-detail-day-off', path: '/chef/job/job-day-off' },
-  { ...busyJobDetail, name: 'job-detail-invited', path: '/chef/job/job-invited' },
-  { ...busyJobDetail, name: 'job-detail-hired', path: '/chef/job/job-held' },
+  { ...jobDetail, name: 'job-detail-clash', path: '/chef/job/job-clash' },
+  { ...jobDetail, name: 'job-detail-day-off', path: '/chef/job/job-day-off' },
+  { ...jobDetail, name: 'job-detail-invited', path: '/chef/job/job-invited' },
+  { ...jobDetail, name: 'job-detail-hired', path: '/chef/job/job-held' },
   { ...jobDetail, name: 'job-detail-start-now', path: '/chef/job/job-start-now' },
   { ...jobDetail, name: 'job-detail-suspended', userId: 'viktor' },
   {
-    ...busyJobDetail,
+    ...jobDetail,
     name: 'job-detail-blocked',
     isExclusive: true,
     async prepare(page, { db, addRestoreStep }) {

@@ -1,4 +1,9 @@
-import { buildDatesOff, buildFeedCriteria, buildHeldIntervals, buildJob } from '../../../tests/factories/matching';
+import {
+  buildDatesOff,
+  buildFeedCriteria,
+  buildHeldIntervals,
+  buildJob,
+} from '../../../tests/factories/matching';
 import { evaluateJobs } from './feed';
 import { DEFAULT_JOB_FILTERS, dropPastDates, upgradeVersion1Filters } from './filters';
 import { describeHiddenJobs, listSheetFilterLabels } from './format-filters';
@@ -22,7 +27,13 @@ test('upgrades version 1 filters that have no date', () => {
 });
 
 test('labels each active control of the sheet', () => {
-  const filters = { startPeriods: ['evening'], levels: ['sous', 'cdp'], workType: 'temp', minRatePence: 1850, sortKey: 'rate' };
+  const filters = {
+    startPeriods: ['evening'],
+    levels: ['sous', 'cdp'],
+    workType: 'temp',
+    minRatePence: 1850,
+    sortKey: 'rate',
+  };
 
   expect(listSheetFilterLabels({ ...DEFAULT_JOB_FILTERS, ...filters })).toEqual([
     'Evenings',
@@ -35,11 +46,14 @@ test('labels each active control of the sheet', () => {
 
 test.each([
   [[], false, null],
-  [['12'], false, '1 hidden because you’re working'],
-  [['13'], false, '1 hidden because you’re off'],
-  [['12', '13'], true, '2+ hidden because you’re working or off'],
+  [['12'], false, '1\u00a0hidden because you’re working'],
+  [['13'], false, '1\u00a0hidden because you’re off'],
+  [['12', '13'], true, '2+\u00a0hidden because you’re working or off'],
 ])('describes hidden jobs on %j January, with hasMore %s', (days, hasMore, expectedText) => {
-  const chef = { heldIntervals: buildHeldIntervals(['2027-01-12']), availability: buildDatesOff(['2027-01-13']) };
+  const chef = {
+    heldIntervals: buildHeldIntervals(['2027-01-12']),
+    availability: buildDatesOff(['2027-01-13']),
+  };
   const jobs = days.map((day) => buildJob(day, { startDate: `2027-01-${day}` }));
 
   expect(describeHiddenJobs(evaluateJobs(jobs, buildFeedCriteria({}, chef)), hasMore)).toBe(expectedText);

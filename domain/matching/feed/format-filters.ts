@@ -1,4 +1,5 @@
 import { formatDate } from '../../core/format-dates';
+import { preventLineBreaks } from '../../core/format-text';
 import { CHEF_LEVELS, LEVEL_SHORT_LABELS } from '../../core/levels';
 import { WORK_TYPE_LABELS } from '../../core/work-types';
 import { formatShortRate } from '../format-match';
@@ -47,6 +48,9 @@ export function formatDateFilter(dates: string[]): string | null {
 export function describeHiddenJobs(hiddenJobs: FeedJob[], hasMore: boolean): string | null {
   if (hiddenJobs.length === 0) return null;
   const causes = hiddenJobs.map(({ availability }) => (availability.clashes.length > 0 ? 'working' : 'off'));
-  const causeText = ['working', 'off'].filter((cause) => causes.some((other) => other === cause)).join(' or ');
-  return `${hiddenJobs.length}${hasMore ? '+' : ''} hidden because you’re ${causeText}`;
+  const causeText = ['working', 'off']
+    .filter((cause) => causes.some((other) => other === cause))
+    .join(' or ');
+  const countText = preventLineBreaks(`${hiddenJobs.length}${hasMore ? '+' : ''} hidden`);
+  return `${countText} because you’re ${causeText}`;
 }

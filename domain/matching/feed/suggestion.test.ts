@@ -1,13 +1,24 @@
-import { buildDailyJobs, buildDatesOff, buildFeedCriteria, buildJob, FEED_NOW } from '../../../tests/factories/matching';
+import {
+  buildDailyJobs,
+  buildDatesOff,
+  buildFeedCriteria,
+  buildJob,
+  FEED_NOW,
+} from '../../../tests/factories/matching';
 import { selectJobs } from './feed';
 import { describeNoOpenJobs, describeSuggestion } from './format-suggestion';
 import { isSuggestionCurrent, suggestFeedChange } from './suggestion';
 
 /** Stands in for the query: it returns the listed jobs in order, up to the limit. */
-const createFetcher = (jobs) => jest.fn(async (criteria, limitCount) => selectJobs(jobs, criteria).slice(0, limitCount));
+const createFetcher = (jobs) =>
+  jest.fn(async (criteria, limitCount) => selectJobs(jobs, criteria).slice(0, limitCount));
 
 function suggestChange(jobs, filters = {}, chef = {}) {
-  return suggestFeedChange(buildFeedCriteria({ isMatchesOnly: true, ...filters }, chef), createFetcher(jobs));
+  return suggestFeedChange(
+    buildFeedCriteria({ isMatchesOnly: true, ...filters }, chef),
+    'filtersAndPreferences',
+    createFetcher(jobs),
+  );
 }
 
 async function getDescription(jobs, filters = {}) {
@@ -86,9 +97,22 @@ test.each([
 });
 
 test('offers to turn off I’m free when it hides every job', async () => {
-  const suggestion = await suggestChange([buildJob('tuesday')], { isFreeOnly: true }, { availability: buildDatesOff(['2027-01-12']) });
+  const suggestion = await suggestChange(
+    [buildJob('tuesday')],
+    { isFreeOnly: true },
+    { availability: buildDatesOff(['2027-01-12']) },
+  );
 
   expect(suggestion.criteria.filters.isFreeOnly).toBe(false);
+});
+
+test('keeps the filters when the scope is preferences', async () => {
+  const criteria = buildFeedCriteria({ isMatchesOnly: true, workType: 'perm' });
+  const jobs = [buildJob('temp'), buildJob('permanent', { type: 'perm' })];
+
+  expect((await suggestFeedChange(criteria, 'preferences', createFetcher(jobs))).relaxations).toEqual([
+    'workType',
+  ]);
 });
 
 test('offers no job of a blocked client', async () => {
@@ -102,14 +126,26 @@ test('suggests nothing when the criteria already list a job', async () => {
 });
 
 test('gives a lower bound when the count reaches its limit', async () => {
-  expect(await getDescription(buildDailyJobs(70, { distanceKm: 12 }))).toBe('At least 60 jobs would match within 15 km.');
+  expect(await getDescription(buildDailyJobs(70, { distanceKm: 12 }))).toBe(
+    'At least 60 jobs would match within 15 km.',
+  );
 });
 
 test('runs four queries of 60 documents when every filter and preference must change', async () => {
   const fetchWindow = createFetcher([buildJob('far', { distanceKm: 90, type: 'perm', ratePence: 1200 })]);
-  const filters = { dates: ['2027-01-20'], startPeriods: ['evening'], levels: ['sous'], workType: 'temp', minRatePence: 3000 };
+  const filters = {
+    dates: ['2027-01-20'],
+    startPeriods: ['evening'],
+    levels: ['sous'],
+    workType: 'temp',
+    minRatePence: 3000,
+  };
 
-  await suggestFeedChange(buildFeedCriteria({ isMatchesOnly: true, ...filters }), fetchWindow);
+  await suggestFeedChange(
+    buildFeedCriteria({ isMatchesOnly: true, ...filters }),
+    'filtersAndPreferences',
+    fetchWindow,
+  );
 
   expect(fetchWindow.mock.calls.map(([, limitCount]) => limitCount)).toEqual([60, 60, 60, 60]);
 });

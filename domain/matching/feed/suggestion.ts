@@ -2,7 +2,14 @@
 import type { Booking } from '../../bookings/booking';
 import { MAX_RADIUS_KM } from '../../core/limits';
 import { WORK_TYPES } from '../../core/work-types';
-import { evaluateJobs, FILTER_EXCLUSIONS, selectJobs, type FeedCriteria, type FeedJob } from './feed';
+import {
+  evaluateJobs,
+  FILTER_EXCLUSIONS,
+  selectJobs,
+  type Exclusion,
+  type FeedCriteria,
+  type FeedJob,
+} from './feed';
 import type { WindowFetcher } from './feed-window';
 import { DEFAULT_JOB_FILTERS } from './filters';
 
@@ -15,6 +22,9 @@ const RADIUS_STEPS_KM = [5, 10, 15, 25, 50, 75, MAX_RADIUS_KM];
 const SAMPLE_SIZE = 60;
 /** The second sample's radius, as a multiple of the chef's. */
 const SAMPLE_RADIUS_FACTOR = 2.5;
+
+/** What a suggestion may change. A chef whose filters already list jobs is offered only `preferences`. */
+export type SuggestionScope = 'filtersAndPreferences' | 'preferences';
 
 interface FeedChange {
   relaxations: Relaxation[];
@@ -67,9 +77,16 @@ function compareChanges(first: FeedChange, second: FeedChange): number {
   );
 }
 
-function findSmallestChange(bookings: Booking[], criteria: FeedCriteria): FeedChange | undefined {
+function findSmallestChange(
+  bookings: Booking[],
+  criteria: FeedCriteria,
+  scope: SuggestionScope,
+): FeedChange | undefined {
+  const allowedRelaxations: readonly Exclusion[] =
+    scope === 'preferences' ? PREFERENCE_RELAXATIONS : RELAXATIONS;
   return evaluateJobs(bookings, criteria)
-    .filter(({ exclusions, match }) => !exclusions.includes('level') && match.distanceKm <= MAX_RADIUS_KM)
+    .filter(({ match }) => match.distanceKm <= MAX_RADIUS_KM)
+    .filter(({ exclusions }) => exclusions.every((exclusion) => allowedRelaxations.includes(exclusion)))
     .map((job) => buildChange(job, criteria))
     .sort(compareChanges)[0];
 }
@@ -78,15 +95,21 @@ function fetchBestPaid(criteria: FeedCriteria, fetchWindow: WindowFetcher): Prom
   return fetchWindow({ ...criteria, filters: { ...criteria.filters, sortKey: 'rate' } }, SAMPLE_SIZE);
 }
 
-/** Samples unfiltered jobs within up to three radii, and stops once one relaxation is enough. */
-async function sampleBookings(criteria: FeedCriteria, fetchWindow: WindowFetcher): Promise<Booking[]> {
+/** Samples jobs of any rate and work type within up to three radii, and stops once one relaxation is enough. */
+async function sampleBookings(
+  criteria: FeedCriteria,
+  scope: SuggestionScope,
+  fetchWindow: WindowFetcher,
+): Promise<Booking[]> {
   const { chef } = criteria;
+  const filters =
+    scope === 'preferences' ? { ...criteria.filters, isMatchesOnly: false } : DEFAULT_JOB_FILTERS;
   const radiiKm = [chef.radiusKm, roundUpToRadiusStep(chef.radiusKm * SAMPLE_RADIUS_FACTOR), MAX_RADIUS_KM];
   const bookings: Booking[] = [];
   for (const radiusKm of new Set(radiiKm)) {
-    const sampleCriteria = { ...criteria, chef: { ...chef, radiusKm }, filters: DEFAULT_JOB_FILTERS };
+    const sampleCriteria = { ...criteria, chef: { ...chef, radiusKm }, filters };
     bookings.push(...(await fetchBestPaid(sampleCriteria, fetchWindow)));
-    const change = findSmallestChange(bookings, criteria);
+    const change = findSmallestChange(bookings, criteria, scope);
     if (change && change.relaxations.length <= 1) break;
   }
   return bookings;
@@ -95,10 +118,11 @@ async function sampleBookings(criteria: FeedCriteria, fetchWindow: WindowFetcher
 /** Returns null when no change would list a job, or when `criteria` already lists one. */
 export async function suggestFeedChange(
   criteria: FeedCriteria,
+  scope: SuggestionScope,
   fetchWindow: WindowFetcher,
 ): Promise<FeedSuggestion | null> {
-  const sampledBookings = await sampleBookings(criteria, fetchWindow);
-  const change = findSmallestChange(sampledBookings, criteria);
+  const sampledBookings = await sampleBookings(criteria, scope, fetchWindow);
+  const change = findSmallestChange(sampledBookings, criteria, scope);
   if (!change || change.relaxations.length === 0) return null;
   const countedBookings = await fetchBestPaid(change.criteria, fetchWindow);
   const jobs = selectJobs([...sampledBookings, ...countedBookings], change.criteria);
