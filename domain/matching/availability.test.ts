@@ -98,6 +98,14 @@ describe('evaluateAvailability', () => {
     expect(evaluateAvailability(chef, buildJob({ type: 'perm' }), NOW).isFree).toBe(true);
   });
 
+  test('reports short rest after a shift that the chef has clocked out of', () => {
+    const chef = { lastWorkedUntil: Date.parse('2027-01-11T07:00:00Z') };
+
+    expect(evaluateAvailability(chef, buildJob({ startDate: '2027-01-11' }), NOW).shortRestDates).toEqual([
+      '2027-01-11',
+    ]);
+  });
+
   test.each([
     ['starts 10 h 59 min after it', ['2027-01-16', '09:59', '15:00'], ['2027-01-15']],
     ['starts 11 hours after it', ['2027-01-16', '10:00', '15:00'], []],
@@ -116,11 +124,15 @@ describe('editing', () => {
   });
 
   test('toggling a date on a weekday off stores it as on', () => {
-    expect(toggleDate(buildAvailability({ weekdaysOff: [FRIDAY] }), '2027-01-15').datesOn).toEqual(['2027-01-15']);
+    expect(toggleDate(buildAvailability({ weekdaysOff: [FRIDAY] }), '2027-01-15').datesOn).toEqual([
+      '2027-01-15',
+    ]);
   });
 
   test('toggling a date twice removes its override', () => {
-    expect(toggleDate(toggleDate(DEFAULT_AVAILABILITY, '2027-01-15'), '2027-01-15')).toEqual(DEFAULT_AVAILABILITY);
+    expect(toggleDate(toggleDate(DEFAULT_AVAILABILITY, '2027-01-15'), '2027-01-15')).toEqual(
+      DEFAULT_AVAILABILITY,
+    );
   });
 
   test('toggling a weekday keeps the single dates', () => {

@@ -27,6 +27,8 @@ export interface ChefCalendar {
   availability?: Availability;
   /** By shift id. Absent means none. */
   heldIntervals?: Record<string, HeldInterval>;
+  /** The chef's last clock-out. That shift has left `heldIntervals`, and still counts for `shortRestDates`. */
+  lastWorkedUntil?: number;
 }
 
 export interface AvailabilityResult {
@@ -36,7 +38,7 @@ export interface AvailabilityResult {
   clashes: HeldInterval[];
   /** The dates of the job's remaining shifts that start on a day off. */
   dayOffDates: string[];
-  /** The dates of the job's remaining shifts that leave under `MIN_REST_HOURS` beside a held interval. */
+  /** The dates of the job's remaining shifts that leave under `MIN_REST_HOURS` beside other work. */
   shortRestDates: string[];
 }
 
@@ -54,6 +56,16 @@ export function listHeldIntervals({ heldIntervals = {} }: ChefCalendar, now: num
   return Object.values(heldIntervals)
     .filter(({ endsAt }) => endsAt > now)
     .sort((first, second) => first.startsAt - second.startsAt);
+}
+
+/** Lists the chef's work outside `bookingId`, including work that has ended. */
+function listWorkIntervals(
+  { heldIntervals = {}, lastWorkedUntil }: ChefCalendar,
+  bookingId?: string,
+): Interval[] {
+  const intervals = Object.values(heldIntervals).filter((held) => held.bookingId !== bookingId);
+  if (lastWorkedUntil === undefined) return intervals;
+  return [...intervals, { startsAt: lastWorkedUntil, endsAt: lastWorkedUntil }];
 }
 
 function hasShortRest(first: Interval, second: Interval): boolean {
@@ -74,8 +86,9 @@ export function evaluateAvailability(
   const heldIntervals = listHeldIntervals(chef, now).filter(({ bookingId }) => bookingId !== job.id);
   const clashes = heldIntervals.filter((held) => jobShifts.some((shift) => hasOverlap(held, shift)));
   const dayOffDates = jobShifts.map(({ date }) => date).filter((date) => isDayOff(chef, date));
+  const workIntervals = listWorkIntervals(chef, job.id);
   const shortRestDates = jobShifts
-    .filter((shift) => heldIntervals.some((held) => hasShortRest(held, shift)))
+    .filter((shift) => workIntervals.some((interval) => hasShortRest(interval, shift)))
     .map(({ date }) => date);
   return { isFree: clashes.length === 0 && dayOffDates.length === 0, clashes, dayOffDates, shortRestDates };
 }

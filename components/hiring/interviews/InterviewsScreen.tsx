@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
 
 import { SegmentedControl } from '../../shared/controls/SegmentedControl';
 import { Screen } from '../../shared/layout/Screen';
@@ -13,7 +13,9 @@ const SEGMENTS = [
 ] as const;
 
 export function InterviewsScreen() {
-  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]['value']>('waiting');
+  const params = useLocalSearchParams();
+  const segment = SEGMENTS.find(({ value }) => value === params.segment)?.value ?? 'waiting';
+  const setSegment = (value: typeof segment) => router.setParams({ segment: value });
   return (
     <Screen
       header={

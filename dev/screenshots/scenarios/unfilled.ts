@@ -3,27 +3,32 @@ import type { Page } from 'playwright-core';
 import { getCollection, listData } from '../../../functions/src/core/firestore';
 import { saveDocuments } from '../../seed/writers';
 import { runWithoutTriggers } from '../../stack/emulator-api';
-import { buildStateScenarios, createPressSteps, type Scenario, type ScenarioServer } from '../scenario';
+import { buildStateScenarios, type Scenario, type ScenarioServer } from '../scenario';
 
 const list: Scenario = {
   name: 'unfilled',
   userId: 'grace',
-  path: '/staff/interviews',
-  prepare: createPressSteps('Unfilled'),
+  path: '/staff/interviews?segment=unfilled',
 };
 
 const booking: Scenario = { name: 'unfilled-booking', userId: 'grace', path: '/staff/booking/booking-open' };
 
 async function waitForFreeChefs(page: Page): Promise<void> {
-  await page.getByRole('button', { name: /^Invite / }).first().waitFor();
+  await page
+    .getByRole('button', { name: /^Invite / })
+    .first()
+    .waitFor();
 }
 
 /** Deletes the open bookings, and restores them after the capture. */
 async function clearOpenBookings(page: Page, server: ScenarioServer): Promise<void> {
   const snapshot = await getCollection(server.db, 'bookings').where('acceptsApplications', '==', true).get();
-  server.addRestoreStep(() => runWithoutTriggers(() => saveDocuments(server, 'bookings', listData(snapshot))));
-  await runWithoutTriggers(async () => void (await Promise.all(snapshot.docs.map(({ ref }) => ref.delete()))));
-  await createPressSteps('Unfilled')(page);
+  server.addRestoreStep(() =>
+    runWithoutTriggers(() => saveDocuments(server, 'bookings', listData(snapshot))),
+  );
+  await runWithoutTriggers(
+    async () => void (await Promise.all(snapshot.docs.map(({ ref }) => ref.delete()))),
+  );
   await page.getByText('Every booking is filled').waitFor();
 }
 
@@ -40,7 +45,14 @@ export const scenarios: Scenario[] = [
     height: 1300,
     prepare: waitForFreeChefs,
   },
-  { ...booking, name: 'unfilled-booking-filled', path: '/staff/booking/hiring-filled' },
+  { ...booking, name: 'unfilled-booking-late', path: '/staff/booking/cover-late' },
+  { ...booking, name: 'unfilled-booking-absences', path: '/staff/booking/cover-needed' },
+  {
+    ...booking,
+    name: 'unfilled-booking-no-show',
+    path: '/staff/booking/cover-no-show',
+    prepare: waitForFreeChefs,
+  },
   {
     ...booking,
     name: 'unfilled-booking-nobody-free',

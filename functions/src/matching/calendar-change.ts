@@ -4,7 +4,13 @@ import type { ChefProfile } from '../../../domain/chefs/chef-profile';
 import type { DocumentChange } from '../core/trigger';
 
 function omitCalendarFields(profile: ChefProfile): ChefProfile {
-  return { ...profile, heldIntervals: undefined, availability: undefined, alertPreference: undefined };
+  return {
+    ...profile,
+    heldIntervals: undefined,
+    lastWorkedUntil: undefined,
+    availability: undefined,
+    alertPreference: undefined,
+  };
 }
 
 /** True when a write changed only fields that no other document copies, so a profile trigger has no work. */

@@ -48,3 +48,14 @@ export function updateHeldIntervals(
   const changedShifts = shifts.filter(({ status }) => isHeldStatus(status) !== isHeld);
   writeHeldIntervals(transaction, context, changedShifts, isHeld);
 }
+
+/** Records the clock-out that releases `shift`, as read, so that the rest before the next shift can be checked. */
+export function recordLastWork(
+  transaction: Transaction,
+  { db }: Pick<ServerContext, 'db'>,
+  shift: Shift,
+  clockOutAt: number,
+): void {
+  if (!isHeldStatus(shift.status)) return;
+  transaction.update(getCollection(db, 'chefProfiles').doc(shift.chefId), { lastWorkedUntil: clockOutAt });
+}

@@ -7,7 +7,7 @@ import type { Shift } from '../../../domain/shifts/shift';
 import type { CallerContext, ServerContext } from '../core/context';
 import { getCollection, requireData } from '../core/firestore';
 import { requireOwner } from '../core/refusal';
-import { updateHeldIntervals } from '../matching/held-intervals';
+import { recordLastWork, updateHeldIntervals } from '../matching/held-intervals';
 import { addNotification, addStaffNotifications } from '../notifications/add-notification';
 
 type ShiftMessage = Pick<Notification, 'type' | 'title' | 'body'> & {
@@ -26,6 +26,7 @@ export class ShiftTransaction {
   update(changes: Partial<Shift>): void {
     this.transaction.update(getCollection(this.context.db, 'shifts').doc(this.shift.id), changes);
     if (changes.status) updateHeldIntervals(this.transaction, this.context, [this.shift], changes.status);
+    if (changes.clockOutAt) recordLastWork(this.transaction, this.context, this.shift, changes.clockOutAt);
   }
 
   incrementShiftsCompleted(increment: 1 | -1): void {

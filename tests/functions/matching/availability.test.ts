@@ -70,6 +70,17 @@ describe('held intervals', () => {
     expect(await listHeldDates(chef)).toEqual([]);
   });
 
+  test('an early clock-out records when the chef’s rest began', async () => {
+    const { chef, shift } = await createHiredShift(server);
+    await clockIn(shift);
+
+    await clockOut(shift, '2027-01-12T16:00Z');
+
+    expect(await server.getDocument('chefProfiles', chef.id)).toMatchObject({
+      lastWorkedUntil: Date.parse('2027-01-12T16:00Z'),
+    });
+  });
+
   test.each([
     [{ heldIntervals: {} }, true],
     [DAY_OFF, true],
@@ -105,7 +116,10 @@ describe('migrating format 1', () => {
   });
 
   test('schedules the staff notice of an open booking without applicants', async () => {
-    const [booking] = await server.listDocuments('bookings', { acceptsApplications: true, pendingApplicantCount: 0 });
+    const [booking] = await server.listDocuments('bookings', {
+      acceptsApplications: true,
+      pendingApplicantCount: 0,
+    });
 
     expect(await server.getDocument('unfilledNotices', booking.id)).toMatchObject({
       noApplicantSince: server.now,
