@@ -14,8 +14,8 @@ import {
 import { formatCount } from '../../domain/core/format-text';
 import { LEVEL_LABELS } from '../../domain/core/levels';
 import type { Shift } from '../../domain/shifts/shift';
-import { HiredChefNames } from '../hiring/HiredChefNames';
-import { StaffingBadge } from '../hiring/StaffingBadge';
+import { HiredChefNames } from '../hiring/hires/HiredChefNames';
+import { StaffingBadge } from '../hiring/hires/StaffingBadge';
 import { AppText } from '../shared/AppText';
 import { Card } from '../shared/layout/Card';
 import { Divider } from '../shared/layout/Divider';

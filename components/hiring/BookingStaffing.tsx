@@ -8,7 +8,7 @@ import { useBookingShifts } from '../../hooks/hiring/use-hire-shifts';
 import { ApplicantList, type ApplicantDecision } from './ApplicantList';
 import { ShiftProblems } from './cover/ShiftProblems';
 import { DeclineDialog } from './DeclineDialog';
-import { HiredChefsCard } from './HiredChefsCard';
+import { HiredChefsCard } from './hires/HiredChefsCard';
 import { HireDialog } from './HireDialog';
 
 /** The shift problems, hired chefs and applicants of a posted booking, for a `ScrollContent`. */

@@ -15,7 +15,7 @@ import { saveHire } from './hire-writer';
 import { LONDON_VENUES } from './marketplace/venues';
 import { saveDocuments } from './writers';
 
-const { amara, tomasz, leila, maximilian } = SEED_CHEFS;
+const { amara, tomasz, leila, maximilian, callum } = SEED_CHEFS;
 const { copperLarder, marloweHouse, wrenAndAnchor } = SEED_VENUES;
 const EVENING = { shiftStart: '17:00', shiftEnd: '23:30' };
 
@@ -100,6 +100,17 @@ function listClientBookings(today: string): SeedBooking[] {
         shiftEnd: '20:00',
         ratePence: 2000,
       },
+    },
+    {
+      venue: copperLarder,
+      terms: { id: 'hiring-permanent', type: 'perm', startDate: addDays(today, 30), ratePence: 1900 },
+      // Tomasz is hired for `hiring-permanent-filled`, and Callum is not verified.
+      applicants: [{ chef: tomasz, status: 'applied' }, { chef: callum, status: 'applied' }],
+    },
+    {
+      venue: marloweHouse,
+      terms: { id: 'hiring-permanent-filled', type: 'perm', level: 'sous', startDate: addDays(today, 22), ratePence: 2300 },
+      hiredChefs: [tomasz],
     },
   ];
 }

@@ -5,6 +5,7 @@ import { seedAvailability } from './availability';
 import { seedBookings } from './bookings';
 import { seedChefs } from './chefs';
 import { seedCoreAccounts } from './core-accounts';
+import { seedCover, seedHiringCopies } from './cover';
 import { seedHiring } from './hiring';
 import { seedLearning } from './learning';
 import { seedMatching } from './matching';
@@ -24,6 +25,7 @@ const SEED_STEPS = [
   seedBookings,
   seedHiring,
   seedShifts,
+  seedCover,
   seedPay,
   seedAwaitingAdjustment,
   seedMessages,
@@ -32,6 +34,7 @@ const SEED_STEPS = [
   seedChefs,
   seedModeration,
   seedNotifications,
+  seedHiringCopies,
   seedAvailability,
   seedPeopleSearch,
 ];

@@ -5,7 +5,7 @@ import { getLondonDate } from '../../../domain/core/london-time';
 import type { Shift } from '../../../domain/shifts/shift';
 import { getShiftHistory } from '../../../domain/shifts/shift-history';
 import { Button } from '../../shared/controls/Button';
-import { getFirstName } from '../hire-status';
+import { getFirstName } from '../hires/hire-status';
 import { ProblemHero } from './ProblemHero';
 
 export function CoverNeededHero({

@@ -9,8 +9,8 @@ import { useIsNarrowScreen } from '../../../hooks/ui/use-is-narrow-screen';
 import { useGateways } from '../../../lib/gateways/context';
 import { Button } from '../../shared/controls/Button';
 import { callNumber } from '../../shared/controls/call-number';
-import { getFirstName } from '../hire-status';
-import { openHireThread } from '../HiredChefRow';
+import { getFirstName } from '../hires/hire-status';
+import { openHireThread } from '../hires/HiredChefRow';
 import { ProblemHero } from './ProblemHero';
 
 /** Returns `25 min after the start` or `1 h 10 min after the start`. */

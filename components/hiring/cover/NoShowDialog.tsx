@@ -2,7 +2,7 @@ import type { ShiftCancellationResult } from '../../../domain/hiring/contracts';
 import type { Shift } from '../../../domain/shifts/shift';
 import { useReportNoShow } from '../../../hooks/hiring/use-cover';
 import { ConfirmDialog } from '../../shared/overlays/ConfirmDialog';
-import { getFirstName } from '../hire-status';
+import { getFirstName } from '../hires/hire-status';
 
 interface NoShowDialogProps {
   shift: Shift;

@@ -6,6 +6,7 @@ import {
   createApplicant,
   createHiredChef,
   createPostedBooking,
+  releaseChef,
   updateDocument,
 } from '../../factories/hiring';
 import { press, setOnline, setUpTestApp, typeText } from '../../support/test-app';
@@ -76,6 +77,16 @@ describe('a chef', () => {
   });
 });
 
+test('an earlier applicant reads that a filled job has reopened', async () => {
+  const { client, booking } = await createPostedBooking(server);
+  const { chef } = await createApplicant(server, booking);
+  await releaseChef(server, { client, ...(await createHiredChef(server, booking)) });
+
+  await renderApp({ user: chef, path: '/chef/applications' });
+
+  expect(await screen.findByText('Open again')).toBeOnTheScreen();
+});
+
 describe('a client', () => {
   const renderBooking = ({ client, booking }) =>
     renderApp({ user: client, path: `/client/booking/${booking.id}` });
@@ -112,6 +123,38 @@ describe('a client', () => {
     expect(screen.getByText('Shortlisted')).toBeOnTheScreen();
   });
 
+  test('sees how often an applicant has worked for them', async () => {
+    const posted = await createPostedBooking(server);
+    await createApplicant(server, posted.booking, { shiftCountsByClient: { [posted.client.id]: 6 } });
+
+    await renderBooking(posted);
+
+    expect(await screen.findByText('Worked for you 6 times')).toBeOnTheScreen();
+  });
+
+  test('is not offered Hire once an applicant loses verification', async () => {
+    const posted = await createPostedBooking(server);
+    const { chef } = await createApplicant(server, posted.booking);
+    await renderBooking(posted);
+    await screen.findByRole('button', { name: 'Hire Amara O.' });
+
+    await updateDocument(server, 'chefProfiles', chef.id, { verification: 'pending' });
+
+    await screen.findByText('Not available to hire at the moment');
+    expect(screen.queryByRole('button', { name: 'Hire Amara O.' })).toBeNull();
+  });
+
+  test('is offered no link to a hired chef whose account is deleted', async () => {
+    const posted = await createPostedBooking(server);
+    const { applicationId } = await createHiredChef(server, posted.booking);
+    await updateDocument(server, 'applications', applicationId, { chefName: 'Former chef' });
+
+    await renderBooking(posted);
+
+    await screen.findByText('Their account has been deleted');
+    expect(screen.queryByRole('button', { name: /Former chef/ })).toBeNull();
+  });
+
   test('declines an applicant', async () => {
     const posted = await createPostedBooking(server);
     await createApplicant(server, posted.booking);
@@ -141,6 +184,7 @@ describe('a client', () => {
 
     await press(/^Amara O\./);
     await press(/^Release from booking/);
+    await typeText('Reason', 'Covers are down');
     await press('Release chef');
 
     expect(await screen.findByText('0 of 1 hired')).toBeOnTheScreen();

@@ -1,8 +1,8 @@
-import type { Booking } from '../../domain/bookings/booking';
-import type { Shift } from '../../domain/shifts/shift';
-import { useNow } from '../../hooks/core/use-now';
-import { Badge } from '../shared/Badge';
-import { BookingStatusBadge } from '../shared/BookingStatusBadge';
+import type { Booking } from '../../../domain/bookings/booking';
+import type { Shift } from '../../../domain/shifts/shift';
+import { useNow } from '../../../hooks/core/use-now';
+import { Badge } from '../../shared/Badge';
+import { BookingStatusBadge } from '../../shared/BookingStatusBadge';
 import { getProblemBadge } from './hire-status';
 
 /** The booking's status, unless one of its current `shifts` has a problem. */

@@ -1,14 +1,14 @@
 /** The client's wording for a hired chef's state. */
-import { formatInstant, formatRelativeDate } from '../../domain/core/format-dates';
-import { formatCount, formatHours } from '../../domain/core/format-text';
-import { getLondonDate, getLondonTime } from '../../domain/core/london-time';
-import type { Application, ApplicationCloseReason } from '../../domain/hiring/application';
-import { canFindCover, isRunningLate } from '../../domain/hiring/cover';
-import { describeDispute } from '../../domain/shifts/format-shift';
-import { isShiftLate } from '../../domain/shifts/lateness';
-import type { Shift } from '../../domain/shifts/shift';
-import type { ColorName } from '../../lib/theme';
-import type { BadgeProps } from '../shared/Badge';
+import { formatInstant, formatRelativeDate } from '../../../domain/core/format-dates';
+import { formatCount, formatHours } from '../../../domain/core/format-text';
+import { getLondonDate, getLondonTime } from '../../../domain/core/london-time';
+import type { Application, ApplicationCloseReason } from '../../../domain/hiring/application';
+import { canFindCover, isRunningLate } from '../../../domain/hiring/cover';
+import { describeDispute } from '../../../domain/shifts/format-shift';
+import { isShiftLate } from '../../../domain/shifts/lateness';
+import type { Shift } from '../../../domain/shifts/shift';
+import type { ColorName } from '../../../lib/theme';
+import type { BadgeProps } from '../../shared/Badge';
 
 export interface HireStatusText {
   text: string;

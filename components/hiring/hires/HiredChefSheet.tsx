@@ -4,19 +4,19 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { isShortlisted, type Application } from '../../domain/hiring/application';
-import { hiringReasonField } from '../../domain/hiring/contracts';
-import { useNow } from '../../hooks/core/use-now';
-import { useReleaseChef } from '../../hooks/hiring/use-applicants';
-import { useCanEndHire } from '../../hooks/hiring/use-hire-shifts';
-import { AppText } from '../shared/AppText';
-import { Badge } from '../shared/Badge';
-import { MenuGroup, MenuRow } from '../shared/controls/MenuGroup';
-import { ReasonSheet } from '../shared/overlays/ReasonSheet';
-import { Sheet } from '../shared/overlays/Sheet';
-import { SHORTLISTED_BADGE } from './application-status';
+import { isShortlisted, type Application } from '../../../domain/hiring/application';
+import { hiringReasonField } from '../../../domain/hiring/contracts';
+import { useNow } from '../../../hooks/core/use-now';
+import { useReleaseChef } from '../../../hooks/hiring/use-applicants';
+import { useCanEndHire } from '../../../hooks/hiring/use-hire-shifts';
+import { AppText } from '../../shared/AppText';
+import { Badge } from '../../shared/Badge';
+import { MenuGroup, MenuRow } from '../../shared/controls/MenuGroup';
+import { ReasonSheet } from '../../shared/overlays/ReasonSheet';
+import { Sheet } from '../../shared/overlays/Sheet';
+import { SHORTLISTED_BADGE } from '../application-status';
 import { describeHire } from './hire-status';
-import { InterviewNote } from './InterviewNote';
+import { InterviewNote } from '../InterviewNote';
 
 interface HiredChefSheetProps {
   application: Application;

@@ -4,21 +4,21 @@ import Flag from 'lucide-react-native/icons/flag';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { View } from 'react-native';
 
-import { DELETED_CHEF_NAME } from '../../domain/accounts/deletion';
-import type { Application } from '../../domain/hiring/application';
-import { getBookingThreadId } from '../../domain/messages/thread';
-import { describeShiftFlags } from '../../domain/shifts/format-shift';
-import type { Shift } from '../../domain/shifts/shift';
-import { selectStatusShift } from '../../domain/shifts/shift-periods';
-import { useNow } from '../../hooks/core/use-now';
-import { useIsNarrowScreen } from '../../hooks/ui/use-is-narrow-screen';
-import { AppText } from '../shared/AppText';
-import { Avatar } from '../shared/Avatar';
-import { Badge } from '../shared/Badge';
-import { IconButton } from '../shared/controls/IconButton';
-import { RowLabel } from '../shared/controls/RowLabel';
-import { SpringPressable } from '../shared/controls/SpringPressable';
-import { Icon } from '../shared/Icon';
+import { DELETED_CHEF_NAME } from '../../../domain/accounts/deletion';
+import type { Application } from '../../../domain/hiring/application';
+import { getBookingThreadId } from '../../../domain/messages/thread';
+import { describeShiftFlags } from '../../../domain/shifts/format-shift';
+import type { Shift } from '../../../domain/shifts/shift';
+import { selectStatusShift } from '../../../domain/shifts/shift-periods';
+import { useNow } from '../../../hooks/core/use-now';
+import { useIsNarrowScreen } from '../../../hooks/ui/use-is-narrow-screen';
+import { AppText } from '../../shared/AppText';
+import { Avatar } from '../../shared/Avatar';
+import { Badge } from '../../shared/Badge';
+import { IconButton } from '../../shared/controls/IconButton';
+import { RowLabel } from '../../shared/controls/RowLabel';
+import { SpringPressable } from '../../shared/controls/SpringPressable';
+import { Icon } from '../../shared/Icon';
 import { describeClockStatus, describeHire } from './hire-status';
 
 interface HiredChefRowProps {

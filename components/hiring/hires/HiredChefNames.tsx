@@ -2,13 +2,13 @@ import ChefHat from 'lucide-react-native/icons/chef-hat';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { View } from 'react-native';
 
-import type { Booking } from '../../domain/bookings/booking';
-import { isBookingActive } from '../../domain/bookings/booking-state';
-import type { Application } from '../../domain/hiring/application';
-import type { Shift } from '../../domain/shifts/shift';
-import { useHires } from '../../hooks/hiring/use-applicants';
-import { AppText } from '../shared/AppText';
-import { MetaItem } from '../shared/MetaItem';
+import type { Booking } from '../../../domain/bookings/booking';
+import { isBookingActive } from '../../../domain/bookings/booking-state';
+import type { Application } from '../../../domain/hiring/application';
+import type { Shift } from '../../../domain/shifts/shift';
+import { useHires } from '../../../hooks/hiring/use-applicants';
+import { AppText } from '../../shared/AppText';
+import { MetaItem } from '../../shared/MetaItem';
 
 const MAX_NAME_COUNT = 3;
 

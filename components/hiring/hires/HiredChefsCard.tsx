@@ -1,17 +1,17 @@
 import { Fragment, useState } from 'react';
 import { View } from 'react-native';
 
-import type { Booking } from '../../domain/bookings/booking';
-import { isBookingActive } from '../../domain/bookings/booking-state';
-import { isShiftLate } from '../../domain/shifts/lateness';
-import type { Shift } from '../../domain/shifts/shift';
-import { useNow } from '../../hooks/core/use-now';
-import { useHires } from '../../hooks/hiring/use-applicants';
-import { AppText } from '../shared/AppText';
-import { Card } from '../shared/layout/Card';
-import { Divider } from '../shared/layout/Divider';
-import { StaleDataNotice } from '../shared/states/LiveList';
-import { ProgressSteps } from '../shared/states/ProgressSteps';
+import type { Booking } from '../../../domain/bookings/booking';
+import { isBookingActive } from '../../../domain/bookings/booking-state';
+import { isShiftLate } from '../../../domain/shifts/lateness';
+import type { Shift } from '../../../domain/shifts/shift';
+import { useNow } from '../../../hooks/core/use-now';
+import { useHires } from '../../../hooks/hiring/use-applicants';
+import { AppText } from '../../shared/AppText';
+import { Card } from '../../shared/layout/Card';
+import { Divider } from '../../shared/layout/Divider';
+import { StaleDataNotice } from '../../shared/states/LiveList';
+import { ProgressSteps } from '../../shared/states/ProgressSteps';
 import { HiredChefRow } from './HiredChefRow';
 import { HiredChefSheet } from './HiredChefSheet';
 import { StaffingBadge } from './StaffingBadge';
