@@ -4,7 +4,7 @@ import { isWorkedShift } from '../../domain/hiring/cover';
 import { deriveFeedFields } from '../../domain/matching/feed/feed-fields';
 import { getBookingThreadId } from '../../domain/messages/thread';
 import { getCollection, listData } from '../../functions/src/core/firestore';
-import { listHireShifts } from '../../functions/src/hiring/reads';
+import { listHireShifts, readBooking } from '../../functions/src/hiring/reads';
 import { deriveApplicantFields } from '../../functions/src/hiring/refresh-applicant';
 import { migrateDocuments, type Migration } from './migration';
 
@@ -32,6 +32,22 @@ const applicantMigration: Migration = {
     ),
 };
 
+/** Format 1 kept an application `hired` when an early end cancelled all of its shifts. */
+const cancelledHireMigration: Migration = {
+  name: 'hired applications with only cancelled shifts',
+  run: ({ db }) =>
+    migrateDocuments(
+      getCollection(db, 'applications').where('status', '==', 'hired'),
+      async (application, transaction) => {
+        const { closeReason } = await readBooking(transaction, { db }, application.bookingId);
+        if (closeReason === null) return {};
+        const shifts = await listHireShifts(transaction, { db }, application);
+        const isCancelled = shifts.length > 0 && shifts.every(({ status }) => status === 'cancelled');
+        return isCancelled ? ({ status: 'declined', closeReason: 'booking_cancelled' } as const) : {};
+      },
+    ),
+};
+
 /** Only a hire creates a thread, so a closed application that has one is an ended hire. */
 const hireEndMigration: Migration = {
   name: 'applications.hireEnd',
@@ -54,16 +70,20 @@ const hireEndMigration: Migration = {
     ),
 };
 
-/** A stored count is never lowered: a chef's deletion removes their ended hires, and notification ids include it. */
-const endedHireCountMigration: Migration = {
-  name: 'bookings.endedHireCount',
+/** `endedHireCount` is never lowered: a chef's deletion removes their ended hires, and notification ids include it. */
+const hireCountMigration: Migration = {
+  name: 'bookings.endedHireCount, bookings.hiredCount',
   run: ({ db }) =>
     migrateDocuments(getCollection(db, 'bookings'), async ({ id, endedHireCount = 0 }, transaction) => {
-      const query = getCollection(db, 'applications')
-        .where('bookingId', '==', id)
-        .where('status', 'in', ['declined', 'withdrawn']);
-      const endedHires = listData(await transaction.get(query)).filter(({ hireEnd }) => hireEnd);
-      return endedHires.length > endedHireCount ? { endedHireCount: endedHires.length } : {};
+      const applications = listData(
+        await transaction.get(getCollection(db, 'applications').where('bookingId', '==', id)),
+      );
+      const endedHires = applications.filter(({ hireEnd }) => hireEnd);
+      if (endedHires.length <= endedHireCount) return {};
+      return {
+        endedHireCount: endedHires.length,
+        hiredCount: applications.filter(({ status }) => status === 'hired').length,
+      };
     }),
 };
 
@@ -85,7 +105,8 @@ const permanentRoleMigration: Migration = {
 export const HIRING_MIGRATIONS = [
   clientShiftCountMigration,
   applicantMigration,
+  cancelledHireMigration,
   hireEndMigration,
-  endedHireCountMigration,
+  hireCountMigration,
   permanentRoleMigration,
 ];

@@ -37,12 +37,12 @@ describe('with a hire that ended in format 1', () => {
     }),
   );
 
-  test('adds hireEnd only to that application', async () => {
+  test('adds hireEnd with the number of shifts worked', async () => {
     await runMigrations();
 
-    expect(await server.listDocuments('applications', { 'hireEnd.reason': null })).toMatchObject([
-      { id: 'marlowe-house-amara-week-3_amara', hireEnd: { workedShiftCount: 3 } },
-    ]);
+    expect(await server.getDocument('applications', 'marlowe-house-amara-week-3_amara')).toMatchObject({
+      hireEnd: { workedShiftCount: 3 },
+    });
   });
 
   test('counts it on the booking', async () => {
@@ -56,7 +56,22 @@ describe('with a hire that ended in format 1', () => {
   test('changes nothing on a second run', async () => {
     await runMigrations();
 
-    expect(await runMigrations()).toEqual([0, 0, 0, 0, 0]);
+    expect(await runMigrations()).toEqual([0, 0, 0, 0, 0, 0]);
+  });
+});
+
+test('adds no hireEnd to an application that closed before any hire', async () => {
+  await runMigrations();
+
+  expect(await server.getDocument('applications', 'hiring-cancelled_amara')).not.toHaveProperty('hireEnd');
+});
+
+test('closes a hire whose shifts were all cancelled with its booking', async () => {
+  await runMigrations();
+
+  expect(await server.getDocument('applications', 'called-off_amara')).toMatchObject({
+    closeReason: 'booking_cancelled',
+    hireEnd: { workedShiftCount: 0 },
   });
 });
 
