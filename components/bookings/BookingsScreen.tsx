@@ -48,9 +48,6 @@ export function BookingsScreen() {
     drafts: useBookings('drafts'),
   };
   const shifts = useClientCurrentShifts();
-  const unlistedShifts = shifts.filter(
-    ({ bookingId }) => !lists[segment].data?.some(({ id }) => id === bookingId),
-  );
   const hasNoBookings = Object.values(lists).every(({ data }) => data?.length === 0);
   return (
     <Screen
@@ -76,13 +73,13 @@ export function BookingsScreen() {
           isSuspended ? (
             <>
               <SuspensionNotice />
-              <ShiftProblemNotice shifts={unlistedShifts} />
+              <ShiftProblemNotice shifts={shifts} />
             </>
           ) : hasNoBookings ? (
             <NewBookingHero />
           ) : (
             <>
-              <ShiftProblemNotice shifts={unlistedShifts} />
+              <ShiftProblemNotice shifts={shifts} />
               <Button label="New booking" icon={Plus} isCompact onPress={openNewBooking} />
               <PushPermissionNotice isDenialHidden />
             </>

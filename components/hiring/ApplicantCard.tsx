@@ -39,7 +39,7 @@ function formatApplicantSummary({ chefLevel, distanceKm, shiftsCompleted }: Appl
 }
 
 function formatClientShiftCount(shiftCount: number): string {
-  return `Worked for you ${shiftCount === 1 ? 'once' : `${shiftCount} times`}`;
+  return shiftCount === 1 ? 'Worked for you once' : `Worked for you ${shiftCount} times`;
 }
 
 /** Skills take the badge slots that remain after the statuses. */

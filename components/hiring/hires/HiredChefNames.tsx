@@ -4,11 +4,12 @@ import { View } from 'react-native';
 
 import type { Booking } from '../../../domain/bookings/booking';
 import { isBookingActive } from '../../../domain/bookings/booking-state';
-import type { Application } from '../../../domain/hiring/application';
 import type { Shift } from '../../../domain/shifts/shift';
+import { useNow } from '../../../hooks/core/use-now';
 import { useHires } from '../../../hooks/hiring/use-applicants';
 import { AppText } from '../../shared/AppText';
 import { MetaItem } from '../../shared/MetaItem';
+import { describeHire } from './hire-status';
 
 const MAX_NAME_COUNT = 3;
 
@@ -21,15 +22,17 @@ function formatNames(chefs: { chefName: string }[]): string {
   return chefs.length > MAX_NAME_COUNT ? `${names} and ${chefs.length - MAX_NAME_COUNT} more` : names;
 }
 
-/** Names the chefs on a booking's card: who is on shift, who else is hired or worked, and who was stood down. */
+/** Names the chefs on a booking's card: who is on shift, who else is hired or worked, and who left without working. */
 export function HiredChefNames({ booking, shifts }: { booking: Booking; shifts: Shift[] }) {
+  const now = useNow();
   const hires = useHires(booking).data ?? [];
   const clockedInShifts = shifts.filter(({ status }) => status === 'clocked_in');
-  const isNamed = ({ chefId, hireEnd }: Application) =>
-    !clockedInShifts.some((shift) => shift.chefId === chefId) &&
-    (!hireEnd || (!isBookingActive(booking) && hireEnd.workedShiftCount > 0));
-  const namedHires = hires.filter(isNamed);
-  const cancelledHires = hires.filter(({ closeReason }) => closeReason === 'booking_cancelled');
+  const otherHires = hires.filter(({ chefId }) => !clockedInShifts.some((shift) => shift.chefId === chefId));
+  // An active booking's card omits ended hires, so that it shows only who is expected.
+  const listedHires = isBookingActive(booking) ? otherHires.filter(({ hireEnd }) => !hireEnd) : otherHires;
+  const workingHires = listedHires.filter(({ hireEnd }) => !hireEnd || hireEnd.workedShiftCount > 0);
+  const unworkedHires = listedHires.filter((hire) => !workingHires.includes(hire));
+  const endLabels = [...new Set(unworkedHires.map((hire) => describeHire(hire, now)))];
   return (
     <>
       {clockedInShifts.length > 0 && (
@@ -40,10 +43,14 @@ export function HiredChefNames({ booking, shifts }: { booking: Booking; shifts: 
           </AppText>
         </View>
       )}
-      {namedHires.length > 0 && <MetaItem icon={ChefHat} text={formatNames(namedHires)} />}
-      {cancelledHires.length > 0 && (
-        <MetaItem icon={UserMinus} text={`Stood down: ${formatNames(cancelledHires)}`} />
-      )}
+      {workingHires.length > 0 && <MetaItem icon={ChefHat} text={formatNames(workingHires)} />}
+      {endLabels.map((label) => (
+        <MetaItem
+          key={label}
+          icon={UserMinus}
+          text={`${label}: ${formatNames(unworkedHires.filter((hire) => describeHire(hire, now) === label))}`}
+        />
+      ))}
     </>
   );
 }

@@ -33,7 +33,7 @@ export function openHireThread({ bookingId, chefId }: Pick<Application, 'booking
 }
 
 export function HiredChefRow({ application, shifts, onPress }: HiredChefRowProps) {
-  const { chefId, chefName, hireEnd } = application;
+  const { chefId, chefName, closeReason, hireEnd } = application;
   const now = useNow();
   const isNarrowScreen = useIsNarrowScreen();
   const shift = selectStatusShift(
@@ -76,8 +76,8 @@ export function HiredChefRow({ application, shifts, onPress }: HiredChefRowProps
               </AppText>
             )}
             {(!clockStatus || hireEnd) && (
-              <AppText variant="caption" color="textSecondary">
-                {describeHire(application, now)}
+              <AppText variant="caption" color={closeReason === 'no_show' ? 'warningText' : 'textSecondary'}>
+                {describeHire(application, now, shift?.status === 'clocked_in')}
               </AppText>
             )}
           </View>

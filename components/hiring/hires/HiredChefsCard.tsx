@@ -12,6 +12,7 @@ import { Card } from '../../shared/layout/Card';
 import { Divider } from '../../shared/layout/Divider';
 import { StaleDataNotice } from '../../shared/states/LiveList';
 import { ProgressSteps } from '../../shared/states/ProgressSteps';
+import { getProblemBadge } from './hire-status';
 import { HiredChefRow } from './HiredChefRow';
 import { HiredChefSheet } from './HiredChefSheet';
 import { StaffingBadge } from './StaffingBadge';
@@ -37,6 +38,7 @@ export function HiredChefsCard({ booking, shifts }: { booking: Booking; shifts: 
   const selectedApplication = hires.data?.find(({ id }) => id === selectedId);
   const isActive = isBookingActive(booking);
   const attendanceText = formatAttendance(booking, shifts, now);
+  const hasProgress = isActive && attendanceText === null && getProblemBadge(shifts, now) === null;
   return (
     <Card>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -45,7 +47,7 @@ export function HiredChefsCard({ booking, shifts }: { booking: Booking; shifts: 
         </AppText>
         <StaffingBadge booking={booking} shifts={shifts} />
       </View>
-      {isActive && attendanceText === null && (
+      {hasProgress && (
         <ProgressSteps
           label="Chefs hired"
           completedCount={booking.hiredCount}

@@ -9,7 +9,8 @@ import { getProblemBadge } from './hire-status';
 export function StaffingBadge({ booking, shifts }: { booking: Booking; shifts: Shift[] }) {
   const problemBadge = getProblemBadge(shifts, useNow());
   if (problemBadge) return <Badge {...problemBadge} />;
-  if (booking.status === 'in_progress' && booking.acceptsApplications)
+  const hasLostChef = Boolean(booking.endedHireCount);
+  if (booking.acceptsApplications && (hasLostChef || booking.status === 'in_progress'))
     return <Badge label="Chef needed" tone="accent" />;
   return <BookingStatusBadge booking={booking} />;
 }

@@ -18,7 +18,7 @@ export interface HireStatusText {
 const HIRE_END_LABELS: Partial<Record<ApplicationCloseReason, string>> = {
   withdrawn_by_chef: 'Pulled out',
   released_by_client: 'Released',
-  no_show: 'Didn’t turn up',
+  no_show: 'Reported as a no-show',
   cancelled_by_staff: 'No longer available',
   booking_cancelled: 'Stood down',
 };
@@ -59,12 +59,17 @@ export function describeClockStatus(shift: Shift, now: number): HireStatusText {
 }
 
 /** Returns `Hired`, `Stood down` or `Pulled out · worked 2 shifts`. */
-export function describeHire({ closeReason, hireEnd, job }: Application, now: number): string {
+export function describeHire(
+  { closeReason, hireEnd, job }: Application,
+  now: number,
+  isClockedIn = false,
+): string {
   if (closeReason === null) {
     if (job.type === 'perm') return 'Hired permanently';
     return job.endsAt <= now ? 'Finished' : 'Hired';
   }
   const label = HIRE_END_LABELS[closeReason] ?? 'Left';
+  if (isClockedIn) return `${label} · last shift`;
   return hireEnd?.workedShiftCount
     ? `${label} · worked ${formatCount(hireEnd.workedShiftCount, 'shift')}`
     : label;

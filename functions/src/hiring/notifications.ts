@@ -164,7 +164,7 @@ export function buildExpiryNotification(booking: Booking): NotificationContent {
     userId: booking.clientId,
     type: 'booking_change',
     title: 'Booking expired',
-    body: `${formatBookingSummary(booking)}. It ended with nobody hired.`,
+    body: `${formatBookingSummary(booking)}. It ended with ${booking.endedHireCount ? 'no replacement' : 'nobody'} hired.`,
     payload: { screen: 'booking', bookingId: booking.id },
     subjectUserId: null,
   };
