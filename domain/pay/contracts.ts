@@ -13,8 +13,6 @@ const BATCH_TIMEOUT_SECONDS = 540;
 const PDF_TIMEOUT_SECONDS = 60;
 const MAX_ADJUSTMENT_REASON_LENGTH = 300;
 
-/** Statement, invoice and notification ids extend the pay run's id. */
-const payRunIdField = idField.max(64);
 const adjustmentReasonField = createRequiredTextField('the reason', MAX_ADJUSTMENT_REASON_LENGTH);
 const weekStartField = dateField.refine((date) => getWeekday(date) === 1, 'Choose a Monday');
 
@@ -69,12 +67,12 @@ export type VisibleAgencyTerms = Pick<AgencyTerms, 'payWeekday'> &
 const emptySchema = z.object({});
 const previewPayRunSchema = z.object({ weekStart: weekStartField });
 const runPayRunSchema = z.object({
-  payRunId: payRunIdField,
+  payRunId: uuidField,
   weekStart: weekStartField,
   /** From `previewPayRun`. Without it, a new run takes whatever is payable when it starts. */
   previewHash: z.hash('sha256').optional(),
 });
-const payRunSchema = z.object({ payRunId: payRunIdField });
+const payRunSchema = z.object({ payRunId: idField });
 const invoiceSchema = z.object({ invoiceId: idField });
 const statementSchema = z.object({ statementId: idField });
 

@@ -11,6 +11,7 @@ import { alertMatchingChefs } from '../../functions/src/matching/alert-matching-
 import { deliverMessage } from '../../functions/src/messages/deliver-message';
 import { createRecruiter, createUser } from './accounts';
 import { buildBusinessValues, buildVenueValues } from './clients';
+import { FIRST_RUN_ID } from './pay';
 
 export const CHEF = { id: 'chef', role: 'chef', email: 'ysolde.q@example.com' };
 export const CLIENT = { id: 'client', role: 'client', email: 'zofia.b@example.com' };
@@ -137,9 +138,9 @@ async function workAndRateShift(server, { id: shiftId, startsAt, endsAt }) {
 }
 
 async function settlePay(server, { date }) {
-  await call(server, 'runPayRun', RECRUITER, { payRunId: 'run', weekStart: getWeekStart(date) });
-  await call(server, 'exportPayroll', RECRUITER, { payRunId: 'run' });
-  await call(server, 'confirmPayroll', RECRUITER, { payRunId: 'run' });
+  await call(server, 'runPayRun', RECRUITER, { payRunId: FIRST_RUN_ID, weekStart: getWeekStart(date) });
+  await call(server, 'exportPayroll', RECRUITER, { payRunId: FIRST_RUN_ID });
+  await call(server, 'confirmPayroll', RECRUITER, { payRunId: FIRST_RUN_ID });
   const [invoice] = await server.listDocuments('invoices');
   await call(server, 'payInvoice', CLIENT, { invoiceId: invoice.id });
 }

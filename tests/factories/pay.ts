@@ -9,6 +9,10 @@ import { getLastWeekStart } from '../../domain/pay/pay-weeks';
 import { encryptBankDetails } from '../../functions/src/chefs/bank-encryption';
 import { createChef, createClientWithVenue, createRecruiter } from './accounts';
 
+/** A run's documents have the ids `${payRunId}_1`, `${payRunId}_2` and so on. */
+export const FIRST_RUN_ID = '11111111-1111-4111-8111-111111111111';
+export const SECOND_RUN_ID = '22222222-2222-4222-8222-222222222222';
+
 export function getDefaultWeekStart(server) {
   return getLastWeekStart(getLondonDate(server.now));
 }
@@ -63,10 +67,10 @@ export async function createPayRun(server, { recruiter }, overrides = {}) {
   return server.getDocument('payRuns', request.payRunId);
 }
 
-/** Returns an 8-hour shift at £16 that the run `first` has paid. */
+/** Returns an 8-hour shift at £16 that the run `FIRST_RUN_ID` has paid. */
 export async function createPaidShift(server, parties, bookingOverrides = {}) {
   const { id } = await createPayableShift(server, parties, bookingOverrides);
-  await createPayRun(server, parties, { payRunId: 'first' });
+  await createPayRun(server, parties, { payRunId: FIRST_RUN_ID });
   return server.getDocument('shifts', id);
 }
 

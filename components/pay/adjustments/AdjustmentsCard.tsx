@@ -24,7 +24,7 @@ function WriteOffSheet({ adjustment, onClose }: { adjustment: PayAdjustment; onC
       : `${adjustment.venueName} gets no credit on an invoice`;
   return (
     <ReasonSheet
-      title={`Write off ${formatPence(-adjustment.grossPence)}?`}
+      title={`Write off ${formatPence(-adjustment.grossPence)} gross?`}
       description={`${effect}, and sees your reason. This can’t be undone.`}
       reasonField={writeOffAdjustmentSchema.shape.reason}
       placeholder="For example, settled by bank transfer"

@@ -60,6 +60,7 @@ function FigureSheet({
   return (
     <Sheet title={FIGURE_TEXT[name].title} onClose={onClose}>
       <AppText color="textSecondary">{FIGURE_TEXT[name].description}</AppText>
+      <Divider />
       <PayLines lines={figure.lines} onOpenShift={openShift} />
       <Divider />
       <StatementBreakdown amounts={figure} />

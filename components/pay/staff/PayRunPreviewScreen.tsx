@@ -104,6 +104,10 @@ function PayableSummary({ preview }: { preview: PayRunPreview }) {
   );
 }
 
+function formatTotals({ statementTotals, invoiceTotals }: PayRunPreview): string {
+  return `${formatPence(statementTotals.totalPence)} to chefs and ${formatPence(invoiceTotals.totalPence)} from clients`;
+}
+
 function ChangedTotalNotice({
   stalePreview,
   preview,
@@ -118,7 +122,7 @@ function ChangedTotalNotice({
       tone="warning"
       icon={TriangleAlert}
       title={title}
-      description={`You confirmed ${formatPence(stalePreview.statementTotals.totalPence)} to chefs, and it’s now ${formatPence(preview.statementTotals.totalPence)}. Check it, then run pay again.`}
+      description={`You confirmed ${formatTotals(stalePreview)}. It’s now ${formatTotals(preview)}.`}
     />
   );
 }
@@ -130,7 +134,7 @@ function WaitingAdjustments({ preview, onChange }: { preview: PayRunPreview; onC
     <>
       <CaptionedHeading
         title="Corrections that wait"
-        caption="Nothing in this run is large enough to take them off"
+        caption="Too large to come off this run"
         listedCount={waitingAdjustments.length}
         totalCount={waitingAdjustmentCount}
       />

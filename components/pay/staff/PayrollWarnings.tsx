@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import Landmark from 'lucide-react-native/icons/landmark';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
+import { formatDate } from '../../../domain/core/format-dates';
 import { formatCount } from '../../../domain/core/format-text';
+import { getLondonDate } from '../../../domain/core/london-time';
 import { formatPence } from '../../../domain/core/money';
-import { formatFullDateAt } from '../../../domain/pay/format-pay';
 import { MAX_LISTED_COUNT, type PayRun } from '../../../domain/pay/pay-run';
 import { useStatement } from '../../../hooks/pay/use-earnings';
 import { useBankChangeStatements } from '../../../hooks/pay/use-pay-runs';
@@ -26,7 +27,7 @@ export function BankChanges({ payRunId }: { payRunId: string }) {
             icon={Landmark}
             tone="warning"
             title={chefFullName}
-            description={`Bank details changed on ${formatFullDateAt(bankDetailsChangedAt)}`}
+            description={`Bank details changed on ${formatDate(getLondonDate(bankDetailsChangedAt), 'd MMM')}`}
             onPress={() => router.navigate(`/staff/person/${chefId}`)}
           />
         ))}

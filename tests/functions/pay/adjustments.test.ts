@@ -6,6 +6,8 @@ import {
   createPayableShift,
   createPayParties,
   createPayRun,
+  FIRST_RUN_ID,
+  SECOND_RUN_ID,
 } from '../../factories/pay';
 import { setUpTestServer } from '../../support/test-server';
 
@@ -19,7 +21,7 @@ beforeEach(async () => {
 });
 
 const adjustHours = (hours, overrides) => adjustShift(server, parties, shift, hours, overrides);
-const runPay = (payRunId = 'second') => createPayRun(server, parties, { payRunId });
+const runPay = () => createPayRun(server, parties, { payRunId: SECOND_RUN_ID });
 const previewLastWeek = () =>
   server.call(previewPayRunContract, parties.recruiter, { weekStart: '2027-01-04' });
 const writeOff = (adjustmentId, reason = 'Too small to recover') =>
@@ -118,7 +120,7 @@ describe('an increase', () => {
   test('gets its own statement, with holiday pay, when the chef has no new shift', async () => {
     await runPay();
 
-    expect(await server.getDocument('payStatements', 'second_1')).toMatchObject({
+    expect(await server.getDocument('payStatements', `${SECOND_RUN_ID}_1`)).toMatchObject({
       lines: [expectedLine],
       holidayPayPence: 386,
       totalPence: 3586,
@@ -130,7 +132,7 @@ describe('an increase', () => {
 
     await runPay();
 
-    expect(await server.getDocument('invoices', 'second_1')).toMatchObject({
+    expect(await server.getDocument('invoices', `${SECOND_RUN_ID}_1`)).toMatchObject({
       lines: [expectedLine],
       feePence: 538,
       vatPence: 825,
@@ -141,7 +143,7 @@ describe('an increase', () => {
   test('is issued once', async () => {
     await runPay();
 
-    await expect(runPay('third')).rejects.toMatchObject({ reason: 'pay_run_empty' });
+    await expect(createPayRun(server, parties)).rejects.toMatchObject({ reason: 'pay_run_empty' });
   });
 
   test('cannot be written off', async () => {
@@ -219,7 +221,7 @@ describe('a reduction', () => {
       server.call(completeDeletionContract, parties.recruiter, { userId: parties.chef.id });
 
     beforeEach(async () => {
-      await server.db.doc('payStatements/first_1').update({ status: 'paid' });
+      await server.db.doc(`payStatements/${FIRST_RUN_ID}_1`).update({ status: 'paid' });
       await server.call(requestDeletionContract, parties.chef);
     });
 

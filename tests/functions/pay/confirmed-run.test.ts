@@ -1,7 +1,13 @@
 import { saveDocuments } from '../../../dev/seed/writers';
 import { previewPayRunContract } from '../../../domain/pay/contracts';
 import { createChef } from '../../factories/accounts';
-import { buildPayableShift, createPayableShift, createPayParties, createPayRun } from '../../factories/pay';
+import {
+  buildPayableShift,
+  createPayableShift,
+  createPayParties,
+  createPayRun,
+  FIRST_RUN_ID,
+} from '../../factories/pay';
 import { setUpTestServer } from '../../support/test-server';
 
 const server = setUpTestServer();
@@ -60,11 +66,13 @@ describe('a confirmed preview', () => {
   });
 
   test('is not reported as issued by a run that started with another preview', async () => {
-    await createPayRun(server, parties, { payRunId: 'run' });
+    await createPayRun(server, parties, { payRunId: FIRST_RUN_ID });
     await createPayableShift(server, parties);
     const { previewHash } = await previewLastWeek();
 
-    await expect(createPayRun(server, parties, { payRunId: 'run', previewHash })).rejects.toMatchObject({
+    await expect(
+      createPayRun(server, parties, { payRunId: FIRST_RUN_ID, previewHash }),
+    ).rejects.toMatchObject({
       reason: 'pay_run_already_started',
     });
   });

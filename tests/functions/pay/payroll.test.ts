@@ -6,7 +6,14 @@ import {
   exportPayrollContract,
   recordPayrollSharedContract,
 } from '../../../domain/pay/contracts';
-import { createChefWithBank, createPayableShift, createPayParties, createPayRun } from '../../factories/pay';
+import {
+  createChefWithBank,
+  createPayableShift,
+  createPayParties,
+  createPayRun,
+  FIRST_RUN_ID,
+  SECOND_RUN_ID,
+} from '../../factories/pay';
 import { setUpTestServer } from '../../support/test-server';
 
 const server = setUpTestServer();
@@ -18,11 +25,12 @@ beforeEach(async () => {
 
 async function runWeek(chef = parties.chef) {
   await createPayableShift(server, { ...parties, chef });
-  await createPayRun(server, parties, { payRunId: 'run' });
+  await createPayRun(server, parties, { payRunId: FIRST_RUN_ID });
 }
 
-const exportPayroll = () => server.call(exportPayrollContract, parties.recruiter, { payRunId: 'run' });
-const confirmPayroll = () => server.call(confirmPayrollContract, parties.recruiter, { payRunId: 'run' });
+const exportPayroll = () => server.call(exportPayrollContract, parties.recruiter, { payRunId: FIRST_RUN_ID });
+const confirmPayroll = () =>
+  server.call(confirmPayrollContract, parties.recruiter, { payRunId: FIRST_RUN_ID });
 const exportRows = async () =>
   Papa.parse((await exportPayroll()).content, { header: true, skipEmptyLines: true }).data;
 
@@ -32,7 +40,7 @@ describe('the export', () => {
 
     expect(await exportRows()).toEqual([
       {
-        Statement: 'run_1',
+        Statement: `${FIRST_RUN_ID}_1`,
         'Week starting': '2027-01-04',
         'Chef ID': parties.chef.id,
         Name: 'Amara Okafor',
@@ -73,12 +81,16 @@ describe('the export', () => {
     await exportPayroll();
     await exportPayroll();
 
-    const expectedEntry = { action: 'payroll_exported', actorId: parties.recruiter.id, targetId: 'run' };
+    const expectedEntry = {
+      action: 'payroll_exported',
+      actorId: parties.recruiter.id,
+      targetId: FIRST_RUN_ID,
+    };
     expect(await server.listDocuments('auditLog')).toMatchObject([expectedEntry, expectedEntry]);
   });
 
   test('is refused while the run is unfinished', async () => {
-    await server.saveDocument('payRuns', { id: 'run', status: 'issuing_statements' });
+    await server.saveDocument('payRuns', { id: FIRST_RUN_ID, status: 'issuing_statements' });
 
     await expect(exportPayroll()).rejects.toMatchObject({ reason: 'pay_run_in_progress' });
   });
@@ -124,7 +136,7 @@ describe('confirming payment', () => {
 describe('a statement of £0', () => {
   test('sends no payment message', async () => {
     await createPayableShift(server, parties, {}, { hours: 0 });
-    await createPayRun(server, parties, { payRunId: 'run' });
+    await createPayRun(server, parties, { payRunId: FIRST_RUN_ID });
     await exportPayroll();
 
     await confirmPayroll();
@@ -149,7 +161,7 @@ describe('a chef whose bank details were deleted after the run', () => {
     await exportPayroll();
 
     const [{ id }] = await server.listDocuments('payStatements', { chefId: '0-deleted' });
-    expect(await server.getDocument('payRuns', 'run')).toMatchObject({ omittedStatementIds: [id] });
+    expect(await server.getDocument('payRuns', FIRST_RUN_ID)).toMatchObject({ omittedStatementIds: [id] });
   });
 
   test('is not marked paid', async () => {
@@ -164,7 +176,8 @@ describe('a chef whose bank details were deleted after the run', () => {
 });
 
 describe('isAwaitingShare', () => {
-  const recordShared = () => server.call(recordPayrollSharedContract, parties.recruiter, { payRunId: 'run' });
+  const recordShared = () =>
+    server.call(recordPayrollSharedContract, parties.recruiter, { payRunId: FIRST_RUN_ID });
 
   beforeEach(async () => {
     await runWeek();
@@ -174,7 +187,7 @@ describe('isAwaitingShare', () => {
   test('stays true when the export is repeated without a share', async () => {
     await exportPayroll();
 
-    expect(await server.getDocument('payRuns', 'run')).toMatchObject({ isAwaitingShare: true });
+    expect(await server.getDocument('payRuns', FIRST_RUN_ID)).toMatchObject({ isAwaitingShare: true });
   });
 
   test('stays false when a shared file is exported again', async () => {
@@ -182,7 +195,7 @@ describe('isAwaitingShare', () => {
 
     await exportPayroll();
 
-    expect(await server.getDocument('payRuns', 'run')).toMatchObject({ isAwaitingShare: false });
+    expect(await server.getDocument('payRuns', FIRST_RUN_ID)).toMatchObject({ isAwaitingShare: false });
   });
 });
 
@@ -199,7 +212,7 @@ describe('changed bank details', () => {
 
     await runWeek();
 
-    expect(await server.getDocument('payStatements', 'run_1')).toMatchObject({
+    expect(await server.getDocument('payStatements', `${FIRST_RUN_ID}_1`)).toMatchObject({
       bankDetailsChangedAt: server.now,
     });
   });
@@ -209,7 +222,7 @@ describe('changed bank details', () => {
 
     await changeBankDetails();
 
-    expect(await server.getDocument('payStatements', 'run_1')).toMatchObject({
+    expect(await server.getDocument('payStatements', `${FIRST_RUN_ID}_1`)).toMatchObject({
       bankDetailsChangedAt: server.now,
     });
   });
@@ -222,8 +235,10 @@ describe('changed bank details', () => {
     await confirmPayroll();
     await createPayableShift(server, parties);
 
-    await createPayRun(server, parties, { payRunId: 'second' });
+    await createPayRun(server, parties, { payRunId: SECOND_RUN_ID });
 
-    expect(await server.getDocument('payStatements', 'second_1')).not.toHaveProperty('bankDetailsChangedAt');
+    expect(await server.getDocument('payStatements', `${SECOND_RUN_ID}_1`)).not.toHaveProperty(
+      'bankDetailsChangedAt',
+    );
   });
 });

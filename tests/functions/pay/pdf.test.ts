@@ -5,15 +5,22 @@ import { emailInvoice } from '../../../functions/src/pay/invoices/email-invoice'
 import { buildInvoiceContent, buildStatementContent } from '../../../functions/src/pay/pdf/pdf-content';
 import { splitIntoFontRuns } from '../../../functions/src/pay/pdf/pdf-fonts';
 import { createChef, createClientWithVenue } from '../../factories/accounts';
-import { adjustShift, createPaidShift, createPayParties, createPayRun } from '../../factories/pay';
+import {
+  adjustShift,
+  createPaidShift,
+  createPayParties,
+  createPayRun,
+  FIRST_RUN_ID,
+  SECOND_RUN_ID,
+} from '../../factories/pay';
 import { FORMAT_1_DOCUMENTS, loadFormat1 } from '../../support/format-1';
 import { setUpTestServer } from '../../support/test-server';
 
 const server = setUpTestServer();
 
-const exportInvoice = (caller, invoiceId = 'first_1') =>
+const exportInvoice = (caller, invoiceId = `${FIRST_RUN_ID}_1`) =>
   server.call(exportInvoiceContract, caller, { invoiceId });
-const exportStatement = (caller, statementId = 'first_1') =>
+const exportStatement = (caller, statementId = `${FIRST_RUN_ID}_1`) =>
   server.call(exportStatementContract, caller, { statementId });
 const readHeader = ({ pdfBase64 }) => Buffer.from(pdfBase64, 'base64').toString('latin1', 0, 5);
 
@@ -45,7 +52,7 @@ describe('an issued document', () => {
   });
 
   test('a later export is the file that was attached to the email', async () => {
-    await emailInvoice({ data: { id: 'first_1' } }, server);
+    await emailInvoice({ data: { id: `${FIRST_RUN_ID}_1` } }, server);
     const [attachment] = server.gateways.mail.sentMails[0].attachments;
     server.now += 86_400_000;
 
@@ -56,7 +63,9 @@ describe('an issued document', () => {
   });
 
   test('the invoice has its due date and transfer reference', async () => {
-    const { details, transferRows } = buildInvoiceContent(await server.getDocument('invoices', 'first_1'));
+    const { details, transferRows } = buildInvoiceContent(
+      await server.getDocument('invoices', `${FIRST_RUN_ID}_1`),
+    );
 
     expect(details).toContainEqual({ label: 'Due', value: '25 January 2027' });
     expect(transferRows).toContainEqual({ label: 'Reference', value: 'HP-000001' });
@@ -64,9 +73,9 @@ describe('an issued document', () => {
 
   test('an adjustment’s line is labelled, with its reason', async () => {
     await adjustShift(server, parties, shift, 10);
-    await createPayRun(server, parties, { payRunId: 'second' });
+    await createPayRun(server, parties, { payRunId: SECOND_RUN_ID });
 
-    const { lines } = buildStatementContent(await server.getDocument('payStatements', 'second_1'));
+    const { lines } = buildStatementContent(await server.getDocument('payStatements', `${SECOND_RUN_ID}_1`));
 
     expect(lines).toMatchObject([
       {

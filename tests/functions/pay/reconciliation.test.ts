@@ -7,7 +7,7 @@ import { addDays } from '../../../domain/core/calendar';
 import { MINUTE_MS } from '../../../domain/core/durations';
 import { previewPayRunContract } from '../../../domain/pay/contracts';
 import { createRecruiter } from '../../factories/accounts';
-import { buildPayableShift, createPayRun } from '../../factories/pay';
+import { buildPayableShift, createPayRun, FIRST_RUN_ID } from '../../factories/pay';
 import { setUpTestServer } from '../../support/test-server';
 
 const server = setUpTestServer();
@@ -102,7 +102,7 @@ function injectFailure(failingCallNumber, moment) {
 
 async function interruptRun(week, failingCallNumber, moment) {
   injectFailure(failingCallNumber, moment);
-  await expect(createPayRun(server, week, { payRunId: 'run' })).rejects.toThrow('Injected failure');
+  await expect(createPayRun(server, week, { payRunId: FIRST_RUN_ID })).rejects.toThrow('Injected failure');
 }
 
 function checkRandomWeeks(numRuns, checkWeek) {
@@ -126,14 +126,14 @@ test('a run reconciles when every step fails once before and once after its comm
     await interruptRun(week, 1, 'after');
     server.now += 2 * MINUTE_MS;
     for (const status of ['claiming', 'issuing_statements', 'issuing_invoices']) {
-      expect(await server.getDocument('payRuns', 'run')).toMatchObject({ status });
+      expect(await server.getDocument('payRuns', FIRST_RUN_ID)).toMatchObject({ status });
       // The first transaction of a resumed run takes the lease; the second is the step.
       await interruptRun(week, 2, 'before');
       await interruptRun(week, 2, 'after');
       await expectPaidShiftsOnBothDocuments();
     }
 
-    await createPayRun(server, week, { payRunId: 'run' });
+    await createPayRun(server, week, { payRunId: FIRST_RUN_ID });
 
     await expectReconciled(week);
   }));
@@ -151,7 +151,7 @@ test('a run reconciles when a second invocation takes it over while the first is
     let time = server.now;
     server.gateways.getCurrentTime = () => (time -= 2 * MINUTE_MS);
 
-    await Promise.all([1, 2].map(() => createPayRun(server, week, { payRunId: 'run' })));
+    await Promise.all([1, 2].map(() => createPayRun(server, week, { payRunId: FIRST_RUN_ID })));
 
     await expectReconciled(week);
   }));

@@ -1,7 +1,16 @@
 import { saveDocuments } from '../../../dev/seed/writers';
 import { previewPayRunContract } from '../../../domain/pay/contracts';
 import { createChef, createClientWithVenue } from '../../factories/accounts';
-import { buildPayableShift, createPayableShift, createPayParties, createPayRun } from '../../factories/pay';
+import {
+  adjustShift,
+  buildPayableShift,
+  createPaidShift,
+  createPayableShift,
+  createPayParties,
+  createPayRun,
+  FIRST_RUN_ID,
+  SECOND_RUN_ID,
+} from '../../factories/pay';
 import { setUpTestServer } from '../../support/test-server';
 
 const server = setUpTestServer();
@@ -15,13 +24,13 @@ describe('a run', () => {
   test('marks a shift paid, with its statement and invoice', async () => {
     const shift = await createPayableShift(server, parties);
 
-    await createPayRun(server, parties, { payRunId: 'run' });
+    await createPayRun(server, parties, { payRunId: FIRST_RUN_ID });
 
     expect(await server.getDocument('shifts', shift.id)).toMatchObject({
       status: 'paid',
-      payRunId: 'run',
-      statementId: 'run_1',
-      invoiceId: 'run_1',
+      payRunId: FIRST_RUN_ID,
+      statementId: `${FIRST_RUN_ID}_1`,
+      invoiceId: `${FIRST_RUN_ID}_1`,
     });
   });
 
@@ -133,6 +142,12 @@ describe('a run', () => {
     });
   });
 
+  test('refuses a payRunId that is not a UUID', async () => {
+    await expect(createPayRun(server, parties, { payRunId: 'support' })).rejects.toMatchObject({
+      reason: 'invalid_request',
+    });
+  });
+
   test('refuses a weekStart that is not a Monday', async () => {
     await expect(createPayRun(server, parties, { weekStart: '2027-01-05' })).rejects.toMatchObject({
       reason: 'invalid_request',
@@ -143,26 +158,26 @@ describe('a run', () => {
 describe('a second request', () => {
   beforeEach(async () => {
     await createPayableShift(server, parties);
-    await createPayRun(server, parties, { payRunId: 'first' });
+    await createPayRun(server, parties, { payRunId: FIRST_RUN_ID });
     await createPayableShift(server, parties, { ratePence: 2000 });
   });
 
   test('with the same id issues nothing more', async () => {
-    await createPayRun(server, parties, { payRunId: 'first' });
+    await createPayRun(server, parties, { payRunId: FIRST_RUN_ID });
 
     expect(await server.listDocuments('invoices')).toHaveLength(1);
   });
 
   test('with the same id and another week is refused', async () => {
     await expect(
-      createPayRun(server, parties, { payRunId: 'first', weekStart: '2026-12-28' }),
+      createPayRun(server, parties, { payRunId: FIRST_RUN_ID, weekStart: '2026-12-28' }),
     ).rejects.toMatchObject({
       reason: 'pay_run_already_started',
     });
   });
 
   test('for the same week issues a supplementary invoice for the new shift only', async () => {
-    await createPayRun(server, parties, { payRunId: 'second' });
+    await createPayRun(server, parties, { payRunId: SECOND_RUN_ID });
 
     expect(await server.listDocuments('invoices')).toMatchObject([
       { number: 1, isSupplementary: false, grossPence: 12_800 },
@@ -189,6 +204,15 @@ describe('more than one page of shifts', () => {
 
     expect(await listLineCounts('payStatements')).toEqual([300, 201]);
     expect(await listLineCounts('invoices')).toEqual([500, 1]);
+  });
+
+  test('adds an adjustment to its party’s first document only', async () => {
+    await adjustShift(server, parties, await createPaidShift(server, parties), 10);
+    await saveDocuments(server, 'shifts', buildShifts(501, parties));
+
+    await createPayRun(server, parties, { payRunId: SECOND_RUN_ID });
+
+    expect(await listLineCounts('invoices')).toEqual([1, 501, 1]);
   });
 });
 
