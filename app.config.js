@@ -20,7 +20,7 @@ function requireVariable(name, pattern = /./) {
 module.exports = () => {
   const googleMapsApiKey = getVariable('GOOGLE_MAPS_ANDROID_API_KEY');
   const easProjectId = getVariable('EAS_PROJECT_ID');
-  return createExpoConfig({
+  const config = createExpoConfig({
     assetDirectory: './assets',
     buildNumber: getVariable('BUILD_NUMBER') && requireVariable('BUILD_NUMBER', /^[1-9]\d*$/),
     googleMapsApiKey,
@@ -40,4 +40,5 @@ module.exports = () => {
       ...(easProjectId && { eas: { projectId: easProjectId } }),
     },
   });
+  return { ...config, experiments: { typedRoutes: true } };
 };

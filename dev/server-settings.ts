@@ -1,6 +1,6 @@
 import type { ServerSettings } from '../functions/src/gateways/types';
 
-/** Public test values. They protect nothing outside the emulators. */
+/** These values are public, and only the emulators and tests use them. */
 export const DEV_SERVER_SETTINGS: ServerSettings = {
   signInCodeKey: 'dev-sign-in-code-key',
   bankEncryptionKey: Buffer.alloc(32, 'dev-bank-key').toString('base64'),

@@ -1,4 +1,4 @@
-/** Seeded accounts, all invented. Each signs in as `<id>@example.com`, or with one tap in the dev panel. */
+/** Fictional seeded accounts. Each signs in as `<id>@example.com`, or with one tap in the dev panel. */
 export const TEST_LOGINS = [
   { id: 'amara', description: 'Verified sous chef in Hackney' },
   { id: 'callum', description: 'Chef waiting for verification' },

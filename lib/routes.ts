@@ -1,7 +1,9 @@
+import type { Href } from 'expo-router';
+
 import type { Role, User } from '../domain/accounts/user';
 import type { NotificationPayload } from '../domain/notifications/notification';
 
-const HOME_PATHS: Record<Role, string> = {
+const HOME_PATHS: Record<Role, Href> = {
   chef: '/chef/jobs',
   client: '/client/bookings',
   recruiter: '/staff/verify',
@@ -15,21 +17,26 @@ const TAB_PATHS = {
   timesheets: '/client/timesheets',
   verificationQueue: '/staff/verify',
   interviews: '/staff/interviews',
-};
+} as const;
 
-const LIST_PATHS = { ...TAB_PATHS, applications: '/chef/applications', deletions: '/staff/deletions' };
+const LIST_PATHS = {
+  ...TAB_PATHS,
+  applications: '/chef/applications',
+  deletions: '/staff/deletions',
+} as const;
 
 /** Matches only the tab paths that a notification can open. */
-export function isTabPath(path: string): boolean {
-  return Object.values(TAB_PATHS).includes(path);
+export function isTabPath(path: Href): boolean {
+  return Object.values<Href>(TAB_PATHS).includes(path);
 }
 
-export function getStartPath(user: User | null): string {
+export function getStartPath(user: User | null): Href {
   if (!user) return '/welcome';
-  return user.hasCompletedSetup ? HOME_PATHS[user.role] : `/setup/${user.role}`;
+  const { role, hasCompletedSetup } = user;
+  return hasCompletedSetup || role === 'recruiter' ? HOME_PATHS[role] : `/setup/${role}`;
 }
 
-export function getNotificationPath(payload: NotificationPayload): string {
+export function getNotificationPath(payload: NotificationPayload): Href {
   switch (payload.screen) {
     case 'job':
       return `/chef/job/${payload.bookingId}`;

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import Users from 'lucide-react-native/icons/users';
@@ -53,7 +53,7 @@ function FooterText({ booking }: { booking: Booking }) {
 }
 
 export function BookingCard({ booking, shifts, today }: BookingCardProps) {
-  const path =
+  const path: Href =
     booking.status === 'draft'
       ? `/client/booking/new?draftId=${booking.id}`
       : `/client/booking/${booking.id}`;

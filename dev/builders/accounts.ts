@@ -1,4 +1,4 @@
-/** Complete documents with defaults, for the seed data, tests and benchmarks. Everyone here is invented. */
+/** Builds documents with defaults, for the seed data, tests and benchmarks. All names are fictional. */
 import { randomUUID } from 'node:crypto';
 
 import type { Client } from '../../domain/accounts/client';

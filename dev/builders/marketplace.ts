@@ -10,7 +10,7 @@ import type { SeededRandom } from '../random';
 import { buildChefProfile } from './accounts';
 import { buildBooking } from './bookings';
 
-/** Repeated entries set the weights. */
+/** An entry's probability is proportional to its number of occurrences. */
 const LEVELS: ChefLevel[] = ['commis', 'commis', 'demi', 'demi', 'cdp', 'cdp', 'cdp', 'sous', 'sous', 'head'];
 const WORK_TYPE_CHOICES: WorkType[][] = [['temp'], ['temp'], ['temp', 'perm'], ['temp', 'perm'], ['perm']];
 

@@ -1,4 +1,4 @@
-/** Finds every Firestore query in the product's source. The emulator does not enforce indexes, so this does. */
+/** Finds every Firestore query in the product's source. Indexes are derived from them, because the emulator enforces none. */
 import { readFileSync } from 'node:fs';
 
 import ts from 'typescript';

@@ -15,7 +15,7 @@ import type { PreviewControls } from './preview-controls';
 const firebase = connectToEmulators({
   persistence: browserLocalPersistence,
   host: window.location.hostname,
-  // Read from the address, because a production build would keep an inlined variable in Metro's cache.
+  // `portOffset` comes from the URL, because a production build would keep an inlined variable in Metro's cache.
   portOffset: Number(window.location.port) - getPorts(0).previewMetro,
 });
 const gateways = createStandInGateways(firebase, getDevClockTime);

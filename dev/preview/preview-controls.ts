@@ -1,10 +1,12 @@
+import type { Href } from 'expo-router';
+
 import type { StandInGateways } from '../stand-ins/stand-in-gateways';
 
 /** What browser automation can drive in the preview, through `window.hotpass`. */
 export interface PreviewControls {
   gateways: StandInGateways;
   signIn: (uid: string) => Promise<void>;
-  navigate: (path: string) => void;
+  navigate: (path: Href) => void;
   advanceClock: (instant: number) => Promise<void>;
 }
 

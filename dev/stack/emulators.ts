@@ -21,7 +21,7 @@ import { getStackDirectory } from './stack-directory';
 
 export type EmulatorName = 'auth' | 'firestore' | 'functions';
 
-/** Every running stack restarts its functions when the bundle is written, so an identical one is not. */
+/** Every running stack restarts its functions when the bundle is written, so unchanged output is skipped. */
 function writeChangedFiles({ outputFiles = [] }: BuildResult): void {
   for (const { path, text } of outputFiles) {
     if (existsSync(path) && readFileSync(path, 'utf8') === text) continue;

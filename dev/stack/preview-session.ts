@@ -27,7 +27,7 @@ export function getSignedInStorage(browser: Browser, userId: string): Promise<St
   return storageState;
 }
 
-/** Call it after reseeding, which ends every session. */
+/** Clears the cached sessions, which reseeding invalidates. */
 export function clearSignedInStorage(): void {
   storageStates.clear();
 }

@@ -3,10 +3,10 @@ import { disableNetwork, enableNetwork, type Firestore } from 'firebase/firestor
 import { MINUTE_MS } from '../../domain/core/durations';
 import type { ConnectivityGateway } from '../../lib/gateways/types';
 
-/** Airplane mode on demand: it reports the state and disconnects Firestore. */
+/** Simulates airplane mode: `setOnline` notifies the listeners, and disconnects or reconnects Firestore. */
 export class StandInConnectivity implements ConnectivityGateway {
   isOnline = true;
-  /** Long enough that a busy test machine never counts as a dead signal. */
+  /** The timeout is long, so that the app does not treat a slow test machine as offline. */
   responseTimeoutMs = 5 * MINUTE_MS;
   private readonly listeners = new Set<(isOnline: boolean) => void>();
 

@@ -4,7 +4,7 @@ import type { PushGateway, PushPermission } from '../../lib/gateways/types';
 /** The app's side of the fake push provider. `FakePushGateway` is the server's side. */
 export class StandInPush implements PushGateway {
   permission: PushPermission = 'granted';
-  /** What the user answers to the system prompt. */
+  /** The permission that `register` sets when `permission` is `undetermined`. */
   promptAnswer: PushPermission = 'granted';
   /** The push that started the app. */
   launchPayload: NotificationPayload | null = null;

@@ -17,10 +17,25 @@ export class Phone {
     page.on('pageerror', (error) => this.pageErrors.push(error.message));
   }
 
-  static async open(browser, email) {
+  static async open(browser, email, instant) {
     const phone = new Phone(await openPhonePage(browser), email);
-    await phone.page.goto(getPreviewUrl());
+    await phone.restartAt(instant);
     return phone;
+  }
+
+  /** Loads the app's first screen, and moves the clock to `instant` as the dev panel does. */
+  async restartAt(instant) {
+    await this.page.goto(getPreviewUrl());
+    await this.page.evaluate((instant) => window.hotpass.advanceClock(instant), instant);
+  }
+
+  /** Waits until the server has every clock event of this phone. */
+  waitForClockSync() {
+    return this.page.waitForFunction(() =>
+      Object.entries(localStorage).every(
+        ([key, value]) => !key.startsWith('hotpass.clockQueue.') || JSON.parse(value).pending.length === 0,
+      ),
+    );
   }
 
   /** Screens lower in the stack stay in the DOM, so this takes the last visible match outside the notification banner. */
@@ -42,12 +57,12 @@ export class Phone {
     for (const name of names) await this.findControl(name).click(SINGLE_TAP);
   }
 
-  choose(name, role = 'radio') {
+  selectOption(name, role = 'radio') {
     return this.findControl(name, role).click(SINGLE_TAP);
   }
 
   openTab(label) {
-    return this.choose(new RegExp(`^${label}\\b`), 'tab');
+    return this.selectOption(new RegExp(`^${label}\\b`), 'tab');
   }
 
   /** Types each value into the text field with that label. */
@@ -62,20 +77,20 @@ export class Phone {
 
   async pickDate(label, date) {
     await this.press(new RegExp(`^${label},`));
-    await this.choose(formatDate(date, 'd MMMM yyyy'));
+    await this.selectOption(formatDate(date, 'd MMMM yyyy'));
     await this.press('Done');
   }
 
   async pickTime(label, time) {
     await this.press(new RegExp(`^${label},`));
-    await this.choose(`Hour ${time.slice(0, 2)}`);
-    await this.choose(`Minute ${time.slice(3)}`);
+    await this.selectOption(`Hour ${time.slice(0, 2)}`);
+    await this.selectOption(`Minute ${time.slice(3)}`);
     await this.press('Done');
   }
 
   /** Signs in with the code that the test SMTP server received. */
   async signIn(roleName) {
-    if (roleName) await this.choose(new RegExp(`^${roleName}`));
+    if (roleName) await this.selectOption(new RegExp(`^${roleName}`));
     await this.fill({ Email: this.email });
     await this.press('Email me a code');
     await this.waitForText('Enter your code');

@@ -40,9 +40,9 @@ export async function signUpChef(chef, { fullName, postcode }) {
   await chef.signIn('I’m a chef');
   await chef.fill({ 'Full name': fullName, 'Phone number': '07700 900987' });
   await chef.press('Continue');
-  await chef.choose('Sous chef');
-  await chef.choose('French', 'checkbox');
-  await chef.choose('Grill', 'checkbox');
+  await chef.selectOption('Sous chef');
+  await chef.selectOption('French', 'checkbox');
+  await chef.selectOption('Grill', 'checkbox');
   await chef.press('Continue');
   await chef.fill({ 'Home postcode': postcode, 'Minimum rate': '17' });
   await setRadius(chef, 10);

@@ -1,26 +1,12 @@
 import assert from 'node:assert/strict';
 
-import { HOUR_MS, MINUTE_MS } from '../../domain/core/durations';
-import { getLondonDate, getLondonTime } from '../../domain/core/london-time';
+import { advanceClock, applyAndHire, clockIn, clockOut, postBooking } from './booking-steps';
 import { signUpChef, signUpClient } from './sign-up-steps';
 
-const PICKER_STEP_MS = 5 * MINUTE_MS;
+/** Monday. */
+export const WEEK_STARTS_AT = Date.parse('2027-01-11T08:00Z');
 
-/** Posts a CDP shift at £18 that has just started, so that the chef can clock in at any time of day. */
-async function postCurrentShift(client) {
-  const startsAt = Math.floor(Date.now() / PICKER_STEP_MS) * PICKER_STEP_MS;
-  const endsAt = startsAt + 8 * HOUR_MS;
-  await client.press('Post a booking');
-  await client.choose('CDP');
-  await client.pickDate('Date', getLondonDate(startsAt));
-  await client.pickTime('Start time', getLondonTime(startsAt));
-  await client.pickTime('End time', getLondonTime(endsAt));
-  if (getLondonDate(endsAt) !== getLondonDate(startsAt))
-    await client.choose('Finishes the next day', 'switch');
-  await client.fill({ 'Hourly rate': '18' });
-  await client.press('Post booking');
-  await client.waitForText('0 of 1 hired');
-}
+const COVER_JOB_NAME = /^The Medlar Room.*Today.*Urgent/;
 
 async function setMinimumRate(chef, rate) {
   await chef.press(/^What you’re looking for/);
@@ -30,20 +16,24 @@ async function setMinimumRate(chef, rate) {
 
 /** In order. Each step continues from the screens that the previous one left open. */
 export const WEEK_STEPS = {
-  async 'everyone signs up'({ client, chef, distantChef, recruiter }) {
+  async 'everyone signs up'({ client, chef, coverChef, distantChef, recruiter }) {
     await signUpClient(client);
     await signUpChef(chef, { fullName: 'Ysolde Quennell', postcode: 'E8 3PH' });
+    await signUpChef(coverChef, { fullName: 'Tobias Wrenfield', postcode: 'E8 3PH' });
     await signUpChef(distantChef, { fullName: 'Marcus Oyelaran', postcode: 'M1 1AE' });
     await recruiter.signIn();
   },
 
-  async 'the recruiter verifies the chef'({ chef, recruiter }) {
+  async 'the recruiter verifies two chefs'({ chef, coverChef, recruiter }) {
     await recruiter.press(/Ysolde Quennell/, 'Approve', 'Approve chef');
     await chef.findText('Verification pending').waitFor({ state: 'hidden' });
+    await recruiter.press(/Tobias Wrenfield/, 'Approve', 'Approve chef');
+    await coverChef.findText('Verification pending').waitFor({ state: 'hidden' });
   },
 
   async 'a posted booking reaches the nearby chef live, marked Matched'({ client, chef }) {
-    await postCurrentShift(client);
+    await client.press('Post a booking');
+    await postBooking(client, { startDate: '2027-01-11' });
     await chef.findControl(/^The Medlar Room.*5\.\d km.*Matched/).waitFor();
   },
 
@@ -68,7 +58,7 @@ export const WEEK_STEPS = {
     await recruiter.openTab('Interviews');
     await recruiter.press(/Ysolde Q\..*Medlar/);
     await recruiter.fill({ 'Interview note': 'Five years on grill.' });
-    await recruiter.choose('Shortlist', 'switch');
+    await recruiter.selectOption('Shortlist', 'switch');
     await recruiter.press('Save interview');
     await client.waitForText('Five years on grill.');
   },
@@ -91,41 +81,107 @@ export const WEEK_STEPS = {
   },
 
   async 'the chef clocks in, and the client sees it live'({ client, chef }) {
-    await chef.openTab('Shifts');
-    await chef.press('Clock in');
-    await client.waitForText(/^Clocked in \d\d:\d\d, on site$/);
+    await advanceClock('2027-01-11T09:00', client, chef);
+    await client.selectOption(/^Booked/, 'tab');
+    await client.press(/^Chef de partie/);
+    await clockIn(chef);
+    await client.waitForText(/^Clocked in 09:0\d, on site$/);
   },
 
-  async 'the chef clocks out eight hours later by the phone’s clock'({ chef }) {
-    await chef.page.evaluate((offsetMs) => (window.hotpass.gateways.clock.offsetMs = offsetMs), 8 * HOUR_MS);
-    await chef.press('Clock out', 'Yes, clock out');
-    await chef.waitForText(/^Clocked out$/);
-  },
-
-  async 'the client approves and rates the shift'({ client }) {
-    await client.press('Back');
+  async 'the chef clocks out, and the client approves and rates the shift'({ client, chef }) {
+    await advanceClock('2027-01-11T17:00', client, chef);
+    await clockOut(chef);
     await client.openTab('Timesheets');
-    await client.press(/^Approve Ysolde Q\./);
-    await client.choose('Performance, 5 stars');
-    await client.choose('Punctuality, 4 stars');
+    await client.press('Approve · £135.00');
+    await client.selectOption('Performance, 5 stars');
+    await client.selectOption('Punctuality, 4 stars');
     await client.press('Send rating');
   },
 
-  async 'the recruiter runs, exports and confirms the week’s pay'({ chef, recruiter }) {
+  async 'the client hires the chef for Tuesday to Thursday'({ client, chef }) {
+    await client.openTab('Bookings');
+    await client.press('New booking');
+    await postBooking(client, { startDate: '2027-01-12', endDate: '2027-01-14' });
+    await chef.openTab('Jobs');
+    await applyAndHire({ client, chef, jobName: /^The Medlar Room.*3 shifts/, chefName: 'Ysolde Q.' });
+  },
+
+  async 'the chef is ill on Tuesday, and the client hires cover'({ client, chef, coverChef }) {
+    await advanceClock('2027-01-12T07:00', client, chef, coverChef);
+    await chef.openTab('Shifts');
+    await chef.press(/^Shift details/, 'I can’t make this shift');
+    await chef.fill({ Reason: 'I have a fever.' });
+    await chef.press('Cancel this shift');
+    await client.selectOption(/^Booked/, 'tab');
+    await client.press(/Cover needed for Ysolde Q\./, /^Find cover for Ysolde Q\./, 'Post cover');
+    await applyAndHire({ client, chef: coverChef, jobName: COVER_JOB_NAME, chefName: 'Tobias W.' });
+  },
+
+  async 'the cover chef works Tuesday'({ coverChef }) {
+    await advanceClock('2027-01-12T09:00', coverChef);
+    await clockIn(coverChef);
+    await advanceClock('2027-01-12T17:00', coverChef);
+    await clockOut(coverChef);
+  },
+
+  async 'the chef does not turn up on Wednesday, and the client hires cover'({ client, chef, coverChef }) {
+    await advanceClock('2027-01-13T09:20', client, chef, coverChef);
+    await client.selectOption(/^Booked/, 'tab');
+    await client.press(
+      /Ysolde Q\. hasn’t clocked in/,
+      'Didn’t turn up – find cover',
+      'Report no-show',
+      'Post cover',
+    );
+    await applyAndHire({ client, chef: coverChef, jobName: COVER_JOB_NAME, chefName: 'Tobias W.' });
+    await chef.openTab('Shifts');
+    await chef.press(/^The Medlar Room.*no-show/);
+    await chef.findControl('I was there – contest this').waitFor();
+  },
+
+  async 'the cover chef works Wednesday from 10:00'({ coverChef }) {
+    await advanceClock('2027-01-13T10:00', coverChef);
+    await clockIn(coverChef);
+    await advanceClock('2027-01-13T17:00', coverChef);
+    await clockOut(coverChef);
+  },
+
+  async 'the chef still has Thursday, and works it'({ chef }) {
+    await advanceClock('2027-01-14T09:00', chef);
+    await clockIn(chef);
+    await advanceClock('2027-01-14T17:00', chef);
+    await clockOut(chef);
+  },
+
+  async 'the client approves the three timesheets on Monday'({ client, chef, coverChef, recruiter }) {
+    await advanceClock('2027-01-18T09:00', client, chef, coverChef, recruiter);
+    await client.openTab('Timesheets');
+    await client.press(/^Approve Tobias W\./, 'Skip for now', 'Approve all 2 · £270.00', 'Skip for now');
+    await client.waitForText('Nothing to approve');
+  },
+
+  async 'the recruiter runs, exports and confirms the week’s pay'({ recruiter }) {
     await recruiter.openTab('Pay');
-    await recruiter.press('Preview pay run', 'Next week', 'Run pay', 'Start pay run');
+    await recruiter.press('Preview pay run', 'Run pay', 'Start pay run');
     await recruiter.press('Export payroll file', 'Confirm payment', 'Yes, mark as paid');
     await recruiter.waitForText('The chefs have been paid');
     await recruiter.press('Back');
-    await chef.openTab('Earnings');
-    await chef.waitForText(/^Paid$/);
-    await chef.waitForText('£151.29');
   },
 
-  async 'the client pays the invoice'({ client }) {
+  async 'the chef is paid for Monday and Thursday: 15 hours'({ chef }) {
+    await chef.openTab('Earnings');
+    await chef.findControl(/£302\.59.*Paid|Paid.*£302\.59/).waitFor();
+  },
+
+  async 'the cover chef is paid for Tuesday and Wednesday: 14 hours'({ coverChef }) {
+    await coverChef.openTab('Earnings');
+    await coverChef.findControl(/£282\.42.*Paid|Paid.*£282\.42/).waitFor();
+  },
+
+  async 'the client pays one invoice for the 29 hours'({ client }) {
     await client.openTab('Invoices');
-    await client.press(/HP-000001.*£181\.55/, 'Pay', 'Pay £181.55');
-    await client.waitForText('£181.55 paid');
+    await client.press(/HP-000001.*£702\.01/, 'Pay', 'Pay £702.01');
+    await client.waitForText('£702.01 paid');
   },
 
   async 'the chef asks for deletion, and the recruiter completes it'({ chef, recruiter }) {

@@ -10,11 +10,11 @@ export const VENUE_POSITION = { lat: 51.5, lng: -0.12 };
 export class ClockQueueDevice {
   isOnline = true;
   isStorageFull = false;
-  /** What happens to each following request: `request_lost`, `response_lost` or `refused`. */
+  /** The fault of each following request, in order: `request_lost`, `response_lost` or `refused`. */
   requestFaults = [];
   requestAccess = async () => true;
   getPosition = async () => ({ status: 'found', position: VENUE_POSITION, accuracyM: 10 });
-  /** Milliseconds that each storage operation and each leg of a request takes. */
+  /** Milliseconds that each storage operation and each direction of a request takes. */
   latencyMs = 0;
 
   storedItems = new Map();
@@ -36,7 +36,7 @@ export class ClockQueueDevice {
     return this.process.queue;
   }
 
-  /** Kills the app, so that its unfinished storage operations never happen, and starts it again. */
+  /** Simulates a process restart: the pending storage operations of the previous process fail. */
   restart(userId = 'chef') {
     if (this.process) {
       this.process.isKilled = true;

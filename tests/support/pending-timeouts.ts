@@ -1,5 +1,5 @@
 /**
- * Cancels the file's pending timeouts after its last test, as closing an app does. The query cache
+ * Cancels the file's pending timeouts after its last test. The query cache
  * (14 days) and Firestore's transport (45 s) each leave some that no API cancels.
  */
 export function clearTimeoutsAfterAll() {

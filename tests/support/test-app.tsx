@@ -21,7 +21,7 @@ import { DEFAULT_NOW, setUpTestServer } from './test-server';
 configure({ asyncUtilTimeout: 20_000 });
 setLogLevel('silent');
 
-// With an empty Jest cache, transforming the app takes minutes. Here that counts against no test's timeout.
+// With an empty Jest cache, transforming the app takes minutes. At module level, no test timeout applies.
 for (const fileName of readdirSync('app', { recursive: true })) {
   if (fileName.endsWith('.tsx')) jest.requireActual(`../../app/${fileName}`);
 }
@@ -73,7 +73,7 @@ export function setUpTestApp({
     return gateways;
   }
 
-  /** Moves all three clocks. A mounted screen reads the time once a minute, so call it before `renderApp`. */
+  /** Sets the time of the app, `server` and the functions. Call it before `renderApp`: `useNow` caches the time. */
   function setTime(instant) {
     server.now = instant;
     setDevTime(instant);

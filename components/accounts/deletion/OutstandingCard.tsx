@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -33,7 +33,7 @@ const SHIFT_BLOCKERS: Partial<Record<ShiftStatus, string>> = {
 interface OutstandingRow extends DetailRowProps {
   id: string;
   /** The screen on which staff settle the item. */
-  staffPath: string;
+  staffPath: Href;
 }
 
 function buildRows(
@@ -46,14 +46,14 @@ function buildRows(
       icon: Wallet,
       title: `Statement for ${formatPence(totalPence)}`,
       description: `Week of ${formatDate(weekStart, 'd MMM')}, not paid yet`,
-      staffPath: `/staff/pay-run/${payRunId}`,
+      staffPath: `/staff/pay-run/${payRunId}` as const,
     })),
     ...invoices.map((invoice) => ({
       id: `invoice-${invoice.id}`,
       icon: ReceiptText,
       title: `Invoice ${formatInvoiceNumber(invoice)}`,
       description: `${formatPence(invoice.totalPence)} is due`,
-      staffPath: `/staff/invoice/${invoice.id}`,
+      staffPath: `/staff/invoice/${invoice.id}` as const,
     })),
     ...adjustments.map(({ id, shiftId, date, grossPence }) => ({
       id: `adjustment-${id}`,
@@ -67,14 +67,14 @@ function buildRows(
       icon: Briefcase,
       title: `Permanent role · ${accountRole === 'chef' ? job.venueName : chefName}`,
       description: `Starts on ${formatDate(job.startDate, 'd MMM')}, unless it’s cancelled`,
-      staffPath: `/staff/booking/${bookingId}`,
+      staffPath: `/staff/booking/${bookingId}` as const,
     })),
     ...shifts.map(({ id, date, status, venueName, chefName }) => ({
       id: `shift-${id}`,
       icon: CalendarClock,
       title: `${formatDate(date)} · ${accountRole === 'chef' ? venueName : chefName}`,
       description: SHIFT_BLOCKERS[status],
-      staffPath: `/staff/dispute/${id}`,
+      staffPath: `/staff/dispute/${id}` as const,
     })),
   ];
 }

@@ -1,0 +1,21 @@
+import { clearEmulators, runWithoutTriggers } from '../../../dev/stack/emulator-api';
+import { FORMAT_1_DOCUMENTS, FORMAT_1_NOW, loadMigratedFormat1 } from '../../support/format-1';
+import { setUpTestApp } from '../../support/test-app';
+
+/** Returns the result of `setUpTestApp`, on a backend that holds the migrated fixture for the whole file. */
+export function setUpFormat1App() {
+  const testApp = setUpTestApp({ isClearedBeforeEach: false, startTime: FORMAT_1_NOW });
+  const authUsers = Object.entries(FORMAT_1_DOCUMENTS)
+    .filter(([path]) => /^users\/[^/]+$/.test(path))
+    .map(([, { id, email, role }]) => ({ uid: id, email, customClaims: { role } }));
+
+  beforeAll(() =>
+    runWithoutTriggers(async () => {
+      await clearEmulators();
+      await testApp.server.auth.importUsers(authUsers);
+      await loadMigratedFormat1(testApp.server);
+    }),
+  );
+
+  return testApp;
+}
