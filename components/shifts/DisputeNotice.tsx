@@ -1,7 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
-import { describeDispute, LATE_SYNC_DESCRIPTION } from '../../domain/shifts/format-shift';
+import { preventLineBreaks } from '../../domain/core/format-text';
+import { describeDispute, formatShiftTimes } from '../../domain/shifts/format-shift';
 import type { DisputeSource, Shift } from '../../domain/shifts/shift';
 import { Notice } from '../shared/states/Notice';
 
@@ -12,6 +13,12 @@ const TITLES: Partial<Record<DisputeSource, string>> = {
   chef: 'The no-show is contested',
 };
 
+/** Returns the cause of a `late_sync` dispute, with both sets of times. */
+function describeLateSync(shift: Shift): string {
+  const clockedText = formatShiftTimes({ ...shift, correction: null }).toLowerCase();
+  return `Clocked ${preventLineBreaks(clockedText)}, which reached us after we approved ${preventLineBreaks(formatShiftTimes(shift))}.`;
+}
+
 /** Shows why the shift's hours are in question, with `children` as its actions. The timeline has past disputes. */
 export function DisputeNotice({ shift, children }: { shift: Shift; children?: ReactNode }) {
   const { status, disputeSource, isAwaitingAdjustment } = shift;
@@ -21,7 +28,7 @@ export function DisputeNotice({ shift, children }: { shift: Shift; children?: Re
         tone="warning"
         icon={TriangleAlert}
         title={DEFAULT_TITLE}
-        description={`${LATE_SYNC_DESCRIPTION}. Any difference goes in a later pay run.`}
+        description={`${describeLateSync(shift)} Any difference goes in a later pay run.`}
       >
         {children}
       </Notice>
@@ -33,7 +40,7 @@ export function DisputeNotice({ shift, children }: { shift: Shift; children?: Re
       tone="danger"
       icon={TriangleAlert}
       title={TITLES[disputeSource] ?? DEFAULT_TITLE}
-      description={describeDispute(shift)}
+      description={disputeSource === 'late_sync' ? describeLateSync(shift) : describeDispute(shift)}
     >
       {children}
     </Notice>

@@ -5,10 +5,11 @@ import type { Booking } from '../../domain/bookings/booking';
 import { buildScheduledShift, type Interval } from '../../domain/bookings/schedule';
 import type { ChefProfile } from '../../domain/chefs/chef-profile';
 import { addDays } from '../../domain/core/calendar';
-import { MINUTE_MS } from '../../domain/core/durations';
+import { HOUR_MS, MINUTE_MS } from '../../domain/core/durations';
 import { getLondonDate, getLondonTime } from '../../domain/core/london-time';
 import type { ClockKind } from '../../domain/shifts/clock-event';
 import type { Shift } from '../../domain/shifts/shift';
+import { buildCancellationChanges } from '../../domain/shifts/shift-history';
 import type { CallerContext, ServerContext } from '../../functions/src/core/context';
 import { recordClockEvent } from '../../functions/src/shifts/record-clock-event';
 import { buildUser } from '../builders/accounts';
@@ -95,8 +96,15 @@ export async function saveSeedShift(context: ServerContext, seed: SeedShift): Pr
     status: endsAt < context.now ? 'completed' : 'filled',
     ...seed.booking,
   });
-  const status = booking.status === 'cancelled' ? 'cancelled' : 'scheduled';
-  const shift = buildShift(booking, chef, { id: `${bookingId}-${chef.id}`, startsAt, endsAt, status });
+  const hiredShift = buildShift(booking, chef, { id: `${bookingId}-${chef.id}`, startsAt, endsAt });
+  // A shift with a clock-in is cancelled two hours after it starts, and any other in advance.
+  const occurredAt = clockIn ? startsAt + 2 * HOUR_MS : booking.createdAt + HOUR_MS;
+  const cancellation = buildCancellationChanges(hiredShift, {
+    cause: 'booking_cancelled',
+    reason: null,
+    occurredAt,
+  });
+  const shift = booking.status === 'cancelled' ? { ...hiredShift, ...cancellation } : hiredShift;
   await saveHire(context, booking, chef, [shift]);
   if (clockIn) await recordSeedClockEvent(context, shift, 'clock_in', clockIn);
   if (clockOut) await recordSeedClockEvent(context, shift, 'clock_out', clockOut);

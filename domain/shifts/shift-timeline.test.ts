@@ -67,3 +67,17 @@ test('a shift stored without a history shows the client’s reason and then staf
 
   expect(steps.flatMap(({ reason }) => reason ?? [])).toEqual(['Left early', 'Agreed']);
 });
+
+test('an adjustment follows the pay run', () => {
+  const history = [
+    { kind: 'approved', hours: 8, reason: null, occurredAt: 1 },
+    { kind: 'adjusted', hours: 9, reason: 'Stayed late', occurredAt: 2 },
+  ];
+
+  expect(listTitles({ status: 'paid', history })).toEqual([
+    'Booked',
+    'Approved for 8.00 h',
+    'Pay run',
+    'Adjusted to 9.00 h by Hotpass',
+  ]);
+});

@@ -10,6 +10,7 @@ export interface TimelineStep {
   title: string;
   description?: string;
   reason?: string | null;
+  isApproval?: boolean;
   state: 'complete' | 'incomplete' | 'disputed' | 'cancelled';
 }
 
@@ -52,7 +53,12 @@ function describeChange(entry: ShiftHistoryEntry): TimelineStep {
 function buildHistoryStep(entry: ShiftHistoryEntry, now: number): TimelineStep {
   const step = describeChange(entry);
   const lines = [entry.occurredAt !== null && formatInstant(entry.occurredAt, now), step.description];
-  return { ...step, description: lines.filter(Boolean).join('\n'), reason: entry.reason };
+  return {
+    ...step,
+    description: lines.filter(Boolean).join('\n'),
+    reason: entry.reason,
+    isApproval: entry.kind === 'approved' || entry.kind === 'corrected',
+  };
 }
 
 /** Lists the clocked times and the history in the order in which they occurred, and not of their arrival. */
@@ -71,11 +77,13 @@ function listPastSteps(shift: Shift, now: number): TimelineStep[] {
     return { occurredAt, step };
   });
   const history = getShiftHistory(shift);
+  // `DisputeNotice` shows the reason of the open dispute.
+  const openDispute = shift.status === 'disputed' ? history.at(-1) : undefined;
   // An entry without a time is placed directly before the next entry that has one, or last.
   const historySteps = history.map((entry, index) => ({
     occurredAt:
       history.slice(index).find(({ occurredAt }) => occurredAt !== null)?.occurredAt ?? Number.MAX_VALUE,
-    step: buildHistoryStep(entry, now),
+    step: buildHistoryStep(entry === openDispute ? { ...entry, reason: null } : entry, now),
   }));
   return [...clockSteps, ...historySteps]
     .sort((first, second) => first.occurredAt - second.occurredAt)
@@ -88,10 +96,9 @@ function listMissingClockTitles({ clockInAt, clockOutAt }: Shift): string[] {
 
 function listRemainingSteps(shift: Shift, isInPayRun: boolean): TimelineStep[] {
   const { status } = shift;
-  if (status === 'cancelled') return [];
   if (isInPayRun)
     return [{ title: 'Pay run', description: 'Payment is being prepared', state: 'incomplete' }];
-  if (status === 'paid') return [{ title: 'Pay run', state: 'complete' }];
+  if (status === 'cancelled' || status === 'paid') return [];
   const isUnfinished = status === 'scheduled' || status === 'clocked_in';
   const titles = [
     ...(isUnfinished ? listMissingClockTitles(shift) : []),
@@ -112,13 +119,16 @@ function listUnrecordedSteps(shift: Shift): TimelineStep[] {
 }
 
 export function listTimelineSteps(shift: Shift, now: number, isInPayRun = false): TimelineStep[] {
-  const pastSteps = listPastSteps(shift, now);
-  const indexAfterClockIn = pastSteps.findIndex(({ title }) => title === 'Clock-in') + 1;
+  const steps = listPastSteps(shift, now);
+  steps.splice(steps.findIndex(({ title }) => title === 'Clock-in') + 1, 0, ...listUnrecordedSteps(shift));
+  if (shift.status === 'paid' && !isInPayRun) {
+    // A late clock event or an adjustment follows the pay run.
+    const index = steps.findLastIndex(({ isApproval }) => isApproval) + 1 || steps.length;
+    steps.splice(index, 0, { title: 'Pay run', state: 'complete' });
+  }
   return [
     { title: 'Booked', description: formatPeriod(getBookedPeriod(shift)), state: 'complete' },
-    ...pastSteps.slice(0, indexAfterClockIn),
-    ...listUnrecordedSteps(shift),
-    ...pastSteps.slice(indexAfterClockIn),
+    ...steps,
     ...listRemainingSteps(shift, isInPayRun),
   ];
 }

@@ -36,10 +36,11 @@ interface ClockHeroProps {
   detail: string;
   figure: string;
   caption: string;
+  captionVariant?: 'body' | 'caption';
   children: ReactNode;
 }
 
-function ClockHero({ gradient, status, detail, figure, caption, children }: ClockHeroProps) {
+function ClockHero({ gradient, status, detail, figure, caption, captionVariant, children }: ClockHeroProps) {
   return (
     <HeroCard gradient={gradient}>
       <View className="flex-row flex-wrap items-center justify-between gap-2 pb-2">
@@ -57,7 +58,9 @@ function ClockHero({ gradient, status, detail, figure, caption, children }: Cloc
         <AppText variant="figure" color="onFill">
           {figure}
         </AppText>
-        <AppText color="onFill">{caption}</AppText>
+        <AppText variant={captionVariant} color="onFill">
+          {caption}
+        </AppText>
       </View>
       <View className="gap-3 pt-2">{children}</View>
     </HeroCard>
@@ -105,6 +108,7 @@ function ClockInHero({ shift, now, payText }: ClockCardProps & { now: number }) 
       status={now < startsAt ? `Starts in ${formatDuration(remainingMs)}` : 'Started'}
       detail={`${formatPence(shift.ratePence)} an hour`}
       figure={formatTimeRange(startsAt, endsAt)}
+      captionVariant={payText ? 'caption' : 'body'}
       caption={payText ?? `${shift.venueName} · ${LEVEL_LABELS[shift.level]}`}
     >
       {isOpen ? (

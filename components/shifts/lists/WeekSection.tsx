@@ -62,6 +62,9 @@ interface WeekSectionProps {
 export function WeekSection({ week, today, isExpanded, onExpand }: WeekSectionProps) {
   const { shifts, cancelledShifts } = week;
   const isCollapsed = !isExpanded && cancelledShifts.length > MAX_COLLAPSED_CANCELLED_COUNT;
+  const listedShifts = [...shifts, ...(isCollapsed ? [] : cancelledShifts)].sort(
+    (first, second) => first.startsAt - second.startsAt,
+  );
   return (
     <View className="gap-3">
       <View className="flex-row gap-3 pt-1">
@@ -85,7 +88,7 @@ export function WeekSection({ week, today, isExpanded, onExpand }: WeekSectionPr
         )}
       </View>
       <MenuGroup>
-        {(isCollapsed ? shifts : [...shifts, ...cancelledShifts]).map((shift) => (
+        {listedShifts.map((shift) => (
           <ShiftRow key={shift.id} shift={shift} />
         ))}
         {isCollapsed && (

@@ -1,4 +1,4 @@
-import { Fragment, useState } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import * as z from 'zod';
 
@@ -60,8 +60,15 @@ function RatingFields({ subject, draft, hasErrors, onChange }: RatingFieldsProps
   );
 }
 
+interface RatingSheetProps {
+  shifts: Shift[];
+  /** Shown above the ratings, such as the result of the approval that opened the sheet. */
+  header?: ReactNode;
+  onClose: () => void;
+}
+
 /** Rates any of `shifts`. Those without a score stay unrated. */
-export function RatingSheet({ shifts, onClose }: { shifts: Shift[]; onClose: () => void }) {
+export function RatingSheet({ shifts, header, onClose }: RatingSheetProps) {
   const { mutate, isPending, errorMessage, ratedShiftIds } = useRateShifts();
   const [draftsById, setDraftsById] = useState<Record<string, RatingRequest>>({});
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -104,6 +111,7 @@ export function RatingSheet({ shifts, onClose }: { shifts: Shift[]; onClose: () 
         </>
       }
     >
+      {header}
       <AppText color="textSecondary">
         You can rate a shift once. The chef sees your rating, and other venues see it without your name.
       </AppText>

@@ -42,7 +42,7 @@ export function TimesheetRow({ shift, hasVenueName, note, children }: TimesheetR
       <View className="flex-row items-center gap-3">
         {!isNarrowScreen && <Avatar name={shift.chefName} />}
         <RowLabel
-          title={shift.chefName}
+          title={preventLineBreaks(shift.chefName)}
           titleVariant="subheading"
           description={hasVenueName ? `${timesText}\n${shift.venueName}` : timesText}
         />

@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Fragment, useState } from 'react';
 import { View } from 'react-native';
 
+import { formatCount } from '../../../domain/core/format-text';
 import { formatPence } from '../../../domain/core/money';
 import { sumBy } from '../../../domain/pay/pay';
 import { MAX_BULK_APPROVAL_COUNT } from '../../../domain/shifts/contracts';
@@ -130,7 +131,22 @@ export function WaitingTimesheets() {
       {disputedShiftId !== null && (
         <ClientDisputeSheet shiftId={disputedShiftId} onClose={() => setDisputedShiftId(null)} />
       )}
-      {shiftsToRate && <RatingSheet shifts={shiftsToRate} onClose={() => setShiftsToRate(null)} />}
+      {shiftsToRate && (
+        <RatingSheet
+          shifts={shiftsToRate}
+          header={
+            <>
+              <Notice
+                tone="success"
+                icon={CheckCheck}
+                title={`${formatCount(shiftsToRate.length, 'timesheet')} approved`}
+              />
+              <SkippedNotice shifts={approvals.skippedShifts} />
+            </>
+          }
+          onClose={() => setShiftsToRate(null)}
+        />
+      )}
     </>
   );
 }

@@ -1,10 +1,8 @@
 import { useRef, useState } from 'react';
 
-import { formatCount } from '../../../domain/core/format-text';
 import { getShiftPay } from '../../../domain/shifts/payable-period';
 import type { Shift } from '../../../domain/shifts/shift';
 import { useApproveTimesheet, useApproveTimesheets } from '../../../hooks/shifts/use-timesheets';
-import { showToast } from '../../../stores/toast-store';
 
 /**
  * Approves from the list of `waitingShifts`. `onFinished` receives the shifts approved since its last
@@ -45,8 +43,6 @@ export function useTimesheetApprovals(waitingShifts: Shift[], onFinished: (appro
         onSuccess({ skippedShiftIds }) {
           const approvedShifts = shifts.filter(({ id }) => !skippedShiftIds.includes(id));
           setSkippedShifts(shifts.filter(({ id }) => skippedShiftIds.includes(id)));
-          if (approvedShifts.length > 0)
-            showToast(`${formatCount(approvedShifts.length, 'timesheet')} approved`);
           approvedShiftsRef.current.push(...approvedShifts);
           finishApprovals();
         },

@@ -241,6 +241,18 @@ export const scenarios: Scenario[] = [
     prepare: createPressSteps('Cancel the shift'),
   },
   { ...dispute, name: 'dispute-late-sync', path: '/staff/dispute/late-sync-tomasz', height: 2000 },
+  {
+    ...dispute,
+    name: 'dispute-worked-cancelled',
+    path: '/staff/dispute/worked-cancelled-maximilian',
+    height: 1000,
+  },
+  {
+    ...dispute,
+    name: 'dispute-hours-limit',
+    height: 1800,
+    prepare: createPressSteps(/^Start time,/, 'Hour 05', 'Done'),
+  },
   { ...dispute, name: 'dispute-overlap', path: '/staff/dispute/overlap-maximilian', height: 1000 },
   {
     ...disputes,

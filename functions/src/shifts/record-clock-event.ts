@@ -44,18 +44,21 @@ function notifyClientAboutEvent(shiftTransaction: ShiftTransaction, clockedShift
   );
 }
 
-/** Notifies staff unless an earlier event of the shift needed review, so that repeats make one notification. */
+/**
+ * Notifies staff unless an earlier event of the shift needed review. The query is outside the transaction,
+ * so that a burst of events does not contend for it; simultaneous first events write the same notification.
+ */
 async function notifyStaffOnce(shiftTransaction: ShiftTransaction, event: ClockEvent): Promise<void> {
-  const { transaction, context, shift } = shiftTransaction;
-  const earlierEvents = await transaction.get(
-    getCollection(context.db, 'clockEvents')
-      .where('shiftId', '==', shift.id)
-      .where('outcome', '==', 'needs_review')
-      .limit(1),
-  );
+  const { context, shift } = shiftTransaction;
+  const earlierEvents = await getCollection(context.db, 'clockEvents')
+    .where('shiftId', '==', shift.id)
+    .where('outcome', '==', 'needs_review')
+    .limit(1)
+    .get();
   if (!earlierEvents.empty) return;
   shiftTransaction.notifyStaff(await listRecruiterIds(context), {
-    event: event.kind,
+    event: 'clock_review',
+    isOncePerShift: true,
     type: 'dispute',
     title: 'A clock time needs checking',
     body: `${formatClockEvent(event)}.`,
@@ -93,7 +96,8 @@ export function recordClockEvent(
     const storedEvent = (await transaction.get(eventReference)).data();
     if (storedEvent) return { refusal: getClockRefusal(storedEvent.outcome) };
 
-    const otherShifts = request.kind === 'clock_out' ? await listNearbyShifts(shiftTransaction) : [];
+    const isFirstClockOut = request.kind === 'clock_out' && shift.clockOutAt === null;
+    const otherShifts = isFirstClockOut ? await listNearbyShifts(shiftTransaction) : [];
     const result = applyClockEvent(shift, { ...request, receivedAt: now }, otherShifts);
     const event: ClockEvent = {
       ...request,

@@ -69,13 +69,13 @@ export class ShiftTransaction {
 
   notifyStaff(
     recruiterIds: string[],
-    { event, body, ...message }: ShiftMessage,
+    { event, isOncePerShift, body, ...message }: ShiftMessage & { isOncePerShift?: boolean },
     payload: NotificationPayload = { screen: 'dispute', shiftId: this.shift.id },
   ): void {
     const { chefId, clientId, chefName, venueName, date } = this.shift;
     addStaffNotifications(this.transaction, this.context, recruiterIds, {
       ...message,
-      id: this.getNotificationId(event),
+      id: isOncePerShift ? `${event}_${this.shift.id}` : this.getNotificationId(event),
       body: `${chefName} at ${venueName}, ${formatDate(date)}. ${body}`,
       subjectUserId: chefId,
       secondSubjectUserId: clientId,

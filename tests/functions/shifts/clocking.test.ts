@@ -165,3 +165,14 @@ describe('an event dated ahead of the server', () => {
     expect(await getShift(shift)).toMatchObject({ status: 'clocked_in', flags: ['clock_skew'] });
   });
 });
+
+test('50 simultaneous events on an approved shift make one notification', async () => {
+  await createRecruiter(server);
+  const { shift } = await createTimesheet(server, { status: 'approved' });
+
+  await Promise.all(
+    Array.from({ length: 50 }, () => clockOut(shift, '2027-01-04T19:00Z', { receivedAt: server.now + 1000 })),
+  );
+
+  expect(await server.listDocuments('notifications')).toHaveLength(1);
+});
