@@ -55,8 +55,9 @@ function BookingDetail({ booking }: { booking: Booking }) {
 
 export function BookingDetailScreen() {
   const { bookingId } = useLocalSearchParams<{ bookingId: string }>();
-  const live = useLiveDocument('bookings', bookingId);
+  const bookingQuery = useLiveDocument('bookings', bookingId);
   // `status` is `draft` until the listener receives the posted booking.
-  if (!live.data || live.data.status === 'draft') return <DocumentState title="Booking" live={live} />;
-  return <BookingDetail booking={live.data} />;
+  if (!bookingQuery.data || bookingQuery.data.status === 'draft')
+    return <DocumentState title="Booking" live={bookingQuery} />;
+  return <BookingDetail booking={bookingQuery.data} />;
 }

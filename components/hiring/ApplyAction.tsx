@@ -44,6 +44,19 @@ const ELIGIBILITY_TEXTS: Record<EligibilityRefusal, StatusText> = {
   },
 };
 
+/** Fills the footer of a job that the chef can no longer get. */
+function StatusRow({ badge, description }: StatusText) {
+  return (
+    <View className="min-h-11 flex-row items-center gap-3">
+      <Badge {...badge} />
+      <AppText variant="caption" color="textSecondary" className="flex-1">
+        {description}
+      </AppText>
+    </View>
+  );
+}
+
+/** Shares the footer with the job's estimated pay. */
 function StatusSummary({ badge, description }: StatusText) {
   return (
     <View className="min-h-control items-end justify-center gap-1">
@@ -95,7 +108,7 @@ function ApplicationStatus({ application, now }: { application: Application; now
   if (application.status === 'hired' && application.job.venueName !== DELETED_VENUE_NAME) {
     return <HiredActions application={application} />;
   }
-  if (!isApplicationPending(application)) return <StatusSummary {...statusText} />;
+  if (!isApplicationPending(application)) return <StatusRow {...statusText} />;
   return (
     <View className="min-h-control flex-row flex-wrap content-center items-center justify-end gap-2">
       <Badge {...statusText.badge} />
@@ -117,7 +130,7 @@ export function ApplyAction({ booking }: { booking: Booking }) {
   if (application && !(isJobOpen && canReactivateApplication(application))) {
     return <ApplicationStatus application={application} now={now} />;
   }
-  if (!isJobOpen) return <StatusSummary badge={{ label: 'Closed' }} description="No longer hiring" />;
+  if (!isJobOpen) return <StatusRow badge={{ label: 'Closed' }} description="No longer hiring" />;
   const refusal = findEligibilityRefusal({ chef, booking }, now);
   if (refusal) return <StatusSummary {...ELIGIBILITY_TEXTS[refusal]} />;
   return <ApplyButton booking={booking} label={application ? 'Apply again' : 'Apply'} />;

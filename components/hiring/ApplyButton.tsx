@@ -14,17 +14,19 @@ function reportApplyError(error: unknown): void {
 }
 
 export function ApplyButton({ booking, label }: { booking: Booking; label: string }) {
-  const apply = useApplyToBooking();
+  const applyMutation = useApplyToBooking();
   return (
     <>
       <Button
         label={label}
         trailingIcon={ArrowRight}
         offlineLabel="Go online to apply"
-        isLoading={apply.isPending}
-        onPress={() => apply.mutate({ bookingId: booking.id }, { onError: reportApplyError })}
+        isLoading={applyMutation.isPending}
+        onPress={() => applyMutation.mutate({ bookingId: booking.id }, { onError: reportApplyError })}
       />
-      {isShiftClash(apply.error) && <ShiftClashDialog booking={booking} onClose={apply.reset} />}
+      {isShiftClash(applyMutation.error) && (
+        <ShiftClashDialog booking={booking} onClose={applyMutation.reset} />
+      )}
     </>
   );
 }

@@ -1,6 +1,8 @@
 import type { Booking } from '../../domain/bookings/booking';
 import { useCancelBooking } from '../../hooks/hiring/use-applicants';
+import { useHasPostedCover } from '../../hooks/hiring/use-hire-shifts';
 import { ConfirmDialog } from '../shared/overlays/ConfirmDialog';
+import { POSTED_COVER_TEXT } from './hires/hire-status';
 
 function describeCancellation({ hiredCount, pendingApplicantCount }: Booking): string {
   if (hiredCount > 0)
@@ -10,18 +12,19 @@ function describeCancellation({ hiredCount, pendingApplicantCount }: Booking): s
 }
 
 export function CancelBookingDialog({ booking, onClose }: { booking: Booking; onClose: () => void }) {
-  const cancelBooking = useCancelBooking();
+  const cancelBookingMutation = useCancelBooking();
+  const coverText = useHasPostedCover(booking) ? POSTED_COVER_TEXT : '';
   return (
     <ConfirmDialog
       title="Cancel this booking?"
-      message={`${describeCancellation(booking)} You can’t undo this.`}
+      message={`${describeCancellation(booking)} You can’t undo this.${coverText}`}
       confirmLabel="Cancel booking"
       cancelLabel="Keep booking"
       offlineLabel="Go online to cancel"
       isDestructive
-      isLoading={cancelBooking.isPending}
-      errorMessage={cancelBooking.errorMessage}
-      onConfirm={() => cancelBooking.mutate({ bookingId: booking.id }, { onSuccess: onClose })}
+      isLoading={cancelBookingMutation.isPending}
+      errorMessage={cancelBookingMutation.errorMessage}
+      onConfirm={() => cancelBookingMutation.mutate({ bookingId: booking.id }, { onSuccess: onClose })}
       onCancel={onClose}
     />
   );

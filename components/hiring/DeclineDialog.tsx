@@ -3,7 +3,7 @@ import { useDeclineApplicant } from '../../hooks/hiring/use-applicants';
 import { ConfirmDialog } from '../shared/overlays/ConfirmDialog';
 
 export function DeclineDialog({ application, onClose }: { application: Application; onClose: () => void }) {
-  const decline = useDeclineApplicant();
+  const declineMutation = useDeclineApplicant();
   return (
     <ConfirmDialog
       title={`Decline ${application.chefName}?`}
@@ -11,9 +11,9 @@ export function DeclineDialog({ application, onClose }: { application: Applicati
       confirmLabel="Decline applicant"
       offlineLabel="Go online to decline"
       isDestructive
-      isLoading={decline.isPending}
-      errorMessage={decline.errorMessage}
-      onConfirm={() => decline.mutate({ applicationId: application.id }, { onSuccess: onClose })}
+      isLoading={declineMutation.isPending}
+      errorMessage={declineMutation.errorMessage}
+      onConfirm={() => declineMutation.mutate({ applicationId: application.id }, { onSuccess: onClose })}
       onCancel={onClose}
     />
   );

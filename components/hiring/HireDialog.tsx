@@ -28,7 +28,7 @@ function describeHire(booking: Booking, now: number): string {
 
 export function HireDialog({ booking, application, onClose }: HireDialogProps) {
   const now = useNow();
-  const hire = useHireApplicant(application.chefName);
+  const hireMutation = useHireApplicant(application.chefName);
   const declinesOthers = booking.hiredCount + 1 === booking.chefsNeeded && booking.pendingApplicantCount > 1;
   const othersText = declinesOthers ? ' This fills the booking, and we’ll tell the other applicants.' : '';
   return (
@@ -37,9 +37,9 @@ export function HireDialog({ booking, application, onClose }: HireDialogProps) {
       message={describeHire(booking, now) + othersText}
       confirmLabel="Confirm hire"
       offlineLabel="Go online to hire"
-      isLoading={hire.isPending}
-      errorMessage={hire.errorMessage}
-      onConfirm={() => hire.mutate({ applicationId: application.id }, { onSuccess: onClose })}
+      isLoading={hireMutation.isPending}
+      errorMessage={hireMutation.errorMessage}
+      onConfirm={() => hireMutation.mutate({ applicationId: application.id }, { onSuccess: onClose })}
       onCancel={onClose}
     />
   );

@@ -10,7 +10,7 @@ interface WithdrawPromptProps {
 }
 
 function WithdrawApplicationDialog({ application, onClose }: WithdrawPromptProps) {
-  const withdraw = useWithdrawApplication();
+  const withdrawMutation = useWithdrawApplication();
   return (
     <ConfirmDialog
       title="Withdraw your application?"
@@ -19,16 +19,16 @@ function WithdrawApplicationDialog({ application, onClose }: WithdrawPromptProps
       cancelLabel="Keep it"
       offlineLabel="Go online to withdraw"
       isDestructive
-      isLoading={withdraw.isPending}
-      errorMessage={withdraw.errorMessage}
-      onConfirm={() => withdraw.mutate({ applicationId: application.id }, { onSuccess: onClose })}
+      isLoading={withdrawMutation.isPending}
+      errorMessage={withdrawMutation.errorMessage}
+      onConfirm={() => withdrawMutation.mutate({ applicationId: application.id }, { onSuccess: onClose })}
       onCancel={onClose}
     />
   );
 }
 
 function WithdrawFromHireSheet({ application: { id, job }, onClose }: WithdrawPromptProps) {
-  const withdraw = useWithdrawFromHire();
+  const withdrawMutation = useWithdrawFromHire();
   const shiftsText =
     job.type === 'perm'
       ? ''
@@ -41,9 +41,9 @@ function WithdrawFromHireSheet({ application: { id, job }, onClose }: WithdrawPr
       placeholder="Tell the venue why you can’t make it"
       submitLabel="Withdraw from job"
       offlineLabel="Go online to withdraw"
-      isSubmitting={withdraw.isPending}
-      errorMessage={withdraw.errorMessage}
-      onSubmit={(reason) => withdraw.mutate({ applicationId: id, reason }, { onSuccess: onClose })}
+      isSubmitting={withdrawMutation.isPending}
+      errorMessage={withdrawMutation.errorMessage}
+      onSubmit={(reason) => withdrawMutation.mutate({ applicationId: id, reason }, { onSuccess: onClose })}
       onClose={onClose}
     />
   );

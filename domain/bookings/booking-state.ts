@@ -75,6 +75,7 @@ export function canRaiseRate({ hiredCount }: Pick<Booking, 'hiredCount'>): boole
 
 /** Returns the changes that leave `booking` without a vacancy. Hired chefs keep their shifts. */
 export function buildVacancyClosure(booking: Booking, now: number): Partial<Booking> {
+  if (!isBookingActive(booking)) return {};
   if (booking.hiredCount > 0) return { chefsNeeded: booking.hiredCount };
   if (booking.firstClockInAt === null) return { status: 'cancelled', closeReason: 'closed_by_staff' };
   return { ...truncateSchedule(booking, now), closeReason: 'closed_by_staff' };

@@ -13,6 +13,7 @@ export const hiringRefusals = {
   invitee_unavailable: 'This chef can’t be invited at the moment.',
   invitee_applied: 'This chef has already applied for this booking.',
   no_vacancy: 'You’ve already hired everyone you need for this booking.',
+  dates_filled: 'Every remaining date already has a chef clocked in, or cover posted.',
   hire_not_active: 'That hire has already ended.',
   hire_already_ended: 'That hire has already ended, with the reason you gave the first time.',
   hire_started: 'There’s nothing left to cancel: the work has already started.',

@@ -31,7 +31,7 @@ export function useApplicants(booking: Booking, status: 'applied' | 'shortlisted
   );
 }
 
-export function useHiredApplications(booking: Booking) {
+function useHiredApplications(booking: Booking) {
   const { db } = useGateways();
   return useLiveQuery(
     ['bookingApplications', booking.id, 'hired'],

@@ -23,11 +23,11 @@ export function useApplications(statuses: ApplicationStatus[]) {
 export function useOwnApplication(bookingId: string) {
   const { db } = useGateways();
   const chefId = useUser().id;
-  const live = useLiveQuery(
+  const applicationQuery = useLiveQuery(
     ['ownApplication', chefId, bookingId],
     buildOwnApplicationQuery(db, chefId, bookingId),
   );
-  return { ...live, data: live.data && (live.data[0] ?? null) };
+  return { ...applicationQuery, data: applicationQuery.data && (applicationQuery.data[0] ?? null) };
 }
 
 export function useApplyToBooking() {

@@ -58,6 +58,10 @@ export function useBookingShifts(booking: Booking): Shift[] {
   return mergeShifts(currentShifts.data, coverShifts.data);
 }
 
+export function useHasPostedCover(booking: Booking): boolean {
+  return useBookingShifts(booking).some(({ coverStatus }) => coverStatus === 'posted');
+}
+
 /** Returns the signed-in client's held shifts up to the end of today, and those that need cover. */
 export function useClientCurrentShifts(): Shift[] {
   const { db } = useGateways();

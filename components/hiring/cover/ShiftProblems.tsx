@@ -6,40 +6,26 @@ import type { Shift } from '../../../domain/shifts/shift';
 import { useNow } from '../../../hooks/core/use-now';
 import { MenuGroup } from '../../shared/controls/MenuGroup';
 import { CoverBookingRow } from './CoverBookingRow';
+import { CoverDialog } from './CoverDialog';
 import { CoverNeededHero } from './CoverNeededHero';
-import { FindCoverDialog } from './FindCoverDialog';
 import { LateChefHero } from './LateChefHero';
-import { NoShowDialog } from './NoShowDialog';
 
-/** What Booking detail leads with: late chefs, then shifts that need cover, then the cover that is posted. */
+/** The top of Booking detail: late chefs, then shifts that need cover, then the cover that is posted. */
 export function ShiftProblems({ shifts }: { shifts: Shift[] }) {
   const now = useNow();
-  // `dialog` outlives the hero that opened it, which unmounts when its shift changes.
-  const [dialog, setDialog] = useState<{ name: 'no_show' | 'cover'; shift: Shift } | null>(null);
-  const closeDialog = () => setDialog(null);
+  // `dialogShift` outlives the hero that set it, which unmounts when the live shift changes.
+  const [dialogShift, setDialogShift] = useState<Shift | null>(null);
+  const lateShifts = shifts.filter((shift) => isShiftLate(shift, now));
+  const uncoveredShifts = shifts.filter((shift) => canFindCover(shift, now));
   const coveredShifts = shifts.filter(({ coverStatus }) => coverStatus === 'posted');
   return (
     <>
-      {shifts
-        .filter((shift) => isShiftLate(shift, now))
-        .map((shift) => (
-          <LateChefHero
-            key={shift.id}
-            shift={shift}
-            now={now}
-            onReport={() => setDialog({ name: 'no_show', shift })}
-          />
-        ))}
-      {shifts
-        .filter((shift) => canFindCover(shift, now))
-        .map((shift) => (
-          <CoverNeededHero
-            key={shift.id}
-            shift={shift}
-            now={now}
-            onFindCover={() => setDialog({ name: 'cover', shift })}
-          />
-        ))}
+      {lateShifts.map((shift) => (
+        <LateChefHero key={shift.id} shift={shift} now={now} onReport={() => setDialogShift(shift)} />
+      ))}
+      {uncoveredShifts.map((shift) => (
+        <CoverNeededHero key={shift.id} shift={shift} now={now} onFindCover={() => setDialogShift(shift)} />
+      ))}
       {coveredShifts.length > 0 && (
         <MenuGroup>
           {coveredShifts.map((shift) => (
@@ -47,14 +33,7 @@ export function ShiftProblems({ shifts }: { shifts: Shift[] }) {
           ))}
         </MenuGroup>
       )}
-      {dialog?.name === 'no_show' && (
-        <NoShowDialog
-          shift={dialog.shift}
-          onReported={({ cover }) => setDialog(cover === 'offered' ? { ...dialog, name: 'cover' } : null)}
-          onClose={closeDialog}
-        />
-      )}
-      {dialog?.name === 'cover' && <FindCoverDialog shift={dialog.shift} onClose={closeDialog} />}
+      {dialogShift && <CoverDialog shift={dialogShift} onClose={() => setDialogShift(null)} />}
     </>
   );
 }

@@ -6,7 +6,6 @@ import { View } from 'react-native';
 
 import { isShortlisted, type Application } from '../../../domain/hiring/application';
 import { hiringReasonField } from '../../../domain/hiring/contracts';
-import { useNow } from '../../../hooks/core/use-now';
 import { useReleaseChef } from '../../../hooks/hiring/use-applicants';
 import { useCanEndHire } from '../../../hooks/hiring/use-hire-shifts';
 import { AppText } from '../../shared/AppText';
@@ -15,12 +14,16 @@ import { MenuGroup, MenuRow } from '../../shared/controls/MenuGroup';
 import { ReasonSheet } from '../../shared/overlays/ReasonSheet';
 import { Sheet } from '../../shared/overlays/Sheet';
 import { SHORTLISTED_BADGE } from '../application-status';
-import { describeHire } from './hire-status';
 import { InterviewNote } from '../InterviewNote';
 
 interface HiredChefSheetProps {
   application: Application;
   onClose: () => void;
+}
+
+function getReasonLabel({ closeReason }: Application): string {
+  if (closeReason === 'released_by_client') return 'Your reason';
+  return closeReason === 'withdrawn_by_chef' ? 'Their reason' : 'Our reason';
 }
 
 function ReleaseSheet({ application: { id, chefName, job }, onClose }: HiredChefSheetProps) {
@@ -44,7 +47,6 @@ function ReleaseSheet({ application: { id, chefName, job }, onClose }: HiredChef
 
 export function HiredChefSheet({ application, onClose }: HiredChefSheetProps) {
   const { chefId, chefName, hireEnd } = application;
-  const now = useNow();
   const canRelease = useCanEndHire(application);
   const [isReleasing, setIsReleasing] = useState(false);
   function openProfile() {
@@ -63,7 +65,7 @@ export function HiredChefSheet({ application, onClose }: HiredChefSheetProps) {
         </View>
       )}
       {hireEnd?.reason && (
-        <AppText color="textSecondary">{`${describeHire(application, now)}: “${hireEnd.reason}”`}</AppText>
+        <AppText color="textSecondary">{`${getReasonLabel(application)}: “${hireEnd.reason}”`}</AppText>
       )}
       <InterviewNote application={application} />
       <MenuGroup>

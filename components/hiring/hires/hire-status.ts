@@ -15,6 +15,8 @@ export interface HireStatusText {
   color: ColorName;
 }
 
+export const POSTED_COVER_TEXT = ' The cover you posted is a separate booking, and stays as it is.';
+
 const HIRE_END_LABELS: Partial<Record<ApplicationCloseReason, string>> = {
   withdrawn_by_chef: 'Pulled out',
   released_by_client: 'Released',

@@ -43,12 +43,12 @@ export function InterviewForm({ application, interview }: InterviewFormProps) {
   const time = useController({ control, name: 'time' }).field;
   const isShortlisted = useController({ control, name: 'isShortlisted' }).field;
   const note = useWatch({ control, name: 'note' });
-  const logInterview = useLogInterview();
+  const logInterviewMutation = useLogInterview();
   const isPending = isApplicationPending(application);
 
   useEffect(() => {
-    if (logInterview.isSuccess) navigateBack();
-  }, [logInterview.isSuccess]);
+    if (logInterviewMutation.isSuccess) navigateBack();
+  }, [logInterviewMutation.isSuccess]);
 
   return (
     <Screen
@@ -56,12 +56,12 @@ export function InterviewForm({ application, interview }: InterviewFormProps) {
       footer={
         isPending && (
           <>
-            <ErrorNotice message={logInterview.errorMessage} />
+            <ErrorNotice message={logInterviewMutation.errorMessage} />
             <Button
               label="Save interview"
               offlineLabel="Can’t save offline"
-              isLoading={logInterview.isPending}
-              onPress={handleSubmit((values) => logInterview.mutate(values))}
+              isLoading={logInterviewMutation.isPending}
+              onPress={handleSubmit((values) => logInterviewMutation.mutate(values))}
             />
           </>
         )
@@ -136,7 +136,7 @@ export function InterviewForm({ application, interview }: InterviewFormProps) {
           </Card>
         )}
       </ScrollContent>
-      <DiscardGuard hasChanges={isPending && formState.isDirty && !logInterview.isSuccess} />
+      <DiscardGuard hasChanges={isPending && formState.isDirty && !logInterviewMutation.isSuccess} />
     </Screen>
   );
 }

@@ -3,9 +3,11 @@ import { cancelDisputedShiftContract } from '../../../../domain/shifts/contracts
 import { countNoShows } from '../../../../functions/src/hiring/cover/absences';
 import { createRecruiter } from '../../../factories/accounts';
 import {
+  createApplicant,
   createHire,
   createHiredChef,
   expectRefusal,
+  hireApplication,
   listNotificationTitles,
   listShiftStatuses,
   reportNoShow,
@@ -117,6 +119,16 @@ test('a clock-in that syncs after the report opens a dispute', async () => {
   });
 
   expect(await getShift(shift)).toMatchObject({ status: 'disputed' });
+});
+
+test('a replacement is refused once the reported chef’s clock-in has synced', async () => {
+  const { booking, shift } = await createNoShow();
+  const { applicationId } = await createApplicant(server, booking);
+  await sendClockEvent(server, shift, 'clock_in', '2027-01-12T08:55Z', {
+    receivedAt: Date.parse('2027-01-12T11:00Z'),
+  });
+
+  await expectRefusal(hireApplication(server, booking, applicationId), 'dates_filled');
 });
 
 describe('contestNoShow', () => {
