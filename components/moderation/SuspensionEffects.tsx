@@ -3,7 +3,9 @@ import { View } from 'react-native';
 import { formatBookingDates } from '../../domain/bookings/format-booking';
 import { formatDate, formatTimeRange } from '../../domain/core/format-dates';
 import { LEVEL_LABELS } from '../../domain/core/levels';
+import { canCancelShift } from '../../domain/hiring/cover';
 import { useUpcomingShiftsOf, useVacanciesOf } from '../../hooks/accounts/use-people';
+import { useNow } from '../../hooks/core/use-now';
 import { Badge } from '../shared/Badge';
 import { RowLabel } from '../shared/controls/RowLabel';
 import { Card } from '../shared/layout/Card';
@@ -11,20 +13,21 @@ import { PagedRows } from '../shared/states/PagedRows';
 
 /** `areCancelled` marks each shift with what a suspension does to it. */
 export function HeldShiftsCard({ chefId, areCancelled }: { chefId: string; areCancelled: boolean }) {
+  const now = useNow();
   const shifts = useUpcomingShiftsOf({ id: chefId, role: 'chef' });
   return (
     <Card label="Shifts they hold">
       <PagedRows
         list={shifts}
         emptyText="None."
-        renderItem={({ venueName, date, startsAt, endsAt, status }) => (
+        renderItem={(shift) => (
           <View className="flex-row items-center gap-3">
             <RowLabel
-              title={venueName}
-              description={`${formatDate(date)} · ${formatTimeRange(startsAt, endsAt)}`}
+              title={shift.venueName}
+              description={`${formatDate(shift.date)} · ${formatTimeRange(shift.startsAt, shift.endsAt)}`}
             />
-            {status === 'clocked_in' && <Badge label="On shift, stays" tone="success" />}
-            {status === 'scheduled' && areCancelled && <Badge label="Will cancel" tone="danger" />}
+            {shift.status === 'clocked_in' && <Badge label="On shift, stays" tone="success" />}
+            {areCancelled && canCancelShift(shift, now) && <Badge label="Will cancel" tone="danger" />}
           </View>
         )}
       />

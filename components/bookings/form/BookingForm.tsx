@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 
+import { isUserSuspended } from '../../../domain/accounts/user';
 import type { Venue } from '../../../domain/accounts/venue';
 import { createBookingFormSchema, type BookingFormValues } from '../../../domain/bookings/contracts';
 import { formatBookingDates, formatBookingTimes } from '../../../domain/bookings/format-booking';
@@ -19,6 +20,7 @@ import { useSchemaForm } from '../../../hooks/ui/use-schema-form';
 import { getRefusalReason } from '../../../lib/callable-client';
 import { showToast } from '../../../stores/toast-store';
 import { DeletionRequestNotice } from '../../accounts/deletion/DeletionRequestNotice';
+import { SuspensionNotice } from '../../accounts/SuspensionNotice';
 import { Button } from '../../shared/controls/Button';
 import { DiscardGuard } from '../../shared/forms/DiscardGuard';
 import { Screen } from '../../shared/layout/Screen';
@@ -49,7 +51,8 @@ interface BookingFormProps {
 export function BookingForm({ venues, initialValues, isSavedDraft = false, repeatId }: BookingFormProps) {
   const { bookingId } = initialValues;
   const now = useNow();
-  const hasRequestedDeletion = useUser().deletionRequestedAt !== null;
+  const user = useUser();
+  const canPost = user.deletionRequestedAt === null && !isUserSuspended(user);
   const form = useSchemaForm<BookingFormValues>(createBookingFormSchema(now), initialValues);
   const { control, handleSubmit, formState } = form;
   const [venueId, level, schedule] = useWatch({ control, name: ['venueId', 'level', 'schedule'] });
@@ -113,7 +116,7 @@ export function BookingForm({ venues, initialValues, isSavedDraft = false, repea
                 label="Post booking"
                 offlineLabel="Can’t post offline"
                 isLoading={postMutation.isPending}
-                isDisabled={saveDraftMutation.isPending || hasRequestedDeletion}
+                isDisabled={saveDraftMutation.isPending || !canPost}
                 onPress={handleSubmit((values) => postMutation.mutate(values))}
               />
             </FormCostTotal>
@@ -121,6 +124,7 @@ export function BookingForm({ venues, initialValues, isSavedDraft = false, repea
         }
       >
         <ScrollContent>
+          <SuspensionNotice />
           <DeletionRequestNotice />
           {(venues.length > 1 || !venue) && <VenuePicker venues={venues} />}
           <RoleCard />
