@@ -42,11 +42,12 @@ export function BookingsEmptyState({
   onPost,
 }: {
   segment: BookingSegment | null;
-  onPost: () => void;
+  /** Null when the client cannot post. */
+  onPost: (() => void) | null;
 }) {
   return (
     <EmptyState {...(segment ? SEGMENT_CONTENT[segment] : FIRST_BOOKING_CONTENT)}>
-      <Button label="Post a booking" variant="secondary" onPress={onPost} />
+      {onPost && <Button label="Post a booking" variant="secondary" onPress={onPost} />}
     </EmptyState>
   );
 }

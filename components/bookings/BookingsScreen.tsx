@@ -85,7 +85,12 @@ export function BookingsScreen() {
             </>
           )
         }
-        emptyState={<BookingsEmptyState segment={hasNoBookings ? null : segment} onPost={openNewBooking} />}
+        emptyState={
+          <BookingsEmptyState
+            segment={hasNoBookings && !isSuspended ? null : segment}
+            onPost={isSuspended ? null : openNewBooking}
+          />
+        }
         renderItem={(booking) => (
           <BookingCard
             booking={booking}

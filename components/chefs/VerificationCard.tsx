@@ -9,6 +9,7 @@ import type { ChefProfile } from '../../domain/chefs/chef-profile';
 import { canResubmitProfile, formatExpiryDate, getExpiryReminderAt } from '../../domain/chefs/right-to-work';
 import { hasReplacedRejectedDocument } from '../../domain/chefs/verification';
 import { formatInstant } from '../../domain/core/format-dates';
+import { preventLineBreaks } from '../../domain/core/format-text';
 import { useResubmitProfile } from '../../hooks/chefs/use-profile-changes';
 import { useNow, useToday } from '../../hooks/core/use-now';
 import { AppText } from '../shared/AppText';
@@ -101,7 +102,7 @@ function ExpiryReminder({ expiresOn }: { expiresOn: string }) {
     <Notice
       tone="warning"
       icon={CalendarClock}
-      title={`Your right to work expires on ${formatExpiryDate(expiresOn)}`}
+      title={`Your right to work expires on ${preventLineBreaks(formatExpiryDate(expiresOn))}`}
       description="You can’t be hired for shifts after that until we’ve checked a new document."
     >
       <ReplaceDocumentButton variant="secondary" />

@@ -3,6 +3,7 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 
 import { suspensionReasonField } from '../../domain/accounts/contracts';
 import type { User } from '../../domain/accounts/user';
+import { useAccountName } from '../../hooks/accounts/use-deletions';
 import { useSuspendUser } from '../../hooks/accounts/use-people';
 import { useLiveDocument } from '../../hooks/core/use-live-document';
 import { AppText } from '../shared/AppText';
@@ -17,20 +18,21 @@ const TITLE = 'Suspend this account';
 const EFFECT_TEXTS = {
   chef: {
     lost: 'Applying, being hired and job alerts. Their future shifts are cancelled, and the venues are offered cover.',
-    kept: 'Support, clocking out, pay they’ve earned and deleting their account.',
+    kept: 'Support, clocking out, earned pay and the right to delete their account.',
   },
   client: {
     lost: 'Posting and hiring. Their open bookings close, but chefs already hired keep their shifts.',
-    kept: 'Support, timesheets, invoices and deleting their account.',
+    kept: 'Support, timesheets, invoices and the right to delete their account.',
   },
 };
 
 function Effects({ user }: { user: User }) {
+  const name = useAccountName(user);
   const isChef = user.role === 'chef';
   const { lost, kept } = EFFECT_TEXTS[isChef ? 'chef' : 'client'];
   return (
     <>
-      <DetailRow icon={Ban} tone="danger" title="They lose" description={lost} />
+      <DetailRow icon={Ban} tone="danger" title={`${name} loses`} description={lost} />
       <DetailRow icon={LifeBuoy} tone="success" title="They keep" description={kept} />
       {isChef ? <HeldShiftsCard chefId={user.id} areCancelled /> : <ClosingBookingsCard clientId={user.id} />}
     </>

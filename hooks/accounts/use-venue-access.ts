@@ -56,6 +56,8 @@ export function useVenueAccessSync(shifts: VenueShift[] | undefined): void {
     if (!upcomingShifts) return;
     queryClient.removeQueries({
       queryKey: [QUERY_KEY_PREFIX],
+      // An open Shift detail can be for a later shift than those in `shifts`.
+      type: 'inactive',
       predicate: ({ queryKey }) => upcomingShifts.every(({ venueId }) => venueId !== queryKey[1]),
     });
   }, [queryClient, upcomingShifts]);

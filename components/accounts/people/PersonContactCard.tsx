@@ -48,7 +48,9 @@ export function PersonContactCard({ user, profile, client }: PersonContactCardPr
       </View>
       <View className="flex-row flex-wrap gap-2">
         <Badge {...getStatusBadge(user)} />
-        {profile && <Badge label={`${formatCount(profile.shiftsCompleted, 'shift')} worked`} />}
+        {profile && profile.shiftsCompleted > 0 && (
+          <Badge label={`${formatCount(profile.shiftsCompleted, 'shift')} worked`} />
+        )}
         {profile && profile.ratingCount > 0 && (
           <Badge label={`Rated ${profile.ratingAvg.toFixed(1)} (${profile.ratingCount})`} />
         )}

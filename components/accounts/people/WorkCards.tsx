@@ -17,7 +17,7 @@ import { useUpcomingShiftsOf, useVacanciesOf, useWorkedShiftsOf } from '../../..
 import { useNow } from '../../../hooks/core/use-now';
 import { CancelShiftSheet } from '../../hiring/cover/CancelShiftSheet';
 import { Badge } from '../../shared/Badge';
-import { IconButton } from '../../shared/controls/IconButton';
+import { Button } from '../../shared/controls/Button';
 import { RowLabel } from '../../shared/controls/RowLabel';
 import { SpringPressable } from '../../shared/controls/SpringPressable';
 import { Icon } from '../../shared/Icon';
@@ -57,6 +57,44 @@ export function VacanciesCard({ clientId }: { clientId: string }) {
   );
 }
 
+interface UpcomingShiftRowProps {
+  title: string;
+  shift: Shift;
+  isAfterExpiry: boolean;
+  onCancel: () => void;
+}
+
+function UpcomingShiftRow({ title, shift, isAfterExpiry, onCancel }: UpcomingShiftRowProps) {
+  const now = useNow();
+  const dateText = formatDate(shift.date);
+  return (
+    <View className="gap-1.5">
+      <View className="min-h-11 flex-row items-center gap-3">
+        <RowLabel
+          title={title}
+          description={`${dateText} · ${formatTimeRange(shift.startsAt, shift.endsAt)}`}
+        />
+        {shift.status === 'clocked_in' && <Badge label="On shift" tone="success" />}
+        {canCancelShift(shift, now) && (
+          <Button
+            label="Cancel"
+            accessibilityLabel={`Cancel ${title}, ${dateText}`}
+            variant="text"
+            isCompact
+            className="-mr-4"
+            onPress={onCancel}
+          />
+        )}
+      </View>
+      {isAfterExpiry && (
+        <View className="flex-row">
+          <Badge label="After expiry" tone="warning" icon={CalendarX} />
+        </View>
+      )}
+    </View>
+  );
+}
+
 export function UpcomingShiftsCard({
   user,
   profile,
@@ -64,7 +102,6 @@ export function UpcomingShiftsCard({
   user: User;
   profile: ChefProfile | null | undefined;
 }) {
-  const now = useNow();
   const [shiftToCancel, setShiftToCancel] = useState<Shift | null>(null);
   return (
     <Card label="Upcoming shifts">
@@ -72,23 +109,12 @@ export function UpcomingShiftsCard({
         list={useUpcomingShiftsOf(user)}
         emptyText="Nothing booked."
         renderItem={(shift) => (
-          <View className="min-h-11 flex-row items-center gap-3">
-            <RowLabel
-              title={getShiftTitle(user, shift)}
-              description={`${formatDate(shift.date)} · ${formatTimeRange(shift.startsAt, shift.endsAt)}`}
-            />
-            {shift.status === 'clocked_in' && <Badge label="On shift" tone="success" />}
-            {profile && !hasRightToWorkOn(profile, shift.date) && (
-              <Badge label="After expiry" tone="warning" />
-            )}
-            {canCancelShift(shift, now) && (
-              <IconButton
-                icon={CalendarX}
-                label={`Cancel the shift on ${formatDate(shift.date)}, ${getShiftTitle(user, shift)}`}
-                onPress={() => setShiftToCancel(shift)}
-              />
-            )}
-          </View>
+          <UpcomingShiftRow
+            title={getShiftTitle(user, shift)}
+            shift={shift}
+            isAfterExpiry={Boolean(profile && !hasRightToWorkOn(profile, shift.date))}
+            onCancel={() => setShiftToCancel(shift)}
+          />
         )}
       />
       {shiftToCancel && <CancelShiftSheet shift={shiftToCancel} onClose={() => setShiftToCancel(null)} />}

@@ -70,7 +70,7 @@ const HELD_DATA: Record<Role, DetailRowProps[]> = {
       tone: 'info',
       title: 'Availability and work history',
       description:
-        'Our team sees your days off, shifts, no-shows and late withdrawals. A venue sees your work for them, your shift count and when you start a permanent role.',
+        'Our team sees your days off, invitations, shifts, no-shows and late withdrawals. A venue sees your work for them, your shift count and when you start a permanent role.',
     },
     {
       icon: IdCard,

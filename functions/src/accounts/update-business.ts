@@ -11,11 +11,13 @@ export async function updateBusiness(
 ): Promise<void> {
   const { db, caller } = context;
   const clientReference = getCollection(db, 'clients').doc(caller.id);
+  const userReference = getCollection(db, 'users').doc(caller.id);
   await db.runTransaction(async (transaction) => {
     const client = requireData(await transaction.get(clientReference));
+    const user = requireData(await transaction.get(userReference));
     transaction.set(clientReference, { ...client, ...business });
-    transaction.update(getCollection(db, 'users').doc(caller.id), { phone });
-    savePerson(transaction, context, { ...caller, phone }, business);
+    transaction.update(userReference, { phone });
+    savePerson(transaction, context, { ...user, phone }, business);
     transaction.update(getCollection(db, 'threads').doc(getSupportThreadId(caller.id)), {
       participantNames: { [caller.id]: business.businessName },
     });

@@ -234,3 +234,11 @@ test.each([
 
   expect(await listShiftStatuses(server, chef)).toEqual([expectedStatus]);
 });
+
+test('refuses a repeat of a rejection that no longer asks for its suspension', async () => {
+  const chef = await createChef(server, { verification: 'pending' });
+  const request = { chefId: chef.id, reviewed: pickReviewedProfile(chef), reason: REASON };
+  await server.call(rejectChefContract, RECRUITER, { ...request, shouldSuspend: true });
+
+  await expectRefusal(server.call(rejectChefContract, RECRUITER, request), 'chef_already_reviewed');
+});

@@ -22,16 +22,16 @@ interface Account {
 }
 
 /** The text omits the reason, because a push shows on the lock screen. */
-const NOTIFICATION_TEXTS = {
-  chef: {
-    user_suspended: 'Any upcoming shifts are cancelled. Open your profile to see why.',
-    user_restored: 'You’ll get job alerts again.',
-  },
-  client: {
-    user_suspended: 'Any open bookings are closed. Open your account to see why.',
-    user_restored: 'You can post bookings and hire again.',
-  },
-};
+function buildNotificationText({ role, suspension }: User): { title: string; body: string } {
+  if (!suspension) return { title: 'Your account has been restored', body: 'It’s no longer suspended.' };
+  return {
+    title: 'Your account has been suspended',
+    body:
+      role === 'chef'
+        ? 'Any upcoming shifts are cancelled. Open your profile to see why.'
+        : 'Any open bookings are closed. Open your account to see why.',
+  };
+}
 
 async function readAccount(
   transaction: Transaction,
@@ -69,8 +69,7 @@ function saveSuspension(
     id: `${action}_${user.id}_${now}`,
     userId: user.id,
     type: 'account',
-    title: suspension ? 'Your account has been suspended' : 'Your account has been restored',
-    body: NOTIFICATION_TEXTS[isChef ? 'chef' : 'client'][action],
+    ...buildNotificationText(user),
     payload: { screen: isChef ? 'profile' : 'account' },
     subjectUserId: null,
   });
