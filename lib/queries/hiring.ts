@@ -7,8 +7,8 @@ import {
   type ApplicationStatus,
 } from '../../domain/hiring/application';
 import { HELD_SHIFT_STATUSES } from '../../domain/hiring/shift-clash';
-import type { ShiftStatus } from '../../domain/shifts/shift';
 import { getCollection } from './collections';
+import { UNCANCELLED_STATUSES } from './shifts';
 
 /** A query and not a get, because the rules deny a get of a missing document. */
 export function buildOwnApplicationQuery(db: Firestore, chefId: string, bookingId: string) {
@@ -126,14 +126,6 @@ export function buildApplicationInterviewQuery(db: Firestore, applicationId: str
 const NEXT_HIRE_SHIFT_COUNT = 2;
 const MAX_CLIENT_SHIFT_COUNT = 100;
 const MAX_COVER_SHIFT_COUNT = 30;
-const UNCANCELLED_SHIFT_STATUSES: ShiftStatus[] = [
-  'scheduled',
-  'clocked_in',
-  'clocked_out',
-  'approved',
-  'disputed',
-  'paid',
-];
 
 /** It filters on both parties, so the rules allow it for either. */
 export function buildNextHireShiftsQuery(
@@ -163,7 +155,7 @@ export function buildBookingShiftsQuery(
     getCollection(db, 'shifts'),
     where('clientId', '==', booking.clientId),
     where('bookingId', '==', booking.id),
-    where('status', 'in', UNCANCELLED_SHIFT_STATUSES),
+    where('status', 'in', UNCANCELLED_STATUSES),
     where('endsAt', '>=', minEndsAt),
     orderBy('endsAt'),
     limit(limitCount),

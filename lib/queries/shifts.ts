@@ -8,7 +8,7 @@ const MAX_CURRENT_SHIFT_COUNT = 32;
 const MAX_LATE_SHIFT_COUNT = 50;
 /** A booking has at most 20 chefs on a date, plus those whom they replaced. */
 const MAX_DATE_SHIFT_COUNT = 100;
-const UNCANCELLED_STATUSES: ShiftStatus[] = [
+export const UNCANCELLED_STATUSES: ShiftStatus[] = [
   'scheduled',
   'clocked_in',
   'clocked_out',
