@@ -23,7 +23,7 @@ export function RejectSheet({ profile, reviewed, onClose }: DecisionSheetProps) 
     if (requiresChoice && shouldSuspend === undefined) setIsChoiceMissing(true);
     else
       rejectMutation.mutate(
-        { chefId: profile.id, reviewed, reason, shouldSuspend },
+        { chefId: profile.id, reviewed, reason, shouldSuspend: shouldSuspend ?? false },
         { onSuccess: navigateBack },
       );
   }
