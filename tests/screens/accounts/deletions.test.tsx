@@ -88,6 +88,7 @@ describe('after a deletion', () => {
 
   test('the closed thread’s row no longer shows a draft', async () => {
     const { client } = await deletePartyToPaidShift('chef');
+    await server.db.doc('threads/booking_chef').update({ hasMessages: true });
     await renderApp({ user: client, path: '/client/messages' });
     await screen.findByText('Former chef');
 
