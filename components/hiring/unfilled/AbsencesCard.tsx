@@ -6,7 +6,6 @@ import { formatRelativeDate } from '../../../domain/core/format-dates';
 import { getLondonDate } from '../../../domain/core/london-time';
 import { canFindCover } from '../../../domain/hiring/cover';
 import type { Shift } from '../../../domain/shifts/shift';
-import { useCoverShifts } from '../../../hooks/hiring/use-unfilled';
 import { Badge } from '../../shared/Badge';
 import { Button } from '../../shared/controls/Button';
 import { Card } from '../../shared/layout/Card';
@@ -37,8 +36,7 @@ function CoverStatus({ shift, now }: { shift: Shift; now: number }) {
 }
 
 /** Lists the single shifts that a hired chef dropped or missed. The hire itself can still be active. */
-export function AbsencesCard({ bookingId, now }: { bookingId: string; now: number }) {
-  const shifts = useCoverShifts(bookingId).data ?? [];
+export function AbsencesCard({ shifts, now }: { shifts: Shift[]; now: number }) {
   if (shifts.length === 0) return null;
   return (
     <Card label="Shifts without their chef">

@@ -52,9 +52,17 @@ function ClientRow({ clientId }: { clientId: string }) {
   );
 }
 
-export function BookingOverviewCard({ booking, now }: { booking: Booking; now: number }) {
+interface BookingOverviewCardProps {
+  booking: Booking;
+  /** Replaces the status badge, which can be `filled` while one shift has no chef. */
+  needsCover: boolean;
+  now: number;
+}
+
+export function BookingOverviewCard({ booking, needsCover, now }: BookingOverviewCardProps) {
   const { id, type, clientId, hiredCount, chefsNeeded, pendingApplicantCount, postedAt, isCover } = booking;
   const alertRun = useLiveDocument('alertRuns', id).data;
+  const isOpen = isAcceptingApplications(booking, now);
   const details = [
     type === 'long_temp' && formatWorkingWeekdays(booking.workingWeekdays),
     postedAt !== null && `Posted ${formatWaitTime(postedAt, now)} ago`,
@@ -63,11 +71,9 @@ export function BookingOverviewCard({ booking, now }: { booking: Booking; now: n
   return (
     <Card>
       <View className="flex-row flex-wrap gap-2">
-        {isAcceptingApplications(booking, now) ? (
-          <StartBadges booking={booking} now={now} />
-        ) : (
-          <BookingStatusBadge booking={booking} />
-        )}
+        {isOpen && <StartBadges booking={booking} now={now} />}
+        {needsCover && <Badge label="Needs cover" tone="warning" />}
+        {!isOpen && !needsCover && <BookingStatusBadge booking={booking} />}
         {isCover && <Badge label="Cover" tone="info" />}
       </View>
       <View>

@@ -19,14 +19,15 @@ import { ChefContactRow } from './ChefContactRow';
 function formatChefSummary({ level, distanceKm, ratingAvg, ratingCount }: FreeChef): string {
   const parts = [LEVEL_LABELS[level], distanceKm < 1 ? 'Under 1 km' : `${Math.round(distanceKm)} km`];
   if (ratingCount > 0) parts.push(`${ratingAvg.toFixed(1)} (${ratingCount})`);
-  return parts.map(preventLineBreaks).join(' · ');
+  const lastIndex = parts.length - 1;
+  return parts.map((part, index) => preventLineBreaks(index < lastIndex ? `${part} ·` : part)).join(' ');
 }
 
 function ExperienceBadge({ chef: { clientShiftCount, shiftsCompleted } }: { chef: FreeChef }) {
   if (clientShiftCount === 0) {
     return <Badge label={shiftsCompleted === 0 ? 'New' : formatCount(shiftsCompleted, 'shift')} />;
   }
-  const countText = clientShiftCount === 1 ? 'once' : `${clientShiftCount} times`;
+  const countText = ['once', 'twice'][clientShiftCount - 1] ?? `${clientShiftCount} times`;
   return <Badge label={`Worked here ${countText}`} tone="success" />;
 }
 
@@ -69,8 +70,8 @@ export function FreeChefList({ booking }: { booking: Booking }) {
         <EmptyState
           icon={UserSearch}
           tone="neutral"
-          title="Nobody else matches and is free"
-          description="Call the venue: a higher rate or a lower level may find someone."
+          title="Nobody else to call"
+          description="No other chef matches and is free. Ask the venue about a higher rate."
         />
       )}
       {chefs?.map((chef) => (

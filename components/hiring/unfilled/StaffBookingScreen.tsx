@@ -4,8 +4,10 @@ import type { Booking } from '../../../domain/bookings/booking';
 import { isAcceptingApplications } from '../../../domain/bookings/booking-changes';
 import { LEVEL_LABELS } from '../../../domain/core/levels';
 import { formatPence } from '../../../domain/core/money';
+import { canFindCover } from '../../../domain/hiring/cover';
 import { useLiveDocument } from '../../../hooks/core/use-live-document';
 import { useNow } from '../../../hooks/core/use-now';
+import { useCoverShifts } from '../../../hooks/hiring/use-unfilled';
 import { useLateShifts } from '../../../hooks/shifts/use-late-shifts';
 import { Screen } from '../../shared/layout/Screen';
 import { ScreenHeader } from '../../shared/layout/ScreenHeader';
@@ -20,13 +22,18 @@ import { StaffApplicantList } from './StaffApplicantList';
 function StaffBooking({ booking }: { booking: Booking }) {
   const now = useNow();
   const lateShifts = useLateShifts().data?.filter(({ bookingId }) => bookingId === booking.id) ?? [];
+  const coverShifts = useCoverShifts(booking.id).data ?? [];
   const subtitle = `${LEVEL_LABELS[booking.level]} · ${formatPence(booking.ratePence)}/h`;
   return (
     <Screen header={<ScreenHeader title={booking.venueName} subtitle={subtitle} />}>
       <ScrollContent>
         <LateChefsCard shifts={lateShifts} now={now} />
-        <BookingOverviewCard booking={booking} now={now} />
-        <AbsencesCard bookingId={booking.id} now={now} />
+        <BookingOverviewCard
+          booking={booking}
+          needsCover={coverShifts.some((shift) => canFindCover(shift, now))}
+          now={now}
+        />
+        <AbsencesCard shifts={coverShifts} now={now} />
         <StaffApplicantList bookingId={booking.id} />
         {isAcceptingApplications(booking, now) && <FreeChefList booking={booking} />}
       </ScrollContent>

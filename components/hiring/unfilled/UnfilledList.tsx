@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
 
@@ -14,7 +15,6 @@ import { formatJobDates } from '../../../domain/matching/format-job';
 import { useNow } from '../../../hooks/core/use-now';
 import { useUnfilledBookings } from '../../../hooks/hiring/use-unfilled';
 import { useLateShifts } from '../../../hooks/shifts/use-late-shifts';
-import { Badge } from '../../shared/Badge';
 import { Button } from '../../shared/controls/Button';
 import { Card } from '../../shared/layout/Card';
 import { MetaItem } from '../../shared/MetaItem';
@@ -30,25 +30,19 @@ function openBooking(bookingId: string): void {
 
 function UnfilledBookingCard({ booking, now }: { booking: Booking; now: number }) {
   const { id, venueName, level, hiredCount, chefsNeeded, pendingApplicantCount } = booking;
+  const applicantsText =
+    pendingApplicantCount === 0 ? 'No applicants' : formatCount(pendingApplicantCount, 'applicant');
   return (
     <Card onPress={() => openBooking(id)}>
-      <RateHeading
-        job={booking}
-        title={venueName}
-        description={`${LEVEL_LABELS[level]} · ${formatVenueArea(booking)}`}
-      />
+      <RateHeading job={booking} title={venueName} description={LEVEL_LABELS[level]} />
       <View className="flex-row flex-wrap gap-x-3 gap-y-1">
         <MetaItem icon={Calendar} text={formatJobDates(booking, now)} />
         <MetaItem icon={Clock} text={formatBookingTimes(booking)} />
-        <MetaItem icon={Users} text={`${hiredCount} of ${chefsNeeded} hired`} />
+        <MetaItem icon={MapPin} text={formatVenueArea(booking)} />
+        <MetaItem icon={Users} text={`${hiredCount} of ${chefsNeeded} hired · ${applicantsText}`} />
       </View>
       <View className="flex-row flex-wrap gap-2">
         <StartBadges booking={booking} now={now} />
-        {pendingApplicantCount === 0 ? (
-          <Badge label="No applicants" />
-        ) : (
-          <Badge label={formatCount(pendingApplicantCount, 'applicant')} tone="info" />
-        )}
       </View>
     </Card>
   );

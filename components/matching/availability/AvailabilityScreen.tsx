@@ -13,11 +13,16 @@ import {
   updateAvailabilitySchema,
   type AvailabilityValues,
 } from '../../../domain/matching/availability-contracts';
-import { DEFAULT_ALERT_PREFERENCE, QUIET_HOURS, type AlertPreference } from '../../../domain/matching/job-alert';
+import {
+  DEFAULT_ALERT_PREFERENCE,
+  QUIET_HOURS,
+  type AlertPreference,
+} from '../../../domain/matching/job-alert';
 import { useChefProfile } from '../../../hooks/chefs/use-chef-profile';
 import { useInitialData } from '../../../hooks/core/use-initial-data';
 import { useNow } from '../../../hooks/core/use-now';
 import { useUpdateAvailability } from '../../../hooks/matching/use-availability';
+import { useIsNarrowScreen } from '../../../hooks/ui/use-is-narrow-screen';
 import { useSchemaForm } from '../../../hooks/ui/use-schema-form';
 import { AppText } from '../../shared/AppText';
 import { Button } from '../../shared/controls/Button';
@@ -34,12 +39,6 @@ import { WeekdaysCard } from './WeekdaysCard';
 
 const TITLE = 'When I can work';
 
-const ALERT_SEGMENTS = [
-  { value: 'all_matches', label: 'All matches' },
-  { value: 'own_level', label: 'My level' },
-  { value: 'urgent_only', label: 'Urgent' },
-] as const;
-
 function describeAlertPreference(preference: AlertPreference, { level }: ChefProfile): string {
   if (preference === 'urgent_only') return 'Only urgent jobs that match, at any hour.';
   const scope = preference === 'own_level' ? `${LEVEL_LABELS[level]} jobs only.` : 'Every job that matches.';
@@ -55,6 +54,11 @@ function AvailabilityForm({ profile }: { profile: ChefProfile }) {
   });
   const availability = useController({ control, name: 'availability' }).field;
   const alertPreference = useController({ control, name: 'alertPreference' }).field;
+  const alertSegments = [
+    { value: 'all_matches', label: useIsNarrowScreen() ? 'All' : 'All matches' },
+    { value: 'own_level', label: 'My level' },
+    { value: 'urgent_only', label: 'Urgent' },
+  ] as const;
   const saveMutation = useUpdateAvailability();
 
   useEffect(() => {
@@ -88,7 +92,7 @@ function AvailabilityForm({ profile }: { profile: ChefProfile }) {
         />
         <Card label="Alert me about">
           <SegmentedControl
-            segments={ALERT_SEGMENTS}
+            segments={alertSegments}
             value={alertPreference.value}
             onChange={alertPreference.onChange}
           />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { formatWeekday } from '../../../domain/bookings/format-booking';
 import { ALL_WEEKDAYS } from '../../../domain/core/calendar';
 import { toggleWeekday, type Availability } from '../../../domain/matching/availability';
+import { useIsNarrowScreen } from '../../../hooks/ui/use-is-narrow-screen';
 import { Card } from '../../shared/layout/Card';
 import { DayTile } from './DayTile';
 
@@ -12,6 +13,7 @@ interface WeekdaysCardProps {
 }
 
 export function WeekdaysCard({ availability, onChange }: WeekdaysCardProps) {
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Card label="Every week">
       <View className="-m-0.5 flex-row">
@@ -20,7 +22,7 @@ export function WeekdaysCard({ availability, onChange }: WeekdaysCardProps) {
           return (
             <DayTile
               key={weekday}
-              label={formatWeekday(weekday)}
+              label={isNarrowScreen ? formatWeekday(weekday).slice(0, 2) : formatWeekday(weekday)}
               accessibilityLabel={`Every ${formatWeekday(weekday)}`}
               variant={isOff ? 'off' : 'working'}
               textVariant="captionStrong"

@@ -129,6 +129,7 @@ const detailScenarios: Scenario[] = [
   { ...detail, height: 1200 },
   ...buildStateScenarios(detail),
   { ...detail, name: 'bookings-detail-long-term', path: '/client/booking/booking-long-term', height: 1200 },
+  { ...detail, name: 'bookings-detail-few-matches', path: '/client/booking/hiring-clash' },
   { ...detail, name: 'bookings-detail-expired', path: '/client/booking/booking-expired' },
   { ...detail, name: 'bookings-detail-missing', path: '/client/booking/missing' },
   { ...detail, name: 'bookings-detail-menu', prepare: createPressSteps('Manage booking') },

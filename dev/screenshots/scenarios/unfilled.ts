@@ -57,7 +57,7 @@ export const scenarios: Scenario[] = [
     ...booking,
     name: 'unfilled-booking-nobody-free',
     path: '/staff/booking/ripon-job-0',
-    prepare: (page) => page.getByText('Nobody else matches and is free').waitFor(),
+    prepare: (page) => page.getByText('Nobody else to call').waitFor(),
   },
   {
     name: 'unfilled-book-again-invitations',

@@ -3,12 +3,13 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { Booking } from '../../../domain/bookings/booking';
 import type { Application } from '../../../domain/hiring/application';
 import { findEligibilityRefusal } from '../../../domain/hiring/eligibility';
+import { evaluateAvailability } from '../../../domain/matching/availability';
 import type { ServerContext } from '../core/context';
 import { getCollection, listData } from '../core/firestore';
 import { addNotification } from '../notifications/add-notification';
 import { buildChefNotification } from './notifications';
 
-/** Lists the applications that closed when `booking` filled, of chefs who could apply again. Empty unless it is full. */
+/** Lists the applications that closed when `booking` filled, of eligible, free chefs. Empty unless it is full. */
 export async function listEarlierApplications(
   transaction: Transaction,
   { db, now }: ServerContext,
@@ -24,7 +25,11 @@ export async function listEarlierApplications(
   );
   return applications.filter((_, index) => {
     const chef = profiles[index]?.data();
-    return chef && findEligibilityRefusal({ chef, booking }, now) === null;
+    return (
+      chef &&
+      findEligibilityRefusal({ chef, booking }, now) === null &&
+      evaluateAvailability(chef, booking, now).isFree
+    );
   });
 }
 

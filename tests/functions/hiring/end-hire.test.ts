@@ -1,5 +1,6 @@
 import { withdrawApplicationContract } from '../../../domain/hiring/contracts';
 import { createRecruiter } from '../../factories/accounts';
+import { DAY_OFF } from '../../factories/alerts';
 import {
   createApplicant,
   createHire,
@@ -189,6 +190,15 @@ describe('an applicant who was declined when the booking filled', () => {
 
   const listReopenings = ({ earlierChef }) =>
     server.listDocuments('notifications', { userId: earlierChef.id, title: 'This job is open again' });
+
+  test('is not notified of a reopening on their day off', async () => {
+    const hire = await createFilledBooking();
+    await updateDocument(server, 'chefProfiles', hire.earlierChef.id, DAY_OFF);
+
+    await withdrawFromHire(server, hire);
+
+    expect(await listReopenings(hire)).toEqual([]);
+  });
 
   test('is notified when it reopens', async () => {
     const hire = await createFilledBooking();

@@ -29,7 +29,7 @@ describe('staff', () => {
     const { booking } = await createShiftStartingIn(server, -25);
     await renderUnfilled();
 
-    await press(/Amara O\..*The Copper Larder/);
+    await press('The Copper Larder · 07:35–15:35');
 
     expect(screen).toHavePathname(`/staff/booking/${booking.id}`);
   });
