@@ -58,8 +58,8 @@ export function MatchCard({ chef, job }: { chef: MatchPreferences; job: MatchJob
   const metCount = MATCH_CRITERIA.length - match.failedCriteria.length;
   return (
     <Card>
-      <View className="flex-row items-center gap-2">
-        <AppText variant="subheading" role="heading" className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-2">
+        <AppText variant="subheading" role="heading" className="shrink grow">
           {match.isMatch ? 'Why it fits you' : 'How it compares'}
         </AppText>
         {match.isMatch ? <MatchedBadge /> : <Badge label={`${metCount} of ${MATCH_CRITERIA.length} match`} />}

@@ -32,6 +32,8 @@ export async function seedBusyChef(context: ServerContext): Promise<void> {
   const chef = buildChefProfile({
     id: 'jobs-busy',
     fullName: 'Imogen Clarke',
+    shiftCountsByClient: { [requireVenue('Kewfield Lodge').clientId]: 2 },
+    shiftsCompleted: 2,
     availability: { weekdaysOff: [], datesOff: [getDate(5)], datesOn: [] },
   });
   const heldBooking = buildJob('Saltmarsh', [2, 3], {

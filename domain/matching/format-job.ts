@@ -11,14 +11,14 @@ import { listRemainingShifts } from '../hiring/shift-clash';
 import { MIN_REST_HOURS, type AvailabilityResult } from './availability';
 
 const MAX_NAMED_DATE_COUNT = 5;
-/** The longest area that fits one line of a card beside a full level name, at 390 points wide. */
-const MAX_SHORT_AREA_LENGTH = 11;
+/** The longest text that fits one line under a card's title, at 390 points wide. */
+const MAX_SUBTITLE_LENGTH = 25;
 
 /** Returns `Chef de partie · Soho`, or `CDP · Covent Garden` for a long area. */
 export function formatLevelAndArea(booking: Booking): string {
   const area = formatVenueArea(booking);
-  const levelLabels = area.length > MAX_SHORT_AREA_LENGTH ? LEVEL_SHORT_LABELS : LEVEL_LABELS;
-  return `${levelLabels[booking.level]} · ${area}`;
+  const fullText = `${LEVEL_LABELS[booking.level]} · ${area}`;
+  return fullText.length <= MAX_SUBTITLE_LENGTH ? fullText : `${LEVEL_SHORT_LABELS[booking.level]} · ${area}`;
 }
 
 /** Returns the dates that can still be worked, or `Start now` for a permanent role whose start date has passed. */

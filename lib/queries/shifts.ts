@@ -3,8 +3,8 @@ import { limit, orderBy, query, where, type Firestore } from 'firebase/firestore
 import type { Shift, ShiftStatus } from '../../domain/shifts/shift';
 import { getCollection } from './collections';
 
-/** Two shifts a day, from yesterday to 14 days ahead. */
-const MAX_CURRENT_SHIFT_COUNT = 32;
+/** Two shifts a day from yesterday to 14 days ahead, less the two rest days a fortnight that the law requires. */
+const MAX_CURRENT_SHIFT_COUNT = 28;
 const MAX_LATE_SHIFT_COUNT = 50;
 /** A booking has at most 20 chefs on a date, plus those whom they replaced. */
 const MAX_DATE_SHIFT_COUNT = 100;

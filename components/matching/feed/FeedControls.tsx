@@ -23,31 +23,37 @@ export function FeedControls({ onOpenFilters }: { onOpenFilters: () => void }) {
   const { fontScale } = useWindowDimensions();
   const isNarrowScreen = useIsNarrowScreen();
   const activeCount = listSheetFilterLabels(filters).length;
+  const inactiveLabel = isNarrowScreen ? '' : 'Filters';
   return (
     <View className="flex-row flex-wrap items-center gap-1.5">
-      <View className="grow" style={{ minWidth: MIN_SEGMENTS_WIDTH * Math.min(fontScale, MAX_COMPACT_FONT_SCALE) }}>
+      <View
+        className="grow"
+        style={{ minWidth: MIN_SEGMENTS_WIDTH * Math.min(fontScale, MAX_COMPACT_FONT_SCALE) }}
+      >
         <SegmentedControl
           segments={SEGMENTS}
           value={filters.isMatchesOnly ? 'matches' : 'all'}
           onChange={(value) => updateFilters({ isMatchesOnly: value === 'matches' })}
         />
       </View>
-      <Chip
-        isLarge
-        role="checkbox"
-        label="I’m free"
-        icon={filters.isFreeOnly && !isNarrowScreen ? Check : undefined}
-        isSelected={filters.isFreeOnly}
-        onPress={() => updateFilters({ isFreeOnly: !filters.isFreeOnly })}
-      />
-      <Chip
-        isLarge
-        label={activeCount > 0 ? String(activeCount) : isNarrowScreen ? '' : 'Filters'}
-        accessibilityLabel={activeCount > 0 ? `Filters, ${activeCount} on` : 'Filters'}
-        icon={SlidersHorizontal}
-        isSelected={activeCount > 0}
-        onPress={onOpenFilters}
-      />
+      <View className="flex-row gap-1.5">
+        <Chip
+          isLarge
+          role="checkbox"
+          label="I’m free"
+          icon={filters.isFreeOnly && !isNarrowScreen ? Check : undefined}
+          isSelected={filters.isFreeOnly}
+          onPress={() => updateFilters({ isFreeOnly: !filters.isFreeOnly })}
+        />
+        <Chip
+          isLarge
+          label={activeCount > 0 ? String(activeCount) : inactiveLabel}
+          accessibilityLabel={activeCount > 0 ? `Filters, ${activeCount} on` : 'Filters'}
+          icon={SlidersHorizontal}
+          isSelected={activeCount > 0}
+          onPress={onOpenFilters}
+        />
+      </View>
     </View>
   );
 }
