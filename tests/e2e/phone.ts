@@ -1,8 +1,9 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { openPhonePage, SINGLE_TAP } from '../../dev/stack/browser';
+import { openPhonePage } from '../../dev/stack/browser';
 import { getPreviewUrl } from '../../dev/stack/metro';
 import { formatDate } from '../../domain/core/format-dates';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../lib/double-tap';
 
 const STEP_TIMEOUT_MS = 30_000;
 
@@ -52,13 +53,19 @@ export class Phone {
     return this.page.getByText(text).filter({ visible: true }).last();
   }
 
+  /** The app ignores a tap that follows another too soon. A long press instead would miss a control that moves. */
+  async tapControl(name, role) {
+    await this.page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+    await this.findControl(name, role).click();
+  }
+
   /** Presses each button in turn. */
   async press(...names) {
-    for (const name of names) await this.findControl(name).click(SINGLE_TAP);
+    for (const name of names) await this.tapControl(name, 'button');
   }
 
   selectOption(name, role = 'radio') {
-    return this.findControl(name, role).click(SINGLE_TAP);
+    return this.tapControl(name, role);
   }
 
   openTab(label) {

@@ -45,6 +45,7 @@ export const WEEK_STEPS = {
   async 'raising the minimum rate removes the badge'({ chef }) {
     await setMinimumRate(chef, '19');
     await chef.waitForText('£1.00 under your rate');
+    await chef.waitForText('None of these is a match');
     assert.equal(await chef.findText(/^Matched$/).count(), 0);
   },
 
@@ -156,7 +157,7 @@ export const WEEK_STEPS = {
   async 'the client approves the three timesheets on Monday'({ client, chef, coverChef, recruiter }) {
     await advanceClock('2027-01-18T09:00', client, chef, coverChef, recruiter);
     await client.openTab('Timesheets');
-    await client.press(/^Approve Tobias W\./, 'Skip for now', 'Approve all 2 · £270.00', 'Skip for now');
+    await client.press(/^Approve Tobias W\./, 'Approve all 2 · £270.00', 'Skip for now');
     await client.waitForText('Nothing to approve');
   },
 
