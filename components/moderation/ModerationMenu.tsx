@@ -71,7 +71,7 @@ function ModerationSheet({
           icon={Ban}
           tone="danger"
           title={`${hasBlocked ? 'Unblock' : 'Block'} ${name}`}
-          description={hasBlocked ? 'Allow jobs and messages again' : 'Stop jobs and messages between you'}
+          description={hasBlocked ? 'Allow jobs and messages again' : 'Stop jobs and messages'}
           onPress={() => setAction(hasBlocked ? 'unblock' : 'block')}
         />
       </MenuGroup>

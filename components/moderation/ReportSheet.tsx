@@ -70,7 +70,7 @@ export function ReportSheet({ title, target, onClose }: ReportSheetProps) {
       <FormTextField
         control={control}
         name="details"
-        label="Details"
+        label="More detail"
         placeholder="Anything that helps us understand"
         multiline
       />

@@ -18,20 +18,29 @@ function countDismissals(state: NavigatorState | undefined): number {
   return index === 0 ? focusedCount : focusedCount + 1 + countDismissals(routes[0]?.state);
 }
 
+/** True if the stack that starts with the tabs has another screen. */
+function hasScreenAboveTabs({ index = 0, routes }: NavigatorState): boolean {
+  const firstState = routes[0]?.state;
+  return firstState?.type === 'stack' ? hasScreenAboveTabs(firstState) : index > 0;
+}
+
+function openTab(path: string, state: NavigatorState): void {
+  // `dismissTo` pops the tabs' own stack, because a form's discard guard can then delay the whole action.
+  const usesDismissTo = hasScreenAboveTabs(state);
+  const dismissalCount = countDismissals(state) - (usesDismissTo ? 1 : 0);
+  for (let count = 0; count < dismissalCount; count += 1) router.dismissAll();
+  if (usesDismissTo) router.dismissTo(path);
+  else router.navigate(path);
+}
+
 /** Returns a function that opens a notification's screen. A tab opens with no screen left above or below it. */
 export function useOpenPayload(): (payload: NotificationPayload) => void {
   const navigation = useNavigationContainerRef();
   return useCallback(
     (payload) => {
       const path = getNotificationPath(payload);
-      const dismissalCount = isTabPath(path) ? countDismissals(navigation.getRootState()) : 0;
-      if (dismissalCount === 0) {
-        router.navigate(path);
-        return;
-      }
-      // `dismissTo` pops the last stack.
-      for (let count = 1; count < dismissalCount; count += 1) router.dismissAll();
-      router.dismissTo(path);
+      if (isTabPath(path)) openTab(path, navigation.getRootState());
+      else router.navigate(path);
     },
     [navigation],
   );

@@ -44,7 +44,10 @@ async function reloadWithoutSignal(page: Page): Promise<void> {
 /** Stalls Firestore after the screen has loaded, and opens a list that is not on the phone. */
 async function openListOnDeadSignal(page: Page): Promise<void> {
   await page.route('**/google.firestore.v1.Firestore/**', () => undefined);
-  await page.evaluate((timeoutMs) => (window.hotpass.gateways.connectivity.responseTimeoutMs = timeoutMs), SERVER_RESPONSE_TIMEOUT_MS);
+  await page.evaluate(
+    (timeoutMs) => (window.hotpass.gateways.connectivity.responseTimeoutMs = timeoutMs),
+    SERVER_RESPONSE_TIMEOUT_MS,
+  );
   await page.evaluate(() => window.hotpass.navigate('/chef/earnings'));
   await page.getByText('Offline. Showing').last().waitFor();
 }
@@ -62,10 +65,13 @@ async function startOfflineWithExpiredToken(page: Page): Promise<void> {
   await page.getByText('This may be out of date').waitFor();
 }
 
-async function receiveWhileScrolledUp(page: Page, { db, now, addRestoreStep }: ScenarioServer): Promise<void> {
+async function receiveWhileScrolledUp(
+  page: Page,
+  { db, now, addRestoreStep }: ScenarioServer,
+): Promise<void> {
   const reference = db.doc('threads/private-dinner_amara/messages/arriving');
   addRestoreStep(() => reference.delete());
-  await page.getByLabel('Conversation').evaluate((list) => list.scrollTo(0, 200));
+  await page.getByLabel('Conversation').evaluate((list) => (list.scrollTop = 200));
   await page.waitForTimeout(SCROLL_EVENT_DELAY_MS);
   await reference.set(buildMessage('priya', now, { text: 'One more thing…', isDelivered: true }));
   await page.getByText('1 new message').waitFor();

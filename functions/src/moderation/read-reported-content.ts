@@ -1,7 +1,12 @@
 import { formatBookingSummary } from '../../../domain/bookings/format-booking';
 import { cleanText } from '../../../domain/core/clean-text';
 import type { RequestedTarget } from '../../../domain/moderation/contracts';
-import { canReportMessage, CONTEXT_MESSAGE_COUNT, type ExcerptEntry, type Report } from '../../../domain/moderation/report';
+import {
+  canReportMessage,
+  CONTEXT_MESSAGE_COUNT,
+  type ExcerptEntry,
+  type Report,
+} from '../../../domain/moderation/report';
 import type { Rating } from '../../../domain/shifts/rating';
 import { MAX_REVIEW_COUNT } from '../chefs/public-profile';
 import type { CallerContext } from '../core/context';
@@ -46,7 +51,7 @@ async function readJob(bookingId: string, { db, caller }: CallerContext): Promis
     throw new RefusalError('not_found', `User ${caller.id} cannot see booking ${bookingId} as a job`);
   }
   const excerpt = listFilledFields({
-    [booking.venueName]: formatBookingSummary(booking),
+    Summary: formatBookingSummary(booking),
     Duties: booking.duties,
     'Dress code': booking.dressCode,
     Notes: booking.notes,
@@ -55,7 +60,14 @@ async function readJob(bookingId: string, { db, caller }: CallerContext): Promis
   return { target: { kind: 'job', bookingId }, authorId: clientId, excerpt, userIds: [clientId] };
 }
 
-function describeReview({ id, chefId, clientId, performance, punctuality, comment }: Rating): ReportedContent {
+function describeReview({
+  id,
+  chefId,
+  clientId,
+  performance,
+  punctuality,
+  comment,
+}: Rating): ReportedContent {
   return {
     target: { kind: 'review', shiftId: id },
     authorId: clientId,

@@ -10,14 +10,6 @@ import { press, setOnline, setUpTestApp, typeText } from '../../support/test-app
 
 const { server, renderApp } = setUpTestApp();
 
-/** Leaves every Firestore request unanswered, while the connectivity gateway still reports a network. */
-async function stallFirestore({ db }) {
-  await disableNetwork(db);
-  return jest.spyOn(XMLHttpRequest.prototype, 'send').mockImplementation(() => undefined);
-}
-
-afterEach(() => jest.restoreAllMocks());
-
 describe('a list that gets no answer', () => {
   async function openListWithoutAnswer() {
     const gateways = await renderApp({ user: await createChef(server), path: '/chef/messages' });
@@ -45,26 +37,45 @@ describe('a list that gets no answer', () => {
   });
 });
 
-test('the notifications switch keeps its value until the server has the change', async () => {
-  const gateways = await renderApp({ user: await createChef(server), path: '/settings' });
-  const sendSpy = await stallFirestore(gateways);
+describe('a write that gets no answer', () => {
+  let sendSpy;
 
-  await press('Notifications', 'switch');
+  /** Holds every Firestore request, while the connectivity gateway still reports a network. */
+  async function stallFirestore({ db }) {
+    await disableNetwork(db);
+    sendSpy = jest.spyOn(XMLHttpRequest.prototype, 'send').mockImplementation(() => undefined);
+  }
 
-  await waitFor(() => expect(sendSpy).toHaveBeenCalled());
-  expect(screen.getByRole('switch', { name: 'Notifications' })).toBeChecked();
-});
+  // Firestore cannot terminate during a commit, so the held requests are sent.
+  afterEach(() => {
+    const { contexts: requests, calls } = sendSpy.mock;
+    sendSpy.mockRestore();
+    for (const [index, request] of requests.entries()) {
+      if (request.readyState === XMLHttpRequest.OPENED) request.send(...calls[index]);
+    }
+  });
 
-test('a module is not shown as complete until the server has it', async () => {
-  const { id } = await createModule(server);
-  const gateways = await renderApp({ user: await createChef(server), path: `/chef/module/${id}` });
-  await screen.findByRole('button', { name: 'Mark as complete' });
-  const sendSpy = await stallFirestore(gateways);
+  test('the notifications switch keeps its value until the server has the change', async () => {
+    const gateways = await renderApp({ user: await createChef(server), path: '/settings' });
+    await stallFirestore(gateways);
 
-  await press('Mark as complete');
+    await press('Notifications', 'switch');
 
-  await waitFor(() => expect(sendSpy).toHaveBeenCalled());
-  expect(screen.getByRole('button', { name: 'Mark as complete' })).toBeBusy();
+    await waitFor(() => expect(sendSpy).toHaveBeenCalled());
+    expect(screen.getByRole('switch', { name: 'Notifications' })).toBeChecked();
+  });
+
+  test('a module is not shown as complete until the server has it', async () => {
+    const { id } = await createModule(server);
+    const gateways = await renderApp({ user: await createChef(server), path: `/chef/module/${id}` });
+    await screen.findByRole('button', { name: 'Mark as complete' });
+    await stallFirestore(gateways);
+
+    await press('Mark as complete');
+
+    await waitFor(() => expect(sendSpy).toHaveBeenCalled());
+    expect(screen.getByRole('button', { name: 'Mark as complete' })).toBeBusy();
+  });
 });
 
 describe('a message that is still sending', () => {
@@ -82,7 +93,9 @@ describe('a message that is still sending', () => {
   test('is sent when the signal returns', async () => {
     await enableNetwork(gateways.db);
 
-    await waitFor(async () => expect(await listMessages(server, thread.id)).toMatchObject([{ text: 'On my way' }]));
+    await waitFor(async () =>
+      expect(await listMessages(server, thread.id)).toMatchObject([{ text: 'On my way' }]),
+    );
   });
 
   test('makes sign-out warn', async () => {
