@@ -1,4 +1,4 @@
-import { router, useNavigationContainerRef } from 'expo-router';
+import { router, useNavigationContainerRef, type Href } from 'expo-router';
 import { useCallback } from 'react';
 
 import type { NotificationPayload } from '../../domain/notifications/notification';
@@ -24,7 +24,7 @@ function hasScreenAboveTabs({ index = 0, routes }: NavigatorState): boolean {
   return firstState?.type === 'stack' ? hasScreenAboveTabs(firstState) : index > 0;
 }
 
-function openTab(path: string, state: NavigatorState): void {
+function openTab(path: Href, state: NavigatorState): void {
   // `dismissTo` pops the tabs' own stack, because a form's discard guard can then delay the whole action.
   const usesDismissTo = hasScreenAboveTabs(state);
   const dismissalCount = countDismissals(state) - (usesDismissTo ? 1 : 0);
