@@ -77,7 +77,7 @@ function OptionRow<Option extends string>(props: OptionRowProps<Option>) {
 
 function formatApplyLabel(jobCount: number | undefined): string {
   if (jobCount === undefined) return 'Show jobs';
-  return jobCount === 0 ? 'Apply – no jobs fit' : `Show ${formatJobCount(jobCount)}`;
+  return jobCount === 0 ? 'Save – no jobs fit' : `Show ${formatJobCount(jobCount)}`;
 }
 
 interface FiltersSheetProps {

@@ -101,7 +101,7 @@ export const scenarios: Scenario[] = [
       await showMatchesOnly(page);
       await pressControl(page, 'Filters');
       await toggleOption(page, 'Permanent');
-      await pressControl(page, 'Apply – no jobs fit');
+      await pressControl(page, 'Save – no jobs fit');
       await waitForButton(page, 'Remove that filter');
     },
   },
