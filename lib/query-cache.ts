@@ -8,7 +8,7 @@ import { DAY_MS } from '../domain/core/durations';
 /** The cache's maximum age covers the 14 days for which offline clocking must work. */
 const CACHE_LIFETIME_MS = 14 * DAY_MS;
 /** Increment `CACHE_VERSION` when a cached shape changes: the old copy is then discarded and fetched again. */
-const CACHE_VERSION = '1';
+const CACHE_VERSION = '2';
 /** Android allows about 2 MB per AsyncStorage entry and 6 MB in total, which the clock queue shares. */
 const MAX_PERSISTED_CHARACTER_COUNT = 750_000;
 
