@@ -61,7 +61,7 @@ export function summarizeConflict({ clashes, dayOffDates }: AvailabilityResult):
   return dayOffDates.length > 0 ? `You’re off on ${formatDateList(dayOffDates, 1)}` : null;
 }
 
-export interface AvailabilityWarning {
+interface AvailabilityWarning {
   kind: 'clash' | 'dayOff' | 'shortRest';
   title: string;
   description: string;

@@ -10,7 +10,7 @@ import { evaluateMatch, type MatchCriterion, type MatchPreferences, type MatchRe
 import { deriveFeedFields } from './feed-fields';
 import { START_PERIOD_RANGES, type JobFilters, type JobSortKey } from './filters';
 
-export type FeedChef = MatchPreferences & ChefCalendar & Pick<ChefProfile, 'blockedClientIds'>;
+type FeedChef = MatchPreferences & ChefCalendar & Pick<ChefProfile, 'blockedClientIds'>;
 
 export interface FeedCriteria {
   chef: FeedChef;
@@ -27,7 +27,7 @@ export const FILTER_EXCLUSIONS = [
   'workTypeFilter',
   'freeFilter',
 ] as const;
-export type FilterExclusion = (typeof FILTER_EXCLUSIONS)[number];
+type FilterExclusion = (typeof FILTER_EXCLUSIONS)[number];
 
 /** A filter or match criterion that keeps a job out of the feed. */
 export type Exclusion = FilterExclusion | MatchCriterion;

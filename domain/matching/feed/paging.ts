@@ -1,8 +1,13 @@
 /** The live feed's paging state, as a reducer. */
 import { getFeedKey, type FeedCriteria } from './feed';
-import { chooseNextWindowSize, FIRST_PAGE_JOB_COUNT, getInitialWindowSize, type FeedWindow } from './feed-window';
+import {
+  chooseNextWindowSize,
+  FIRST_PAGE_JOB_COUNT,
+  getInitialWindowSize,
+  type FeedWindow,
+} from './feed-window';
 
-export interface FeedPaging {
+interface FeedPaging {
   /** From `getFeedKey`. */
   feedKey: string;
   requiredCount: number;
@@ -12,7 +17,7 @@ export interface FeedPaging {
   visibleWindow: FeedWindow | null;
 }
 
-export type FeedPagingEvent =
+type FeedPagingEvent =
   | { type: 'windowLoaded'; criteria: FeedCriteria; window: FeedWindow }
   | { type: 'endReached'; criteria: FeedCriteria; listedCount: number };
 
