@@ -10,7 +10,7 @@ import type { Shift } from '../../../domain/shifts/shift';
 import type { ColorName } from '../../../lib/theme';
 import type { BadgeProps } from '../../shared/Badge';
 
-export interface HireStatusText {
+interface HireStatusText {
   text: string;
   color: ColorName;
 }

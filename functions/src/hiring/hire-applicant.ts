@@ -44,7 +44,10 @@ function requireVacancy(booking: Booking, now: number): void {
     throw new RefusalError('no_vacancy', `Booking ${booking.id} has hiredCount ${booking.hiredCount}`);
   }
   if (booking.type !== 'perm' && listRemainingShifts(booking, now).length === 0) {
-    throw new RefusalError('dates_filled', `Booking ${booking.id} has filledDates ${booking.filledDates}`);
+    throw new RefusalError(
+      'dates_filled',
+      `Booking ${booking.id} has filledDates ${booking.filledDates?.join()}`,
+    );
   }
 }
 

@@ -12,7 +12,7 @@ import {
   type NotificationContent,
 } from '../notifications/add-notification';
 
-export type NotificationText = Pick<NotificationContent, 'type' | 'title' | 'body'>;
+type NotificationText = Pick<NotificationContent, 'type' | 'title' | 'body'>;
 
 const CHEF_TEXTS = {
   hired: { type: 'hire', title: 'You’re hired', body: 'You can now message the venue.' },
