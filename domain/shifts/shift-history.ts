@@ -9,7 +9,7 @@ const AUTOMATIC_DISPUTE_NOTES: Partial<Record<DisputeSource, string>> = {
   late_sync: 'clocked times arrived after approval',
 };
 
-export function isAutomaticDispute(source: DisputeSource): boolean {
+function isAutomaticDispute(source: DisputeSource): boolean {
   return source in AUTOMATIC_DISPUTE_NOTES;
 }
 

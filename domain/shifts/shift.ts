@@ -26,7 +26,7 @@ export type AbsenceKind = 'no_show' | 'short_notice_withdrawal';
 export type DisputeSource =
   'client' | 'staff' | 'chef' | 'no_clock_out' | 'cancelled_shift' | 'overlap' | 'late_sync';
 
-export type ShiftChange =
+type ShiftChange =
   | { kind: 'cancelled'; cause: CancellationCause | null }
   | { kind: 'disputed'; source: DisputeSource }
   | { kind: 'approved'; hours: number }
