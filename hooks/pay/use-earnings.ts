@@ -37,7 +37,7 @@ export function usePayForecast(statements: PayStatement[] | undefined) {
         today,
       }),
     isError: shifts.isError || adjustments.isError || terms.isError,
-    retry() {
+    retry: () => {
       shifts.retry();
       adjustments.retry();
       void terms.refetch();

@@ -36,7 +36,7 @@ export interface PostcodeTable {
   findPosition(postcode: string): Promise<PostcodePosition | null>;
 }
 
-export interface AgencyTermParameters {
+interface AgencyTermParameters {
   AGENCY_FEE_PERCENT: string;
   PAYMENT_TERMS_DAYS: string;
   AGENCY_ACCOUNT_NAME: string;
