@@ -18,7 +18,7 @@ export interface Person {
 
 export type PersonNames = Pick<ChefProfile, 'fullName'> | Pick<Client, 'businessName' | 'contactName'>;
 
-export function getPersonName(names: PersonNames): string {
+function getPersonName(names: PersonNames): string {
   return 'fullName' in names ? names.fullName : names.businessName;
 }
 

@@ -1,5 +1,4 @@
-export const ROLES = ['chef', 'client', 'recruiter'] as const;
-export type Role = (typeof ROLES)[number];
+export type Role = 'chef' | 'client' | 'recruiter';
 
 export interface Suspension {
   /** Written by a recruiter, and shown to the suspended user. */

@@ -11,7 +11,7 @@ const CLEANING_PATTERN = new RegExp(
   'gu',
 );
 
-export function hasVisibleCharacter(text: string): boolean {
+function hasVisibleCharacter(text: string): boolean {
   return /[\p{L}\p{N}\p{P}\p{S}]/u.test(text);
 }
 

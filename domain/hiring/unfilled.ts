@@ -5,7 +5,7 @@ import { getLondonDate } from '../core/london-time';
 import { formatDuration } from '../shifts/format-shift';
 import { listRemainingShifts } from './shift-clash';
 
-export const NO_APPLICANT_DELAY_MINS = 30;
+const NO_APPLICANT_DELAY_MINS = 30;
 
 /** `unfilledNotices/{bookingId}`: when to tell staff that a booking has no applicant. */
 export interface UnfilledNotice {
@@ -22,7 +22,7 @@ export function isWaitingForApplicant(booking: Booking): boolean {
 }
 
 /** Returns the start of the first shift that a hire at `now` gets, or a permanent role's start. */
-export function getNextStartsAt(booking: Booking, now: number): number {
+function getNextStartsAt(booking: Booking, now: number): number {
   return listRemainingShifts(booking, now).at(0)?.startsAt ?? booking.startsAt;
 }
 
