@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { formatBookingDates } from '../../domain/bookings/format-booking';
 import { formatDate, formatTimeRange } from '../../domain/core/format-dates';
+import { preventLineBreaks } from '../../domain/core/format-text';
 import { LEVEL_LABELS } from '../../domain/core/levels';
 import { canCancelShift } from '../../domain/hiring/cover';
 import { useUpcomingShiftsOf, useVacanciesOf } from '../../hooks/accounts/use-people';
@@ -24,7 +25,7 @@ export function HeldShiftsCard({ chefId, areCancelled }: { chefId: string; areCa
           <View className="flex-row items-center gap-3">
             <RowLabel
               title={shift.venueName}
-              description={`${formatDate(shift.date)} · ${formatTimeRange(shift.startsAt, shift.endsAt)}`}
+              description={`${formatDate(shift.date)} · ${preventLineBreaks(formatTimeRange(shift.startsAt, shift.endsAt))}`}
             />
             {shift.status === 'clocked_in' && <Badge label="On shift, stays" tone="success" />}
             {areCancelled && canCancelShift(shift, now) && <Badge label="Will cancel" tone="danger" />}
@@ -46,7 +47,7 @@ export function ClosingBookingsCard({ clientId }: { clientId: string }) {
           <View className="flex-row items-center gap-3">
             <RowLabel
               title={booking.venueName}
-              description={`${LEVEL_LABELS[booking.level]} · ${formatBookingDates(booking)}`}
+              description={`${LEVEL_LABELS[booking.level]} · ${preventLineBreaks(formatBookingDates(booking))}`}
             />
             <Badge label="Will close" tone="danger" />
           </View>

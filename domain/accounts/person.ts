@@ -18,13 +18,9 @@ export interface Person {
 
 export type PersonNames = Pick<ChefProfile, 'fullName'> | Pick<Client, 'businessName' | 'contactName'>;
 
-function getPersonName(names: PersonNames): string {
-  return 'fullName' in names ? names.fullName : names.businessName;
-}
-
 export function buildPerson(user: User, names: PersonNames): Person {
   const { id, role, email, phone } = user;
-  const name = getPersonName(names);
+  const name = 'fullName' in names ? names.fullName : names.businessName;
   const contactName = 'contactName' in names ? names.contactName : null;
   return {
     id,

@@ -9,7 +9,7 @@ import { formatBookingDates } from '../../../domain/bookings/format-booking';
 import type { ChefProfile } from '../../../domain/chefs/chef-profile';
 import { hasRightToWorkOn } from '../../../domain/chefs/right-to-work';
 import { formatDate, formatTimeRange } from '../../../domain/core/format-dates';
-import { formatHours } from '../../../domain/core/format-text';
+import { formatHours, preventLineBreaks } from '../../../domain/core/format-text';
 import { LEVEL_LABELS } from '../../../domain/core/levels';
 import { canCancelShift } from '../../../domain/hiring/cover';
 import type { Shift } from '../../../domain/shifts/shift';
@@ -47,7 +47,7 @@ export function VacanciesCard({ clientId }: { clientId: string }) {
           <LinkRow onPress={() => router.navigate(`/staff/booking/${booking.id}`)}>
             <RowLabel
               title={booking.venueName}
-              description={`${LEVEL_LABELS[booking.level]} · ${formatBookingDates(booking)}`}
+              description={`${LEVEL_LABELS[booking.level]} · ${preventLineBreaks(formatBookingDates(booking))}`}
             />
             <Badge label={`${booking.hiredCount} of ${booking.chefsNeeded}`} tone="info" />
           </LinkRow>
@@ -72,7 +72,7 @@ function UpcomingShiftRow({ title, shift, isAfterExpiry, onCancel }: UpcomingShi
       <View className="min-h-11 flex-row items-center gap-3">
         <RowLabel
           title={title}
-          description={`${dateText} · ${formatTimeRange(shift.startsAt, shift.endsAt)}`}
+          description={`${dateText} · ${preventLineBreaks(formatTimeRange(shift.startsAt, shift.endsAt))}`}
         />
         {shift.status === 'clocked_in' && <Badge label="On shift" tone="success" />}
         {canCancelShift(shift, now) && (

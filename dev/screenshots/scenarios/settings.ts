@@ -12,7 +12,7 @@ export const scenarios: Scenario[] = [
   { ...settings, name: 'settings-staff', userId: 'grace' },
   { ...settings, name: 'settings-deletion-requested', userId: 'dmitri' },
   { ...settings, name: 'settings-sign-out', prepare: createPressSteps('Sign out') },
-  { name: 'settings-data', userId: 'amara', path: '/your-data', height: 1040 },
+  { name: 'settings-data', userId: 'amara', path: '/your-data', height: 1400 },
   deleteAccount,
   {
     ...deleteAccount,

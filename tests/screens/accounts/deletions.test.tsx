@@ -94,7 +94,7 @@ describe('after a deletion', () => {
 
     await act(async () => saveDraft('booking_chef', { text: 'Are you free?', shiftId: null }));
 
-    expect(screen.getByText('This account has been closed')).toBeOnTheScreen();
+    expect(screen.getByText('This account has been deleted')).toBeOnTheScreen();
   });
 
   test('the client is not asked to rate the deleted chef', async () => {
