@@ -4,6 +4,7 @@ import { signOut } from 'firebase/auth';
 import { disableNetwork, enableNetwork, waitForPendingWrites } from 'firebase/firestore';
 
 import { signInAsUser } from '../../../dev/emulator-connection';
+import { clearMessageStore } from '../../../stores/message-store';
 import { createChef } from '../../factories/accounts';
 import { createBookingThread, createModule, listMessages } from '../../factories/messages';
 import { press, setOnline, setUpTestApp, typeText } from '../../support/test-app';
@@ -12,10 +13,13 @@ const { server, renderApp } = setUpTestApp();
 
 describe('a list that gets no answer', () => {
   async function openListWithoutAnswer() {
-    const gateways = await renderApp({ user: await createChef(server), path: '/chef/messages' });
+    const gateways = await renderApp({
+      user: await createChef(server),
+      path: '/chef/messages',
+      configureGateways: ({ connectivity }) => (connectivity.responseTimeoutMs = 100),
+    });
     await screen.findByText('No messages');
     await disableNetwork(gateways.db);
-    gateways.connectivity.responseTimeoutMs = 0;
     await press(/^Notifications/);
     await screen.findByText('You’re offline');
     return gateways;
@@ -89,6 +93,8 @@ describe('a message that is still sending', () => {
     await press('Send');
     await screen.findByText('Sending…');
   });
+
+  afterEach(clearMessageStore);
 
   test('is sent when the signal returns', async () => {
     await enableNetwork(gateways.db);
