@@ -45,7 +45,7 @@ export function UnblockDialog({ counterpart: { userId, name }, onClose }: BlockD
     <ConfirmDialog
       title={`Unblock ${name}?`}
       message="Jobs and messages between you will work again, unless they’ve blocked you too."
-      confirmLabel="Unblock"
+      confirmLabel="Yes, unblock"
       offlineLabel="Go online to unblock"
       isLoading={unblockUser.isPending}
       errorMessage={unblockUser.errorMessage}

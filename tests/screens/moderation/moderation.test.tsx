@@ -83,7 +83,7 @@ test('Settings lists a block and undoes it', async () => {
 
   await press(/^Blocked chefs/);
   await press('Unblock Amara O.');
-  await press('Unblock');
+  await press('Yes, unblock');
 
   expect(await screen.findByText('You haven’t blocked anyone')).toBeOnTheScreen();
 });
