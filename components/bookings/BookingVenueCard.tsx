@@ -6,11 +6,12 @@ import { useState } from 'react';
 
 import { formatVenueAddress } from '../../domain/accounts/venue';
 import type { Booking } from '../../domain/bookings/booking';
-import { estimateBookingCost, type BookingCost } from '../../domain/bookings/booking-cost';
+import { estimateBookingCost } from '../../domain/bookings/booking-cost';
 import { isBookingActive } from '../../domain/bookings/booking-state';
 import { buildShiftSchedule } from '../../domain/bookings/schedule';
 import { formatCount, preventLineBreaks } from '../../domain/core/format-text';
 import { formatPence } from '../../domain/core/money';
+import { useSinglyCancelledShifts } from '../../hooks/hiring/use-hire-shifts';
 import { useBookingFee } from '../../hooks/pay/use-agency-terms';
 import { SpringPressable } from '../shared/controls/SpringPressable';
 import { Icon } from '../shared/Icon';
@@ -19,7 +20,9 @@ import { DetailRow } from '../shared/layout/DetailRow';
 import { Divider } from '../shared/layout/Divider';
 import { CostRows } from './CostCard';
 
-function CostEstimate({ cost }: { cost: BookingCost }) {
+function CostEstimate({ booking, feeBasisPoints }: { booking: Booking; feeBasisPoints: number }) {
+  const cancelledShifts = useSinglyCancelledShifts(booking);
+  const cost = estimateBookingCost(buildShiftSchedule(booking), booking, feeBasisPoints, cancelledShifts);
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <>
@@ -50,7 +53,7 @@ export function BookingVenueCard({ booking }: { booking: Booking }) {
     <Card>
       <DetailRow icon={MapPin} title={booking.venueName} description={address} />
       {hasEstimate && feeBasisPoints !== undefined && (
-        <CostEstimate cost={estimateBookingCost(buildShiftSchedule(booking), booking, feeBasisPoints)} />
+        <CostEstimate booking={booking} feeBasisPoints={feeBasisPoints} />
       )}
     </Card>
   );

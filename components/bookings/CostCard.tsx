@@ -7,13 +7,16 @@ import { Card } from '../shared/layout/Card';
 import { Divider } from '../shared/layout/Divider';
 import { ReceiptRow } from '../shared/layout/ReceiptRow';
 
+/** Returns `2 chefs × 24 hours`, or `2 chefs × 24 hours, less 8 cancelled`. */
+function formatCostHours({ chefCount, hoursPerChef, cancelledHours }: BookingCost): string {
+  const hoursText = `${formatCount(chefCount, 'chef')} × ${formatCount(hoursPerChef, 'hour')}`;
+  return cancelledHours > 0 ? `${hoursText}, less ${cancelledHours} cancelled` : hoursText;
+}
+
 export function CostRows({ cost }: { cost: BookingCost }) {
   return (
     <>
-      <ReceiptRow
-        label={`${formatCount(cost.chefCount, 'chef')} × ${formatCount(cost.hoursPerChef, 'hour')}`}
-        value={formatPence(cost.grossPence)}
-      />
+      <ReceiptRow label={formatCostHours(cost)} value={formatPence(cost.grossPence)} />
       <ReceiptRow label="Holiday pay (12.07%)" value={formatPence(cost.holidayPayPence)} />
       {cost.feeBasisPoints > 0 && (
         <ReceiptRow label={formatFeeLabel([cost.feeBasisPoints])} value={formatPence(cost.feePence)} />

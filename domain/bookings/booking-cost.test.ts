@@ -31,3 +31,11 @@ test('adds the agency fee before VAT', () => {
 
   expect(cost).toMatchObject({ feePence: 2152, vatPence: 3299, totalPence: 19_796 });
 });
+
+test('subtracts a shift that one of two chefs cancelled', () => {
+  const terms = { breakMins: 30, ratePence: 1800, chefsNeeded: 2 };
+
+  const cost = estimateBookingCost([OVERNIGHT_SHIFT], terms, 0, [OVERNIGHT_SHIFT]);
+
+  expect(cost).toMatchObject({ cancelledHours: 7.5, grossPence: 13_500, totalPence: 18_155 });
+});

@@ -10,8 +10,9 @@ export function canCancelShift({ status, endsAt }: Pick<Shift, 'status' | 'endsA
   return status === 'scheduled' && endsAt > now;
 }
 
-export function canFindCover({ status, coverStatus, endsAt }: Shift, now: number): boolean {
-  return status === 'cancelled' && coverStatus === 'offered' && endsAt > now;
+/** A contest does not withdraw the offer, but a clock-in that syncs late does. */
+export function canFindCover(shift: Shift, now: number): boolean {
+  return shift.coverStatus === 'offered' && shift.endsAt > now && !isWorkedShift(shift);
 }
 
 /** A contest that staff reject changes `cancellationCause`, so a no-show is contested at most once. */

@@ -162,13 +162,13 @@ export function buildBookingShiftsQuery(
   );
 }
 
-export function buildBookingCoverShiftsQuery(db: Firestore, booking: Booking, dayStart: number) {
+export function buildBookingCoverShiftsQuery(db: Firestore, booking: Booking, minEndsAt: number) {
   return query(
     getCollection(db, 'shifts'),
     where('clientId', '==', booking.clientId),
     where('bookingId', '==', booking.id),
     where('coverStatus', 'in', ['offered', 'posted']),
-    where('endsAt', '>', dayStart),
+    where('endsAt', '>', minEndsAt),
     orderBy('endsAt'),
     limit(MAX_COVER_SHIFT_COUNT),
   );

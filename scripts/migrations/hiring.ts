@@ -29,6 +29,8 @@ const applicantMigration: Migration = {
     migrateDocuments(
       getCollection(context.db, 'applications').where('status', 'in', PENDING_APPLICATION_STATUSES),
       (application, transaction) => deriveApplicantFields(transaction, context, application),
+      // `deriveApplicantFields` queries the collection that is being written, so concurrent transactions contend.
+      { pageSize: 1 },
     ),
 };
 
@@ -70,7 +72,7 @@ const hireEndMigration: Migration = {
     ),
 };
 
-/** `endedHireCount` is never lowered: a chef's deletion removes their ended hires, and notification ids include it. */
+/** `endedHireCount` is never lowered: notification ids include it. */
 const hireCountMigration: Migration = {
   name: 'bookings.endedHireCount, bookings.hiredCount',
   run: ({ db }) =>

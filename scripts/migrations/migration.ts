@@ -4,7 +4,7 @@ import type { ServerContext } from '../../functions/src/core/context';
 import { iteratePages } from '../../functions/src/core/firestore';
 import { hasFields } from '../../functions/src/core/has-fields';
 
-const PAGE_SIZE = 50;
+const DEFAULT_PAGE_SIZE = 50;
 
 export type MigrationContext = Pick<ServerContext, 'db' | 'now'>;
 
@@ -18,13 +18,15 @@ export interface Migration {
 /**
  * Updates each result of `query` whose fields differ from those that `deriveFields` returns, and returns
  * their count. Each document is read again in its own transaction, because the app stays in use meanwhile.
+ * The `pageSize` transactions of a page run concurrently.
  */
 export async function migrateDocuments<Data extends object>(
   query: Query<Data>,
   deriveFields: (data: Data, transaction: Transaction) => Partial<Data> | Promise<Partial<Data>>,
+  { pageSize = DEFAULT_PAGE_SIZE } = {},
 ): Promise<number> {
   let changedCount = 0;
-  for await (const page of iteratePages(query, PAGE_SIZE)) {
+  for await (const page of iteratePages(query, pageSize)) {
     const results = await Promise.all(
       page.map(({ ref }) =>
         query.firestore.runTransaction(async (transaction) => {

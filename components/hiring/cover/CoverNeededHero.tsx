@@ -19,7 +19,7 @@ export function CoverNeededHero({
 }) {
   const firstName = getFirstName(shift);
   const dateText = formatRelativeDate(shift.date, getLondonDate(now));
-  const reason = getShiftHistory(shift).at(-1)?.reason;
+  const reason = getShiftHistory(shift).findLast(({ kind }) => kind === 'cancelled')?.reason;
   return (
     <ProblemHero
       label={`${dateText} · ${formatTimeRange(shift.startsAt, shift.endsAt)}`}

@@ -7,9 +7,15 @@ import { canCancelShift } from '../../../domain/hiring/cover';
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 import { addNotification } from '../notifications/add-notification';
+import { clearPostedCover, readCoveredShift } from './cover/covered-shift';
 import type { Hire } from './end-hire';
 import { buildChefNotification } from './notifications';
-import { hasClockedInChef, listBookingApplications, listHireShifts } from './reads';
+import {
+  hasClockedInChef,
+  listBookingApplications,
+  listHireShifts,
+  listShiftsOnFillableDates,
+} from './reads';
 import { cancelShifts, clearCoverOffers, closeApplication, closeHire, updateBooking } from './writes';
 
 interface BookingStaffing {
@@ -106,13 +112,17 @@ export async function closeBookingEarly(
     })),
   );
 
+  const fillableDateShifts = await listShiftsOnFillableDates(transaction, context, booking.id);
   const hasStarted = booking.firstClockInAt !== null;
+  const coveredShift = hasStarted ? null : await readCoveredShift(transaction, context, booking);
+
   const cause = hasStarted ? 'booking_ended_early' : 'booking_cancelled';
   for (const { shifts } of hires) {
     const unstartedShifts = shifts.filter((shift) => canCancelShift(shift, context.now));
     cancelShifts(transaction, context, unstartedShifts, { cause, reason: null });
-    clearCoverOffers(transaction, context, shifts);
   }
+  clearCoverOffers(transaction, context, fillableDateShifts);
+  if (coveredShift) clearPostedCover(transaction, context, coveredShift);
   const staffing = { pendingApplications, hires, isChefClockedIn };
   if (hasStarted) writeEarlyEnd(transaction, context, booking, staffing);
   else writeCancellation(transaction, context, booking, staffing);

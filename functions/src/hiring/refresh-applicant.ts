@@ -65,7 +65,8 @@ export async function refreshApplicant(
     .where('chefId', '==', chefId)
     .where('status', 'in', PENDING_APPLICATION_STATUSES);
   for await (const page of iteratePages(query, PAGE_SIZE)) {
-    await Promise.all(page.map(({ ref }) => refreshApplication(context, ref, hasMatchChange)));
+    // Sequential, because `findPermanentStartDate` queries the chef's applications while each is written.
+    for (const { ref } of page) await refreshApplication(context, ref, hasMatchChange);
   }
 }
 

@@ -5,6 +5,7 @@ import { PENDING_APPLICATION_STATUSES } from '../../../domain/hiring/application
 import type { ServerContext } from '../core/context';
 import { getCollection, iteratePages } from '../core/firestore';
 import { addNotification } from '../notifications/add-notification';
+import { clearPostedCover, readCoveredShift } from './cover/covered-shift';
 import { describeHireEnd, endHire } from './end-hire';
 import { buildClientNotification } from './notifications';
 import { listBookingApplications, listHireShifts, readBooking } from './reads';
@@ -56,12 +57,14 @@ export function closeVacancy(context: ServerContext, bookingId: string): Promise
       PENDING_APPLICATION_STATUSES,
     );
 
+    const coveredShift = await readCoveredShift(transaction, context, booking);
     for (const application of applications)
       closeApplication(transaction, context, application, 'booking_closed');
-    updateBooking(transaction, context, booking, {
+    const { status } = updateBooking(transaction, context, booking, {
       ...buildVacancyClosure(booking, context.now),
       pendingApplicantCount: 0,
     });
+    if (coveredShift && status === 'cancelled') clearPostedCover(transaction, context, coveredShift);
   });
 }
 

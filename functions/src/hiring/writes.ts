@@ -125,10 +125,14 @@ export function cancelShifts(
   updateHeldIntervals(transaction, context, shifts, 'cancelled');
 }
 
-/** Withdraws the offers of cover among `shifts`, whose dates a reopened vacancy or a closed booking now decides. */
-export function clearCoverOffers(transaction: Transaction, { db }: ServerContext, shifts: Shift[]): void {
-  for (const { id, coverStatus } of shifts) {
-    if (coverStatus === 'offered')
+/** Withdraws the unexpired offers of cover among `shifts`, whose dates a reopened vacancy or a closed booking now decides. */
+export function clearCoverOffers(
+  transaction: Transaction,
+  { db, now }: ServerContext,
+  shifts: Shift[],
+): void {
+  for (const { id, coverStatus, endsAt } of shifts) {
+    if (coverStatus === 'offered' && endsAt > now)
       transaction.update(getCollection(db, 'shifts').doc(id), { coverStatus: null });
   }
 }

@@ -2,6 +2,7 @@ import type { ShiftReasonRequest } from '../../../domain/shifts/contracts';
 import { buildCancellationChanges } from '../../../domain/shifts/shift-history';
 import type { CallerContext } from '../core/context';
 import { RefusalError } from '../core/refusal';
+import { refreshFilledDates } from '../hiring/refresh-filled-dates';
 import { removeRating } from './remove-rating';
 import { runShiftTransaction } from './shift-transaction';
 
@@ -12,13 +13,13 @@ const CANCELLED_MESSAGE = {
 } as const;
 
 /** Resolves a dispute without pay, and removes any rating. The clocked times stay. */
-export function cancelDisputedShift(
+export async function cancelDisputedShift(
   { shiftId, reason }: ShiftReasonRequest,
   context: CallerContext,
 ): Promise<void> {
-  return runShiftTransaction(context, shiftId, async (shiftTransaction) => {
+  const cancelledShift = await runShiftTransaction(context, shiftId, async (shiftTransaction) => {
     const { transaction, shift } = shiftTransaction;
-    if (shift.status === 'cancelled' && shift.resolutionNote === reason) return;
+    if (shift.status === 'cancelled' && shift.resolutionNote === reason) return shift;
     if (shift.status !== 'disputed') {
       throw new RefusalError('shift_not_disputed', `Shift ${shiftId} has status ${shift.status}`);
     }
@@ -35,5 +36,7 @@ export function cancelDisputedShift(
       body: 'It won’t be paid. Open the shift to see why.',
     });
     shiftTransaction.notifyClient({ ...CANCELLED_MESSAGE, body: 'You won’t be charged for it.' });
+    return shift;
   });
+  await refreshFilledDates(context, cancelledShift);
 }

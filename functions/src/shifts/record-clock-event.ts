@@ -14,6 +14,7 @@ import type { Shift } from '../../../domain/shifts/shift';
 import type { CallerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 import { requireOwner } from '../core/refusal';
+import { refreshFilledDates } from '../hiring/refresh-filled-dates';
 import { listRecruiterIds } from '../notifications/add-notification';
 import { notifyAboutAutomaticDispute } from './open-dispute';
 import { listNearbyShifts, readShiftUsers } from './reads';
@@ -84,17 +85,17 @@ async function submitForReview(shiftTransaction: ShiftTransaction, clockedShift:
 }
 
 /** Stores every event for the caller's own shift. A replay returns the first result and changes nothing. */
-export function recordClockEvent(
+export async function recordClockEvent(
   request: ClockRequest,
   context: CallerContext,
 ): Promise<{ refusal: ClockRefusal | null }> {
   const { db, caller, now } = context;
   const eventReference = getCollection(db, 'clockEvents').doc(`${caller.id}_${request.id}`);
-  return runShiftTransaction(context, request.shiftId, async (shiftTransaction) => {
+  const recorded = await runShiftTransaction(context, request.shiftId, async (shiftTransaction) => {
     const { transaction, shift } = shiftTransaction;
     requireOwner(shift.chefId, caller);
     const storedEvent = (await transaction.get(eventReference)).data();
-    if (storedEvent) return { refusal: getClockRefusal(storedEvent.outcome) };
+    if (storedEvent) return { shift, outcome: storedEvent.outcome };
 
     const isFirstClockOut = request.kind === 'clock_out' && shift.clockOutAt === null;
     const otherShifts = isFirstClockOut ? await listNearbyShifts(shiftTransaction) : [];
@@ -116,6 +117,10 @@ export function recordClockEvent(
     }
     if (event.outcome === 'needs_review') await submitForReview(shiftTransaction, clockedShift, event);
     transaction.create(eventReference, event);
-    return { refusal: getClockRefusal(event.outcome) };
+    return { shift, outcome: event.outcome };
   });
+  if (request.kind === 'clock_in' && recorded.shift.cancellationCause) {
+    await refreshFilledDates(context, recorded.shift);
+  }
+  return { refusal: getClockRefusal(recorded.outcome) };
 }

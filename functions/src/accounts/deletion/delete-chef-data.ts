@@ -60,10 +60,15 @@ export async function deleteChefData(user: DeletingUser, context: ServerContext)
   await withdrawPendingApplications(id, context);
   await replaceChefNameCopies(context, id, DELETED_CHEF_NAME);
   await emptyBookingThreads(applications, { userId: id, replacementName: DELETED_CHEF_NAME }, context);
-  // A hired application stays, because it accounts for the booking's `hiredCount`.
+  // A hire stays, current or ended, because its booking counts and lists it.
   await writeInPages(applications, (batch, application) => {
-    if (application.data().status !== 'hired') batch.delete(application.ref);
-    else batch.update(application.ref, { chefSkills: [], distanceKm: null, ratingAvg: 0, ratingCount: 0 });
+    const { status, hireEnd } = application.data();
+    if (status !== 'hired' && !hireEnd) {
+      batch.delete(application.ref);
+      return;
+    }
+    const erasedFields = { chefSkills: [], distanceKm: null, ratingAvg: 0, ratingCount: 0 };
+    batch.update(application.ref, { ...erasedFields, ...(hireEnd && { 'hireEnd.reason': null }) });
   });
   await writeInPages(shifts, (batch, shift) => batch.update(shift.ref, buildReasonErasure(shift.data())));
 

@@ -1,5 +1,6 @@
 import { contestNoShowContract } from '../../../../domain/hiring/contracts';
-import { cancelDisputedShiftContract } from '../../../../domain/shifts/contracts';
+import { cancelDisputedShiftContract, correctShiftContract } from '../../../../domain/shifts/contracts';
+import { closeEndedBookings } from '../../../../functions/src/hiring/close-ended-bookings';
 import { countNoShows } from '../../../../functions/src/hiring/cover/absences';
 import { createRecruiter } from '../../../factories/accounts';
 import {
@@ -7,6 +8,7 @@ import {
   createHire,
   createHiredChef,
   expectRefusal,
+  findCover,
   hireApplication,
   listNotificationTitles,
   listShiftStatuses,
@@ -131,6 +133,58 @@ test('a replacement is refused once the reported chef’s clock-in has synced', 
   await expectRefusal(hireApplication(server, booking, applicationId), 'dates_filled');
 });
 
+describe('a clock-in that syncs on a reopened booking', () => {
+  async function createSyncedNoShow() {
+    const noShow = await createNoShow();
+    await sendClockEvent(server, noShow.shift, 'clock_in', '2027-01-12T08:55Z', {
+      receivedAt: Date.parse('2027-01-12T11:00Z'),
+    });
+    return { ...noShow, recruiter: await createRecruiter(server) };
+  }
+
+  test('adds its date to filledDates, which hides Hire', async () => {
+    const { booking } = await createSyncedNoShow();
+
+    expect(await server.getDocument('bookings', booking.id)).toMatchObject({ filledDates: ['2027-01-12'] });
+  });
+
+  test('frees the date when staff cancel the shift', async () => {
+    const { booking, shift, recruiter } = await createSyncedNoShow();
+
+    await server.call(cancelDisputedShiftContract, recruiter, { shiftId: shift.id, reason: 'Left at once' });
+
+    expect(await server.getDocument('bookings', booking.id)).toMatchObject({ filledDates: [] });
+  });
+
+  test('completes the expired booking when staff approve the hours', async () => {
+    const { booking, shift, recruiter } = await createSyncedNoShow();
+    server.now = Date.parse('2027-01-13T09:00Z');
+    await closeEndedBookings(server);
+
+    await server.call(correctShiftContract, recruiter, {
+      shiftId: shift.id,
+      clockInAt: shift.startsAt,
+      clockOutAt: shift.endsAt,
+      breakMins: 30,
+      note: 'Confirmed by the head chef',
+    });
+
+    expect(await server.getDocument('bookings', booking.id)).toMatchObject({
+      status: 'completed',
+      closeReason: null,
+    });
+  });
+});
+
+test('cover is refused once the reported chef’s clock-in has synced', async () => {
+  const { shift } = await createNoShow(THREE_DAY_TERMS);
+  await sendClockEvent(server, shift, 'clock_in', '2027-01-12T08:55Z', {
+    receivedAt: Date.parse('2027-01-12T11:00Z'),
+  });
+
+  await expectRefusal(findCover(server, shift), 'cover_not_needed');
+});
+
 describe('contestNoShow', () => {
   async function createContest() {
     const recruiter = await createRecruiter(server);
@@ -181,6 +235,15 @@ describe('contestNoShow', () => {
     const { chef } = await createHiredChef(server, booking);
 
     expect(await listShiftStatuses(server, chef)).toEqual(['scheduled']);
+  });
+
+  test('does not stop the client from finding cover', async () => {
+    const { shift } = await createNoShow(THREE_DAY_TERMS);
+    await contestNoShow(shift);
+
+    await findCover(server, shift);
+
+    expect(await getShift(shift)).toMatchObject({ status: 'disputed', coverStatus: 'posted' });
   });
 
   test('is refused after staff have upheld the no-show', async () => {

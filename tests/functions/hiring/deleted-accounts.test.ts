@@ -8,6 +8,7 @@ import {
   expectRefusal,
   releaseChef,
   updateDocument,
+  withdrawFromHire,
 } from '../../factories/hiring';
 import { setUpTestServer } from '../../support/test-server';
 
@@ -49,5 +50,18 @@ test('the reason for a release is erased', async () => {
 
   expect(await server.getDocument('applications', hire.applicationId)).toMatchObject({
     hireEnd: { reason: null },
+  });
+});
+
+test('a deleted chef’s ended hire stays on its booking, without their name or reason', async () => {
+  const hire = await createHire(server);
+  await withdrawFromHire(server, hire);
+
+  await deleteAccount(hire.chef);
+
+  expect(await server.getDocument('applications', hire.applicationId)).toMatchObject({
+    chefName: 'Former chef',
+    chefSkills: [],
+    hireEnd: { reason: null, workedShiftCount: 0 },
   });
 });
