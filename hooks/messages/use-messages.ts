@@ -70,7 +70,10 @@ export function useMessages(threadId: string): PagedData<ThreadMessage> {
       sentAt: createdAt,
       status,
     }));
-  return { ...messagesQuery, data: unstoredMessages.length > 0 ? [...unstoredMessages, ...(data ?? [])] : data };
+  return {
+    ...messagesQuery,
+    data: unstoredMessages.length > 0 ? [...unstoredMessages, ...(data ?? [])] : data,
+  };
 }
 
 export function useSendMessage(threadId: string) {
@@ -88,7 +91,7 @@ export function useSendMessage(threadId: string) {
   return {
     sendDraft: (draft: MessageDraft) => sendEntry(draft, randomUUID(), { isRetry: false }),
     /** It reads the store's current state, so that the second press of a double tap does nothing. */
-    retryMessage(outboxId: string) {
+    retryMessage: (outboxId: string) => {
       const entry = useMessageStore.getState().outbox.find(({ id }) => id === outboxId);
       if (entry?.status === 'failed') sendEntry(entry, outboxId, { isRetry: true });
     },
