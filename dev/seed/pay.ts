@@ -10,6 +10,7 @@ import { exportPayroll, recordPayrollShared } from '../../functions/src/pay/payr
 import { payInvoice } from '../../functions/src/pay/invoices/pay-invoice';
 import { recordBankTransfer } from '../../functions/src/pay/invoices/record-bank-transfer';
 import { reversePayment } from '../../functions/src/pay/invoices/reverse-payment';
+import { planPayRun } from '../../functions/src/pay/runs/plan-pay-run';
 import { runPayRun } from '../../functions/src/pay/runs/run-pay-run';
 import { buildUser } from '../builders/accounts';
 import {
@@ -37,7 +38,8 @@ function buildRunContext(context: ServerContext, weeksAgo: number, delayMs = 0):
 
 async function runWeek(context: ServerContext, weeksAgo: number, payRunId: string, delayMs = 0) {
   const weekStart = getPastWeekStart(context.now, weeksAgo);
-  await runPayRun({ payRunId, weekStart }, buildRunContext(context, weeksAgo, delayMs));
+  const { hash: previewHash } = await planPayRun(context.db, weekStart);
+  await runPayRun({ payRunId, weekStart, previewHash }, buildRunContext(context, weeksAgo, delayMs));
 }
 
 async function exportAndSharePayroll(context: CallerContext, payRunId: string): Promise<void> {

@@ -7,6 +7,7 @@ export interface AuditEntry {
     | 'recruiter_removed'
     | 'report_resolved'
     | 'payroll_exported'
+    | 'statement_paid_directly'
     | 'shift_adjusted'
     | 'adjustment_written_off'
     | 'bank_details_changed'

@@ -69,7 +69,7 @@ const previewPayRunSchema = z.object({ weekStart: weekStartField });
 const runPayRunSchema = z.object({
   payRunId: uuidField,
   weekStart: weekStartField,
-  /** From `previewPayRun`. Without it, a new run takes whatever is payable when it starts. */
+  /** From `previewPayRun`. Only a request that resumes a run can omit it. */
   previewHash: z.hash('sha256').optional(),
 });
 const payRunSchema = z.object({ payRunId: idField });
@@ -133,6 +133,12 @@ export const confirmPayrollContract: CallableContract<typeof payRunSchema, void>
   access: ['recruiter'],
   schema: payRunSchema,
   timeoutSeconds: BATCH_TIMEOUT_SECONDS,
+};
+
+export const recordDirectPaymentContract: CallableContract<typeof statementSchema, void> = {
+  name: 'recordDirectPayment',
+  access: ['recruiter'],
+  schema: statementSchema,
 };
 
 export const payInvoiceContract: CallableContract<typeof invoiceSchema, { outcome: PayInvoiceOutcome }> = {

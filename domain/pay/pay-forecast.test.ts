@@ -67,6 +67,12 @@ test('an unpaid statement is the next pay, and a shift approved since then is fo
   });
 });
 
+test('an unpaid statement for the current week is the next pay', () => {
+  const statements = [{ ...buildStatement('draft'), weekStart: MONDAY }];
+
+  expect(getForecast({ statements })).toMatchObject({ payDate: '2027-01-22', next: { totalPence: 14_345 } });
+});
+
 test('the date moves on a week once the statement is paid', () => {
   expect(getForecast({ statements: [buildStatement('paid')] }).payDate).toBe('2027-01-22');
 });

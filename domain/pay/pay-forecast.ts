@@ -68,12 +68,15 @@ export function forecastPay({
   const lastWeekStart = getLastWeekStart(today);
   const dueWeekStart = getPayDate(lastWeekStart, payWeekday) >= today ? lastWeekStart : getWeekStart(today);
 
-  const dueStatements = statements.filter(
-    ({ status, weekStart, totalPence }) => status !== 'paid' && weekStart === dueWeekStart && totalPence > 0,
+  // Staff can run the current week early, so a statement's `weekStart` can be after `dueWeekStart`.
+  const unpaidStatements = statements.filter(
+    ({ status, weekStart, totalPence }) => status !== 'paid' && weekStart >= dueWeekStart && totalPence > 0,
   );
-  if (dueStatements.length > 0) {
+  const [statementWeekStart] = unpaidStatements.map(({ weekStart }) => weekStart).sort();
+  if (statementWeekStart !== undefined) {
+    const dueStatements = unpaidStatements.filter(({ weekStart }) => weekStart === statementWeekStart);
     return {
-      payDate: getPayDate(dueWeekStart, payWeekday),
+      payDate: getPayDate(statementWeekStart, payWeekday),
       next: {
         lines: dueStatements.flatMap(({ lines }) => lines),
         grossPence: sumBy(dueStatements, ({ grossPence }) => grossPence),

@@ -1,5 +1,6 @@
 import type { Shift } from '../shifts/shift';
 import type { Charges } from './pay';
+import type { PayStatement } from './pay-statement';
 
 /** The steps of a run, in order. */
 export const PAY_RUN_STEPS = ['claiming', 'issuing_statements', 'issuing_invoices'] as const;
@@ -58,7 +59,7 @@ export interface PayRun extends PayRunTotals, SetAsideSummary {
   exportedAt: number | null;
   /** True from the first export until the app reports that the file reached the share sheet. */
   isAwaitingShare?: boolean;
-  /** The statements that the latest export left out, because their chefs have no readable bank details. */
+  /** The statements that the latest export left out: without readable bank details, or paid directly. */
   omittedStatementIds?: string[];
   paidAt: number | null;
 }
@@ -80,6 +81,11 @@ export function isPayRunStep(status: PayRunStatus): status is PayRunStep {
 
 export function isPayrollShared({ exportedAt, isAwaitingShare }: PayRun): boolean {
   return exportedAt !== null && !isAwaitingShare;
+}
+
+/** A `sent` statement was in an earlier payroll file, so a direct payment could pay it twice. */
+export function canPayDirectly({ id, status }: PayStatement, { omittedStatementIds = [] }: PayRun): boolean {
+  return status === 'draft' && omittedStatementIds.includes(id);
 }
 
 export function addSetAsideShifts(

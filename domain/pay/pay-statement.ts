@@ -36,6 +36,8 @@ export interface PayStatement {
   status: StatementStatus;
   /** Present when this statement would be the first paid to changed bank details. */
   bankDetailsChangedAt?: number;
+  /** True when staff paid it outside the payroll file. */
+  isPaidDirectly?: boolean;
   createdAt: number;
   paidAt: number | null;
 }

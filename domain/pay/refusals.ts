@@ -6,6 +6,8 @@ export const payRefusals = {
   pay_run_already_started: 'This pay run has already started, with different figures. Open it from Pay.',
   payroll_not_exported: 'Export the payroll file before you confirm payment.',
   payroll_already_paid: 'These chefs have been paid, so the file can’t be exported again.',
+  statement_in_payroll:
+    'This statement is paid through the payroll file, so it can’t be marked as paid here.',
   payment_in_progress: 'A card payment for this invoice is going through. Check again in two minutes.',
   invoice_already_paid: 'This invoice has already been paid.',
   invoice_payment_changed: 'This invoice’s payment has changed since you opened it. Check it and try again.',

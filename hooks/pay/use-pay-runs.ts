@@ -5,6 +5,7 @@ import {
   confirmPayrollContract,
   exportPayrollContract,
   previewPayRunContract,
+  recordDirectPaymentContract,
   recordPayrollSharedContract,
   runPayRunContract,
 } from '../../domain/pay/contracts';
@@ -75,6 +76,13 @@ export function useExportPayroll() {
     await invokeCallable(functions, recordPayrollSharedContract, { payRunId });
   }
   return useAction(sharePayroll, { successMessage: 'Payroll file exported' });
+}
+
+export function useRecordDirectPayment() {
+  return useCallable(recordDirectPaymentContract, {
+    successMessage: 'Marked as paid',
+    errorDisplay: 'inline',
+  });
 }
 
 export function useConfirmPayroll() {

@@ -7,6 +7,7 @@ import { getLondonDate } from '../../domain/core/london-time';
 import { adjustPaidShiftContract, runPayRunContract } from '../../domain/pay/contracts';
 import { getLastWeekStart } from '../../domain/pay/pay-weeks';
 import { encryptBankDetails } from '../../functions/src/chefs/bank-encryption';
+import { planPayRun } from '../../functions/src/pay/runs/plan-pay-run';
 import { createChef, createClientWithVenue, createRecruiter } from './accounts';
 
 /** A run's documents have the ids `${payRunId}_1`, `${payRunId}_2` and so on. */
@@ -60,10 +61,17 @@ export function createInvoice(server, parties, overrides = {}) {
   return server.saveDocument('invoices', buildInvoice([buildPayableShift(server, parties)], overrides));
 }
 
+/** Adds the current `previewHash` to a request that starts a run. */
+export async function confirmPayRunRequest(server, request) {
+  if (await server.getDocument('payRuns', request.payRunId)) return request;
+  const { hash } = await planPayRun(server.db, request.weekStart);
+  return { previewHash: hash, ...request };
+}
+
 /** Runs the real pay run, by default for last week, and returns its document. */
 export async function createPayRun(server, { recruiter }, overrides = {}) {
   const request = { payRunId: randomUUID(), weekStart: getDefaultWeekStart(server), ...overrides };
-  await server.call(runPayRunContract, recruiter, request);
+  await server.call(runPayRunContract, recruiter, await confirmPayRunRequest(server, request));
   return server.getDocument('payRuns', request.payRunId);
 }
 

@@ -15,6 +15,7 @@ import { DocumentState } from '../../shared/states/DocumentState';
 import { Notice } from '../../shared/states/Notice';
 import { PayLines } from '../PayLines';
 import { SharePdfButton } from '../SharePdfButton';
+import { DirectPaymentNotice } from '../staff/DirectPaymentNotice';
 import { StatementCard } from './StatementCard';
 
 function PaymentNotice({ paidAt }: { paidAt: number | null }) {
@@ -55,6 +56,7 @@ function StatementDocument({ statement, audience }: { statement: PayStatement; a
       <ScrollContent>
         <StatementCard statement={statement} />
         {isChef && statement.totalPence > 0 && <PaymentNotice paidAt={statement.paidAt} />}
+        {!isChef && <DirectPaymentNotice statement={statement} />}
         <SharePdfButton share={shareMutation} />
         <Card label="Shifts">
           <PayLines lines={statement.lines} onOpenShift={openShift} />

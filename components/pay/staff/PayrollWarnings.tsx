@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
 import Landmark from 'lucide-react-native/icons/landmark';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
@@ -7,11 +8,18 @@ import { formatCount } from '../../../domain/core/format-text';
 import { getLondonDate } from '../../../domain/core/london-time';
 import { formatPence } from '../../../domain/core/money';
 import { MAX_LISTED_COUNT, type PayRun } from '../../../domain/pay/pay-run';
+import type { StatementStatus } from '../../../domain/pay/pay-statement';
 import { useStatement } from '../../../hooks/pay/use-earnings';
 import { useBankChangeStatements } from '../../../hooks/pay/use-pay-runs';
 import { MenuGroup, MenuRow } from '../../shared/controls/MenuGroup';
 import { SectionHeading } from '../../shared/layout/SectionHeading';
 import { CaptionedHeading } from './CaptionedHeading';
+
+const OMITTED_STATUS_TEXT: Record<StatementStatus, string> = {
+  draft: 'to settle directly',
+  sent: 'was in an earlier file',
+  paid: 'is paid',
+};
 
 /** Lists the chefs whom the run would be the first to pay at changed bank details. */
 export function BankChanges({ payRunId }: { payRunId: string }) {
@@ -38,12 +46,17 @@ export function BankChanges({ payRunId }: { payRunId: string }) {
 
 function OmittedStatementRow({ statementId }: { statementId: string }) {
   const statement = useStatement(statementId).data;
+  const isPaid = statement?.status === 'paid';
   return (
     <MenuRow
-      icon={TriangleAlert}
-      tone="danger"
+      icon={isPaid ? Check : TriangleAlert}
+      tone={isPaid ? 'success' : 'danger'}
       title={statement?.chefFullName ?? 'Statement'}
-      description={statement ? `${formatPence(statement.totalPence)} to settle directly` : undefined}
+      description={
+        statement
+          ? `${formatPence(statement.totalPence)} ${OMITTED_STATUS_TEXT[statement.status]}`
+          : undefined
+      }
       onPress={() => router.navigate(`/staff/statement/${statementId}`)}
     />
   );

@@ -69,6 +69,9 @@ async function saveUnfinishedRun(
 
 /** Gives the exported run a set-aside shift and a statement without bank details. */
 async function addRunExceptions(page: Page, { db, addRestoreStep }: ScenarioServer): Promise<void> {
+  const statementReference = getCollection(db, 'payStatements').doc('week-2_2');
+  addRestoreStep(() => statementReference.update({ status: 'sent' }));
+  await statementReference.update({ status: 'draft' });
   const reference = getCollection(db, 'payRuns').doc('week-2');
   const payRun = requireData(await reference.get());
   addRestoreStep(() => reference.set(payRun));
@@ -79,6 +82,12 @@ async function addRunExceptions(page: Page, { db, addRestoreStep }: ScenarioServ
   };
   await reference.update(exceptions);
   await page.getByText(/^Amara O\. ·/).waitFor();
+}
+
+async function openOmittedStatement(page: Page, server: ScenarioServer): Promise<void> {
+  await addRunExceptions(page, server);
+  await page.getByText(/to settle directly$/).click();
+  await page.getByRole('button', { name: 'Mark as paid' }).waitFor();
 }
 
 /** Changes an approved shift while the confirmation is open, so that the run is refused. */
@@ -181,6 +190,7 @@ export const scenarios: Scenario[] = [
   { ...exportedRun, height: 1300 },
   { ...exportedRun, name: 'pay-run-invoices', height: 1300, prepare: createPressSteps('Invoices') },
   { ...exportedRun, name: 'pay-run-exceptions', isExclusive: true, prepare: addRunExceptions },
+  { ...exportedRun, name: 'pay-omitted-statement', isExclusive: true, prepare: openOmittedStatement },
   { ...exportedRun, name: 'pay-run-confirm', prepare: createPressSteps('Confirm payment') },
   { ...exportedRun, name: 'pay-run-paid', path: '/staff/pay-run/week-3' },
 

@@ -8,6 +8,7 @@ import {
   payInvoiceContract,
   previewPayRunContract,
   recordBankTransferContract,
+  recordDirectPaymentContract,
   recordPayrollSharedContract,
   reversePaymentContract,
   runPayRunContract,
@@ -28,6 +29,7 @@ import { reversePayment } from './invoices/reverse-payment';
 import { sumUnpaidInvoices } from './invoices/sum-unpaid-invoices';
 import { confirmPayroll } from './payroll/confirm-payroll';
 import { exportPayroll, recordPayrollShared } from './payroll/export-payroll';
+import { recordDirectPayment } from './payroll/record-direct-payment';
 import { exportInvoice, exportStatement } from './pdf/export-documents';
 import { previewPayRun } from './runs/preview-pay-run';
 import { runPayRun } from './runs/run-pay-run';
@@ -40,6 +42,7 @@ export const payFeature: Feature = {
     bindCallable(exportPayrollContract, exportPayroll),
     bindCallable(recordPayrollSharedContract, recordPayrollShared),
     bindCallable(confirmPayrollContract, confirmPayroll),
+    bindCallable(recordDirectPaymentContract, recordDirectPayment),
     bindCallable(payInvoiceContract, payInvoice),
     bindCallable(recordBankTransferContract, recordBankTransfer),
     bindCallable(reversePaymentContract, reversePayment),

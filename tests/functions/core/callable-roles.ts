@@ -93,6 +93,7 @@ export const CALLABLE_ROLES = {
   recordBankTransfer: ['recruiter'],
   reversePayment: ['recruiter'],
   recordPayrollShared: ['recruiter'],
+  recordDirectPayment: ['recruiter'],
   sumUnpaidInvoices: ['recruiter'],
   exportInvoice: ['client', 'recruiter'],
   exportStatement: ['chef', 'recruiter'],

@@ -240,3 +240,17 @@ describe('a reduction', () => {
     });
   });
 });
+
+test('a chef’s open increase is paid after the client’s deletion, without the venue’s name or the reason', async () => {
+  const { id } = await adjustHours(10, { reason: 'Agreed with Zofia Brandreth' });
+  await server.db.doc(`adjustments/${id}_client`).update({ status: 'issued' });
+  await server.db.doc(`invoices/${FIRST_RUN_ID}_1`).update({ status: 'paid' });
+  await server.call(requestDeletionContract, parties.client);
+  await server.call(completeDeletionContract, parties.recruiter, { userId: parties.client.id });
+
+  await runPay();
+
+  expect((await server.getDocument('payStatements', `${SECOND_RUN_ID}_1`)).lines).toMatchObject([
+    { grossPence: 3200, venueName: 'Former venue', adjustment: { reason: 'Hours corrected after payment' } },
+  ]);
+});

@@ -1,9 +1,11 @@
 import Papa from 'papaparse';
 
+import { completeDeletionContract, requestDeletionContract } from '../../../domain/accounts/contracts';
 import { updateBankDetailsContract } from '../../../domain/chefs/contracts';
 import {
   confirmPayrollContract,
   exportPayrollContract,
+  recordDirectPaymentContract,
   recordPayrollSharedContract,
 } from '../../../domain/pay/contracts';
 import {
@@ -33,6 +35,12 @@ const confirmPayroll = () =>
   server.call(confirmPayrollContract, parties.recruiter, { payRunId: FIRST_RUN_ID });
 const exportRows = async () =>
   Papa.parse((await exportPayroll()).content, { header: true, skipEmptyLines: true }).data;
+const changeBankDetails = () =>
+  server.call(updateBankDetailsContract, parties.chef, {
+    accountName: 'A Okafor',
+    sortCode: '200000',
+    accountNumber: '55779911',
+  });
 
 describe('the export', () => {
   test('has a row per statement, with leading zeros', async () => {
@@ -175,6 +183,78 @@ describe('a chef whose bank details were deleted after the run', () => {
   });
 });
 
+describe('recordDirectPayment', () => {
+  const statementId = `${FIRST_RUN_ID}_1`;
+  const recordDirectPayment = () =>
+    server.call(recordDirectPaymentContract, parties.recruiter, { statementId });
+  const deleteBankAccount = () => server.db.doc(`bankAccounts/${parties.chef.bankRef}`).delete();
+
+  beforeEach(() => runWeek());
+
+  test('is refused before the export', async () => {
+    await expect(recordDirectPayment()).rejects.toMatchObject({ reason: 'statement_in_payroll' });
+  });
+
+  test('is refused for an omitted statement that was in an earlier file', async () => {
+    await exportPayroll();
+    await deleteBankAccount();
+    await exportPayroll();
+
+    await expect(recordDirectPayment()).rejects.toMatchObject({ reason: 'statement_in_payroll' });
+  });
+
+  describe('of an omitted statement', () => {
+    beforeEach(async () => {
+      await deleteBankAccount();
+      await exportPayroll();
+    });
+
+    test('marks it paid after the run is confirmed', async () => {
+      await confirmPayroll();
+
+      await recordDirectPayment();
+
+      expect(await server.getDocument('payStatements', statementId)).toMatchObject({
+        status: 'paid',
+        totalPence: 14_345,
+      });
+    });
+
+    test('notifies the chef', async () => {
+      await recordDirectPayment();
+
+      expect(await server.listDocuments('notifications', { title: 'You’ve been paid' })).toMatchObject([
+        { userId: parties.chef.id },
+      ]);
+    });
+
+    test('writes one audit entry when repeated', async () => {
+      await recordDirectPayment();
+      await recordDirectPayment();
+
+      expect(await server.listDocuments('auditLog', { action: 'statement_paid_directly' })).toMatchObject([
+        { actorId: parties.recruiter.id, targetId: statementId },
+      ]);
+    });
+
+    test('keeps it out of a later file, although the chef has new bank details', async () => {
+      await recordDirectPayment();
+      await changeBankDetails();
+
+      expect(await exportRows()).toEqual([]);
+    });
+
+    test('unblocks the chef’s deletion', async () => {
+      await server.call(requestDeletionContract, parties.chef);
+      await recordDirectPayment();
+
+      await server.call(completeDeletionContract, parties.recruiter, { userId: parties.chef.id });
+
+      expect(await server.getDocument('users', parties.chef.id)).toBeUndefined();
+    });
+  });
+});
+
 describe('isAwaitingShare', () => {
   const recordShared = () =>
     server.call(recordPayrollSharedContract, parties.recruiter, { payRunId: FIRST_RUN_ID });
@@ -200,13 +280,6 @@ describe('isAwaitingShare', () => {
 });
 
 describe('changed bank details', () => {
-  const changeBankDetails = () =>
-    server.call(updateBankDetailsContract, parties.chef, {
-      accountName: 'A Okafor',
-      sortCode: '200000',
-      accountNumber: '55779911',
-    });
-
   test('mark the statement of a later run', async () => {
     await changeBankDetails();
 

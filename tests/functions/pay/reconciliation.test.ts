@@ -150,8 +150,11 @@ test('a run reconciles when a second invocation takes it over while the first is
     // Each lease is issued in the past, so it has expired by the time that the other invocation reads it.
     let time = server.now;
     server.gateways.getCurrentTime = () => (time -= 2 * MINUTE_MS);
+    const { previewHash } = await server.call(previewPayRunContract, week.recruiter, {
+      weekStart: WEEK_START,
+    });
 
-    await Promise.all([1, 2].map(() => createPayRun(server, week, { payRunId: FIRST_RUN_ID })));
+    await Promise.all([1, 2].map(() => createPayRun(server, week, { payRunId: FIRST_RUN_ID, previewHash })));
 
     await expectReconciled(week);
   }));

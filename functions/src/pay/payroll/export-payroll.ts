@@ -20,11 +20,12 @@ function requireExportable({ id, status }: PayRun): void {
   if (status === 'paid') throw new RefusalError('payroll_already_paid', `Pay run ${id} has status paid`);
 }
 
-/** Uses the chef's current bank details. Returns null if they are deleted or cannot be decrypted. */
+/** Uses the chef's current bank details. Returns null if they are unreadable, or if `isPaidDirectly` is true. */
 async function readPayrollRow(
   statement: PayStatement,
   { db, gateways }: ServerContext,
 ): Promise<PayrollRow | null> {
+  if (statement.isPaidDirectly) return null;
   const chef = (await getCollection(db, 'chefProfiles').doc(statement.chefId).get()).data();
   const account = chef && (await getCollection(db, 'bankAccounts').doc(chef.bankRef).get()).data();
   if (!account) return null;
