@@ -146,6 +146,7 @@ export const withdrawDeletionContract: CallableContract<typeof emptySchema, void
 export const completeDeletionContract: CallableContract<typeof userIdSchema, void> = {
   name: 'completeDeletion',
   access: ['recruiter'],
+  maxCallsPerHour: 120,
   schema: userIdSchema,
   timeoutSeconds: 540,
 };

@@ -167,6 +167,7 @@ const rejectChefSchema = reviewSchema.extend({
 export const rejectChefContract: CallableContract<typeof rejectChefSchema, void> = {
   name: 'rejectChef',
   access: ['recruiter'],
+  maxCallsPerHour: 120,
   schema: rejectChefSchema,
   timeoutSeconds: 120,
 };

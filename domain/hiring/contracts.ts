@@ -23,12 +23,13 @@ export interface ShiftCancellationResult {
   cover: 'reopened' | 'offered' | 'none';
 }
 
+/** Each hiring request can notify every applicant or every recruiter, so each has a rate limit. */
 function createContract<Schema extends z.ZodType, Response = void>(
   name: string,
   role: Role,
   schema: Schema,
 ): CallableContract<Schema, Response> {
-  return { name, access: [role], schema };
+  return { name, access: [role], schema, maxCallsPerHour: 120 };
 }
 
 export const applyToBookingContract = createContract('applyToBooking', 'chef', bookingRequestSchema);

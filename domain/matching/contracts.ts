@@ -30,5 +30,6 @@ export function buildMatchPreferenceValues({
 export const updateMatchPreferencesContract: CallableContract<typeof matchPreferencesSchema, void> = {
   name: 'updateMatchPreferences',
   access: ['chef'],
+  maxCallsPerHour: 60,
   schema: matchPreferencesSchema,
 };

@@ -47,6 +47,7 @@ export type ResolveReportRequest = z.output<typeof resolveReportSchema>;
 export const resolveReportContract: CallableContract<typeof resolveReportSchema, void> = {
   name: 'resolveReport',
   access: ['recruiter'],
+  maxCallsPerHour: 120,
   schema: resolveReportSchema,
 };
 
@@ -69,5 +70,6 @@ const unblockUserSchema = z.object({ userId: idField });
 export const unblockUserContract: CallableContract<typeof unblockUserSchema, void> = {
   name: 'unblockUser',
   access: ['chef', 'client'],
+  maxCallsPerHour: 60,
   schema: unblockUserSchema,
 };

@@ -2,7 +2,13 @@ import * as z from 'zod';
 
 import type { CallableContract } from '../core/contract';
 import { DAY_MS } from '../core/durations';
-import { createOptionalTextField, createRequiredTextField, idField, positionField } from '../core/fields';
+import {
+  createOptionalTextField,
+  createRequiredTextField,
+  idField,
+  positionField,
+  uuidField,
+} from '../core/fields';
 import { CLOCK_KINDS, type ClockEvent, type ClockRefusal } from './clock-event';
 import { RUNNING_LATE_MINS } from './lateness';
 
@@ -15,7 +21,7 @@ const instantField = z.int().min(0).max(Date.UTC(9999, 0));
 const shiftIdSchema = z.object({ shiftId: idField });
 
 const recordClockEventSchema = shiftIdSchema.extend({
-  id: idField,
+  id: uuidField,
   kind: z.enum(CLOCK_KINDS),
   occurredAt: instantField,
   sentAt: instantField,
@@ -73,7 +79,7 @@ export type BulkApprovalRequest = z.output<typeof approveTimesheetsSchema>;
 export const approveTimesheetsContract: CallableContract<
   typeof approveTimesheetsSchema,
   { skippedShiftIds: string[] }
-> = { name: 'approveTimesheets', access: ['client'], schema: approveTimesheetsSchema };
+> = { name: 'approveTimesheets', access: ['client'], maxCallsPerHour: 60, schema: approveTimesheetsSchema };
 
 export const shiftReasonField = createRequiredTextField('a reason');
 const shiftReasonSchema = shiftIdSchema.extend({ reason: shiftReasonField });
@@ -84,6 +90,7 @@ export type ShiftReasonContract = CallableContract<typeof shiftReasonSchema, voi
 export const disputeTimesheetContract: ShiftReasonContract = {
   name: 'disputeTimesheet',
   access: ['client', 'recruiter'],
+  maxCallsPerHour: 120,
   schema: shiftReasonSchema,
 };
 

@@ -44,8 +44,11 @@ export function useSignIn() {
       requestId,
       deviceTokens,
     });
-    await saveDeviceToken(deviceToken);
-    await Promise.all([signInWithCustomToken(auth, token), waitForSession()]);
+    // `deviceToken` is saved only after the sign-in: a retry that sent it would be checked against another code.
+    await Promise.all([
+      signInWithCustomToken(auth, token).then(() => saveDeviceToken(deviceToken)),
+      waitForSession(),
+    ]);
   }
   return useAction((request: VerifyCodeRequest) => waitWithTimeout(signIn(request), SIGN_IN_TIMEOUT_MS), {
     errorDisplay: 'inline',

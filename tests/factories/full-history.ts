@@ -1,4 +1,6 @@
 /** A chef and a client who have used every feature. It goes through the callables, so it has every field that they write. */
+import { randomUUID } from 'node:crypto';
+
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { SAMPLE_JPEG_BASE64 } from '../../dev/stand-ins/sample-jpeg';
@@ -117,7 +119,14 @@ async function workAndRateShift(server, { id: shiftId, startsAt, endsAt }) {
     ['clock_out', endsAt],
   ]) {
     server.now = occurredAt;
-    const event = { id: kind, shiftId, kind, occurredAt, sentAt: occurredAt, position: CLOCK_POSITION };
+    const event = {
+      id: randomUUID(),
+      shiftId,
+      kind,
+      occurredAt,
+      sentAt: occurredAt,
+      position: CLOCK_POSITION,
+    };
     await call(server, 'recordClockEvent', CHEF, event);
   }
   await call(server, 'disputeTimesheet', CLIENT, { shiftId, reason: FREE_TEXT });

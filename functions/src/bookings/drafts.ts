@@ -20,10 +20,11 @@ export async function findPostedBooking(
   { db, caller }: CallerContext,
 ): Promise<Booking | null> {
   const booking = (await transaction.get(getCollection(db, 'bookings').doc(bookingId))).data();
-  if (booking) requireOwner(booking.clientId, caller);
-  else if (!uuidField.safeParse(bookingId).success) {
+  // This precedes `requireOwner`, so that the refusal does not reveal whether such an id exists.
+  if (booking?.clientId !== caller.id && !uuidField.safeParse(bookingId).success) {
     throw new RefusalError('invalid_request', `The new bookingId ${bookingId} is not a UUID`);
   }
+  if (booking) requireOwner(booking.clientId, caller);
   return booking && booking.status !== 'draft' ? booking : null;
 }
 

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { postBookingContract } from '../../../domain/bookings/contracts';
 import { HOUR_MS } from '../../../domain/core/durations';
 import { consumeRateLimit } from '../../../functions/src/core/rate-limit';
+import { callables } from '../../../functions/src/features';
 import { createClientWithVenue } from '../../factories/accounts';
 import { buildBookingRequest } from '../../factories/booking-requests';
 import { setUpTestServer } from '../../support/test-server';
@@ -41,4 +42,49 @@ test('starts a new count in the next hour', async () => {
   server.now += HOUR_MS;
 
   await expect(consumeRateLimit(server, LIMIT, 'first')).resolves.toBeUndefined();
+});
+
+// `requestCode`, `reportAppError` and `saveVenue` apply their limits in their handlers.
+test('each callable that fans out or sends email has a limit', () => {
+  const limitedCallables = callables.filter(({ contract }) => contract.maxCallsPerHour !== undefined);
+
+  expect(limitedCallables.map(({ contract }) => contract.name).sort()).toEqual([
+    'applyToBooking',
+    'approveTimesheets',
+    'blockUser',
+    'cancelBooking',
+    'cancelShift',
+    'completeDeletion',
+    'contestNoShow',
+    'countMatchingChefs',
+    'declineApplicant',
+    'disputeTimesheet',
+    'editBooking',
+    'endBooking',
+    'exportInvoice',
+    'exportStatement',
+    'findCover',
+    'grantRecruiter',
+    'hireApplicant',
+    'inviteChef',
+    'postBooking',
+    'recordClockEvent',
+    'rejectChef',
+    'releaseChef',
+    'reportNoShow',
+    'requestDeletion',
+    'resolveReport',
+    'resubmitProfile',
+    'submitReport',
+    'suspendUser',
+    'unblockUser',
+    'updateBankDetails',
+    'updateExperience',
+    'updateMatchPreferences',
+    'updatePersonalDetails',
+    'uploadDocument',
+    'withdrawApplication',
+    'withdrawFromHire',
+    'withdrawFromShift',
+  ]);
 });

@@ -3,6 +3,8 @@ import { createChef, createRecruiter } from '../../factories/accounts';
 import { createClockSteps, createHiredShift, createTimesheet } from '../../factories/shifts';
 import { setUpTestServer } from '../../support/test-server';
 
+const EVENT_ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
+
 const server = setUpTestServer();
 const { getShift, clockIn, clockOut } = createClockSteps(server);
 
@@ -35,10 +37,10 @@ describe('repeats', () => {
   test('a double tap and a replay give one clock-in and one notification of it', async () => {
     const { shift, client } = await createHiredShift(server);
 
-    await clockIn(shift, '2027-01-12T09:00:00.000Z', { id: 'first' });
+    await clockIn(shift, '2027-01-12T09:00:00.000Z', { id: EVENT_ID });
     await clockIn(shift, '2027-01-12T09:00:00.500Z');
     await clockIn(shift, '2027-01-12T09:00:00.000Z', {
-      id: 'first',
+      id: EVENT_ID,
       receivedAt: Date.parse('2027-01-12T09:30Z'),
     });
     await clockOut(shift);
@@ -57,10 +59,10 @@ describe('repeats', () => {
 
   test('a replay of a refused event is refused again', async () => {
     const { shift } = await createHiredShift(server);
-    await clockOut(shift, undefined, { id: 'early' });
+    await clockOut(shift, undefined, { id: EVENT_ID });
     await clockIn(shift);
 
-    expect(await clockOut(shift, undefined, { id: 'early' })).toEqual({ refusal: 'not_clocked_in' });
+    expect(await clockOut(shift, undefined, { id: EVENT_ID })).toEqual({ refusal: 'not_clocked_in' });
   });
 });
 
@@ -84,7 +86,7 @@ test('refuses an event on another chef’s shift', async () => {
 
 test('staff read a refused event without its coordinates', async () => {
   const { shift } = await createHiredShift(server);
-  await clockIn(shift, '2027-01-12T07:00Z', { id: 'early' });
+  await clockIn(shift, '2027-01-12T07:00Z', { id: EVENT_ID });
 
   const entries = await server.call(listClockEventsContract, await createRecruiter(server), {
     shiftId: shift.id,
@@ -93,7 +95,7 @@ test('staff read a refused event without its coordinates', async () => {
   const instant = Date.parse('2027-01-12T07:00Z');
   expect(entries).toEqual([
     {
-      id: `${shift.chefId}_early`,
+      id: `${shift.chefId}_${EVENT_ID}`,
       kind: 'clock_in',
       occurredAt: instant,
       receivedAt: instant,
@@ -175,4 +177,12 @@ test('50 simultaneous events on an approved shift make one notification', async 
   );
 
   expect(await server.listDocuments('notifications')).toHaveLength(1);
+});
+
+test('refuses an event whose id is not a UUID', async () => {
+  const { shift } = await createHiredShift(server);
+
+  await expect(clockIn(shift, undefined, { id: 'first' })).rejects.toMatchObject({
+    reason: 'invalid_request',
+  });
 });
