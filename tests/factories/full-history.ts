@@ -13,7 +13,7 @@ import { alertMatchingChefs } from '../../functions/src/matching/alert-matching-
 import { deliverMessage } from '../../functions/src/messages/deliver-message';
 import { createRecruiter, createUser } from './accounts';
 import { buildBusinessValues, buildVenueValues } from './clients';
-import { FIRST_RUN_ID } from './pay';
+import { createPayRun, FIRST_RUN_ID } from './pay';
 
 export const CHEF = { id: 'chef', role: 'chef', email: 'ysolde.q@example.com' };
 export const CLIENT = { id: 'client', role: 'client', email: 'zofia.b@example.com' };
@@ -147,7 +147,11 @@ async function workAndRateShift(server, { id: shiftId, startsAt, endsAt }) {
 }
 
 async function settlePay(server, { date }) {
-  await call(server, 'runPayRun', RECRUITER, { payRunId: FIRST_RUN_ID, weekStart: getWeekStart(date) });
+  await createPayRun(
+    server,
+    { recruiter: RECRUITER },
+    { payRunId: FIRST_RUN_ID, weekStart: getWeekStart(date) },
+  );
   await call(server, 'exportPayroll', RECRUITER, { payRunId: FIRST_RUN_ID });
   await call(server, 'confirmPayroll', RECRUITER, { payRunId: FIRST_RUN_ID });
   const [invoice] = await server.listDocuments('invoices');

@@ -6,6 +6,7 @@ import { clearEmulators } from '../../../dev/stack/emulator-api';
 import { MINUTE_MS } from '../../../domain/core/durations';
 import { RefusalError } from '../../../functions/src/core/refusal';
 import { scheduledJobs } from '../../../functions/src/features';
+import { confirmPayRunRequest } from '../../factories/pay';
 import { DEFAULT_NOW, setUpTestServer } from '../../support/test-server';
 import { ACTIONS } from './actions';
 import { listViolations } from './invariants';
@@ -42,9 +43,10 @@ const reachedNames = new Set();
 /** Returns `accepted`, or the reason of an expected refusal. */
 async function executeCall({ name, callerId, request, sentAt = 0 }) {
   server.now = Math.max(server.now, sentAt);
+  const payload = name === 'runPayRun' ? await confirmPayRunRequest(server, request) : request;
   try {
     if (name === 'runScheduledJobs') for (const { handler } of scheduledJobs) await handler(server);
-    else await server.call({ name }, { id: callerId }, request);
+    else await server.call({ name }, { id: callerId }, payload);
     return 'accepted';
   } catch (error) {
     if (error instanceof RefusalError) return error.reason;

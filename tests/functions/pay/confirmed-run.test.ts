@@ -35,6 +35,12 @@ function changeDataDuringRun(transactionCount, changeData) {
   });
 }
 
+test('a new run without a previewHash is refused', async () => {
+  await expect(createPayRun(server, parties, { previewHash: undefined })).rejects.toMatchObject({
+    reason: 'pay_run_changed',
+  });
+});
+
 describe('a confirmed preview', () => {
   test('is issued when nothing has changed', async () => {
     const { previewHash } = await previewLastWeek();

@@ -41,6 +41,13 @@ describe('an issued document', () => {
     expect(readHeader(await exportStatement(parties[role]))).toBe('%PDF-');
   });
 
+  test('an invoice of 500 lines exports', async () => {
+    const invoice = await server.getDocument('invoices', `${FIRST_RUN_ID}_1`);
+    await server.saveDocument('invoices', { ...invoice, lines: Array(500).fill(invoice.lines[0]) });
+
+    expect(readHeader(await exportInvoice(parties.client))).toBe('%PDF-');
+  });
+
   test('another client cannot export the invoice', async () => {
     const { client } = await createClientWithVenue(server);
 

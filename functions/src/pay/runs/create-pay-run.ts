@@ -18,7 +18,7 @@ function buildLatestRunQuery(db: Firestore) {
 }
 
 function requireConfirmedPlan(plan: PayRunPlan, { weekStart, previewHash }: RunPayRunRequest): void {
-  if (previewHash !== undefined && previewHash !== plan.hash) {
+  if (previewHash !== plan.hash) {
     throw new RefusalError('pay_run_changed', `The plan has hash ${plan.hash}, not ${previewHash}`);
   }
   if (plan.statements.length + plan.invoices.length === 0) {
