@@ -7,9 +7,8 @@ const { server, renderApp } = setUpTestApp();
 
 test('check 10: a client’s message reaches the hired chef as a push and in the thread', async () => {
   const { chef, client, thread } = await createBookingThread(server);
-  await renderApp({ user: client, path: '/client/messages' });
+  await renderApp({ user: client, path: `/thread/${thread.id}` });
 
-  await press(/Amara O\./);
   await typeText('Message', 'Use the green door.');
   await press('Send');
 
