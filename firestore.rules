@@ -166,6 +166,10 @@ service cloud.firestore {
           && !thread.get('isBlocked', false);
       }
 
+      function isSenderSuspended() {
+        return get(/databases/$(database)/documents/users/$(request.auth.uid)).data.get('suspension', null) != null;
+      }
+
       function isWithinSendLimit(thread) {
         return thread.get(['sendCounter', 'senderId'], null) != request.auth.uid
           || thread.sendCounter.messageCount < 30
@@ -188,6 +192,7 @@ service cloud.firestore {
         allow read: if canAccess(getThread());
         allow create: if canAccess(getThread())
           && isOpen(getThread())
+          && (getThread().kind == 'support' || !isSenderSuspended())
           && isWithinSendLimit(getThread())
           && hasExactlyFields(['senderId', 'text', 'shiftId', 'outboxId', 'authTime', 'sentAt'])
           && isUser(request.resource.data.senderId)

@@ -3,6 +3,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ComponentProps } from 'react';
 
+import { isUserSuspended } from '../../domain/accounts/user';
 import { getLondonTime } from '../../domain/core/london-time';
 import type { Thread } from '../../domain/messages/thread';
 import { getSendLimitResetTime, hasDeletedParticipant } from '../../domain/messages/thread-rules';
@@ -26,7 +27,9 @@ function BlockedNotice({ counterpart }: { counterpart: Counterpart }) {
       title={hasBlocked ? `You’ve blocked ${counterpart.name}` : 'This conversation is closed'}
       description="Shifts already booked still stand. The Hotpass team can help with them."
     >
-      {hasBlocked && <Button label="Unblock" variant="secondary" isCompact onPress={() => setIsUnblocking(true)} />}
+      {hasBlocked && (
+        <Button label="Unblock" variant="secondary" isCompact onPress={() => setIsUnblocking(true)} />
+      )}
       {isUnblocking && <UnblockDialog counterpart={counterpart} onClose={() => setIsUnblocking(false)} />}
     </Notice>
   );
@@ -36,8 +39,8 @@ type ThreadFooterProps = Omit<ComponentProps<typeof Composer>, 'threadId'> & { t
 
 /** The composer, or the reason why the user cannot write. */
 export function ThreadFooter({ thread, ...composerProps }: ThreadFooterProps) {
-  const userId = useUser().id;
-  const limitResetTime = getSendLimitResetTime(thread, userId, useNow());
+  const user = useUser();
+  const limitResetTime = getSendLimitResetTime(thread, user.id, useNow());
   if (hasDeletedParticipant(thread)) {
     return (
       <Notice
@@ -48,7 +51,17 @@ export function ThreadFooter({ thread, ...composerProps }: ThreadFooterProps) {
       />
     );
   }
-  if (thread.isBlocked) return <BlockedNotice counterpart={getCounterpart(thread, userId)} />;
+  if (thread.isBlocked) return <BlockedNotice counterpart={getCounterpart(thread, user.id)} />;
+  if (thread.kind === 'booking' && isUserSuspended(user)) {
+    return (
+      <Notice
+        tone="neutral"
+        icon={Lock}
+        title="Your account is suspended"
+        description="For now, you can message only the Hotpass team."
+      />
+    );
+  }
   if (limitResetTime !== null) {
     return (
       <Notice

@@ -17,11 +17,11 @@ const TITLE = 'Suspend this account';
 
 const EFFECT_TEXTS = {
   chef: {
-    lost: 'Applying, being hired and job alerts. Their future shifts are cancelled, and the venues are offered cover.',
+    lost: 'Applying, being hired, job alerts and messaging venues. Their future shifts are cancelled, and the venues are offered cover.',
     kept: 'Support, clocking out, earned pay and the right to delete their account.',
   },
   client: {
-    lost: 'Posting and hiring. Their open bookings close, but chefs already hired keep their shifts.',
+    lost: 'Posting, hiring and messaging chefs. Their open bookings close, but chefs already hired keep their shifts.',
     kept: 'Support, timesheets, invoices and the right to delete their account.',
   },
 };

@@ -2,6 +2,7 @@ import type { ChefProfile } from '../../chefs/chef-profile';
 import { formatCount } from '../../core/format-text';
 import { MAX_RADIUS_KM } from '../../core/limits';
 import { formatShortRate } from '../format-match';
+import { DEFAULT_ALERT_PREFERENCE } from '../job-alert';
 import type { FeedSuggestion, Relaxation } from './suggestion';
 
 const EMPTY_FEED_TITLE = 'No jobs match yet';
@@ -25,8 +26,16 @@ function describeRelaxation(relaxation: Relaxation, { criteria: { chef } }: Feed
   const rateText = formatShortRate(chef.minRatePence);
   const texts: Record<Relaxation, SuggestionText> = {
     dateFilter: { advice: 'try another day', condition: 'on other days', actionLabel: 'Show any day' },
-    startFilter: { advice: 'try other hours', condition: 'at other times of day', actionLabel: 'Show any start time' },
-    levelFilter: { advice: 'try other levels', condition: 'at other levels', actionLabel: 'Show every level' },
+    startFilter: {
+      advice: 'try other hours',
+      condition: 'at other times of day',
+      actionLabel: 'Show any start time',
+    },
+    levelFilter: {
+      advice: 'try other levels',
+      condition: 'at other levels',
+      actionLabel: 'Show every level',
+    },
     rateFilter: {
       advice: 'try any rate',
       condition: 'without the rate filter',
@@ -37,7 +46,11 @@ function describeRelaxation(relaxation: Relaxation, { criteria: { chef } }: Feed
       condition: 'without the temp or permanent filter',
       actionLabel: 'Remove that filter',
     },
-    freeFilter: { advice: 'you’re busy then', condition: 'if you were free', actionLabel: 'Show them anyway' },
+    freeFilter: {
+      advice: 'you’re busy then',
+      condition: 'if you were free',
+      actionLabel: 'Show them anyway',
+    },
     rate: {
       advice: 'lower your rate',
       condition: `at ${rateText} an hour`,
@@ -72,13 +85,18 @@ export function describeSuggestion(suggestion: FeedSuggestion) {
 }
 
 /** Returns the empty feed's text when no change of filters or preferences would list a job. */
-export function describeNoOpenJobs(profile: Pick<ChefProfile, 'verification' | 'receivesJobAlerts'>) {
+export function describeNoOpenJobs({
+  verification,
+  receivesJobAlerts,
+  alertPreference = DEFAULT_ALERT_PREFERENCE,
+}: Pick<ChefProfile, 'verification' | 'receivesJobAlerts' | 'alertPreference'>) {
   const causeText = `Nothing is open at your level within ${MAX_RADIUS_KM} km.`;
-  const alertText = profile.verification === 'verified' ? 'We’ll' : 'Once you’re verified, we’ll';
+  const alertText = verification === 'verified' ? 'We’ll' : 'Once you’re verified, we’ll';
   return {
     title: EMPTY_FEED_TITLE,
-    description: profile.receivesJobAlerts
-      ? `${causeText} ${alertText} alert you as soon as a match is posted.`
-      : causeText,
+    description:
+      receivesJobAlerts && alertPreference === 'all_matches'
+        ? `${causeText} ${alertText} alert you as soon as a match is posted.`
+        : causeText,
   };
 }

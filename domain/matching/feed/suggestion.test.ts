@@ -171,6 +171,12 @@ describe('when no change would help', () => {
     });
   });
 
+  test('promises no alert to a chef who chose only urgent ones', () => {
+    const profile = { verification: 'verified', receivesJobAlerts: true, alertPreference: 'urgent_only' };
+
+    expect(describeNoOpenJobs(profile).description).toBe('Nothing is open at your level within 100 km.');
+  });
+
   test('promises no alert to a chef whose alerts have stopped', () => {
     expect(describeNoOpenJobs({ verification: 'verified', receivesJobAlerts: false }).description).toBe(
       'Nothing is open at your level within 100 km.',

@@ -4,6 +4,7 @@ import type { Booking } from '../../../domain/bookings/booking';
 import type { Application } from '../../../domain/hiring/application';
 import { findEligibilityRefusal } from '../../../domain/hiring/eligibility';
 import { evaluateAvailability } from '../../../domain/matching/availability';
+import { calculateAlertRetainUntil } from '../../../domain/matching/job-alert';
 import type { ServerContext } from '../core/context';
 import { getCollection, listData } from '../core/firestore';
 import { addNotification } from '../notifications/add-notification';
@@ -40,7 +41,7 @@ export function notifyEarlierApplicants(
   reopenedBooking: Booking,
   applications: Application[],
 ): void {
-  const { endedHireCount = 0, chefsNeeded, urgent } = reopenedBooking;
+  const { endedHireCount = 0, chefsNeeded, urgent, endsAt } = reopenedBooking;
   for (const application of applications) {
     const notification = buildChefNotification('vacancy_reopened', application);
     addNotification(transaction, context, {
@@ -48,6 +49,7 @@ export function notifyEarlierApplicants(
       // These types observe quiet hours, and show when the job has closed again.
       type: urgent ? 'urgent_invitation' : 'invitation',
       id: `${notification.id}_${endedHireCount}_${chefsNeeded}`,
+      retainUntil: calculateAlertRetainUntil(endsAt, context.now),
     });
   }
 }

@@ -12,6 +12,7 @@ const RATE_INCREASES_PENCE = [0, 100, 200];
 const CAPPED_COUNT = MAX_SHOWN_CHEF_COUNT + CHEF_COUNT_STEP;
 const PAGE_SIZE = 50;
 
+/** It ignores blocks: a client could block one chef, and learn from the change whether that chef is free. */
 export async function countMatchingChefs(
   { venueId, level, schedule, rate }: z.output<typeof matchCountSchema>,
   { db, caller, now }: CallerContext,
@@ -20,7 +21,6 @@ export async function countMatchingChefs(
   requireOwner(clientId, caller);
   const buildJob = (increasePence: number) => ({
     ...schedule,
-    clientId,
     level,
     lat,
     lng,

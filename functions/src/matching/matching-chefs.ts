@@ -9,7 +9,6 @@ import { evaluateAvailability } from '../../../domain/matching/availability';
 import { isDisclosedMatch } from '../../../domain/matching/chef-privacy';
 import type { ChefTally } from '../../../domain/matching/match-count';
 import type { MatchJob } from '../../../domain/matching/matching';
-import { isPairBlocked } from '../../../domain/moderation/block';
 import { getCollection } from '../core/firestore';
 
 /** Selects verified chefs who meet the level, work type and rate, and whose bounding box contains the venue. */
@@ -38,21 +37,24 @@ export function getCandidateCursor(chef: ChefProfile): (number | string)[] {
   return [chef.minRatePence, chef.levelRank, chef.minLat, chef.maxLat, chef.minLng, chef.maxLng, chef.id];
 }
 
-/** True when `chef` is free for `job`, has the right to work until its end, and no block applies. */
+/** True when `chef` is free for `job` and has the right to work until its end. */
 export function isChefAvailable(
   chef: ChefProfile,
-  job: ScheduleTerms & { id?: string; clientId: string },
+  job: ScheduleTerms & { id?: string },
   now: number,
 ): boolean {
   return (
-    !isPairBlocked(chef, job.clientId) &&
     hasRightToWorkOn(chef, job.type === 'long_temp' ? job.endDate : job.startDate) &&
     evaluateAvailability(chef, job, now).isFree
   );
 }
 
 /** Counts `candidates` for `maskChefCount`. `availableChefs` is a subset of them. */
-export function tallyChefs(candidates: ChefProfile[], availableChefs: ChefProfile[], job: MatchJob): ChefTally {
+export function tallyChefs(
+  candidates: ChefProfile[],
+  availableChefs: ChefProfile[],
+  job: MatchJob,
+): ChefTally {
   const countMatches = (chefs: ChefProfile[]) => chefs.filter((chef) => isDisclosedMatch(chef, job)).length;
   const matchingCount = countMatches(candidates);
   return { matchingCount, unavailableCount: matchingCount - countMatches(availableChefs) };

@@ -9,6 +9,7 @@ import {
   meetsAlertPreference,
 } from '../../../domain/matching/job-alert';
 import { evaluateMatch } from '../../../domain/matching/matching';
+import { isPairBlocked } from '../../../domain/moderation/block';
 import type { Notification } from '../../../domain/notifications/notification';
 import type { ServerContext } from '../core/context';
 import { getCollection, listData } from '../core/firestore';
@@ -67,6 +68,7 @@ export async function sendAlertPage(
     (chef) =>
       evaluateMatch(chef, booking).isMatch &&
       !excludedChefIds.has(chef.id) &&
+      !isPairBlocked(chef, booking.clientId) &&
       meetsAlertPreference(chef, booking) &&
       isChefAvailable(chef, booking, now),
   );

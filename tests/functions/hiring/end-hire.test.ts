@@ -208,6 +208,15 @@ describe('an applicant who was declined when the booking filled', () => {
     expect(await listReopenings(hire)).toHaveLength(1);
   });
 
+  test('gets a notification that expires a day after the job ends', async () => {
+    const hire = await createFilledBooking();
+
+    await withdrawFromHire(server, hire);
+
+    const [{ retainUntil }] = await listReopenings(hire);
+    expect(retainUntil.toDate().toISOString()).toBe('2027-01-13T17:30:00.000Z');
+  });
+
   test('is notified again at a second reopening', async () => {
     const hire = await createFilledBooking();
     await withdrawFromHire(server, hire);

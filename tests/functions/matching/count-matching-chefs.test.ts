@@ -13,7 +13,10 @@ import { setUpTestServer } from '../../support/test-server';
 const server = setUpTestServer();
 
 /** Returns the counts at `rate`, and at £1 and £2 more, for a shift on `startDate`. */
-async function countChefs(venue, { caller = { id: venue.clientId }, rate = '£16', startDate = '2027-01-12' } = {}) {
+async function countChefs(
+  venue,
+  { caller = { id: venue.clientId }, rate = '£16', startDate = '2027-01-12' } = {},
+) {
   const schedule = { ...buildBlankValues({}, server.now).schedule, startDate };
   const request = { venueId: venue.id, level: 'cdp', schedule, rate };
   const counts = await server.call(countMatchingChefsContract, caller, request);
@@ -61,6 +64,14 @@ test('does not reveal one chef’s day off at a rounding boundary', async () => 
   await createProfiles(server, 1, DAY_OFF);
 
   expect(await countChefs(await createVenue())).toEqual([5, 5, 5]);
+});
+
+test('does not change when the client blocks the chef who decides a step', async () => {
+  const venue = await createVenue();
+  await createProfiles(server, 4, DAY_OFF);
+  await createProfiles(server, 1, { blockedClientIds: [venue.clientId] });
+
+  expect(await countChefs(venue)).toEqual([5, 5, 5]);
 });
 
 test('refuses another client’s venue', async () => {

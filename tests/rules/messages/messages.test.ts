@@ -91,15 +91,34 @@ describe('threads', () => {
   });
 
   test.each([
+    ['booking', ['client']],
+    ['support', ['chef', 'recruiter']],
+  ])(
+    'while the chef is suspended, a %s thread takes messages only from %j',
+    async (threadId, expectedActors) => {
+      await saveDocuments({
+        'users/chef': { role: 'chef', suspension: { reason: 'Abuse', suspendedAt: 1 } },
+      });
+
+      expect(await listAllowedActors((_db, actor) => sendMessage(actor, threadId))).toEqual(expectedActors);
+    },
+  );
+
+  test.each([
     ['29 in a row', { messageCount: 29, resetsAt: 9e12 }, ['chef', 'client']],
     ['30 in a row', { messageCount: 30, resetsAt: 9e12 }, ['client']],
     ['30 in a row in an hour that has ended', { messageCount: 30, resetsAt: 0 }, ['chef', 'client']],
-  ])('after the chef’s %s, a thread takes messages only from those under the limit', async (_description, counter, expectedActors) => {
-    const sendCounter = { senderId: 'chef', ...counter };
-    await saveDocuments({ 'threads/busy': { kind: 'booking', participantIds: ['chef', 'client'], sendCounter } });
+  ])(
+    'after the chef’s %s, a thread takes messages only from those under the limit',
+    async (_description, counter, expectedActors) => {
+      const sendCounter = { senderId: 'chef', ...counter };
+      await saveDocuments({
+        'threads/busy': { kind: 'booking', participantIds: ['chef', 'client'], sendCounter },
+      });
 
-    expect(await listAllowedActors((_db, actor) => sendMessage(actor, 'busy'))).toEqual(expectedActors);
-  });
+      expect(await listAllowedActors((_db, actor) => sendMessage(actor, 'busy'))).toEqual(expectedActors);
+    },
+  );
 });
 
 describe('messages', () => {
