@@ -46,7 +46,7 @@ interface HireEnd {
   endedAt: number;
   /** The words of whoever ended the hire. The chef, the client and staff can read them. */
   reason: string | null;
-  /** The shifts that the chef had clocked in to by `endedAt`. */
+  /** Counted with `isWorkedShift` at `endedAt`, and again when staff resolve a dispute. */
   workedShiftCount: number;
 }
 

@@ -80,7 +80,7 @@ export interface Shift extends VenueCopy, ScheduledShift {
   cancelledAt?: number;
   /** Set with a cancellation that counts against the chef. It counts only while `status` is `cancelled`. */
   absenceKind?: AbsenceKind;
-  /** `offered` while the client can post cover for this cancelled shift; `posted` with `coverBookingId`. */
+  /** `offered` lets the client post cover for this cancelled shift until `endsAt`; `posted` with `coverBookingId`. */
   coverStatus?: 'offered' | 'posted' | null;
   coverBookingId?: string;
   /** Replaces `startsAt` in lateness, for a replacement who was hired after the start. */

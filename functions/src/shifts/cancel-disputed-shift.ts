@@ -2,6 +2,7 @@ import type { ShiftReasonRequest } from '../../../domain/shifts/contracts';
 import { buildCancellationChanges } from '../../../domain/shifts/shift-history';
 import type { CallerContext } from '../core/context';
 import { RefusalError } from '../core/refusal';
+import { refreshEndedHire } from '../hiring/refresh-ended-hire';
 import { refreshFilledDates } from '../hiring/refresh-filled-dates';
 import { removeRating } from './remove-rating';
 import { runShiftTransaction } from './shift-transaction';
@@ -39,4 +40,5 @@ export async function cancelDisputedShift(
     return shift;
   });
   await refreshFilledDates(context, cancelledShift);
+  await refreshEndedHire(context, cancelledShift);
 }

@@ -9,6 +9,7 @@ import { hasPayableOverlap } from '../../../domain/shifts/payable-period';
 import { hasDeletedAccount } from '../../../domain/shifts/reopening';
 import type { CallerContext } from '../core/context';
 import { RefusalError } from '../core/refusal';
+import { refreshEndedHire } from '../hiring/refresh-ended-hire';
 import { approvePeriod } from './approve-period';
 import { listNearbyShifts, readShiftUsers } from './reads';
 import { runShiftTransaction, type ShiftTransaction } from './shift-transaction';
@@ -36,13 +37,13 @@ async function requirePayablePeriod(shiftTransaction: ShiftTransaction, period: 
 }
 
 /** Resolves a dispute by approving `correction`. The clocked times stay beside it. */
-export function correctShift(
+export async function correctShift(
   { shiftId, note, ...correction }: CorrectionRequest,
   context: CallerContext,
 ): Promise<void> {
-  return runShiftTransaction(context, shiftId, async (shiftTransaction) => {
+  const correctedShift = await runShiftTransaction(context, shiftId, async (shiftTransaction) => {
     const { shift } = shiftTransaction;
-    if (shift.resolutionNote === note && isDeepStrictEqual(shift.correction, correction)) return;
+    if (shift.resolutionNote === note && isDeepStrictEqual(shift.correction, correction)) return shift;
     if (shift.status !== 'disputed') {
       throw new RefusalError('shift_not_disputed', `Shift ${shiftId} has status ${shift.status}`);
     }
@@ -56,5 +57,7 @@ export function correctShift(
       title: 'A dispute is resolved',
       body: `${shift.chefName} will be paid for ${formatTimeRange(clockInAt, clockOutAt)}.`,
     });
+    return shift;
   });
+  await refreshEndedHire(context, correctedShift);
 }

@@ -1,5 +1,7 @@
 import { HIRING_MIGRATIONS } from '../../../scripts/migrations/hiring';
-import { updateDocument } from '../../factories/hiring';
+import { createChef } from '../../factories/accounts';
+import { createBooking } from '../../factories/bookings';
+import { createPostedBooking, submitApplication, updateDocument } from '../../factories/hiring';
 import { loadFormat1 } from '../../support/format-1';
 import { setUpTestServer } from '../../support/test-server';
 
@@ -27,6 +29,20 @@ test('marks the pending application of a chef who cannot be hired', async () => 
   expect(await server.getDocument('applications', 'hiring-applied_amara')).toMatchObject({
     isChefUnavailable: true,
   });
+});
+
+test('marks each of one chef’s permanent applications, whose transactions read the same query', async () => {
+  const { venue } = await createPostedBooking(server);
+  const chef = await createChef(server);
+  for (let index = 0; index < 10; index += 1) {
+    await submitApplication(server, await createBooking(server, venue, { type: 'perm' }), chef);
+  }
+  await updateDocument(server, 'chefProfiles', chef.id, { verification: 'pending' });
+
+  await runMigrations();
+
+  const filter = { chefId: chef.id, isChefUnavailable: true };
+  expect(await server.listDocuments('applications', filter)).toHaveLength(10);
 });
 
 describe('with a hire that ended in format 1', () => {

@@ -207,6 +207,12 @@ const COVER_ACTIONS = {
     listDocuments: listUpcomingShifts,
     buildFields: buildReason,
   }),
+  ...createShiftAction('reportRunningLate', {
+    weight: 1,
+    callerField: 'chefId',
+    listDocuments: listNextShifts,
+    buildFields: () => ({ delayMins: 10 }),
+  }),
   reportNoShow: {
     weight: 4,
     listCalls: (state) =>

@@ -62,7 +62,8 @@ export async function cancelOneShift(
     return isReopened ? 'reopened' : 'none';
   }
   cancelShifts(transaction, context, [shift], cancellation);
-  if (shift.endsAt <= now || (clientUser && isUserSuspended(clientUser))) return 'none';
+  if (clientUser && isUserSuspended(clientUser)) return 'none';
+  // An ended shift gets `coverStatus` too, because the booking's estimate omits the shifts that have one.
   transaction.update(getCollection(db, 'shifts').doc(shift.id), { coverStatus: 'offered' });
-  return 'offered';
+  return shift.endsAt > now ? 'offered' : 'none';
 }

@@ -69,6 +69,14 @@ describe('reportNoShow', () => {
     expect(await server.getDocument('applications', applicationId)).toMatchObject({ closeReason: 'no_show' });
   });
 
+  test('sets coverStatus on an ended shift, so that the estimate omits it', async () => {
+    const { shifts } = await createHire(server, THREE_DAY_TERMS);
+
+    await reportNoShow(server, shifts[0], SHIFT_LENGTH_MINS + 30);
+
+    expect(await getShift(shifts[0])).toMatchObject({ status: 'cancelled', coverStatus: 'offered' });
+  });
+
   test('notifies the chef', async () => {
     const { chef } = await createNoShow();
 
@@ -156,8 +164,9 @@ describe('a clock-in that syncs on a reopened booking', () => {
     expect(await server.getDocument('bookings', booking.id)).toMatchObject({ filledDates: [] });
   });
 
-  test('completes the expired booking when staff approve the hours', async () => {
-    const { booking, shift, recruiter } = await createSyncedNoShow();
+  async function createApprovedNoShow() {
+    const noShow = await createSyncedNoShow();
+    const { shift, recruiter } = noShow;
     server.now = Date.parse('2027-01-13T09:00Z');
     await closeEndedBookings(server);
 
@@ -168,6 +177,19 @@ describe('a clock-in that syncs on a reopened booking', () => {
       breakMins: 30,
       note: 'Confirmed by the head chef',
     });
+    return noShow;
+  }
+
+  test('counts as worked on the ended hire once staff approve the hours', async () => {
+    const { applicationId } = await createApprovedNoShow();
+
+    expect(await server.getDocument('applications', applicationId)).toMatchObject({
+      hireEnd: { workedShiftCount: 1 },
+    });
+  });
+
+  test('completes the expired booking once staff approve the hours', async () => {
+    const { booking } = await createApprovedNoShow();
 
     expect(await server.getDocument('bookings', booking.id)).toMatchObject({
       status: 'completed',
