@@ -26,18 +26,19 @@ const CERTIFICATE_ID = '0a000000-0000-4000-8000-000000000003';
 const FREE_TEXT = 'Ysolde (07700 900987), ask for Zofia at The Medlar Room on 07700 900456.';
 const CLOCK_POSITION = { lat: 51.511234, lng: -0.119234 };
 
-const call = (server, name, caller, request) => server.call({ name }, caller, request);
+const invokeCallableByName = (server, name, caller, request) =>
+  server.invokeCallable({ name }, caller, request);
 
 async function signUp(server) {
   await createRecruiter(server, RECRUITER);
   for (const user of [CHEF, CLIENT]) {
     await createUser(server, { ...user, phone: null, hasCompletedSetup: false });
-    await call(server, 'requestCode', null, { email: user.email });
+    await invokeCallableByName(server, 'requestCode', null, { email: user.email });
     await server.db
       .doc(`users/${user.id}/pushTokens/phone`)
       .set({ id: 'phone', token: `${user.id}-token`, updatedAt: 1 });
   }
-  await call(server, 'completeClientSetup', CLIENT, {
+  await invokeCallableByName(server, 'completeClientSetup', CLIENT, {
     business: buildBusinessValues(),
     venues: [
       buildVenueValues({
@@ -48,18 +49,18 @@ async function signUp(server) {
     ],
   });
   const [fullName, level] = ['Ysolde Quennell', 'sous'];
-  await call(server, 'completeChefSetup', CHEF, {
+  await invokeCallableByName(server, 'completeChefSetup', CHEF, {
     details: { fullName, phone: '07700 900987' },
     experience: { level, cuisines: ['French'], skills: ['Grill'] },
     preferences: { postcode: 'E8 3PH', radiusKm: 10, minRate: '15', workTypes: ['temp'] },
     rightToWork: { photo: { documentId: PASSPORT_ID, jpegBase64: SAMPLE_JPEG_BASE64 } },
     bankDetails: { accountName: fullName, sortCode: '040004', accountNumber: '00125678' },
   });
-  await call(server, 'uploadDocument', CHEF, {
+  await invokeCallableByName(server, 'uploadDocument', CHEF, {
     kind: 'food_hygiene',
     photo: { documentId: CERTIFICATE_ID, jpegBase64: SAMPLE_JPEG_BASE64 },
   });
-  await call(server, 'approveChef', RECRUITER, {
+  await invokeCallableByName(server, 'approveChef', RECRUITER, {
     chefId: CHEF.id,
     reviewed: await server.getDocument('chefProfiles', CHEF.id),
   });
@@ -85,10 +86,15 @@ function buildBookingRequest(server, bookingId, startDate) {
 }
 
 async function postAndApply(server, bookingId, startDate) {
-  await call(server, 'postBooking', CLIENT, buildBookingRequest(server, bookingId, startDate));
+  await invokeCallableByName(
+    server,
+    'postBooking',
+    CLIENT,
+    buildBookingRequest(server, bookingId, startDate),
+  );
   await alertMatchingChefs({ after: await server.getDocument('bookings', bookingId) }, server);
-  await call(server, 'inviteChef', RECRUITER, { bookingId, chefId: CHEF.id });
-  await call(server, 'applyToBooking', CHEF, { bookingId });
+  await invokeCallableByName(server, 'inviteChef', RECRUITER, { bookingId, chefId: CHEF.id });
+  await invokeCallableByName(server, 'applyToBooking', CHEF, { bookingId });
   const applicationId = `${bookingId}_${CHEF.id}`;
   const interview = {
     note: FREE_TEXT,
@@ -96,7 +102,7 @@ async function postAndApply(server, bookingId, startDate) {
     time: '12:00',
     isShortlisted: true,
   };
-  await call(server, 'logInterview', RECRUITER, { applicationId, ...interview });
+  await invokeCallableByName(server, 'logInterview', RECRUITER, { applicationId, ...interview });
   return { applicationId };
 }
 
@@ -127,17 +133,17 @@ async function workAndRateShift(server, { id: shiftId, startsAt, endsAt }) {
       sentAt: occurredAt,
       position: CLOCK_POSITION,
     };
-    await call(server, 'recordClockEvent', CHEF, event);
+    await invokeCallableByName(server, 'recordClockEvent', CHEF, event);
   }
-  await call(server, 'disputeTimesheet', CLIENT, { shiftId, reason: FREE_TEXT });
-  await call(server, 'correctShift', RECRUITER, {
+  await invokeCallableByName(server, 'disputeTimesheet', CLIENT, { shiftId, reason: FREE_TEXT });
+  await invokeCallableByName(server, 'correctShift', RECRUITER, {
     shiftId,
     clockInAt: startsAt,
     clockOutAt: endsAt,
     breakMins: 60,
     note: FREE_TEXT,
   });
-  await call(server, 'rateShift', CLIENT, {
+  await invokeCallableByName(server, 'rateShift', CLIENT, {
     shiftId,
     performance: 5,
     punctuality: 4,
@@ -152,10 +158,10 @@ async function settlePay(server, { date }) {
     { recruiter: RECRUITER },
     { payRunId: FIRST_RUN_ID, weekStart: getWeekStart(date) },
   );
-  await call(server, 'exportPayroll', RECRUITER, { payRunId: FIRST_RUN_ID });
-  await call(server, 'confirmPayroll', RECRUITER, { payRunId: FIRST_RUN_ID });
+  await invokeCallableByName(server, 'exportPayroll', RECRUITER, { payRunId: FIRST_RUN_ID });
+  await invokeCallableByName(server, 'confirmPayroll', RECRUITER, { payRunId: FIRST_RUN_ID });
   const [invoice] = await server.listDocuments('invoices');
-  await call(server, 'payInvoice', CLIENT, { invoiceId: invoice.id });
+  await invokeCallableByName(server, 'payInvoice', CLIENT, { invoiceId: invoice.id });
 }
 
 /**
@@ -170,14 +176,19 @@ export async function createFullHistory(server) {
     moduleId: 'knives',
     completedAt: 1,
   });
-  await call(server, 'saveBookingDraft', CLIENT, buildBookingRequest(server, BOOKING_IDS.draft));
+  await invokeCallableByName(
+    server,
+    'saveBookingDraft',
+    CLIENT,
+    buildBookingRequest(server, BOOKING_IDS.draft),
+  );
   await postAndApply(server, BOOKING_IDS.pending, '2027-02-01');
 
   const withdrawnHire = await postAndApply(server, BOOKING_IDS.withdrawn, '2027-02-02');
-  await call(server, 'hireApplicant', CLIENT, withdrawnHire);
-  await call(server, 'withdrawFromHire', CHEF, { ...withdrawnHire, reason: FREE_TEXT });
+  await invokeCallableByName(server, 'hireApplicant', CLIENT, withdrawnHire);
+  await invokeCallableByName(server, 'withdrawFromHire', CHEF, { ...withdrawnHire, reason: FREE_TEXT });
 
-  await call(server, 'hireApplicant', CLIENT, await postAndApply(server, BOOKING_IDS.worked));
+  await invokeCallableByName(server, 'hireApplicant', CLIENT, await postAndApply(server, BOOKING_IDS.worked));
   for (const user of [CHEF, CLIENT]) await sendMessage(server, `${BOOKING_IDS.worked}_chef`, user);
   const [shift] = await server.listDocuments('shifts', { bookingId: BOOKING_IDS.worked });
   await workAndRateShift(server, shift);
@@ -188,5 +199,5 @@ export async function createFullHistory(server) {
 export async function requestDeletionAfterSupportChat(server, user) {
   await sendMessage(server, `support_${user.id}`, user);
   await sendMessage(server, `support_${user.id}`, RECRUITER);
-  await call(server, 'requestDeletion', user, {});
+  await invokeCallableByName(server, 'requestDeletion', user, {});
 }

@@ -20,12 +20,12 @@ export async function createPostedBooking(server, overrides = {}) {
 
 /** Applies through the callable, and returns the application's id. */
 export async function submitApplication(server, booking, chef) {
-  await server.call(applyToBookingContract, chef, { bookingId: booking.id });
+  await server.invokeCallable(applyToBookingContract, chef, { bookingId: booking.id });
   return getApplicationId(booking.id, chef.id);
 }
 
 export function hireApplication(server, booking, applicationId) {
-  return server.call(hireApplicantContract, { id: booking.clientId }, { applicationId });
+  return server.invokeCallable(hireApplicantContract, { id: booking.clientId }, { applicationId });
 }
 
 /** Returns a new chef who has applied to `booking`. */
@@ -92,23 +92,27 @@ export async function createHire(server, bookingOverrides = {}) {
 }
 
 export function withdrawFromHire(server, { chef, applicationId }, reason = 'I’ve broken my wrist') {
-  return server.call(withdrawFromHireContract, chef, { applicationId, reason });
+  return server.invokeCallable(withdrawFromHireContract, chef, { applicationId, reason });
 }
 
 export function releaseChef(server, { client, applicationId }, reason = 'Covers are down') {
-  return server.call(releaseChefContract, client, { applicationId, reason });
+  return server.invokeCallable(releaseChefContract, client, { applicationId, reason });
 }
 
 export function withdrawFromShift(server, shift, reason = 'I have flu') {
-  return server.call(withdrawFromShiftContract, { id: shift.chefId }, { shiftId: shift.id, reason });
+  return server.invokeCallable(
+    withdrawFromShiftContract,
+    { id: shift.chefId },
+    { shiftId: shift.id, reason },
+  );
 }
 
 export function findCover(server, shift) {
-  return server.call(findCoverContract, { id: shift.clientId }, { shiftId: shift.id });
+  return server.invokeCallable(findCoverContract, { id: shift.clientId }, { shiftId: shift.id });
 }
 
 /** Reports `shift` at `delayMins` after its start, and moves `server.now` there. */
 export function reportNoShow(server, shift, delayMins = 15) {
   server.now = shift.startsAt + delayMins * MINUTE_MS;
-  return server.call(reportNoShowContract, { id: shift.clientId }, { shiftId: shift.id });
+  return server.invokeCallable(reportNoShowContract, { id: shift.clientId }, { shiftId: shift.id });
 }

@@ -4,7 +4,12 @@ import { createTimesheet } from './shifts';
 
 /** Submits a report through the callable, and returns the reporter's first open report. */
 export async function submitReport(server, reporter, target, overrides = {}) {
-  await server.call(submitReportContract, reporter, { target, reason: 'abuse', details: '', ...overrides });
+  await server.invokeCallable(submitReportContract, reporter, {
+    target,
+    reason: 'abuse',
+    details: '',
+    ...overrides,
+  });
   const [report] = await server.listDocuments('reports', { reporterId: reporter.id, status: 'open' });
   return report;
 }
@@ -13,6 +18,6 @@ export async function submitReport(server, reporter, target, overrides = {}) {
 export async function createRatedShift(server) {
   const fixture = await createTimesheet(server, { status: 'approved' });
   const rating = { shiftId: fixture.shift.id, performance: 1, punctuality: 1, comment: 'Useless' };
-  await server.call(rateShiftContract, fixture.client, rating);
+  await server.invokeCallable(rateShiftContract, fixture.client, rating);
   return fixture;
 }

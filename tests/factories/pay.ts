@@ -71,7 +71,7 @@ export async function confirmPayRunRequest(server, request) {
 /** Runs the real pay run, by default for last week, and returns its document. */
 export async function createPayRun(server, { recruiter }, overrides = {}) {
   const request = { payRunId: randomUUID(), weekStart: getDefaultWeekStart(server), ...overrides };
-  await server.call(runPayRunContract, recruiter, await confirmPayRunRequest(server, request));
+  await server.invokeCallable(runPayRunContract, recruiter, await confirmPayRunRequest(server, request));
   return server.getDocument('payRuns', request.payRunId);
 }
 
@@ -85,7 +85,7 @@ export async function createPaidShift(server, parties, bookingOverrides = {}) {
 /** Returns the request that it sent. */
 export async function adjustShift(server, { recruiter }, shift, hours, overrides = {}) {
   const request = { id: randomUUID(), shiftId: shift.id, hours, reason: 'Agreed by phone', ...overrides };
-  await server.call(adjustPaidShiftContract, recruiter, request);
+  await server.invokeCallable(adjustPaidShiftContract, recruiter, request);
   return request;
 }
 

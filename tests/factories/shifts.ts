@@ -58,7 +58,7 @@ export function sendClockEvent(
   { receivedAt = Date.parse(time), ...overrides } = {},
 ) {
   server.now = receivedAt;
-  return server.call(
+  return server.invokeCallable(
     recordClockEventContract,
     { id: shift.chefId },
     {

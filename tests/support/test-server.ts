@@ -44,7 +44,7 @@ export function setUpTestServer({
     projectId,
 
     /** Runs a callable in-process, through its role check and schema. `caller` is null when signed out. */
-    call(contract, caller, data = {}) {
+    invokeCallable(contract, caller, data = {}) {
       const { execute } = callables.find((callable) => callable.contract.name === contract.name);
       return execute(data, caller?.id ?? null, createServerContext(app, server.gateways));
     },

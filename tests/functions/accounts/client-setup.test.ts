@@ -10,7 +10,10 @@ function createNewClient() {
 }
 
 function completeSetup(user, { business = {}, venues = [buildVenueValues()] } = {}) {
-  return server.call(completeClientSetupContract, user, { business: buildBusinessValues(business), venues });
+  return server.invokeCallable(completeClientSetupContract, user, {
+    business: buildBusinessValues(business),
+    venues,
+  });
 }
 
 describe('completeClientSetup', () => {
@@ -95,7 +98,7 @@ describe('updateBusiness', () => {
   test('replaces the business details and the phone number', async () => {
     const client = await createClient(server);
 
-    await server.call(updateBusinessContract, client, buildBusinessValues());
+    await server.invokeCallable(updateBusinessContract, client, buildBusinessValues());
 
     expect(await server.getDocument('clients', client.id)).toMatchObject({ contactName: 'Zofia Brandreth' });
     expect(await server.getDocument('users', client.id)).toMatchObject({ phone: '+447700900456' });
@@ -104,7 +107,7 @@ describe('updateBusiness', () => {
   test('renames the support thread', async () => {
     const client = await createClient(server, { id: 'zofia' });
 
-    await server.call(updateBusinessContract, client, buildBusinessValues());
+    await server.invokeCallable(updateBusinessContract, client, buildBusinessValues());
 
     expect((await server.getDocument('threads', 'support_zofia')).participantNames).toEqual({
       zofia: 'Quince Tree Ltd',
@@ -113,7 +116,7 @@ describe('updateBusiness', () => {
 
   test('refuses before setup', async () => {
     await expect(
-      server.call(updateBusinessContract, await createNewClient(), buildBusinessValues()),
+      server.invokeCallable(updateBusinessContract, await createNewClient(), buildBusinessValues()),
     ).rejects.toMatchObject({ reason: 'not_found' });
   });
 });

@@ -13,14 +13,14 @@ import { DEFAULT_NOW, setUpTestServer } from '../../support/test-server';
 const server = setUpTestServer();
 
 async function completeDeletion({ id }) {
-  return server.call(completeDeletionContract, await createRecruiter(server), { userId: id });
+  return server.invokeCallable(completeDeletionContract, await createRecruiter(server), { userId: id });
 }
 
 describe('a request', () => {
   test('stops a chef’s job alerts', async () => {
     const chef = await createChef(server);
 
-    await server.call(requestDeletionContract, chef);
+    await server.invokeCallable(requestDeletionContract, chef);
 
     expect(await server.getDocument('chefProfiles', chef.id)).toMatchObject({ receivesJobAlerts: false });
   });
@@ -28,7 +28,7 @@ describe('a request', () => {
   test('notifies staff', async () => {
     await createRecruiter(server, { id: 'grace' });
 
-    await server.call(requestDeletionContract, await createClient(server));
+    await server.invokeCallable(requestDeletionContract, await createClient(server));
 
     expect(await server.listDocuments('notifications')).toMatchObject([
       { userId: 'grace', payload: { screen: 'deletions' } },
@@ -37,10 +37,10 @@ describe('a request', () => {
 
   test('keeps its first time when repeated', async () => {
     const client = await createClient(server);
-    await server.call(requestDeletionContract, client);
+    await server.invokeCallable(requestDeletionContract, client);
 
     server.now += 1000;
-    await server.call(requestDeletionContract, client);
+    await server.invokeCallable(requestDeletionContract, client);
 
     expect(await server.getDocument('users', client.id)).toMatchObject({ deletionRequestedAt: DEFAULT_NOW });
   });
@@ -48,7 +48,7 @@ describe('a request', () => {
   test('can be withdrawn, which restores job alerts', async () => {
     const chef = await createChef(server, { receivesJobAlerts: false }, { deletionRequestedAt: 1 });
 
-    await server.call(withdrawDeletionContract, chef);
+    await server.invokeCallable(withdrawDeletionContract, chef);
 
     expect(await server.getDocument('users', chef.id)).toMatchObject({ deletionRequestedAt: null });
     expect(await server.getDocument('chefProfiles', chef.id)).toMatchObject({ receivesJobAlerts: true });
@@ -67,7 +67,9 @@ test.each([
 ])('a user whose deletion has started cannot %s', async (_action, contract, request) => {
   const client = await createClient(server, {}, { deletionRequestedAt: 1, deletionStartedAt: 2 });
 
-  await expect(server.call(contract, client, request)).rejects.toMatchObject({ reason: 'account_disabled' });
+  await expect(server.invokeCallable(contract, client, request)).rejects.toMatchObject({
+    reason: 'account_disabled',
+  });
 });
 
 describe('deletion is blocked', () => {

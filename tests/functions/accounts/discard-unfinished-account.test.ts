@@ -7,7 +7,7 @@ const server = setUpTestServer();
 test.each(['chef', 'client'])('deletes the document and the Auth user of a %s', async (role) => {
   const user = await createUser(server, { role, hasCompletedSetup: false });
 
-  await server.call(discardUnfinishedAccountContract, user);
+  await server.invokeCallable(discardUnfinishedAccountContract, user);
 
   expect(await server.listDocuments('users')).toEqual([]);
   await expect(server.auth.getUser(user.id)).rejects.toMatchObject({ code: 'auth/user-not-found' });
@@ -16,7 +16,7 @@ test.each(['chef', 'client'])('deletes the document and the Auth user of a %s', 
 test('refuses an account that has completed setup', async () => {
   const user = await createUser(server, { hasCompletedSetup: true });
 
-  await expect(server.call(discardUnfinishedAccountContract, user)).rejects.toMatchObject({
+  await expect(server.invokeCallable(discardUnfinishedAccountContract, user)).rejects.toMatchObject({
     reason: 'setup_already_completed',
   });
   await expect(server.auth.getUser(user.id)).resolves.toMatchObject({ uid: user.id });

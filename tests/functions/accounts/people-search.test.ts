@@ -24,13 +24,16 @@ test.each([
   const chef = await createChef(server, { id: 'chef' });
   await peopleSearchMigration.run(server);
 
-  await server.call(updatePersonalDetailsContract, chef, { fullName: 'Amara Bello', phone: '07700 900789' });
+  await server.invokeCallable(updatePersonalDetailsContract, chef, {
+    fullName: 'Amara Bello',
+    phone: '07700 900789',
+  });
 
   expect(await searchIds(searchText)).toEqual(expectedIds);
 });
 
 test.each(['quince', 'brandreth'])('after a client’s edit the search %j finds them', async (searchText) => {
-  await server.call(
+  await server.invokeCallable(
     updateBusinessContract,
     await createClient(server, { id: 'client' }),
     buildBusinessValues(),

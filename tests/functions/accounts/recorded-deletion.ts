@@ -29,7 +29,7 @@ export async function restoreState(server, { now, authUsers, documents }) {
 }
 
 export function completeDeletion(server, user) {
-  return server.call(completeDeletionContract, RECRUITER, { userId: user.id });
+  return server.invokeCallable(completeDeletionContract, RECRUITER, { userId: user.id });
 }
 
 /** Runs the Firestore and Auth writes of `action` one at a time, and returns the state after each. */

@@ -14,7 +14,8 @@ beforeEach(async () => {
   ({ client, venue } = await createClientWithVenue(server, { id: 'venue' }));
 });
 
-const removeVenue = (caller = client) => server.call(removeVenueContract, caller, { venueId: 'venue' });
+const removeVenue = (caller = client) =>
+  server.invokeCallable(removeVenueContract, caller, { venueId: 'venue' });
 
 test('removes a venue while another venue has an open booking', async () => {
   await createBooking(server, await createVenue(server, client, { id: 'other-venue' }));
@@ -58,7 +59,7 @@ test('succeeds when repeated', async () => {
 test('allows only one of a removal and a simultaneous post', async () => {
   const results = await Promise.allSettled([
     removeVenue(),
-    server.call(postBookingContract, client, buildBookingRequest()),
+    server.invokeCallable(postBookingContract, client, buildBookingRequest()),
   ]);
 
   expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);

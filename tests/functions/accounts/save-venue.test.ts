@@ -15,7 +15,7 @@ const server = setUpTestServer();
 const VENUE_ID = '0a000000-0000-4000-8000-000000000001';
 
 function saveVenue(client, overrides = {}) {
-  return server.call(saveVenueContract, client, buildVenueValues({ id: VENUE_ID, ...overrides }));
+  return server.invokeCallable(saveVenueContract, client, buildVenueValues({ id: VENUE_ID, ...overrides }));
 }
 
 function setPostcodePosition(precision) {

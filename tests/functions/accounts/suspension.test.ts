@@ -28,8 +28,8 @@ const RECRUITER = { id: 'grace' };
 const REASON = 'Your visa has expired.';
 
 const suspendUser = ({ id }, reason = REASON) =>
-  server.call(suspendUserContract, RECRUITER, { userId: id, reason });
-const restoreUser = ({ id }) => server.call(restoreUserContract, RECRUITER, { userId: id });
+  server.invokeCallable(suspendUserContract, RECRUITER, { userId: id, reason });
+const restoreUser = ({ id }) => server.invokeCallable(restoreUserContract, RECRUITER, { userId: id });
 const getProfile = ({ id }) => server.getDocument('chefProfiles', id);
 
 async function createHire(bookingOverrides) {
@@ -148,9 +148,9 @@ describe('a suspended chef', () => {
   test('gets no job alerts after withdrawing a deletion request', async () => {
     const chef = await createChef(server);
     await suspendUser(chef);
-    await server.call(requestDeletionContract, chef);
+    await server.invokeCallable(requestDeletionContract, chef);
 
-    await server.call(withdrawDeletionContract, chef);
+    await server.invokeCallable(withdrawDeletionContract, chef);
 
     expect((await getProfile(chef)).receivesJobAlerts).toBe(false);
   });
@@ -178,7 +178,7 @@ describe('a suspended client', () => {
     await suspendUser(client);
 
     await expectRefusal(
-      server.call(postBookingContract, client, buildBookingRequest({ venueId: venue.id })),
+      server.invokeCallable(postBookingContract, client, buildBookingRequest({ venueId: venue.id })),
       'account_suspended',
     );
   });
@@ -230,7 +230,7 @@ test.each([
   await updateDocument(server, 'chefProfiles', chef.id, { verification: 'pending' });
   const request = { chefId: chef.id, reviewed: pickReviewedProfile(chef), reason: REASON, shouldSuspend };
 
-  await server.call(rejectChefContract, RECRUITER, request);
+  await server.invokeCallable(rejectChefContract, RECRUITER, request);
 
   expect(await listShiftStatuses(server, chef)).toEqual([expectedStatus]);
 });
@@ -238,7 +238,7 @@ test.each([
 test('refuses a repeat of a rejection that no longer asks for its suspension', async () => {
   const chef = await createChef(server, { verification: 'pending' });
   const request = { chefId: chef.id, reviewed: pickReviewedProfile(chef), reason: REASON };
-  await server.call(rejectChefContract, RECRUITER, { ...request, shouldSuspend: true });
+  await server.invokeCallable(rejectChefContract, RECRUITER, { ...request, shouldSuspend: true });
 
-  await expectRefusal(server.call(rejectChefContract, RECRUITER, request), 'chef_already_reviewed');
+  await expectRefusal(server.invokeCallable(rejectChefContract, RECRUITER, request), 'chef_already_reviewed');
 });

@@ -9,13 +9,14 @@ import { setUpTestServer } from '../../support/test-server';
 const server = setUpTestServer();
 
 async function signIn(email) {
-  await server.call(requestCodeContract, null, { email });
+  await server.invokeCallable(requestCodeContract, null, { email });
   const [code] = server.gateways.mail.sentMails.at(-1).subject.match(/\d{6}/);
-  return server.call(verifyCodeContract, null, { email, code, role: 'chef' });
+  return server.invokeCallable(verifyCodeContract, null, { email, code, role: 'chef' });
 }
 
-const grantRole = (caller, email) => server.call(grantRecruiterContract, caller, { email });
-const removeRole = (caller, user) => server.call(removeRecruiterContract, caller, { userId: user.id });
+const grantRole = (caller, email) => server.invokeCallable(grantRecruiterContract, caller, { email });
+const removeRole = (caller, user) =>
+  server.invokeCallable(removeRecruiterContract, caller, { userId: user.id });
 
 describe('grantRecruiter', () => {
   test('creates an account that signs in as a recruiter', async () => {

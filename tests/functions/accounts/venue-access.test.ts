@@ -13,7 +13,7 @@ async function createShift(shiftOverrides = {}, venueOverrides = { access: ACCES
 }
 
 const getAccess = (shift, caller = { id: shift.chefId }) =>
-  server.call(getVenueAccessContract, caller, { shiftId: shift.id });
+  server.invokeCallable(getVenueAccessContract, caller, { shiftId: shift.id });
 
 test.each(['scheduled', 'clocked_in'])('returns the details for a %s shift', async (status) => {
   expect(await getAccess(await createShift({ status }))).toEqual(ACCESS);

@@ -16,12 +16,12 @@ const FIRST_REQUEST_ID = randomUUID();
 
 /** Returns the emailed code. */
 async function requestCode(email = EMAIL, deviceTokens = []) {
-  await server.call(requestCodeContract, null, { email, deviceTokens });
+  await server.invokeCallable(requestCodeContract, null, { email, deviceTokens });
   return server.gateways.mail.sentMails.at(-1).subject.slice(0, 6);
 }
 
 function verifyCode(code, overrides = {}) {
-  return server.call(verifyCodeContract, null, { email: EMAIL, code, role: 'chef', ...overrides });
+  return server.invokeCallable(verifyCodeContract, null, { email: EMAIL, code, role: 'chef', ...overrides });
 }
 
 const getWrongCode = (code) => (code === '000000' ? '000001' : '000000');
@@ -272,13 +272,13 @@ describe('staff', () => {
   });
 
   test('see that an address is locked', async () => {
-    expect(await server.call(getSignInLockContract, recruiter, { userId: 'sam' })).toEqual({
+    expect(await server.invokeCallable(getSignInLockContract, recruiter, { userId: 'sam' })).toEqual({
       isLocked: true,
     });
   });
 
   test('clear the lock', async () => {
-    await server.call(clearSignInLockContract, recruiter, { userId: 'sam' });
+    await server.invokeCallable(clearSignInLockContract, recruiter, { userId: 'sam' });
 
     expect(await verifyCode(await requestCode())).toMatchObject({ token: expect.any(String) });
   });

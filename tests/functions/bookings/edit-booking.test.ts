@@ -13,7 +13,7 @@ beforeEach(async () => {
 });
 
 function editBooking({ id, duties, dressCode, notes }, changes, caller = client) {
-  return server.call(editBookingContract, caller, {
+  return server.invokeCallable(editBookingContract, caller, {
     bookingId: id,
     rate: '16',
     duties,

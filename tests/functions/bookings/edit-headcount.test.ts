@@ -13,7 +13,7 @@ const server = setUpTestServer();
 
 function editBooking({ id, clientId, duties, dressCode, notes }, changes) {
   const request = { bookingId: id, rate: '16', duties, dressCode, notes, ...changes };
-  return server.call(editBookingContract, { id: clientId }, request);
+  return server.invokeCallable(editBookingContract, { id: clientId }, request);
 }
 
 describe('a higher headcount on a filled booking', () => {

@@ -15,11 +15,11 @@ beforeEach(async () => {
 });
 
 const postBooking = (overrides, caller = client) =>
-  server.call(postBookingContract, caller, buildBookingRequest(overrides));
+  server.invokeCallable(postBookingContract, caller, buildBookingRequest(overrides));
 const saveDraft = (overrides, caller = client) =>
-  server.call(saveBookingDraftContract, caller, buildBookingRequest(overrides));
+  server.invokeCallable(saveBookingDraftContract, caller, buildBookingRequest(overrides));
 const deleteDraft = (caller = client) =>
-  server.call(deleteBookingDraftContract, caller, { bookingId: BOOKING_ID });
+  server.invokeCallable(deleteBookingDraftContract, caller, { bookingId: BOOKING_ID });
 const getBooking = () => server.getDocument('bookings', BOOKING_ID);
 
 describe('postBooking', () => {

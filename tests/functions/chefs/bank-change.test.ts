@@ -8,7 +8,7 @@ const DETAILS = { accountName: 'A Okafor', sortCode: '400000', accountNumber: '0
 
 /** Returns the event that the trigger receives. */
 async function changeBankDetails() {
-  await server.call(updateBankDetailsContract, { id: 'amara' }, DETAILS);
+  await server.invokeCallable(updateBankDetailsContract, { id: 'amara' }, DETAILS);
   return { after: await server.getDocument('bankAccounts', 'bank-amara') };
 }
 

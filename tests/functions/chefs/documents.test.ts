@@ -14,7 +14,7 @@ const NEW_ID = '0a000000-0000-4000-8000-000000000001';
 const OTHER_ID = '0a000000-0000-4000-8000-000000000002';
 
 const uploadDocument = (chef, kind, photo = buildPhoto(NEW_ID)) =>
-  server.call(uploadDocumentContract, chef, { kind, photo });
+  server.invokeCallable(uploadDocumentContract, chef, { kind, photo });
 const getProfile = (chef) => server.getDocument('chefProfiles', chef.id);
 const getPhoto = async (documentId) =>
   (await server.db.doc(`documents/${documentId}/files/photo`).get()).data();
@@ -76,7 +76,7 @@ test('deletes a replaced document that was never approved', async () => {
 
 test('keeps a replaced document that was approved', async () => {
   const chef = await createPendingChef(server, { rightToWorkDocumentId: 'old' });
-  await server.call(approveChefContract, await createRecruiter(server), {
+  await server.invokeCallable(approveChefContract, await createRecruiter(server), {
     chefId: chef.id,
     reviewed: pickReviewedProfile(chef),
   });
@@ -122,7 +122,7 @@ test('removes a certificate with its photo', async () => {
   const chef = await createChef(server);
   await uploadDocument(chef, 'food_hygiene');
 
-  await server.call(removeCertificateContract, chef, { documentId: NEW_ID });
+  await server.invokeCallable(removeCertificateContract, chef, { documentId: NEW_ID });
 
   expect(await getProfile(chef)).toMatchObject({ foodHygieneDocumentId: null });
   expect(await getPhoto(NEW_ID)).toBeUndefined();
@@ -131,7 +131,7 @@ test('removes a certificate with its photo', async () => {
 test('does not remove a document that is not the caller’s certificate', async () => {
   const owner = await createPendingChef(server, { rightToWorkDocumentId: OTHER_ID });
 
-  await server.call(removeCertificateContract, await createChef(server), { documentId: OTHER_ID });
+  await server.invokeCallable(removeCertificateContract, await createChef(server), { documentId: OTHER_ID });
 
   expect(await getPhoto(OTHER_ID)).toMatchObject({ chefId: owner.id });
 });

@@ -13,9 +13,9 @@ const server = setUpTestServer();
 
 const getProfile = (chef) => server.getDocument('chefProfiles', chef.id);
 const updateDetails = (chef, fullName) =>
-  server.call(updatePersonalDetailsContract, chef, { fullName, phone: '07700 900789' });
+  server.invokeCallable(updatePersonalDetailsContract, chef, { fullName, phone: '07700 900789' });
 const updateLevel = (chef, level) =>
-  server.call(updateExperienceContract, chef, { level, cuisines: ['French'], skills: ['Fish'] });
+  server.invokeCallable(updateExperienceContract, chef, { level, cuisines: ['French'], skills: ['Fish'] });
 
 test('returns a verified chef to pending when the name changes', async () => {
   const chef = await createChef(server);
@@ -86,7 +86,7 @@ test('replaces the bank account', async () => {
   const chef = await createChef(server);
   const details = { accountName: 'A Okafor', sortCode: '400000', accountNumber: '00004321' };
 
-  await server.call(updateBankDetailsContract, chef, details);
+  await server.invokeCallable(updateBankDetailsContract, chef, details);
 
   const account = await server.getDocument('bankAccounts', chef.bankRef);
   expect(decryptBankDetails(account, DEV_SERVER_SETTINGS.bankEncryptionKey)).toEqual(details);
@@ -96,7 +96,7 @@ test('replaces the bank account', async () => {
 test('returns a rejected chef to pending on resubmission', async () => {
   const chef = await createChef(server, { verification: 'rejected', rejectReason: 'Blurred' });
 
-  await server.call(resubmitProfileContract, chef);
+  await server.invokeCallable(resubmitProfileContract, chef);
 
   expect(await getProfile(chef)).toMatchObject({ verification: 'pending', rejectReason: null });
 });
@@ -104,7 +104,7 @@ test('returns a rejected chef to pending on resubmission', async () => {
 test('ignores a resubmission from a verified chef', async () => {
   const chef = await createChef(server);
 
-  await server.call(resubmitProfileContract, chef);
+  await server.invokeCallable(resubmitProfileContract, chef);
 
   expect(await getProfile(chef)).toMatchObject({ verification: 'verified' });
 });

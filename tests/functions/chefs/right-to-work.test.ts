@@ -23,10 +23,13 @@ const EXPIRY_AT = Date.parse('2027-03-01T00:00:00Z');
 const getProfile = () => server.getDocument('chefProfiles', CHEF.id);
 const buildReview = async () => ({ chefId: CHEF.id, reviewed: pickReviewedProfile(await getProfile()) });
 const approveChef = async (expiresOn) =>
-  server.call(approveChefContract, RECRUITER, { ...(await buildReview()), expiresOn });
-const resubmitProfile = () => server.call(resubmitProfileContract, CHEF);
+  server.invokeCallable(approveChefContract, RECRUITER, { ...(await buildReview()), expiresOn });
+const resubmitProfile = () => server.invokeCallable(resubmitProfileContract, CHEF);
 const replaceDocument = () =>
-  server.call(uploadDocumentContract, CHEF, { kind: 'right_to_work', photo: buildPhoto(randomUUID()) });
+  server.invokeCallable(uploadDocumentContract, CHEF, {
+    kind: 'right_to_work',
+    photo: buildPhoto(randomUUID()),
+  });
 
 function runCheckAt(instant) {
   server.now = instant;
@@ -145,7 +148,7 @@ describe('with an expiry date', () => {
 
 describe('a resubmission', () => {
   const rejectChef = async () =>
-    server.call(rejectChefContract, RECRUITER, { ...(await buildReview()), reason: 'Blurred' });
+    server.invokeCallable(rejectChefContract, RECRUITER, { ...(await buildReview()), reason: 'Blurred' });
 
   test('keeps the earlier reason', async () => {
     await rejectChef();
@@ -158,7 +161,11 @@ describe('a resubmission', () => {
   test('lists what changed', async () => {
     await rejectChef();
     await replaceDocument();
-    await server.call(updateExperienceContract, CHEF, { level: 'cdp', cuisines: ['Thai'], skills: ['Wok'] });
+    await server.invokeCallable(updateExperienceContract, CHEF, {
+      level: 'cdp',
+      cuisines: ['Thai'],
+      skills: ['Wok'],
+    });
 
     await resubmitProfile();
 

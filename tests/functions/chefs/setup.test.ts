@@ -18,7 +18,7 @@ const REQUEST = {
 
 async function completeSetup(overrides = {}) {
   const user = await createUser(server, { id: 'chef', phone: null, hasCompletedSetup: false });
-  await server.call(completeChefSetupContract, user, { ...REQUEST, ...overrides });
+  await server.invokeCallable(completeChefSetupContract, user, { ...REQUEST, ...overrides });
 }
 
 test('saves a pending profile from the typed values', async () => {
@@ -96,7 +96,7 @@ test('does not reset the verification when repeated', async () => {
   await completeSetup();
   await server.db.doc('chefProfiles/chef').update({ verification: 'verified' });
 
-  await server.call(completeChefSetupContract, { id: 'chef' }, REQUEST);
+  await server.invokeCallable(completeChefSetupContract, { id: 'chef' }, REQUEST);
 
   expect(await server.getDocument('chefProfiles', 'chef')).toMatchObject({ verification: 'verified' });
 });
@@ -108,7 +108,9 @@ test.each([
   await completeSetup();
   const request = { ...REQUEST, [stepName]: { ...REQUEST[stepName], ...changes } };
 
-  await expect(server.call(completeChefSetupContract, { id: 'chef' }, request)).rejects.toMatchObject({
+  await expect(
+    server.invokeCallable(completeChefSetupContract, { id: 'chef' }, request),
+  ).rejects.toMatchObject({
     reason: 'setup_already_saved',
   });
 });

@@ -13,9 +13,9 @@ beforeEach(async () => {
 });
 
 const buildRequest = () => ({ chefId: chef.id, reviewed: pickReviewedProfile(chef) });
-const approveChef = () => server.call(approveChefContract, recruiter, buildRequest());
+const approveChef = () => server.invokeCallable(approveChefContract, recruiter, buildRequest());
 const rejectChef = (reason = 'The photo is blurred.') =>
-  server.call(rejectChefContract, recruiter, { ...buildRequest(), reason });
+  server.invokeCallable(rejectChefContract, recruiter, { ...buildRequest(), reason });
 
 test('verifies an approved chef', async () => {
   await approveChef();

@@ -79,22 +79,22 @@ describe.each(contracts)('$name', (contract) => {
 
   if (allowedRoles !== 'public') {
     test('refuses a signed-out request', async () => {
-      await expectRefusal(server.call(contract, null), 'signed_out');
+      await expectRefusal(server.invokeCallable(contract, null), 'signed_out');
     });
 
     test('refuses a removed account', async () => {
-      await expectRefusal(server.call(contract, { id: 'removed' }), 'forbidden');
+      await expectRefusal(server.invokeCallable(contract, { id: 'removed' }), 'forbidden');
     });
 
     for (const role of ROLES.filter((role) => !allowedRoles.includes(role))) {
       test(`refuses a ${role}`, async () => {
-        await expectRefusal(server.call(contract, { id: role }), 'forbidden');
+        await expectRefusal(server.invokeCallable(contract, { id: role }), 'forbidden');
       });
     }
   }
 
   test('refuses a malformed request', async () => {
-    await expectRefusal(server.call(contract, allowedCaller, ['malformed']), 'invalid_request');
+    await expectRefusal(server.invokeCallable(contract, allowedCaller, ['malformed']), 'invalid_request');
   });
 
   // The request omits its other fields, so the refusal must name the oversized one.
@@ -102,7 +102,7 @@ describe.each(contracts)('$name', (contract) => {
     const fieldPath = z.core.toDotPath(path);
 
     test(`refuses an oversized ${fieldPath}`, async () => {
-      const refusal = await server.call(contract, allowedCaller, value).catch((error) => error);
+      const refusal = await server.invokeCallable(contract, allowedCaller, value).catch((error) => error);
 
       expect(refusal.reason).toBe('invalid_request');
       expect(refusal.message.split('\n')).toContain(`  → at ${fieldPath}`);

@@ -88,7 +88,7 @@ test.each(CASES)(
   '%s gives a %s one answer for a missing and a foreign document',
   async (name, role, buildRequest, expectedRefusal) => {
     const getRefusal = (id) =>
-      server.call({ name }, strangers[role], buildRequest(id)).then(
+      server.invokeCallable({ name }, strangers[role], buildRequest(id)).then(
         () => null,
         (error) => error.reason,
       );

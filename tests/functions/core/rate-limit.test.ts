@@ -13,7 +13,8 @@ const LIMIT = { name: 'example', maxCallsPerHour: 1 };
 
 async function createPoster() {
   const { client } = await createClientWithVenue(server, { id: 'venue' });
-  return () => server.call(postBookingContract, client, buildBookingRequest({ bookingId: randomUUID() }));
+  return () =>
+    server.invokeCallable(postBookingContract, client, buildBookingRequest({ bookingId: randomUUID() }));
 }
 
 test('accepts 60 posts in an hour and refuses the next', async () => {

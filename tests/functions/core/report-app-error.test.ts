@@ -15,7 +15,8 @@ const REPORT = {
   appVersion: '2.0.0',
 };
 
-const sendReport = (overrides) => server.call(reportAppErrorContract, null, { ...REPORT, ...overrides });
+const sendReport = (overrides) =>
+  server.invokeCallable(reportAppErrorContract, null, { ...REPORT, ...overrides });
 
 test('writes the report to the log', async () => {
   await sendReport();

@@ -99,7 +99,7 @@ test('does not compare a raised rate with the chef’s minimum after a rating', 
 describe('after the chef has one approved shift', () => {
   async function createApprovedShift() {
     const timesheet = await createTimesheet(server);
-    await server.call(approveTimesheetContract, timesheet.client, { shiftId: timesheet.shift.id });
+    await server.invokeCallable(approveTimesheetContract, timesheet.client, { shiftId: timesheet.shift.id });
     return timesheet;
   }
 

@@ -192,7 +192,7 @@ describe('reactivation', () => {
   test('is refused after the chef withdrew', async () => {
     const { booking } = await createPostedBooking(server);
     const { chef, applicationId } = await createApplicant(server, booking);
-    await server.call(withdrawApplicationContract, chef, { applicationId });
+    await server.invokeCallable(withdrawApplicationContract, chef, { applicationId });
 
     await expectRefusal(submitApplication(server, booking, chef), 'application_not_reactivatable');
   });
@@ -200,7 +200,7 @@ describe('reactivation', () => {
   test('is refused after the client declined', async () => {
     const { client, booking } = await createPostedBooking(server);
     const { chef, applicationId } = await createApplicant(server, booking);
-    await server.call(declineApplicantContract, client, { applicationId });
+    await server.invokeCallable(declineApplicantContract, client, { applicationId });
 
     await expectRefusal(submitApplication(server, booking, chef), 'application_not_reactivatable');
   });

@@ -32,9 +32,9 @@ async function createStartedBooking(firstShiftStatus) {
 }
 
 const cancelBooking = ({ client, booking }) =>
-  server.call(cancelBookingContract, client, { bookingId: booking.id });
+  server.invokeCallable(cancelBookingContract, client, { bookingId: booking.id });
 const endBooking = ({ client, booking }) =>
-  server.call(endBookingContract, client, { bookingId: booking.id });
+  server.invokeCallable(endBookingContract, client, { bookingId: booking.id });
 const getBooking = ({ booking }) => server.getDocument('bookings', booking.id);
 
 describe('cancelBooking', () => {

@@ -15,8 +15,8 @@ import { setUpTestServer } from '../../support/test-server';
 const server = setUpTestServer();
 
 async function deleteAccount(user) {
-  await server.call(requestDeletionContract, user);
-  await server.call(completeDeletionContract, await createRecruiter(server), { userId: user.id });
+  await server.invokeCallable(requestDeletionContract, user);
+  await server.invokeCallable(completeDeletionContract, await createRecruiter(server), { userId: user.id });
 }
 
 test('a hire is refused when the client’s deletion starts after the role check', async () => {

@@ -176,7 +176,9 @@ test('a chef who withdrew cannot be released', async () => {
 test('an application that was withdrawn before any hire cannot be withdrawn as a hire', async () => {
   const { booking } = await createPostedBooking(server);
   const applicant = await createApplicant(server, booking);
-  await server.call(withdrawApplicationContract, applicant.chef, { applicationId: applicant.applicationId });
+  await server.invokeCallable(withdrawApplicationContract, applicant.chef, {
+    applicationId: applicant.applicationId,
+  });
 
   await expectRefusal(withdrawFromHire(server, applicant), 'hire_not_active');
 });

@@ -196,7 +196,7 @@ test.each([
 test('refuses an applicant who has withdrawn', async () => {
   const { booking } = await createPostedBooking(server);
   const { chef, applicationId } = await createApplicant(server, booking);
-  await server.call(withdrawApplicationContract, chef, { applicationId });
+  await server.invokeCallable(withdrawApplicationContract, chef, { applicationId });
 
   await expectRefusal(hireApplication(server, booking, applicationId), 'application_closed');
 });

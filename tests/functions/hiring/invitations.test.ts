@@ -25,12 +25,16 @@ const KM_PER_LAT_DEGREE = 111.195;
 const buildWorkHistory = (client) => ({ shiftCountsByClient: { [client.id]: 6 } });
 
 function inviteChef(caller, booking, chef) {
-  return server.call(inviteChefContract, caller, { bookingId: booking.id, chefId: chef.id });
+  return server.invokeCallable(inviteChefContract, caller, { bookingId: booking.id, chefId: chef.id });
 }
 
 async function createBookingWithFormerChef(chefOverrides = {}, bookingOverrides = {}) {
   const { client, booking } = await createPostedBooking(server, bookingOverrides);
-  return { client, booking, chef: await createChef(server, { ...buildWorkHistory(client), ...chefOverrides }) };
+  return {
+    client,
+    booking,
+    chef: await createChef(server, { ...buildWorkHistory(client), ...chefOverrides }),
+  };
 }
 
 describe('inviteChef', () => {
@@ -74,7 +78,9 @@ describe('inviteChef', () => {
 
     await inviteChef(client, booking, chef);
 
-    expect(await server.listDocuments('invitations')).toMatchObject([{ chefId: chef.id, isFromClient: true }]);
+    expect(await server.listDocuments('invitations')).toMatchObject([
+      { chefId: chef.id, isFromClient: true },
+    ]);
   });
 
   test.each([
@@ -138,7 +144,11 @@ describe('inviteChef', () => {
 describe('listEarlierChefs', () => {
   async function createRepeatBooking(chefOverrides = {}) {
     const { client, venue, booking: earlierBooking } = await createPostedBooking(server);
-    await createHiredChef(server, earlierBooking, { id: 'amara', ...buildWorkHistory(client), ...chefOverrides });
+    await createHiredChef(server, earlierBooking, {
+      id: 'amara',
+      ...buildWorkHistory(client),
+      ...chefOverrides,
+    });
     const booking = await createBooking(server, venue, { startDate: '2027-01-19' });
     return { client, request: { bookingId: booking.id, earlierBookingId: earlierBooking.id } };
   }
@@ -146,7 +156,7 @@ describe('listEarlierChefs', () => {
   test('lists a chef of the earlier booking by short name', async () => {
     const { client, request } = await createRepeatBooking();
 
-    expect(await server.call(listEarlierChefsContract, client, request)).toEqual([
+    expect(await server.invokeCallable(listEarlierChefsContract, client, request)).toEqual([
       { id: 'amara', chefName: 'Amara O.', level: 'sous', clientShiftCount: 6 },
     ]);
   });
@@ -154,7 +164,7 @@ describe('listEarlierChefs', () => {
   test('omits a chef whom inviteChef would refuse', async () => {
     const { client, request } = await createRepeatBooking({ shiftCountsByClient: {} });
 
-    expect(await server.call(listEarlierChefsContract, client, request)).toEqual([]);
+    expect(await server.invokeCallable(listEarlierChefsContract, client, request)).toEqual([]);
   });
 
   test('lists nobody from another client’s earlier booking', async () => {
@@ -162,7 +172,9 @@ describe('listEarlierChefs', () => {
     const { client, booking } = await createPostedBooking(server);
     await updateDocument(server, 'chefProfiles', 'amara', buildWorkHistory(client));
 
-    expect(await server.call(listEarlierChefsContract, client, { ...request, bookingId: booking.id })).toEqual([]);
+    expect(
+      await server.invokeCallable(listEarlierChefsContract, client, { ...request, bookingId: booking.id }),
+    ).toEqual([]);
   });
 });
 
@@ -170,7 +182,9 @@ describe('listFreeChefs', () => {
   const getPosition = ({ lat, lng }, distanceKm) => ({ lat: lat + distanceKm / KM_PER_LAT_DEGREE, lng });
 
   async function listFreeChefs(booking) {
-    return server.call(listFreeChefsContract, await createRecruiter(server), { bookingId: booking.id });
+    return server.invokeCallable(listFreeChefsContract, await createRecruiter(server), {
+      bookingId: booking.id,
+    });
   }
 
   const listFreeChefIds = async (booking) => (await listFreeChefs(booking)).map(({ id }) => id);
@@ -179,7 +193,11 @@ describe('listFreeChefs', () => {
     const { client, booking } = await createPostedBooking(server);
     await createProfiles(server, 1, { id: 'far', ...getPosition(booking, 70), radiusKm: 70.5 });
     await createProfiles(server, 1, { id: 'near', ...getPosition(booking, 0.5), radiusKm: 1 });
-    await createProfiles(server, 1, { id: 'former', ...getPosition(booking, 9), ...buildWorkHistory(client) });
+    await createProfiles(server, 1, {
+      id: 'former',
+      ...getPosition(booking, 9),
+      ...buildWorkHistory(client),
+    });
 
     expect(await listFreeChefIds(booking)).toEqual(['former', 'near', 'far']);
   });
@@ -217,7 +235,10 @@ describe('listFreeChefs', () => {
   test('counts a chef’s no-shows', async () => {
     const { venue, booking } = await createPostedBooking(server);
     const pastBooking = await createBooking(server, venue, { startDate: '2027-01-04' });
-    await createShift(server, pastBooking, await createChef(server), { status: 'cancelled', absenceKind: 'no_show' });
+    await createShift(server, pastBooking, await createChef(server), {
+      status: 'cancelled',
+      absenceKind: 'no_show',
+    });
 
     expect(await listFreeChefs(booking)).toMatchObject([{ fullName: 'Amara Okafor', noShowCount: 1 }]);
   });

@@ -19,7 +19,7 @@ beforeEach(async () => {
 });
 
 function logInterview(overrides = {}) {
-  return server.call(logInterviewContract, recruiter, {
+  return server.invokeCallable(logInterviewContract, recruiter, {
     applicationId: application.id,
     note: 'Five years on grill.',
     date: '2027-01-11',

@@ -72,7 +72,7 @@ test.each([
   ['a release', (hire) => releaseChef(server, hire)],
   [
     'a cancellation',
-    ({ client, booking }) => server.call(cancelBookingContract, client, { bookingId: booking.id }),
+    ({ client, booking }) => server.invokeCallable(cancelBookingContract, client, { bookingId: booking.id }),
   ],
 ])('%s removes the start date from the later application', async (_, endHire) => {
   const hire = await hireWithOtherApplication(ROLE_TERMS);
@@ -122,9 +122,9 @@ test('a hire cannot end once the role has started', async () => {
 describe.each(['chef', 'client'])('the deletion of the %s', (role) => {
   async function deleteAccountAt(now) {
     const user = (await createHire(server, ROLE_TERMS))[role];
-    await server.call(requestDeletionContract, user);
+    await server.invokeCallable(requestDeletionContract, user);
     server.now = now;
-    await server.call(completeDeletionContract, await createRecruiter(server), { userId: user.id });
+    await server.invokeCallable(completeDeletionContract, await createRecruiter(server), { userId: user.id });
     return user;
   }
 

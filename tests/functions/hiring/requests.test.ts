@@ -59,11 +59,11 @@ async function prepareRequest({ callerRole, stage }) {
 
 test.each([APPLY_CASE, ...REQUEST_CASES])('repeating $contract.name changes nothing', async (requestCase) => {
   const { owner, data } = await prepareRequest(requestCase);
-  await server.call(requestCase.contract, owner, data);
+  await server.invokeCallable(requestCase.contract, owner, data);
   const stateBefore = await readHiringState(server);
   server.now += 1000;
 
-  await server.call(requestCase.contract, owner, data);
+  await server.invokeCallable(requestCase.contract, owner, data);
 
   expect(await readHiringState(server)).toEqual(stateBefore);
 });
@@ -72,7 +72,7 @@ test.each(REQUEST_CASES)('$contract.name refuses another $callerRole', async (re
   const { data } = await prepareRequest(requestCase);
   const otherUser = await (requestCase.callerRole === 'chef' ? createChef(server) : createClient(server));
 
-  await expectRefusal(server.call(requestCase.contract, otherUser, data), 'not_found');
+  await expectRefusal(server.invokeCallable(requestCase.contract, otherUser, data), 'not_found');
 });
 
 test.each([
@@ -92,10 +92,10 @@ test.each([
   },
 ])('$contract.name refuses a repeat with another reason', async (requestCase) => {
   const { owner, data } = await prepareRequest(requestCase);
-  await server.call(requestCase.contract, owner, data);
+  await server.invokeCallable(requestCase.contract, owner, data);
 
   await expectRefusal(
-    server.call(requestCase.contract, owner, { ...data, reason: 'Away' }),
+    server.invokeCallable(requestCase.contract, owner, { ...data, reason: 'Away' }),
     requestCase.refusal,
   );
 });

@@ -16,9 +16,9 @@ async function createPendingApplication() {
 }
 
 const withdrawApplication = ({ chef, applicationId }) =>
-  server.call(withdrawApplicationContract, chef, { applicationId });
+  server.invokeCallable(withdrawApplicationContract, chef, { applicationId });
 const declineApplicant = ({ client, applicationId }) =>
-  server.call(declineApplicantContract, client, { applicationId });
+  server.invokeCallable(declineApplicantContract, client, { applicationId });
 
 describe.each([
   ['withdrawApplication', withdrawApplication, 'withdrawn'],

@@ -20,12 +20,12 @@ function saveModule(overrides = {}) {
     isPublished: false,
     baseUpdatedAt: null,
   };
-  return server.call(saveModuleContract, recruiter, { ...request, ...overrides });
+  return server.invokeCallable(saveModuleContract, recruiter, { ...request, ...overrides });
 }
 
 const editKnivesModule = (overrides) =>
   saveModule({ moduleId: 'knives', baseUpdatedAt: DEFAULT_NOW, ...overrides });
-const retireModule = (moduleId) => server.call(retireModuleContract, recruiter, { moduleId });
+const retireModule = (moduleId) => server.invokeCallable(retireModuleContract, recruiter, { moduleId });
 const createModules = (moduleCount) =>
   Promise.all(Array.from({ length: moduleCount }, () => createModule(server)));
 

@@ -46,7 +46,7 @@ async function executeCall({ name, callerId, request, sentAt = 0 }) {
   const payload = name === 'runPayRun' ? await confirmPayRunRequest(server, request) : request;
   try {
     if (name === 'runScheduledJobs') for (const { handler } of scheduledJobs) await handler(server);
-    else await server.call({ name }, { id: callerId }, payload);
+    else await server.invokeCallable({ name }, { id: callerId }, payload);
     return 'accepted';
   } catch (error) {
     if (error instanceof RefusalError) return error.reason;

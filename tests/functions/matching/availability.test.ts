@@ -22,7 +22,7 @@ async function listHeldDates(chef) {
 test('updateAvailability stores the days and the alert preference, without past dates', async () => {
   const chef = await createChef(server);
 
-  await server.call(updateAvailabilityContract, chef, {
+  await server.invokeCallable(updateAvailabilityContract, chef, {
     availability: { weekdaysOff: [7, 2], datesOff: ['2027-01-10', '2027-01-20'], datesOn: ['2027-01-17'] },
     alertPreference: 'urgent_only',
   });
@@ -48,7 +48,7 @@ describe('held intervals', () => {
     const { client, booking } = await createPostedBooking(server, TWO_DAYS);
     const { chef } = await createHiredChef(server, booking);
 
-    await server.call(cancelBookingContract, client, { bookingId: booking.id });
+    await server.invokeCallable(cancelBookingContract, client, { bookingId: booking.id });
 
     expect(await listHeldDates(chef)).toEqual([]);
   });

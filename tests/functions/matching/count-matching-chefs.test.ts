@@ -19,7 +19,7 @@ async function countChefs(
 ) {
   const schedule = { ...buildBlankValues({}, server.now).schedule, startDate };
   const request = { venueId: venue.id, level: 'cdp', schedule, rate };
-  const counts = await server.call(countMatchingChefsContract, caller, request);
+  const counts = await server.invokeCallable(countMatchingChefsContract, caller, request);
   return counts.map(({ chefCount }) => chefCount);
 }
 

@@ -6,7 +6,7 @@ const server = setUpTestServer();
 
 function savePreferences(chef, overrides = {}) {
   const values = { postcode: 'm11ae', radiusKm: 25, minRate: '£18,50', workTypes: ['perm', 'temp'] };
-  return server.call(updateMatchPreferencesContract, chef, { ...values, ...overrides });
+  return server.invokeCallable(updateMatchPreferencesContract, chef, { ...values, ...overrides });
 }
 
 test('stores typed preferences in their normal form', async () => {

@@ -9,11 +9,14 @@ const server = setUpTestServer();
 const THREAD_ID = 'support_amara';
 
 const markDone = (threadId = THREAD_ID) =>
-  server.call(markSupportDoneContract, { id: 'grace' }, { threadId, seenUpdatedAt: server.now });
+  server.invokeCallable(markSupportDoneContract, { id: 'grace' }, { threadId, seenUpdatedAt: server.now });
 const getSupportStatus = async () => (await server.getDocument('threads', THREAD_ID)).supportStatus;
 
 async function sendChefMessage(sentAt) {
-  await deliverMessage({ params: await createMessage(server, THREAD_ID, { id: 'amara' }, { sentAt }) }, server);
+  await deliverMessage(
+    { params: await createMessage(server, THREAD_ID, { id: 'amara' }, { sentAt }) },
+    server,
+  );
 }
 
 beforeEach(async () => {

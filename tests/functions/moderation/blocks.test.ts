@@ -8,8 +8,9 @@ import { setUpTestServer } from '../../support/test-server';
 const server = setUpTestServer();
 let chef, client, venue, booking, thread;
 
-const blockUser = (caller, { id }, bookingId) => server.call(blockUserContract, caller, { userId: id, bookingId });
-const unblockUser = (caller, { id }) => server.call(unblockUserContract, caller, { userId: id });
+const blockUser = (caller, { id }, bookingId) =>
+  server.invokeCallable(blockUserContract, caller, { userId: id, bookingId });
+const unblockUser = (caller, { id }) => server.invokeCallable(unblockUserContract, caller, { userId: id });
 const isThreadBlocked = async ({ id }) => (await server.getDocument('threads', id)).isBlocked === true;
 
 beforeEach(async () => ({ chef, client, venue, booking, thread } = await createBookingThread(server)));
@@ -25,7 +26,10 @@ describe.each([
   });
 
   test('refuses the chef’s application', async () => {
-    await expectRefusal(submitApplication(server, await createBooking(server, venue), chef), 'job_unavailable');
+    await expectRefusal(
+      submitApplication(server, await createBooking(server, venue), chef),
+      'job_unavailable',
+    );
   });
 
   test('notifies nobody', async () => {

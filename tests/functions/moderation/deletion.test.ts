@@ -7,8 +7,8 @@ import { setUpTestServer } from '../../support/test-server';
 const server = setUpTestServer();
 
 async function deleteAccount(userId) {
-  await server.call(requestDeletionContract, { id: userId });
-  await server.call(completeDeletionContract, await createRecruiter(server), { userId });
+  await server.invokeCallable(requestDeletionContract, { id: userId });
+  await server.invokeCallable(completeDeletionContract, await createRecruiter(server), { userId });
 }
 
 beforeEach(async () => {
@@ -18,7 +18,7 @@ beforeEach(async () => {
     [chef, client],
     [client, chef],
   ]) {
-    await server.call(blockUserContract, caller, { userId: other.id });
+    await server.invokeCallable(blockUserContract, caller, { userId: other.id });
     await submitReport(server, caller, { kind: 'person', userId: other.id });
   }
 });

@@ -15,7 +15,8 @@ import { setUpTestServer } from '../../support/test-server';
 
 const server = setUpTestServer();
 
-const resolveReport = ({ id }, outcome) => server.call(resolveReportContract, { id: 'grace' }, { reportId: id, outcome });
+const resolveReport = ({ id }, outcome) =>
+  server.invokeCallable(resolveReportContract, { id: 'grace' }, { reportId: id, outcome });
 
 beforeEach(() => createRecruiter(server, { id: 'grace' }));
 
@@ -56,7 +57,10 @@ describe('a reported message', () => {
   test('leaves no copy in the thread’s summary or a notification when it is removed', async () => {
     await resolveReport(report, 'content_removed');
 
-    const copies = [await server.getDocument('threads', thread.id), await server.listDocuments('notifications')];
+    const copies = [
+      await server.getDocument('threads', thread.id),
+      await server.listDocuments('notifications'),
+    ];
     expect(JSON.stringify(copies)).not.toContain('You are useless');
   });
 
@@ -87,7 +91,7 @@ describe('a reported message', () => {
   });
 
   test('is removed when the report closes as suspended', async () => {
-    await server.call(suspendUserContract, { id: 'grace' }, { userId: client.id, reason: 'Abuse' });
+    await server.invokeCallable(suspendUserContract, { id: 'grace' }, { userId: client.id, reason: 'Abuse' });
 
     await resolveReport(report, 'author_suspended');
 
@@ -128,7 +132,10 @@ describe('a removed review', () => {
   let chef, shift;
   beforeEach(async () => {
     ({ chef, shift } = await createRatedShift(server));
-    await resolveReport(await submitReport(server, chef, { kind: 'review', shiftId: shift.id }), 'content_removed');
+    await resolveReport(
+      await submitReport(server, chef, { kind: 'review', shiftId: shift.id }),
+      'content_removed',
+    );
   });
 
   test('leaves the chef’s public profile and average', async () => {

@@ -23,9 +23,9 @@ beforeEach(async () => {
 const adjustHours = (hours, overrides) => adjustShift(server, parties, shift, hours, overrides);
 const runPay = () => createPayRun(server, parties, { payRunId: SECOND_RUN_ID });
 const previewLastWeek = () =>
-  server.call(previewPayRunContract, parties.recruiter, { weekStart: '2027-01-04' });
+  server.invokeCallable(previewPayRunContract, parties.recruiter, { weekStart: '2027-01-04' });
 const writeOff = (adjustmentId, reason = 'Too small to recover') =>
-  server.call(writeOffAdjustmentContract, parties.recruiter, { adjustmentId, reason });
+  server.invokeCallable(writeOffAdjustmentContract, parties.recruiter, { adjustmentId, reason });
 
 describe('adjustPaidShift', () => {
   test('sets the shift’s hours, and ends its wait for an adjustment', async () => {
@@ -218,11 +218,11 @@ describe('a reduction', () => {
 
   describe('of a chef who asks for deletion', () => {
     const deleteChef = () =>
-      server.call(completeDeletionContract, parties.recruiter, { userId: parties.chef.id });
+      server.invokeCallable(completeDeletionContract, parties.recruiter, { userId: parties.chef.id });
 
     beforeEach(async () => {
       await server.db.doc(`payStatements/${FIRST_RUN_ID}_1`).update({ status: 'paid' });
-      await server.call(requestDeletionContract, parties.chef);
+      await server.invokeCallable(requestDeletionContract, parties.chef);
     });
 
     test('blocks the deletion while it is open', async () => {
@@ -245,8 +245,8 @@ test('a chef’s open increase is paid after the client’s deletion, without th
   const { id } = await adjustHours(10, { reason: 'Agreed with Zofia Brandreth' });
   await server.db.doc(`adjustments/${id}_client`).update({ status: 'issued' });
   await server.db.doc(`invoices/${FIRST_RUN_ID}_1`).update({ status: 'paid' });
-  await server.call(requestDeletionContract, parties.client);
-  await server.call(completeDeletionContract, parties.recruiter, { userId: parties.client.id });
+  await server.invokeCallable(requestDeletionContract, parties.client);
+  await server.invokeCallable(completeDeletionContract, parties.recruiter, { userId: parties.client.id });
 
   await runPay();
 

@@ -40,7 +40,7 @@ describe('a fee of 15%', () => {
 
   /** Posts a booking, removes the fee for later bookings, and pays one shift of the booking. */
   async function payShiftOfPostedBooking() {
-    await server.call(
+    await server.invokeCallable(
       postBookingContract,
       parties.client,
       buildBookingRequest({ venueId: parties.venue.id }),
@@ -51,14 +51,14 @@ describe('a fee of 15%', () => {
   }
 
   test('is returned to a client', async () => {
-    expect(await server.call(getAgencyTermsContract, parties.client)).toEqual({
+    expect(await server.invokeCallable(getAgencyTermsContract, parties.client)).toEqual({
       payWeekday: 5,
       feeBasisPoints: 1500,
     });
   });
 
   test('is not returned to a chef', async () => {
-    expect(await server.call(getAgencyTermsContract, parties.chef)).toEqual({ payWeekday: 5 });
+    expect(await server.invokeCallable(getAgencyTermsContract, parties.chef)).toEqual({ payWeekday: 5 });
   });
 
   test('is invoiced as it was when the booking was posted', async () => {

@@ -20,7 +20,7 @@ beforeEach(async () => {
 });
 
 const previewLastWeek = () =>
-  server.call(previewPayRunContract, parties.recruiter, { weekStart: '2027-01-04' });
+  server.invokeCallable(previewPayRunContract, parties.recruiter, { weekStart: '2027-01-04' });
 
 /** Runs `changeData` after the next run's `transactionCount`th transaction: 1 creates the run, and 2 claims shifts. */
 function changeDataDuringRun(transactionCount, changeData) {

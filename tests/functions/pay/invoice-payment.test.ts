@@ -18,11 +18,12 @@ beforeEach(async () => {
 });
 
 const getInvoice = () => server.getDocument('invoices', invoiceId);
-const payByCard = (client = parties.client) => server.call(payInvoiceContract, client, { invoiceId });
+const payByCard = (client = parties.client) =>
+  server.invokeCallable(payInvoiceContract, client, { invoiceId });
 const recordTransfer = (paymentRef = 'BACS 1') =>
-  server.call(recordBankTransferContract, parties.recruiter, { invoiceId, paymentRef });
+  server.invokeCallable(recordBankTransferContract, parties.recruiter, { invoiceId, paymentRef });
 const reversePayment = (paidAt, reason = 'Chargeback') =>
-  server.call(reversePaymentContract, parties.recruiter, { invoiceId, paidAt, reason });
+  server.invokeCallable(reversePaymentContract, parties.recruiter, { invoiceId, paidAt, reason });
 const lockInvoice = (paymentLockExpiresAt) =>
   createInvoice(server, parties, { id: invoiceId, paymentLockExpiresAt });
 

@@ -51,7 +51,7 @@ test.each([
 test('the total owed includes issued and failed invoices only', async () => {
   await Promise.all(['issued', 'failed', 'paid'].map((status) => createInvoice(server, parties, { status })));
 
-  expect(await server.call(sumUnpaidInvoicesContract, parties.recruiter)).toEqual({
+  expect(await server.invokeCallable(sumUnpaidInvoicesContract, parties.recruiter)).toEqual({
     invoiceCount: 2,
     totalPence: 34_428,
   });

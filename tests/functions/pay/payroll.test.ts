@@ -30,13 +30,14 @@ async function runWeek(chef = parties.chef) {
   await createPayRun(server, parties, { payRunId: FIRST_RUN_ID });
 }
 
-const exportPayroll = () => server.call(exportPayrollContract, parties.recruiter, { payRunId: FIRST_RUN_ID });
+const exportPayroll = () =>
+  server.invokeCallable(exportPayrollContract, parties.recruiter, { payRunId: FIRST_RUN_ID });
 const confirmPayroll = () =>
-  server.call(confirmPayrollContract, parties.recruiter, { payRunId: FIRST_RUN_ID });
+  server.invokeCallable(confirmPayrollContract, parties.recruiter, { payRunId: FIRST_RUN_ID });
 const exportRows = async () =>
   Papa.parse((await exportPayroll()).content, { header: true, skipEmptyLines: true }).data;
 const changeBankDetails = () =>
-  server.call(updateBankDetailsContract, parties.chef, {
+  server.invokeCallable(updateBankDetailsContract, parties.chef, {
     accountName: 'A Okafor',
     sortCode: '200000',
     accountNumber: '55779911',
@@ -186,7 +187,7 @@ describe('a chef whose bank details were deleted after the run', () => {
 describe('recordDirectPayment', () => {
   const statementId = `${FIRST_RUN_ID}_1`;
   const recordDirectPayment = () =>
-    server.call(recordDirectPaymentContract, parties.recruiter, { statementId });
+    server.invokeCallable(recordDirectPaymentContract, parties.recruiter, { statementId });
   const deleteBankAccount = () => server.db.doc(`bankAccounts/${parties.chef.bankRef}`).delete();
 
   beforeEach(() => runWeek());
@@ -245,10 +246,10 @@ describe('recordDirectPayment', () => {
     });
 
     test('unblocks the chef’s deletion', async () => {
-      await server.call(requestDeletionContract, parties.chef);
+      await server.invokeCallable(requestDeletionContract, parties.chef);
       await recordDirectPayment();
 
-      await server.call(completeDeletionContract, parties.recruiter, { userId: parties.chef.id });
+      await server.invokeCallable(completeDeletionContract, parties.recruiter, { userId: parties.chef.id });
 
       expect(await server.getDocument('users', parties.chef.id)).toBeUndefined();
     });
@@ -257,7 +258,7 @@ describe('recordDirectPayment', () => {
 
 describe('isAwaitingShare', () => {
   const recordShared = () =>
-    server.call(recordPayrollSharedContract, parties.recruiter, { payRunId: FIRST_RUN_ID });
+    server.invokeCallable(recordPayrollSharedContract, parties.recruiter, { payRunId: FIRST_RUN_ID });
 
   beforeEach(async () => {
     await runWeek();

@@ -19,9 +19,9 @@ import { setUpTestServer } from '../../support/test-server';
 const server = setUpTestServer();
 
 const exportInvoice = (caller, invoiceId = `${FIRST_RUN_ID}_1`) =>
-  server.call(exportInvoiceContract, caller, { invoiceId });
+  server.invokeCallable(exportInvoiceContract, caller, { invoiceId });
 const exportStatement = (caller, statementId = `${FIRST_RUN_ID}_1`) =>
-  server.call(exportStatementContract, caller, { statementId });
+  server.invokeCallable(exportStatementContract, caller, { statementId });
 const readHeader = ({ pdfBase64 }) => Buffer.from(pdfBase64, 'base64').toString('latin1', 0, 5);
 
 describe('an issued document', () => {

@@ -112,7 +112,9 @@ function checkRandomWeeks(numRuns, checkWeek) {
 
 test('the run issues the totals that the preview showed', () =>
   checkRandomWeeks(5, async (week) => {
-    const preview = await server.call(previewPayRunContract, week.recruiter, { weekStart: WEEK_START });
+    const preview = await server.invokeCallable(previewPayRunContract, week.recruiter, {
+      weekStart: WEEK_START,
+    });
 
     const payRun = await createPayRun(server, week);
 
@@ -150,7 +152,7 @@ test('a run reconciles when a second invocation takes it over while the first is
     // Each lease is issued in the past, so it has expired by the time that the other invocation reads it.
     let time = server.now;
     server.gateways.getCurrentTime = () => (time -= 2 * MINUTE_MS);
-    const { previewHash } = await server.call(previewPayRunContract, week.recruiter, {
+    const { previewHash } = await server.invokeCallable(previewPayRunContract, week.recruiter, {
       weekStart: WEEK_START,
     });
 

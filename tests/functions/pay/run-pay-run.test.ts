@@ -218,7 +218,7 @@ describe('more than one page of shifts', () => {
 
 describe('the preview', () => {
   const previewLastWeek = () =>
-    server.call(previewPayRunContract, parties.recruiter, { weekStart: '2027-01-04' });
+    server.invokeCallable(previewPayRunContract, parties.recruiter, { weekStart: '2027-01-04' });
 
   test('totals the statements and invoices to come', async () => {
     const { venue } = await createClientWithVenue(server);

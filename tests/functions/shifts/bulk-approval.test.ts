@@ -18,7 +18,7 @@ async function listStatuses() {
 
 describe('approving together', () => {
   const timesheets = ['first', 'second'].map((shiftId) => ({ shiftId, grossPence: 12_800 }));
-  const approveAll = (client) => server.call(approveTimesheetsContract, client, { timesheets });
+  const approveAll = (client) => server.invokeCallable(approveTimesheetsContract, client, { timesheets });
 
   test('approves every timesheet', async () => {
     await approveAll(await createTimesheets());

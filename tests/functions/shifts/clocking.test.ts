@@ -88,7 +88,7 @@ test('staff read a refused event without its coordinates', async () => {
   const { shift } = await createHiredShift(server);
   await clockIn(shift, '2027-01-12T07:00Z', { id: EVENT_ID });
 
-  const entries = await server.call(listClockEventsContract, await createRecruiter(server), {
+  const entries = await server.invokeCallable(listClockEventsContract, await createRecruiter(server), {
     shiftId: shift.id,
   });
 

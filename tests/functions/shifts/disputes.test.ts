@@ -20,9 +20,9 @@ const getShift = ({ id }) => server.getDocument('shifts', id);
 const getProfile = ({ id }) => server.getDocument('chefProfiles', id);
 
 const sendAsStaff = async (contract, shift, reason = 'Wrong hours') =>
-  server.call(contract, await createRecruiter(server), { shiftId: shift.id, reason });
+  server.invokeCallable(contract, await createRecruiter(server), { shiftId: shift.id, reason });
 const correctShift = (caller, shift, overrides) =>
-  server.call(correctShiftContract, caller, {
+  server.invokeCallable(correctShiftContract, caller, {
     shiftId: shift.id,
     ...CORRECTION,
     note: 'Agreed',
@@ -149,7 +149,7 @@ describe('resolving', () => {
       ratingCount: 2,
       ratingScoreTotal: 10,
     });
-    await server.call(rateShiftContract, client, {
+    await server.invokeCallable(rateShiftContract, client, {
       shiftId: shift.id,
       performance: 1,
       punctuality: 1,

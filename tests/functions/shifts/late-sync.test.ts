@@ -93,8 +93,8 @@ test('keepPaidHours, sent twice, ends the wait with one history entry', async ()
   });
   const request = { shiftId: shift.id, reason: 'The chef stayed for a meal' };
 
-  await server.call(keepPaidHoursContract, recruiter, request);
-  await server.call(keepPaidHoursContract, recruiter, request);
+  await server.invokeCallable(keepPaidHoursContract, recruiter, request);
+  await server.invokeCallable(keepPaidHoursContract, recruiter, request);
 
   expect(await getShift(shift)).toMatchObject({
     isAwaitingAdjustment: false,

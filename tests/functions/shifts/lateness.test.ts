@@ -17,7 +17,7 @@ async function listTitles(user) {
 
 function reportRunningLate(chef, shift, delayMins, time = '08:45') {
   server.now = parseTime(time);
-  return server.call(reportRunningLateContract, chef, { shiftId: shift.id, delayMins });
+  return server.invokeCallable(reportRunningLateContract, chef, { shiftId: shift.id, delayMins });
 }
 
 async function createShiftWithThread() {

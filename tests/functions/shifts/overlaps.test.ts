@@ -26,7 +26,7 @@ async function createOverlapDispute() {
 }
 
 async function correctFinish(shift, time) {
-  return server.call(correctShiftContract, await createRecruiter(server), {
+  return server.invokeCallable(correctShiftContract, await createRecruiter(server), {
     shiftId: shift.id,
     clockInAt: parseTime('09:00'),
     clockOutAt: parseTime(time),
@@ -78,7 +78,9 @@ test('refuses to approve a stored timesheet that overlaps another', async () => 
   const { client, first } = await createOverlapDispute();
   await server.saveDocument('shifts', { ...(await getShift(first)), status: 'clocked_out' });
 
-  await expect(server.call(approveTimesheetContract, client, { shiftId: first.id })).rejects.toMatchObject({
+  await expect(
+    server.invokeCallable(approveTimesheetContract, client, { shiftId: first.id }),
+  ).rejects.toMatchObject({
     reason: 'timesheet_needs_review',
   });
 });

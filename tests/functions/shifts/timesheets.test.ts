@@ -12,11 +12,12 @@ const DISPUTED = { status: 'disputed', disputeSource: 'client', disputeNote: 'Le
 const getShift = ({ id }) => server.getDocument('shifts', id);
 const getProfile = ({ id }) => server.getDocument('chefProfiles', id);
 
-const approve = (caller, shift) => server.call(approveTimesheetContract, caller, { shiftId: shift.id });
+const approve = (caller, shift) =>
+  server.invokeCallable(approveTimesheetContract, caller, { shiftId: shift.id });
 const sendReason = (contract, caller, shift, reason = 'Wrong hours') =>
-  server.call(contract, caller, { shiftId: shift.id, reason });
+  server.invokeCallable(contract, caller, { shiftId: shift.id, reason });
 const rateShift = (caller, shift, overrides) =>
-  server.call(rateShiftContract, caller, {
+  server.invokeCallable(rateShiftContract, caller, {
     shiftId: shift.id,
     performance: 5,
     punctuality: 4,

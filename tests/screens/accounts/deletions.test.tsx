@@ -65,8 +65,8 @@ describe('after a deletion', () => {
       buildApprovedShift(booking, chef, { id: 'shift', status: 'paid' }),
     ]);
     const parties = { chef, client };
-    await server.call(requestDeletionContract, parties[deletedRole]);
-    await server.call(completeDeletionContract, await createRecruiter(server), {
+    await server.invokeCallable(requestDeletionContract, parties[deletedRole]);
+    await server.invokeCallable(completeDeletionContract, await createRecruiter(server), {
       userId: parties[deletedRole].id,
     });
     return parties;

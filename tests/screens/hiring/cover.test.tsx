@@ -2,13 +2,19 @@ import { screen } from '@testing-library/react-native';
 
 import { cancelBookingContract } from '../../../domain/hiring/contracts';
 import {
-  createHire, startFirstShift, THREE_DAY_TERMS, updateDocument, withdrawFromHire, withdrawFromShift,
+  createHire,
+  startFirstShift,
+  THREE_DAY_TERMS,
+  updateDocument,
+  withdrawFromHire,
+  withdrawFromShift,
 } from '../../factories/hiring';
 import { press, setUpTestApp } from '../../support/test-app';
 
 const { server, renderApp, setTime } = setUpTestApp();
 
-const renderBooking = ({ client, booking }) => renderApp({ user: client, path: `/client/booking/${booking.id}` });
+const renderBooking = ({ client, booking }) =>
+  renderApp({ user: client, path: `/client/booking/${booking.id}` });
 const renderBookings = ({ client }) => renderApp({ user: client, path: '/client/bookings' });
 
 /** Returns a three-day hire, 25 minutes after the start of its first shift. */
@@ -95,7 +101,7 @@ describe('the Bookings list', () => {
 
   test('names the chef who was stood down', async () => {
     const hire = await createHire(server);
-    await server.call(cancelBookingContract, hire.client, { bookingId: hire.booking.id });
+    await server.invokeCallable(cancelBookingContract, hire.client, { bookingId: hire.booking.id });
     await renderBookings(hire);
 
     await press('Past', 'tab');

@@ -78,7 +78,7 @@ test('blocking from a thread replaces its composer', async () => {
 
 test('Settings lists a block and undoes it', async () => {
   const { chef, client } = await createBookingThread(server);
-  await server.call(blockUserContract, client, { userId: chef.id });
+  await server.invokeCallable(blockUserContract, client, { userId: chef.id });
   await renderApp({ user: client, path: '/settings' });
 
   await press(/^Blocked chefs/);

@@ -22,7 +22,8 @@ async function createPostedCover() {
   return { ...hire, shift, coverBookingId: (await findCover(server, shift)).bookingId };
 }
 
-const cancelBooking = (client, bookingId) => server.call(cancelBookingContract, client, { bookingId });
+const cancelBooking = (client, bookingId) =>
+  server.invokeCallable(cancelBookingContract, client, { bookingId });
 const getCoverStatus = async ({ id }) => (await server.getDocument('shifts', id)).coverStatus;
 
 test('cover can be posted again', async () => {

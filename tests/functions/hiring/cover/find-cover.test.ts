@@ -89,7 +89,7 @@ test('refuses a shift that has ended', async () => {
 
 test('is refused after the booking is cancelled', async () => {
   const { client, booking, shift } = await createCoverOffer();
-  await server.call(cancelBookingContract, client, { bookingId: booking.id });
+  await server.invokeCallable(cancelBookingContract, client, { bookingId: booking.id });
 
   await expectRefusal(findCover(server, shift), 'cover_not_needed');
 });

@@ -26,7 +26,7 @@ const SHIFT_LENGTH_MINS = 510;
 
 const getShift = ({ id }) => server.getDocument('shifts', id);
 const contestNoShow = (shift) =>
-  server.call(
+  server.invokeCallable(
     contestNoShowContract,
     { id: shift.chefId },
     { shiftId: shift.id, reason: 'I was in the prep room' },
@@ -159,7 +159,10 @@ describe('a clock-in that syncs on a reopened booking', () => {
   test('frees the date when staff cancel the shift', async () => {
     const { booking, shift, recruiter } = await createSyncedNoShow();
 
-    await server.call(cancelDisputedShiftContract, recruiter, { shiftId: shift.id, reason: 'Left at once' });
+    await server.invokeCallable(cancelDisputedShiftContract, recruiter, {
+      shiftId: shift.id,
+      reason: 'Left at once',
+    });
 
     expect(await server.getDocument('bookings', booking.id)).toMatchObject({ filledDates: [] });
   });
@@ -170,7 +173,7 @@ describe('a clock-in that syncs on a reopened booking', () => {
     server.now = Date.parse('2027-01-13T09:00Z');
     await closeEndedBookings(server);
 
-    await server.call(correctShiftContract, recruiter, {
+    await server.invokeCallable(correctShiftContract, recruiter, {
       shiftId: shift.id,
       clockInAt: shift.startsAt,
       clockOutAt: shift.endsAt,
@@ -216,7 +219,7 @@ describe('contestNoShow', () => {
   }
 
   const upholdNoShow = ({ recruiter, shift }) =>
-    server.call(cancelDisputedShiftContract, recruiter, {
+    server.invokeCallable(cancelDisputedShiftContract, recruiter, {
       shiftId: shift.id,
       reason: 'Not on the door camera',
     });

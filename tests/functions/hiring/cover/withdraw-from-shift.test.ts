@@ -156,7 +156,7 @@ describe('cancelShift', () => {
     const hire = await createHire(server, THREE_DAY_TERMS);
     const [shift] = hire.shifts;
     server.now = Date.parse('2027-01-12T08:00Z');
-    await server.call(cancelShiftContract, recruiter, { shiftId: shift.id, reason: 'In hospital' });
+    await server.invokeCallable(cancelShiftContract, recruiter, { shiftId: shift.id, reason: 'In hospital' });
     return { ...hire, recruiter, shift };
   }
 
@@ -196,7 +196,7 @@ describe('cancelShift', () => {
     const { recruiter, shift } = await cancelFirstShift();
 
     await expectRefusal(
-      server.call(cancelShiftContract, recruiter, { shiftId: shift.id, reason: 'Away' }),
+      server.invokeCallable(cancelShiftContract, recruiter, { shiftId: shift.id, reason: 'Away' }),
       'shift_already_cancelled',
     );
   });
