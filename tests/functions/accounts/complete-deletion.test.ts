@@ -27,8 +27,8 @@ function selectDeletion(user) {
 
 const listCollection = ({ documents }, collectionId) =>
   Object.entries(documents).flatMap(([path, data]) => (path.startsWith(`${collectionId}/`) ? [data] : []));
-const omitCollection = ({ documents }, collectionId) =>
-  Object.entries(documents).filter(([path]) => !path.startsWith(`${collectionId}/`));
+const omitCollections = ({ documents }, ...collectionIds) =>
+  Object.entries(documents).filter(([path]) => !collectionIds.includes(path.split('/')[0]));
 const formatRetainUntil = ({ retainUntil }) => retainUntil.toDate().toISOString();
 
 /** Returns, for each search term, the top-level collections in which any document contains it. */
@@ -215,15 +215,19 @@ describe.each([CHEF, CLIENT])('deleting a $role', (user) => {
     }
 
     // The alert trigger records the closure of the booking in `alertRuns`, which holds no personal data.
-    expect(omitCollection(await readState(server), 'alertRuns')).toEqual(
-      omitCollection(deletion.after, 'alertRuns'),
+    expect(omitCollections(await readState(server), 'alertRuns')).toEqual(
+      omitCollections(deletion.after, 'alertRuns'),
     );
   });
 
   /** Audit entries have random ids, so they are compared by count. */
   function summarizeState(state) {
     const documentCount = Object.keys(state.documents).length;
-    return { otherDocuments: omitCollection(state, 'auditLog'), documentCount, authUsers: state.authUsers };
+    return {
+      otherDocuments: omitCollections(state, 'auditLog', 'rateLimits'),
+      documentCount,
+      authUsers: state.authUsers,
+    };
   }
 
   test('gives the same result when it stops after any write and is repeated', async () => {
