@@ -146,7 +146,6 @@ export const withdrawDeletionContract: CallableContract<typeof emptySchema, void
 export const completeDeletionContract: CallableContract<typeof userIdSchema, void> = {
   name: 'completeDeletion',
   access: ['recruiter'],
-  maxCallsPerHour: 120,
   schema: userIdSchema,
   timeoutSeconds: 540,
 };
