@@ -6,7 +6,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 
 import type { Booking } from '../../domain/bookings/booking';
-import { canCancelBooking, canEndBooking } from '../../domain/bookings/booking-changes';
+import { canCancelBooking, canEditBooking, canEndBooking } from '../../domain/bookings/booking-changes';
 import { canRaiseRate } from '../../domain/bookings/booking-state';
 import { useNow } from '../../hooks/core/use-now';
 import { CancelBookingDialog } from '../hiring/CancelBookingDialog';
@@ -30,18 +30,20 @@ function BookingMenuSheet({ booking, onClose }: { booking: Booking; onClose: () 
       overlay={dialog && <Dialog booking={booking} onClose={onClose} />}
     >
       <MenuGroup>
-        <MenuRow
-          icon={Pencil}
-          tone="info"
-          title="Edit booking"
-          description={
-            canRaiseRate(booking) ? 'Number of chefs, rate and notes' : 'Number of chefs and notes'
-          }
-          onPress={() => {
-            onClose();
-            router.navigate(`/client/booking/edit/${booking.id}`);
-          }}
-        />
+        {canEditBooking(booking) && (
+          <MenuRow
+            icon={Pencil}
+            tone="info"
+            title="Edit booking"
+            description={
+              canRaiseRate(booking) ? 'Number of chefs, rate and notes' : 'Number of chefs and notes'
+            }
+            onPress={() => {
+              onClose();
+              router.navigate(`/client/booking/edit/${booking.id}`);
+            }}
+          />
+        )}
         <MenuRow
           icon={Repeat}
           tone="success"

@@ -46,6 +46,7 @@ export function getPayRunBadge(payRun: PayRun): BadgeProps {
 
 export function getAdjustmentBadge({ status, party, grossPence }: PayAdjustment): BadgeProps {
   const document = party === 'chef' ? 'statement' : 'invoice';
+  if (status === 'nothing_due') return NOTHING_TO_PAY;
   if (status === 'written_off') return { label: 'Written off', tone: 'neutral' };
   if (status === 'issued') return { label: `On their ${document}`, tone: 'success', icon: Check };
   return {

@@ -1,4 +1,5 @@
 /** Which changes to a booking's staffing are allowed. The app shows an action only where the server accepts it. */
+import { isUserSuspended, type User } from '../accounts/user';
 import type { Application } from '../hiring/application';
 import { canCancelShift } from '../hiring/cover';
 import { listRemainingShifts } from '../hiring/shift-clash';
@@ -14,6 +15,15 @@ export function isAcceptingApplications(booking: Booking, now: number): boolean 
 
 export function hasRemainingWork(booking: Booking, now: number): boolean {
   return isBookingActive(booking) && booking.endsAt > now;
+}
+
+export function canEditBooking(booking: Booking): boolean {
+  return isBookingActive(booking) && !booking.isRemoved;
+}
+
+/** Whether the end of a hire reopens its vacancy. `clientUser` is undefined for a deleted client. */
+export function canReopenVacancy({ isRemoved }: Booking, clientUser: User | undefined): boolean {
+  return !isRemoved && !(clientUser && isUserSuspended(clientUser));
 }
 
 export function canCancelBooking(booking: Booking): boolean {

@@ -33,6 +33,8 @@ export interface Booking extends VenueCopy, ScheduleTerms, Interval, FeedFields 
   filledDates?: string[];
   /** True for a booking that `findCover` posted. */
   isCover?: boolean;
+  /** True once staff have removed the job after a report. It cannot be edited, and never reopens. */
+  isRemoved?: boolean;
   /** Applications that are `applied` or `shortlisted`. */
   pendingApplicantCount: number;
   /** From `maskChefCount`: 0 stands for any count under 5. */

@@ -18,17 +18,25 @@ export interface PayAdjustment extends Omit<InvoiceLine, 'adjustment' | 'feeBasi
   /** The shift's hours after this adjustment. */
   finalHours: number;
   reason: string;
-  status: 'open' | 'issued' | 'written_off';
+  /** `nothing_due` has a difference of 0: the party was already paid or billed `finalHours`. */
+  status: 'open' | 'issued' | 'written_off' | 'nothing_due';
   /** Set when a pay run claims the adjustment. */
   payRunId: string | null;
   statementId: string | null;
   invoiceId: string | null;
   writeOffReason: string | null;
+  /** True for a write-off that a later adjustment's difference has accounted for. */
+  isSuperseded?: boolean;
   createdAt: number;
 }
 
 export function getAdjustmentId(requestId: string, party: PayParty): string {
   return `${requestId}_${party}`;
+}
+
+/** True while the party's paid or billed hours exceed the shift's by this adjustment. */
+export function isActiveWriteOff({ status, isSuperseded }: PayAdjustment): boolean {
+  return status === 'written_off' && !isSuperseded;
 }
 
 export function canAdjustShift({ status }: Pick<Shift, 'status'>): boolean {

@@ -73,6 +73,14 @@ test('an unpaid statement for the current week is the next pay', () => {
   expect(getForecast({ statements })).toMatchObject({ payDate: '2027-01-22', next: { totalPence: 14_345 } });
 });
 
+test.each([
+  ['sent', '2027-01-15', 0],
+  ['sent', '2027-01-16', 14_345],
+  ['paid', '2027-01-16', 0],
+])('a %s statement that is due on 15 January is, on %s, overdue by %ip', (status, today, expectedPence) => {
+  expect(getForecast({ today, statements: [buildStatement(status)] }).overdue.totalPence).toBe(expectedPence);
+});
+
 test('the date moves on a week once the statement is paid', () => {
   expect(getForecast({ statements: [buildStatement('paid')] }).payDate).toBe('2027-01-22');
 });

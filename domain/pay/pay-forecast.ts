@@ -14,6 +14,8 @@ export interface PayForecast {
   payDate: string;
   /** Paid on `payDate`. */
   next: PayFigure;
+  /** Statements that are still unpaid after their pay date. */
+  overdue: PayFigure;
   /** Approved, and paid after `payDate`. */
   later: PayFigure;
   /** Clocked out or disputed. */
@@ -42,6 +44,16 @@ function buildFigure(lines: PayLine[]): PayFigure {
   return { lines, ...calculateStatementAmounts(lines) };
 }
 
+/** Sums issued amounts, because holiday pay is rounded per statement. */
+function sumStatements(statements: PayStatement[]): PayFigure {
+  return {
+    lines: statements.flatMap(({ lines }) => lines),
+    grossPence: sumBy(statements, ({ grossPence }) => grossPence),
+    holidayPayPence: sumBy(statements, ({ holidayPayPence }) => holidayPayPence),
+    totalPence: sumBy(statements, ({ totalPence }) => totalPence),
+  };
+}
+
 /** A disputed shift without a clock-out has no hours, so its booked hours are the estimate. */
 function buildEstimatedLine(shift: Shift): PayLine {
   const hours = shift.hours ?? calculateScheduledHours(shift, shift.breakMins);
@@ -68,21 +80,20 @@ export function forecastPay({
   const lastWeekStart = getLastWeekStart(today);
   const dueWeekStart = getPayDate(lastWeekStart, payWeekday) >= today ? lastWeekStart : getWeekStart(today);
 
+  const unpaidStatements = statements.filter(({ status, totalPence }) => status !== 'paid' && totalPence > 0);
+  const overdue = sumStatements(unpaidStatements.filter(({ weekStart }) => weekStart < dueWeekStart));
+
   // Staff can run the current week early, so a statement's `weekStart` can be after `dueWeekStart`.
-  const unpaidStatements = statements.filter(
-    ({ status, weekStart, totalPence }) => status !== 'paid' && weekStart >= dueWeekStart && totalPence > 0,
-  );
-  const [statementWeekStart] = unpaidStatements.map(({ weekStart }) => weekStart).sort();
+  const [statementWeekStart] = unpaidStatements
+    .map(({ weekStart }) => weekStart)
+    .filter((weekStart) => weekStart >= dueWeekStart)
+    .sort();
   if (statementWeekStart !== undefined) {
     const dueStatements = unpaidStatements.filter(({ weekStart }) => weekStart === statementWeekStart);
     return {
       payDate: getPayDate(statementWeekStart, payWeekday),
-      next: {
-        lines: dueStatements.flatMap(({ lines }) => lines),
-        grossPence: sumBy(dueStatements, ({ grossPence }) => grossPence),
-        holidayPayPence: sumBy(dueStatements, ({ holidayPayPence }) => holidayPayPence),
-        totalPence: sumBy(dueStatements, ({ totalPence }) => totalPence),
-      },
+      next: sumStatements(dueStatements),
+      overdue,
       later: buildFigure(approvedLines),
       unapproved,
       waitingAdjustments: buildFigure(adjustmentLines),
@@ -102,6 +113,7 @@ export function forecastPay({
   return {
     payDate: getPayDate(weekStart, payWeekday),
     next: buildFigure(nextLines),
+    overdue,
     later: buildFigure(approvedLines.filter((line) => !dueLines.includes(line))),
     unapproved,
     waitingAdjustments: buildFigure(adjustmentLines.filter((line) => !nextLines.includes(line))),

@@ -4,8 +4,11 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import type { Booking } from '../../../domain/bookings/booking';
+import { canReopenVacancy } from '../../../domain/bookings/booking-changes';
 import { isShortlisted, type Application } from '../../../domain/hiring/application';
 import { hiringReasonField } from '../../../domain/hiring/contracts';
+import { useUser } from '../../../hooks/auth/use-session';
 import { useReleaseChef } from '../../../hooks/hiring/use-applicants';
 import { useCanEndHire } from '../../../hooks/hiring/use-hire-shifts';
 import { AppText } from '../../shared/AppText';
@@ -17,6 +20,7 @@ import { SHORTLISTED_BADGE } from '../application-status';
 import { InterviewNote } from '../InterviewNote';
 
 interface HiredChefSheetProps {
+  booking: Booking;
   application: Application;
   onClose: () => void;
 }
@@ -26,13 +30,16 @@ function getReasonLabel({ closeReason }: Application): string {
   return closeReason === 'withdrawn_by_chef' ? 'Their reason' : 'Our reason';
 }
 
-function ReleaseSheet({ application: { id, chefName, job }, onClose }: HiredChefSheetProps) {
+function ReleaseSheet({ booking, application: { id, chefName, job }, onClose }: HiredChefSheetProps) {
   const releaseMutation = useReleaseChef();
+  const vacancyText = canReopenVacancy(booking, useUser())
+    ? 'The job will reopen, and you won’t be able to hire them for it again.'
+    : 'The job won’t reopen, so nobody will replace them.';
   const shiftsText = job.type === 'perm' ? '' : 'Shifts they haven’t started will be cancelled. ';
   return (
     <ReasonSheet
       title={`Release ${chefName}?`}
-      description={`${shiftsText}The job will reopen, and you won’t be able to hire them for it again. They and our team will see your reason.`}
+      description={`${shiftsText}${vacancyText} They and our team will see your reason.`}
       reasonField={hiringReasonField}
       placeholder="Tell them why you no longer need them"
       submitLabel="Release chef"
@@ -45,9 +52,10 @@ function ReleaseSheet({ application: { id, chefName, job }, onClose }: HiredChef
   );
 }
 
-export function HiredChefSheet({ application, onClose }: HiredChefSheetProps) {
+export function HiredChefSheet({ booking, application, onClose }: HiredChefSheetProps) {
   const { chefId, chefName, hireEnd } = application;
   const canRelease = useCanEndHire(application);
+  const canReopen = canReopenVacancy(booking, useUser());
   const [isReleasing, setIsReleasing] = useState(false);
   function openProfile() {
     onClose();
@@ -57,7 +65,7 @@ export function HiredChefSheet({ application, onClose }: HiredChefSheetProps) {
     <Sheet
       title={chefName}
       onClose={onClose}
-      overlay={isReleasing && <ReleaseSheet application={application} onClose={onClose} />}
+      overlay={isReleasing && <ReleaseSheet booking={booking} application={application} onClose={onClose} />}
     >
       {isShortlisted(application) && (
         <View className="flex-row">
@@ -75,7 +83,7 @@ export function HiredChefSheet({ application, onClose }: HiredChefSheetProps) {
             icon={UserMinus}
             tone="danger"
             title="Release from booking"
-            description="Reopens the job"
+            description={canReopen ? 'Reopens the job' : 'The job stays closed'}
             onPress={() => setIsReleasing(true)}
           />
         )}

@@ -66,7 +66,11 @@ export function HiredChefsCard({ booking, shifts }: { booking: Booking; shifts: 
         </Fragment>
       ))}
       {selectedApplication && (
-        <HiredChefSheet application={selectedApplication} onClose={() => setSelectedId(null)} />
+        <HiredChefSheet
+          booking={booking}
+          application={selectedApplication}
+          onClose={() => setSelectedId(null)}
+        />
       )}
     </Card>
   );

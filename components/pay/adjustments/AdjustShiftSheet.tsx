@@ -5,11 +5,12 @@ import { useController } from 'react-hook-form';
 import { formatHours } from '../../../domain/core/format-text';
 import { MAX_SHIFT_HOURS } from '../../../domain/core/limits';
 import { formatPence } from '../../../domain/core/money';
+import { isActiveWriteOff } from '../../../domain/pay/adjustment';
 import { adjustPaidShiftSchema } from '../../../domain/pay/contracts';
 import { calculateGrossPence } from '../../../domain/pay/pay';
 import { buildPayLine } from '../../../domain/pay/pay-documents';
 import type { Shift } from '../../../domain/shifts/shift';
-import { useAdjustPaidShift } from '../../../hooks/pay/use-adjustments';
+import { useAdjustPaidShift, useShiftAdjustments } from '../../../hooks/pay/use-adjustments';
 import { useSchemaForm } from '../../../hooks/ui/use-schema-form';
 import { AppText } from '../../shared/AppText';
 import { Button } from '../../shared/controls/Button';
@@ -30,6 +31,7 @@ export function AdjustShiftSheet({ shift, suggestedHours, onClose }: AdjustShift
   const [id] = useState(randomUUID);
   // Fixed when the sheet opens: after a lost response the live shift already has the new hours.
   const [paidLine] = useState(() => buildPayLine(shift));
+  const hasWriteOff = useShiftAdjustments(shift.id).data?.some(isActiveWriteOff);
   const adjustMutation = useAdjustPaidShift();
   const { control, handleSubmit, formState } = useSchemaForm(adjustPaidShiftSchema, {
     id,
@@ -75,6 +77,12 @@ export function AdjustShiftSheet({ shift, suggestedHours, onClose }: AdjustShift
         value={`${differencePence > 0 ? '+' : ''}${formatPence(differencePence)}`}
         isTotal
       />
+      {hasWriteOff && (
+        <AppText variant="caption" color="textSecondary">
+          A reduction was written off, so that side’s change is measured from what was actually paid or
+          billed.
+        </AppText>
+      )}
       <FormTextField
         control={control}
         name="reason"

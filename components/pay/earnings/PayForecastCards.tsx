@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Clock from 'lucide-react-native/icons/clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useState } from 'react';
@@ -23,6 +24,10 @@ type FigureName = Exclude<keyof PayForecast, 'payDate'>;
 
 const FIGURE_TEXT: Record<FigureName, { title: string; description: string }> = {
   next: { title: 'Your next pay', description: 'Tax and National Insurance come off before it reaches you.' },
+  overdue: {
+    title: 'Still owed to you',
+    description: 'We haven’t confirmed this payment yet. Message us if it hasn’t reached you.',
+  },
   later: { title: 'Approved for later', description: 'These are paid after your next pay.' },
   unapproved: {
     title: 'Waiting for approval',
@@ -35,6 +40,7 @@ const FIGURE_TEXT: Record<FigureName, { title: string; description: string }> = 
 };
 
 const FIGURE_ROWS = [
+  { name: 'overdue', icon: Clock, tone: 'warning' },
   { name: 'later', icon: CalendarClock, tone: 'success' },
   { name: 'unapproved', icon: Hourglass, tone: 'warning' },
   { name: 'waitingAdjustments', icon: PencilLine, tone: 'info' },

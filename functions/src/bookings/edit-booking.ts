@@ -1,7 +1,8 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Booking } from '../../../domain/bookings/booking';
-import { canRaiseRate, isBookingActive } from '../../../domain/bookings/booking-state';
+import { canEditBooking } from '../../../domain/bookings/booking-changes';
+import { canRaiseRate } from '../../../domain/bookings/booking-state';
 import type { EditBookingRequest } from '../../../domain/bookings/contracts';
 import { formatBookingSummary } from '../../../domain/bookings/format-booking';
 import { formatPence } from '../../../domain/core/money';
@@ -29,8 +30,11 @@ interface BookingEdit {
 }
 
 function requireEditable(booking: Booking, ratePence: number): void {
-  if (!isBookingActive(booking)) {
-    throw new RefusalError('booking_not_editable', `Booking ${booking.id} has status ${booking.status}`);
+  if (!canEditBooking(booking)) {
+    throw new RefusalError(
+      'booking_not_editable',
+      `Booking ${booking.id} has status ${booking.status} and isRemoved ${booking.isRemoved}`,
+    );
   }
   if (ratePence < booking.ratePence) {
     throw new RefusalError('rate_decreased', `ratePence ${ratePence} is below ${booking.ratePence}`);

@@ -1,7 +1,10 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { isUserSuspended } from '../../../domain/accounts/user';
-import { canEndHire, isAcceptingApplications } from '../../../domain/bookings/booking-changes';
+import {
+  canEndHire,
+  canReopenVacancy,
+  isAcceptingApplications,
+} from '../../../domain/bookings/booking-changes';
 import { buildVacancyClosure } from '../../../domain/bookings/booking-state';
 import type { Application, HireEndCause } from '../../../domain/hiring/application';
 import { canCancelShift, listFilledDates } from '../../../domain/hiring/cover';
@@ -24,8 +27,8 @@ export interface Cancellation {
 }
 
 /**
- * Closes a hired application, cancels `cancelledShifts` and reopens the vacancy, unless the client is
- * suspended. Returns whether the booking now accepts applications. It reads, so call it before any write.
+ * Closes a hired application, cancels `cancelledShifts` and reopens the vacancy if `canReopenVacancy`.
+ * Returns whether the booking now accepts applications. It reads, so call it before any write.
  */
 export async function endHire(
   transaction: Transaction,
@@ -52,14 +55,13 @@ export async function endHire(
       booking.chefsNeeded,
     ),
   };
-  const isClientSuspended = clientUser !== undefined && isUserSuspended(clientUser);
 
   closeHire(transaction, context, hire, cancellation);
   cancelShifts(transaction, context, cancelledShifts, cancellation);
   clearCoverOffers(transaction, context, hire.shifts);
   const updatedBooking = updateBooking(transaction, context, booking, {
     ...changes,
-    ...(isClientSuspended && buildVacancyClosure({ ...booking, ...changes }, now)),
+    ...(!canReopenVacancy(booking, clientUser) && buildVacancyClosure({ ...booking, ...changes }, now)),
   });
   const isReopened = isAcceptingApplications(updatedBooking, now);
   if (isReopened) notifyEarlierApplicants(transaction, context, updatedBooking, earlierApplications);

@@ -64,20 +64,21 @@ export async function sendAlertPage(
   const { db, now } = context;
   const query = buildCandidateChefsQuery(db, booking).limit(PAGE_SIZE);
   const candidates = listData(await (pass.cursor ? query.startAfter(...pass.cursor) : query).get());
-  const recipients = candidates.filter(
+  const availableChefs = candidates.filter(
     (chef) =>
       evaluateMatch(chef, booking).isMatch &&
       !excludedChefIds.has(chef.id) &&
-      !isPairBlocked(chef, booking.clientId) &&
       meetsAlertPreference(chef, booking) &&
       isChefAvailable(chef, booking, now),
   );
+  const recipients = availableChefs.filter((chef) => !isPairBlocked(chef, booking.clientId));
   await createAlerts(
     recipients.map(({ id }) => buildJobAlert(booking, run, id, now)),
     context,
   );
 
-  const tally = tallyChefs(candidates, recipients, booking);
+  // The client sees this tally, so it ignores blocks, as `countMatchingChefs` does.
+  const tally = tallyChefs(candidates, availableChefs, booking);
   const lastCandidate = candidates.at(-1);
   return {
     isComplete: candidates.length < PAGE_SIZE,

@@ -6,10 +6,12 @@ import { getCollection, requireData } from '../core/firestore';
 import { closeVacancy } from '../hiring/suspension';
 import { removeMessage } from '../messages/remove-message';
 
-/** Hired chefs keep their shifts. */
+/** Hired chefs keep their shifts. `isRemoved` is set first, so that nothing reopens the vacancy after it closes. */
 async function removeJob(bookingId: string, context: ServerContext): Promise<void> {
+  await getCollection(context.db, 'bookings')
+    .doc(bookingId)
+    .update({ isRemoved: true, duties: '', dressCode: '', notes: '' });
   await closeVacancy(context, bookingId);
-  await getCollection(context.db, 'bookings').doc(bookingId).update({ duties: '', dressCode: '', notes: '' });
 }
 
 /** The shift keeps `isRated`, so that the author cannot post the review again. */

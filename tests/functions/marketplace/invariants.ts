@@ -155,12 +155,16 @@ function getFinalHours(state, shift) {
   return [...new Set(requests)].at(-1)?.hours ?? shift.hours;
 }
 
+/** A write-off counts only until the next adjustment, which brings its party back to the final hours. */
 function listFinalHourMismatches(state) {
   const paidAccounts = listShiftAccounts(state).filter(({ shift }) => shift.status === 'paid');
   return paidAccounts.flatMap(({ shift, party, lines }) => {
     const unissuedAdjustments = state.adjustments.filter(
       (adjustment) =>
-        adjustment.shiftId === shift.id && adjustment.party === party && adjustment.status !== 'issued',
+        adjustment.shiftId === shift.id &&
+        adjustment.party === party &&
+        adjustment.status !== 'issued' &&
+        !adjustment.isSuperseded,
     );
     const entries = [...lines, ...unissuedAdjustments];
     const finalHours = getFinalHours(state, shift);

@@ -272,6 +272,15 @@ describe('the alerted count', () => {
     expect(await server.getDocument('bookings', booking.id)).toMatchObject({ alertedChefCount });
   });
 
+  test('does not change on the booking when the client blocks the chef who decides a step', async () => {
+    await createProfiles(server, 4, DAY_OFF);
+    await createProfiles(server, 1, { blockedClientIds: ['client'] });
+
+    const booking = await postBooking();
+
+    expect(await server.getDocument('bookings', booking.id)).toMatchObject({ alertedChefCount: 5 });
+  });
+
   test('is 0 when every matching chef has the day off', async () => {
     await createProfiles(server, 9, DAY_OFF);
 

@@ -1,13 +1,16 @@
 import { suspendUserContract } from '../../../domain/accounts/contracts';
+import { editBookingContract } from '../../../domain/bookings/contracts';
 import { resolveReportContract } from '../../../domain/moderation/contracts';
 import { deliverMessage } from '../../../functions/src/messages/deliver-message';
 import { createChef, createRecruiter } from '../../factories/accounts';
 import {
+  createHire,
   createHiredChef,
   createPostedBooking,
   expectRefusal,
   listNotificationTitles,
   listShiftStatuses,
+  withdrawFromHire,
 } from '../../factories/hiring';
 import { createBookingThread, createMessage, listMessages } from '../../factories/messages';
 import { createRatedShift, submitReport } from '../../factories/moderation';
@@ -125,6 +128,46 @@ describe('a removed job', () => {
     await removeJob(booking);
 
     expect(await listShiftStatuses(server, chef)).toEqual(['scheduled']);
+  });
+
+  test('cannot be edited while it has a hire', async () => {
+    const { booking, client } = await createHire(server);
+    await removeJob(booking);
+    const request = {
+      bookingId: booking.id,
+      rate: '16',
+      chefsNeeded: 2,
+      duties: '',
+      dressCode: '',
+      notes: '',
+    };
+
+    await expectRefusal(server.invokeCallable(editBookingContract, client, request), 'booking_not_editable');
+  });
+
+  test('is cancelled when its only chef withdraws', async () => {
+    const hire = await createHire(server);
+    await removeJob(hire.booking);
+
+    await withdrawFromHire(server, hire);
+
+    expect(await server.getDocument('bookings', hire.booking.id)).toMatchObject({
+      status: 'cancelled',
+      acceptsApplications: false,
+    });
+  });
+
+  test('stays closed when one of two chefs withdraws', async () => {
+    const hire = await createHire(server, { chefsNeeded: 2 });
+    await createHiredChef(server, hire.booking);
+    await removeJob(hire.booking);
+
+    await withdrawFromHire(server, hire);
+
+    expect(await server.getDocument('bookings', hire.booking.id)).toMatchObject({
+      chefsNeeded: 1,
+      acceptsApplications: false,
+    });
   });
 });
 

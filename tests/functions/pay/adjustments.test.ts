@@ -198,6 +198,59 @@ describe('a reduction', () => {
     });
   });
 
+  describe('that is written off for the chef and then adjusted', () => {
+    const getAdjustment = ({ id }, party) => server.getDocument('adjustments', `${id}_${party}`);
+
+    beforeEach(() => writeOff(chefAdjustmentId));
+
+    test.each([
+      [10, { hours: 2, grossPence: 3200, status: 'open' }],
+      [8, { hours: 0, grossPence: 0, status: 'nothing_due' }],
+      [5, { hours: -3, grossPence: -4800, status: 'open' }],
+    ])('to %d hours is measured from the 8 that the chef was paid', async (hours, expectedAdjustment) => {
+      expect(await getAdjustment(await adjustHours(hours), 'chef')).toMatchObject(expectedAdjustment);
+    });
+
+    test('is measured for the client from their open reduction', async () => {
+      expect(await getAdjustment(await adjustHours(10), 'client')).toMatchObject({
+        hours: 8,
+        grossPence: 12_800,
+      });
+    });
+
+    test('twice accounts for the write-off once', async () => {
+      await adjustHours(10);
+
+      expect(await getAdjustment(await adjustHours(11), 'chef')).toMatchObject({
+        hours: 1,
+        grossPence: 1600,
+      });
+    });
+
+    test('to the paid hours adds nothing to the next documents', async () => {
+      await adjustHours(8);
+      await createPayableShift(server, parties);
+
+      expect(await runPay()).toMatchObject({
+        statementTotals: { totalPence: 14_345 },
+        invoiceTotals: { totalPence: 17_214 },
+      });
+    });
+
+    test('to the paid hours tells the chef that their pay does not change', async () => {
+      await adjustHours(8);
+
+      expect(
+        await server.listDocuments('notifications', { title: 'Hours corrected to 8.00 h' }),
+      ).toMatchObject([
+        {
+          userId: parties.chef.id,
+          body: 'The Copper Larder, Mon 4 Jan. Your next statement doesn’t change. Reason: Agreed by phone',
+        },
+      ]);
+    });
+  });
+
   test('has one audit entry for a repeated write-off', async () => {
     await writeOff(chefAdjustmentId);
 

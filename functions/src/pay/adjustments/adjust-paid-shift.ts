@@ -1,17 +1,18 @@
 import {
   canAdjustShift,
   getAdjustmentId,
+  isActiveWriteOff,
   type PayAdjustment,
   type PayParty,
 } from '../../../../domain/pay/adjustment';
 import type { AdjustPaidShiftRequest } from '../../../../domain/pay/contracts';
-import { calculateGrossPence } from '../../../../domain/pay/pay';
+import { calculateGrossPence, sumBy } from '../../../../domain/pay/pay';
 import { buildPayLine } from '../../../../domain/pay/pay-documents';
 import type { Shift } from '../../../../domain/shifts/shift';
 import { appendHistory } from '../../../../domain/shifts/shift-history';
 import { addAuditEntry } from '../../core/audit-log';
 import type { CallerContext } from '../../core/context';
-import { getCollection, requireData } from '../../core/firestore';
+import { getCollection, listData, requireData } from '../../core/firestore';
 import { RefusalError } from '../../core/refusal';
 import { addNotification } from '../../notifications/add-notification';
 import { readDocumentsById } from '../read-documents';
@@ -19,14 +20,19 @@ import { buildAdjustedNotification } from './adjustment-notifications';
 
 const PARTIES: PayParty[] = ['chef', 'client'];
 
+/** The difference is from what `party` has been paid or billed plus its open adjustments, which excludes `writeOffs`. */
 function buildAdjustment(
   shift: Shift,
+  writeOffs: PayAdjustment[],
   party: PayParty,
   request: AdjustPaidShiftRequest,
   now: number,
 ): PayAdjustment {
   const { chefId, clientId, bookingId, chefName } = shift;
   const paidLine = buildPayLine(shift);
+  const partyWriteOffs = writeOffs.filter((writeOff) => writeOff.party === party);
+  const accountedHours = paidLine.hours - sumBy(partyWriteOffs, ({ hours }) => hours);
+  const accountedPence = paidLine.grossPence - sumBy(partyWriteOffs, ({ grossPence }) => grossPence);
   return {
     ...paidLine,
     id: getAdjustmentId(request.id, party),
@@ -36,11 +42,11 @@ function buildAdjustment(
     clientId,
     bookingId,
     chefName,
-    hours: request.hours - paidLine.hours,
-    grossPence: calculateGrossPence(request.hours, shift.ratePence) - paidLine.grossPence,
+    hours: request.hours - accountedHours,
+    grossPence: calculateGrossPence(request.hours, shift.ratePence) - accountedPence,
     finalHours: request.hours,
     reason: request.reason,
-    status: 'open',
+    status: request.hours === accountedHours ? 'nothing_due' : 'open',
     payRunId: null,
     statementId: null,
     invoiceId: null,
@@ -78,8 +84,10 @@ export function adjustPaidShift(request: AdjustPaidShiftRequest, context: Caller
     if (savedAdjustment) return requireSameRequest(savedAdjustment, request);
     requireAdjustable(shift, hours);
 
+    const shiftAdjustmentsQuery = getCollection(db, 'adjustments').where('shiftId', '==', shiftId);
+    const writeOffs = listData(await transaction.get(shiftAdjustmentsQuery)).filter(isActiveWriteOff);
     const users = await readDocumentsById(db, 'users', [shift.chefId, shift.clientId], transaction);
-    const adjustments = PARTIES.map((party) => buildAdjustment(shift, party, request, now)).filter(
+    const adjustments = PARTIES.map((party) => buildAdjustment(shift, writeOffs, party, request, now)).filter(
       ({ partyId }) => users.get(partyId)?.deletionStartedAt === null,
     );
     if (adjustments.length === 0) {
@@ -92,6 +100,9 @@ export function adjustPaidShift(request: AdjustPaidShiftRequest, context: Caller
       isAwaitingAdjustment: false,
       history: appendHistory(shift, { kind: 'adjusted', hours, reason, occurredAt: now }),
     });
+    for (const writeOff of writeOffs) {
+      transaction.update(getCollection(db, 'adjustments').doc(writeOff.id), { isSuperseded: true });
+    }
     for (const adjustment of adjustments) {
       transaction.create(getCollection(db, 'adjustments').doc(adjustment.id), adjustment);
       addNotification(transaction, context, buildAdjustedNotification(adjustment));

@@ -28,6 +28,13 @@ function buildAdjustmentNotification(
 export function buildAdjustedNotification(adjustment: PayAdjustment): NotificationContent {
   const { party, hours, finalHours, grossPence, reason } = adjustment;
   const words = PARTY_WORDS[party];
+  if (adjustment.status === 'nothing_due') {
+    return buildAdjustmentNotification(adjustment, {
+      event: 'opened',
+      title: `Hours corrected to ${formatHours(finalHours)}`,
+      body: `Your next ${words.document} doesn’t change. Reason: ${reason}`,
+    });
+  }
   const amount = `${formatPence(Math.abs(grossPence))} ${words.amount}`;
   const effect =
     grossPence < 0
