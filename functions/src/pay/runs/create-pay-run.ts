@@ -13,10 +13,6 @@ import { readCounter } from './counters';
 import { getLeaseExpiry } from './pay-run-lease';
 import { planPayRun, type PayRunPlan } from './plan-pay-run';
 
-function buildLatestRunQuery(db: Firestore) {
-  return getCollection(db, 'payRuns').orderBy('number', 'desc').limit(1);
-}
-
 function requireConfirmedPlan(plan: PayRunPlan, { weekStart, previewHash }: RunPayRunRequest): void {
   if (previewHash !== plan.hash) {
     throw new RefusalError('pay_run_changed', `The plan has hash ${plan.hash}, not ${previewHash}`);
@@ -54,7 +50,8 @@ export async function createPayRun(
     throw new RefusalError('pay_week_not_started', `weekStart ${weekStart} is in the future`);
   }
   // The plan is read outside the transaction, so it is valid only if no other run was active meanwhile.
-  const [runBeforePlan] = listData(await buildLatestRunQuery(db).get());
+  const latestRunQuery = getCollection(db, 'payRuns').orderBy('number', 'desc').limit(1);
+  const [runBeforePlan] = listData(await latestRunQuery.get());
   const plan = await planPayRun(db, weekStart);
 
   const reference = getCollection(db, 'payRuns').doc(payRunId);
@@ -62,9 +59,14 @@ export async function createPayRun(
     // Every start writes this counter, so simultaneous starts are serialised.
     const counter = await readCounter(transaction, db, 'payRuns');
     if ((await transaction.get(reference)).exists) return null;
-    const [latestRun] = listData(await transaction.get(buildLatestRunQuery(db)));
-    if (latestRun?.id !== runBeforePlan?.id || (runBeforePlan && isPayRunStep(runBeforePlan.status))) {
-      throw new RefusalError('pay_run_in_progress', `Pay run ${latestRun?.id} was active during planning`);
+    if (
+      counter.value > (runBeforePlan?.number ?? 0) ||
+      (runBeforePlan && isPayRunStep(runBeforePlan.status))
+    ) {
+      throw new RefusalError(
+        'pay_run_in_progress',
+        `Pay run number ${counter.value} was active during planning`,
+      );
     }
     requireConfirmedPlan(plan, request);
     await requireOpenAdjustments(transaction, db, plan.adjustmentIds);
