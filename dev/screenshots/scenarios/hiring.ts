@@ -1,4 +1,14 @@
-import { buildStateScenarios, createPressSteps, pressControl, type Scenario } from '../scenario';
+import type { Page } from 'playwright-core';
+
+import { buildShiftSchedule } from '../../../domain/bookings/schedule';
+import { getCollection } from '../../../functions/src/core/firestore';
+import {
+  buildStateScenarios,
+  createPressSteps,
+  pressControl,
+  type Scenario,
+  type ScenarioServer,
+} from '../scenario';
 
 const applications: Scenario = { name: 'hiring-applications', userId: 'amara', path: '/chef/applications' };
 
@@ -13,6 +23,16 @@ function buildBookingScenario(name: string, bookingId: string, overrides: Partia
     path: `/client/booking/${bookingId}`,
     ...overrides,
   };
+}
+
+/** Adds every date of the reopened booking `cover-pulled-out` to its `filledDates`. */
+async function fillRemainingDates(page: Page, server: ScenarioServer): Promise<void> {
+  const reference = getCollection(server.db, 'bookings').doc('cover-pulled-out');
+  const booking = (await reference.get()).data();
+  if (!booking) throw new Error(`The seed has no booking ${reference.id}`);
+  server.addRestoreStep(() => reference.set(booking));
+  await reference.update({ filledDates: buildShiftSchedule(booking).map(({ date }) => date) });
+  await page.getByText('Nobody to hire for now').waitFor();
 }
 
 export const scenarios: Scenario[] = [
@@ -63,10 +83,28 @@ export const scenarios: Scenario[] = [
   buildBookingScenario('pulled-out-reason', 'cover-pulled-out', { prepare: createPressSteps(/^Inês C\./) }),
   buildBookingScenario('stood-down', 'cover-stood-down'),
   buildBookingScenario('cost', 'hiring-filled', { prepare: createPressSteps(/with VAT/) }),
+  buildBookingScenario('cost-cancelled', 'cover-needed', {
+    height: 1300,
+    prepare: createPressSteps(/with VAT/),
+  }),
+  buildBookingScenario('dates-filled', 'cover-pulled-out', {
+    isExclusive: true,
+    prepare: fillRemainingDates,
+  }),
   buildJobScenario('stood-down', 'cover-stood-down', { userId: 'sofia' }),
-  { name: 'hiring-shift-withdraw', userId: 'yusuf', path: '/chef/shift/cover-running-late-yusuf-1', prepare: createPressSteps('I can’t make this shift') },
+  {
+    name: 'hiring-shift-withdraw',
+    userId: 'yusuf',
+    path: '/chef/shift/cover-running-late-yusuf-1',
+    prepare: createPressSteps('I can’t make this shift'),
+  },
   { name: 'hiring-shift-no-show', userId: 'dylan', path: '/chef/shift/cover-no-show-dylan-1' },
-  { name: 'hiring-shift-contest', userId: 'dylan', path: '/chef/shift/cover-no-show-dylan-1', prepare: createPressSteps(/contest this$/) },
+  {
+    name: 'hiring-shift-contest',
+    userId: 'dylan',
+    path: '/chef/shift/cover-no-show-dylan-1',
+    prepare: createPressSteps(/contest this$/),
+  },
   { name: 'hiring-absences', userId: 'grace', path: '/staff/person/dylan', height: 1300 },
   buildBookingScenario('end', 'on-shift', { prepare: createPressSteps('Manage booking', /^End early/) }),
 ];
