@@ -43,6 +43,14 @@ async function payInvoice(page: Page, { db, addRestoreStep }: ScenarioServer): P
   await payWithCard(page, '4242', /paid$/);
 }
 
+/** Marks an old statement as unpaid, and restores it after the capture. */
+async function markStatementOverdue(page: Page, { db, addRestoreStep }: ScenarioServer): Promise<void> {
+  const reference = getCollection(db, 'payStatements').doc('week-4_1');
+  addRestoreStep(() => reference.update({ status: 'paid' }));
+  await reference.update({ status: 'sent' });
+  await page.getByText('Still owed to you').waitFor();
+}
+
 /** Saves a run that is part of the way through its statements. */
 async function saveUnfinishedRun(
   page: Page,
@@ -120,6 +128,7 @@ export const scenarios: Scenario[] = [
   ...buildStateScenarios(earnings),
   { ...earnings, name: 'pay-earnings-empty', userId: 'hannah' },
   { ...earnings, name: 'pay-earnings-next', prepare: createPressSteps(/^See \d+ shift/) },
+  { ...earnings, name: 'pay-earnings-overdue', isExclusive: true, prepare: markStatementOverdue },
   { ...earnings, name: 'pay-earnings-unapproved', prepare: createPressSteps(/^Waiting for approval/) },
   {
     ...earnings,
