@@ -2,7 +2,7 @@ import { SECOND_MS } from '../domain/core/durations';
 import type { ConnectivityGateway } from './gateways/types';
 
 export const SERVER_RESPONSE_TIMEOUT_MS = 4 * SECOND_MS;
-/** A slow connection gets this long to answer before `check` can restart it. */
+/** The time for which a probe must be pending before `check` can restart the connection. */
 const MIN_RECONNECT_INTERVAL_MS = 15 * SECOND_MS;
 
 interface ConnectionMonitorOptions {

@@ -1,5 +1,5 @@
 /**
- * The app's one defence against a double tap. Its second tap would repeat a request, or press a control
+ * Detects double taps for every control. The second tap would repeat a request, or press a control
  * that the first tap has just put in the same position.
  */
 import type { GestureResponderEvent } from 'react-native';

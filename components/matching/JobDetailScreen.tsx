@@ -79,7 +79,7 @@ function JobDetail({ booking, profile }: { booking: Booking; profile: ChefProfil
   const isApplicationClosed = Boolean(application?.closeReason && !canReactivateApplication(application));
   // Only a job that the chef can still get shows its estimated pay, its warnings and how it matches.
   const isOnOffer = isOpen && !isHired && !isApplicationClosed;
-  // A job that closed because this chef was hired is still theirs.
+  // A job that closed because this chef was hired is not shown as unavailable.
   const isUnavailable = !isOpen && (booking.closeReason !== null || !(isHired || isApplicationLoading));
 
   if (isPairBlocked(profile, booking.clientId) && !isHired) return <BlockedJob />;

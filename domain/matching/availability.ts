@@ -119,7 +119,7 @@ export function toggleDate(availability: Availability, date: string): Availabili
   };
 }
 
-/** Switches `weekday` between on and off. Single dates keep their state, so a holiday survives. */
+/** Switches `weekday` between on and off. Single dates keep their on or off state. */
 export function toggleWeekday(availability: Availability, weekday: number): Availability {
   const weekdaysOff = ALL_WEEKDAYS.filter(
     (other) => availability.weekdaysOff.includes(other) !== (other === weekday),

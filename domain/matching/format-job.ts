@@ -53,7 +53,7 @@ function formatDateList(dates: string[], maxCount = MAX_NAMED_DATE_COUNT): strin
   return parts.length === 0 ? lastPart : `${parts.join(', ')} and ${lastPart}`;
 }
 
-/** Returns the line that leads a card, or null when the chef is free. */
+/** Returns a card's first line, or null when the chef is free. */
 export function summarizeConflict({ clashes, dayOffDates }: AvailabilityResult): string | null {
   const clashDates = clashes.map(({ date }) => date);
   if (clashDates.length === 1) return `Clashes with your shift on ${formatDateList(clashDates)}`;

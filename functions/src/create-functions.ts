@@ -15,7 +15,7 @@ import type { ServerGateways } from './gateways/types';
 
 const DEFAULT_TIMEOUT_SECONDS = 60;
 const SCHEDULED_JOB_OPTIONS = { schedule: 'every 5 minutes', timeoutSeconds: 280, maxInstances: 1 };
-/** The callables for which a user is least able to wait through a cold start. */
+/** The callables that are most sensitive to cold-start latency. */
 const WARM_CONTRACTS: CallableContract[] = [
   requestCodeContract,
   verifyCodeContract,

@@ -26,7 +26,7 @@ function buildVenueAccessOptions(functions: Functions, { id, venueId }: VenueShi
   });
 }
 
-/** Returns null when the venue has no details, the shift is cancelled or over, or they have not arrived. */
+/** Returns null when the venue has no details, the shift is cancelled or over, or the details have not loaded. */
 export function useVenueAccess(shift: VenueShift): VenueAccess | null {
   const { functions } = useGateways();
   const isReadable = canReadVenueAccess(shift, useNow());

@@ -8,7 +8,7 @@ const ALERT_TYPES: NotificationType[] = ['job_alert', 'urgent_job_alert'];
 const JOB_OFFER_TYPES: NotificationType[] = [...ALERT_TYPES, 'invitation', 'urgent_invitation'];
 
 /**
- * Brings an alert or an invitation up to date from its booking, at one read per visible row. Updating the
+ * Derives the text of an alert or an invitation from its booking, at one read per visible row. Updating the
  * stored notifications would cost a write per alerted chef. Any other notification keeps its stored text.
  */
 export function useCurrentJobText({ type, title, payload }: Notification) {

@@ -59,7 +59,7 @@ export function useFutureShifts(): PagedData<LocalShift> {
   const shifts = usePagedQuery(['futureShifts', chefId], (limitCount) =>
     buildFutureShiftsQuery(db, chefId, getDayStart(today), limitCount),
   );
-  // `useCurrentShifts` runs on every tab, so its stored copy is newer and decides which shifts still stand.
+  // `useCurrentShifts` runs on every tab, so its stored copy is newer and decides which shifts are uncancelled.
   const reliableShifts = shifts.data?.filter(
     ({ status, endsAt }) => shifts.isSynced || status === 'cancelled' || endsAt >= getCurrentShiftsEnd(today),
   );

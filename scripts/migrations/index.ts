@@ -17,7 +17,6 @@ const MIGRATIONS: Migration[] = [
   alertExpiryMigration,
   unfilledNoticeMigration,
   feedFieldsMigration,
-  // pay
   threadMigration,
   moduleRetirementMigration,
 ];

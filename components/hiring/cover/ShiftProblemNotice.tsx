@@ -8,7 +8,7 @@ import type { Shift } from '../../../domain/shifts/shift';
 import { useNow } from '../../../hooks/core/use-now';
 import { MenuGroup, MenuRow } from '../../shared/controls/MenuGroup';
 
-/** Opens the booking of the most pressing of `shifts`. It renders nothing unless one is late or needs cover. */
+/** Opens the booking of the highest-priority problem in `shifts`. Renders nothing unless one is late or needs cover. */
 export function ShiftProblemNotice({ shifts }: { shifts: Shift[] }) {
   const now = useNow();
   const lateShift = shifts.find((shift) => isShiftLate(shift, now));

@@ -47,7 +47,7 @@ function roundUpToRadiusStep(distanceKm: number): number {
   return RADIUS_STEPS_KM.find((radiusKm) => radiusKm >= distanceKm) ?? MAX_RADIUS_KM;
 }
 
-/** Returns the change that removes every exclusion of `job` and goes no further. */
+/** Returns the smallest change that removes every exclusion of `job`. */
 function buildChange({ exclusions, ratePence, match }: FeedJob, criteria: FeedCriteria): FeedChange {
   const relaxations = RELAXATIONS.filter((relaxation) => exclusions.includes(relaxation));
   const chef = { ...criteria.chef };

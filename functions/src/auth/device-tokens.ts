@@ -1,6 +1,6 @@
 /**
  * A device token proves that a phone has signed in to an address before. Such a phone gets its own code
- * and counters, so that a stranger's wrong codes cannot lock it out. A token alone signs nobody in.
+ * and counters, so that wrong codes from another phone cannot lock it out. A token alone signs nobody in.
  */
 import { randomUUID } from 'node:crypto';
 

@@ -20,7 +20,7 @@ function canAlertApplicant(application: Application): boolean {
   return canReactivateApplication(application) && application.closeReason !== 'booking_filled';
 }
 
-/** Brings the run up to date with the stored booking. The event can be late or repeated, so it does not decide. */
+/** Updates the run from the stored booking, and not from the event, which can be late or repeated. */
 function startAlertRun(bookingId: string, previous: Booking | undefined, { db }: AlertContext) {
   const runReference = getCollection(db, 'alertRuns').doc(bookingId);
   return db.runTransaction(async (transaction) => {

@@ -6,7 +6,7 @@ import { RefusalError } from '../core/refusal';
 import { listRecruiterIds } from '../notifications/add-notification';
 import { getReadReceiptReference } from './read-receipts';
 
-/** Takes a support thread out of the queue without a reply, and clears it for every recruiter. */
+/** Removes a support thread from the queue without a reply, and clears it for every recruiter. */
 export async function markSupportDone(
   { threadId, seenUpdatedAt }: MarkSupportDoneRequest,
   context: CallerContext,
@@ -22,7 +22,10 @@ export async function markSupportDone(
     if (thread.supportStatus !== 'unanswered') return;
     const { updatedAt } = thread;
     if (updatedAt > seenUpdatedAt) {
-      throw new RefusalError('thread_changed', `Thread ${threadId} has updatedAt ${updatedAt}, not ${seenUpdatedAt}`);
+      throw new RefusalError(
+        'thread_changed',
+        `Thread ${threadId} has updatedAt ${updatedAt}, not ${seenUpdatedAt}`,
+      );
     }
     transaction.update(reference, { supportStatus: 'answered' });
     const receipt = { id: threadId, unreadCount: 0, lastReceivedAt: updatedAt, readUntil: updatedAt };
