@@ -21,6 +21,8 @@ interface RateHeadingProps {
 export function RateHeading({ job, title, description }: RateHeadingProps) {
   const isNarrowScreen = useIsNarrowScreen();
   const hasRate = job.ratePence !== NO_RATE_PENCE;
+  const rateText = hasRate ? formatPence(job.ratePence) : '£ –';
+  const unitText = hasRate ? 'an hour' : 'no rate yet';
   const { width, fontScale } = useWindowDimensions();
   if (width / fontScale < MIN_ROW_WIDTH) {
     return (
@@ -29,9 +31,9 @@ export function RateHeading({ job, title, description }: RateHeadingProps) {
           <RowLabel title={title} titleVariant="subheading" description={description} />
         </View>
         <AppText variant="title">
-          {formatPence(job.ratePence)}
+          {rateText}
           <AppText variant="caption" color="textMuted">
-            {' an hour'}
+            {` ${unitText}`}
           </AppText>
         </AppText>
       </View>
@@ -42,9 +44,9 @@ export function RateHeading({ job, title, description }: RateHeadingProps) {
       {!isNarrowScreen && <VenueTile type={job.venueType} />}
       <RowLabel title={title} titleVariant="subheading" description={description} />
       <View className="items-end">
-        <AppText variant="title">{hasRate ? formatPence(job.ratePence) : '£ –'}</AppText>
+        <AppText variant="title">{rateText}</AppText>
         <AppText variant="caption" color="textMuted" className="-mt-1">
-          {hasRate ? 'an hour' : 'no rate yet'}
+          {unitText}
         </AppText>
       </View>
     </View>

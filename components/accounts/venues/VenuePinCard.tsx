@@ -29,6 +29,10 @@ const LOCATION_ERRORS = {
   unavailable: 'We couldn’t find your position. Try again near a door or window.',
 };
 
+function isPinDistant(pin: Position, postcodePosition: PostcodePosition): boolean {
+  return calculateDistanceKm(pin, postcodePosition) > MAX_EXPECTED_OFFSET_KM[postcodePosition.precision];
+}
+
 function DistantPinNotice({
   pin,
   postcodePosition,
@@ -39,7 +43,6 @@ function DistantPinNotice({
   onReset: () => void;
 }) {
   const offsetKm = calculateDistanceKm(pin, postcodePosition);
-  if (offsetKm <= MAX_EXPECTED_OFFSET_KM[postcodePosition.precision]) return null;
   return (
     <Notice
       tone="warning"
@@ -60,6 +63,7 @@ export function VenuePinCard({ venueForm }: { venueForm: VenueForm }) {
   const position = pin ?? postcodeQuery.position;
   if (!position) return null;
 
+  const hasDistantPin = pin && postcodeQuery.position && isPinDistant(pin, postcodeQuery.position);
   const correctionText = `${hasMap ? 'Tap the map to move the pin, or use' : 'Use'} your position while you’re there.`;
   function pinCurrentPosition() {
     positionMutation.mutate(undefined, {
@@ -91,12 +95,12 @@ export function VenuePinCard({ venueForm }: { venueForm: VenueForm }) {
         ) : (
           <DetailRow
             icon={MapPin}
-            tone="success"
+            tone={hasDistantPin ? 'neutral' : 'success'}
             title={pin ? 'Pin set' : 'Pinned at your postcode'}
             description={`Chefs clock in within ${DEFAULT_GEOFENCE_M} m of it. ${correctionText}`}
           />
         )}
-        {pin && postcodeQuery.position && (
+        {hasDistantPin && postcodeQuery.position && (
           <DistantPinNotice
             pin={pin}
             postcodePosition={postcodeQuery.position}

@@ -16,6 +16,7 @@ import {
   useSaveBookingDraft,
 } from '../../../hooks/bookings/use-booking-form';
 import { useNow } from '../../../hooks/core/use-now';
+import { useIsNarrowScreen } from '../../../hooks/ui/use-is-narrow-screen';
 import { useSchemaForm } from '../../../hooks/ui/use-schema-form';
 import { getRefusalReason } from '../../../lib/callable-client';
 import { showToast } from '../../../stores/toast-store';
@@ -52,6 +53,7 @@ export function BookingForm({ venues, initialValues, isSavedDraft = false, repea
   const { bookingId } = initialValues;
   const now = useNow();
   const user = useUser();
+  const isNarrowScreen = useIsNarrowScreen();
   const canPost = user.deletionRequestedAt === null && !isUserSuspended(user);
   const form = useSchemaForm<BookingFormValues>(createBookingFormSchema(now), initialValues);
   const { control, handleSubmit, formState } = form;
@@ -85,7 +87,8 @@ export function BookingForm({ venues, initialValues, isSavedDraft = false, repea
 
   const saveDraftButton = (
     <Button
-      label="Save draft"
+      label={isNarrowScreen ? 'Save' : 'Save draft'}
+      accessibilityLabel="Save draft"
       offlineLabel="Offline"
       variant="text"
       isCompact

@@ -64,7 +64,7 @@ export function RateCard({ renderNotice, children }: RateCardProps) {
           ref={ref}
           label="Hourly rate"
           isLabelHidden
-          className="w-2/5"
+          className="w-2/5 min-w-[100px]"
           placeholder="£0.00"
           returnKeyType="done"
           selectTextOnFocus

@@ -82,11 +82,11 @@ export function ScheduleCard({ now }: { now: number }) {
         today={getLondonDate(now)}
         onChange={updateSchedule}
       />
-      <View className="flex-row items-center gap-2.5">
+      <View className="flex-row flex-wrap items-center gap-2.5">
         <DateTimeField
           label="Start time"
           isLabelHidden
-          className="flex-1"
+          className="min-w-[104px] flex-1"
           mode="time"
           value={schedule.shiftStart}
           onChange={(shiftStart) => updateSchedule({ shiftStart })}
@@ -95,7 +95,7 @@ export function ScheduleCard({ now }: { now: number }) {
         <DateTimeField
           label="End time"
           isLabelHidden
-          className="flex-1"
+          className="min-w-[104px] flex-1"
           mode="time"
           isInvalid={issue?.field === 'shiftEnd'}
           value={schedule.shiftEnd}
