@@ -14,18 +14,20 @@ function ScoreRow({ label, score }: { label: string; score: number }) {
       accessible
       role="img"
       aria-label={`${label}: ${score} out of ${MAX_RATING_SCORE}`}
-      className="flex-row items-center gap-1"
+      className="flex-row flex-wrap items-center justify-between gap-1"
     >
-      <AppText className="flex-1">{label}</AppText>
-      {RATING_SCORES.map((star) => (
-        <Icon
-          key={star}
-          icon={Star}
-          size={18}
-          color={star <= score ? 'ratingStar' : 'borderControl'}
-          isFilled={star <= score}
-        />
-      ))}
+      <AppText>{label}</AppText>
+      <View className="flex-row gap-1">
+        {RATING_SCORES.map((star) => (
+          <Icon
+            key={star}
+            icon={Star}
+            size={18}
+            color={star <= score ? 'ratingStar' : 'borderControl'}
+            isFilled={star <= score}
+          />
+        ))}
+      </View>
     </View>
   );
 }

@@ -10,6 +10,7 @@ import { formatCount } from '../../../domain/core/format-text';
 import { LEVEL_LABELS } from '../../../domain/core/levels';
 import { useVerificationQueue } from '../../../hooks/chefs/use-verification';
 import { useNow } from '../../../hooks/core/use-now';
+import { useIsNarrowScreen } from '../../../hooks/ui/use-is-narrow-screen';
 import { Avatar } from '../../shared/Avatar';
 import { Badge } from '../../shared/Badge';
 import { Button } from '../../shared/controls/Button';
@@ -50,10 +51,11 @@ function QueueStats({ chefs, hasMore, now }: { chefs: ChefProfile[]; hasMore: bo
 }
 
 function PendingChefCard({ chef, now }: { chef: ChefProfile; now: number }) {
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Card onPress={() => router.navigate(`/staff/verification/${chef.id}`)}>
       <View className="flex-row items-center gap-3">
-        <Avatar name={chef.fullName} />
+        {!isNarrowScreen && <Avatar name={chef.fullName} />}
         <RowLabel
           title={chef.fullName}
           titleVariant="subheading"

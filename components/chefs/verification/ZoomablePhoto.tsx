@@ -77,7 +77,7 @@ export function ZoomablePhoto(photo: PhotoProps) {
           </View>
         </GestureDetector>
       </PhotoFrame>
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         <IconButton
           icon={ZoomOut}
           label="Zoom out"
