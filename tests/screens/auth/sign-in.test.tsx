@@ -16,12 +16,13 @@ async function requestCode(email) {
   return mail.subject.slice(0, 6);
 }
 
-/** The next request reaches the server, but the app gets a network error. */
-function dropNextResponse() {
+/** The next request whose URL contains `urlPart` reaches the server, but the app gets a network error. */
+function dropNextResponse(urlPart) {
   const sendRequest = globalThis.fetch;
-  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (...request) => {
+  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
+    if (!String(url).includes(urlPart)) return sendRequest(url, options);
     fetchSpy.mockRestore();
-    await sendRequest(...request);
+    await sendRequest(url, options);
     throw new TypeError('Network request failed');
   });
 }
@@ -44,16 +45,19 @@ test('a wrong code shows an inline error', async () => {
   expect(await screen.findByText('That code isn’t right. Check the email and try again.')).toBeOnTheScreen();
 });
 
-test('a retry signs in when the first response was lost', async () => {
-  await renderApp();
-  const code = await requestCode('sam@example.com');
-  dropNextResponse();
-  await typeText('Six-digit code', code);
+test.each(['verifyCode', 'signInWithCustomToken'])(
+  'a retry signs in when the response of %s was lost',
+  async (requestName) => {
+    await renderApp();
+    const code = await requestCode('sam@example.com');
+    dropNextResponse(requestName);
+    await typeText('Six-digit code', code);
 
-  await press('Try again');
+    await press('Try again');
 
-  await waitFor(() => expect(screen).toHavePathname('/setup/chef'));
-});
+    await waitFor(() => expect(screen).toHavePathname('/setup/chef'));
+  },
+);
 
 test('leaving setup removes the unfinished account and returns to Welcome', async () => {
   await renderApp({ user: await createUser(server, { phone: null, hasCompletedSetup: false }) });
