@@ -46,6 +46,7 @@ function createScreensProject(platform) {
 }
 
 module.exports = {
+  testSequencer: '<rootDir>/tests/support/test-sequencer.js',
   testTimeout: 90_000,
   testSequencer: '<rootDir>/tests/support/test-sequencer.js',
   projects: [

@@ -1,19 +1,15 @@
 const { default: Sequencer } = require('@jest/test-sequencer');
 
-const SCREEN_PROJECT_NAMES = ['screens', 'android'];
-const getProjectName = (test) => test.context.config.displayName.name;
-
 /**
- * With an empty cache, each screen project spends a minute transforming the app. One file of each runs
- * first, while the other workers run the Node projects, so that no two workers transform the same modules.
+ * The route tests run first: the emulator keeps the listeners of earlier screen tests, which makes seeding
+ * several times slower. The other screen tests follow, so that short files fill the workers at the end.
  */
-module.exports = class WarmCacheSequencer extends Sequencer {
-  sort(tests) {
-    const sortedTests = super.sort(tests);
-    const firstScreenTests = SCREEN_PROJECT_NAMES.flatMap(
-      (name) => sortedTests.find((test) => getProjectName(test) === name) ?? [],
-    );
-    const nodeTests = sortedTests.filter((test) => !SCREEN_PROJECT_NAMES.includes(getProjectName(test)));
-    return [...new Set([...firstScreenTests, ...nodeTests, ...sortedTests])];
+const PATH_PATTERNS = [/routes\.test\.tsx$/, /marketplace/, /\.tsx$/, /./];
+
+const getRank = ({ path }) => PATH_PATTERNS.findIndex((pattern) => pattern.test(path));
+
+module.exports = class extends Sequencer {
+  async sort(tests) {
+    return (await super.sort(tests)).sort((first, second) => getRank(first) - getRank(second));
   }
 };

@@ -10,8 +10,13 @@ const cases = Object.entries(SCREEN_CASES).flatMap(([userId, rows]) =>
   rows.map(([path, ...expectedTexts]) => ({ userId, path, pathname: path.split('?')[0], expectedTexts })),
 );
 
+/** Undoes `preventLineBreaks`, which adds word joiners and no-break spaces. */
+const normalizer = (text) => text.replaceAll('\u2060', '').replace(/\s+/g, ' ').trim();
+
 function isTextShown(text) {
-  return screen.queryAllByText(text).length > 0 || screen.queryAllByDisplayValue(text).length > 0;
+  return (
+    screen.queryAllByText(text, { normalizer }).length > 0 || screen.queryAllByDisplayValue(text).length > 0
+  );
 }
 
 function hasCase(routePattern) {

@@ -50,7 +50,7 @@ beforeAll(async () => {
   await seedEmulators();
   await getFirestore(app).terminate();
   await deleteApp(app);
-}, 180_000);
+}, 600_000);
 
 test.each(ROUTE_FILES)('renders %s with seed data', async (fileName) => {
   const [, userId] = Object.entries(USER_IDS).find(([prefix]) => fileName.startsWith(prefix));

@@ -1,4 +1,3 @@
-import pdfMake from 'pdfmake';
 import type { Content, CustomTableLayout, StyleDictionary, TableCell } from 'pdfmake/interfaces';
 
 import { light } from '../../../../domain/colors.json';
@@ -35,9 +34,15 @@ const LINE_TABLE_LAYOUT: CustomTableLayout = {
 };
 
 const FONT_PATHS = Object.values(FONT_FILES).flatMap(({ normal, bold }) => [normal, bold]);
-pdfMake.setFonts(FONT_FILES);
-pdfMake.setUrlAccessPolicy(() => false);
-pdfMake.setLocalAccessPolicy((path) => FONT_PATHS.includes(path));
+
+/** pdfmake has ESM-only dependencies, which a script that runs under tsx can load only through `import()`. */
+async function loadPdfMake() {
+  const { default: pdfMake } = await import('pdfmake');
+  pdfMake.setFonts(FONT_FILES);
+  pdfMake.setUrlAccessPolicy(() => false);
+  pdfMake.setLocalAccessPolicy((path) => FONT_PATHS.includes(path));
+  return pdfMake;
+}
 
 function buildText(text: string, ...style: string[]): Content {
   return { text: splitIntoFontRuns(text), style };
@@ -116,9 +121,10 @@ function buildBody({
   ];
 }
 
-export function renderPdf(content: PdfContent): Promise<Buffer> {
+export async function renderPdf(content: PdfContent): Promise<Buffer> {
   const body = buildBody(content);
   const hasUnprintableText = JSON.stringify(body).includes(UNPRINTABLE_MARK);
+  const pdfMake = await loadPdfMake();
   const pdf = pdfMake.createPdf({
     info: { title: content.title, author: 'Hotpass', creationDate: new Date(content.createdAt) },
     language: 'en-GB',
