@@ -51,7 +51,7 @@ export function ApplicationCard({ application, now, onWithdraw }: ApplicationCar
       </SpringPressable>
       <Divider />
       <View className="gap-2">
-        <View className="flex-row items-center justify-between gap-2">
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Badge {...badge} />
           {canWithdraw && (
             <Button

@@ -41,19 +41,21 @@ export function MessageBubble({ message, isOwnSide, senderName, onReport }: Mess
     <View className={clsx('gap-1', isOwnSide ? 'items-end' : 'items-start')}>
       {message.shiftId !== null && <ShiftAttachment shiftId={message.shiftId} />}
       <View className={clsx('w-full flex-row items-center gap-2', isOwnSide && 'justify-end')}>
-      <View
-        className={clsx(
-          'max-w-[85%] shrink rounded-card border px-3.5 py-2.5',
-          isOwnSide ? 'rounded-br-md' : 'rounded-bl-md',
-          className,
+        <View
+          className={clsx(
+            'max-w-[85%] shrink rounded-card border px-3.5 py-2.5',
+            isOwnSide ? 'rounded-br-md' : 'rounded-bl-md',
+            className,
+          )}
+        >
+          <AppText selectable color={color} accessibilityHint={`From ${senderName}`}>
+            {message.text}
+          </AppText>
+        </View>
+        {onReport && (
+          <IconButton icon={Flag} tone="danger" label={`Report “${message.text}”`} onPress={onReport} />
         )}
-      >
-        <AppText selectable color={color} accessibilityHint={`From ${senderName}`}>
-          {message.text}
-        </AppText>
       </View>
-      {onReport && <IconButton icon={Flag} tone="danger" label={`Report “${message.text}”`} onPress={onReport} />}
-</View>
     </View>
   );
 }
@@ -83,19 +85,21 @@ interface FailedMessageActionsProps {
 
 export function FailedMessageActions({ canRetry, onRetry, onDiscard }: FailedMessageActionsProps) {
   return (
-    <View className="flex-row items-center gap-1 pb-2 pt-1">
-      <View className="flex-1">
+    <View className="flex-row flex-wrap items-center justify-end gap-1 pb-2 pt-1">
+      <View className="min-w-[80px] flex-1">
         <FieldError message="Not sent" />
       </View>
-      <Button label="Discard" variant="text" isCompact onPress={onDiscard} />
-      <Button
-        label="Retry"
-        icon={RotateCw}
-        variant="secondary"
-        isCompact
-        isDisabled={!canRetry}
-        onPress={onRetry}
-      />
+      <View className="flex-row items-center gap-1">
+        <Button label="Discard" variant="text" isCompact onPress={onDiscard} />
+        <Button
+          label="Retry"
+          icon={RotateCw}
+          variant="secondary"
+          isCompact
+          isDisabled={!canRetry}
+          onPress={onRetry}
+        />
+      </View>
     </View>
   );
 }

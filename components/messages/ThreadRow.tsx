@@ -6,7 +6,11 @@ import { countDaysBetween } from '../../domain/core/calendar';
 import { formatDate } from '../../domain/core/format-dates';
 import { getLondonDate, getLondonTime } from '../../domain/core/london-time';
 import type { Thread } from '../../domain/messages/thread';
-import { getCounterpartName, hasDeletedParticipant, isThreadClosed } from '../../domain/messages/thread-rules';
+import {
+  getCounterpartName,
+  hasDeletedParticipant,
+  isThreadClosed,
+} from '../../domain/messages/thread-rules';
 import { useUser } from '../../hooks/auth/use-session';
 import { useToday } from '../../hooks/core/use-now';
 import { useIsBookingCancelled } from '../../hooks/messages/use-threads';
@@ -82,7 +86,7 @@ export function ThreadRow({ thread, unreadCount = 0 }: { thread: Thread; unreadC
             </AppText>
           )}
         </View>
-        <AppText variant="caption" color="textMuted" numberOfLines={2}>
+        <AppText variant="caption" color="textMuted">
           {getThreadSubtitle(thread, user)}
           {isCancelled && (
             <AppText variant="captionStrong" color="dangerText">

@@ -36,15 +36,28 @@ const { finn, sofia, yusuf, ines, dylan } = CHEFS;
 /** Returns the terms of `dayCount` seven-hour shifts. The first starts `offsetMins` after the current minute. */
 function buildTerms(now: number, offsetMins: number, dayCount = 1): Partial<Booking> {
   const firstStartsAt = (Math.floor(now / MINUTE_MS) + offsetMins) * MINUTE_MS;
-  const { startsAt, endsAt, ...terms } = buildIntervalTerms({ startsAt: firstStartsAt, endsAt: firstStartsAt + 7 * HOUR_MS });
+  const { startsAt, endsAt, ...terms } = buildIntervalTerms({
+    startsAt: firstStartsAt,
+    endsAt: firstStartsAt + 7 * HOUR_MS,
+  });
   if (dayCount === 1) return terms;
   return { ...terms, type: 'long_temp', endDate: addDays(getLondonDate(firstStartsAt), dayCount - 1) };
 }
 
 /** Saves a booking that `chefs` fill. The id of a chef's shift is `<bookingId>-<chefId>-<day number>`. */
-async function saveFilledBooking(context: ServerContext, id: string, chefs: ChefProfile[], terms: Partial<Booking>) {
+async function saveFilledBooking(
+  context: ServerContext,
+  id: string,
+  chefs: ChefProfile[],
+  terms: Partial<Booking>,
+) {
   const counts = { chefsNeeded: chefs.length, hiredCount: chefs.length };
-  const booking = buildBooking(SEED_VENUES.marloweHouse, context.now - 14 * DAY_MS, { id, ratePence: 2000, ...counts, ...terms });
+  const booking = buildBooking(SEED_VENUES.marloweHouse, context.now - 14 * DAY_MS, {
+    id,
+    ratePence: 2000,
+    ...counts,
+    ...terms,
+  });
   for (const chef of chefs) {
     const shifts = buildShiftSchedule(booking).map(({ date }, index) =>
       buildShift(booking, chef, { id: `${id}-${chef.id}-${index + 1}`, date }),
@@ -59,17 +72,27 @@ function clockIn(context: ServerContext, booking: Booking, chef: ChefProfile): P
   return recordSeedClockEvent(context, shift, 'clock_in', { offsetMins: -8 });
 }
 
-const buildClientContext = (context: ServerContext, now = context.now) => buildCallerContext(context, 'priya', 'client', now);
-const buildChefContext = (context: ServerContext, { id }: ChefProfile, now = context.now) => buildCallerContext(context, id, 'chef', now);
+const buildClientContext = (context: ServerContext, now = context.now) =>
+  buildCallerContext(context, 'priya', 'client', now);
+const buildChefContext = (context: ServerContext, { id }: ChefProfile, now = context.now) =>
+  buildCallerContext(context, id, 'chef', now);
 
 async function seedLateness(context: ServerContext): Promise<void> {
   const shifts = getCollection(context.db, 'shifts');
-  const booking = await saveFilledBooking(context, 'cover-late', [finn, sofia], buildTerms(context.now, -25, 2));
+  const booking = await saveFilledBooking(
+    context,
+    'cover-late',
+    [finn, sofia],
+    buildTerms(context.now, -25, 2),
+  );
   await clockIn(context, booking, sofia);
   await shifts.doc('cover-late-finn-1').update({ lateAlertDueAt: null });
 
   await saveFilledBooking(context, 'cover-running-late', [yusuf], buildTerms(context.now, 20));
-  await reportRunningLate({ shiftId: 'cover-running-late-yusuf-1', delayMins: 20 }, buildChefContext(context, yusuf));
+  await reportRunningLate(
+    { shiftId: 'cover-running-late-yusuf-1', delayMins: 20 },
+    buildChefContext(context, yusuf),
+  );
 }
 
 async function seedNoShows(context: ServerContext): Promise<void> {
@@ -77,7 +100,9 @@ async function seedNoShows(context: ServerContext): Promise<void> {
   await saveFilledBooking(context, 'cover-no-show', [dylan], buildTerms(now, -70));
   await reportNoShow({ shiftId: 'cover-no-show-dylan-1' }, buildClientContext(context));
 
-  const { startsAt } = await saveFilledBooking(context, 'cover-contested', [yusuf], { startDate: addDays(getLondonDate(now), -3) });
+  const { startsAt } = await saveFilledBooking(context, 'cover-contested', [yusuf], {
+    startDate: addDays(getLondonDate(now), -1),
+  });
   const shiftId = 'cover-contested-yusuf-1';
   await reportNoShow({ shiftId }, buildClientContext(context, startsAt + HOUR_MS));
   await contestNoShow(
@@ -90,10 +115,20 @@ async function seedNoShows(context: ServerContext): Promise<void> {
 async function seedWithdrawals(context: ServerContext): Promise<void> {
   const { now } = context;
   const today = getLondonDate(now);
-  await saveFilledBooking(context, 'cover-needed', [dylan], { type: 'long_temp', startDate: addDays(today, 5), endDate: addDays(today, 8) });
+  await saveFilledBooking(context, 'cover-needed', [dylan], {
+    type: 'long_temp',
+    startDate: addDays(today, 5),
+    endDate: addDays(today, 8),
+  });
   const dylanContext = buildChefContext(context, dylan);
-  await withdrawFromShift({ shiftId: 'cover-needed-dylan-2', reason: 'I have a hospital appointment.' }, dylanContext);
-  await withdrawFromShift({ shiftId: 'cover-needed-dylan-4', reason: 'It’s my sister’s wedding.' }, dylanContext);
+  await withdrawFromShift(
+    { shiftId: 'cover-needed-dylan-2', reason: 'I have a hospital appointment.' },
+    dylanContext,
+  );
+  await withdrawFromShift(
+    { shiftId: 'cover-needed-dylan-4', reason: 'It’s my sister’s wedding.' },
+    dylanContext,
+  );
   await findCover({ shiftId: 'cover-needed-dylan-4' }, buildClientContext(context));
 
   const booking = await saveFilledBooking(context, 'cover-pulled-out', [ines], buildTerms(now, -120, 3));

@@ -44,7 +44,7 @@ export function TabBar({ tabs, activeName, onSelect }: TabBarProps) {
           >
             <View
               className={clsx(
-                'h-7 w-12 items-center justify-center rounded-full',
+                'h-7 w-12 max-w-full items-center justify-center rounded-full',
                 isActive ? 'bg-brandFill' : 'bg-surface',
               )}
             >
