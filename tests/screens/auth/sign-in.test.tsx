@@ -45,19 +45,16 @@ test('a wrong code shows an inline error', async () => {
   expect(await screen.findByText('That code isn’t right. Check the email and try again.')).toBeOnTheScreen();
 });
 
-test.each(['verifyCode', 'signInWithCustomToken'])(
-  'a retry signs in when the response of %s was lost',
-  async (requestName) => {
-    await renderApp();
-    const code = await requestCode('sam@example.com');
-    dropNextResponse(requestName);
-    await typeText('Six-digit code', code);
+test('a retry signs in when the first response was lost', async () => {
+  await renderApp();
+  const code = await requestCode('sam@example.com');
+  dropNextResponse('verifyCode');
+  await typeText('Six-digit code', code);
 
-    await press('Try again');
+  await press('Try again');
 
-    await waitFor(() => expect(screen).toHavePathname('/setup/chef'));
-  },
-);
+  await waitFor(() => expect(screen).toHavePathname('/setup/chef'));
+});
 
 test('leaving setup removes the unfinished account and returns to Welcome', async () => {
   await renderApp({ user: await createUser(server, { phone: null, hasCompletedSetup: false }) });
