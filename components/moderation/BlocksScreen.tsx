@@ -7,6 +7,7 @@ import { getLondonDate } from '../../domain/core/london-time';
 import type { Block } from '../../domain/moderation/block';
 import { useUser } from '../../hooks/auth/use-session';
 import { useBlocks } from '../../hooks/moderation/use-blocks';
+import { useIsNarrowScreen } from '../../hooks/ui/use-is-narrow-screen';
 import { AppText } from '../shared/AppText';
 import { Avatar } from '../shared/Avatar';
 import { Button } from '../shared/controls/Button';
@@ -18,20 +19,34 @@ import { EmptyState } from '../shared/states/EmptyState';
 import { LiveList } from '../shared/states/LiveList';
 import { UnblockDialog } from './BlockDialogs';
 
-function BlockCard({ block: { blockedName, createdAt }, onUnblock }: { block: Block; onUnblock: () => void }) {
+function BlockCard({
+  block: { blockedName, createdAt },
+  onUnblock,
+}: {
+  block: Block;
+  onUnblock: () => void;
+}) {
+  const isNarrowScreen = useIsNarrowScreen();
+  const unblockButton = (
+    <Button
+      label="Unblock"
+      accessibilityLabel={`Unblock ${blockedName}`}
+      variant="secondary"
+      isCompact
+      onPress={onUnblock}
+    />
+  );
   return (
     <Card>
       <View className="flex-row items-center gap-3">
         <Avatar name={blockedName} />
-        <RowLabel title={blockedName} description={`Since ${formatDate(getLondonDate(createdAt), 'd MMM yyyy')}`} />
-        <Button
-          label="Unblock"
-          accessibilityLabel={`Unblock ${blockedName}`}
-          variant="secondary"
-          isCompact
-          onPress={onUnblock}
+        <RowLabel
+          title={blockedName}
+          description={`Since ${formatDate(getLondonDate(createdAt), 'd MMM yyyy')}`}
         />
+        {!isNarrowScreen && unblockButton}
       </View>
+      {isNarrowScreen && unblockButton}
     </Card>
   );
 }

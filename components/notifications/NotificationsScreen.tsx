@@ -1,4 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import { View } from 'react-native';
 
 import { formatRelativeDate } from '../../domain/core/format-dates';
@@ -13,6 +14,7 @@ import {
 } from '../../hooks/notifications/use-notifications';
 import { useIsNarrowScreen } from '../../hooks/ui/use-is-narrow-screen';
 import { Button } from '../shared/controls/Button';
+import { IconButton } from '../shared/controls/IconButton';
 import { Screen } from '../shared/layout/Screen';
 import { navigateBack, ScreenHeader } from '../shared/layout/ScreenHeader';
 import { SectionHeading } from '../shared/layout/SectionHeading';
@@ -26,9 +28,19 @@ function MarkAllReadButton() {
   const isNarrowScreen = useIsNarrowScreen();
   const isOnline = useIsOnline();
   if (!useUnreadNotifications().data?.length) return null;
+  if (isNarrowScreen) {
+    return (
+      <IconButton
+        icon={CheckCheck}
+        label="Mark all read"
+        isDisabled={!isOnline || markAllRead.isPending}
+        onPress={() => markAllRead.mutate()}
+      />
+    );
+  }
   return (
     <Button
-      label={isNarrowScreen ? 'Mark read' : 'Mark all read'}
+      label="Mark all read"
       isDisabled={!isOnline}
       variant="text"
       isCompact

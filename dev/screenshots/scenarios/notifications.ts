@@ -5,12 +5,13 @@ import { buildStateScenarios, type Scenario } from '../scenario';
 const notifications: Scenario = { name: 'notifications', userId: 'amara', path: '/notifications' };
 
 const permissionScenarios = (['undetermined', 'denied'] as const).map((permission): Scenario => ({
+  ...notifications,
   name: `notifications-permission-${permission}`,
-  userId: 'amara',
-  path: '/chef/profile',
   async prepare(page) {
     await page.evaluate((value) => (window.hotpass.gateways.push.permission = value), permission);
-    await page.getByRole('button', { name: /^Notifications/ }).click();
+    // The app reads the permission again when `AppState` changes.
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await page.getByRole('button', { name: /^(Turn on alerts|Open phone settings)$/ }).waitFor();
   },
 }));
 
