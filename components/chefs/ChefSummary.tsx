@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import type { PublicChefProfile, Verification } from '../../domain/chefs/chef-profile';
 import { LEVEL_LABELS, type ChefLevel } from '../../domain/core/levels';
+import { useIsNarrowScreen } from '../../hooks/ui/use-is-narrow-screen';
 import { AppText } from '../shared/AppText';
 import { Avatar } from '../shared/Avatar';
 import { Badge, type BadgeProps } from '../shared/Badge';
@@ -31,12 +32,13 @@ interface ChefSummaryProps {
 }
 
 export function ChefSummary({ name, level, verification, children }: ChefSummaryProps) {
+  const isNameCompact = useIsNarrowScreen() || name.length > MAX_TITLE_NAME_LENGTH;
   return (
     <Card>
       <View className="flex-row items-center gap-4">
         <Avatar name={name} isLarge />
         <View className="flex-1 gap-1">
-          <AppText variant={name.length > MAX_TITLE_NAME_LENGTH ? 'subheading' : 'title'} role="heading">
+          <AppText variant={isNameCompact ? 'subheading' : 'title'} role="heading">
             {name}
           </AppText>
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
