@@ -1,4 +1,4 @@
-import { buildStateScenarios, createPressSteps, type Scenario } from '../scenario';
+import { buildStateScenarios, createPressSteps, pressControl, type Scenario } from '../scenario';
 
 const settings: Scenario = { name: 'settings', userId: 'amara', path: '/settings' };
 const deleteAccount: Scenario = { name: 'settings-delete', userId: 'hannah', path: '/delete-account' };
@@ -28,9 +28,9 @@ export const scenarios: Scenario[] = [
     ...team,
     name: 'team-add-refused',
     async prepare(page) {
-      await page.getByRole('button', { name: 'Add a recruiter' }).click();
+      await pressControl(page, 'Add a recruiter');
       await page.getByLabel('Work email').fill('amara@example.com');
-      await page.getByRole('button', { name: 'Give staff access' }).click();
+      await pressControl(page, 'Give staff access');
       await page.getByText('That email already has').waitFor();
     },
   },
