@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
+import { useIsNarrowScreen } from '../../../hooks/ui/use-is-narrow-screen';
 import { Avatar } from '../../shared/Avatar';
 import { RowLabel } from '../../shared/controls/RowLabel';
 import { SpringPressable } from '../../shared/controls/SpringPressable';
@@ -15,6 +16,7 @@ interface ChefContactRowProps {
 }
 
 export function ChefContactRow({ chefId, name, description, onPress }: ChefContactRowProps) {
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <View className="flex-row items-center gap-3">
       <SpringPressable
@@ -23,7 +25,7 @@ export function ChefContactRow({ chefId, name, description, onPress }: ChefConta
         containerClassName="flex-1"
         className="flex-row items-center gap-3"
       >
-        <Avatar name={name} />
+        {!isNarrowScreen && <Avatar name={name} />}
         <RowLabel title={name} description={description} />
       </SpringPressable>
       <CallUserButton userId={chefId} name={name} />

@@ -30,7 +30,7 @@ export function InstantField({ control, name, label, shiftDate }: InstantFieldPr
           mode="date"
           label={`${label} date`}
           isLabelHidden
-          className="grow-[3] basis-52"
+          className="shrink grow-[3] basis-52"
           value={date}
           minimumDate={addDays(shiftDate, -1)}
           maximumDate={addDays(shiftDate, 1)}

@@ -36,16 +36,20 @@ function ShiftRow({ shift }: { shift: Shift }) {
         </AppText>
         <AppText variant="subheading">{formatDate(shift.date, 'd')}</AppText>
       </View>
-      <RowLabel
-        title={shift.venueName}
-        titleColor={pay ? 'textPrimary' : 'textMuted'}
-        description={formatTimeRange(shift.startsAt, shift.endsAt)}
-      />
-      {pay ? (
-        <AppText variant="button">{formatPence(pay.grossPence)}</AppText>
-      ) : (
-        <Badge {...STATUS_BADGES[shift.status]} />
-      )}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="min-w-[96px] flex-1 flex-row">
+          <RowLabel
+            title={shift.venueName}
+            titleColor={pay ? 'textPrimary' : 'textMuted'}
+            description={formatTimeRange(shift.startsAt, shift.endsAt)}
+          />
+        </View>
+        {pay ? (
+          <AppText variant="button">{formatPence(pay.grossPence)}</AppText>
+        ) : (
+          <Badge {...STATUS_BADGES[shift.status]} />
+        )}
+      </View>
       {!isNarrowScreen && <Icon icon={ChevronRight} size={18} color="textMuted" />}
     </SpringPressable>
   );
