@@ -11,7 +11,7 @@ export function NewMessagesButton({ count, onPress }: { count: number; onPress: 
   useAnnouncement(label);
   return (
     <View className="absolute bottom-3 self-center">
-      <Button label={label} icon={ArrowDown} isCompact onPress={onPress} />
+      <Button label={label} icon={ArrowDown} variant="secondary" isCompact onPress={onPress} />
     </View>
   );
 }
