@@ -79,7 +79,13 @@ export type BulkApprovalRequest = z.output<typeof approveTimesheetsSchema>;
 export const approveTimesheetsContract: CallableContract<
   typeof approveTimesheetsSchema,
   { skippedShiftIds: string[] }
-> = { name: 'approveTimesheets', access: ['client'], maxCallsPerHour: 60, schema: approveTimesheetsSchema };
+> = {
+  name: 'approveTimesheets',
+  access: ['client'],
+  maxCallsPerHour: 60,
+  schema: approveTimesheetsSchema,
+  timeoutSeconds: 60,
+};
 
 export const shiftReasonField = createRequiredTextField('a reason');
 const shiftReasonSchema = shiftIdSchema.extend({ reason: shiftReasonField });

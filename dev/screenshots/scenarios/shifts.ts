@@ -87,7 +87,7 @@ async function approveAll(page: Page, { db, addRestoreStep }: ScenarioServer): P
   const shifts = await getCollection(db, 'shifts').where('status', '==', 'clocked_out').get();
   addRestoreStep(() => Promise.all(shifts.docs.map((shift) => shift.ref.set(shift.data()))));
   await pressControl(page, /^Approve all/);
-  await page.getByText('Rate your chefs').waitFor();
+  await page.getByText('Rate your chefs').waitFor({ timeout: MINUTE_MS });
 }
 
 const today: Scenario = { name: 'shifts-today', userId: 'amara', path: '/chef/shifts' };
