@@ -12,19 +12,24 @@ import type { StartPeriod } from '../domain/matching/feed/filters';
 import { evaluateMatch } from '../domain/matching/matching';
 
 function listWorkableShifts(booking: Booking, now: number) {
-  return buildShiftSchedule(booking).filter(({ date, endsAt }) => endsAt > now && !booking.filledDates?.includes(date));
+  return buildShiftSchedule(booking).filter(
+    ({ date, endsAt }) => endsAt > now && !booking.filledDates?.includes(date),
+  );
 }
 
 /** Lower values come first in the feed. */
 export function getSortValue(booking: Booking, { chef, filters, now }: FeedCriteria): number {
   if (filters.sortKey === 'rate') return -booking.ratePence;
   if (filters.sortKey === 'distance') return evaluateMatch(chef, booking).distanceKm;
-  if (booking.type === 'perm') return booking.startDate < getLondonDate(now) ? booking.endsAt : booking.startsAt;
+  if (booking.type === 'perm')
+    return booking.startDate < getLondonDate(now) ? booking.endsAt : booking.startsAt;
   return Math.min(...listWorkableShifts(booking, now).map(({ startsAt }) => startsAt));
 }
 
 function listWorkDates(booking: Booking, now: number): string[] {
-  return booking.type === 'perm' ? [booking.startDate] : listWorkableShifts(booking, now).map(({ date }) => date);
+  return booking.type === 'perm'
+    ? [booking.startDate]
+    : listWorkableShifts(booking, now).map(({ date }) => date);
 }
 
 function getStartPeriod({ shiftStart }: Booking): StartPeriod {
@@ -59,7 +64,9 @@ export function listJobsByBruteForce(bookings: Booking[], criteria: FeedCriteria
     .filter((booking) => filters.workType === null || getWorkType(booking.type) === filters.workType)
     .filter((booking) => levels.length === 0 || levels.includes(booking.level))
     .filter((booking) => startPeriods.length === 0 || startPeriods.includes(getStartPeriod(booking)))
-    .filter((booking) => dates.length === 0 || listWorkDates(booking, now).some((date) => dates.includes(date)))
+    .filter(
+      (booking) => dates.length === 0 || listWorkDates(booking, now).some((date) => dates.includes(date)),
+    )
     .filter((booking) => !filters.isFreeOnly || isChefFree(booking, criteria))
     .sort((first, second) => getSortValue(first, criteria) - getSortValue(second, criteria));
 }

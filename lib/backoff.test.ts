@@ -4,7 +4,11 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test('repeats a task until it succeeds', async () => {
-  const task = jest.fn().mockRejectedValueOnce(new Error()).mockRejectedValueOnce(new Error()).mockResolvedValue();
+  const task = jest
+    .fn()
+    .mockRejectedValueOnce(new Error())
+    .mockRejectedValueOnce(new Error())
+    .mockResolvedValue();
 
   retryWithBackoff(task);
   await jest.runAllTimersAsync();

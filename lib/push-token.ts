@@ -22,7 +22,10 @@ async function getDeviceId(): Promise<string> {
 async function removePreviousToken({ functions }: AppGateways, userId: string | null): Promise<void> {
   const ownerId = await AsyncStorage.getItem(OWNER_ID_KEY);
   if (ownerId === null || ownerId === userId) return;
-  await invokeCallable(functions, removePushTokenContract, { userId: ownerId, deviceId: await getDeviceId() });
+  await invokeCallable(functions, removePushTokenContract, {
+    userId: ownerId,
+    deviceId: await getDeviceId(),
+  });
   await AsyncStorage.removeItem(OWNER_ID_KEY);
 }
 
@@ -32,7 +35,9 @@ async function saveToken({ db, push, getCurrentTime }: AppGateways, userId: stri
   const id = await getDeviceId();
   await AsyncStorage.setItem(OWNER_ID_KEY, userId);
   const reference = doc(getCollection(db, 'pushTokens', `users/${userId}`), id);
-  await writeToServer(db, (transaction) => transaction.set(reference, { id, token, updatedAt: getCurrentTime() }));
+  await writeToServer(db, (transaction) =>
+    transaction.set(reference, { id, token, updatedAt: getCurrentTime() }),
+  );
 }
 
 /**

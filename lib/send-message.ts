@@ -19,7 +19,8 @@ export async function sendMessage(
   if (!user) throw new Error(`auth.currentUser is null, so message ${content.outboxId} has no sender`);
   const authTime = Number((await user.getIdTokenResult()).claims.auth_time);
   // An earlier attempt can have been stored without the app receiving the response.
-  if (isRetry && !(await getDocsFromServer(buildOutboxMessageQuery(db, threadId, content.outboxId))).empty) return;
+  if (isRetry && !(await getDocsFromServer(buildOutboxMessageQuery(db, threadId, content.outboxId))).empty)
+    return;
   await addDoc(getCollection(db, 'messages', `threads/${threadId}`), {
     ...content,
     senderId: user.uid,

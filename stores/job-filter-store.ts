@@ -2,7 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { DEFAULT_JOB_FILTERS, upgradeVersion1Filters, type JobFilters, type Version1JobFilters } from '../domain/matching/feed/filters';
+import {
+  DEFAULT_JOB_FILTERS,
+  upgradeVersion1Filters,
+  type JobFilters,
+  type Version1JobFilters,
+} from '../domain/matching/feed/filters';
 
 interface JobFilterState {
   /** The chef who chose `filters`. Anyone else on this device gets the defaults. */

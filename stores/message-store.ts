@@ -34,13 +34,19 @@ export const useMessageStore = create<MessageState>()(
     // Firestore loses a pending write when the app stops, so after a restart the entry needs a retry.
     partialize: ({ drafts, outbox }): MessageState => ({
       drafts,
-      outbox: outbox.filter(({ status }) => status !== 'sent').map((entry) => ({ ...entry, status: 'failed' })),
+      outbox: outbox
+        .filter(({ status }) => status !== 'sent')
+        .map((entry) => ({ ...entry, status: 'failed' })),
     }),
   }),
 );
 
 /** Returns the key of the thread's draft about `shiftId`, or of any of its drafts when `shiftId` is null. */
-export function findDraftKey(drafts: MessageState['drafts'], threadId: string, shiftId: string | null): string {
+export function findDraftKey(
+  drafts: MessageState['drafts'],
+  threadId: string,
+  shiftId: string | null,
+): string {
   const existingKey = Object.keys(drafts).find(
     (key) => key.split('/')[0] === threadId && (shiftId === null || drafts[key]?.shiftId === shiftId),
   );

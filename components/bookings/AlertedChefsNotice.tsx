@@ -17,12 +17,19 @@ export function AlertedChefsNotice({ booking }: { booking: Booking }) {
   const description = canRaiseRate(booking) ? 'A higher rate may match more.' : undefined;
   if (countText) {
     return (
-      <Notice tone="success" icon={BellRing} title={`We’ve alerted ${countText} chefs`} description={description} />
+      <Notice
+        tone="success"
+        icon={BellRing}
+        title={`We’ve alerted ${countText} chefs`}
+        description={description}
+      />
     );
   }
   if (postedAt !== null && now < postedAt + ALERT_GRACE_PERIOD_MS) {
     return <Notice tone="neutral" icon={BellRing} title="Looking for matching chefs…" />;
   }
   // A masked count of 0 can mean that nobody was alerted.
-  return <Notice tone="neutral" icon={BellRing} title="Few chefs are likely to match" description={description} />;
+  return (
+    <Notice tone="neutral" icon={BellRing} title="Few chefs are likely to match" description={description} />
+  );
 }

@@ -42,7 +42,11 @@ export function JobSummaryCard({ booking, now, isOnOffer, isInvited }: JobSummar
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
           <View className="flex-row flex-wrap gap-1.5">
             {isOnOffer && isInvited && <InvitedBadge />}
-            {isOnOffer && booking.urgent ? <UrgentBadge /> : <Badge label={formatBookingLength({ type, shiftCount })} />}
+            {isOnOffer && booking.urgent ? (
+              <UrgentBadge />
+            ) : (
+              <Badge label={formatBookingLength({ type, shiftCount })} />
+            )}
           </View>
           {/* Hotpass runs no pay for a permanent role, so it adds no holiday pay to one. */}
           <AppText variant="caption" color="textSecondary">

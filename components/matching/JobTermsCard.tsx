@@ -35,7 +35,9 @@ interface JobTermsCardProps {
 export function JobTermsCard({ booking, now, isOnOffer }: JobTermsCardProps) {
   const { shiftCount: remainingCount, hoursPerShift, grossPence } = estimateJobPay(booking, now);
   const shiftCount = isOnOffer ? remainingCount : booking.shiftCount;
-  const datesText = isOnOffer ? formatJobDates(booking, now) : formatBookingDates(booking, getLondonDate(now));
+  const datesText = isOnOffer
+    ? formatJobDates(booking, now)
+    : formatBookingDates(booking, getLondonDate(now));
   const timesText =
     formatBookingTimes(booking) + (booking.endsNextDay ? ` ${preventLineBreaks('next day')}` : '');
   const shiftCountText = formatCount(shiftCount, 'shift');

@@ -34,7 +34,12 @@ export function MatchPreferencesSheet({ profile, onClose }: { profile: ChefProfi
   const { preferences, postcodeErrorMessage } = useDraftPreferences(profile, values);
   const now = useNow();
   const matchCount = useJobCount(
-    preferences && { chef: { ...profile, ...preferences }, filters: ALL_MATCHES_FILTERS, invitedBookingIds: [], now },
+    preferences && {
+      chef: { ...profile, ...preferences },
+      filters: ALL_MATCHES_FILTERS,
+      invitedBookingIds: [],
+      now,
+    },
   );
   const updatePreferencesMutation = useUpdateMatchPreferences();
   const { filters, updateFilters } = useJobFilters();

@@ -49,7 +49,9 @@ interface ComposerProps {
 export function Composer({ threadId, initialShiftId, onSend }: ComposerProps) {
   const colors = useColors();
   const isOnline = useIsOnline();
-  const [draftKey] = useState(() => findDraftKey(useMessageStore.getState().drafts, threadId, initialShiftId));
+  const [draftKey] = useState(() =>
+    findDraftKey(useMessageStore.getState().drafts, threadId, initialShiftId),
+  );
   const draft = useMessageStore((state) => state.drafts[draftKey]);
   const [requestedShiftId, setRequestedShiftId] = useState(initialShiftId ?? draft?.shiftId ?? null);
   const { data: shift } = useLiveDocument('shifts', requestedShiftId);

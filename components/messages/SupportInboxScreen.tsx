@@ -19,38 +19,32 @@ function SupportThreadList() {
   const inbox = useSupportInbox();
   const unreadCounts = useUnreadCounts();
   return (
-      <LiveList
-        list={inbox}
-        skeleton="rows"
-        emptyState={
-          <EmptyState
-            icon={LifeBuoy}
-            title="No messages"
-            description="When a chef or client writes to the team, it appears here."
-          >
-            <Button
-              label="Verify chefs"
-              variant="secondary"
-              onPress={() => router.navigate('/staff/verify')}
-            />
-          </EmptyState>
-        }
-        renderItem={(thread, index) => {
-          const isUnanswered = thread.supportStatus === 'unanswered';
-          const isFirstOfSection = inbox.data?.[index - 1]?.supportStatus !== thread.supportStatus;
-          return (
-            <View className="gap-3">
-              {isFirstOfSection && (
-                <SectionHeading title={isUnanswered ? 'Waiting for a reply' : 'Done'} />
-              )}
-              <Card isFlush>
-                {/* Once a colleague has answered, the thread needs nobody else's attention. */}
-                <ThreadRow thread={thread} unreadCount={isUnanswered ? unreadCounts.get(thread.id) : 0} />
-              </Card>
-            </View>
-          );
-        }}
-      />
+    <LiveList
+      list={inbox}
+      skeleton="rows"
+      emptyState={
+        <EmptyState
+          icon={LifeBuoy}
+          title="No messages"
+          description="When a chef or client writes to the team, it appears here."
+        >
+          <Button label="Verify chefs" variant="secondary" onPress={() => router.navigate('/staff/verify')} />
+        </EmptyState>
+      }
+      renderItem={(thread, index) => {
+        const isUnanswered = thread.supportStatus === 'unanswered';
+        const isFirstOfSection = inbox.data?.[index - 1]?.supportStatus !== thread.supportStatus;
+        return (
+          <View className="gap-3">
+            {isFirstOfSection && <SectionHeading title={isUnanswered ? 'Waiting for a reply' : 'Done'} />}
+            <Card isFlush>
+              {/* Once a colleague has answered, the thread needs nobody else's attention. */}
+              <ThreadRow thread={thread} unreadCount={isUnanswered ? unreadCounts.get(thread.id) : 0} />
+            </Card>
+          </View>
+        );
+      }}
+    />
   );
 }
 
@@ -69,7 +63,11 @@ export function SupportInboxScreen() {
         </TabHeader>
       }
     >
-      {segment === 'messages' ? <SupportThreadList /> : <ReportQueue onShowMessages={() => setSegment('messages')} />}
+      {segment === 'messages' ? (
+        <SupportThreadList />
+      ) : (
+        <ReportQueue onShowMessages={() => setSegment('messages')} />
+      )}
     </Screen>
   );
 }

@@ -85,14 +85,23 @@ function Conversation({ thread, shiftId }: { thread: Thread; shiftId: string | n
           </View>
         ) : (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow justify-center p-4">
-            {messages.data ? <EmptyThread thread={thread} /> : <PendingState {...messages} skeleton="thread" />}
+            {messages.data ? (
+              <EmptyThread thread={thread} />
+            ) : (
+              <PendingState {...messages} skeleton="thread" />
+            )}
           </ScrollView>
         )}
         <View className="border-t border-border bg-surface px-4 pt-3" style={{ paddingBottom }}>
           {isSelectingMessage ? (
             <View className="min-h-12 flex-row items-center gap-3">
               <RowLabel title="Report a message" description="Tap the flag beside it" />
-              <Button label="Cancel" variant="secondary" isCompact onPress={() => setIsSelectingMessage(false)} />
+              <Button
+                label="Cancel"
+                variant="secondary"
+                isCompact
+                onPress={() => setIsSelectingMessage(false)}
+              />
             </View>
           ) : (
             <ThreadFooter

@@ -37,7 +37,15 @@ function describeOutcome({ target: { kind } }: Report, outcome: ReportOutcome) {
   }
 }
 
-function ResolveDialog({ report, outcome, onClose }: { report: Report; outcome: ReportOutcome; onClose: () => void }) {
+function ResolveDialog({
+  report,
+  outcome,
+  onClose,
+}: {
+  report: Report;
+  outcome: ReportOutcome;
+  onClose: () => void;
+}) {
   const resolveReport = useResolveReport();
   return (
     <ConfirmDialog
@@ -59,12 +67,19 @@ export function ReportActions({ report, isAuthorSuspended }: { report: Report; i
   const isRemovable = hasRemovableContent(report);
   return (
     <>
-      {isAuthorSuspended && <Button label="Close as suspended" onPress={() => setOutcome('author_suspended')} />}
+      {isAuthorSuspended && (
+        <Button label="Close as suspended" onPress={() => setOutcome('author_suspended')} />
+      )}
       {!isAuthorSuspended && isRemovable && (
         <Button label={`Remove ${report.target.kind}`} onPress={() => setOutcome('content_removed')} />
       )}
       <View className="flex-row gap-2">
-        <Button label="Dismiss" variant="secondary" className="flex-1" onPress={() => setOutcome('dismissed')} />
+        <Button
+          label="Dismiss"
+          variant="secondary"
+          className="flex-1"
+          onPress={() => setOutcome('dismissed')}
+        />
         {!isAuthorSuspended && (
           <Button
             label="Suspend"
@@ -76,7 +91,9 @@ export function ReportActions({ report, isAuthorSuspended }: { report: Report; i
         )}
       </View>
       {isSuspending && <SuspendSheet userId={report.authorId} onClose={() => setIsSuspending(false)} />}
-      {outcome !== null && <ResolveDialog report={report} outcome={outcome} onClose={() => setOutcome(null)} />}
+      {outcome !== null && (
+        <ResolveDialog report={report} outcome={outcome} onClose={() => setOutcome(null)} />
+      )}
     </>
   );
 }

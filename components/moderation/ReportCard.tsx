@@ -38,7 +38,11 @@ export function ReportCard({ report }: { report: Report }) {
         </AppText>
       )}
       <View className="flex-row flex-wrap gap-1.5">
-        <Badge label={REPORT_REASON_LABELS[reason]} icon={Flag} tone={status === 'open' ? 'danger' : 'neutral'} />
+        <Badge
+          label={REPORT_REASON_LABELS[reason]}
+          icon={Flag}
+          tone={status === 'open' ? 'danger' : 'neutral'}
+        />
         {status !== 'open' && <Badge {...STATUS_BADGES[status]} />}
       </View>
     </Card>

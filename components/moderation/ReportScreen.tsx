@@ -33,7 +33,12 @@ function ReportDetail({ report }: { report: Report }) {
   const isOpen = status === 'open';
   return (
     <Screen
-      header={<ScreenHeader title={`Reported ${target.kind}`} subtitle={formatReportTime(report.createdAt, today)} />}
+      header={
+        <ScreenHeader
+          title={`Reported ${target.kind}`}
+          subtitle={formatReportTime(report.createdAt, today)}
+        />
+      }
       footer={
         isOpen ? (
           <ReportActions report={report} isAuthorSuspended={isAuthorSuspended} />
@@ -87,7 +92,10 @@ export function ReportScreen() {
   const report = useLiveDocument('reports', reportId);
   if (report.data === null) {
     return (
-      <DeletedAccountScreen title="Report" description="The report was deleted with an account that it named." />
+      <DeletedAccountScreen
+        title="Report"
+        description="The report was deleted with an account that it named."
+      />
     );
   }
   return report.data ? <ReportDetail report={report.data} /> : <DocumentState title="Report" live={report} />;

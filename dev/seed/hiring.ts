@@ -105,11 +105,20 @@ function listClientBookings(today: string): SeedBooking[] {
       venue: copperLarder,
       terms: { id: 'hiring-permanent', type: 'perm', startDate: addDays(today, 30), ratePence: 1900 },
       // Tomasz is hired for `hiring-permanent-filled`, and Callum is not verified.
-      applicants: [{ chef: tomasz, status: 'applied' }, { chef: callum, status: 'applied' }],
+      applicants: [
+        { chef: tomasz, status: 'applied' },
+        { chef: callum, status: 'applied' },
+      ],
     },
     {
       venue: marloweHouse,
-      terms: { id: 'hiring-permanent-filled', type: 'perm', level: 'sous', startDate: addDays(today, 22), ratePence: 2300 },
+      terms: {
+        id: 'hiring-permanent-filled',
+        type: 'perm',
+        level: 'sous',
+        startDate: addDays(today, 22),
+        ratePence: 2300,
+      },
       hiredChefs: [tomasz],
     },
   ];

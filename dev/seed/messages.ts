@@ -49,7 +49,9 @@ async function saveClosedThread(context: ServerContext): Promise<void> {
   });
   const thread = buildBookingThread(booking, { chefId: 'deleted', chefName: DELETED_CHEF_NAME }, hiredAt);
   await saveDocuments(context, 'bookings', [booking]);
-  await saveDocuments(context, 'threads', [{ ...thread, participantIds: [booking.clientId], hasMessages: true }]);
+  await saveDocuments(context, 'threads', [
+    { ...thread, participantIds: [booking.clientId], hasMessages: true },
+  ]);
 }
 
 export async function seedMessages(context: ServerContext): Promise<void> {

@@ -16,7 +16,11 @@ import { saveHire } from './hire-writer';
 import { saveChef, saveClient, saveDocuments } from './writers';
 
 const YORK = { postcode: 'YO1 7HH', lat: 53.962, lng: -1.082 };
-const CLIENT = buildClient({ id: 'desmond', businessName: 'Gilded Stag Inns Ltd', contactName: 'Desmond Thorne' });
+const CLIENT = buildClient({
+  id: 'desmond',
+  businessName: 'Gilded Stag Inns Ltd',
+  contactName: 'Desmond Thorne',
+});
 const VENUE = buildVenue({
   ...YORK,
   id: 'gilded-stag',
@@ -38,7 +42,11 @@ const BLOCKING_CHEF = buildChefProfile({ ...YORK, id: 'marcus', fullName: 'Marcu
 const THREAD_ID = 'stag-carvery_odile';
 const REVIEW_COMMENT = 'Refused to stay on unpaid to deep clean. Lazy. Nobody should hire her.';
 
-async function buildCallerContext(context: ServerContext, userId: string, minutesAgo: number): Promise<CallerContext> {
+async function buildCallerContext(
+  context: ServerContext,
+  userId: string,
+  minutesAgo: number,
+): Promise<CallerContext> {
   const caller = requireData(await getCollection(context.db, 'users').doc(userId).get());
   return { ...context, caller, now: context.now - minutesAgo * MINUTE_MS };
 }
@@ -82,7 +90,13 @@ async function saveContent(context: ServerContext): Promise<void> {
     ],
     { unreadCount: 0 },
   );
-  const rating = { chefId: 'odile', clientId: CLIENT.id, performance: 1, punctuality: 1, comment: REVIEW_COMMENT };
+  const rating = {
+    chefId: 'odile',
+    clientId: CLIENT.id,
+    performance: 1,
+    punctuality: 1,
+    comment: REVIEW_COMMENT,
+  };
   await saveDocuments(context, 'ratings', [
     { ...rating, id: 'stag-earlier', shiftId: 'stag-earlier', createdAt: context.now - 60 * DAY_MS },
   ]);
@@ -93,7 +107,11 @@ const REPORTS: [reporterId: string, minutesAgo: number, request: SubmitReportReq
   [
     'odile',
     280,
-    { target: { kind: 'message', threadId: THREAD_ID, messageId: `${THREAD_ID}-0` }, reason: 'abuse', details: '' },
+    {
+      target: { kind: 'message', threadId: THREAD_ID, messageId: `${THREAD_ID}-0` },
+      reason: 'abuse',
+      details: '',
+    },
   ],
   [
     'odile',
@@ -107,13 +125,21 @@ const REPORTS: [reporterId: string, minutesAgo: number, request: SubmitReportReq
   [
     'odile',
     95,
-    { target: { kind: 'public_review', chefId: 'odile', comment: REVIEW_COMMENT }, reason: 'misleading', details: '' },
+    {
+      target: { kind: 'public_review', chefId: 'odile', comment: REVIEW_COMMENT },
+      reason: 'misleading',
+      details: '',
+    },
   ],
   ['marcus', 60, { target: { kind: 'job', bookingId: 'stag-wedding' }, reason: 'safety', details: '' }],
   [
     'desmond',
     20,
-    { target: { kind: 'person', userId: 'marcus' }, reason: 'other', details: 'He has stopped answering me.' },
+    {
+      target: { kind: 'person', userId: 'marcus' },
+      reason: 'other',
+      details: 'He has stopped answering me.',
+    },
   ],
 ];
 
@@ -127,13 +153,19 @@ export async function seedModeration(context: ServerContext): Promise<void> {
   await saveHires(context);
   await saveContent(context);
   await refreshPublicChefProfile(context, 'marcus');
-  await blockUser({ userId: CLIENT.id, bookingId: 'stag-wedding' }, await buildCallerContext(context, 'marcus', 58));
+  await blockUser(
+    { userId: CLIENT.id, bookingId: 'stag-wedding' },
+    await buildCallerContext(context, 'marcus', 58),
+  );
   for (const [reporterId, minutesAgo, request] of REPORTS) {
     await submitReport(request, await buildCallerContext(context, reporterId, minutesAgo));
   }
 
   const oldestReports = await getCollection(context.db, 'reports').orderBy('createdAt').limit(1).get();
   for (const { id } of listData(oldestReports)) {
-    await resolveReport({ reportId: id, outcome: 'content_removed' }, await buildCallerContext(context, 'grace', 240));
+    await resolveReport(
+      { reportId: id, outcome: 'content_removed' },
+      await buildCallerContext(context, 'grace', 240),
+    );
   }
 }

@@ -19,8 +19,10 @@ export interface EarlierChef extends Pick<ChefProfile, 'id' | 'level'> {
   clientShiftCount: number;
 }
 
-export interface FreeChef
-  extends Pick<ChefProfile, 'id' | 'fullName' | 'level' | 'ratingAvg' | 'ratingCount' | 'shiftsCompleted'> {
+export interface FreeChef extends Pick<
+  ChefProfile,
+  'id' | 'fullName' | 'level' | 'ratingAvg' | 'ratingCount' | 'shiftsCompleted'
+> {
   distanceKm: number;
   /** Shifts worked for the booking's client. */
   clientShiftCount: number;

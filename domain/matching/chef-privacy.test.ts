@@ -28,7 +28,11 @@ const chefAndJob = fc
 
 function moveWithinCell(chef, latFraction, lngFraction) {
   const { minLat, maxLat, minLng, maxLng } = getGridCell(chef);
-  return { ...chef, lat: minLat + (maxLat - minLat) * latFraction, lng: minLng + (maxLng - minLng) * lngFraction };
+  return {
+    ...chef,
+    lat: minLat + (maxLat - minLat) * latFraction,
+    lng: minLng + (maxLng - minLng) * lngFraction,
+  };
 }
 
 test.each([
@@ -44,12 +48,17 @@ test.each([
 
 test('moving a chef within their cell changes neither the match nor the distance', () => {
   fc.assert(
-    fc.property(chefAndJob, createRange(0, 1), createRange(0, 1), ({ chef, job }, latFraction, lngFraction) => {
-      const movedChef = moveWithinCell(chef, latFraction, lngFraction);
+    fc.property(
+      chefAndJob,
+      createRange(0, 1),
+      createRange(0, 1),
+      ({ chef, job }, latFraction, lngFraction) => {
+        const movedChef = moveWithinCell(chef, latFraction, lngFraction);
 
-      expect(isDisclosedMatch(movedChef, job)).toBe(isDisclosedMatch(chef, job));
-      expect(calculateDisclosedDistanceKm(movedChef, job)).toBe(calculateDisclosedDistanceKm(chef, job));
-    }),
+        expect(isDisclosedMatch(movedChef, job)).toBe(isDisclosedMatch(chef, job));
+        expect(calculateDisclosedDistanceKm(movedChef, job)).toBe(calculateDisclosedDistanceKm(chef, job));
+      },
+    ),
     PROPERTY_OPTIONS,
   );
 });

@@ -77,7 +77,8 @@ export function listDifferences(
   if (failedCriteria.includes('distance')) differences.push(`Outside your ${chef.radiusKm} km`);
   if (failedCriteria.includes('rate')) {
     const shortfallPence = chef.minRatePence - job.ratePence;
-    const shortfallText = shortfallPence < PENCE_PER_POUND ? `${shortfallPence}p` : formatPence(shortfallPence);
+    const shortfallText =
+      shortfallPence < PENCE_PER_POUND ? `${shortfallPence}p` : formatPence(shortfallPence);
     differences.push(`${shortfallText} under your rate`);
   }
   if (failedCriteria.includes('workType')) {

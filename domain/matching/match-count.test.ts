@@ -6,9 +6,12 @@ test.each([
   [23, 4, 20],
   [23, 5, 15],
   [8, 8, 0],
-])('masks %i matching chefs, %i of them unavailable, as %i', (matchingCount, unavailableCount, expectedCount) => {
-  expect(maskChefCount({ matchingCount, unavailableCount })).toBe(expectedCount);
-});
+])(
+  'masks %i matching chefs, %i of them unavailable, as %i',
+  (matchingCount, unavailableCount, expectedCount) => {
+    expect(maskChefCount({ matchingCount, unavailableCount })).toBe(expectedCount);
+  },
+);
 
 test.each([
   [0, null],

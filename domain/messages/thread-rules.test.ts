@@ -1,4 +1,10 @@
-import { countSentMessage, formatMessagePreview, getCounterpartName, getSendLimitResetTime, isFromOwnSide } from './thread-rules';
+import {
+  countSentMessage,
+  formatMessagePreview,
+  getCounterpartName,
+  getSendLimitResetTime,
+  isFromOwnSide,
+} from './thread-rules';
 
 const supportThread = {
   kind: 'support',

@@ -8,6 +8,8 @@ export function useSetNotificationsEnabled() {
   const { db } = useGateways();
   const userId = useUser().id;
   return useAction((notificationsEnabled: boolean) =>
-    writeToServer(db, (transaction) => transaction.update(getDocumentReference(db, 'users', userId), { notificationsEnabled })),
+    writeToServer(db, (transaction) =>
+      transaction.update(getDocumentReference(db, 'users', userId), { notificationsEnabled }),
+    ),
   );
 }

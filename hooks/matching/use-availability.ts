@@ -2,5 +2,8 @@ import { updateAvailabilityContract } from '../../domain/matching/availability-c
 import { useCallable } from '../core/use-callable';
 
 export function useUpdateAvailability() {
-  return useCallable(updateAvailabilityContract, { successMessage: 'Your days are saved', errorDisplay: 'inline' });
+  return useCallable(updateAvailabilityContract, {
+    successMessage: 'Your days are saved',
+    errorDisplay: 'inline',
+  });
 }

@@ -15,13 +15,18 @@ export function useInvitedJobs() {
   const { db } = useGateways();
   const queryClient = useQueryClient();
   const { data: invitations } = useChefInvitations();
-  const invitedBookingIds = useMemo(() => (invitations ?? []).map(({ bookingId }) => bookingId), [invitations]);
+  const invitedBookingIds = useMemo(
+    () => (invitations ?? []).map(({ bookingId }) => bookingId),
+    [invitations],
+  );
   const { data, isSynced } = useLiveQuery(['invitedJobs'], buildOpenBookingsQuery(db, invitedBookingIds));
   const openBookings = isSynced ? data : undefined;
 
   useEffect(() => {
     if (!openBookings) return;
-    const closedIds = invitedBookingIds.filter((bookingId) => !openBookings.some(({ id }) => id === bookingId));
+    const closedIds = invitedBookingIds.filter(
+      (bookingId) => !openBookings.some(({ id }) => id === bookingId),
+    );
     markSeenJobsClosed(queryClient, closedIds);
     saveSeenJobs(queryClient, openBookings);
   }, [queryClient, invitedBookingIds, openBookings]);

@@ -30,7 +30,10 @@ export function useJobCount(
   const isSettled = useDebouncedValue(feedKey) === feedKey;
   const { data: jobs } = useQuery({
     queryKey: ['jobCount', feedKey],
-    queryFn: search && isSettled ? () => collectJobs(search, MAX_EXACT_JOB_COUNT + 1, createWindowFetcher(db)) : skipToken,
+    queryFn:
+      search && isSettled
+        ? () => collectJobs(search, MAX_EXACT_JOB_COUNT + 1, createWindowFetcher(db))
+        : skipToken,
     gcTime: 0,
   });
   if (!search) return undefined;

@@ -36,7 +36,9 @@ function useLiveWindow(criteria: FeedCriteria, size: number) {
   const query = buildJobFeedQuery(db, criteria, size);
   const hasQuery = query !== null;
   // One key serves every filter, because the seen jobs are the offline copy.
-  const { data, windowSize, isSynced, isError, retry } = useLiveQuery(['jobFeed'], query, { windowSize: size });
+  const { data, windowSize, isSynced, isError, retry } = useLiveQuery(['jobFeed'], query, {
+    windowSize: size,
+  });
   const bookings = isSynced && windowSize === size ? data : undefined;
   const window = useMemo((): FeedWindow | null => {
     if (!hasQuery) return { bookings: [], size };
@@ -47,7 +49,8 @@ function useLiveWindow(criteria: FeedCriteria, size: number) {
     if (window) saveSeenJobs(queryClient, window.bookings);
   }, [queryClient, window]);
   useEffect(() => {
-    if (window) markSeenJobsClosed(queryClient, listClosedJobIds(listSeenJobs(queryClient), window, criteria));
+    if (window)
+      markSeenJobsClosed(queryClient, listClosedJobIds(listSeenJobs(queryClient), window, criteria));
   }, [queryClient, window, criteria]);
 
   return { window, isError, retry };

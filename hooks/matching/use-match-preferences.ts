@@ -10,7 +10,10 @@ import { useCallable } from '../core/use-callable';
 import { usePostcodePosition } from '../core/use-postcode-position';
 
 export function useUpdateMatchPreferences() {
-  return useCallable(updateMatchPreferencesContract, { successMessage: 'Preferences saved', errorDisplay: 'inline' });
+  return useCallable(updateMatchPreferencesContract, {
+    successMessage: 'Preferences saved',
+    errorDisplay: 'inline',
+  });
 }
 
 /** Returns the preferences that saving `values` would give: null while they are invalid or not yet geocoded. */

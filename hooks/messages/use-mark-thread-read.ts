@@ -20,7 +20,10 @@ export function useMarkThreadRead(threadId: string, readUntil: number | null): v
   const userId = useUser().id;
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
-  const isInBackground = useSyncExternalStore(subscribeToAppState, () => AppState.currentState === 'background');
+  const isInBackground = useSyncExternalStore(
+    subscribeToAppState,
+    () => AppState.currentState === 'background',
+  );
   const canMarkRead = isFocused && isOnline && !isInBackground;
   useEffect(() => {
     if (!canMarkRead || readUntil === null) return;

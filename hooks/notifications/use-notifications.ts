@@ -5,10 +5,7 @@ import type { Notification, NotificationPayload } from '../../domain/notificatio
 import { useGateways } from '../../lib/gateways/context';
 import { markNotificationsRead, markPayloadRead } from '../../lib/mark-notifications-read';
 import { getDocumentReference } from '../../lib/queries/collections';
-import {
-  buildNotificationsQuery,
-  buildUnreadNotificationsQuery,
-} from '../../lib/queries/notifications';
+import { buildNotificationsQuery, buildUnreadNotificationsQuery } from '../../lib/queries/notifications';
 import { writeToServer } from '../../lib/server-write';
 import { useUser } from '../auth/use-session';
 import { useAction } from '../core/use-callable';

@@ -1,4 +1,9 @@
-import { dismissAllNotificationsAsync, getLastNotificationResponse, unregisterForNotificationsAsync, getPermissionsAsync } from 'expo-notifications';
+import {
+  dismissAllNotificationsAsync,
+  getLastNotificationResponse,
+  unregisterForNotificationsAsync,
+  getPermissionsAsync,
+} from 'expo-notifications';
 
 import { expoPushGateway } from './expo-push-gateway';
 

@@ -1,11 +1,4 @@
-import {
-  getDocsFromServer,
-  limit,
-  orderBy,
-  query,
-  where,
-  type Firestore,
-} from 'firebase/firestore';
+import { getDocsFromServer, limit, orderBy, query, where, type Firestore } from 'firebase/firestore';
 
 import type { FeedCriteria } from '../../domain/matching/feed/feed';
 import { buildFeedBounds, type FeedBounds } from '../../domain/matching/feed/feed-bounds';

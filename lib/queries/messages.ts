@@ -43,7 +43,11 @@ export function buildMessagesQuery(db: Firestore, threadId: string, limitCount: 
 }
 
 export function buildOutboxMessageQuery(db: Firestore, threadId: string, outboxId: string) {
-  return query(getCollection(db, 'messages', `threads/${threadId}`), where('outboxId', '==', outboxId), limit(1));
+  return query(
+    getCollection(db, 'messages', `threads/${threadId}`),
+    where('outboxId', '==', outboxId),
+    limit(1),
+  );
 }
 
 export function buildUnreadReceiptsQuery(db: Firestore, userId: string, limitCount: number) {

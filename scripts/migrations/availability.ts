@@ -14,7 +14,9 @@ export const heldIntervalsMigration: Migration = {
         .where('status', 'in', HELD_SHIFT_STATUSES);
       const shifts = listData(await transaction.get(query));
       if (shifts.length === 0 && !heldIntervals) return {};
-      return { heldIntervals: Object.fromEntries(shifts.map((shift) => [shift.id, buildHeldInterval(shift)])) };
+      return {
+        heldIntervals: Object.fromEntries(shifts.map((shift) => [shift.id, buildHeldInterval(shift)])),
+      };
     }),
 };
 

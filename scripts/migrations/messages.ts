@@ -4,5 +4,7 @@ import { migrateDocuments, type Migration } from './migration';
 export const threadMigration: Migration = {
   name: 'Mark the threads that have messages',
   run: ({ db }) =>
-    migrateDocuments(getCollection(db, 'threads'), ({ lastMessage }) => (lastMessage ? { hasMessages: true } : {})),
+    migrateDocuments(getCollection(db, 'threads'), ({ lastMessage }) =>
+      lastMessage ? { hasMessages: true } : {},
+    ),
 };

@@ -33,7 +33,9 @@ export function buildDailyJobs(count, overrides = {}) {
 /** Returns a profile's `heldIntervals`, with one shift on each of `dates`. */
 export function buildHeldIntervals(dates, shiftStart = '09:00', shiftEnd = '17:30') {
   const times = { shiftStart, shiftEnd, endsNextDay: false };
-  return Object.fromEntries(dates.map((date) => [`held_${date}`, { bookingId: 'held', ...buildScheduledShift(date, times) }]));
+  return Object.fromEntries(
+    dates.map((date) => [`held_${date}`, { bookingId: 'held', ...buildScheduledShift(date, times) }]),
+  );
 }
 
 export function buildDatesOff(datesOff) {
@@ -42,5 +44,10 @@ export function buildDatesOff(datesOff) {
 
 /** Defaults to Show all, for a sous chef with a 10 km radius, `workTypes` temp and a £15 minimum. */
 export function buildFeedCriteria(filters = {}, chef = {}) {
-  return { chef: buildChefProfile(chef), filters: { ...DEFAULT_JOB_FILTERS, ...filters }, invitedBookingIds: [], now: FEED_NOW };
+  return {
+    chef: buildChefProfile(chef),
+    filters: { ...DEFAULT_JOB_FILTERS, ...filters },
+    invitedBookingIds: [],
+    now: FEED_NOW,
+  };
 }

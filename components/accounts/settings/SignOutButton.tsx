@@ -40,7 +40,8 @@ export function SignOutButton() {
         <ConfirmDialog
           title={warning?.title ?? 'Sign out?'}
           message={
-            warning?.message ?? 'Alerts stop on this phone, and drafts and what’s saved for offline use are cleared.'
+            warning?.message ??
+            'Alerts stop on this phone, and drafts and what’s saved for offline use are cleared.'
           }
           confirmLabel={warning ? 'Sign out anyway' : 'Yes, sign out'}
           cancelLabel="Stay signed in"

@@ -19,7 +19,9 @@ function CountNotice({ counts }: { counts: MatchCount[] }) {
     <Notice
       tone={countText ? 'success' : 'warning'}
       icon={Users}
-      title={countText ? capitalizeText(`${countText} chefs match and are free`) : 'Few chefs are likely to match'}
+      title={
+        countText ? capitalizeText(`${countText} chefs match and are free`) : 'Few chefs are likely to match'
+      }
       description={higherRatesText ? capitalizeText(higherRatesText) : undefined}
     />
   );

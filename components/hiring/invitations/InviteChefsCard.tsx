@@ -16,7 +16,13 @@ import { Notice } from '../../shared/states/Notice';
 import { InviteButton } from './InviteButton';
 
 /** Offers the chefs of `earlierBookingId` after Book again. It renders nothing if none can be invited. */
-export function InviteChefsCard({ booking, earlierBookingId }: { booking: Booking; earlierBookingId: string }) {
+export function InviteChefsCard({
+  booking,
+  earlierBookingId,
+}: {
+  booking: Booking;
+  earlierBookingId: string;
+}) {
   const { data: chefs = [], isError, refetch } = useEarlierChefs(booking, earlierBookingId);
   const invitedChefIds = useInvitedChefIds(booking.id);
   const isNarrowScreen = useIsNarrowScreen();

@@ -7,7 +7,10 @@ export function StartBadges({ booking, now }: { booking: Booking; now: number })
   return (
     <>
       {booking.urgent && <UrgentBadge />}
-      <Badge label={formatTimeToStart(booking, now)} tone={isStartingSoon(booking, now) ? 'warning' : 'neutral'} />
+      <Badge
+        label={formatTimeToStart(booking, now)}
+        tone={isStartingSoon(booking, now) ? 'warning' : 'neutral'}
+      />
     </>
   );
 }

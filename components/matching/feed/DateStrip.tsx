@@ -73,7 +73,11 @@ function DateCell({ date, captionPattern, isOff, ...cellProps }: DateCellProps) 
   const label = [formatDate(date, 'EEEE d MMMM'), cellProps.isBooked && 'booked', isOff && 'day off'];
   const restingColor = isOff ? 'textMuted' : 'textPrimary';
   return (
-    <StripCell {...cellProps} label={label.filter(Boolean).join(', ')} caption={formatDate(date, captionPattern)}>
+    <StripCell
+      {...cellProps}
+      label={label.filter(Boolean).join(', ')}
+      caption={formatDate(date, captionPattern)}
+    >
       <AppText
         variant="subheading"
         color={cellProps.isSelected ? 'brandText' : restingColor}

@@ -24,7 +24,11 @@ export function FilterSummary({ feed }: { feed: JobFeed }) {
   const { isMatchesOnly } = filters;
   const action =
     hiddenText === null
-      ? { label: 'Clear', accessibilityLabel: 'Clear filters', changes: { ...DEFAULT_JOB_FILTERS, isMatchesOnly } }
+      ? {
+          label: 'Clear',
+          accessibilityLabel: 'Clear filters',
+          changes: { ...DEFAULT_JOB_FILTERS, isMatchesOnly },
+        }
       : { label: 'Show', accessibilityLabel: 'Show hidden jobs', changes: { isFreeOnly: false } };
   return (
     <View className="-mb-3 -mr-4 -mt-4 flex-row items-center">

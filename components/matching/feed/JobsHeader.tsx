@@ -41,7 +41,11 @@ export function JobsHeader({ profile, isCollapsed, onEditPreferences, onOpenFilt
             />
           }
         >
-          <DateStrip calendar={profile} selectedDates={filters.dates} onChange={(dates) => updateFilters({ dates })} />
+          <DateStrip
+            calendar={profile}
+            selectedDates={filters.dates}
+            onChange={(dates) => updateFilters({ dates })}
+          />
           <FeedControls onOpenFilters={onOpenFilters} />
         </TabHeader>
       </Animated.View>

@@ -43,15 +43,17 @@ export function Chip({
       containerClassName={clsx('max-w-full', !isLarge && 'py-1', isStretched && 'grow px-0.5')}
       className={clsx(
         'flex-row items-center justify-center gap-1.5 rounded-full border',
- isLarge ? 'min-h-11' : 'min-h-9',
+        isLarge ? 'min-h-11' : 'min-h-9',
         isStretched ? 'px-0.5' : 'min-w-11 px-2.5',
         isSelected ? 'border-brandBorder bg-brandTint' : 'border-border bg-surface',
       )}
     >
       {icon && <Icon icon={icon} size={15} color={color} />}
-      {label !== '' && (<AppText variant="captionStrong" color={color} className="shrink">
-        {label}
-      </AppText>)}
+      {label !== '' && (
+        <AppText variant="captionStrong" color={color} className="shrink">
+          {label}
+        </AppText>
+      )}
       {trailingIcon && <Icon icon={trailingIcon} size={15} color={color} />}
     </SpringPressable>
   );

@@ -11,7 +11,12 @@ export function DeletedAccountScreen({ title, description }: { title: string; de
   return (
     <Screen header={<ScreenHeader title={title} />}>
       <ScrollContent>
-        <EmptyState icon={UserX} tone="neutral" title="This account has been deleted" description={description}>
+        <EmptyState
+          icon={UserX}
+          tone="neutral"
+          title="This account has been deleted"
+          description={description}
+        >
           <Button label="Go back" variant="secondary" onPress={navigateBack} />
         </EmptyState>
       </ScrollContent>

@@ -34,11 +34,28 @@ async function openReportOfSuspendedAuthor(page: Page, { db, now, addRestoreStep
 
 export const scenarios: Scenario[] = [
   { ...thread, name: 'moderation-menu', prepare: createPressSteps('More options') },
-  { ...thread, name: 'moderation-choose-message', prepare: createPressSteps('More options', /^Report a message/) },
-  { ...thread, name: 'moderation-report-form', prepare: createPressSteps(...OPEN_MESSAGE_REPORT, 'Abuse or harassment') },
-  { ...thread, name: 'moderation-report-invalid', prepare: createPressSteps(...OPEN_MESSAGE_REPORT, 'Send report') },
+  {
+    ...thread,
+    name: 'moderation-choose-message',
+    prepare: createPressSteps('More options', /^Report a message/),
+  },
+  {
+    ...thread,
+    name: 'moderation-report-form',
+    prepare: createPressSteps(...OPEN_MESSAGE_REPORT, 'Abuse or harassment'),
+  },
+  {
+    ...thread,
+    name: 'moderation-report-invalid',
+    prepare: createPressSteps(...OPEN_MESSAGE_REPORT, 'Send report'),
+  },
   { ...thread, name: 'moderation-block-confirm', prepare: createPressSteps('More options', /^Block/) },
-  { name: 'moderation-job-menu', userId: 'odile', path: '/chef/job/stag-carvery', prepare: createPressSteps('More options') },
+  {
+    name: 'moderation-job-menu',
+    userId: 'odile',
+    path: '/chef/job/stag-carvery',
+    prepare: createPressSteps('More options'),
+  },
   { name: 'moderation-reviews', userId: 'priya', path: '/client/chef/odile' },
   { name: 'moderation-thread-blocker', userId: 'marcus', path: '/thread/stag-wedding_marcus' },
   { name: 'moderation-thread-blocked', userId: 'desmond', path: '/thread/stag-wedding_marcus' },
@@ -48,11 +65,20 @@ export const scenarios: Scenario[] = [
   { ...blocks, name: 'moderation-unblock-confirm', prepare: createPressSteps(/^Unblock/) },
   { ...queue, name: 'moderation-queue', prepare: createPressSteps(/^Reports/) },
   { ...queue, name: 'moderation-queue-empty', isExclusive: true, prepare: clearQueue },
-  { ...queue, name: 'moderation-report-message', height: 1100, prepare: createPressSteps(...OPEN_QUEUED_MESSAGE) },
+  {
+    ...queue,
+    name: 'moderation-report-message',
+    height: 1100,
+    prepare: createPressSteps(...OPEN_QUEUED_MESSAGE),
+  },
   { ...queue, name: 'moderation-report-job', prepare: createPressSteps(/^Reports/, /cash in hand/) },
   { ...queue, name: 'moderation-report-review', prepare: createPressSteps(/^Reports/, /deep clean/) },
   { ...queue, name: 'moderation-report-person', prepare: createPressSteps(/^Reports/, /stopped answering/) },
-  { ...queue, name: 'moderation-remove-confirm', prepare: createPressSteps(...OPEN_QUEUED_MESSAGE, 'Remove message') },
+  {
+    ...queue,
+    name: 'moderation-remove-confirm',
+    prepare: createPressSteps(...OPEN_QUEUED_MESSAGE, 'Remove message'),
+  },
   { ...queue, name: 'moderation-report-suspended', isExclusive: true, prepare: openReportOfSuspendedAuthor },
   {
     name: 'moderation-report-closed',

@@ -31,7 +31,10 @@ describe('a permanent role', () => {
   });
 
   test('sorts by the end of its listing afterwards', () => {
-    expect(deriveAt(job, '01-13T00:00')).toMatchObject({ nextStartsAt: parseInstant('04-11T08:00'), feedRefreshAt: null });
+    expect(deriveAt(job, '01-13T00:00')).toMatchObject({
+      nextStartsAt: parseInstant('04-11T08:00'),
+      feedRefreshAt: null,
+    });
   });
 
   test('is relevant until its start when its listing ends earlier', () => {

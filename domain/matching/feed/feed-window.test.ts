@@ -21,18 +21,27 @@ describe('collectJobs', () => {
   });
 
   test('doubles the radius up to the chef’s own', async () => {
-    expect(await listRequestedWindowSizes(buildFeedCriteria({ sortKey: 'distance' }), [])).toEqual([1, 2, 4, 8, 10]);
+    expect(await listRequestedWindowSizes(buildFeedCriteria({ sortKey: 'distance' }), [])).toEqual([
+      1, 2, 4, 8, 10,
+    ]);
   });
 });
 
 describe('evaluateWindow', () => {
-  const staleTerms = { type: 'long_temp', startDate: '2027-01-09', endDate: '2027-01-31', workingWeekdays: [6] };
+  const staleTerms = {
+    type: 'long_temp',
+    startDate: '2027-01-09',
+    endDate: '2027-01-31',
+    workingWeekdays: [6],
+  };
   const staleJob = buildJob('stale', staleTerms, Date.parse('2027-01-08T12:00:00Z'));
 
   test('omits a job beyond the radius of a distance window', () => {
     const bookings = [buildJob('inside', { distanceKm: 1.9 }), buildJob('beyond', { distanceKm: 2.1 })];
 
-    expect(listIds(evaluateWindow({ bookings, size: 2 }, buildFeedCriteria({ sortKey: 'distance' })))).toEqual(['inside']);
+    expect(
+      listIds(evaluateWindow({ bookings, size: 2 }, buildFeedCriteria({ sortKey: 'distance' }))),
+    ).toEqual(['inside']);
   });
 
   test('omits a job with a stale nextStartsAt that now sorts after a full window', () => {
@@ -44,7 +53,11 @@ describe('evaluateWindow', () => {
   test('moves a job with a stale nextStartsAt to its true position', () => {
     const bookings = [staleJob, buildJob('tuesday'), buildJob('sunday', { startDate: '2027-01-17' })];
 
-    expect(listIds(evaluateWindow({ bookings, size: 3 }, buildFeedCriteria()))).toEqual(['tuesday', 'stale', 'sunday']);
+    expect(listIds(evaluateWindow({ bookings, size: 3 }, buildFeedCriteria()))).toEqual([
+      'tuesday',
+      'stale',
+      'sunday',
+    ]);
   });
 
   test('includes an invited job that sorts after a full window', () => {
@@ -67,7 +80,9 @@ describe('listClosedJobIds', () => {
   });
 
   test('omits the cached jobs that sort after a full window', () => {
-    expect(listClosedJobIds(cachedJobs, { bookings: cachedJobs.slice(0, 30), size: 30 }, buildFeedCriteria())).toEqual([]);
+    expect(
+      listClosedJobIds(cachedJobs, { bookings: cachedJobs.slice(0, 30), size: 30 }, buildFeedCriteria()),
+    ).toEqual([]);
   });
 
   test('omits the cached jobs that a filter excludes', () => {
@@ -79,6 +94,8 @@ describe('listClosedJobIds', () => {
   test('omits an invited job outside the radius', () => {
     const criteria = { ...buildFeedCriteria(), invitedBookingIds: ['far'] };
 
-    expect(listClosedJobIds([buildJob('far', { distanceKm: 40 })], { bookings: [], size: 30 }, criteria)).toEqual([]);
+    expect(
+      listClosedJobIds([buildJob('far', { distanceKm: 40 })], { bookings: [], size: 30 }, criteria),
+    ).toEqual([]);
   });
 });

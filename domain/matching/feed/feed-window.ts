@@ -29,7 +29,10 @@ export function getInitialWindowSize({ filters }: FeedCriteria, requiredCount: n
 }
 
 /** Returns null when `window` already covers every job. */
-export function getNextWindowSize({ bookings, size }: FeedWindow, { chef, filters }: FeedCriteria): number | null {
+export function getNextWindowSize(
+  { bookings, size }: FeedWindow,
+  { chef, filters }: FeedCriteria,
+): number | null {
   if (filters.sortKey !== 'distance') return bookings.length === size ? size * 2 : null;
   return size < chef.radiusKm ? Math.min(size * 2, chef.radiusKm) : null;
 }

@@ -1,8 +1,15 @@
-import { buildDatesOff, buildFeedCriteria, buildHeldIntervals, buildJob, FEED_NOW } from '../../../tests/factories/matching';
+import {
+  buildDatesOff,
+  buildFeedCriteria,
+  buildHeldIntervals,
+  buildJob,
+  FEED_NOW,
+} from '../../../tests/factories/matching';
 import { evaluateJobs, isJobHiddenAsBusy, selectJobs } from './feed';
 
 const listIds = (jobs) => jobs.map(({ id }) => id);
-const selectIds = (jobs, filters = {}, chef = {}) => listIds(selectJobs(jobs, buildFeedCriteria(filters, chef)));
+const selectIds = (jobs, filters = {}, chef = {}) =>
+  listIds(selectJobs(jobs, buildFeedCriteria(filters, chef)));
 
 describe('modes', () => {
   const jobs = [
@@ -26,7 +33,10 @@ describe('modes', () => {
   });
 
   test('hides the jobs of a blocked client', () => {
-    const clientJobs = [buildJob('blocked', { clientId: 'client-a' }), buildJob('other', { clientId: 'client-b' })];
+    const clientJobs = [
+      buildJob('blocked', { clientId: 'client-a' }),
+      buildJob('other', { clientId: 'client-b' }),
+    ];
 
     expect(selectIds(clientJobs, {}, { blockedClientIds: ['client-a'] })).toEqual(['other']);
   });
@@ -60,7 +70,10 @@ describe('I’m free', () => {
     buildJob('dayOff', { startDate: '2027-01-13' }),
     buildJob('free', { startDate: '2027-01-14' }),
   ];
-  const chef = { heldIntervals: buildHeldIntervals(['2027-01-12']), availability: buildDatesOff(['2027-01-13']) };
+  const chef = {
+    heldIntervals: buildHeldIntervals(['2027-01-12']),
+    availability: buildDatesOff(['2027-01-13']),
+  };
 
   test('hides nothing by default', () => {
     expect(selectIds(jobs, {}, chef)).toEqual(['clash', 'dayOff', 'free']);
@@ -108,16 +121,23 @@ describe('filters', () => {
   test('a date ignores a shift that has ended', () => {
     const terms = { startDate: '2027-01-11', endDate: '2027-01-12', shiftStart: '04:00', shiftEnd: '08:00' };
 
-    expect(selectIds([buildJob('early', { type: 'long_temp', ...terms })], { dates: ['2027-01-11'] })).toEqual([]);
+    expect(
+      selectIds([buildJob('early', { type: 'long_temp', ...terms })], { dates: ['2027-01-11'] }),
+    ).toEqual([]);
   });
 
   test.each([
     [['morning'], ['10:59']],
     [['midday'], ['11:00', '14:59']],
     [['evening'], ['15:00']],
-    [['evening', 'morning'], ['10:59', '15:00']],
+    [
+      ['evening', 'morning'],
+      ['10:59', '15:00'],
+    ],
   ])('the start periods %j keep %j', (startPeriods, expectedIds) => {
-    const jobs = ['10:59', '11:00', '14:59', '15:00'].map((shiftStart) => buildJob(shiftStart, { shiftStart }));
+    const jobs = ['10:59', '11:00', '14:59', '15:00'].map((shiftStart) =>
+      buildJob(shiftStart, { shiftStart }),
+    );
 
     expect(selectIds(jobs, { startPeriods })).toEqual(expectedIds);
   });
@@ -166,7 +186,11 @@ test('Soonest uses the next shift that can be worked, whatever is stored', () =>
   const postedAt = Date.parse('2026-12-01T12:00:00Z');
   const jobs = [
     buildJob('startedRole', { type: 'perm', startDate: '2026-12-07' }, postedAt),
-    buildJob('weekends', { type: 'long_temp', startDate: '2026-12-05', endDate: '2027-01-31', workingWeekdays: [6, 7] }, postedAt),
+    buildJob(
+      'weekends',
+      { type: 'long_temp', startDate: '2026-12-05', endDate: '2027-01-31', workingWeekdays: [6, 7] },
+      postedAt,
+    ),
     buildJob('tomorrow'),
     buildJob('february', { startDate: '2027-02-01' }),
   ];

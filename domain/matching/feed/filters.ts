@@ -51,7 +51,10 @@ export function dropPastDates(filters: JobFilters, today: string): JobFilters {
 }
 
 /** The filters as version 1 of the store saved them. */
-export interface Version1JobFilters extends Pick<JobFilters, 'isMatchesOnly' | 'sortKey' | 'workType' | 'minRatePence'> {
+export interface Version1JobFilters extends Pick<
+  JobFilters,
+  'isMatchesOnly' | 'sortKey' | 'workType' | 'minRatePence'
+> {
   date: string | null;
 }
 

@@ -4,7 +4,11 @@ import { reduceFeedPaging, resolveFeedPaging } from './paging';
 const criteria = buildFeedCriteria();
 
 function buildLoadEvent(size, jobCount, jobOverrides = {}) {
-  return { type: 'windowLoaded', criteria, window: { size, bookings: buildDailyJobs(jobCount, jobOverrides) } };
+  return {
+    type: 'windowLoaded',
+    criteria,
+    window: { size, bookings: buildDailyJobs(jobCount, jobOverrides) },
+  };
 }
 
 const FULL_PAGE_EVENT = buildLoadEvent(30, 30);
@@ -24,11 +28,17 @@ test('shows a short window when no more jobs exist', () => {
 });
 
 test('doubles a full window that lists too few jobs, without showing it', () => {
-  expect(reduceEvents(buildLoadEvent(30, 30, { distanceKm: 11 }))).toMatchObject({ windowSize: 60, visibleWindow: null });
+  expect(reduceEvents(buildLoadEvent(30, 30, { distanceKm: 11 }))).toMatchObject({
+    windowSize: 60,
+    visibleWindow: null,
+  });
 });
 
 test('keeps the visible window while the next one loads', () => {
-  expect(reduceEvents(FULL_PAGE_EVENT, END_EVENT)).toMatchObject({ windowSize: 60, visibleWindow: { size: 30 } });
+  expect(reduceEvents(FULL_PAGE_EVENT, END_EVENT)).toMatchObject({
+    windowSize: 60,
+    visibleWindow: { size: 30 },
+  });
 });
 
 test('doubles once for repeated endReached events', () => {
@@ -40,7 +50,9 @@ test('shows the larger window when it loads', () => {
 });
 
 test('ignores a late result of a smaller window', () => {
-  expect(reduceEvents(FULL_PAGE_EVENT, END_EVENT, buildLoadEvent(60, 45), FULL_PAGE_EVENT).visibleWindow.size).toBe(60);
+  expect(
+    reduceEvents(FULL_PAGE_EVENT, END_EVENT, buildLoadEvent(60, 45), FULL_PAGE_EVENT).visibleWindow.size,
+  ).toBe(60);
 });
 
 test('ignores endReached before the first window', () => {
@@ -52,7 +64,10 @@ test('does not grow past the last job', () => {
 });
 
 test('restarts when a filter changes', () => {
-  const paging = resolveFeedPaging(reduceEvents(FULL_PAGE_EVENT, END_EVENT), buildFeedCriteria({ sortKey: 'distance' }));
+  const paging = resolveFeedPaging(
+    reduceEvents(FULL_PAGE_EVENT, END_EVENT),
+    buildFeedCriteria({ sortKey: 'distance' }),
+  );
 
   expect(paging).toMatchObject({ windowSize: 1, requiredCount: 20, visibleWindow: null });
 });

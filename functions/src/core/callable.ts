@@ -33,7 +33,10 @@ async function authorizeCaller(
   if (uid === null) throw new RefusalError('signed_out', 'The request has no ID token');
   const caller = (await getCollection(db, 'users').doc(uid).get()).data();
   if (!caller || !roles.includes(caller.role)) {
-    throw new RefusalError('forbidden', `User ${uid} has role ${caller?.role}; expected ${roles.join(' or ')}`);
+    throw new RefusalError(
+      'forbidden',
+      `User ${uid} has role ${caller?.role}; expected ${roles.join(' or ')}`,
+    );
   }
   if (caller.deletionStartedAt) {
     throw new RefusalError('account_disabled', `The deletion of user ${uid} has started`);

@@ -64,7 +64,11 @@ export async function resolveReport(
   await db.runTransaction(async (transaction) => {
     if (isRepeatedResolution(requireData(await transaction.get(reference)), outcome)) return;
     transaction.update(reference, { status: outcome, resolvedAt: now });
-    addAuditEntry(transaction, context, { action: 'report_resolved', actorId: caller.id, targetId: reportId });
+    addAuditEntry(transaction, context, {
+      action: 'report_resolved',
+      actorId: caller.id,
+      targetId: reportId,
+    });
     notifyUser(transaction, context, {
       id: `report-outcome_${reportId}`,
       userId: report.reporterId,

@@ -22,7 +22,10 @@ export async function submitReport(request: SubmitReportRequest, context: Caller
   const { reason, details } = request;
   const content = await readReportedContent(request.target, context);
   if (content.authorId === caller.id) {
-    throw new RefusalError('own_content', `User ${caller.id} is the author of the reported ${content.target.kind}`);
+    throw new RefusalError(
+      'own_content',
+      `User ${caller.id} is the author of the reported ${content.target.kind}`,
+    );
   }
   const recruiterIds = await listRecruiterIds(context);
   const openReports = getCollection(db, 'reports')

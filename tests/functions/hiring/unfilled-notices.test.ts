@@ -73,13 +73,16 @@ test('does not tell staff of a booking with an applicant, even before the trigge
 test.each([
   ['2027-01-11T08:49Z', 0],
   ['2027-01-11T08:50Z', 1],
-])('after the only applicant withdraws at 08:20, has at %s made %i notifications', async (time, expectedCount) => {
-  const booking = await postBooking({ urgent: true });
-  await changeBooking(booking, '2027-01-11T08:10Z', { pendingApplicantCount: 1 });
-  await changeBooking(booking, '2027-01-11T08:20Z', { pendingApplicantCount: 0 });
+])(
+  'after the only applicant withdraws at 08:20, has at %s made %i notifications',
+  async (time, expectedCount) => {
+    const booking = await postBooking({ urgent: true });
+    await changeBooking(booking, '2027-01-11T08:10Z', { pendingApplicantCount: 1 });
+    await changeBooking(booking, '2027-01-11T08:20Z', { pendingApplicantCount: 0 });
 
-  expect(await runScheduledJob(time)).toHaveLength(expectedCount);
-});
+    expect(await runScheduledJob(time)).toHaveLength(expectedCount);
+  },
+);
 
 test('turning on urgent makes the notice due', async () => {
   const booking = await postBooking({ startDate: '2027-01-20' });

@@ -6,7 +6,10 @@ const server = setUpTestServer();
 
 /** Its shifts are 09:00–17:30 on 12, 13 and 14 January. */
 const createLongJob = (overrides = {}) =>
-  server.saveDocument('bookings', buildJob('long', { type: 'long_temp', endDate: '2027-01-14', ...overrides }));
+  server.saveDocument(
+    'bookings',
+    buildJob('long', { type: 'long_temp', endDate: '2027-01-14', ...overrides }),
+  );
 
 async function refreshAt(time) {
   server.now = Date.parse(time);

@@ -35,7 +35,10 @@ describe('a message', () => {
   });
 
   test('cannot be reported from outside its thread', async () => {
-    await expectRefusal(submitReport(server, await createChef(server), await createTarget(client)), 'not_found');
+    await expectRefusal(
+      submitReport(server, await createChef(server), await createTarget(client)),
+      'not_found',
+    );
   });
 
   test('cannot be reported by its sender', async () => {
@@ -45,9 +48,16 @@ describe('a message', () => {
 
 describe('a job', () => {
   test('is copied with its free text', async () => {
-    const { booking } = await createPostedBooking(server, { duties: 'Grill', dressCode: '', notes: 'Cash only' });
+    const { booking } = await createPostedBooking(server, {
+      duties: 'Grill',
+      dressCode: '',
+      notes: 'Cash only',
+    });
 
-    const report = await submitReport(server, await createChef(server), { kind: 'job', bookingId: booking.id });
+    const report = await submitReport(server, await createChef(server), {
+      kind: 'job',
+      bookingId: booking.id,
+    });
 
     expect(listExcerptTexts(report).slice(1)).toEqual(['Grill', 'Cash only']);
   });
@@ -123,6 +133,9 @@ describe('a person', () => {
   });
 
   test('cannot be reported after their account is deleted', async () => {
-    await expectRefusal(submitReport(server, client, { kind: 'person', userId: 'deleted' }), 'author_deleted');
+    await expectRefusal(
+      submitReport(server, client, { kind: 'person', userId: 'deleted' }),
+      'author_deleted',
+    );
   });
 });

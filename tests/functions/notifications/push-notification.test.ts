@@ -9,7 +9,10 @@ function createNotification(user, overrides = {}) {
   const content = { id: 'hire', userId: user.id, type: 'hire', title: 'Hired', body: 'See you at 09:00' };
   return server.saveDocument(
     'notifications',
-    buildNotification({ ...content, payload: { screen: 'shifts' }, subjectUserId: null, ...overrides }, server.now),
+    buildNotification(
+      { ...content, payload: { screen: 'shifts' }, subjectUserId: null, ...overrides },
+      server.now,
+    ),
   );
 }
 

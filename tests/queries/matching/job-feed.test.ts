@@ -41,7 +41,8 @@ afterAll(async () => {
 });
 
 const fetchWindow = createWindowFetcher(db);
-const fetchJobs = (criteria, requiredCount = BOOKING_COUNT) => collectJobs(criteria, requiredCount, fetchWindow);
+const fetchJobs = (criteria, requiredCount = BOOKING_COUNT) =>
+  collectJobs(criteria, requiredCount, fetchWindow);
 const listIds = (jobs) => jobs.map(({ id }) => id).sort();
 
 /** Follows a great circle from `home`, with the spherical destination formula. */
@@ -72,7 +73,8 @@ function buildScatteredBookings(home) {
 }
 
 /** Half of the values turn the filter off, so that most combinations list some jobs. */
-const buildSelectionArbitrary = (options) => fc.oneof(fc.constant([]), fc.subarray([...options], { minLength: 1 }));
+const buildSelectionArbitrary = (options) =>
+  fc.oneof(fc.constant([]), fc.subarray([...options], { minLength: 1 }));
 
 const feedArbitrary = fc.record({
   chef: fc.record({
@@ -82,7 +84,9 @@ const feedArbitrary = fc.record({
     minRatePence: fc.constantFrom(1000, 1500, 1800),
     blockedClientIds: fc.constantFrom([], ['client-3']),
   }),
-  calendar: fc.integer({ min: 1, max: 1_000_000 }).map((seed) => buildRandomCalendar(new SeededRandom(seed), FEED_NOW)),
+  calendar: fc
+    .integer({ min: 1, max: 1_000_000 })
+    .map((seed) => buildRandomCalendar(new SeededRandom(seed), FEED_NOW)),
   filters: fc.record({
     isMatchesOnly: fc.boolean(),
     isFreeOnly: fc.boolean(),

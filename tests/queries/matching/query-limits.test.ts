@@ -21,5 +21,7 @@ test('each sort has 7 range fields, of the 10 allowed', () => {
 });
 
 test('each sort has at most 60 filters and orders once `type in` is expanded, of the 100 allowed', () => {
-  expect(feedQueries.map(({ constraints }) => constraints.length * BOOKING_TYPES.length)).toEqual([60, 60, 60]);
+  expect(feedQueries.map(({ constraints }) => constraints.length * BOOKING_TYPES.length)).toEqual([
+    60, 60, 60,
+  ]);
 });

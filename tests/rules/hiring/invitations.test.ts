@@ -11,7 +11,11 @@ const { listAllowedActors } = setUpRules();
 
 test.each([
   ['a chef’s invitations', (db) => buildChefInvitationsQuery(db, 'chef', 0), ['chef', 'recruiter']],
-  ['a client’s own invitations', (db) => buildClientInvitationsQuery(db, 'client', 'open'), ['client', 'recruiter']],
+  [
+    'a client’s own invitations',
+    (db) => buildClientInvitationsQuery(db, 'client', 'open'),
+    ['client', 'recruiter'],
+  ],
   ['a booking’s invitations', (db) => buildStaffInvitationsQuery(db, 'open'), ['recruiter']],
   [
     'a client’s invitations with those from staff',

@@ -1,4 +1,12 @@
-import { collection, doc, getDocFromServer, getDocsFromServer, query, updateDoc, where } from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  getDocFromServer,
+  getDocsFromServer,
+  query,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
 
 import { buildChefProfile } from '../../../dev/builders/accounts';
 import { buildPublicChefProfile } from '../../../domain/chefs/chef-profile';
@@ -30,11 +38,14 @@ test('only staff can query chefs by a day off', async () => {
   expect(await listAllowedActors(listChefsOff)).toEqual(['recruiter']);
 });
 
-test.each(['availability', 'heldIntervals', 'alertPreference'])('nobody can write %s directly', async (field) => {
-  const clearField = (db) => updateDoc(doc(db, 'chefProfiles/chef'), { [field]: null });
+test.each(['availability', 'heldIntervals', 'alertPreference'])(
+  'nobody can write %s directly',
+  async (field) => {
+    const clearField = (db) => updateDoc(doc(db, 'chefProfiles/chef'), { [field]: null });
 
-  expect(await listAllowedActors(clearField)).toEqual([]);
-});
+    expect(await listAllowedActors(clearField)).toEqual([]);
+  },
+);
 
 test('the profile that clients can read has no date from the calendar', () => {
   expect(JSON.stringify(buildPublicChefProfile(PROFILE, [], []))).not.toContain('2027-01');

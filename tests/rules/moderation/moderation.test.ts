@@ -1,4 +1,12 @@
-import { collection, deleteDoc, doc, getDocFromServer, getDocsFromServer, setDoc, updateDoc } from 'firebase/firestore';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDocFromServer,
+  getDocsFromServer,
+  setDoc,
+  updateDoc,
+} from 'firebase/firestore';
 
 import {
   buildBlocksQuery,

@@ -167,7 +167,9 @@ test('stores a message without the invisible characters that were pasted with it
 
   await press('Send');
 
-  await waitFor(async () => expect(await listMessages(server, thread.id)).toMatchObject([{ text: 'On my way' }]));
+  await waitFor(async () =>
+    expect(await listMessages(server, thread.id)).toMatchObject([{ text: 'On my way' }]),
+  );
 });
 
 describe('a support draft about one shift', () => {

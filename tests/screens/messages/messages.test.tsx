@@ -109,7 +109,9 @@ test('staff mark a support thread as done', async () => {
 
   await press('Mark done');
 
-  await waitFor(async () => expect((await server.getDocument('threads', threadId)).supportStatus).toBe('answered'));
+  await waitFor(async () =>
+    expect((await server.getDocument('threads', threadId)).supportStatus).toBe('answered'),
+  );
 });
 
 describe('a message that arrives while the reader is scrolled up', () => {
@@ -126,7 +128,9 @@ describe('a message that arrives while the reader is scrolled up', () => {
     getUnreadCount = async () => (await getReadReceipt(server, chef, thread.id))?.unreadCount;
     await createMessage(server, thread.id, client, { text: 'First' });
     await renderApp({ user: chef, path: `/thread/${thread.id}` });
-    await waitFor(async () => expect(await getReadReceipt(server, chef, thread.id)).toMatchObject({ readUntil: server.now }));
+    await waitFor(async () =>
+      expect(await getReadReceipt(server, chef, thread.id)).toMatchObject({ readUntil: server.now }),
+    );
     scrollTo(400);
     await createMessage(server, thread.id, client, { text: 'Second', sentAt: server.now + 1 });
     await screen.findByRole('button', { name: '1 new message' });

@@ -1,7 +1,11 @@
 import type { Booking } from '../../../../domain/bookings/booking';
 import { formatBookingSummary, formatBookingTimes } from '../../../../domain/bookings/format-booking';
 import { getApplicationId } from '../../../../domain/hiring/application';
-import { findInvitationRefusal, getInvitationId, type Invitation } from '../../../../domain/hiring/invitation';
+import {
+  findInvitationRefusal,
+  getInvitationId,
+  type Invitation,
+} from '../../../../domain/hiring/invitation';
 import type { InviteChefRequest } from '../../../../domain/hiring/invitation-contracts';
 import { calculateAlertRetainUntil } from '../../../../domain/matching/job-alert';
 import type { CallerContext } from '../../core/context';
@@ -46,7 +50,15 @@ export function inviteChef({ bookingId, chefId }: InviteChefRequest, context: Ca
     if (reason) throw new RefusalError(reason, `Invitation ${reference.id} is refused with ${reason}`);
 
     const { clientId, endsAt } = booking;
-    const invitation = { id: reference.id, bookingId, chefId, clientId, isFromClient, endsAt, createdAt: now };
+    const invitation = {
+      id: reference.id,
+      bookingId,
+      chefId,
+      clientId,
+      isFromClient,
+      endsAt,
+      createdAt: now,
+    };
     transaction.set(reference, invitation);
     if (!previous) addNotification(transaction, context, buildInvitationNotification(invitation, booking));
   });

@@ -16,7 +16,8 @@ function sendNotice(bookingId: string, recruiterIds: string[], context: ServerCo
     if (dueAt === null || dueAt > now) return;
     const booking = (await transaction.get(getCollection(db, 'bookings').doc(bookingId))).data();
     // The trigger that clears `dueAt` can lag behind an application or a closure.
-    const isSent = booking !== undefined && isWaitingForApplicant(booking) && isAcceptingApplications(booking, now);
+    const isSent =
+      booking !== undefined && isWaitingForApplicant(booking) && isAcceptingApplications(booking, now);
     const notice: UnfilledNotice = { id: bookingId, noApplicantSince: null, dueAt: null, isSent };
     transaction.set(reference, notice);
     if (!isSent) return;
