@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Building from 'lucide-react-native/icons/building';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 
-import { formatCount } from '../../domain/core/format-text';
+import { formatCount } from '../../domain/core/text/format-text';
 import { getSupportThreadId } from '../../domain/messages/thread';
 import { useClient } from '../../hooks/accounts/use-client';
 import { useVenues } from '../../hooks/accounts/use-venues';

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import type { Client } from '../../domain/accounts/client';
 import { businessSchema } from '../../domain/accounts/contracts';
-import { formatPhoneNumber } from '../../domain/core/format-phone';
+import { formatPhoneNumber } from '../../domain/core/text/format-phone';
 import { useClient, useUpdateBusiness } from '../../hooks/accounts/use-client';
 import { useUser } from '../../hooks/auth/use-session';
 import { useInitialData } from '../../hooks/core/use-initial-data';

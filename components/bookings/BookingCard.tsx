@@ -11,8 +11,8 @@ import {
   formatBookingLength,
   formatBookingTimes,
 } from '../../domain/bookings/format-booking';
-import { formatCount } from '../../domain/core/format-text';
 import { LEVEL_LABELS } from '../../domain/core/levels';
+import { formatCount } from '../../domain/core/text/format-text';
 import type { Shift } from '../../domain/shifts/shift';
 import { HiredChefNames } from '../hiring/hires/HiredChefNames';
 import { StaffingBadge } from '../hiring/hires/StaffingBadge';

@@ -1,6 +1,6 @@
 import type { BookingCost } from '../../domain/bookings/booking-cost';
-import { formatCount } from '../../domain/core/format-text';
 import { formatPence } from '../../domain/core/money';
+import { formatCount } from '../../domain/core/text/format-text';
 import { formatFeeLabel } from '../../domain/pay/format-pay';
 import { AppText } from '../shared/AppText';
 import { Card } from '../shared/layout/Card';

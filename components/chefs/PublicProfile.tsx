@@ -4,7 +4,7 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatDate } from '../../domain/core/format-dates';
+import { formatDate } from '../../domain/core/text/format-dates';
 import { useUser } from '../../hooks/auth/use-session';
 import { useLiveDocument } from '../../hooks/core/use-live-document';
 import { ModerationMenu } from '../moderation/ModerationMenu';

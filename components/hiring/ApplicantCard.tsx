@@ -4,9 +4,9 @@ import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
-import { formatDate } from '../../domain/core/format-dates';
-import { formatCount } from '../../domain/core/format-text';
 import { LEVEL_LABELS } from '../../domain/core/levels';
+import { formatDate } from '../../domain/core/text/format-dates';
+import { formatCount } from '../../domain/core/text/format-text';
 import type { Application } from '../../domain/hiring/application';
 import { useIsNarrowScreen } from '../../hooks/ui/use-is-narrow-screen';
 import { Avatar } from '../shared/Avatar';

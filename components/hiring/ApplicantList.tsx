@@ -1,7 +1,7 @@
 import Users from 'lucide-react-native/icons/users';
 
 import type { Booking } from '../../domain/bookings/booking';
-import { formatCount } from '../../domain/core/format-text';
+import { formatCount } from '../../domain/core/text/format-text';
 import type { Application } from '../../domain/hiring/application';
 import { mergeLiveData } from '../../hooks/core/merge-live-data';
 import type { PagedData } from '../../hooks/core/use-live-query';

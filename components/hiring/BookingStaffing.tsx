@@ -11,8 +11,8 @@ import { Notice } from '../shared/states/Notice';
 import { ApplicantList, type ApplicantDecision } from './ApplicantList';
 import { ShiftProblems } from './cover/ShiftProblems';
 import { DeclineDialog } from './DeclineDialog';
-import { HiredChefsCard } from './hires/HiredChefsCard';
 import { HireDialog } from './HireDialog';
+import { HiredChefsCard } from './hires/HiredChefsCard';
 
 /** The shift problems, hired chefs and applicants of a posted booking, for a `ScrollContent`. */
 export function BookingStaffing({ booking }: { booking: Booking }) {

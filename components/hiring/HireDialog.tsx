@@ -1,7 +1,7 @@
 import type { Booking } from '../../domain/bookings/booking';
 import { formatBookingDates, formatBookingTimes } from '../../domain/bookings/format-booking';
-import { formatCount } from '../../domain/core/format-text';
 import { formatPence } from '../../domain/core/money';
+import { formatCount } from '../../domain/core/text/format-text';
 import type { Application } from '../../domain/hiring/application';
 import { listRemainingShifts } from '../../domain/hiring/shift-clash';
 import { useNow } from '../../hooks/core/use-now';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { formatRelativeDate } from '../../domain/core/format-dates';
 import { getLondonDate } from '../../domain/core/london-time';
+import { formatRelativeDate } from '../../domain/core/text/format-dates';
 import type { Application } from '../../domain/hiring/application';
 import { useToday } from '../../hooks/core/use-now';
 import { useApplicantInterview } from '../../hooks/hiring/use-applicants';

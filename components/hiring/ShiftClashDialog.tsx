@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
 import type { Booking } from '../../domain/bookings/booking';
-import { formatDate, formatTimeRange } from '../../domain/core/format-dates';
 import { REFUSAL_MESSAGES } from '../../domain/core/refusals';
+import { formatDate, formatTimeRange } from '../../domain/core/text/format-dates';
 import { evaluateAvailability } from '../../domain/matching/availability';
 import { useChefProfile } from '../../hooks/chefs/use-chef-profile';
 import { useNow } from '../../hooks/core/use-now';

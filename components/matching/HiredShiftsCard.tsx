@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 
-import { formatRelativeDate, formatTimeRange } from '../../domain/core/format-dates';
 import { getLondonDate } from '../../domain/core/london-time';
+import { formatRelativeDate, formatTimeRange } from '../../domain/core/text/format-dates';
 import type { ChefCalendar } from '../../domain/matching/availability';
 import { MenuGroup, MenuRow } from '../shared/controls/MenuGroup';
 import { SectionHeading } from '../shared/layout/SectionHeading';

@@ -14,9 +14,9 @@ import {
   formatBreak,
   formatWorkingWeekdays,
 } from '../../domain/bookings/format-booking';
-import { formatCount, preventLineBreaks } from '../../domain/core/format-text';
 import { getLondonDate } from '../../domain/core/london-time';
 import { formatPence } from '../../domain/core/money';
+import { formatCount, preventLineBreaks } from '../../domain/core/text/format-text';
 import { formatJobDates, formatJobPay } from '../../domain/matching/format-job';
 import { estimateJobPay } from '../../domain/matching/job-pay';
 import { calculateHolidayPayPence } from '../../domain/pay/pay';

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 
 import type { ChefProfile } from '../../domain/chefs/chef-profile';
-import { preventLineBreaks } from '../../domain/core/format-text';
+import { preventLineBreaks } from '../../domain/core/text/format-text';
 import { buildMatchPreferenceValues, matchPreferencesSchema } from '../../domain/matching/contracts';
 import { ALL_MATCHES_FILTERS } from '../../domain/matching/feed/filters';
 import { formatJobCount } from '../../domain/matching/format-match';
 import { useNow } from '../../hooks/core/use-now';
-import { useJobFilters } from '../../hooks/matching/use-job-filters';
 import { useJobCount } from '../../hooks/matching/use-job-count';
+import { useJobFilters } from '../../hooks/matching/use-job-filters';
 import { useDraftPreferences, useUpdateMatchPreferences } from '../../hooks/matching/use-match-preferences';
 import { useSchemaForm } from '../../hooks/ui/use-schema-form';
 import { Button } from '../shared/controls/Button';

@@ -4,8 +4,8 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { cleanText } from '../../domain/core/clean-text';
 import { MAX_TEXT_LENGTH } from '../../domain/core/limits';
+import { cleanText } from '../../domain/core/text/clean-text';
 import { messageTextField } from '../../domain/messages/thread-rules';
 import { useIsOnline } from '../../hooks/core/use-connectivity';
 import { useLiveDocument } from '../../hooks/core/use-live-document';

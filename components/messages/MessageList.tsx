@@ -2,8 +2,8 @@ import { useState, type Ref } from 'react';
 import { ActivityIndicator, FlatList, View } from 'react-native';
 
 import { MINUTE_MS } from '../../domain/core/durations';
-import { formatRelativeDate } from '../../domain/core/format-dates';
 import { getLondonDate } from '../../domain/core/london-time';
+import { formatRelativeDate } from '../../domain/core/text/format-dates';
 import type { Thread } from '../../domain/messages/thread';
 import { getCounterpartName, isFromOwnSide, isThreadClosed } from '../../domain/messages/thread-rules';
 import { canReportMessage } from '../../domain/moderation/report';

@@ -1,7 +1,7 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { View } from 'react-native';
 
-import { formatCount } from '../../domain/core/format-text';
+import { formatCount } from '../../domain/core/text/format-text';
 import { useAnnouncement } from '../../hooks/ui/use-announcement';
 import { Button } from '../shared/controls/Button';
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
-import { formatDate, formatTimeRange } from '../../domain/core/format-dates';
+import { formatDate, formatTimeRange } from '../../domain/core/text/format-dates';
 import type { Shift } from '../../domain/shifts/shift';
 import { useUser } from '../../hooks/auth/use-session';
 import { useLiveDocument } from '../../hooks/core/use-live-document';

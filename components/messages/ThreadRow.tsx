@@ -3,8 +3,8 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { View } from 'react-native';
 
 import { countDaysBetween } from '../../domain/core/calendar';
-import { formatDate } from '../../domain/core/format-dates';
 import { getLondonDate, getLondonTime } from '../../domain/core/london-time';
+import { formatDate } from '../../domain/core/text/format-dates';
 import type { Thread } from '../../domain/messages/thread';
 import {
   getCounterpartName,

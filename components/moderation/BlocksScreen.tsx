@@ -2,8 +2,8 @@ import Ban from 'lucide-react-native/icons/ban';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { formatDate } from '../../domain/core/format-dates';
 import { getLondonDate } from '../../domain/core/london-time';
+import { formatDate } from '../../domain/core/text/format-dates';
 import type { Block } from '../../domain/moderation/block';
 import { useUser } from '../../hooks/auth/use-session';
 import { useBlocks } from '../../hooks/moderation/use-blocks';

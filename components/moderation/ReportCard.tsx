@@ -3,8 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Flag from 'lucide-react-native/icons/flag';
 import { View } from 'react-native';
 
-import { formatRelativeDate } from '../../domain/core/format-dates';
 import { getLondonDate, getLondonTime } from '../../domain/core/london-time';
+import { formatRelativeDate } from '../../domain/core/text/format-dates';
 import { REPORT_REASON_LABELS, type Report } from '../../domain/moderation/report';
 import { useToday } from '../../hooks/core/use-now';
 import { AppText } from '../shared/AppText';

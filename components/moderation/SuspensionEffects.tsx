@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import { formatBookingDates } from '../../domain/bookings/format-booking';
-import { formatDate, formatTimeRange } from '../../domain/core/format-dates';
-import { preventLineBreaks } from '../../domain/core/format-text';
 import { LEVEL_LABELS } from '../../domain/core/levels';
+import { formatDate, formatTimeRange } from '../../domain/core/text/format-dates';
+import { preventLineBreaks } from '../../domain/core/text/format-text';
 import { canCancelShift } from '../../domain/hiring/cover';
 import { useUpcomingShiftsOf, useVacanciesOf } from '../../hooks/accounts/use-people';
 import { useNow } from '../../hooks/core/use-now';

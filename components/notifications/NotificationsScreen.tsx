@@ -2,8 +2,8 @@ import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { View } from 'react-native';
 
-import { formatRelativeDate } from '../../domain/core/format-dates';
 import { getLondonDate } from '../../domain/core/london-time';
+import { formatRelativeDate } from '../../domain/core/text/format-dates';
 import { useIsOnline } from '../../hooks/core/use-connectivity';
 import { useToday } from '../../hooks/core/use-now';
 import {

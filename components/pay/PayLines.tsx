@@ -1,9 +1,9 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { View } from 'react-native';
 
-import { formatDate } from '../../domain/core/format-dates';
 import { LEVEL_LABELS } from '../../domain/core/levels';
 import { formatPence } from '../../domain/core/money';
+import { formatDate } from '../../domain/core/text/format-dates';
 import { formatLineQuantity } from '../../domain/pay/format-pay';
 import type { InvoiceLine } from '../../domain/pay/invoice';
 import type { PayLine } from '../../domain/pay/pay-statement';

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
-import { formatInitials } from '../../domain/core/format-text';
+import { formatInitials } from '../../domain/core/text/format-text';
 import { MAX_COMPACT_FONT_SCALE, TONES } from '../../lib/theme';
 import { AppText } from './AppText';
 

@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
-import { preventLineBreaks } from '../../domain/core/format-text';
+import { preventLineBreaks } from '../../domain/core/text/format-text';
 import { describeDispute, formatShiftTimes } from '../../domain/shifts/format-shift';
 import type { DisputeSource, Shift } from '../../domain/shifts/shift';
 import { Notice } from '../shared/states/Notice';

@@ -1,5 +1,5 @@
-import { formatHours } from '../../domain/core/format-text';
 import { formatPence } from '../../domain/core/money';
+import { formatHours } from '../../domain/core/text/format-text';
 import { calculateStatementAmounts } from '../../domain/pay/pay-documents';
 import { getShiftPay } from '../../domain/shifts/payable-period';
 import type { Shift } from '../../domain/shifts/shift';

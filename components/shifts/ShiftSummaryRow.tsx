@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatHours } from '../../domain/core/format-text';
 import { formatPence } from '../../domain/core/money';
+import { formatHours } from '../../domain/core/text/format-text';
 import { formatShiftTimes } from '../../domain/shifts/format-shift';
 import { getShiftPay } from '../../domain/shifts/payable-period';
 import type { Shift } from '../../domain/shifts/shift';

@@ -6,9 +6,9 @@ import { calculateBookingInterval, deriveBookingState } from '../../domain/booki
 import { buildScheduledShift, buildShiftSchedule, type ScheduleTerms } from '../../domain/bookings/schedule';
 import type { ChefProfile } from '../../domain/chefs/chef-profile';
 import { addDays, ALL_WEEKDAYS } from '../../domain/core/calendar';
-import { formatShortName } from '../../domain/core/format-text';
 import { getLevelRank } from '../../domain/core/levels';
 import { getLondonDate } from '../../domain/core/london-time';
+import { formatShortName } from '../../domain/core/text/format-text';
 import { deriveFeedFields } from '../../domain/matching/feed/feed-fields';
 import { buildHiredShift, type Shift } from '../../domain/shifts/shift';
 

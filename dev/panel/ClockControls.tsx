@@ -6,8 +6,8 @@ import { Chip } from '../../components/shared/controls/Chip';
 import { Field } from '../../components/shared/forms/Field';
 import { addDays, getWeekday } from '../../domain/core/calendar';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/core/durations';
-import { formatDate } from '../../domain/core/format-dates';
 import { getLondonDate, getLondonInstant, getLondonTime } from '../../domain/core/london-time';
+import { formatDate } from '../../domain/core/text/format-dates';
 import { advanceDevClock, getDevClockTime } from './dev-clock';
 
 function getNextMondayMorning(now: number): number {

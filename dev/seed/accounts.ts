@@ -6,8 +6,8 @@ import type { ServerContext } from '../../functions/src/core/context';
 import { buildChefProfile, buildClient, buildUser, buildVenue } from '../builders/accounts';
 import { buildBooking, buildShift } from '../builders/bookings';
 import { saveAccount } from '../builders/save-account';
-import { saveHire } from './hire-writer';
-import { saveChef, saveClient, saveDocuments } from './writers';
+import { saveChef, saveClient, saveDocuments } from './writers/document-writers';
+import { saveHire } from './writers/hire-writer';
 
 /** A chef and a client whose deletion requests are blocked by their `scheduled` shifts. */
 async function seedBlockedRequests(context: ServerContext): Promise<void> {

@@ -9,7 +9,7 @@ import { getCollection, requireData } from '../../functions/src/core/firestore';
 import { inviteChef } from '../../functions/src/hiring/invitations/invite-chef';
 import { buildJobAlert } from '../../functions/src/matching/send-alert-page';
 import { heldIntervalsMigration } from '../../scripts/migrations/availability';
-import { saveDocuments } from './writers';
+import { saveDocuments } from './writers/document-writers';
 
 const SUNDAY = 7;
 

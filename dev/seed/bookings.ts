@@ -9,7 +9,7 @@ import type { ServerContext } from '../../functions/src/core/context';
 import { buildVenue } from '../builders/accounts';
 import { buildBooking } from '../builders/bookings';
 import { SEED_VENUES } from './core-accounts';
-import { saveDocuments } from './writers';
+import { saveDocuments } from './writers/document-writers';
 
 const { copperLarder, marloweHouse, wrenAndAnchor } = SEED_VENUES;
 

@@ -8,9 +8,9 @@ import { getInvitationId } from '../../domain/hiring/invitation';
 import type { ServerContext } from '../../functions/src/core/context';
 import { buildChefProfile } from '../builders/accounts';
 import { buildBooking, buildShift } from '../builders/bookings';
-import { saveHire } from './hire-writer';
 import { LONDON_VENUES } from './marketplace/venues';
-import { saveChef, saveDocuments } from './writers';
+import { saveChef, saveDocuments } from './writers/document-writers';
+import { saveHire } from './writers/hire-writer';
 
 const EVENING = { shiftStart: '17:00', shiftEnd: '23:30' };
 

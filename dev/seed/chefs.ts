@@ -10,11 +10,11 @@ import type { ServerContext } from '../../functions/src/core/context';
 import { getCollection, listData } from '../../functions/src/core/firestore';
 import { buildChefProfile } from '../builders/accounts';
 import { buildEarlierRatings } from './chef-reviews';
-import { saveChef, saveDocuments } from './writers';
+import { saveChef, saveDocuments } from './writers/document-writers';
 
 const SPECIMEN_PATHS: Record<DocumentKind, string> = {
-  right_to_work: 'dev/seed/specimen-passport.jpg',
-  food_hygiene: 'dev/seed/specimen-certificate.jpg',
+  right_to_work: 'dev/seed/specimens/passport.jpg',
+  food_hygiene: 'dev/seed/specimens/certificate.jpg',
 };
 
 function buildUnverifiedChefs(now: number): ChefProfile[] {

@@ -2,7 +2,7 @@
 import type { ServerContext } from '../../functions/src/core/context';
 import { buildChefProfile, buildClient, buildUser, buildVenue } from '../builders/accounts';
 import { saveAccount } from '../builders/save-account';
-import { saveChef, saveClient, saveDocuments } from './writers';
+import { saveChef, saveClient, saveDocuments } from './writers/document-writers';
 
 export const SEED_CHEFS = {
   amara: buildChefProfile({

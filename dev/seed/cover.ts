@@ -9,20 +9,20 @@ import { getApplicationId } from '../../domain/hiring/application';
 import type { ServerContext } from '../../functions/src/core/context';
 import { getCollection } from '../../functions/src/core/firestore';
 import { cancelBooking } from '../../functions/src/hiring/cancel-booking';
+import { closeEndedBooking } from '../../functions/src/hiring/close-ended-bookings';
 import { contestNoShow } from '../../functions/src/hiring/cover/contest-no-show';
 import { findCover } from '../../functions/src/hiring/cover/find-cover';
 import { reportNoShow } from '../../functions/src/hiring/cover/report-no-show';
 import { withdrawFromShift } from '../../functions/src/hiring/cover/withdraw-from-shift';
-import { closeEndedBooking } from '../../functions/src/hiring/close-ended-bookings';
 import { withdrawFromHire } from '../../functions/src/hiring/withdraw-from-hire';
 import { reportRunningLate } from '../../functions/src/shifts/report-running-late';
 import { HIRING_MIGRATIONS } from '../../scripts/migrations/hiring';
 import { buildChefProfile } from '../builders/accounts';
 import { buildBooking, buildShift } from '../builders/bookings';
 import { SEED_VENUES } from './core-accounts';
-import { saveHire } from './hire-writer';
-import { buildCallerContext, buildIntervalTerms, recordSeedClockEvent } from './shift-writer';
-import { saveChef } from './writers';
+import { saveChef } from './writers/document-writers';
+import { saveHire } from './writers/hire-writer';
+import { buildCallerContext, buildIntervalTerms, recordSeedClockEvent } from './writers/shift-writer';
 
 const CHEFS = {
   finn: buildChefProfile({ id: 'finn', fullName: 'Finn Brennan', level: 'cdp', shiftsCompleted: 8 }),

@@ -11,9 +11,9 @@ import type { ServerContext } from '../../functions/src/core/context';
 import { buildApplication } from '../builders/applications';
 import { buildBooking, buildShift } from '../builders/bookings';
 import { SEED_CHEFS, SEED_VENUES } from './core-accounts';
-import { saveHire } from './hire-writer';
 import { LONDON_VENUES } from './marketplace/venues';
-import { saveDocuments } from './writers';
+import { saveDocuments } from './writers/document-writers';
+import { saveHire } from './writers/hire-writer';
 
 const { amara, tomasz, leila, maximilian, callum } = SEED_CHEFS;
 const { copperLarder, marloweHouse, wrenAndAnchor } = SEED_VENUES;

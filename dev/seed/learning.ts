@@ -3,7 +3,7 @@ import { buildModuleCompletion } from '../../domain/learning/module';
 import type { ServerContext } from '../../functions/src/core/context';
 import { buildModule } from '../builders/messages';
 import { SEED_DRAFT_MODULE_TEXT, SEED_MODULE_TEXTS } from './module-texts';
-import { saveDocuments } from './writers';
+import { saveDocuments } from './writers/document-writers';
 
 export async function seedLearning(context: ServerContext): Promise<void> {
   const { now } = context;

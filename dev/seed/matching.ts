@@ -11,7 +11,7 @@ import { SeededRandom } from '../random';
 import { seedBusyChef } from './busy-chef';
 import { buildLocalChefs } from './marketplace/chefs';
 import { buildVenueOwner, LONDON_VENUES, NEAR_RIPON_VENUES, REGIONAL_VENUES } from './marketplace/venues';
-import { saveChef, saveClient, saveDocuments } from './writers';
+import { saveChef, saveClient, saveDocuments } from './writers/document-writers';
 
 const RANDOM_SEED = 7;
 

@@ -8,10 +8,10 @@ import { buildBookingThread, getBookingThreadId, getSupportThreadId } from '../.
 import type { Shift } from '../../domain/shifts/shift';
 import type { ServerContext } from '../../functions/src/core/context';
 import { buildBooking, buildShift } from '../builders/bookings';
-import { saveConversation } from './conversation-writer';
 import { SEED_CHEFS, SEED_VENUES } from './core-accounts';
-import { saveHire } from './hire-writer';
-import { saveDocuments } from './writers';
+import { saveConversation } from './writers/conversation-writer';
+import { saveDocuments } from './writers/document-writers';
+import { saveHire } from './writers/hire-writer';
 
 const HOUR_MINUTES = 60;
 const DAY_MINUTES = 24 * HOUR_MINUTES;

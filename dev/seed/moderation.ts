@@ -1,19 +1,19 @@
 /** Seed data: an invented client and two chefs whom no other feature uses, with their reports and a block. */
-import { DAY_MS, MINUTE_MS } from '../../domain/core/durations';
 import { addDays } from '../../domain/core/calendar';
+import { DAY_MS, MINUTE_MS } from '../../domain/core/durations';
 import { getLondonDate } from '../../domain/core/london-time';
 import type { SubmitReportRequest } from '../../domain/moderation/contracts';
+import { refreshPublicChefProfile } from '../../functions/src/chefs/public-profile';
 import type { CallerContext, ServerContext } from '../../functions/src/core/context';
 import { getCollection, listData, requireData } from '../../functions/src/core/firestore';
-import { refreshPublicChefProfile } from '../../functions/src/chefs/public-profile';
 import { blockUser } from '../../functions/src/moderation/blocks';
 import { resolveReport } from '../../functions/src/moderation/resolve-report';
 import { submitReport } from '../../functions/src/moderation/submit-report';
 import { buildChefProfile, buildClient, buildVenue } from '../builders/accounts';
 import { buildBooking, buildShift } from '../builders/bookings';
-import { saveConversation } from './conversation-writer';
-import { saveHire } from './hire-writer';
-import { saveChef, saveClient, saveDocuments } from './writers';
+import { saveConversation } from './writers/conversation-writer';
+import { saveChef, saveClient, saveDocuments } from './writers/document-writers';
+import { saveHire } from './writers/hire-writer';
 
 const YORK = { postcode: 'YO1 7HH', lat: 53.962, lng: -1.082 };
 const CLIENT = buildClient({

@@ -4,7 +4,7 @@ import {
   buildNotification,
   type NotificationContent,
 } from '../../functions/src/notifications/add-notification';
-import { saveDocuments } from './writers';
+import { saveDocuments } from './writers/document-writers';
 
 const SEED_NOTIFICATIONS: (Omit<NotificationContent, 'id' | 'subjectUserId'> & { ageMs: number })[] = [
   {

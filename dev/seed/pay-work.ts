@@ -14,8 +14,8 @@ import { buildClient, buildVenue } from '../builders/accounts';
 import { buildBooking } from '../builders/bookings';
 import { buildApprovedShift } from '../builders/pay';
 import { SEED_CHEFS, SEED_VENUES } from './core-accounts';
-import { saveHire } from './hire-writer';
-import { saveDocuments } from './writers';
+import { saveDocuments } from './writers/document-writers';
+import { saveHire } from './writers/hire-writer';
 
 export const EVENTS_CLIENT = buildClient({
   id: 'saltmarsh',

@@ -5,11 +5,11 @@ import { formatInvoiceNumber } from '../../domain/pay/invoice';
 import type { CallerContext, ServerContext } from '../../functions/src/core/context';
 import { getCollection, listData, requireData } from '../../functions/src/core/firestore';
 import { adjustPaidShift } from '../../functions/src/pay/adjustments/adjust-paid-shift';
-import { confirmPayroll } from '../../functions/src/pay/payroll/confirm-payroll';
-import { exportPayroll, recordPayrollShared } from '../../functions/src/pay/payroll/export-payroll';
 import { payInvoice } from '../../functions/src/pay/invoices/pay-invoice';
 import { recordBankTransfer } from '../../functions/src/pay/invoices/record-bank-transfer';
 import { reversePayment } from '../../functions/src/pay/invoices/reverse-payment';
+import { confirmPayroll } from '../../functions/src/pay/payroll/confirm-payroll';
+import { exportPayroll, recordPayrollShared } from '../../functions/src/pay/payroll/export-payroll';
 import { planPayRun } from '../../functions/src/pay/runs/plan-pay-run';
 import { runPayRun } from '../../functions/src/pay/runs/run-pay-run';
 import { buildUser } from '../builders/accounts';
@@ -22,7 +22,7 @@ import {
   UNPAID_WORK,
   WEEKLY_WORK,
 } from './pay-work';
-import { saveClient, saveDocuments } from './writers';
+import { saveClient, saveDocuments } from './writers/document-writers';
 
 const SETTLED_WEEKS_AGO = [7, 6, 5, 4, 3];
 const REVERSED_WEEKS_AGO = 3;

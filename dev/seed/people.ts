@@ -10,8 +10,8 @@ import type { ServerContext } from '../../functions/src/core/context';
 import { peopleSearchMigration } from '../../scripts/migrations/accounts';
 import { buildChefProfile, buildClient, buildVenue } from '../builders/accounts';
 import { buildBooking, buildShift } from '../builders/bookings';
-import { saveHire } from './hire-writer';
-import { saveChef, saveClient, saveDocuments } from './writers';
+import { saveChef, saveClient, saveDocuments } from './writers/document-writers';
+import { saveHire } from './writers/hire-writer';
 
 const CLIENT = buildClient({ id: 'gareth', businessName: 'Fennel & Flint Ltd', contactName: 'Gareth Pugh' });
 const VENUE = buildVenue({

@@ -11,7 +11,7 @@ import { disputeMissedClockOuts } from '../../functions/src/shifts/dispute-misse
 import { disputeTimesheet } from '../../functions/src/shifts/dispute-timesheet';
 import { rateShift } from '../../functions/src/shifts/rate-shift';
 import { SEED_CHEFS } from './core-accounts';
-import { buildCallerContext, buildDayInterval, recordSeedClockEvent } from './shift-writer';
+import { buildCallerContext, buildDayInterval, recordSeedClockEvent } from './writers/shift-writer';
 
 const { amara, tomasz } = SEED_CHEFS;
 

@@ -4,8 +4,8 @@ import type { ServerContext } from '../../functions/src/core/context';
 import { getCollection, listData } from '../../functions/src/core/firestore';
 import { SEED_CHEFS, SEED_VENUES } from './core-accounts';
 import { reviewPastShifts } from './shift-reviews';
-import { buildDayInterval, saveSeedShift, type SeedShift } from './shift-writer';
-import { saveDocuments } from './writers';
+import { saveDocuments } from './writers/document-writers';
+import { buildDayInterval, saveSeedShift, type SeedShift } from './writers/shift-writer';
 
 const { amara, tomasz, leila, maximilian } = SEED_CHEFS;
 const { copperLarder, marloweHouse, wrenAndAnchor } = SEED_VENUES;

@@ -8,7 +8,7 @@ import { AppText } from '../../components/shared/AppText';
 import { IconButton } from '../../components/shared/controls/IconButton';
 import { getWeekStart } from '../../domain/bookings/schedule';
 import { addDays, listDates } from '../../domain/core/calendar';
-import { formatDate } from '../../domain/core/format-dates';
+import { formatDate } from '../../domain/core/text/format-dates';
 import type { DateTimePickerProps } from '../../lib/gateways/types';
 
 const formatTwoDigits = (value: number) => String(value).padStart(2, '0');

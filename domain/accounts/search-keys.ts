@@ -1,5 +1,5 @@
 /** Firestore has no text search, so a person stores a key for every search that should find them. */
-import { cleanCode } from '../core/clean-text';
+import { cleanCode } from '../core/text/clean-text';
 
 /** Longer words and addresses are compared by their start. */
 const MAX_WORD_LENGTH = 12;

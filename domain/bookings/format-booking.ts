@@ -1,7 +1,7 @@
 import { ALL_WEEKDAYS } from '../core/calendar';
-import { formatDate, formatDateRange, formatRelativeDate } from '../core/format-dates';
-import { formatCount } from '../core/format-text';
 import { LEVEL_LABELS } from '../core/levels';
+import { formatDate, formatDateRange, formatRelativeDate } from '../core/text/format-dates';
+import { formatCount } from '../core/text/format-text';
 import type { Booking } from './booking';
 
 const WEEKDAY_LABELS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];

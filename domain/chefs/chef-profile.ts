@@ -1,11 +1,11 @@
-import { formatShortName } from '../core/format-text';
 import { calculateBoundingBox, type BoundingBox } from '../core/geo';
 import { getLevelRank, type ChefLevel } from '../core/levels';
 import { getLondonDate } from '../core/london-time';
+import { formatShortName } from '../core/text/format-text';
 import type { WorkType } from '../core/work-types';
 import type { LearningModule } from '../learning/module';
-import type { AlertPreference } from '../matching/job-alert';
 import type { ChefCalendar } from '../matching/availability';
+import type { AlertPreference } from '../matching/job-alert';
 import type { MatchPreferences } from '../matching/matching';
 import type { Rating } from '../shifts/rating';
 

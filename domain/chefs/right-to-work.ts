@@ -1,6 +1,6 @@
 import { addDays } from '../core/calendar';
-import { formatDate } from '../core/format-dates';
 import { getLondonInstant } from '../core/london-time';
+import { formatDate } from '../core/text/format-dates';
 import { listHeldIntervals, type ChefCalendar } from '../matching/availability';
 import type { ChefProfile } from './chef-profile';
 import { hasReplacedRejectedDocument } from './verification';

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../core/durations';
-import { formatCount } from '../core/format-text';
+import { formatCount } from '../core/text/format-text';
 
 /** A chef who has waited a day or longer is overdue. */
 export function isVerificationOverdue(submittedAt: number, now: number): boolean {

@@ -4,8 +4,6 @@
  */
 import * as z from 'zod';
 
-import { cleanCode, cleanText } from './clean-text';
-import { preventLineBreaks } from './format-text';
 import { CHEF_LEVELS } from './levels';
 import {
   MAX_NAME_LENGTH,
@@ -17,6 +15,8 @@ import {
 } from './limits';
 import { formatPence, parsePoundsToPence } from './money';
 import { parsePostcode } from './postcode';
+import { cleanCode, cleanText } from './text/clean-text';
+import { preventLineBreaks } from './text/format-text';
 
 const MAX_EMAIL_LENGTH = 254;
 /** RFC 5322's unquoted local part, and a domain with a top-level label. */

@@ -2,8 +2,8 @@ import type { VenueType } from '../accounts/venue';
 import type { Booking } from '../bookings/booking';
 import type { Interval, ScheduleTerms } from '../bookings/schedule';
 import type { ChefProfile } from '../chefs/chef-profile';
-import { formatShortName } from '../core/format-text';
 import type { ChefLevel } from '../core/levels';
+import { formatShortName } from '../core/text/format-text';
 import { calculateDisclosedDistanceKm } from '../matching/chef-privacy';
 import { evaluateMatch } from '../matching/matching';
 

@@ -2,11 +2,11 @@
 import { formatVenueArea } from '../accounts/venue';
 import type { Booking } from '../bookings/booking';
 import { formatBookingDates } from '../bookings/format-booking';
-import { formatDate, formatTimeRange } from '../core/format-dates';
-import { formatCount, preventLineBreaks } from '../core/format-text';
 import { LEVEL_LABELS, LEVEL_SHORT_LABELS } from '../core/levels';
 import { getLondonDate } from '../core/london-time';
 import { formatPence } from '../core/money';
+import { formatDate, formatTimeRange } from '../core/text/format-dates';
+import { formatCount, preventLineBreaks } from '../core/text/format-text';
 import { listRemainingShifts } from '../hiring/shift-clash';
 import { MIN_REST_HOURS, type AvailabilityResult } from './availability';
 

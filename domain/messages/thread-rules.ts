@@ -1,6 +1,6 @@
 import { HOUR_MS } from '../core/durations';
 import { createRequiredTextField } from '../core/fields';
-import { truncateText } from '../core/truncate-text';
+import { truncateText } from '../core/text/truncate-text';
 import type { Message, Thread } from './thread';
 
 export const SUPPORT_TEAM_NAME = 'Hotpass team';

@@ -1,8 +1,8 @@
 /** Text that the statement and invoice screens share with the PDFs and the invoice email. */
-import { formatDate } from '../core/format-dates';
-import { formatCount, formatHours, preventLineBreaks } from '../core/format-text';
 import { getLondonDate } from '../core/london-time';
 import { formatPence } from '../core/money';
+import { formatDate } from '../core/text/format-dates';
+import { formatCount, formatHours, preventLineBreaks } from '../core/text/format-text';
 import { formatInvoiceNumber, type Invoice } from './invoice';
 import { listFeeRates, type ChargeableWages, type Charges } from './pay';
 import { countLines } from './pay-documents';

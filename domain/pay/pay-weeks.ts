@@ -1,6 +1,6 @@
 import { getWeekStart } from '../bookings/schedule';
 import { addDays } from '../core/calendar';
-import { formatDateRange } from '../core/format-dates';
+import { formatDateRange } from '../core/text/format-dates';
 import { sumBy } from './pay';
 import type { PayStatement } from './pay-statement';
 

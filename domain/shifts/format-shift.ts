@@ -1,9 +1,9 @@
 /** Text about shifts, shared by screens and notifications. */
 import { MINUTE_MS } from '../core/durations';
-import { formatTimeRange } from '../core/format-dates';
-import { preventLineBreaks } from '../core/format-text';
 import { MAX_SHIFT_HOURS } from '../core/limits';
 import { getLondonTime } from '../core/london-time';
+import { formatTimeRange } from '../core/text/format-dates';
+import { preventLineBreaks } from '../core/text/format-text';
 import type { ClockKind, ClockEventInput } from './clock-event';
 import { roundClockDistanceM } from './clock-flags';
 import type { CancellationCause, Shift, ShiftFlag } from './shift';

@@ -1,5 +1,5 @@
-import { formatInstant, formatTimeRange } from '../core/format-dates';
-import { formatHours, preventLineBreaks } from '../core/format-text';
+import { formatInstant, formatTimeRange } from '../core/text/format-dates';
+import { formatHours, preventLineBreaks } from '../core/text/format-text';
 import type { WorkedPeriod } from '../pay/pay';
 import { formatCancellationCause, formatClockDistance } from './format-shift';
 import { getBookedPeriod } from './payable-period';

@@ -13,7 +13,7 @@ import {
   buildChefInvitationsQuery,
   buildClientInvitationsQuery,
   buildStaffInvitationsQuery,
-} from '../../lib/queries/invitations';
+} from '../../lib/queries/hiring';
 import { useUser } from '../auth/use-session';
 import { useCallable } from '../core/use-callable';
 import { useLiveQuery } from '../core/use-live-query';

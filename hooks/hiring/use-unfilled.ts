@@ -5,7 +5,7 @@ import {
   buildStaffApplicationsQuery,
   buildStaffCoverShiftsQuery,
   buildUnfilledBookingsQuery,
-} from '../../lib/queries/unfilled';
+} from '../../lib/queries/hiring';
 import { useLiveQuery, usePagedQuery } from '../core/use-live-query';
 import { useNow } from '../core/use-now';
 

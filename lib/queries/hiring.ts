@@ -208,3 +208,69 @@ export function buildChefAbsencesQuery(db: Firestore, chefId: string, limitCount
     limit(limitCount),
   );
 }
+
+/** Within the 30 values of the `in` filter that reads the invited bookings. */
+const MAX_CHEF_INVITATION_COUNT = 20;
+
+/** The chef's invitations to bookings that end after `endsAfter`, soonest end first. */
+export function buildChefInvitationsQuery(db: Firestore, chefId: string, endsAfter: number) {
+  return query(
+    getCollection(db, 'invitations'),
+    where('chefId', '==', chefId),
+    where('endsAt', '>', endsAfter),
+    orderBy('endsAt'),
+    limit(MAX_CHEF_INVITATION_COUNT),
+  );
+}
+
+const MAX_BOOKING_INVITATION_COUNT = 100;
+
+export function buildClientInvitationsQuery(db: Firestore, clientId: string, bookingId: string) {
+  return query(
+    getCollection(db, 'invitations'),
+    where('clientId', '==', clientId),
+    where('bookingId', '==', bookingId),
+    where('isFromClient', '==', true),
+    limit(MAX_BOOKING_INVITATION_COUNT),
+  );
+}
+
+export function buildStaffInvitationsQuery(db: Firestore, bookingId: string) {
+  return query(
+    getCollection(db, 'invitations'),
+    where('bookingId', '==', bookingId),
+    limit(MAX_BOOKING_INVITATION_COUNT),
+  );
+}
+
+export function buildUnfilledBookingsQuery(db: Firestore, limitCount: number) {
+  return query(
+    getCollection(db, 'bookings'),
+    where('acceptsApplications', '==', true),
+    orderBy('nextStartsAt'),
+    limit(limitCount),
+  );
+}
+
+/** A booking's applications in every status, most recently changed first. */
+export function buildStaffApplicationsQuery(db: Firestore, bookingId: string, limitCount: number) {
+  return query(
+    getCollection(db, 'applications'),
+    where('bookingId', '==', bookingId),
+    orderBy('updatedAt', 'desc'),
+    limit(limitCount),
+  );
+}
+
+const MAX_COVER_SHIFT_COUNT = 10;
+
+/** A booking's cancelled shifts for which cover was offered or posted, latest first. */
+export function buildStaffCoverShiftsQuery(db: Firestore, bookingId: string) {
+  return query(
+    getCollection(db, 'shifts'),
+    where('bookingId', '==', bookingId),
+    where('coverStatus', 'in', ['offered', 'posted']),
+    orderBy('startsAt', 'desc'),
+    limit(MAX_COVER_SHIFT_COUNT),
+  );
+}

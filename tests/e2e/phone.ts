@@ -2,7 +2,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { openPhonePage } from '../../dev/stack/browser';
 import { getPreviewUrl } from '../../dev/stack/metro';
-import { formatDate } from '../../domain/core/format-dates';
+import { formatDate } from '../../domain/core/text/format-dates';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../lib/double-tap';
 
 const STEP_TIMEOUT_MS = 30_000;

@@ -1,5 +1,5 @@
 import { buildChefProfile } from '../../dev/builders/accounts';
-import { saveDocuments } from '../../dev/seed/writers';
+import { saveDocuments } from '../../dev/seed/writers/document-writers';
 import { DEFAULT_AVAILABILITY } from '../../domain/matching/availability';
 import { alertMatchingChefs } from '../../functions/src/matching/alert-matching-chefs';
 

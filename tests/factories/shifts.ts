@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildIntervalTerms } from '../../dev/seed/shift-writer';
+import { buildIntervalTerms } from '../../dev/seed/writers/shift-writer';
 import { HOUR_MS, MINUTE_MS } from '../../domain/core/durations';
 import { recordClockEventContract } from '../../domain/shifts/contracts';
 import { createChef, createClientWithVenue } from './accounts';

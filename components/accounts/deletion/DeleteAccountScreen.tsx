@@ -4,8 +4,8 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 
 import type { User } from '../../../domain/accounts/user';
-import { formatDate } from '../../../domain/core/format-dates';
 import { getLondonDate } from '../../../domain/core/london-time';
+import { formatDate } from '../../../domain/core/text/format-dates';
 import {
   useOutstandingItems,
   useRequestDeletion,

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import type { User } from '../../../domain/accounts/user';
 import { countDaysBetween } from '../../../domain/core/calendar';
-import { formatCount } from '../../../domain/core/format-text';
 import { getLondonDate } from '../../../domain/core/london-time';
+import { formatCount } from '../../../domain/core/text/format-text';
 import { useAccountName } from '../../../hooks/accounts/use-deletions';
 import { useToday } from '../../../hooks/core/use-now';
 import { useIsNarrowScreen } from '../../../hooks/ui/use-is-narrow-screen';

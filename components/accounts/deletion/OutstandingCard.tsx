@@ -8,9 +8,9 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { View } from 'react-native';
 
 import type { Role } from '../../../domain/accounts/user';
-import { formatDate } from '../../../domain/core/format-dates';
 import { MAX_BADGE_COUNT } from '../../../domain/core/limits';
 import { formatPence } from '../../../domain/core/money';
+import { formatDate } from '../../../domain/core/text/format-dates';
 import { formatInvoiceNumber } from '../../../domain/pay/invoice';
 import type { ShiftStatus } from '../../../domain/shifts/shift';
 import type { OutstandingItems } from '../../../hooks/accounts/use-deletions';

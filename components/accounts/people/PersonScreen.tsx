@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import type { User } from '../../../domain/accounts/user';
-import { formatDate } from '../../../domain/core/format-dates';
 import { getLondonDate } from '../../../domain/core/london-time';
+import { formatDate } from '../../../domain/core/text/format-dates';
 import { useLiveDocument } from '../../../hooks/core/use-live-document';
 import { ChefAbsencesCard } from '../../hiring/cover/ChefAbsencesCard';
 import { PersonReports } from '../../moderation/PersonReports';

@@ -4,7 +4,7 @@ import IdCard from 'lucide-react-native/icons/id-card';
 
 import type { ChefProfile, Verification } from '../../../domain/chefs/chef-profile';
 import { countShiftsAfterExpiry, describeExpiryDate } from '../../../domain/chefs/right-to-work';
-import { formatCount } from '../../../domain/core/format-text';
+import { formatCount } from '../../../domain/core/text/format-text';
 import { useNow, useToday } from '../../../hooks/core/use-now';
 import type { Tone } from '../../../lib/theme';
 import { MenuGroup, MenuRow } from '../../shared/controls/MenuGroup';

@@ -2,8 +2,8 @@ import Ban from 'lucide-react-native/icons/ban';
 import { useState } from 'react';
 
 import { canChangeSuspension, isUserSuspended, type User } from '../../../domain/accounts/user';
-import { formatDate } from '../../../domain/core/format-dates';
 import { getLondonDate } from '../../../domain/core/london-time';
+import { formatDate } from '../../../domain/core/text/format-dates';
 import { useHasWorkToCancel, useRestoreUser, useSuspendUser } from '../../../hooks/accounts/use-people';
 import { SuspendSheet } from '../../moderation/SuspendSheet';
 import { Button } from '../../shared/controls/Button';

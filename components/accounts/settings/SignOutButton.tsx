@@ -1,7 +1,7 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 
-import { formatCount } from '../../../domain/core/format-text';
+import { formatCount } from '../../../domain/core/text/format-text';
 import { useSignOut } from '../../../hooks/auth/use-sign-out';
 import { useUnsentMessageCount } from '../../../hooks/messages/use-messages';
 import { useUnsentClockEventCount } from '../../../hooks/shifts/use-clock-queue';

@@ -5,8 +5,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { User } from '../../../domain/accounts/user';
-import { formatDate } from '../../../domain/core/format-dates';
 import { getLondonDate } from '../../../domain/core/london-time';
+import { formatDate } from '../../../domain/core/text/format-dates';
 import { useRecruiters, useRemoveRecruiter } from '../../../hooks/accounts/use-team';
 import { useUser } from '../../../hooks/auth/use-session';
 import { useIsNarrowScreen } from '../../../hooks/ui/use-is-narrow-screen';

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { EMPTY_VENUE_ACCESS } from '../../../domain/accounts/venue';
-import { formatPhoneNumber } from '../../../domain/core/format-phone';
+import { formatPhoneNumber } from '../../../domain/core/text/format-phone';
 import { useVenues } from '../../../hooks/accounts/use-venues';
 import { useInitialData } from '../../../hooks/core/use-initial-data';
 import { DocumentState } from '../../shared/states/DocumentState';

@@ -5,9 +5,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 
 import { DEFAULT_GEOFENCE_M } from '../../../domain/accounts/venue';
-import { preventLineBreaks } from '../../../domain/core/format-text';
 import { calculateDistanceKm, type Position } from '../../../domain/core/geo';
 import type { PostcodePosition } from '../../../domain/core/postcode-contracts';
+import { preventLineBreaks } from '../../../domain/core/text/format-text';
 import type { VenueForm } from '../../../hooks/accounts/use-venue-form';
 import { useRequestPosition } from '../../../hooks/shifts/use-current-position';
 import { useGateways } from '../../../lib/gateways/context';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Venue } from '../../../domain/accounts/venue';
-import { preventLineBreaks } from '../../../domain/core/format-text';
+import { preventLineBreaks } from '../../../domain/core/text/format-text';
 import { RowLabel } from '../../shared/controls/RowLabel';
 import { VenueTile } from '../../shared/VenueTile';
 

@@ -4,8 +4,8 @@ import { useEffect, useState } from 'react';
 import { Controller, FormProvider } from 'react-hook-form';
 
 import type { Booking } from '../../../domain/bookings/booking';
-import { MAX_CHEF_COUNT, MIN_CHEF_COUNT } from '../../../domain/bookings/booking-limits';
 import { buildDraftValues } from '../../../domain/bookings/booking-form-values';
+import { MAX_CHEF_COUNT, MIN_CHEF_COUNT } from '../../../domain/bookings/booking-limits';
 import { canRaiseRate } from '../../../domain/bookings/booking-state';
 import { createEditBookingFormSchema, type EditBookingValues } from '../../../domain/bookings/contracts';
 import { formatBookingSummary } from '../../../domain/bookings/format-booking';

@@ -12,8 +12,8 @@ import {
 } from '../../../domain/bookings/booking-schedule';
 import type { BookingFormValues } from '../../../domain/bookings/contracts';
 import { formatBookingDates } from '../../../domain/bookings/format-booking';
-import { formatCount } from '../../../domain/core/format-text';
 import { getLondonDate } from '../../../domain/core/london-time';
+import { formatCount } from '../../../domain/core/text/format-text';
 import { BOOKING_TYPES, type BookingType } from '../../../domain/core/work-types';
 import { listRemainingShifts } from '../../../domain/hiring/shift-clash';
 import { AppText } from '../../shared/AppText';

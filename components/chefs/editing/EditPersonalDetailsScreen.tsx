@@ -1,6 +1,6 @@
 import { personalDetailsSchema } from '../../../domain/chefs/contracts';
 import { requiresReverification } from '../../../domain/chefs/verification';
-import { formatPhoneNumber } from '../../../domain/core/format-phone';
+import { formatPhoneNumber } from '../../../domain/core/text/format-phone';
 import { useUser } from '../../../hooks/auth/use-session';
 import { useUpdatePersonalDetails } from '../../../hooks/chefs/use-profile-changes';
 import { useSchemaForm } from '../../../hooks/ui/use-schema-form';

@@ -16,7 +16,7 @@ import {
 import type { ChefProfile } from '../../../domain/chefs/chef-profile';
 import { describeExpiryDate } from '../../../domain/chefs/right-to-work';
 import { describeChangesSinceRejection, getRejectedSubmission } from '../../../domain/chefs/verification';
-import { formatInstant } from '../../../domain/core/format-dates';
+import { formatInstant } from '../../../domain/core/text/format-dates';
 import { useInitialData } from '../../../hooks/core/use-initial-data';
 import { useLiveDocument } from '../../../hooks/core/use-live-document';
 import { useNow, useToday } from '../../../hooks/core/use-now';

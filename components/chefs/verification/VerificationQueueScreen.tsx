@@ -6,8 +6,8 @@ import { View } from 'react-native';
 
 import type { ChefProfile } from '../../../domain/chefs/chef-profile';
 import { formatWaitTime, isVerificationOverdue } from '../../../domain/chefs/verification-queue';
-import { formatCount } from '../../../domain/core/format-text';
 import { LEVEL_LABELS } from '../../../domain/core/levels';
+import { formatCount } from '../../../domain/core/text/format-text';
 import { useVerificationQueue } from '../../../hooks/chefs/use-verification';
 import { useNow } from '../../../hooks/core/use-now';
 import { useIsNarrowScreen } from '../../../hooks/ui/use-is-narrow-screen';

@@ -1,4 +1,4 @@
-import { formatDate } from '../../../domain/core/format-dates';
+import { formatDate } from '../../../domain/core/text/format-dates';
 import { hiringReasonField } from '../../../domain/hiring/contracts';
 import type { Shift } from '../../../domain/shifts/shift';
 import { useCancelShift } from '../../../hooks/hiring/use-cover';

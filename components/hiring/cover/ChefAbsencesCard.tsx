@@ -2,7 +2,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import UserX from 'lucide-react-native/icons/user-x';
 
-import { formatDate } from '../../../domain/core/format-dates';
+import { formatDate } from '../../../domain/core/text/format-dates';
 import type { Shift } from '../../../domain/shifts/shift';
 import { getShiftHistory } from '../../../domain/shifts/shift-history';
 import { useChefAbsences } from '../../../hooks/hiring/use-cover';

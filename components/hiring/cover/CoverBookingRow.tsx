@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Repeat from 'lucide-react-native/icons/repeat';
 
-import { formatRelativeDate } from '../../../domain/core/format-dates';
+import { formatRelativeDate } from '../../../domain/core/text/format-dates';
 import type { Shift } from '../../../domain/shifts/shift';
 import { useLiveDocument } from '../../../hooks/core/use-live-document';
 import { useToday } from '../../../hooks/core/use-now';

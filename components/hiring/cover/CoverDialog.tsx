@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
-import { formatDate, formatTimeRange } from '../../../domain/core/format-dates';
 import { LEVEL_LABELS } from '../../../domain/core/levels';
 import { formatPence } from '../../../domain/core/money';
+import { formatDate, formatTimeRange } from '../../../domain/core/text/format-dates';
 import type { BookingRequest, ShiftCancellationResult } from '../../../domain/hiring/contracts';
 import type { Shift } from '../../../domain/shifts/shift';
 import { useFindCover, useReportNoShow } from '../../../hooks/hiring/use-cover';

@@ -1,7 +1,7 @@
 import Zap from 'lucide-react-native/icons/zap';
 
-import { formatRelativeDate, formatTimeRange } from '../../../domain/core/format-dates';
 import { getLondonDate } from '../../../domain/core/london-time';
+import { formatRelativeDate, formatTimeRange } from '../../../domain/core/text/format-dates';
 import type { Shift } from '../../../domain/shifts/shift';
 import { getShiftHistory } from '../../../domain/shifts/shift-history';
 import { Button } from '../../shared/controls/Button';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import { formatInstant } from '../../../domain/core/format-dates';
+import { formatInstant } from '../../../domain/core/text/format-dates';
 import { canFindCover } from '../../../domain/hiring/cover';
 import { isShiftLate } from '../../../domain/shifts/lateness';
 import type { Shift } from '../../../domain/shifts/shift';

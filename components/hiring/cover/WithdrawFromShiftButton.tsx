@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { formatDate } from '../../../domain/core/format-dates';
+import { formatDate } from '../../../domain/core/text/format-dates';
 import { hiringReasonField } from '../../../domain/hiring/contracts';
 import { canCancelShift, getAbsenceKind, SHORT_NOTICE_HOURS } from '../../../domain/hiring/cover';
 import type { Shift } from '../../../domain/shifts/shift';

@@ -1,7 +1,7 @@
 /** The client's wording for a hired chef's state. */
-import { formatInstant, formatRelativeDate } from '../../../domain/core/format-dates';
-import { formatCount, formatHours } from '../../../domain/core/format-text';
 import { getLondonDate, getLondonTime } from '../../../domain/core/london-time';
+import { formatInstant, formatRelativeDate } from '../../../domain/core/text/format-dates';
+import { formatCount, formatHours } from '../../../domain/core/text/format-text';
 import type { Application, ApplicationCloseReason } from '../../../domain/hiring/application';
 import { canFindCover, isRunningLate } from '../../../domain/hiring/cover';
 import { describeDispute } from '../../../domain/shifts/format-shift';

@@ -3,7 +3,7 @@ import { Fragment } from 'react';
 import { View } from 'react-native';
 
 import type { Booking } from '../../../domain/bookings/booking';
-import { formatCount } from '../../../domain/core/format-text';
+import { formatCount } from '../../../domain/core/text/format-text';
 import { useEarlierChefs, useInvitedChefIds } from '../../../hooks/hiring/use-invitations';
 import { useIsNarrowScreen } from '../../../hooks/ui/use-is-narrow-screen';
 import { AppText } from '../../shared/AppText';

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { Fragment } from 'react';
 import { View } from 'react-native';
 
-import { formatRelativeDate } from '../../../domain/core/format-dates';
 import { getLondonDate } from '../../../domain/core/london-time';
+import { formatRelativeDate } from '../../../domain/core/text/format-dates';
 import { canFindCover } from '../../../domain/hiring/cover';
 import type { Shift } from '../../../domain/shifts/shift';
 import { Badge } from '../../shared/Badge';

@@ -10,9 +10,9 @@ import {
   formatWorkingWeekdays,
 } from '../../../domain/bookings/format-booking';
 import { formatWaitTime } from '../../../domain/chefs/verification-queue';
-import { formatPhoneNumber } from '../../../domain/core/format-phone';
-import { preventLineBreaks } from '../../../domain/core/format-text';
 import { getLondonDate } from '../../../domain/core/london-time';
+import { formatPhoneNumber } from '../../../domain/core/text/format-phone';
+import { preventLineBreaks } from '../../../domain/core/text/format-text';
 import { useLiveDocument } from '../../../hooks/core/use-live-document';
 import { AppText } from '../../shared/AppText';
 import { Badge } from '../../shared/Badge';

@@ -2,8 +2,8 @@ import UserSearch from 'lucide-react-native/icons/user-search';
 import { View } from 'react-native';
 
 import type { Booking } from '../../../domain/bookings/booking';
-import { formatCount, preventLineBreaks } from '../../../domain/core/format-text';
 import { LEVEL_LABELS } from '../../../domain/core/levels';
+import { formatCount, preventLineBreaks } from '../../../domain/core/text/format-text';
 import { MAX_FREE_CHEF_COUNT, type FreeChef } from '../../../domain/hiring/invitation-contracts';
 import { useFreeChefs, useInvitedChefIds } from '../../../hooks/hiring/use-invitations';
 import { AppText } from '../../shared/AppText';

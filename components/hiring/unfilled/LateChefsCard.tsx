@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { Fragment } from 'react';
 import { View } from 'react-native';
 
-import { formatTimeRange } from '../../../domain/core/format-dates';
+import { formatTimeRange } from '../../../domain/core/text/format-dates';
 import { formatDuration } from '../../../domain/shifts/format-shift';
 import type { Shift } from '../../../domain/shifts/shift';
 import { Badge } from '../../shared/Badge';

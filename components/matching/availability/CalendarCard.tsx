@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { formatWeekday } from '../../../domain/bookings/format-booking';
 import { getWeekStart } from '../../../domain/bookings/schedule';
 import { addDays, ALL_WEEKDAYS, listDates } from '../../../domain/core/calendar';
-import { formatDate, formatDateRange } from '../../../domain/core/format-dates';
+import { formatDate, formatDateRange } from '../../../domain/core/text/format-dates';
 import { isDayOff, toggleDate, type Availability } from '../../../domain/matching/availability';
 import { AVAILABILITY_WEEK_COUNT } from '../../../domain/matching/availability-contracts';
 import { MAX_COMPACT_FONT_SCALE } from '../../../lib/theme';

@@ -4,8 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { addDays, listDates } from '../../../domain/core/calendar';
-import { formatDate } from '../../../domain/core/format-dates';
 import { getLondonDate } from '../../../domain/core/london-time';
+import { formatDate } from '../../../domain/core/text/format-dates';
 import { isDayOff, listHeldIntervals, type ChefCalendar } from '../../../domain/matching/availability';
 import { useNow } from '../../../hooks/core/use-now';
 import { AppText } from '../../shared/AppText';

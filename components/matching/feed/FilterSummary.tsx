@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { preventLineBreaks } from '../../../domain/core/format-text';
+import { preventLineBreaks } from '../../../domain/core/text/format-text';
 import { DEFAULT_JOB_FILTERS } from '../../../domain/matching/feed/filters';
 import {
   describeHiddenJobs,

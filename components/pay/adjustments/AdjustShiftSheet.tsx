@@ -2,9 +2,9 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
-import { formatHours } from '../../../domain/core/format-text';
 import { MAX_SHIFT_HOURS } from '../../../domain/core/limits';
 import { formatPence } from '../../../domain/core/money';
+import { formatHours } from '../../../domain/core/text/format-text';
 import { isActiveWriteOff } from '../../../domain/pay/adjustment';
 import { adjustPaidShiftSchema } from '../../../domain/pay/contracts';
 import { calculateGrossPence } from '../../../domain/pay/pay';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { formatDate } from '../../../domain/core/format-dates';
-import { formatHours } from '../../../domain/core/format-text';
 import { formatPence } from '../../../domain/core/money';
+import { formatDate } from '../../../domain/core/text/format-dates';
+import { formatHours } from '../../../domain/core/text/format-text';
 import { canWriteOffAdjustment, type PayAdjustment } from '../../../domain/pay/adjustment';
 import { writeOffAdjustmentSchema } from '../../../domain/pay/contracts';
 import { useShiftAdjustments, useWriteOffAdjustment } from '../../../hooks/pay/use-adjustments';

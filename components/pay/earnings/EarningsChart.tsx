@@ -1,8 +1,8 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
-import { formatDate } from '../../../domain/core/format-dates';
 import { formatPence } from '../../../domain/core/money';
+import { formatDate } from '../../../domain/core/text/format-dates';
 import { sumBy } from '../../../domain/pay/pay';
 import { formatWeek, type WeeklyEarnings } from '../../../domain/pay/pay-weeks';
 import { AppText } from '../../shared/AppText';

@@ -5,9 +5,9 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useState } from 'react';
 
-import { formatDate } from '../../../domain/core/format-dates';
-import { formatCount, preventLineBreaks } from '../../../domain/core/format-text';
 import { formatPence } from '../../../domain/core/money';
+import { formatDate } from '../../../domain/core/text/format-dates';
+import { formatCount, preventLineBreaks } from '../../../domain/core/text/format-text';
 import { formatDocumentSummary } from '../../../domain/pay/format-pay';
 import { calculateStatementAmounts } from '../../../domain/pay/pay-documents';
 import type { PayFigure, PayForecast } from '../../../domain/pay/pay-forecast';

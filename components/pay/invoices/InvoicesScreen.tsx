@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 
-import { formatDate } from '../../../domain/core/format-dates';
-import { formatCount, preventLineBreaks } from '../../../domain/core/format-text';
 import { formatPence } from '../../../domain/core/money';
+import { formatDate } from '../../../domain/core/text/format-dates';
+import { formatCount, preventLineBreaks } from '../../../domain/core/text/format-text';
 import { formatDocumentSummary } from '../../../domain/pay/format-pay';
 import { formatInvoiceNumber, isInvoiceOverdue, type Invoice } from '../../../domain/pay/invoice';
 import { sumBy } from '../../../domain/pay/pay';

@@ -8,8 +8,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { getWeekStart } from '../../../domain/bookings/schedule';
-import { formatCount } from '../../../domain/core/format-text';
 import { formatPence } from '../../../domain/core/money';
+import { formatCount } from '../../../domain/core/text/format-text';
 import type { PayRunPreview } from '../../../domain/pay/contracts';
 import { addWeeks, formatWeek, getLastWeekStart } from '../../../domain/pay/pay-weeks';
 import { useToday } from '../../../hooks/core/use-now';

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { SECOND_MS } from '../../../domain/core/durations';
-import { formatCount } from '../../../domain/core/format-text';
+import { formatCount } from '../../../domain/core/text/format-text';
 import { PAY_RUN_STEPS, type PayRun } from '../../../domain/pay/pay-run';
 import { useNow } from '../../../hooks/core/use-now';
 import { useRunPayRun } from '../../../hooks/pay/use-pay-runs';

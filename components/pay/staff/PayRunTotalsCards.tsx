@@ -1,4 +1,4 @@
-import { formatCount } from '../../../domain/core/format-text';
+import { formatCount } from '../../../domain/core/text/format-text';
 import type { PayRunTotals } from '../../../domain/pay/pay-run';
 import { Card } from '../../shared/layout/Card';
 import { StatStrip } from '../../shared/layout/StatStrip';

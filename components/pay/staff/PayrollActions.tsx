@@ -1,7 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 
-import { formatCount } from '../../../domain/core/format-text';
+import { formatCount } from '../../../domain/core/text/format-text';
 import { isPayrollShared, type PayRun } from '../../../domain/pay/pay-run';
 import { useConfirmPayroll, useExportPayroll } from '../../../hooks/pay/use-pay-runs';
 import { Button } from '../../shared/controls/Button';

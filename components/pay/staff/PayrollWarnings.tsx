@@ -3,10 +3,10 @@ import Check from 'lucide-react-native/icons/check';
 import Landmark from 'lucide-react-native/icons/landmark';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import { formatDate } from '../../../domain/core/format-dates';
-import { formatCount } from '../../../domain/core/format-text';
 import { getLondonDate } from '../../../domain/core/london-time';
 import { formatPence } from '../../../domain/core/money';
+import { formatDate } from '../../../domain/core/text/format-dates';
+import { formatCount } from '../../../domain/core/text/format-text';
 import { MAX_LISTED_COUNT, type PayRun } from '../../../domain/pay/pay-run';
 import type { StatementStatus } from '../../../domain/pay/pay-statement';
 import { useStatement } from '../../../hooks/pay/use-earnings';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import { formatDate } from '../../../domain/core/format-dates';
-import { formatCount } from '../../../domain/core/format-text';
+import { formatDate } from '../../../domain/core/text/format-dates';
+import { formatCount } from '../../../domain/core/text/format-text';
 import type { SetAsideReason, SetAsideShift, SetAsideSummary } from '../../../domain/pay/pay-run';
 import { useLiveDocument } from '../../../hooks/core/use-live-document';
 import { MenuGroup, MenuRow } from '../../shared/controls/MenuGroup';

@@ -1,8 +1,8 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 
-import { formatCount } from '../../../domain/core/format-text';
 import { formatPence } from '../../../domain/core/money';
+import { formatCount } from '../../../domain/core/text/format-text';
 import type { Invoice } from '../../../domain/pay/invoice';
 import { useToday } from '../../../hooks/core/use-now';
 import { useAllInvoices, useUnpaidInvoiceTotals, type InvoiceFilter } from '../../../hooks/pay/use-invoices';

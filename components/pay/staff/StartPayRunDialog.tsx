@@ -2,8 +2,8 @@ import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { formatCount, preventLineBreaks } from '../../../domain/core/format-text';
 import { formatPence } from '../../../domain/core/money';
+import { formatCount, preventLineBreaks } from '../../../domain/core/text/format-text';
 import type { PayRunPreview } from '../../../domain/pay/contracts';
 import { formatWeek } from '../../../domain/pay/pay-weeks';
 import { usePayRun, useRunPayRun } from '../../../hooks/pay/use-pay-runs';

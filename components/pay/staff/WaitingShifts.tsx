@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import Scale from 'lucide-react-native/icons/scale';
 
-import { formatDate } from '../../../domain/core/format-dates';
+import { formatDate } from '../../../domain/core/text/format-dates';
 import type { PayRunPreview } from '../../../domain/pay/contracts';
 import { MenuGroup, MenuRow } from '../../shared/controls/MenuGroup';
 import { CaptionedHeading } from './CaptionedHeading';

@@ -1,6 +1,6 @@
 import Phone from 'lucide-react-native/icons/phone';
 
-import { formatPhoneNumber } from '../../../domain/core/format-phone';
+import { formatPhoneNumber } from '../../../domain/core/text/format-phone';
 import { useAction } from '../../../hooks/core/use-callable';
 import { useLiveDocument } from '../../../hooks/core/use-live-document';
 import { openDialer } from '../../../lib/external-links';

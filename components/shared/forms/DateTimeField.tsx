@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { formatDate } from '../../../domain/core/format-dates';
+import { formatDate } from '../../../domain/core/text/format-dates';
 import type { DateTimePickerProps } from '../../../lib/gateways/types';
 import { AppText } from '../AppText';
 import { SpringPressable } from '../controls/SpringPressable';

@@ -5,10 +5,10 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MINUTE_MS, SECOND_MS } from '../../../domain/core/durations';
-import { formatTimeRange } from '../../../domain/core/format-dates';
 import { LEVEL_LABELS } from '../../../domain/core/levels';
 import { getLondonTime } from '../../../domain/core/london-time';
 import { formatPence } from '../../../domain/core/money';
+import { formatTimeRange } from '../../../domain/core/text/format-dates';
 import { canClockIn, canClockOut, getClockInOpensAt } from '../../../domain/shifts/clocking';
 import { formatDuration } from '../../../domain/shifts/format-shift';
 import { useNow } from '../../../hooks/core/use-now';

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { View } from 'react-native';
 
-import { formatDate } from '../../../domain/core/format-dates';
+import { formatDate } from '../../../domain/core/text/format-dates';
 import { formatClockEvent } from '../../../domain/shifts/format-shift';
 import { useChefShift, useReportProblem } from '../../../hooks/shifts/use-chef-shifts';
 import {

@@ -6,7 +6,7 @@ import Reply from 'lucide-react-native/icons/reply';
 import UserX from 'lucide-react-native/icons/user-x';
 import Wallet from 'lucide-react-native/icons/wallet';
 
-import { formatDate } from '../../../domain/core/format-dates';
+import { formatDate } from '../../../domain/core/text/format-dates';
 import { canContestNoShow } from '../../../domain/hiring/cover';
 import { useIsInPayRun, useReportProblem } from '../../../hooks/shifts/use-chef-shifts';
 import type { LocalShift } from '../../../lib/clock-queue/local-shift';

@@ -4,9 +4,9 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import User from 'lucide-react-native/icons/user';
 
-import { formatPhoneNumber } from '../../../domain/core/format-phone';
-import { preventLineBreaks } from '../../../domain/core/format-text';
 import { calculateDistanceKm } from '../../../domain/core/geo';
+import { formatPhoneNumber } from '../../../domain/core/text/format-phone';
+import { preventLineBreaks } from '../../../domain/core/text/format-text';
 import type { Shift } from '../../../domain/shifts/shift';
 import { useVenueAccess } from '../../../hooks/accounts/use-venue-access';
 import { useChefProfile } from '../../../hooks/chefs/use-chef-profile';

@@ -3,9 +3,9 @@ import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Shirt from 'lucide-react-native/icons/shirt';
 import { View } from 'react-native';
 
-import { formatDate, formatTimeRange } from '../../../domain/core/format-dates';
-import { preventLineBreaks } from '../../../domain/core/format-text';
 import { formatPence } from '../../../domain/core/money';
+import { formatDate, formatTimeRange } from '../../../domain/core/text/format-dates';
+import { preventLineBreaks } from '../../../domain/core/text/format-text';
 import { calculateHolidayPayPence } from '../../../domain/pay/pay';
 import { calculateShiftPay, getBookedPeriod } from '../../../domain/shifts/payable-period';
 import type { Shift } from '../../../domain/shifts/shift';

@@ -1,8 +1,8 @@
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 
-import { formatInstant } from '../../../domain/core/format-dates';
-import { preventLineBreaks } from '../../../domain/core/format-text';
+import { formatInstant } from '../../../domain/core/text/format-dates';
+import { preventLineBreaks } from '../../../domain/core/text/format-text';
 import type { ClockOutcome } from '../../../domain/shifts/clock-event';
 import type { ClockLogEntry } from '../../../domain/shifts/contracts';
 import { CLOCK_KIND_LABELS, formatClockDistance } from '../../../domain/shifts/format-shift';

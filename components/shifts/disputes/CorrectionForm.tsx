@@ -1,11 +1,11 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useController, useWatch } from 'react-hook-form';
 
-import { formatHours } from '../../../domain/core/format-text';
 import { MAX_SHIFT_HOURS } from '../../../domain/core/limits';
 import { formatPence } from '../../../domain/core/money';
-import { calculateShiftPay } from '../../../domain/shifts/payable-period';
+import { formatHours } from '../../../domain/core/text/format-text';
 import { correctShiftContract, MAX_CORRECTED_BREAK_MINS } from '../../../domain/shifts/contracts';
+import { calculateShiftPay } from '../../../domain/shifts/payable-period';
 import type { Shift } from '../../../domain/shifts/shift';
 import { useCorrectShift } from '../../../hooks/shifts/use-disputes';
 import { useSchemaForm } from '../../../hooks/ui/use-schema-form';

@@ -2,8 +2,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { View } from 'react-native';
 
-import { formatRelativeDate } from '../../../domain/core/format-dates';
 import { getLondonDate } from '../../../domain/core/london-time';
+import { formatRelativeDate } from '../../../domain/core/text/format-dates';
 import type { ShiftPeriod } from '../../../domain/shifts/shift-periods';
 import { useNow } from '../../../hooks/core/use-now';
 import { useFutureShifts, usePastShifts } from '../../../hooks/shifts/use-chef-shifts';

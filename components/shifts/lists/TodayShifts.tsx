@@ -3,7 +3,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileText from 'lucide-react-native/icons/file-text';
 
-import { formatInstant } from '../../../domain/core/format-dates';
+import { formatInstant } from '../../../domain/core/text/format-dates';
 import { canClockIn, canClockOut } from '../../../domain/shifts/clocking';
 import { getShiftPeriod, isShiftUnfinished } from '../../../domain/shifts/shift-periods';
 import { useIsOnline } from '../../../hooks/core/use-connectivity';
@@ -19,8 +19,8 @@ import { StaleDataNotice } from '../../shared/states/LiveList';
 import { PendingState } from '../../shared/states/PendingState';
 import { ClockCard } from '../clocking/ClockCard';
 import { ClockQueueNotices } from '../clocking/ClockQueueNotices';
-import { ShiftCard } from './ShiftCard';
 import { ShiftContactButtons } from '../ShiftContactButtons';
+import { ShiftCard } from './ShiftCard';
 
 function ShiftSection({ title, shifts, now }: { title: string; shifts: LocalShift[]; now: number }) {
   if (shifts.length === 0) return null;

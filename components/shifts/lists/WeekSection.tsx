@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 
-import { formatDate, formatTimeRange } from '../../../domain/core/format-dates';
-import { formatCount } from '../../../domain/core/format-text';
 import { formatPence } from '../../../domain/core/money';
+import { formatDate, formatTimeRange } from '../../../domain/core/text/format-dates';
+import { formatCount } from '../../../domain/core/text/format-text';
 import { getShiftPay } from '../../../domain/shifts/payable-period';
 import type { Shift } from '../../../domain/shifts/shift';
 import { formatWeekTitle, type ShiftWeek } from '../../../domain/shifts/shift-weeks';

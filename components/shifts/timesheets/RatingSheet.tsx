@@ -2,7 +2,7 @@ import { Fragment, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import * as z from 'zod';
 
-import { formatDate } from '../../../domain/core/format-dates';
+import { formatDate } from '../../../domain/core/text/format-dates';
 import { rateShiftContract, type RatingRequest } from '../../../domain/shifts/contracts';
 import type { Shift } from '../../../domain/shifts/shift';
 import { useRateShifts } from '../../../hooks/shifts/use-rate-shifts';

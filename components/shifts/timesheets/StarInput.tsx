@@ -1,7 +1,7 @@
 import Star from 'lucide-react-native/icons/star';
 import { View } from 'react-native';
 
-import { formatCount } from '../../../domain/core/format-text';
+import { formatCount } from '../../../domain/core/text/format-text';
 import { RATING_SCORES } from '../../../domain/shifts/contracts';
 import { SpringPressable } from '../../shared/controls/SpringPressable';
 import { Field } from '../../shared/forms/Field';

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatDate } from '../../../domain/core/format-dates';
-import { formatHours, preventLineBreaks } from '../../../domain/core/format-text';
 import { formatPence } from '../../../domain/core/money';
+import { formatDate } from '../../../domain/core/text/format-dates';
+import { formatHours, preventLineBreaks } from '../../../domain/core/text/format-text';
 import { formatShiftTimes } from '../../../domain/shifts/format-shift';
 import { getShiftPay } from '../../../domain/shifts/payable-period';
 import type { Shift } from '../../../domain/shifts/shift';

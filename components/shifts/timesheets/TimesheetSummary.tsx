@@ -1,8 +1,8 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { View } from 'react-native';
 
-import { formatRelativeDate } from '../../../domain/core/format-dates';
-import { preventLineBreaks } from '../../../domain/core/format-text';
+import { formatRelativeDate } from '../../../domain/core/text/format-dates';
+import { preventLineBreaks } from '../../../domain/core/text/format-text';
 import type { Shift } from '../../../domain/shifts/shift';
 import { useIsNarrowScreen } from '../../../hooks/ui/use-is-narrow-screen';
 import { AppText } from '../../shared/AppText';

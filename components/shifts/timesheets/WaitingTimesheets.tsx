@@ -3,8 +3,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Fragment, useState } from 'react';
 import { View } from 'react-native';
 
-import { formatCount } from '../../../domain/core/format-text';
 import { formatPence } from '../../../domain/core/money';
+import { formatCount } from '../../../domain/core/text/format-text';
 import { sumBy } from '../../../domain/pay/pay';
 import { MAX_BULK_APPROVAL_COUNT } from '../../../domain/shifts/contracts';
 import { getShiftPay } from '../../../domain/shifts/payable-period';

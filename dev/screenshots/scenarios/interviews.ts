@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 
 import { PENDING_APPLICATION_STATUSES } from '../../../domain/hiring/application';
 import { getCollection, listData, requireData } from '../../../functions/src/core/firestore';
-import { saveDocuments } from '../../seed/writers';
+import { saveDocuments } from '../../seed/writers/document-writers';
 import { buildStateScenarios, type Scenario, type ScenarioServer } from '../scenario';
 
 const queue: Scenario = { name: 'interviews', userId: 'grace', path: '/staff/interviews' };

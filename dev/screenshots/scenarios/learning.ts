@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import { getCollection, listData } from '../../../functions/src/core/firestore';
-import { saveDocuments } from '../../seed/writers';
+import { saveDocuments } from '../../seed/writers/document-writers';
 import { buildStateScenarios, type Scenario, type ScenarioServer } from '../scenario';
 
 /** Other scenarios show the modules, so they are restored after the capture. */

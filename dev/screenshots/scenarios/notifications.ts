@@ -1,5 +1,5 @@
 import { buildNotification } from '../../../functions/src/notifications/add-notification';
-import { saveDocuments } from '../../seed/writers';
+import { saveDocuments } from '../../seed/writers/document-writers';
 import { buildStateScenarios, type Scenario } from '../scenario';
 
 const notifications: Scenario = { name: 'notifications', userId: 'amara', path: '/notifications' };

@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import { getCollection, listData } from '../../../functions/src/core/firestore';
-import { saveDocuments } from '../../seed/writers';
+import { saveDocuments } from '../../seed/writers/document-writers';
 import { runWithoutTriggers } from '../../stack/emulator-api';
 import { buildStateScenarios, type Scenario, type ScenarioServer } from '../scenario';
 

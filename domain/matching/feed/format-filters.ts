@@ -1,6 +1,6 @@
-import { formatDate } from '../../core/format-dates';
-import { preventLineBreaks } from '../../core/format-text';
 import { CHEF_LEVELS, LEVEL_SHORT_LABELS } from '../../core/levels';
+import { formatDate } from '../../core/text/format-dates';
+import { preventLineBreaks } from '../../core/text/format-text';
 import { WORK_TYPE_LABELS } from '../../core/work-types';
 import { formatShortRate } from '../format-match';
 import type { FeedJob } from './feed';

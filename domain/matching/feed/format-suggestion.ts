@@ -1,6 +1,6 @@
 import type { ChefProfile } from '../../chefs/chef-profile';
-import { formatCount } from '../../core/format-text';
 import { MAX_RADIUS_KM } from '../../core/limits';
+import { formatCount } from '../../core/text/format-text';
 import { formatShortRate } from '../format-match';
 import { DEFAULT_ALERT_PREFERENCE } from '../job-alert';
 import type { FeedSuggestion, Relaxation } from './suggestion';

@@ -1,5 +1,5 @@
 import type { ChefProfile } from '../../../domain/chefs/chef-profile';
-import { formatShortName } from '../../../domain/core/format-text';
+import { formatShortName } from '../../../domain/core/text/format-text';
 import { getSupportThreadId } from '../../../domain/messages/thread';
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';

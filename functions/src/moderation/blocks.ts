@@ -1,6 +1,6 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
-import { formatShortName } from '../../../domain/core/format-text';
+import { formatShortName } from '../../../domain/core/text/format-text';
 import { getBlockId } from '../../../domain/moderation/block';
 import type { BlockUserRequest } from '../../../domain/moderation/contracts';
 import type { CallerContext } from '../core/context';

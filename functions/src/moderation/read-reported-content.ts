@@ -1,5 +1,5 @@
 import { formatBookingSummary } from '../../../domain/bookings/format-booking';
-import { cleanText } from '../../../domain/core/clean-text';
+import { cleanText } from '../../../domain/core/text/clean-text';
 import type { RequestedTarget } from '../../../domain/moderation/contracts';
 import {
   canReportMessage,

@@ -1,6 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 
-import { truncateText } from '../../../domain/core/truncate-text';
+import { truncateText } from '../../../domain/core/text/truncate-text';
 import { isPushSilenced } from '../../../domain/matching/job-alert';
 import type { Notification } from '../../../domain/notifications/notification';
 import type { ServerContext } from '../core/context';

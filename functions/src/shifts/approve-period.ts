@@ -1,5 +1,5 @@
-import { formatHours } from '../../../domain/core/format-text';
 import { formatPence } from '../../../domain/core/money';
+import { formatHours } from '../../../domain/core/text/format-text';
 import type { WorkedPeriod } from '../../../domain/pay/pay';
 import { calculateShiftPay, type ShiftPay } from '../../../domain/shifts/payable-period';
 import { appendHistory } from '../../../domain/shifts/shift-history';

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { DAY_MS } from '../../../domain/core/durations';
-import { formatTimeRange } from '../../../domain/core/format-dates';
+import { formatTimeRange } from '../../../domain/core/text/format-dates';
 import type { WorkedPeriod } from '../../../domain/pay/pay';
 import { MAX_FUTURE_OFFSET_MS } from '../../../domain/shifts/clocking';
 import type { CorrectionRequest } from '../../../domain/shifts/contracts';

@@ -1,6 +1,6 @@
 import { getWeekday } from '../../../domain/core/calendar';
-import { formatCount } from '../../../domain/core/format-text';
 import { getLondonDate, getLondonInstant } from '../../../domain/core/london-time';
+import { formatCount } from '../../../domain/core/text/format-text';
 import type { ServerContext } from '../core/context';
 import { getCollection, iteratePages } from '../core/firestore';
 import { addNotification } from '../notifications/add-notification';

@@ -1,7 +1,7 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { DELETED_CHEF_NAME, DELETED_VENUE_NAME } from '../../../domain/accounts/deletion';
-import { formatDate } from '../../../domain/core/format-dates';
+import { formatDate } from '../../../domain/core/text/format-dates';
 import type { Notification, NotificationPayload } from '../../../domain/notifications/notification';
 import type { Shift } from '../../../domain/shifts/shift';
 import type { CallerContext, ServerContext } from '../core/context';

@@ -1,4 +1,4 @@
-import { saveDocuments } from '../../../dev/seed/writers';
+import { saveDocuments } from '../../../dev/seed/writers/document-writers';
 import { getSignInCodeReference } from '../../../functions/src/auth/sign-in-codes';
 import { refreshPublicChefProfile } from '../../../functions/src/chefs/public-profile';
 import { syncChefName } from '../../../functions/src/chefs/sync-chef-name';

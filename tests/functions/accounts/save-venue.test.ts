@@ -1,8 +1,8 @@
 import { buildVenue } from '../../../dev/builders/accounts';
 import { buildApplication } from '../../../dev/builders/applications';
 import { buildBooking, buildShift } from '../../../dev/builders/bookings';
-import { saveHire } from '../../../dev/seed/hire-writer';
-import { saveDocuments } from '../../../dev/seed/writers';
+import { saveDocuments } from '../../../dev/seed/writers/document-writers';
+import { saveHire } from '../../../dev/seed/writers/hire-writer';
 import { saveVenueContract } from '../../../domain/accounts/contracts';
 import { consumeRateLimit } from '../../../functions/src/core/rate-limit';
 import { createChef, createClient, createClientWithVenue } from '../../factories/accounts';

@@ -1,7 +1,7 @@
 import { buildVenue } from '../../../dev/builders/accounts';
 import { buildBooking, buildShift } from '../../../dev/builders/bookings';
-import { saveHire } from '../../../dev/seed/hire-writer';
-import { saveDocuments } from '../../../dev/seed/writers';
+import { saveDocuments } from '../../../dev/seed/writers/document-writers';
+import { saveHire } from '../../../dev/seed/writers/hire-writer';
 import { replaceChefNameCopies } from '../../../functions/src/chefs/name-copies';
 import { syncChefName } from '../../../functions/src/chefs/sync-chef-name';
 import { createChef } from '../../factories/accounts';

@@ -1,4 +1,4 @@
-import { saveDocuments } from '../../../dev/seed/writers';
+import { saveDocuments } from '../../../dev/seed/writers/document-writers';
 import { previewPayRunContract } from '../../../domain/pay/contracts';
 import { createChef } from '../../factories/accounts';
 import {

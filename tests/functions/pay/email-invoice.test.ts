@@ -1,5 +1,5 @@
-import { emailInvoice } from '../../../functions/src/pay/invoices/email-invoice';
 import { MailRejectedError } from '../../../functions/src/gateways/types';
+import { emailInvoice } from '../../../functions/src/pay/invoices/email-invoice';
 import {
   INVOICE_TERMS,
   createInvoice,

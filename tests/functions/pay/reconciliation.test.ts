@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { buildChefProfile, buildClient, buildVenue } from '../../../dev/builders/accounts';
-import { saveDocuments } from '../../../dev/seed/writers';
+import { saveDocuments } from '../../../dev/seed/writers/document-writers';
 import { clearEmulators } from '../../../dev/stack/emulator-api';
 import { addDays } from '../../../domain/core/calendar';
 import { MINUTE_MS } from '../../../domain/core/durations';

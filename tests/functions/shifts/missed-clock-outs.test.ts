@@ -1,5 +1,5 @@
 import { buildShift } from '../../../dev/builders/bookings';
-import { saveDocuments } from '../../../dev/seed/writers';
+import { saveDocuments } from '../../../dev/seed/writers/document-writers';
 import { disputeMissedClockOuts } from '../../../functions/src/shifts/dispute-missed-clock-outs';
 import { createHiredShift, sendClockEvent } from '../../factories/shifts';
 import { setUpTestServer } from '../../support/test-server';

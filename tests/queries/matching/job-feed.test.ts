@@ -6,13 +6,13 @@ import { getSortValue, listJobsByBruteForce } from '../../../dev/brute-force-job
 import { buildAgedBooking, buildRandomCalendar } from '../../../dev/builders/aged-marketplace';
 import { getPortOffset, getPorts, LOOPBACK_HOST } from '../../../dev/environment';
 import { SeededRandom } from '../../../dev/random';
-import { saveDocuments } from '../../../dev/seed/writers';
+import { saveDocuments } from '../../../dev/seed/writers/document-writers';
 import { listDates } from '../../../domain/core/calendar';
 import { DAY_MS } from '../../../domain/core/durations';
 import { CHEF_LEVELS } from '../../../domain/core/levels';
 import { selectJobs } from '../../../domain/matching/feed/feed';
-import { JOB_SORT_KEYS, START_PERIODS } from '../../../domain/matching/feed/filters';
 import { collectJobs } from '../../../domain/matching/feed/feed-window';
+import { JOB_SORT_KEYS, START_PERIODS } from '../../../domain/matching/feed/filters';
 import { buildOpenBookingsQuery, createWindowFetcher } from '../../../lib/queries/matching';
 import { buildFeedCriteria, buildJob, FEED_NOW } from '../../factories/matching';
 import { FORMAT_1_NOW, loadMigratedFormat1 } from '../../support/format-1';

@@ -4,7 +4,7 @@ import {
   buildChefInvitationsQuery,
   buildClientInvitationsQuery,
   buildStaffInvitationsQuery,
-} from '../../../lib/queries/invitations';
+} from '../../../lib/queries/hiring';
 import { setUpRules } from '../../support/test-rules';
 
 const { listAllowedActors } = setUpRules();

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import { buildBooking } from '../../../dev/builders/bookings';
 import { buildApprovedShift } from '../../../dev/builders/pay';
-import { saveHire } from '../../../dev/seed/hire-writer';
+import { saveHire } from '../../../dev/seed/writers/hire-writer';
 import { completeDeletionContract, requestDeletionContract } from '../../../domain/accounts/contracts';
 import { DAY_MS } from '../../../domain/core/durations';
 import { saveDraft } from '../../../stores/message-store';

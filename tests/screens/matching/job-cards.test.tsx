@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildApplication } from '../../../dev/builders/applications';
-import { saveDocuments } from '../../../dev/seed/writers';
+import { saveDocuments } from '../../../dev/seed/writers/document-writers';
 import { createChef } from '../../factories/accounts';
 import { buildDailyJobs, buildHeldIntervals, FEED_NOW } from '../../factories/matching';
 import { createFeedSteps, findCard, scrollToEnd, waitForJobs } from '../../support/feed-steps';

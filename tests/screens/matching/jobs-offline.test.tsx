@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { disableNetwork } from 'firebase/firestore';
 
-import { saveDocuments } from '../../../dev/seed/writers';
+import { saveDocuments } from '../../../dev/seed/writers/document-writers';
 import { createChef } from '../../factories/accounts';
 import { buildDailyJobs } from '../../factories/matching';
 import { createFeedSteps, scrollToEnd, waitForJobs } from '../../support/feed-steps';

@@ -7,8 +7,8 @@ import { HOUR_MS, MINUTE_MS } from '../../../domain/core/durations';
 import { createRecruiter } from '../../factories/accounts';
 import { createHiredShift, createShiftStartingIn, createTimesheet } from '../../factories/shifts';
 import { clockOut, waitForShift } from '../../support/shift-steps';
-import { tapElement } from '../../support/touches';
 import { pickTime, press, setOnline, setUpTestApp, typeText } from '../../support/test-app';
+import { tapElement } from '../../support/touches';
 
 const { server, renderApp, setTime } = setUpTestApp();
 

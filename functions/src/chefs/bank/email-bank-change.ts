@@ -1,8 +1,8 @@
 import * as logger from 'firebase-functions/logger';
 
 import type { BankAccount } from '../../../../domain/chefs/bank-account';
-import { formatDate } from '../../../../domain/core/format-dates';
 import { getLondonDate, getLondonTime } from '../../../../domain/core/london-time';
+import { formatDate } from '../../../../domain/core/text/format-dates';
 import type { ServerContext } from '../../core/context';
 import { getCollection } from '../../core/firestore';
 import { escapeHtml, renderMailHtml } from '../../core/mail-layout';

@@ -3,8 +3,8 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { ChefProfile } from '../../../../domain/chefs/chef-profile';
 import { countShiftsAfterExpiry, formatExpiryDate } from '../../../../domain/chefs/right-to-work';
 import { buildRejectedSubmission } from '../../../../domain/chefs/verification';
-import { formatCount } from '../../../../domain/core/format-text';
 import { getDayStart, getLondonDate } from '../../../../domain/core/london-time';
+import { formatCount } from '../../../../domain/core/text/format-text';
 import type { ServerContext } from '../../core/context';
 import { getCollection } from '../../core/firestore';
 import {

@@ -1,6 +1,6 @@
 import type { Booking } from '../../../../domain/bookings/booking';
 import { MAX_CHEF_COUNT } from '../../../../domain/bookings/booking-limits';
-import { formatShortName } from '../../../../domain/core/format-text';
+import { formatShortName } from '../../../../domain/core/text/format-text';
 import { getApplicationId } from '../../../../domain/hiring/application';
 import { findInvitationRefusal, getClientShiftCount } from '../../../../domain/hiring/invitation';
 import type { EarlierChef, ListEarlierChefsRequest } from '../../../../domain/hiring/invitation-contracts';

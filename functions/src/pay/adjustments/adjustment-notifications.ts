@@ -1,6 +1,6 @@
-import { formatDate } from '../../../../domain/core/format-dates';
-import { formatHours } from '../../../../domain/core/format-text';
 import { formatPence } from '../../../../domain/core/money';
+import { formatDate } from '../../../../domain/core/text/format-dates';
+import { formatHours } from '../../../../domain/core/text/format-text';
 import type { PayAdjustment } from '../../../../domain/pay/adjustment';
 import type { NotificationContent } from '../../notifications/add-notification';
 

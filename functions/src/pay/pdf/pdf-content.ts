@@ -1,7 +1,7 @@
 /** The text of an invoice's or a statement's PDF. It uses only issued values, so a later export is identical. */
-import { formatDate } from '../../../../domain/core/format-dates';
 import { LEVEL_LABELS } from '../../../../domain/core/levels';
 import { formatPence } from '../../../../domain/core/money';
+import { formatDate } from '../../../../domain/core/text/format-dates';
 import {
   formatFullDate,
   formatFullDateAt,

@@ -1,19 +1,19 @@
 /** Writes a seeded shift, and clocks it with the real handlers. */
-import type { Role } from '../../domain/accounts/user';
-import type { Venue } from '../../domain/accounts/venue';
-import type { Booking } from '../../domain/bookings/booking';
-import { buildScheduledShift, type Interval } from '../../domain/bookings/schedule';
-import type { ChefProfile } from '../../domain/chefs/chef-profile';
-import { addDays } from '../../domain/core/calendar';
-import { HOUR_MS, MINUTE_MS } from '../../domain/core/durations';
-import { getLondonDate, getLondonTime } from '../../domain/core/london-time';
-import type { ClockKind } from '../../domain/shifts/clock-event';
-import type { Shift } from '../../domain/shifts/shift';
-import { buildCancellationChanges } from '../../domain/shifts/shift-history';
-import type { CallerContext, ServerContext } from '../../functions/src/core/context';
-import { recordClockEvent } from '../../functions/src/shifts/record-clock-event';
-import { buildUser } from '../builders/accounts';
-import { buildBooking, buildShift } from '../builders/bookings';
+import type { Role } from '../../../domain/accounts/user';
+import type { Venue } from '../../../domain/accounts/venue';
+import type { Booking } from '../../../domain/bookings/booking';
+import { buildScheduledShift, type Interval } from '../../../domain/bookings/schedule';
+import type { ChefProfile } from '../../../domain/chefs/chef-profile';
+import { addDays } from '../../../domain/core/calendar';
+import { HOUR_MS, MINUTE_MS } from '../../../domain/core/durations';
+import { getLondonDate, getLondonTime } from '../../../domain/core/london-time';
+import type { ClockKind } from '../../../domain/shifts/clock-event';
+import type { Shift } from '../../../domain/shifts/shift';
+import { buildCancellationChanges } from '../../../domain/shifts/shift-history';
+import type { CallerContext, ServerContext } from '../../../functions/src/core/context';
+import { recordClockEvent } from '../../../functions/src/shifts/record-clock-event';
+import { buildUser } from '../../builders/accounts';
+import { buildBooking, buildShift } from '../../builders/bookings';
 import { saveHire } from './hire-writer';
 
 const METRES_PER_DEGREE = 111_195;

@@ -1,9 +1,9 @@
-import { MINUTE_MS } from '../../domain/core/durations';
-import { applyMessageToThread } from '../../domain/messages/thread-rules';
-import type { ServerContext } from '../../functions/src/core/context';
-import { getCollection, requireData } from '../../functions/src/core/firestore';
-import { deliverMessage } from '../../functions/src/messages/deliver-message';
-import { buildMessage } from '../builders/messages';
+import { MINUTE_MS } from '../../../domain/core/durations';
+import { applyMessageToThread } from '../../../domain/messages/thread-rules';
+import type { ServerContext } from '../../../functions/src/core/context';
+import { getCollection, requireData } from '../../../functions/src/core/firestore';
+import { deliverMessage } from '../../../functions/src/messages/deliver-message';
+import { buildMessage } from '../../builders/messages';
 
 export type SeedMessage = [senderId: string, minutesAgo: number, text: string, shiftId?: string];
 

@@ -2,8 +2,8 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import { countDaysBetween } from './calendar';
-import { getLondonDate, getLondonTime } from './london-time';
+import { countDaysBetween } from '../calendar';
+import { getLondonDate, getLondonTime } from '../london-time';
 
 const RELATIVE_DAY_LABELS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 

@@ -1,13 +1,13 @@
-import type { Client } from '../../domain/accounts/client';
-import type { User } from '../../domain/accounts/user';
-import type { ChefProfile } from '../../domain/chefs/chef-profile';
-import type { CollectionName, DocumentTypes } from '../../domain/core/collections';
-import { buildSupportThread } from '../../domain/messages/thread';
-import { encryptBankDetails } from '../../functions/src/chefs/bank-encryption';
-import type { ServerContext } from '../../functions/src/core/context';
-import { getCollection } from '../../functions/src/core/firestore';
-import { buildUser } from '../builders/accounts';
-import { saveAccount } from '../builders/save-account';
+import type { Client } from '../../../domain/accounts/client';
+import type { User } from '../../../domain/accounts/user';
+import type { ChefProfile } from '../../../domain/chefs/chef-profile';
+import type { CollectionName, DocumentTypes } from '../../../domain/core/collections';
+import { buildSupportThread } from '../../../domain/messages/thread';
+import { encryptBankDetails } from '../../../functions/src/chefs/bank-encryption';
+import type { ServerContext } from '../../../functions/src/core/context';
+import { getCollection } from '../../../functions/src/core/firestore';
+import { buildUser } from '../../builders/accounts';
+import { saveAccount } from '../../builders/save-account';
 
 export async function saveDocuments<Name extends CollectionName>(
   { db }: Pick<ServerContext, 'db'>,
