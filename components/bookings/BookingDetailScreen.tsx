@@ -1,13 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import type { Booking } from '../../domain/bookings/booking';
+import { isAcceptingApplications } from '../../domain/bookings/booking-changes';
 import { isBookingActive } from '../../domain/bookings/booking-state';
 import { formatBookingDates, formatBookingTimes } from '../../domain/bookings/format-booking';
 import { LEVEL_LABELS } from '../../domain/core/levels';
 import { formatPence } from '../../domain/core/money';
 import { preventLineBreaks } from '../../domain/core/text/format-text';
 import { useLiveDocument } from '../../hooks/core/use-live-document';
-import { useToday } from '../../hooks/core/use-now';
+import { useNow, useToday } from '../../hooks/core/use-now';
 import { useIsNarrowScreen } from '../../hooks/ui/use-is-narrow-screen';
 import { BookingStaffing } from '../hiring/BookingStaffing';
 import { InviteChefsCard } from '../hiring/invitations/InviteChefsCard';
@@ -22,6 +23,7 @@ import { BookingTermsCard } from './BookingTermsCard';
 import { BookingVenueCard } from './BookingVenueCard';
 
 function BookingDetail({ booking }: { booking: Booking }) {
+  const now = useNow();
   const today = useToday();
   const { inviteFrom } = useLocalSearchParams<{ inviteFrom?: string }>();
   const isActive = isBookingActive(booking);
@@ -45,7 +47,7 @@ function BookingDetail({ booking }: { booking: Booking }) {
           <InviteChefsCard booking={booking} earlierBookingId={inviteFrom} />
         )}
         <BookingStaffing booking={booking} />
-        {booking.acceptsApplications && <AlertedChefsNotice booking={booking} />}
+        {isAcceptingApplications(booking, now) && <AlertedChefsNotice booking={booking} />}
         <BookingVenueCard booking={booking} />
         <BookingTermsCard booking={booking} />
       </ScrollContent>
