@@ -46,7 +46,6 @@ function createScreensProject(platform) {
 }
 
 module.exports = {
-  testSequencer: '<rootDir>/tests/support/test-sequencer.js',
   testTimeout: 90_000,
   testSequencer: '<rootDir>/tests/support/test-sequencer.js',
   projects: [

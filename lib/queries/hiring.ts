@@ -262,7 +262,7 @@ export function buildStaffApplicationsQuery(db: Firestore, bookingId: string, li
   );
 }
 
-const MAX_COVER_SHIFT_COUNT = 10;
+const MAX_STAFF_COVER_SHIFT_COUNT = 10;
 
 /** A booking's cancelled shifts for which cover was offered or posted, latest first. */
 export function buildStaffCoverShiftsQuery(db: Firestore, bookingId: string) {
@@ -271,6 +271,6 @@ export function buildStaffCoverShiftsQuery(db: Firestore, bookingId: string) {
     where('bookingId', '==', bookingId),
     where('coverStatus', 'in', ['offered', 'posted']),
     orderBy('startsAt', 'desc'),
-    limit(MAX_COVER_SHIFT_COUNT),
+    limit(MAX_STAFF_COVER_SHIFT_COUNT),
   );
 }

@@ -2,9 +2,10 @@ const { default: Sequencer } = require('@jest/test-sequencer');
 
 /**
  * The route tests run first: the emulator keeps the listeners of earlier screen tests, which makes seeding
- * several times slower. The other screen tests follow, so that short files fill the workers at the end.
+ * several times slower. They also fill the transform cache of both screen projects, while the other
+ * workers run the Node projects.
  */
-const PATH_PATTERNS = [/routes\.test\.tsx$/, /marketplace/, /\.tsx$/, /./];
+const PATH_PATTERNS = [/routes\.test\.tsx$/, /marketplace/, /\.ts$/, /\.tsx$/];
 
 const getRank = ({ path }) => PATH_PATTERNS.findIndex((pattern) => pattern.test(path));
 
