@@ -5,8 +5,9 @@ import { createFunctions } from '../../functions/src/create-functions';
 import { createEmulatorAdminApp } from '../admin-app';
 import { createDevCallables } from './dev-callables';
 import { createDevServerGateways } from './gateways';
+import { logTriggerErrors } from './log-trigger-errors';
 
 createEmulatorAdminApp();
 setGlobalOptions({ region: FUNCTIONS_REGION });
 
-module.exports = { ...createFunctions(createDevServerGateways()), ...createDevCallables() };
+module.exports = { ...logTriggerErrors(createFunctions(createDevServerGateways())), ...createDevCallables() };
