@@ -6,12 +6,12 @@ import { useState } from 'react';
 
 import { formatVenueAddress } from '../../domain/accounts/venue';
 import type { Booking } from '../../domain/bookings/booking';
-import { estimateBookingCost } from '../../domain/bookings/booking-cost';
+import { estimateRemainingCost, type BookingCost } from '../../domain/bookings/booking-cost';
 import { isBookingActive } from '../../domain/bookings/booking-state';
-import { buildShiftSchedule } from '../../domain/bookings/schedule';
 import { formatPence } from '../../domain/core/money';
 import { formatCount, preventLineBreaks } from '../../domain/core/text/format-text';
-import { useSinglyCancelledShifts } from '../../hooks/hiring/use-hire-shifts';
+import { useNow } from '../../hooks/core/use-now';
+import { useBookingShifts } from '../../hooks/hiring/use-hire-shifts';
 import { useBookingFee } from '../../hooks/pay/use-agency-terms';
 import { SpringPressable } from '../shared/controls/SpringPressable';
 import { Icon } from '../shared/Icon';
@@ -20,10 +20,17 @@ import { DetailRow } from '../shared/layout/DetailRow';
 import { Divider } from '../shared/layout/Divider';
 import { CostRows } from './CostCard';
 
+/** Returns `Estimate for 2 chefs`, or `Estimate for the 3 shifts left` once a shift has ended. */
+function describeEstimate({ chefCount, shiftsPerChef }: BookingCost, { shiftCount }: Booking): string {
+  return shiftsPerChef < shiftCount
+    ? `Estimate for the ${formatCount(shiftsPerChef, 'shift')} left`
+    : `Estimate for ${formatCount(chefCount, 'chef')}`;
+}
+
 function CostEstimate({ booking, feeBasisPoints }: { booking: Booking; feeBasisPoints: number }) {
-  const cancelledShifts = useSinglyCancelledShifts(booking);
-  const cost = estimateBookingCost(buildShiftSchedule(booking), booking, feeBasisPoints, cancelledShifts);
+  const cost = estimateRemainingCost(booking, useBookingShifts(booking), feeBasisPoints, useNow());
   const [isExpanded, setIsExpanded] = useState(false);
+  if (!cost) return null;
   return (
     <>
       <Divider />
@@ -35,7 +42,7 @@ function CostEstimate({ booking, feeBasisPoints }: { booking: Booking; feeBasisP
         <DetailRow
           icon={Banknote}
           title={`${formatPence(cost.totalPence)} with VAT`}
-          description={`Estimate for ${formatCount(cost.chefCount, 'chef')}`}
+          description={describeEstimate(cost, booking)}
           trailing={<Icon icon={isExpanded ? ChevronUp : ChevronDown} />}
         />
       </SpringPressable>
@@ -44,7 +51,6 @@ function CostEstimate({ booking, feeBasisPoints }: { booking: Booking; feeBasisP
   );
 }
 
-/** The venue and, while the whole schedule still applies, the estimated cost. */
 export function BookingVenueCard({ booking }: { booking: Booking }) {
   const feeBasisPoints = useBookingFee(booking.id);
   const hasEstimate = isBookingActive(booking) && booking.type !== 'perm' && booking.closeReason === null;

@@ -1,4 +1,5 @@
-import { estimateBookingCost } from './booking-cost';
+import { buildBooking, buildShift } from '../../dev/builders/bookings';
+import { estimateBookingCost, estimateRemainingCost } from './booking-cost';
 
 const OVERNIGHT_SHIFT = {
   startsAt: Date.parse('2027-01-16T17:00Z'),
@@ -38,4 +39,39 @@ test('subtracts a shift that one of two chefs cancelled', () => {
   const cost = estimateBookingCost([OVERNIGHT_SHIFT], terms, 0, [OVERNIGHT_SHIFT]);
 
   expect(cost).toMatchObject({ cancelledHours: 7.5, grossPence: 13_500, totalPence: 18_155 });
+});
+
+describe('the remaining cost of 8 paid hours at £16 on 12, 13 and 14 January', () => {
+  const booking = buildBooking({}, Date.parse('2027-01-11T08:00Z'), {
+    type: 'long_temp',
+    endDate: '2027-01-14',
+  });
+  const buildCoveredShift = (date) =>
+    buildShift(
+      booking,
+      { id: 'chef', fullName: 'Sam Reed' },
+      { date, status: 'cancelled', coverStatus: 'posted' },
+    );
+  const estimateAt = (time, hiredShifts = []) =>
+    estimateRemainingCost(booking, hiredShifts, 0, Date.parse(time));
+
+  test('includes a shift that is in progress', () => {
+    expect(estimateAt('2027-01-12T17:29Z')).toMatchObject({ shiftsPerChef: 3, grossPence: 38_400 });
+  });
+
+  test('omits a shift that has ended', () => {
+    expect(estimateAt('2027-01-12T17:30Z')).toMatchObject({ shiftsPerChef: 2, grossPence: 25_600 });
+  });
+
+  test('omits a shift that has cover', () => {
+    expect(estimateAt('2027-01-12T17:30Z', [buildCoveredShift('2027-01-14')]).grossPence).toBe(12_800);
+  });
+
+  test('omits an ended shift that had cover only once', () => {
+    expect(estimateAt('2027-01-12T17:30Z', [buildCoveredShift('2027-01-12')]).grossPence).toBe(25_600);
+  });
+
+  test('is null after the last shift', () => {
+    expect(estimateAt('2027-01-14T17:30Z')).toBeNull();
+  });
 });

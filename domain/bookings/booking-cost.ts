@@ -1,8 +1,12 @@
+import { isWorkedShift } from '../hiring/cover';
 import { calculateCharges, calculateScheduledHours, estimateGrossPence, type Charges } from '../pay/pay';
-import type { Interval } from './schedule';
+import type { Shift } from '../shifts/shift';
+import type { Booking } from './booking';
+import { buildShiftSchedule, type Interval } from './schedule';
 
 export interface BookingCost extends Required<Charges> {
   chefCount: number;
+  shiftsPerChef: number;
   hoursPerChef: number;
   cancelledHours: number;
   feeBasisPoints: number;
@@ -21,9 +25,27 @@ export function estimateBookingCost(
     estimateGrossPence(shifts, terms) * terms.chefsNeeded - estimateGrossPence(cancelledShifts, terms);
   return {
     chefCount: terms.chefsNeeded,
+    shiftsPerChef: shifts.length,
     hoursPerChef: sumHours(shifts),
     cancelledHours: sumHours(cancelledShifts),
     feeBasisPoints,
     ...calculateCharges([{ grossPence, feeBasisPoints }]),
   };
+}
+
+/**
+ * Returns the cost of the shifts of `booking` that have not ended, or null if there is none. It omits those
+ * of `hiredShifts` that have a `coverStatus`, because no replacement gets their dates.
+ */
+export function estimateRemainingCost(
+  booking: Booking,
+  hiredShifts: Shift[],
+  feeBasisPoints: number,
+  now: number,
+): BookingCost | null {
+  const isRemaining = ({ endsAt }: Interval) => endsAt > now;
+  const shifts = buildShiftSchedule(booking).filter(isRemaining);
+  if (shifts.length === 0) return null;
+  const cancelledShifts = hiredShifts.filter((shift) => shift.coverStatus && !isWorkedShift(shift));
+  return estimateBookingCost(shifts, booking, feeBasisPoints, cancelledShifts.filter(isRemaining));
 }

@@ -4,7 +4,6 @@ import { canEndHire } from '../../domain/bookings/booking-changes';
 import { addDays } from '../../domain/core/calendar';
 import { getDayStart, getLondonDate } from '../../domain/core/london-time';
 import type { Application } from '../../domain/hiring/application';
-import { isWorkedShift } from '../../domain/hiring/cover';
 import type { Shift } from '../../domain/shifts/shift';
 import { getCurrentShiftsStart } from '../../domain/shifts/shift-periods';
 import { useGateways } from '../../lib/gateways/context';
@@ -57,15 +56,6 @@ export function useBookingShifts(booking: Booking): Shift[] {
     hasShifts ? buildBookingCoverShiftsQuery(db, booking, getDayStart(today)) : null,
   );
   return mergeShifts(currentShifts.data, coverShifts.data);
-}
-
-/** Returns the past and future shifts of `booking` that were cancelled singly, and that no replacement gets. */
-export function useSinglyCancelledShifts(booking: Booking): Shift[] {
-  const { db } = useGateways();
-  const { id, startsAt, hiredCount, endedHireCount = 0 } = booking;
-  const query = hiredCount + endedHireCount > 0 ? buildBookingCoverShiftsQuery(db, booking, startsAt) : null;
-  const shifts = useLiveQuery(['bookingCancelledShifts', id], query).data ?? [];
-  return shifts.filter((shift) => !isWorkedShift(shift));
 }
 
 export function useHasPostedCover(booking: Booking): boolean {

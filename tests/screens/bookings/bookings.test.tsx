@@ -52,6 +52,26 @@ describe('client', () => {
     expect(await screen.findByText('Under the legal minimum for workers aged 21 and over')).toBeOnTheScreen();
   });
 
+  test('sees the booking’s agency fee in its estimate', async () => {
+    const { id } = await createBooking(server, venue);
+    await server.saveDocument('bookingFees', { id, clientId: client.id, feeBasisPoints: 1500 });
+    await renderApp({ user: client, path: `/client/booking/${id}` });
+
+    await press(/£197\.96 with VAT/);
+
+    expect(screen.getByText('£21.52')).toBeOnTheScreen();
+  });
+
+  test('sees an estimate of only the shifts that have not ended', async () => {
+    const schedule = { type: 'long_temp', startDate: '2027-01-09', endDate: '2027-01-12' };
+    const { id } = await createBooking(server, venue, schedule);
+
+    await renderApp({ user: client, path: `/client/booking/${id}` });
+
+    expect(await screen.findByText('Estimate for the 2 shifts left')).toBeOnTheScreen();
+    expect(screen.getByText('£344.28 with VAT')).toBeOnTheScreen();
+  });
+
   test('cannot post offline', async () => {
     const gateways = await renderApp({ user: client, path: '/client/booking/new' });
     await screen.findByLabelText('Hourly rate');
