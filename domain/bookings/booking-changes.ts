@@ -21,7 +21,7 @@ export function canEditBooking(booking: Booking): boolean {
   return isBookingActive(booking) && !booking.isRemoved;
 }
 
-/** Whether the end of a hire reopens its vacancy. `clientUser` is undefined for a deleted client. */
+/** Whether a cancellation reopens the vacancy or offers cover. `clientUser` is undefined for a deleted client. */
 export function canReopenVacancy({ isRemoved }: Booking, clientUser: User | undefined): boolean {
   return !isRemoved && !(clientUser && isUserSuspended(clientUser));
 }

@@ -3,14 +3,18 @@ import { calculateRatingScore, calculateRatingTotals } from '../../../domain/shi
 import { refreshPublicChefProfile } from '../chefs/public-profile';
 import type { ServerContext } from '../core/context';
 import { getCollection, requireData } from '../core/firestore';
+import { listShiftsOnFillableDates } from '../hiring/reads';
 import { closeVacancy } from '../hiring/suspension';
+import { clearCoverOffers } from '../hiring/writes';
 import { removeMessage } from '../messages/remove-message';
 
 /** Hired chefs keep their shifts. `isRemoved` is set first, so that nothing reopens the vacancy after it closes. */
 async function removeJob(bookingId: string, context: ServerContext): Promise<void> {
-  await getCollection(context.db, 'bookings')
-    .doc(bookingId)
-    .update({ isRemoved: true, duties: '', dressCode: '', notes: '' });
+  await context.db.runTransaction(async (transaction) => {
+    clearCoverOffers(transaction, context, await listShiftsOnFillableDates(transaction, context, bookingId));
+    const reference = getCollection(context.db, 'bookings').doc(bookingId);
+    transaction.update(reference, { isRemoved: true, duties: '', dressCode: '', notes: '' });
+  });
   await closeVacancy(context, bookingId);
 }
 

@@ -8,9 +8,12 @@ import {
   createHiredChef,
   createPostedBooking,
   expectRefusal,
+  findCover,
   listNotificationTitles,
   listShiftStatuses,
+  THREE_DAY_TERMS,
   withdrawFromHire,
+  withdrawFromShift,
 } from '../../factories/hiring';
 import { createBookingThread, createMessage, listMessages } from '../../factories/messages';
 import { createRatedShift, submitReport } from '../../factories/moderation';
@@ -155,6 +158,24 @@ describe('a removed job', () => {
       status: 'cancelled',
       acceptsApplications: false,
     });
+  });
+
+  test('loses its offer of cover', async () => {
+    const { booking, shifts } = await createHire(server, THREE_DAY_TERMS);
+    await withdrawFromShift(server, shifts[1]);
+
+    await removeJob(booking);
+
+    await expectRefusal(findCover(server, shifts[1]), 'cover_not_needed');
+  });
+
+  test('offers no cover when a chef withdraws from one shift', async () => {
+    const { booking, shifts } = await createHire(server, THREE_DAY_TERMS);
+    await removeJob(booking);
+
+    await withdrawFromShift(server, shifts[1]);
+
+    await expectRefusal(findCover(server, shifts[1]), 'cover_not_needed');
   });
 
   test('stays closed when one of two chefs withdraws', async () => {

@@ -1,4 +1,4 @@
-import { isUserSuspended } from '../../../../domain/accounts/user';
+import { canReopenVacancy } from '../../../../domain/bookings/booking-changes';
 import { getApplicationId } from '../../../../domain/hiring/application';
 import type { ShiftCancellationResult } from '../../../../domain/hiring/contracts';
 import { canCancelShift } from '../../../../domain/hiring/cover';
@@ -8,7 +8,7 @@ import { getCollection } from '../../core/firestore';
 import { RefusalError } from '../../core/refusal';
 import type { ShiftTransaction } from '../../shifts/shift-transaction';
 import { endHire, type Cancellation } from '../end-hire';
-import { listHireShifts, readUser } from '../reads';
+import { listHireShifts, readBooking, readUser } from '../reads';
 import { cancelShifts } from '../writes';
 
 type Cover = ShiftCancellationResult['cover'];
@@ -50,9 +50,10 @@ export async function cancelOneShift(
   const applicationReference = getCollection(db, 'applications').doc(
     getApplicationId(shift.bookingId, shift.chefId),
   );
-  const [application, shifts, clientUser] = await Promise.all([
+  const [application, shifts, booking, clientUser] = await Promise.all([
     transaction.get(applicationReference).then((snapshot) => snapshot.data()),
     listHireShifts(transaction, context, shift),
+    readBooking(transaction, context, shift.bookingId),
     readUser(transaction, context, shift.clientId),
   ]);
 
@@ -62,8 +63,8 @@ export async function cancelOneShift(
     return isReopened ? 'reopened' : 'none';
   }
   cancelShifts(transaction, context, [shift], cancellation);
-  if (clientUser && isUserSuspended(clientUser)) return 'none';
-  // An ended shift gets `coverStatus` too, because the booking's estimate omits the shifts that have one.
+  if (!canReopenVacancy(booking, clientUser)) return 'none';
+  // An ended shift gets `coverStatus` too, so that a repeated `reportNoShow` can tell that the hire continued.
   transaction.update(getCollection(db, 'shifts').doc(shift.id), { coverStatus: 'offered' });
   return shift.endsAt > now ? 'offered' : 'none';
 }

@@ -1,9 +1,8 @@
 /** What the cancellation of a cover booking does to the shift that it was posted for. */
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
-import { isUserSuspended } from '../../../../domain/accounts/user';
 import type { Booking } from '../../../../domain/bookings/booking';
-import { hasRemainingWork } from '../../../../domain/bookings/booking-changes';
+import { canReopenVacancy, hasRemainingWork } from '../../../../domain/bookings/booking-changes';
 import { getApplicationId } from '../../../../domain/hiring/application';
 import { listFilledDates } from '../../../../domain/hiring/cover';
 import type { Shift } from '../../../../domain/shifts/shift';
@@ -40,8 +39,8 @@ export async function readCoveredShift(
     listShiftsOnFillableDates(transaction, context, bookingId),
   ]);
   const isAwaitingReplacement = booking.acceptsApplications && application.data()?.status !== 'hired';
-  const isClientSuspended = clientUser !== undefined && isUserSuspended(clientUser);
-  const canOfferCover = hasRemainingWork(booking, now) && !isAwaitingReplacement && !isClientSuspended;
+  const canOfferCover =
+    hasRemainingWork(booking, now) && !isAwaitingReplacement && canReopenVacancy(booking, clientUser);
   return { shift, booking, fillableDateShifts, canOfferCover };
 }
 

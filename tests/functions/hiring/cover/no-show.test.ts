@@ -69,7 +69,7 @@ describe('reportNoShow', () => {
     expect(await server.getDocument('applications', applicationId)).toMatchObject({ closeReason: 'no_show' });
   });
 
-  test('sets coverStatus on an ended shift, so that the estimate omits it', async () => {
+  test('sets coverStatus on an ended shift of a hire that continues', async () => {
     const { shifts } = await createHire(server, THREE_DAY_TERMS);
 
     await reportNoShow(server, shifts[0], SHIFT_LENGTH_MINS + 30);
