@@ -2,7 +2,11 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState } from 'react';
 
 import type { ChefProfile } from '../../../domain/chefs/chef-profile';
-import { countShiftsAfterExpiry, EXPIRY_REMINDER_DAYS } from '../../../domain/chefs/right-to-work';
+import {
+  countShiftsAfterExpiry,
+  EXPIRY_REMINDER_DAYS,
+  getExpiryReminderAt,
+} from '../../../domain/chefs/right-to-work';
 import type { ReviewedProfile } from '../../../domain/chefs/verification';
 import { addDays } from '../../../domain/core/calendar';
 import { LEVEL_LABELS } from '../../../domain/core/levels';
@@ -63,7 +67,11 @@ export function ApproveSheet({ profile, reviewed, onClose }: DecisionSheetProps)
           mode="date"
           datePattern="d MMMM yyyy"
           label="Expires on"
-          hint={`We remind you and the chef ${EXPIRY_REMINDER_DAYS} days before.`}
+          hint={
+            getExpiryReminderAt(expiresOn) > now
+              ? `We remind you and the chef ${EXPIRY_REMINDER_DAYS} days before.`
+              : 'That’s soon, so we remind you and the chef today.'
+          }
           value={expiresOn}
           minimumDate={tomorrow}
           onChange={setExpiresOn}
