@@ -109,7 +109,7 @@ function seedSuspensions(context: ServerContext): Promise<unknown> {
   ]);
 }
 
-function lockSignIn(context: ServerContext, email: string): Promise<unknown> {
+export function lockSignIn(context: ServerContext, email: string): Promise<unknown> {
   const { now } = context;
   return getSignInCodeReference(context, email).set({
     codeHash: null,

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { lockSignIn } from '../../../dev/seed/people';
 import { peopleSearchMigration } from '../../../scripts/migrations/accounts';
 import { createChef, createClient, createClientWithVenue, createRecruiter } from '../../factories/accounts';
 import { createBooking } from '../../factories/bookings';
@@ -27,7 +28,7 @@ test('a search lists only the people who match', async () => {
   await typeText('Search people', 'BRONTE');
 
   await waitFor(() => {
-    expect(screen.queryByText('Amara Okafor')).toBeNull();
+    expect(screen.queryByText('Amara Okafor')).not.toBeOnTheScreen();
     expect(screen.getByText('Zoë Brontë')).toBeOnTheScreen();
   });
 });
@@ -68,6 +69,27 @@ test('a restored account shows as active', async () => {
   await press('Restore');
 
   expect(await screen.findByText('Active')).toBeOnTheScreen();
+});
+
+test('staff cancel one shift with a reason', async () => {
+  const chef = await createChefWithShift();
+  await renderPerson(chef);
+  await press(/^Cancel The Copper Larder/);
+  await typeText('Reason', 'In hospital');
+
+  await press('Cancel shift');
+
+  await waitFor(async () => expect(await listShiftStatuses(server, chef)).toEqual(['cancelled']));
+});
+
+test('staff unlock a sign-in that wrong codes locked', async () => {
+  const chef = await createChef(server, {}, { email: 'locked@example.com' });
+  await lockSignIn(server, 'locked@example.com');
+  await renderPerson(chef);
+
+  await press('Unlock sign-in');
+
+  await waitFor(() => expect(screen.queryByText('Sign-in is locked')).not.toBeOnTheScreen());
 });
 
 test('a held shift after the right to work expires is marked', async () => {

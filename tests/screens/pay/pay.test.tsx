@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { DEV_MAIL_COLLECTION } from '../../../dev/dev-collections';
 import { getWeekStart } from '../../../domain/bookings/schedule';
 import { getLondonDate } from '../../../domain/core/london-time';
+import { exportPayrollContract } from '../../../domain/pay/contracts';
 import { EMPTY_TOTALS } from '../../../domain/pay/pay-documents';
 import { createChef } from '../../factories/accounts';
 import {
@@ -173,7 +174,7 @@ describe('staff', () => {
 
     await screen.findByText('Something went wrong. Please try again.');
     expect(screen.getByRole('button', { name: 'Export payroll file' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Confirm payment' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Confirm payment' })).not.toBeOnTheScreen();
   });
 
   test('see changed bank details before the export', async () => {
@@ -199,6 +200,22 @@ describe('staff', () => {
     expect(await screen.findByText('On the next statement')).toBeOnTheScreen();
   });
 
+  test('record a direct payment to a chef whom the payroll file omits', async () => {
+    const statementId = `${FIRST_RUN_ID}_1`;
+    await createPayableShift(server, parties);
+    await createPayRun(server, parties, { payRunId: FIRST_RUN_ID });
+    await server.db.doc(`bankAccounts/${parties.chef.bankRef}`).delete();
+    await server.invokeCallable(exportPayrollContract, parties.recruiter, { payRunId: FIRST_RUN_ID });
+    await renderApp({ user: parties.recruiter, path: `/staff/statement/${statementId}` });
+
+    await press('Mark as paid');
+    await press('Yes, mark as paid');
+
+    await waitFor(async () =>
+      expect(await server.getDocument('payStatements', statementId)).toMatchObject({ status: 'paid' }),
+    );
+  });
+
   test('write off a waiting reduction from the preview', async () => {
     await adjustShift(server, parties, await createPaidShift(server, parties), 6);
     await server.saveDocument(
@@ -211,7 +228,7 @@ describe('staff', () => {
     await typeText('Reason', 'Too small to recover');
     await press('Write it off');
 
-    await waitFor(() => expect(screen.queryByText('Corrections that wait')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Corrections that wait')).not.toBeOnTheScreen());
   });
 
   test('see a set-aside shift in the preview', async () => {
