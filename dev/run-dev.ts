@@ -11,6 +11,7 @@ import { getPortOffset, getPorts, LOOPBACK_HOST } from './environment';
 import { runScheduledJobs } from './functions/scheduled-jobs';
 import { seedEmulators } from './seed/seed-emulators';
 import { startBackend } from './stack/backend';
+import { watchDevFunctions } from './stack/functions-build';
 import { runScript } from './stack/lifecycle';
 import { getPreviewUrl, startMetro } from './stack/metro';
 import { requireFreePorts, SetupError } from './stack/preflight';
@@ -52,6 +53,7 @@ runScript(async () => {
     onMail: ({ to, subject }) => console.log(`Email to ${to}: ${subject}`),
   });
   await Promise.all([
+    watchDevFunctions(),
     startMetro('preview'),
     !options['preview-only'] && startMetro('phone', lanAddress),
     !options['no-seed'] && seedEmulators(),

@@ -1,10 +1,6 @@
-import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { dirname } from 'node:path';
-
-import { context as createBuildContext, type BuildResult } from 'esbuild';
+import { rmSync, writeFileSync } from 'node:fs';
 
 import baseConfig from '../../firebase.dev.json';
-import { FUNCTIONS_BUNDLE_OPTIONS } from '../../scripts/functions-bundle';
 import {
   DEV_PROJECT_ID,
   getPortOffset,
@@ -14,34 +10,13 @@ import {
   type Ports,
 } from '../environment';
 import { setClockOffset } from '../functions/dev-time';
+import { buildDevFunctions } from './functions-build';
 import { addCleanup } from './lifecycle';
 import { requireExecutable, requireFreePorts } from './preflight';
 import { startService } from './service';
 import { getStackDirectory } from './stack-directory';
 
 export type EmulatorName = 'auth' | 'firestore' | 'functions';
-
-/** Every running stack restarts its functions when the bundle is written, so unchanged output is skipped. */
-function writeChangedFiles({ outputFiles = [] }: BuildResult): void {
-  for (const { path, text } of outputFiles) {
-    if (existsSync(path) && readFileSync(path, 'utf8') === text) continue;
-    mkdirSync(dirname(path), { recursive: true });
-    writeFileSync(path, text);
-  }
-}
-
-async function buildAndWatchFunctions(): Promise<void> {
-  const build = await createBuildContext({
-    ...FUNCTIONS_BUNDLE_OPTIONS,
-    entryPoints: ['dev/functions/index.ts'],
-    outfile: 'dev/functions/lib/index.js',
-    write: false,
-    plugins: [{ name: 'write-changed-files', setup: (pluginBuild) => pluginBuild.onEnd(writeChangedFiles) }],
-  });
-  addCleanup(() => build.dispose());
-  await build.rebuild();
-  await build.watch();
-}
 
 /** The CLI takes hosts and ports only from a config file, so this writes firebase.dev.json with them added. */
 function writeEmulatorConfig(host: string, ports: Ports): string {
@@ -73,7 +48,7 @@ export async function startEmulators(names: EmulatorName[], host = LOOPBACK_HOST
   const args = ['emulators:start', '--project', DEV_PROJECT_ID, '--only', names.join(',')];
   if (names.includes('functions')) {
     setClockOffset(0);
-    await buildAndWatchFunctions();
+    await buildDevFunctions();
     // The inspector mode runs all functions in one process instead of one each, which saves
     // gigabytes and a cold start per function. Its port must not be reachable from the network.
     if (host === LOOPBACK_HOST) args.push('--inspect-functions', String(ports.inspector));
