@@ -15,7 +15,10 @@ const UNTRANSPILED_PACKAGES = [
 
 /** Jest runs CommonJS, and the functions load some libraries with `import()`. */
 const BABEL_PLUGINS = ['@babel/plugin-transform-dynamic-import'];
-const WORKER_BACKEND_SETUP = '<rootDir>/tests/support/worker-backend.ts';
+const BACKEND_SETUP_FILES = [
+  '<rootDir>/tests/support/worker-backend.ts',
+  '<rootDir>/tests/support/stack-trace-limit.js',
+];
 
 const nodeProject = {
   testEnvironment: 'node',
@@ -41,7 +44,7 @@ function createScreensProject(platform) {
     // Reading a global through Jest's sandbox is slow, and React reads these for every element.
     sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
-    setupFiles: [WORKER_BACKEND_SETUP, '<rootDir>/tests/support/screen-setup.js'],
+    setupFiles: [...BACKEND_SETUP_FILES, '<rootDir>/tests/support/screen-setup.js'],
   };
 }
 
@@ -57,13 +60,13 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'rules',
-      setupFiles: [WORKER_BACKEND_SETUP],
+      setupFiles: BACKEND_SETUP_FILES,
       testMatch: ['<rootDir>/tests/rules/**/*.test.ts'],
     },
     {
       ...nodeProject,
       displayName: 'functions',
-      setupFiles: [WORKER_BACKEND_SETUP],
+      setupFiles: BACKEND_SETUP_FILES,
       testMatch: ['<rootDir>/tests/{functions,queries}/**/*.test.ts'],
     },
     {

@@ -11,6 +11,8 @@ import { runCommand, startService } from './stack/service';
 /** The ports of four backends stay below those of a second checkout at offset 100. */
 const MAX_WORKER_COUNT = 4;
 const BYTES_PER_WORKER = 3.5 * 2 ** 30;
+/** Jest replaces a worker above this heap size. Each screen test file retains about 150 MB, and a restart takes seconds. */
+const WORKER_HEAP_LIMIT_BYTES = Math.min(3 * 2 ** 30, Math.floor(totalmem() / 8));
 /** With fewer files, a worker saves less time than its backend takes to start. */
 const MIN_FILES_PER_WORKER = 15;
 /** The JVM's optimising compiler and parallel collector cost more CPU than they save in a run of minutes. */
@@ -19,7 +21,7 @@ const JAVA_OPTIONS = '-Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1';
 function chooseWorkerCount(jestArgs: string[]): number {
   if (process.env.TEST_WORKERS) return Number(process.env.TEST_WORKERS);
   const fileList = execFileSync('jest', ['--listTests', ...jestArgs], { encoding: 'utf8' });
-  const fileCount = fileList.match(/\.test\.tsx?$/gm)?.length ?? 0;
+  const fileCount = fileList.match(/\.test\.tsx?\b/g)?.length ?? 0;
   const limits = [
     MAX_WORKER_COUNT,
     availableParallelism(),
@@ -49,5 +51,9 @@ runScript(async () => {
   switchToIsolatedPorts();
   const workerCount = chooseWorkerCount(jestArgs);
   await Promise.all(Array.from({ length: workerCount }, (_, workerIndex) => startWorkerBackend(workerIndex)));
-  return runCommand('jest', [`--maxWorkers=${workerCount}`, '--workerIdleMemoryLimit=1500MB', ...jestArgs]);
+  return runCommand('jest', [
+    `--maxWorkers=${workerCount}`,
+    `--workerIdleMemoryLimit=${WORKER_HEAP_LIMIT_BYTES}`,
+    ...jestArgs,
+  ]);
 });

@@ -45,5 +45,5 @@ test('check 1: a new chef signs up and completes the profile, is pending and can
   await press(/The Copper Larder/);
 
   expect(await screen.findByText('You can apply once verified')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Apply' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Apply' })).not.toBeOnTheScreen();
 });

@@ -16,7 +16,7 @@ test('check 9: rating an approved shift 5 and 4 counts once, and a second rating
   await press('Send rating');
 
   await screen.findByLabelText('Punctuality: 4 out of 5');
-  expect(screen.queryByRole('button', { name: 'Rate this shift' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Rate this shift' })).not.toBeOnTheScreen();
   const secondRating = { shiftId: shift.id, performance: 1, punctuality: 1, comment: '' };
   await expect(server.invokeCallable(rateShiftContract, client, secondRating)).rejects.toMatchObject({
     reason: 'already_rated',

@@ -17,5 +17,5 @@ export async function expectLoadedScreen(pathname) {
   await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
 
   expect(screen).toHavePathname(pathname);
-  expect(screen.queryByText(/^(We couldn’t (load|find)|Something went wrong)/)).toBeNull();
+  expect(screen.queryByText(/^(We couldn’t (load|find)|Something went wrong)/)).not.toBeOnTheScreen();
 }

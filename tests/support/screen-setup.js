@@ -1,7 +1,11 @@
 /** Test doubles for third-party native modules, as their own docs advise. Project modules are never mocked. */
 
-// React's development build captures a stack for every element, and Jest's limit of 100 frames makes that slow.
-Error.stackTraceLimit = 10;
+// Each export of react-native is a getter that calls `require`, which Jest resolves again at every access.
+const reactNative = require('react-native');
+for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(reactNative))) {
+  let value;
+  if (get) Object.defineProperty(reactNative, name, { get: () => (value ??= get()) });
+}
 
 // Firestore sends transactions through XMLHttpRequest, which a phone has and Node does not.
 globalThis.XMLHttpRequest = require('xhr2');

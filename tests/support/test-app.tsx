@@ -6,7 +6,7 @@ import { act, cleanup, configure, fireEvent, screen, waitFor } from '@testing-li
 import { renderRouter } from 'expo-router/testing-library';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
-import { setLogLevel, terminate } from 'firebase/firestore';
+import { doc, getDocFromServer, setLogLevel, terminate } from 'firebase/firestore';
 
 import { connectToEmulators, signInAsUser } from '../../dev/emulator-connection';
 import { DEV_PROJECT_ID } from '../../dev/environment';
@@ -24,6 +24,14 @@ setLogLevel('silent');
 // With an empty Jest cache, transforming the app takes minutes. At module level, no test timeout applies.
 for (const fileName of readdirSync('app', { recursive: true })) {
   if (fileName.endsWith('.tsx')) jest.requireActual(`../../app/${fileName}`);
+}
+
+/**
+ * The emulator keeps the listeners of a closed stream, and evaluates them again at every later write. A
+ * read follows the app's pending removals on the same stream, so its denial shows that they have arrived.
+ */
+function flushListenerRemovals(db) {
+  return getDocFromServer(doc(db, 'denied/document')).catch(() => undefined);
 }
 
 /**
@@ -45,6 +53,7 @@ export function setUpTestApp({
     cleanup();
     hideToast();
     if (!activeGateways) return;
+    await flushListenerRemovals(activeGateways.db);
     await terminate(activeGateways.db);
     await deleteApp(activeGateways.auth.app);
     activeGateways = null;

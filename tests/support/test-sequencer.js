@@ -1,9 +1,8 @@
 const { default: Sequencer } = require('@jest/test-sequencer');
 
 /**
- * The route tests run first: the emulator keeps the listeners of earlier screen tests, which makes seeding
- * several times slower. They also fill the transform cache of both screen projects, while the other
- * workers run the Node projects.
+ * The longest files run first. The route tests also fill the transform cache of both screen projects,
+ * while the other workers run the Node projects.
  */
 const PATH_PATTERNS = [/routes\.test\.tsx$/, /marketplace/, /\.ts$/, /\.tsx$/];
 

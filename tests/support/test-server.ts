@@ -1,4 +1,4 @@
-import './esm-packages';
+import './unsandboxed-packages';
 
 import { randomUUID } from 'node:crypto';
 

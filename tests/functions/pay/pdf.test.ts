@@ -1,4 +1,4 @@
-import '../../support/esm-packages';
+import '../../support/unsandboxed-packages';
 
 import { exportInvoiceContract, exportStatementContract } from '../../../domain/pay/contracts';
 import { emailInvoice } from '../../../functions/src/pay/invoices/email-invoice';

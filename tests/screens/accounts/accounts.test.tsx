@@ -85,7 +85,7 @@ describe('a venue whose postcode is imprecise', () => {
     await press('Use my position');
 
     await screen.findByText(/^That position is too rough/);
-    expect(screen.queryByText('Pin set')).toBeNull();
+    expect(screen.queryByText('Pin set')).not.toBeOnTheScreen();
   });
 
   test('can be pinned at the device’s position without a map', async () => {

@@ -103,6 +103,6 @@ describe('after a deletion', () => {
     await renderApp({ user: client, path: '/client/timesheet/shift' });
 
     await screen.findAllByText(/Former chef/);
-    expect(screen.queryByRole('button', { name: 'Rate this shift' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Rate this shift' })).not.toBeOnTheScreen();
   });
 });

@@ -225,6 +225,6 @@ describe('verification', () => {
     await server.saveDocument('chefProfiles', { ...chef, level: 'head' });
 
     expect(await screen.findByText('This profile has just changed')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Approve' })).not.toBeOnTheScreen();
   });
 });

@@ -36,7 +36,7 @@ describe('Booking detail', () => {
     await renderBooking(await createStartedHire());
 
     await screen.findByRole('heading', { name: 'Amara hasn’t clocked in' });
-    expect(screen.queryByText('Filled')).toBeNull();
+    expect(screen.queryByText('Filled')).not.toBeOnTheScreen();
   });
 
   test('shows the delay that a chef announced', async () => {

@@ -31,7 +31,7 @@ describe('a chef', () => {
     await press('Apply');
 
     expect(await screen.findByText('Applied')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Apply' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Apply' })).not.toBeOnTheScreen();
   });
 
   test('sees in the feed which job they have applied for', async () => {
@@ -141,7 +141,7 @@ describe('a client', () => {
     await updateDocument(server, 'chefProfiles', chef.id, { verification: 'pending' });
 
     await screen.findByText('Not available to hire at the moment');
-    expect(screen.queryByRole('button', { name: 'Hire Amara O.' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Hire Amara O.' })).not.toBeOnTheScreen();
   });
 
   test('is offered no link to a hired chef whose account is deleted', async () => {
@@ -152,7 +152,7 @@ describe('a client', () => {
     await renderBooking(posted);
 
     await screen.findByText('Their account has been deleted');
-    expect(screen.queryByRole('button', { name: /Former chef/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /Former chef/ })).not.toBeOnTheScreen();
   });
 
   test('declines an applicant', async () => {

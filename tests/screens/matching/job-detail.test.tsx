@@ -55,14 +55,14 @@ test('replaces “Why it fits you” with a notice when the job is filled', asyn
   await fillJob(job);
 
   await screen.findByText('This job is no longer available');
-  expect(screen.queryByText('Why it fits you')).toBeNull();
+  expect(screen.queryByText('Why it fits you')).not.toBeOnTheScreen();
 });
 
 test('does not show a blocked client’s job', async () => {
   await renderJobDetail({ clientId: 'blocked' }, { blockedClientIds: ['blocked'] });
 
   await screen.findByText('This job isn’t available to you');
-  expect(screen.queryByText('Saltmarsh')).toBeNull();
+  expect(screen.queryByText('Saltmarsh')).not.toBeOnTheScreen();
 });
 
 test('offers Report and Block', async () => {
@@ -83,7 +83,7 @@ test('a suspended chef sees why instead of Apply', async () => {
 
   await screen.findByText('Your visa has expired.');
   await screen.findByText('You can’t apply for jobs');
-  expect(screen.queryByRole('button', { name: 'Apply' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Apply' })).not.toBeOnTheScreen();
 });
 
 describe('for a hired chef, while the booking has another vacancy', () => {
@@ -95,7 +95,7 @@ describe('for a hired chef, while the booking has another vacancy', () => {
   });
 
   test('shows no match or estimated pay', () => {
-    expect(screen.queryByText(/Why it fits you|gross/)).toBeNull();
+    expect(screen.queryByText(/Why it fits you|gross/)).not.toBeOnTheScreen();
   });
 
   test('opens the next shift', async () => {

@@ -157,7 +157,7 @@ test('does not duplicate a stored message that is older than the loaded page whe
 
   await press('Retry');
 
-  await waitFor(() => expect(screen.queryByText('Running late')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Running late')).not.toBeOnTheScreen());
   expect(await listMessages(server, thread.id)).toHaveLength(31);
 });
 

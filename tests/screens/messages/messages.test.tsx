@@ -44,7 +44,7 @@ test('shows no banner for a message in the open thread', async () => {
   });
 
   await waitForBell('Notifications, 1 unread');
-  expect(screen.queryByText('Green door')).toBeNull();
+  expect(screen.queryByText('Green door')).not.toBeOnTheScreen();
 });
 
 test('lists unanswered support threads first, and leaves out those without a message', async () => {
@@ -74,7 +74,7 @@ test('lists a conversation, and not a thread without a message', async () => {
   await renderApp({ user: chef, path: '/chef/messages' });
 
   await screen.findByText('The Copper Larder');
-  expect(screen.queryByText('Marlowe House')).toBeNull();
+  expect(screen.queryByText('Marlowe House')).not.toBeOnTheScreen();
 });
 
 test('names the venue in a client’s row', async () => {

@@ -37,7 +37,7 @@ describe('a list that gets no answer', () => {
     await enableNetwork(db);
 
     await screen.findByText('No notifications yet');
-    await waitFor(() => expect(screen.queryByText(/^Offline\./)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/^Offline\./)).not.toBeOnTheScreen());
   });
 });
 

@@ -110,7 +110,7 @@ describe('a chef', () => {
     tapElement(await screen.findByRole('button', { name: 'Clock in' }));
     tapElement(await screen.findByRole('button', { name: 'Clock out' }), { delayMs: 200 });
 
-    expect(screen.queryByText('Clock out now?')).toBeNull();
+    expect(screen.queryByText('Clock out now?')).not.toBeOnTheScreen();
   });
 
   test('is told to correct the phone’s clock when an event is refused', async () => {
@@ -146,7 +146,7 @@ describe('a chef', () => {
     });
 
     expect(await screen.findByText('Clock-in opens at 08:30')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Clock in' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Clock in' })).not.toBeOnTheScreen();
   });
 
   test('returns to the running shift from another tab', async () => {
@@ -234,6 +234,6 @@ describe('staff', () => {
     await press(/^Overdue/, 'tab');
 
     expect(await screen.findByText('Overdue O.')).toBeOnTheScreen();
-    expect(screen.queryByText('Recent R.')).toBeNull();
+    expect(screen.queryByText('Recent R.')).not.toBeOnTheScreen();
   });
 });

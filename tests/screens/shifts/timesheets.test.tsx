@@ -82,7 +82,7 @@ test('offers ratings once, after the last of two single approvals', async () => 
   await renderTimesheets(await createTimesheets(2, FLAGGED));
   await press('Approve Amara O., Fri 1 Jan');
   await screen.findByText('Timesheet approved');
-  await waitFor(() => expect(screen.getAllByRole('button', { name: /^Approve Amara/ })).toHaveLength(1));
+  await waitFor(() => expect(screen.getAllByRole('button', { name: /^Approve Amara/ }).length).toBe(1));
 
   await press('Approve Amara O., Sat 2 Jan');
 

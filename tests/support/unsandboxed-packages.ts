@@ -1,0 +1,11 @@
+/** Real packages that Node's own `require` loads, once per worker, instead of Jest's sandbox, once per file. */
+function mockRequireNatively(packageName) {
+  return process.getBuiltinModule('node:module').createRequire(__filename)(packageName);
+}
+
+// Jest 29 cannot require these ES modules.
+jest.mock('pdfmake', () => mockRequireNatively('pdfmake'));
+jest.mock('fontkit', () => mockRequireNatively('fontkit'));
+
+// The Admin SDK's gRPC transport is slow to load and to optimise again for each file.
+jest.mock('google-gax', () => mockRequireNatively('google-gax'));
