@@ -1,7 +1,9 @@
 import type { Page } from 'playwright-core';
 
+import type { Booking } from '../../../domain/bookings/booking';
 import { buildShiftSchedule } from '../../../domain/bookings/schedule';
-import { getCollection } from '../../../functions/src/core/firestore';
+import { addDays } from '../../../domain/core/calendar';
+import { getCollection, requireData } from '../../../functions/src/core/firestore';
 import {
   buildStateScenarios,
   createPressSteps,
@@ -25,14 +27,15 @@ function buildBookingScenario(name: string, bookingId: string, overrides: Partia
   };
 }
 
-/** Adds every date of the reopened booking `cover-pulled-out` to its `filledDates`. */
-async function fillRemainingDates(page: Page, server: ScenarioServer): Promise<void> {
-  const reference = getCollection(server.db, 'bookings').doc('cover-pulled-out');
-  const booking = (await reference.get()).data();
-  if (!booking) throw new Error(`The seed has no booking ${reference.id}`);
-  server.addRestoreStep(() => reference.set(booking));
-  await reference.update({ filledDates: buildShiftSchedule(booking).map(({ date }) => date) });
-  await page.getByText('Nobody to hire for now').waitFor();
+/** Returns a step that applies `getChanges` to the reopened booking `cover-pulled-out`, and waits for `expectedText`. */
+function createBookingChange(getChanges: (booking: Booking) => Partial<Booking>, expectedText: string) {
+  return async (page: Page, server: ScenarioServer): Promise<void> => {
+    const reference = getCollection(server.db, 'bookings').doc('cover-pulled-out');
+    const booking = requireData(await reference.get());
+    server.addRestoreStep(() => reference.set(booking));
+    await reference.update(getChanges(booking));
+    await page.getByText(expectedText).waitFor();
+  };
 }
 
 export const scenarios: Scenario[] = [
@@ -89,7 +92,17 @@ export const scenarios: Scenario[] = [
   }),
   buildBookingScenario('dates-filled', 'cover-pulled-out', {
     isExclusive: true,
-    prepare: fillRemainingDates,
+    prepare: createBookingChange(
+      (booking) => ({ filledDates: buildShiftSchedule(booking).map(({ date }) => date) }),
+      'Nobody to hire for now',
+    ),
+  }),
+  buildBookingScenario('cost-remaining', 'cover-pulled-out', {
+    isExclusive: true,
+    prepare: createBookingChange(
+      ({ startDate, shiftCount }) => ({ startDate: addDays(startDate, -2), shiftCount: shiftCount + 2 }),
+      'shifts left',
+    ),
   }),
   buildJobScenario('stood-down', 'cover-stood-down', { userId: 'sofia' }),
   {
