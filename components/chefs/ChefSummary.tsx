@@ -32,13 +32,14 @@ interface ChefSummaryProps {
 }
 
 export function ChefSummary({ name, level, verification, children }: ChefSummaryProps) {
-  const isNameCompact = useIsNarrowScreen() || name.length > MAX_TITLE_NAME_LENGTH;
+  const isNarrowScreen = useIsNarrowScreen();
+  const isNameLong = name.length > MAX_TITLE_NAME_LENGTH;
   return (
     <Card>
       <View className="flex-row items-center gap-4">
-        <Avatar name={name} isLarge />
+        {!(isNarrowScreen && isNameLong) && <Avatar name={name} isLarge />}
         <View className="flex-1 gap-1">
-          <AppText variant={isNameCompact ? 'subheading' : 'title'} role="heading">
+          <AppText variant={isNarrowScreen || isNameLong ? 'subheading' : 'title'} role="heading">
             {name}
           </AppText>
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import type { User } from '../../../domain/accounts/user';
 import { getLondonDate } from '../../../domain/core/london-time';
 import { formatDate } from '../../../domain/core/text/format-dates';
+import { allowEmailLineBreak } from '../../../domain/core/text/format-text';
 import { useRecruiters, useRemoveRecruiter } from '../../../hooks/accounts/use-team';
 import { useUser } from '../../../hooks/auth/use-session';
 import { useIsNarrowScreen } from '../../../hooks/ui/use-is-narrow-screen';
@@ -50,7 +51,10 @@ function RecruiterCard({ recruiter, onRemove }: { recruiter: User; onRemove: (()
     <Card>
       <View className="flex-row items-center gap-3">
         {!isNarrowScreen && <Avatar name={email} />}
-        <RowLabel title={email} description={isSelf ? `You · ${addedText}` : addedText} />
+        <RowLabel
+          title={isNarrowScreen ? allowEmailLineBreak(email) : email}
+          description={isSelf ? `You · ${addedText}` : addedText}
+        />
         {onRemove && <IconButton icon={UserMinus} label={`Remove ${email}`} onPress={onRemove} />}
       </View>
     </Card>

@@ -5,6 +5,7 @@ import { formatPence } from '../../../domain/core/money';
 import { formatDate } from '../../../domain/core/text/format-dates';
 import { sumBy } from '../../../domain/pay/pay';
 import { formatWeek, type WeeklyEarnings } from '../../../domain/pay/pay-weeks';
+import { useIsNarrowScreen } from '../../../hooks/ui/use-is-narrow-screen';
 import { AppText } from '../../shared/AppText';
 import { Card } from '../../shared/layout/Card';
 
@@ -13,6 +14,8 @@ const MIN_BAR_HEIGHT = 4;
 
 export function EarningsChart({ weeks }: { weeks: WeeklyEarnings[] }) {
   const highestPence = Math.max(1, ...weeks.map((week) => week.totalPence));
+  // A narrow screen has room for the date of every second week, counted back from the last.
+  const labelStep = useIsNarrowScreen() ? 2 : 1;
   return (
     <Card>
       <View className="flex-row items-center gap-3">
@@ -39,8 +42,13 @@ export function EarningsChart({ weeks }: { weeks: WeeklyEarnings[] }) {
               )}
               style={{ height: Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * totalPence) / highestPence) }}
             />
-            <AppText variant="caption" color="textMuted" className="text-center" maxFontSizeMultiplier={1.2}>
-              {formatDate(weekStart, 'd/M')}
+            <AppText
+              variant="caption"
+              color="textMuted"
+              className="-mx-3 text-center"
+              maxFontSizeMultiplier={1.2}
+            >
+              {(weeks.length - 1 - index) % labelStep === 0 ? formatDate(weekStart, 'd/M') : '\u00a0'}
             </AppText>
           </View>
         ))}

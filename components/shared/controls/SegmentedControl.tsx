@@ -51,12 +51,13 @@ export function SegmentedControl<Value extends string>({
             aria-selected={segment.value === value}
             onPress={() => onChange(segment.value)}
             containerClassName="flex-1"
-            className="min-h-[46px] items-center justify-center px-1"
+            className="min-h-[46px] items-center justify-center px-[3px]"
           >
             <AppText
               variant="captionStrong"
               color={segment.value === value ? 'onFill' : 'textSecondary'}
-              className="text-center"
+              numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             >
               {segment.count ? `${segment.label} · ${formatBadgeCount(segment.count)}` : segment.label}

@@ -1,9 +1,15 @@
 const NO_BREAK_SPACE = '\u00a0';
 const WORD_JOINER = '\u2060';
+const ZERO_WIDTH_SPACE = '\u200b';
 
 /** Returns `text` with no line break opportunity at a space or an en dash. For display only. */
 export function preventLineBreaks(text: string): string {
   return text.replace(/ /g, NO_BREAK_SPACE).replace(/–/g, `–${WORD_JOINER}`);
+}
+
+/** Returns `email` with a line break opportunity before its `@`. For display only. */
+export function allowEmailLineBreak(email: string): string {
+  return email.replace('@', `${ZERO_WIDTH_SPACE}@`);
 }
 
 /** Returns `1 shift` or `12 shifts`. */
