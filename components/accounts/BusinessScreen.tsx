@@ -63,6 +63,6 @@ export function BusinessScreen() {
   return client.data ? (
     <BusinessForm client={client.data} />
   ) : (
-    <DocumentState title={TITLE} live={client} skeleton="form" />
+    <DocumentState title={TITLE} documentQuery={client} skeleton="form" />
   );
 }

@@ -60,6 +60,6 @@ export function BookingDetailScreen() {
   const bookingQuery = useLiveDocument('bookings', bookingId);
   // `status` is `draft` until the listener receives the posted booking.
   if (!bookingQuery.data || bookingQuery.data.status === 'draft')
-    return <DocumentState title="Booking" live={bookingQuery} />;
+    return <DocumentState title="Booking" documentQuery={bookingQuery} />;
   return <BookingDetail booking={bookingQuery.data} />;
 }

@@ -34,7 +34,7 @@ export function PublicProfile({
   const profileQuery = useLiveDocument('publicChefProfiles', chefId);
   const isClient = useUser().role === 'client';
   const chef = profileQuery.data;
-  if (!chef) return <AccountState title={title} live={profileQuery} />;
+  if (!chef) return <AccountState title={title} documentQuery={profileQuery} />;
   const { recentReviews, completedModules, hasFoodHygieneCertificate } = chef;
   return (
     <Screen

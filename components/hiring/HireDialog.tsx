@@ -14,7 +14,7 @@ interface HireDialogProps {
   onClose: () => void;
 }
 
-function describeHire(booking: Booking, now: number): string {
+function describeHireTerms(booking: Booking, now: number): string {
   const rateText = `${formatPence(booking.ratePence)} an hour`;
   if (booking.type === 'perm') return `A permanent role at ${rateText}. You’ll agree the details by message.`;
   const shifts = listRemainingShifts(booking, now);
@@ -34,7 +34,7 @@ export function HireDialog({ booking, application, onClose }: HireDialogProps) {
   return (
     <ConfirmDialog
       title={`Hire ${application.chefName}?`}
-      message={describeHire(booking, now) + othersText}
+      message={describeHireTerms(booking, now) + othersText}
       confirmLabel="Confirm hire"
       offlineLabel="Go online to hire"
       isLoading={hireMutation.isPending}

@@ -126,7 +126,8 @@ export function NewModuleScreen() {
 
 export function EditModuleScreen() {
   const { moduleId } = useLocalSearchParams<{ moduleId: string }>();
-  const stored = useInitialData(useLiveDocument('modules', moduleId));
-  if (!stored.data) return <DocumentState title="Edit module" live={stored} skeleton="form" />;
-  return <ModuleEditor stored={stored.data} />;
+  const moduleQuery = useInitialData(useLiveDocument('modules', moduleId));
+  if (!moduleQuery.data)
+    return <DocumentState title="Edit module" documentQuery={moduleQuery} skeleton="form" />;
+  return <ModuleEditor stored={moduleQuery.data} />;
 }

@@ -31,7 +31,10 @@ export function ModuleScreen() {
   const learningModule = data[index];
   if (!learningModule) {
     return (
-      <DocumentState title="Learning" live={{ ...modules, data: modules.isSynced ? null : undefined }} />
+      <DocumentState
+        title="Learning"
+        documentQuery={{ ...modules, data: modules.isSynced ? null : undefined }}
+      />
     );
   }
 

@@ -149,7 +149,7 @@ export function JobDetailScreen() {
   const { bookingId } = useLocalSearchParams<{ bookingId: string }>();
   const bookingQuery = useLiveDocument('bookings', bookingId);
   const profileQuery = useChefProfile();
-  if (!bookingQuery.data) return <DocumentState title="Job" live={bookingQuery} />;
-  if (!profileQuery.data) return <DocumentState title="Job" live={profileQuery} />;
+  if (!bookingQuery.data) return <DocumentState title="Job" documentQuery={bookingQuery} />;
+  if (!profileQuery.data) return <DocumentState title="Job" documentQuery={profileQuery} />;
   return <JobDetail booking={bookingQuery.data} profile={profileQuery.data} />;
 }

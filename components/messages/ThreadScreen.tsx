@@ -135,6 +135,6 @@ export function ThreadScreen() {
   if (thread === null && role === 'recruiter' && isSupportThreadId(threadId)) {
     return <DeletedAccountScreen title="Support" description="Its messages were deleted with it." />;
   }
-  if (!thread) return <DocumentState title="Messages" live={threadQuery} skeleton="thread" />;
+  if (!thread) return <DocumentState title="Messages" documentQuery={threadQuery} skeleton="thread" />;
   return <Conversation key={threadId} thread={thread} shiftId={idField.safeParse(shiftId).data ?? null} />;
 }

@@ -98,5 +98,9 @@ export function ReportScreen() {
       />
     );
   }
-  return report.data ? <ReportDetail report={report.data} /> : <DocumentState title="Report" live={report} />;
+  return report.data ? (
+    <ReportDetail report={report.data} />
+  ) : (
+    <DocumentState title="Report" documentQuery={report} />
+  );
 }

@@ -11,7 +11,7 @@ import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
 import { RowLabel } from '../shared/controls/RowLabel';
 import { SpringPressable } from '../shared/controls/SpringPressable';
-import { PagedRows } from './PagedRows';
+import { ExpandableRows } from './ExpandableRows';
 
 function PayLineRow({ line, onPress }: { line: PayLine | InvoiceLine; onPress: () => void }) {
   const level = LEVEL_LABELS[line.level];
@@ -52,7 +52,7 @@ export function PayLines({
   onOpenShift: (shiftId: string) => void;
 }) {
   return (
-    <PagedRows
+    <ExpandableRows
       items={lines}
       renderRow={(line) => <PayLineRow line={line} onPress={() => onOpenShift(line.shiftId)} />}
     />

@@ -4,7 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { createServerContext, type ServerContext } from '../../functions/src/core/context';
 import { createSmtpMailGateway } from '../../functions/src/gateways/smtp-mail-gateway';
 import type { ServerGateways } from '../../functions/src/gateways/types';
-import { createImportedPostcodeTable } from '../../functions/src/postcodes/imported-table';
+import { createImportedPostcodeTable } from '../../functions/src/core/postcodes/imported-table';
 import { DEV_PAYMENT_OUTCOME_COLLECTION, DEV_PUSH_COLLECTION } from '../dev-collections';
 import { getPortOffset, getPorts, LOOPBACK_HOST } from '../environment';
 import { FakePaymentGateway, type PaymentOutcome } from '../FakePaymentGateway';

@@ -1,4 +1,4 @@
-import type { AreaPositions } from '../../functions/src/postcodes/imported-table';
+import type { AreaPositions } from '../../functions/src/core/postcodes/imported-table';
 
 /** The approximate position of the main town of each of the 121 postcode areas. */
 export const AREA_POSITIONS: AreaPositions = {

@@ -1,7 +1,7 @@
 import { toArea } from 'postcode';
 
 import type { PostcodeTable } from '../../functions/src/gateways/types';
-import type { AreaPositions } from '../../functions/src/postcodes/imported-table';
+import type { AreaPositions } from '../../functions/src/core/postcodes/imported-table';
 import { AREA_POSITIONS } from './area-positions';
 
 /** Approximate positions of the postcodes that the test logins, the tests and the README use. */

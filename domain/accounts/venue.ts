@@ -16,7 +16,7 @@ export const DEFAULT_GEOFENCE_M = 200;
 
 /** How a chef gets in on the day. A part that the client left out is an empty string. */
 export interface VenueAccess {
-  /** Who to ask for. */
+  /** The person whom a chef asks for on arrival. */
   contactName: string;
   /** E.164. */
   contactPhone: string;

@@ -52,26 +52,26 @@ describe('the remaining cost of 8 paid hours at £16 on 12, 13 and 14 January', 
       { id: 'chef', fullName: 'Sam Reed' },
       { date, status: 'cancelled', coverStatus: 'posted' },
     );
-  const estimateAt = (time, hiredShifts = []) =>
+  const estimateCostAt = (time, hiredShifts = []) =>
     estimateRemainingCost(booking, hiredShifts, 0, Date.parse(time));
 
   test('includes a shift that is in progress', () => {
-    expect(estimateAt('2027-01-12T17:29Z')).toMatchObject({ shiftsPerChef: 3, grossPence: 38_400 });
+    expect(estimateCostAt('2027-01-12T17:29Z')).toMatchObject({ shiftsPerChef: 3, grossPence: 38_400 });
   });
 
   test('omits a shift that has ended', () => {
-    expect(estimateAt('2027-01-12T17:30Z')).toMatchObject({ shiftsPerChef: 2, grossPence: 25_600 });
+    expect(estimateCostAt('2027-01-12T17:30Z')).toMatchObject({ shiftsPerChef: 2, grossPence: 25_600 });
   });
 
   test('omits a shift that has cover', () => {
-    expect(estimateAt('2027-01-12T17:30Z', [buildCoveredShift('2027-01-14')]).grossPence).toBe(12_800);
+    expect(estimateCostAt('2027-01-12T17:30Z', [buildCoveredShift('2027-01-14')]).grossPence).toBe(12_800);
   });
 
-  test('omits an ended shift that had cover only once', () => {
-    expect(estimateAt('2027-01-12T17:30Z', [buildCoveredShift('2027-01-12')]).grossPence).toBe(25_600);
+  test('does not subtract a covered shift that has ended', () => {
+    expect(estimateCostAt('2027-01-12T17:30Z', [buildCoveredShift('2027-01-12')]).grossPence).toBe(25_600);
   });
 
   test('is null after the last shift', () => {
-    expect(estimateAt('2027-01-14T17:30Z')).toBeNull();
+    expect(estimateCostAt('2027-01-14T17:30Z')).toBeNull();
   });
 });

@@ -54,7 +54,7 @@ export interface Notification {
   payload: NotificationPayload;
   /** The other user whose name or words the text contains. Deleting that account deletes this too. */
   subjectUserId: string | null;
-  /** The same, for a staff notification that names both a chef and a venue. */
+  /** A second `subjectUserId`, for a staff notification that names both a chef and a venue. */
   secondSubjectUserId?: string;
   /** The TTL field of a job alert or an invitation. */
   retainUntil?: Date;

@@ -12,7 +12,7 @@ import { messagesFeature } from './messages';
 import { moderationFeature } from './moderation';
 import { notificationsFeature } from './notifications';
 import { payFeature } from './pay';
-import { postcodesFeature } from './postcodes';
+import { postcodesFeature } from './core/postcodes';
 import { shiftsFeature } from './shifts';
 
 const features = [

@@ -9,7 +9,7 @@ import { createFunctions } from './create-functions';
 import { createSmtpMailGateway } from './gateways/smtp-mail-gateway';
 import type { ServerGateways } from './gateways/types';
 import { unconfiguredPaymentGateway, unconfiguredPushGateway } from './gateways/unconfigured-gateways';
-import { createImportedPostcodeTable } from './postcodes/imported-table';
+import { createImportedPostcodeTable } from './core/postcodes/imported-table';
 
 const smtpHost = defineString('SMTP_HOST');
 const smtpPort = defineInt('SMTP_PORT', { default: 465 });

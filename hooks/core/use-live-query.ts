@@ -55,8 +55,8 @@ export function useLiveQuery<Stored, Item = Stored>(
       },
     [stableQuery, readItem, windowSize],
   );
-  const live = useLiveData(key, source, persistPriority);
-  return { ...live, data: live.data?.items, windowSize: live.data?.windowSize ?? null };
+  const liveData = useLiveData(key, source, persistPriority);
+  return { ...liveData, data: liveData.data?.items, windowSize: liveData.data?.windowSize ?? null };
 }
 
 /**
@@ -74,13 +74,13 @@ export function usePagedQuery<Stored, Item = Stored>(
   const keyHash = hashKey(key);
   const [paging, setPaging] = useState({ keyHash, limitCount: pageSize });
   const limitCount = paging.keyHash === keyHash ? paging.limitCount : pageSize;
-  const { windowSize, ...live } = useLiveQuery(key, buildQuery(limitCount), {
+  const { windowSize, ...liveData } = useLiveQuery(key, buildQuery(limitCount), {
     ...options,
     windowSize: limitCount,
   });
-  const hasMore = windowSize !== null && live.data?.length === windowSize;
+  const hasMore = windowSize !== null && liveData.data?.length === windowSize;
   return {
-    ...live,
+    ...liveData,
     hasMore,
     loadMore() {
       if (hasMore && windowSize === limitCount) setPaging({ keyHash, limitCount: limitCount * 2 });

@@ -18,7 +18,7 @@ import { useUser } from '../auth/use-session';
 import { useLiveQuery } from '../core/use-live-query';
 import { useNow, useToday } from '../core/use-now';
 
-/** Yesterday's, last night's, today's and the next. */
+/** The query limit per chef: yesterday's shift, an overnight shift, today's and the next. */
 const SHIFT_COUNT_PER_CHEF = 4;
 
 /** A shift can be in both lists until the second listener reports its cancellation. */

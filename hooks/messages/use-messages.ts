@@ -90,7 +90,7 @@ export function useSendMessage(threadId: string) {
 
   return {
     sendDraft: (draft: MessageDraft) => sendEntry(draft, randomUUID(), { isRetry: false }),
-    /** It reads the store's current state, so that the second press of a double tap does nothing. */
+    /** Resends the outbox entry `outboxId` if its status is `failed`. */
     retryMessage: (outboxId: string) => {
       const entry = useMessageStore.getState().outbox.find(({ id }) => id === outboxId);
       if (entry?.status === 'failed') sendEntry(entry, outboxId, { isRetry: true });

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
-import { createImportedPostcodeTable } from '../../functions/src/postcodes/imported-table';
+import { createImportedPostcodeTable } from '../../functions/src/core/postcodes/imported-table';
 import { importPostcodeFiles } from './import-postcode-files';
 
 const HACKNEY = { postcode: 'E8 3PH', lat: 51.5, lng: -0.06, precision: 'unit' };

@@ -1,7 +1,7 @@
 import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { AreaPositions } from '../../functions/src/postcodes/imported-table';
+import type { AreaPositions } from '../../functions/src/core/postcodes/imported-table';
 import { readPostcodeFile } from './read-postcode-file';
 
 /** Parallel arrays: an object per row would take several times the memory for 1.7 million rows. */

@@ -125,7 +125,8 @@ export function DeletionScreen() {
   const user = isWithdrawn ? null : (userToDelete ?? userQuery.data);
   if (!user) {
     // A cached user can predate `deletionRequestedAt`, so only a synced one shows the outcome.
-    if (!userQuery.isSynced) return <DocumentState title={TITLE} live={{ ...userQuery, data: undefined }} />;
+    if (!userQuery.isSynced)
+      return <DocumentState title={TITLE} documentQuery={{ ...userQuery, data: undefined }} />;
     return <ClosedRequest outcome={isWithdrawn ? 'withdrawn' : 'completed'} />;
   }
   return (

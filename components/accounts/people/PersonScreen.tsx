@@ -45,6 +45,6 @@ export function PersonScreen() {
   return userQuery.data ? (
     <PersonPage user={userQuery.data} />
   ) : (
-    <AccountState title="Person" live={userQuery} />
+    <AccountState title="Person" documentQuery={userQuery} />
   );
 }

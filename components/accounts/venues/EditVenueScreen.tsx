@@ -11,7 +11,8 @@ export function EditVenueScreen() {
   const { venueId } = useLocalSearchParams<{ venueId: string }>();
   const venues = useInitialData(useVenues());
   const venue = venues.data && (venues.data.find(({ id }) => id === venueId) ?? null);
-  if (!venue) return <DocumentState title="Edit venue" live={{ ...venues, data: venue }} skeleton="form" />;
+  if (!venue)
+    return <DocumentState title="Edit venue" documentQuery={{ ...venues, data: venue }} skeleton="form" />;
   const { id, name, type, address, town, postcode, lat, lng, access = EMPTY_VENUE_ACCESS } = venue;
   const contactPhone = formatPhoneNumber(access.contactPhone);
   return (

@@ -130,6 +130,6 @@ function EditBookingForm({ booking }: { booking: Booking }) {
 export function EditBookingScreen() {
   const { bookingId } = useLocalSearchParams<{ bookingId: string }>();
   const booking = useInitialData(useLiveDocument('bookings', bookingId));
-  if (!booking.data) return <DocumentState title="Edit booking" live={booking} skeleton="form" />;
+  if (!booking.data) return <DocumentState title="Edit booking" documentQuery={booking} skeleton="form" />;
   return <EditBookingForm booking={booking.data} />;
 }

@@ -51,20 +51,21 @@ export function NewBookingScreen() {
   const [bookingId] = useState(randomUUID);
 
   const venues = venuesQuery.data;
-  if (!venues) return <DocumentState title="New booking" live={venuesQuery} skeleton="form" />;
+  if (!venues) return <DocumentState title="New booking" documentQuery={venuesQuery} skeleton="form" />;
   const [firstVenue] = venues;
   if (!firstVenue) return <NoVenueScreen />;
   const hasVenue = ({ venueId }: Booking) => venues.some(({ id }) => id === venueId);
 
   if (sourceId === null) {
-    if (!lastBookings.data) return <DocumentState title="New booking" live={lastBookings} skeleton="form" />;
+    if (!lastBookings.data)
+      return <DocumentState title="New booking" documentQuery={lastBookings} skeleton="form" />;
     const lastBooking = lastBookings.data?.find(hasVenue);
     const values = lastBooking
       ? buildPrefilledValues(lastBooking, bookingId, now)
       : buildBlankValues({ bookingId, venueId: firstVenue.id }, now);
     return <BookingForm venues={venues} initialValues={values} />;
   }
-  if (!source.data) return <DocumentState title="New booking" live={source} skeleton="form" />;
+  if (!source.data) return <DocumentState title="New booking" documentQuery={source} skeleton="form" />;
   if (draftId === undefined) {
     const values = buildRepeatValues(source.data, bookingId, getLondonDate(now));
     // An empty `venueId` makes the form ask for a venue in place of a removed one.

@@ -23,7 +23,7 @@ export function ProfileFormLoader({ title, Form }: { title: string; Form: Compon
   return profile.data ? (
     <Form title={title} profile={profile.data} />
   ) : (
-    <DocumentState title={title} live={profile} skeleton="form" />
+    <DocumentState title={title} documentQuery={profile} skeleton="form" />
   );
 }
 

@@ -96,7 +96,7 @@ export function ChefReviewScreen() {
   const openedProfile = useInitialData(profileQuery).data;
   const now = useNow();
   const profile = profileQuery.data;
-  if (!profile) return <AccountState title={TITLE} live={profileQuery} />;
+  if (!profile) return <AccountState title={TITLE} documentQuery={profileQuery} />;
   return (
     <Screen
       header={

@@ -11,10 +11,10 @@ export function InterviewScreen() {
   const application = useLiveDocument('applications', applicationId);
   const initialApplication = useInitialData(application);
   const interviews = useInitialData(useApplicationInterviews(applicationId));
-  if (application.data === null) return <DocumentState title="Interview" live={application} />;
+  if (application.data === null) return <DocumentState title="Interview" documentQuery={application} />;
   if (!application.data || !initialApplication.data) {
-    return <DocumentState title="Interview" live={initialApplication} />;
+    return <DocumentState title="Interview" documentQuery={initialApplication} />;
   }
-  if (!interviews.data) return <DocumentState title="Interview" live={interviews} />;
+  if (!interviews.data) return <DocumentState title="Interview" documentQuery={interviews} />;
   return <InterviewForm application={application.data} interview={interviews.data[0]} />;
 }

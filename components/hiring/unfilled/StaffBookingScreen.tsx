@@ -44,6 +44,6 @@ function StaffBooking({ booking }: { booking: Booking }) {
 export function StaffBookingScreen() {
   const { bookingId } = useLocalSearchParams<{ bookingId: string }>();
   const bookingQuery = useLiveDocument('bookings', bookingId);
-  if (!bookingQuery.data) return <DocumentState title="Booking" live={bookingQuery} />;
+  if (!bookingQuery.data) return <DocumentState title="Booking" documentQuery={bookingQuery} />;
   return <StaffBooking booking={bookingQuery.data} />;
 }

@@ -111,6 +111,6 @@ function AvailabilityForm({ profile }: { profile: ChefProfile }) {
 
 export function AvailabilityScreen() {
   const profile = useInitialData(useChefProfile());
-  if (!profile.data) return <DocumentState title={TITLE} live={profile} skeleton="form" />;
+  if (!profile.data) return <DocumentState title={TITLE} documentQuery={profile} skeleton="form" />;
   return <AvailabilityForm profile={profile.data} />;
 }

@@ -13,7 +13,7 @@ import { Button } from '../../shared/controls/Button';
 import { RowLabel } from '../../shared/controls/RowLabel';
 import { Card } from '../../shared/layout/Card';
 import { ReasonSheet } from '../../shared/overlays/ReasonSheet';
-import { PagedRows } from '../PagedRows';
+import { ExpandableRows } from '../ExpandableRows';
 import { getAdjustmentBadge } from '../pay-badges';
 
 function WriteOffSheet({ adjustment, onClose }: { adjustment: PayAdjustment; onClose: () => void }) {
@@ -86,7 +86,7 @@ export function AdjustmentsCard({ label, adjustments, onWriteOffClosed }: Adjust
   return (
     <>
       <Card label={label}>
-        <PagedRows
+        <ExpandableRows
           items={adjustments}
           renderRow={(adjustment) => (
             <AdjustmentRow adjustment={adjustment} onWriteOff={() => setAdjustmentToWriteOff(adjustment)} />

@@ -74,7 +74,7 @@ function StatementDocument({ statement, audience }: { statement: PayStatement; a
 function RoutedStatement({ audience }: { audience: Audience }) {
   const { statementId } = useLocalSearchParams<{ statementId: string }>();
   const statementQuery = useStatement(statementId);
-  if (!statementQuery.data) return <DocumentState title="Pay statement" live={statementQuery} />;
+  if (!statementQuery.data) return <DocumentState title="Pay statement" documentQuery={statementQuery} />;
   return <StatementDocument statement={statementQuery.data} audience={audience} />;
 }
 

@@ -18,7 +18,7 @@ export function InvoiceScreen() {
   const { CardForm } = useGateways();
   const [isPaymentOpen, setIsPaymentOpen] = useState(false);
   const invoice = invoiceQuery.data;
-  if (!invoice) return <DocumentState title="Invoice" live={invoiceQuery} />;
+  if (!invoice) return <DocumentState title="Invoice" documentQuery={invoiceQuery} />;
   return (
     <>
       <InvoiceDocument

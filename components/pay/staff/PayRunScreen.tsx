@@ -103,7 +103,7 @@ export function PayRunScreen() {
   const { payRunId } = useLocalSearchParams<{ payRunId: string }>();
   const payRunQuery = usePayRun(payRunId);
   const payRun = payRunQuery.data;
-  if (!payRun) return <DocumentState title="Pay run" live={payRunQuery} />;
+  if (!payRun) return <DocumentState title="Pay run" documentQuery={payRunQuery} />;
   const header = (
     <ScreenHeader
       title={formatWeek(payRun.weekStart)}

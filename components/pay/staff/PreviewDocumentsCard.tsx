@@ -6,13 +6,13 @@ import { formatWorkSummary } from '../../../domain/pay/format-pay';
 import { AppText } from '../../shared/AppText';
 import { RowLabel } from '../../shared/controls/RowLabel';
 import { Card } from '../../shared/layout/Card';
-import { PagedRows } from '../PagedRows';
+import { ExpandableRows } from '../ExpandableRows';
 
 export function PreviewDocumentsCard({ label, documents }: { label: string; documents: PreviewDocument[] }) {
   if (documents.length === 0) return null;
   return (
     <Card label={label}>
-      <PagedRows
+      <ExpandableRows
         items={documents}
         renderRow={(document) => (
           <View className="flex-row gap-3">

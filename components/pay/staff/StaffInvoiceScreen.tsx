@@ -41,7 +41,7 @@ export function StaffInvoiceScreen() {
   const [isRecordingTransfer, setIsRecordingTransfer] = useState(false);
   const [paidAtToReverse, setPaidAtToReverse] = useState<number | null>(null);
   const invoice = invoiceQuery.data;
-  if (!invoice) return <DocumentState title="Invoice" live={invoiceQuery} />;
+  if (!invoice) return <DocumentState title="Invoice" documentQuery={invoiceQuery} />;
   const footer =
     invoice.status === 'paid' ? (
       invoice.paidAt !== null && (

@@ -9,14 +9,14 @@ import { Button } from './Button';
 /** Shows the number too, for a recruiter who dials from a desk phone. */
 export function CallChefButton({ chefId }: { chefId: string }) {
   const phone = useLiveDocument('users', chefId).data?.phone;
-  const call = useAction(openDialer);
+  const dialMutation = useAction(openDialer);
   if (!phone) return null;
   return (
     <Button
       label={`Call ${formatPhoneNumber(phone)}`}
       variant="secondary"
       icon={Phone}
-      onPress={() => call.mutate(phone)}
+      onPress={() => dialMutation.mutate(phone)}
     />
   );
 }

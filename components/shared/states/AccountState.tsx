@@ -3,8 +3,9 @@ import { DeletedAccountScreen } from './DeletedAccountScreen';
 import { DocumentState } from './DocumentState';
 
 /** `DocumentState` for a user's own document, which is missing only once their account has been deleted. */
-export function AccountState({ title, live }: { title: string; live: LiveData<unknown> }) {
-  if (live.data !== null) return <DocumentState title={title} live={live} skeleton="profile" />;
+export function AccountState({ title, documentQuery }: { title: string; documentQuery: LiveData<unknown> }) {
+  if (documentQuery.data !== null)
+    return <DocumentState title={title} documentQuery={documentQuery} skeleton="profile" />;
   return (
     <DeletedAccountScreen
       title={title}

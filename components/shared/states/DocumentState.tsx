@@ -28,16 +28,20 @@ export function NotFoundState() {
 
 interface DocumentStateProps {
   title: string;
-  live: LiveData<unknown>;
+  documentQuery: LiveData<unknown>;
   skeleton?: SkeletonShape;
 }
 
 /** The whole screen for a detail route whose document is loading, failed or missing. */
-export function DocumentState({ title, live, skeleton = 'detail' }: DocumentStateProps) {
+export function DocumentState({ title, documentQuery, skeleton = 'detail' }: DocumentStateProps) {
   return (
     <Screen header={<ScreenHeader title={title} />}>
       <ScrollContent>
-        {live.data === null ? <NotFoundState /> : <PendingState {...live} skeleton={skeleton} />}
+        {documentQuery.data === null ? (
+          <NotFoundState />
+        ) : (
+          <PendingState {...documentQuery} skeleton={skeleton} />
+        )}
       </ScrollContent>
     </Screen>
   );

@@ -22,7 +22,7 @@ export function ShiftScreen() {
   const now = useNow();
   const reportProblem = useReportProblem();
   const shift = shiftQuery.data;
-  if (!shift) return <DocumentState title="Shift" live={shiftQuery} />;
+  if (!shift) return <DocumentState title="Shift" documentQuery={shiftQuery} />;
   const hasClockCard = isShiftUnfinished(shift, now) && getShiftPeriod(shift, now) !== 'upcoming';
   const isUnfinished = isShiftUnfinished(shift, now) && shift.status !== 'disputed';
   return (

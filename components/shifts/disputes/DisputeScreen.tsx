@@ -37,7 +37,7 @@ import { getSuggestedPeriod } from './suggested-period';
 export function DisputeScreen() {
   const { shiftId } = useLocalSearchParams<{ shiftId: string }>();
   const shiftQuery = useLiveDocument('shifts', shiftId);
-  if (!shiftQuery.data) return <DocumentState title="Timesheet" live={shiftQuery} />;
+  if (!shiftQuery.data) return <DocumentState title="Timesheet" documentQuery={shiftQuery} />;
   return <LoadedDisputeScreen shift={shiftQuery.data} />;
 }
 

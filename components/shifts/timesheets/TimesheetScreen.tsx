@@ -38,7 +38,7 @@ export function TimesheetScreen() {
   const [isDisputing, setIsDisputing] = useState(false);
   const approveTimesheet = useApproveTimesheet();
   const shift = shiftQuery.data;
-  if (!shift) return <DocumentState title="Timesheet" live={shiftQuery} />;
+  if (!shift) return <DocumentState title="Timesheet" documentQuery={shiftQuery} />;
   const approvalButtons = shift.status === 'clocked_out' && (
     <ApprovalButtons
       isApproving={approveTimesheet.isPending}

@@ -2,7 +2,7 @@ import type { VenueRequest } from '../../../domain/accounts/contracts';
 import { DEFAULT_GEOFENCE_M, type Venue } from '../../../domain/accounts/venue';
 import type { CallerContext } from '../core/context';
 import { RefusalError } from '../core/refusal';
-import { geocodePostcode } from '../postcodes/geocode-postcode';
+import { geocodePostcode } from '../core/postcodes/geocode-postcode';
 
 /** Builds the caller's venue. A postcode that resolves only to a district or area requires `pin`. */
 export async function resolveVenue({ pin, ...fields }: VenueRequest, context: CallerContext): Promise<Venue> {

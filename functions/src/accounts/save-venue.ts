@@ -14,7 +14,7 @@ import { RefusalError, requireOwner } from '../core/refusal';
 import { resolveVenue } from './resolve-venue';
 import { updateVenueCopies } from './update-venue-copies';
 
-/** Not in the contract, where it would also count and write for an unchanged venue. */
+/** The handler applies this limit, because the contract's `maxCallsPerHour` would also count an unchanged save. */
 const VENUE_SAVE_LIMIT = { name: 'saveVenue', maxCallsPerHour: 60 };
 
 function hasSameCopy(first: Venue, second: Venue): boolean {

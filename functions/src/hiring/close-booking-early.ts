@@ -66,14 +66,14 @@ function writeEarlyEnd(
 ): void {
   const { db, now } = context;
   const scheduleEnd = truncateSchedule(booking, now);
-  const keepsShift = ({ shifts }: Hire) =>
+  const hasRetainedShift = ({ shifts }: Hire) =>
     shifts.some((shift) => shift.status !== 'cancelled' && !canCancelShift(shift, now));
   updateBooking(transaction, context, booking, {
     ...cancelHires(
       transaction,
       context,
       booking,
-      hires.filter((hire) => !keepsShift(hire)),
+      hires.filter((hire) => !hasRetainedShift(hire)),
     ),
     ...scheduleEnd,
     status: isChefClockedIn ? 'in_progress' : 'completed',
@@ -82,7 +82,7 @@ function writeEarlyEnd(
   for (const application of pendingApplications) {
     closeApplication(transaction, context, application, 'booking_closed');
   }
-  for (const { application } of hires.filter(keepsShift)) {
+  for (const { application } of hires.filter(hasRetainedShift)) {
     transaction.update(getCollection(db, 'applications').doc(application.id), {
       job: { ...application.job, ...scheduleEnd },
       updatedAt: now,

@@ -72,7 +72,7 @@ export function closeApplication(
     ...(hireEnd && { hireEnd }),
     updatedAt: context.now,
   });
-  // The chef caused the first of these. The callers of the other two send a notification about the shift.
+  // The chef caused `withdrawn_by_chef`, and the callers notify them of `no_show` and `cancelled_by_staff`.
   if (
     closeReason === 'withdrawn_by_chef' ||
     closeReason === 'no_show' ||

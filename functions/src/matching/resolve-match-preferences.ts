@@ -2,7 +2,7 @@ import { calculateBoundingBox } from '../../../domain/core/geo';
 import { WORK_TYPES } from '../../../domain/core/work-types';
 import type { MatchPreferenceRequest } from '../../../domain/matching/contracts';
 import type { ServerContext } from '../core/context';
-import { geocodePostcode } from '../postcodes/geocode-postcode';
+import { geocodePostcode } from '../core/postcodes/geocode-postcode';
 
 /** Geocodes the postcode and returns the chef profile's match fields, except `level` and `levelRank`. */
 export async function resolveMatchPreferences(

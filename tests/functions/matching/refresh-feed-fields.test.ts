@@ -11,7 +11,7 @@ const createLongJob = (overrides = {}) =>
     buildJob('long', { type: 'long_temp', endDate: '2027-01-14', ...overrides }),
   );
 
-async function refreshAt(time) {
+async function refreshFieldsAt(time) {
   server.now = Date.parse(time);
   await refreshFeedFields(server);
   return server.getDocument('bookings', 'long');
@@ -20,7 +20,7 @@ async function refreshAt(time) {
 test('advances nextStartsAt when a shift ends', async () => {
   await createLongJob();
 
-  expect(await refreshAt('2027-01-12T17:30Z')).toMatchObject({
+  expect(await refreshFieldsAt('2027-01-12T17:30Z')).toMatchObject({
     nextStartsAt: Date.parse('2027-01-13T09:00Z'),
     feedRefreshAt: Date.parse('2027-01-13T17:30Z'),
   });
@@ -29,7 +29,7 @@ test('advances nextStartsAt when a shift ends', async () => {
 test('skips every shift that ended since the last run', async () => {
   await createLongJob();
 
-  expect(await refreshAt('2027-01-13T20:00Z')).toMatchObject({
+  expect(await refreshFieldsAt('2027-01-13T20:00Z')).toMatchObject({
     nextStartsAt: Date.parse('2027-01-14T09:00Z'),
     feedRefreshAt: null,
   });
@@ -42,5 +42,5 @@ test.each([
 ])('does not select a booking that %s', async (_name, overrides) => {
   await createLongJob({ ...overrides, nextStartsAt: 1 });
 
-  expect((await refreshAt('2027-01-13T20:00Z')).nextStartsAt).toBe(1);
+  expect((await refreshFieldsAt('2027-01-13T20:00Z')).nextStartsAt).toBe(1);
 });

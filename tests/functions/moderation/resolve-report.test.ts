@@ -160,7 +160,7 @@ describe('a removed job', () => {
     });
   });
 
-  test('loses its offer of cover', async () => {
+  test('refuses findCover for cover that was offered before the removal', async () => {
     const { booking, shifts } = await createHire(server, THREE_DAY_TERMS);
     await withdrawFromShift(server, shifts[1]);
 

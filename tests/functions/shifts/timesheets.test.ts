@@ -12,7 +12,7 @@ const DISPUTED = { status: 'disputed', disputeSource: 'client', disputeNote: 'Le
 const getShift = ({ id }) => server.getDocument('shifts', id);
 const getProfile = ({ id }) => server.getDocument('chefProfiles', id);
 
-const approve = (caller, shift) =>
+const approveTimesheet = (caller, shift) =>
   server.invokeCallable(approveTimesheetContract, caller, { shiftId: shift.id });
 const sendReason = (contract, caller, shift, reason = 'Wrong hours') =>
   server.invokeCallable(contract, caller, { shiftId: shift.id, reason });
@@ -29,7 +29,7 @@ describe('approving', () => {
   test('sets the hours, gross pay and approval time', async () => {
     const { client, shift } = await createTimesheet(server, { ratePence: 1615, breakMins: 60 });
 
-    await approve(client, shift);
+    await approveTimesheet(client, shift);
 
     expect(await getShift(shift)).toMatchObject({
       status: 'approved',
@@ -42,8 +42,8 @@ describe('approving', () => {
   test('twice counts the shift once', async () => {
     const { client, chef, shift } = await createTimesheet(server);
 
-    await approve(client, shift);
-    await approve(client, shift);
+    await approveTimesheet(client, shift);
+    await approveTimesheet(client, shift);
 
     expect(await getProfile(chef)).toMatchObject({ shiftsCompleted: 1 });
   });
@@ -51,7 +51,7 @@ describe('approving', () => {
   test('by staff notifies the client', async () => {
     const { client, shift } = await createTimesheet(server);
 
-    await approve(await createRecruiter(server), shift);
+    await approveTimesheet(await createRecruiter(server), shift);
 
     expect(await server.listDocuments('notifications', { userId: client.id })).toMatchObject([
       { title: 'We approved a timesheet for you' },
@@ -62,13 +62,13 @@ describe('approving', () => {
     const correction = { clockInAt: 0, clockOutAt: 1, breakMins: 0 };
     const { client, shift } = await createTimesheet(server, { status: 'approved', correction });
 
-    await expect(approve(client, shift)).rejects.toMatchObject({ reason: 'timesheet_not_pending' });
+    await expect(approveTimesheet(client, shift)).rejects.toMatchObject({ reason: 'timesheet_not_pending' });
   });
 
   test('refuses a disputed timesheet', async () => {
     const { client, shift } = await createTimesheet(server, DISPUTED);
 
-    await expect(approve(client, shift)).rejects.toMatchObject({ reason: 'timesheet_not_pending' });
+    await expect(approveTimesheet(client, shift)).rejects.toMatchObject({ reason: 'timesheet_not_pending' });
   });
 });
 
@@ -133,7 +133,7 @@ describe('rating', () => {
 });
 
 test.each([
-  ['approve', approve],
+  ['approve', approveTimesheet],
   ['dispute', (caller, shift) => sendReason(disputeTimesheetContract, caller, shift)],
   ['rate', rateShift],
 ])('another client cannot %s the shift', async (_, sendRequest) => {

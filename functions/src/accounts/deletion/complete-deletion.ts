@@ -51,7 +51,7 @@ export async function completeDeletion(
   await deleteSupportThread(userId, context);
   await deleteModerationData(userId, context);
 
-  // After the steps above, which can create notifications.
+  // Notifications are deleted after the steps above, which can create them.
   await deleteInPages(getCollection(db, 'notifications').where('subjectUserId', '==', userId));
   await deleteInPages(getCollection(db, 'notifications').where('secondSubjectUserId', '==', userId));
   await deleteUserOwnedData(userId, context);

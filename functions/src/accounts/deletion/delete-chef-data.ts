@@ -50,7 +50,7 @@ export async function deleteChefData(user: DeletingUser, context: ServerContext)
   const applications = getCollection(db, 'applications').where('chefId', '==', id);
   const shifts = getCollection(db, 'shifts').where('chefId', '==', id);
 
-  // First, because triggers and `rateShift` read the profile, and write nothing once it is gone.
+  // The profile is deleted first, because triggers and `rateShift` write nothing without it.
   await getCollection(db, 'chefProfiles').doc(id).delete();
   await getCollection(db, 'publicChefProfiles').doc(id).delete();
   await deleteInPages(getCollection(db, 'bankAccounts').where('chefId', '==', id));

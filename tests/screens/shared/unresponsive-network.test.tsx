@@ -11,8 +11,8 @@ import { press, setOnline, setUpTestApp, typeText } from '../../support/test-app
 
 const { server, renderApp } = setUpTestApp();
 
-describe('a list that gets no answer', () => {
-  async function openListWithoutAnswer() {
+describe('a list that gets no response', () => {
+  async function openListWithoutResponse() {
     const gateways = await renderApp({
       user: await createChef(server),
       path: '/chef/messages',
@@ -26,13 +26,13 @@ describe('a list that gets no answer', () => {
   }
 
   test('is marked as offline', async () => {
-    await openListWithoutAnswer();
+    await openListWithoutResponse();
 
     expect(screen.getByText(/^Offline\./)).toBeOnTheScreen();
   });
 
-  test('recovers when the server answers', async () => {
-    const { db } = await openListWithoutAnswer();
+  test('recovers when the server responds', async () => {
+    const { db } = await openListWithoutResponse();
 
     await enableNetwork(db);
 
@@ -41,7 +41,7 @@ describe('a list that gets no answer', () => {
   });
 });
 
-describe('a write that gets no answer', () => {
+describe('a write that gets no response', () => {
   let sendSpy;
 
   /** Holds every Firestore request, while the connectivity gateway still reports a network. */

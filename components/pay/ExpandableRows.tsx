@@ -6,7 +6,7 @@ import { Divider } from '../shared/layout/Divider';
 const PAGE_SIZE = 25;
 
 /** Divided rows, `PAGE_SIZE` at a time. */
-export function PagedRows<Item>({
+export function ExpandableRows<Item>({
   items,
   renderRow,
 }: {

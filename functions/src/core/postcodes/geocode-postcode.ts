@@ -1,6 +1,6 @@
-import type { PostcodePosition } from '../../../domain/core/postcode-contracts';
-import type { ServerContext } from '../core/context';
-import { RefusalError } from '../core/refusal';
+import type { PostcodePosition } from '../../../../domain/core/postcode-contracts';
+import type { ServerContext } from '../context';
+import { RefusalError } from '../refusal';
 
 export async function geocodePostcode(
   { postcode }: { postcode: string },

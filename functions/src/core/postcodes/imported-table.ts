@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { toArea, toOutcode } from 'postcode';
 
-import type { PostcodeTable } from '../gateways/types';
+import type { PostcodeTable } from '../../gateways/types';
 
 /** The content of `<area>.json`: `[lat, lng]` by unit postcode (`E8 3PH`) and by outward code (`E8`). */
 export type AreaPositions = Record<string, [number, number]>;
