@@ -105,8 +105,6 @@ export function Composer({ threadId, initialShiftId, onSend }: ComposerProps) {
               fontSize,
               color: colors.textPrimary,
               maxHeight: MAX_INPUT_HEIGHT,
-              outlineWidth: 0,
-              outlineStyle: 'solid',
             }}
           />
         </View>

@@ -26,8 +26,8 @@ export function downloadFile({ name, mimeType, content, encoding }: SharedFile):
   return Promise.resolve();
 }
 
-/** A multiline input grows with its text on a phone. A browser's textarea keeps two rows by default. */
-export function enableGrowingInputs(): void {
-  const textContent = 'textarea { field-sizing: content; }';
+/** A phone's input has no focus outline or minimum width, and a multiline one grows with its text. */
+export function addNativeInputStyles(): void {
+  const textContent = 'input, textarea { outline: none; min-width: 0; } textarea { field-sizing: content; }';
   document.head.append(Object.assign(document.createElement('style'), { textContent }));
 }

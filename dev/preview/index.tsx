@@ -9,7 +9,7 @@ import { advanceDevClock, getDevClockTime } from '../panel/dev-clock';
 import { DeviceControls } from '../panel/DeviceControls';
 import { DevPanel } from '../panel/DevPanel';
 import { createStandInGateways } from '../stand-ins/stand-in-gateways';
-import { downloadFile, enableGrowingInputs, renderSamplePhoto } from './browser-device';
+import { addNativeInputStyles, downloadFile, renderSamplePhoto } from './browser-device';
 import type { PreviewControls } from './preview-controls';
 
 const firebase = connectToEmulators({
@@ -32,7 +32,7 @@ const controls: PreviewControls = {
   advanceClock: (instant) => advanceDevClock(firebase.functions, instant),
 };
 window.hotpass = controls;
-enableGrowingInputs();
+addNativeInputStyles();
 
 registerApp(gateways, ({ children }) => (
   <DevPanel

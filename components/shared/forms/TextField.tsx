@@ -55,13 +55,11 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          className="min-w-0 flex-1 self-stretch px-0 py-3"
+          className="flex-1 self-stretch px-0 py-3"
           style={{
             fontFamily,
             fontSize,
             color: colors.textPrimary,
-            outlineWidth: 0,
-            outlineStyle: 'solid',
             minHeight: inputProps.multiline ? 104 : undefined,
           }}
         />
