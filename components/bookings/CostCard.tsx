@@ -1,7 +1,7 @@
 import type { BookingCost } from '../../domain/bookings/booking-cost';
 import { formatPence } from '../../domain/core/money';
 import { formatCount } from '../../domain/core/text/format-text';
-import { formatFeeLabel } from '../../domain/pay/format-pay';
+import { formatFeeLabel, HOLIDAY_PAY_LABEL, VAT_LABEL } from '../../domain/pay/format-pay';
 import { AppText } from '../shared/AppText';
 import { Card } from '../shared/layout/Card';
 import { Divider } from '../shared/layout/Divider';
@@ -17,11 +17,11 @@ export function CostRows({ cost }: { cost: BookingCost }) {
   return (
     <>
       <ReceiptRow label={formatCostHours(cost)} value={formatPence(cost.grossPence)} />
-      <ReceiptRow label="Holiday pay (12.07%)" value={formatPence(cost.holidayPayPence)} />
+      <ReceiptRow label={HOLIDAY_PAY_LABEL} value={formatPence(cost.holidayPayPence)} />
       {cost.feeBasisPoints > 0 && (
         <ReceiptRow label={formatFeeLabel([cost.feeBasisPoints])} value={formatPence(cost.feePence)} />
       )}
-      <ReceiptRow label="VAT (20%)" value={formatPence(cost.vatPence)} />
+      <ReceiptRow label={VAT_LABEL} value={formatPence(cost.vatPence)} />
       <Divider />
       <ReceiptRow label="Total with VAT" value={formatPence(cost.totalPence)} isTotal />
       <AppText variant="caption" color="textMuted">

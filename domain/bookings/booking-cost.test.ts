@@ -71,6 +71,10 @@ describe('the remaining cost of 8 paid hours at £16 on 12, 13 and 14 January', 
     expect(estimateCostAt('2027-01-12T17:30Z', [buildCoveredShift('2027-01-12')]).grossPence).toBe(25_600);
   });
 
+  test('is null for a permanent role', () => {
+    expect(estimateRemainingCost({ ...booking, type: 'perm' }, [], 0, booking.createdAt)).toBeNull();
+  });
+
   test('is null after the last shift', () => {
     expect(estimateCostAt('2027-01-14T17:30Z')).toBeNull();
   });

@@ -9,6 +9,7 @@ import { countLines } from './pay-documents';
 import type { PayLine } from './pay-statement';
 
 export const HOLIDAY_PAY_LABEL = 'Holiday pay (12.07%)';
+export const VAT_LABEL = 'VAT (20%)';
 export const NOT_A_PAYSLIP_NOTE =
   'This isn’t a payslip. Tax and National Insurance come off before the money reaches your bank.';
 
@@ -76,7 +77,7 @@ export function listChargeRows(charges: Charges, wages: readonly ChargeableWages
     { label: HOLIDAY_PAY_LABEL, value: formatPence(holidayPayPence) },
     ...(feePence === 0 ? [] : [feeRow]),
     { label: 'Total before VAT', value: formatPence(totalPence - vatPence) },
-    { label: 'VAT (20%)', value: formatPence(vatPence) },
+    { label: VAT_LABEL, value: formatPence(vatPence) },
   ];
 }
 

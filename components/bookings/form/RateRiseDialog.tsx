@@ -1,8 +1,8 @@
 import type { Booking } from '../../../domain/bookings/booking';
-import { estimateBookingCost } from '../../../domain/bookings/booking-cost';
+import { estimateRemainingCost } from '../../../domain/bookings/booking-cost';
 import { formatPence } from '../../../domain/core/money';
-import { listRemainingShifts } from '../../../domain/hiring/shift-clash';
 import { useNow } from '../../../hooks/core/use-now';
+import { useBookingShifts } from '../../../hooks/hiring/use-hire-shifts';
 import { useBookingFee } from '../../../hooks/pay/use-agency-terms';
 import { ConfirmDialog } from '../../shared/overlays/ConfirmDialog';
 
@@ -14,14 +14,17 @@ interface RateRiseDialogProps {
 }
 
 export function RateRiseDialog({ booking, terms, onConfirm, onCancel }: RateRiseDialogProps) {
-  const shifts = listRemainingShifts(booking, useNow());
+  const now = useNow();
+  const hiredShifts = useBookingShifts(booking);
   const feeBasisPoints = useBookingFee(booking.id);
+  const [currentCost, newCost] = [booking, { ...booking, ...terms }].map((costTerms) =>
+    feeBasisPoints === undefined ? null : estimateRemainingCost(costTerms, hiredShifts, feeBasisPoints, now),
+  );
   const sentences = [`It’s ${formatPence(booking.ratePence)} now.`];
-  if (shifts.length > 0 && feeBasisPoints !== undefined) {
-    const [currentTotal, newTotal] = [booking, { ...booking, ...terms }].map((costTerms) =>
-      formatPence(estimateBookingCost(shifts, costTerms, feeBasisPoints).totalPence),
+  if (currentCost && newCost) {
+    sentences.push(
+      `The estimate goes from ${formatPence(currentCost.totalPence)} to ${formatPence(newCost.totalPence)} with VAT.`,
     );
-    sentences.push(`The estimate goes from ${currentTotal} to ${newTotal} with VAT.`);
   }
   return (
     <ConfirmDialog

@@ -72,6 +72,16 @@ describe('client', () => {
     expect(screen.getByText('£344.28 with VAT')).toBeOnTheScreen();
   });
 
+  test('loses the estimate when staff remove the job', async () => {
+    const booking = await createBooking(server, venue, { hiredCount: 1, status: 'filled' });
+    await renderApp({ user: client, path: `/client/booking/${booking.id}` });
+    await screen.findByText('Estimate for 1 chef');
+
+    await server.saveDocument('bookings', { ...booking, isRemoved: true });
+
+    await waitFor(() => expect(screen.queryByText('Estimate for 1 chef')).not.toBeOnTheScreen());
+  });
+
   test('cannot post offline', async () => {
     const gateways = await renderApp({ user: client, path: '/client/booking/new' });
     await screen.findByLabelText('Hourly rate');
