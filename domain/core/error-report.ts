@@ -9,7 +9,7 @@ const FRAME_PATTERN = /^[\w$.]{1,80}:\d{1,9}:\d{1,9}$/;
 
 /** The report has no free text: an error's message can quote a name, an address or a stored value. */
 const errorReportSchema = z.object({
-  source: z.enum(['render', 'action', 'clock_queue']),
+  source: z.enum(['render', 'action', 'listener', 'clock_queue', 'cache_cleanup']),
   name: z.string().regex(IDENTIFIER_PATTERN),
   code: z.string().regex(IDENTIFIER_PATTERN).nullable(),
   frames: z.array(z.string().regex(FRAME_PATTERN)).max(MAX_FRAME_COUNT),

@@ -3,6 +3,7 @@ import type { SnapshotMetadata, Unsubscribe } from 'firebase/firestore';
 import { useEffect, useState } from 'react';
 
 import { SECOND_MS } from '../../domain/core/durations';
+import { useGateways } from '../../lib/gateways/context';
 import { subscribeWithBackoff, type SnapshotObserver } from '../../lib/live-subscription';
 import type { PersistPriority } from '../../lib/query-cache';
 
@@ -48,6 +49,7 @@ export function useLiveData<Snapshot extends { metadata: SnapshotMetadata }, Dat
   source: LiveSource<Snapshot, Data> | null,
   persistPriority: PersistPriority = 'normal',
 ): LiveData<Data> {
+  const { errors } = useGateways();
   const queryClient = useQueryClient();
   const queryKey = useStableValue(key, isSameKey);
   const { data } = useQuery<Data>({ queryKey, queryFn: skipToken, meta: { persistPriority } });
@@ -69,8 +71,11 @@ export function useLiveData<Snapshot extends { metadata: SnapshotMetadata }, Dat
     const timeoutTimer = setTimeout(() => reportStatus('error'), FIRST_SNAPSHOT_TIMEOUT_MS);
     const unsubscribe = subscribeWithBackoff(source.listen, {
       next: (snapshot) => storeData(source.readData(snapshot)),
-      error({ code }) {
-        if (code === 'permission-denied' && source.deniedData !== undefined) storeData(source.deniedData);
+      error(error) {
+        // The rules deny a listener whenever its document is deleted or its user signs out.
+        const isDenied = error.code === 'permission-denied';
+        if (!isDenied) errors.report(error, 'listener');
+        if (isDenied && source.deniedData !== undefined) storeData(source.deniedData);
         else reportStatus('error');
       },
     });
@@ -78,7 +83,7 @@ export function useLiveData<Snapshot extends { metadata: SnapshotMetadata }, Dat
       clearTimeout(timeoutTimer);
       unsubscribe();
     };
-  }, [queryClient, queryKey, source, retryCount]);
+  }, [errors, queryClient, queryKey, source, retryCount]);
 
   const status = outcome?.source === source ? outcome?.status : undefined;
   return {

@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import {
   getPendingResultAsync,
@@ -7,9 +7,9 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
-import { expoPhotoGateway } from './expo-photo-gateway';
+import { deleteCachedPhotos, expoPhotoGateway } from './expo-photo-gateway';
 
-jest.mock('expo-file-system', () => ({ File: jest.fn() }));
+jest.mock('expo-file-system', () => ({ Directory: jest.fn(), File: jest.fn(), Paths: {} }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
@@ -23,6 +23,8 @@ jest.mock('expo-image-picker', () => ({
 
 const PICKED_URI = 'file:///cache/picked.heic';
 const PICKER_RESULT = { canceled: false, assets: [{ uri: PICKED_URI }] };
+const CAMERA_URI = 'file:///cache/ImagePicker/camera.jpg';
+const MODIFIED_AT = 1000;
 const MAX_BASE64_LENGTH = 1_200_000;
 
 let cachedUris;
@@ -45,10 +47,22 @@ function mockImage({ width = 4000, height = 3000, base64Lengths = [4] } = {}) {
   });
 }
 
+const createFile = (uri) => ({
+  exists: cachedUris.has(uri),
+  info: () => ({ modificationTime: MODIFIED_AT }),
+  delete: () => cachedUris.delete(uri),
+});
+
+function createDirectory(_parent, name) {
+  const files = [...cachedUris].filter((uri) => uri.startsWith(`file:///cache/${name}/`)).map(createFile);
+  return { exists: files.length > 0, list: () => files };
+}
+
 beforeEach(() => {
   cachedUris = new Set([PICKED_URI]);
   savedImages = [];
-  File.mockImplementation((uri) => ({ exists: cachedUris.has(uri), delete: () => cachedUris.delete(uri) }));
+  File.mockImplementation(createFile);
+  Directory.mockImplementation(createDirectory);
   launchImageLibraryAsync.mockResolvedValue(PICKER_RESULT);
   mockImage();
 });
@@ -102,6 +116,24 @@ describe('the cache', () => {
   });
 });
 
+describe('deleteCachedPhotos', () => {
+  test('deletes the files of the picker and the resizer, and no others', () => {
+    cachedUris = new Set([CAMERA_URI, 'file:///cache/ImageManipulator/a.jpg', 'file:///cache/maps/tile.png']);
+
+    deleteCachedPhotos(MODIFIED_AT);
+
+    expect([...cachedUris]).toEqual(['file:///cache/maps/tile.png']);
+  });
+
+  test('keeps a file that is newer than maxModifiedAt', () => {
+    cachedUris = new Set([CAMERA_URI]);
+
+    deleteCachedPhotos(MODIFIED_AT - 1);
+
+    expect([...cachedUris]).toEqual([CAMERA_URI]);
+  });
+});
+
 test('reports a denied camera permission', async () => {
   requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
 
@@ -120,6 +152,15 @@ describe('recoverPhoto', () => {
     getPendingResultAsync.mockResolvedValue(PICKER_RESULT);
 
     expect(await expoPhotoGateway.recoverPhoto()).toEqual({ status: 'picked', jpegBase64: 'AAAA' });
+  });
+
+  test('deletes the original that the camera wrote', async () => {
+    cachedUris.add(CAMERA_URI);
+    getPendingResultAsync.mockResolvedValue(PICKER_RESULT);
+
+    await expoPhotoGateway.recoverPhoto();
+
+    expect([...cachedUris]).toEqual([]);
   });
 
   test('returns cancelled when no result is pending', async () => {

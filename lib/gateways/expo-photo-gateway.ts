@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   getPendingResultAsync,
@@ -18,10 +18,20 @@ const ENCODINGS = [
   { maxSideLength: 1200, compress: 0.5 },
 ];
 
+const CACHE_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
+
 /** The picker and the resizer each write a copy of the identity document to the app's cache. */
 function deleteCachedFile(uri: string): void {
   const file = new File(uri);
   if (file.exists) file.delete();
+}
+
+/** Deletes the photos that an earlier process left in the cache, unless they are newer than `maxModifiedAt`. */
+export function deleteCachedPhotos(maxModifiedAt = Infinity): void {
+  const directories = CACHE_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name));
+  for (const entry of directories.flatMap((directory) => (directory.exists ? directory.list() : []))) {
+    if ((entry.info().modificationTime ?? 0) <= maxModifiedAt) entry.delete();
+  }
 }
 
 async function encodeWithinLimit(uri: string): Promise<PhotoResult> {
@@ -64,6 +74,7 @@ export const expoPhotoGateway: PhotoGateway = {
     if (result === null) return { status: 'cancelled' };
     if ('code' in result)
       throw new Error(`The image picker failed with code ${result.code}: ${result.message}`);
-    return readPickedPhoto(result);
+    // The pending result is a copy, and the picker does not delete the camera's original.
+    return readPickedPhoto(result).finally(() => deleteCachedPhotos());
   },
 };

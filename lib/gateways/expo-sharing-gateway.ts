@@ -16,16 +16,14 @@ function deleteDirectory(directory: Directory): void {
 }
 
 /** Deletes the files of an earlier process that ended before its deletion timer. */
-function deleteRemainingFiles(): void {
+export function deleteSharedFiles(): void {
   for (const entry of Paths.cache.list()) {
     if (entry.name === SHARED_DIRECTORY_NAME || PAYROLL_FILE_PATTERN.test(entry.name)) entry.delete();
   }
 }
 
-/** Shared files hold bank details or pay, so none stays in the cache. Call it once, when the app starts. */
+/** Shared files hold bank details or pay, so none stays in the cache. */
 export function createExpoSharingGateway({ isIos }: { isIos: boolean }): SharingGateway {
-  // Deferred, so that a file system error is reported as an unhandled rejection and does not stop the launch.
-  void Promise.resolve().then(deleteRemainingFiles);
   return {
     async shareFile({ name, mimeType, content, encoding = 'utf8' }) {
       // One directory per share, so that a timer cannot delete a later file of the same name.

@@ -9,6 +9,7 @@ import { ConfirmDialog } from '../../../components/shared/overlays/ConfirmDialog
 import { Sheet } from '../../../components/shared/overlays/Sheet';
 import { ToastHost } from '../../../components/shared/overlays/ToastHost';
 import { useAction } from '../../../hooks/core/use-callable';
+import { useLiveData } from '../../../hooks/core/use-live-data';
 import { GatewaysContext } from '../../../lib/gateways/context';
 import { createQueryClient } from '../../../lib/query-cache';
 import { hideToast, showToast, useToastStore } from '../../../stores/toast-store';
@@ -33,9 +34,9 @@ function renderSheet(props) {
   render(<Sheet title="Rate Amara" {...props} />, { wrapper: Providers });
 }
 
-function renderAction(action, options) {
+function renderQueryHook(useHook) {
   const queryClient = createQueryClient();
-  return renderHook(() => useAction(action, options), {
+  return renderHook(useHook, {
     wrapper: ({ children }) => (
       <GatewaysContext value={GATEWAYS}>
         <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
@@ -43,6 +44,8 @@ function renderAction(action, options) {
     ),
   });
 }
+
+const renderAction = (action, options) => renderQueryHook(() => useAction(action, options));
 
 function pressButton(name) {
   fireEvent.press(screen.getByRole('button', { name }));
@@ -162,5 +165,33 @@ describe('the crash screen', () => {
     pressButton('Reload');
 
     expect(retry).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('a listener that fails', () => {
+  function renderFailingListener(error) {
+    const source = {
+      listen(observer) {
+        observer.error(error);
+        return jest.fn();
+      },
+    };
+    renderQueryHook(() => useLiveData(['list'], source));
+  }
+
+  test('is reported when its index is missing', () => {
+    const error = { code: 'failed-precondition' };
+
+    renderFailingListener(error);
+
+    expect(GATEWAYS.errors.report).toHaveBeenCalledWith(error, 'listener');
+  });
+
+  test('is not reported when the rules deny it', () => {
+    const error = { code: 'permission-denied' };
+
+    renderFailingListener(error);
+
+    expect(GATEWAYS.errors.report).not.toHaveBeenCalledWith(error, 'listener');
   });
 });
