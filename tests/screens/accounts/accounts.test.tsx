@@ -205,3 +205,9 @@ describe('team', () => {
     expect(await screen.findByRole('button', { name: 'Email me a code' })).toBeOnTheScreen();
   });
 });
+
+test('Your data credits the Office for National Statistics', async () => {
+  await renderApp({ user: await createRecruiter(server), path: '/your-data' });
+
+  expect(await screen.findByText(/Source: Office for National Statistics/)).toBeOnTheScreen();
+});

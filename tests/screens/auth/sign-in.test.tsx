@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { createChef, createClientWithVenue, createUser } from '../../factories/accounts';
 import { createBooking } from '../../factories/bookings';
@@ -107,4 +108,15 @@ test('says why the session ended when the account is removed', async () => {
   await server.db.doc(`users/${chef.id}`).delete();
 
   expect(await screen.findByText('This account has been closed.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Terms of use', 'https://hotpass.example/terms'],
+  ['Privacy policy', 'https://hotpass.example/privacy'],
+])('the link "%s" on Welcome opens %s', async (label, url) => {
+  await renderApp();
+
+  await press(label, 'link');
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith(url);
 });

@@ -170,6 +170,16 @@ describe('verification', () => {
     expect(await screen.findByText('Choose what happens to their shifts.')).toBeOnTheScreen();
   });
 
+  test('is told that the reminder of an expiry within 28 days is sent today', async () => {
+    const chef = await createPendingChef(server);
+    await renderApp({ user: await createRecruiter(server), path: `/staff/verification/${chef.id}` });
+    await press('Approve');
+
+    await press('It has an expiry date', 'switch');
+
+    expect(screen.getByText('That’s soon, so we remind you and the chef today.')).toBeOnTheScreen();
+  });
+
   test('approves a chef with an expiry date', async () => {
     const chef = await createPendingChef(server);
     await renderApp({ user: await createRecruiter(server), path: `/staff/verification/${chef.id}` });
