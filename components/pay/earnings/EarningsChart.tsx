@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { formatPence } from '../../../domain/core/money';
 import { formatDate } from '../../../domain/core/text/format-dates';
+import { NO_BREAK_SPACE } from '../../../domain/core/text/format-text';
 import { sumBy } from '../../../domain/pay/pay';
 import { formatWeek, type WeeklyEarnings } from '../../../domain/pay/pay-weeks';
 import { useIsNarrowScreen } from '../../../hooks/ui/use-is-narrow-screen';
@@ -16,6 +17,7 @@ export function EarningsChart({ weeks }: { weeks: WeeklyEarnings[] }) {
   const highestPence = Math.max(1, ...weeks.map((week) => week.totalPence));
   // A narrow screen has room for the date of every second week, counted back from the last.
   const labelStep = useIsNarrowScreen() ? 2 : 1;
+  const hasLabel = (index: number) => (weeks.length - 1 - index) % labelStep === 0;
   return (
     <Card>
       <View className="flex-row items-center gap-3">
@@ -48,7 +50,7 @@ export function EarningsChart({ weeks }: { weeks: WeeklyEarnings[] }) {
               className="-mx-3 text-center"
               maxFontSizeMultiplier={1.2}
             >
-              {(weeks.length - 1 - index) % labelStep === 0 ? formatDate(weekStart, 'd/M') : '\u00a0'}
+              {hasLabel(index) ? formatDate(weekStart, 'd/M') : NO_BREAK_SPACE}
             </AppText>
           </View>
         ))}

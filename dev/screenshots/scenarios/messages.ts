@@ -42,7 +42,7 @@ async function reloadWithoutSignal(page: Page): Promise<void> {
 }
 
 /** Stalls Firestore after the screen has loaded, and opens a list that is not on the phone. */
-async function openListOnDeadSignal(page: Page): Promise<void> {
+async function openListWithoutResponse(page: Page): Promise<void> {
   await page.route('**/google.firestore.v1.Firestore/**', () => undefined);
   await page.evaluate(
     (timeoutMs) => (window.hotpass.gateways.connectivity.responseTimeoutMs = timeoutMs),
@@ -89,7 +89,7 @@ export const scenarios: Scenario[] = [
   messages,
   ...buildStateScenarios(messages),
   { ...messages, name: 'messages-chef-empty', userId: 'hannah' },
-  { ...messages, name: 'messages-chef-dead-signal', prepare: openListOnDeadSignal },
+  { ...messages, name: 'messages-chef-no-response', prepare: openListWithoutResponse },
   { ...messages, name: 'messages-chef-expired-token', prepare: startOfflineWithExpiredToken },
   { name: 'messages-client', userId: 'priya', path: '/client/messages' },
   { name: 'messages-client-empty', userId: 'owen', path: '/client/messages' },
