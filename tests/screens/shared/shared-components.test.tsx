@@ -13,6 +13,7 @@ import { useLiveData } from '../../../hooks/core/use-live-data';
 import { GatewaysContext } from '../../../lib/gateways/context';
 import { createQueryClient } from '../../../lib/query-cache';
 import { hideToast, showToast, useToastStore } from '../../../stores/toast-store';
+import { clearTimeoutsAfterAll } from '../../support/pending-timeouts';
 
 const GATEWAYS = {
   dateTimePicker: { presentation: 'inline', Picker: () => null },
@@ -51,6 +52,7 @@ function pressButton(name) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
 
+clearTimeoutsAfterAll();
 beforeEach(hideToast);
 
 test('draws a toast once, inside the open sheet', () => {
