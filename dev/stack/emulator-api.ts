@@ -1,22 +1,37 @@
+import { once } from 'node:events';
+import { request, type IncomingMessage } from 'node:http';
+import { text as readText } from 'node:stream/consumers';
+
 import { DEV_PROJECT_ID, getPortOffset, getPorts, LOOPBACK_HOST, type Ports } from '../environment';
 
+const MAX_CLEAR_ATTEMPT_COUNT = 6;
+
+/** Opens a new connection: the emulator can have closed a pooled one while a test file blocked the event loop. */
 async function requestEmulator(portName: keyof Ports, method: string, path: string): Promise<void> {
   const url = `http://${LOOPBACK_HOST}:${getPorts(getPortOffset())[portName]}${path}`;
-  const response = await fetch(url, { method, headers: { connection: 'close' } });
-  const responseText = await response.text();
-  if (!response.ok) throw new Error(`${method} ${url} returned ${response.status}: ${responseText}`);
+  const [response] = (await once(request(url, { method, agent: false }).end(), 'response')) as [
+    IncomingMessage,
+  ];
+  const responseText = await readText(response);
+  if (response.statusCode !== 200)
+    throw new Error(`${method} ${url} returned ${response.statusCode}: ${responseText}`);
 }
 
 /**
- * The emulator keeps the listeners of a stream that closed at sign-out or on going offline. When a
- * deletion denies one of them, it deletes the documents and then returns 500 ("Stream is already
- * completed"). The second request confirms the deletion, and reports any other failure.
+ * The emulator returns 409 while a trigger's transaction holds a lock. It returns 500 ("Stream is already
+ * completed") after a deletion that denies a listener of a closed stream. A later request succeeds.
  */
-function clearFirestore(projectId: string): Promise<void> {
-  const path = `/emulator/v1/projects/${projectId}/databases/(default)/documents`;
-  return requestEmulator('firestore', 'DELETE', path).catch(() =>
-    requestEmulator('firestore', 'DELETE', path),
-  );
+async function clearFirestore(projectId: string, attemptNumber = 1): Promise<void> {
+  try {
+    await requestEmulator(
+      'firestore',
+      'DELETE',
+      `/emulator/v1/projects/${projectId}/databases/(default)/documents`,
+    );
+  } catch (error) {
+    if (attemptNumber === MAX_CLEAR_ATTEMPT_COUNT) throw error;
+    await clearFirestore(projectId, attemptNumber + 1);
+  }
 }
 
 /** Deletes every document and account of `projectId`. */
