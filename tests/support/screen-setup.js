@@ -1,12 +1,5 @@
 /** Test doubles for third-party native modules, as their own docs advise. Project modules are never mocked. */
 
-// Each export of react-native is a getter that calls `require`, which Jest resolves again at every access.
-const reactNative = require('react-native');
-for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(reactNative))) {
-  let value;
-  if (get) Object.defineProperty(reactNative, name, { get: () => (value ??= get()) });
-}
-
 // Firestore sends transactions through XMLHttpRequest, which a phone has and Node does not.
 globalThis.XMLHttpRequest = require('xhr2');
 
@@ -25,4 +18,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureFirstChildLayout: measureViewport,
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
   };
+});
+
+// The real exports, memoized: each is a getter that calls `require`, which Jest resolves again at every access.
+jest.mock('react-native', () => {
+  const values = Object.create(null);
+  return new Proxy(jest.requireActual('react-native'), {
+    get: (exports, name) => (values[name] ??= exports[name]),
+  });
 });
