@@ -4,9 +4,11 @@ import { FUNCTIONS_REGION } from '../../domain/core/region';
 import { createFunctions } from '../../functions/src/create-functions';
 import { createEmulatorAdminApp } from '../admin-app';
 import { createDevCallables } from './dev-callables';
+import { disableKeepAlive } from './disable-keep-alive';
 import { createDevServerGateways } from './gateways';
 import { logTriggerErrors } from './log-trigger-errors';
 
+disableKeepAlive();
 createEmulatorAdminApp();
 setGlobalOptions({ region: FUNCTIONS_REGION });
 
