@@ -1,6 +1,7 @@
 import { buildChefProfile, buildClient, buildUser, buildVenue } from '../../dev/builders/accounts';
 import { saveAccount } from '../../dev/builders/save-account';
 import { buildSupportThread } from '../../domain/messages/thread';
+import { buildBatch } from '../support/database-dump';
 
 export async function createUser(server, overrides = {}) {
   const user = buildUser(overrides);
@@ -12,26 +13,27 @@ export function createRecruiter(server, overrides = {}) {
   return createUser(server, { role: 'recruiter', ...overrides });
 }
 
+/** Writes the account, its support thread and `documentsByPath` in one commit, which is faster than three. */
+function saveMember(server, user, name, documentsByPath) {
+  const thread = buildSupportThread({ id: user.id, role: user.role, name }, server.now);
+  const batch = buildBatch(server.db, { [`threads/${thread.id}`]: thread, ...documentsByPath });
+  return saveAccount(server, user, batch);
+}
+
 /** Returns the profile. Its `id` is the uid. */
 export async function createChef(server, overrides = {}, userOverrides = {}) {
   const profile = buildChefProfile(overrides);
-  await createUser(server, { id: profile.id, role: 'chef', ...userOverrides });
-  await server.saveDocument(
-    'threads',
-    buildSupportThread({ id: profile.id, role: 'chef', name: profile.fullName }, server.now),
-  );
-  return server.saveDocument('chefProfiles', profile);
+  const user = buildUser({ id: profile.id, role: 'chef', ...userOverrides });
+  await saveMember(server, user, profile.fullName, { [`chefProfiles/${profile.id}`]: profile });
+  return profile;
 }
 
 /** Returns the client, without a venue. Its `id` is the uid. */
 export async function createClient(server, overrides = {}, userOverrides = {}) {
   const client = buildClient(overrides);
-  await createUser(server, { id: client.id, role: 'client', ...userOverrides });
-  await server.saveDocument(
-    'threads',
-    buildSupportThread({ id: client.id, role: 'client', name: client.businessName }, server.now),
-  );
-  return server.saveDocument('clients', client);
+  const user = buildUser({ id: client.id, role: 'client', ...userOverrides });
+  await saveMember(server, user, client.businessName, { [`clients/${client.id}`]: client });
+  return client;
 }
 
 export function createVenue(server, client, overrides = {}) {

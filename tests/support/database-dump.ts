@@ -19,8 +19,12 @@ export async function readDocuments(db, collectionIds) {
   );
 }
 
-export async function writeDocuments(db, documentsByPath) {
+export function buildBatch(db, documentsByPath) {
   const batch = db.batch();
   for (const [path, data] of Object.entries(documentsByPath)) batch.set(db.doc(path), data);
-  await batch.commit();
+  return batch;
+}
+
+export async function writeDocuments(db, documentsByPath) {
+  await buildBatch(db, documentsByPath).commit();
 }

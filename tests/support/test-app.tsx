@@ -104,17 +104,30 @@ export function setUpTestApp({
   return { server, renderApp, setTime };
 }
 
-/** Waits for the control to be enabled, then presses it. */
-export async function press(name, role = 'button') {
-  const options = { name, disabled: false };
-  await screen.findByRole(role, options);
-  // A snapshot can remount the control while `findBy` resolves, so it is looked up again.
-  await act(async () => fireEvent.press(screen.getByRole(role, options)));
+/** A render can remove or disable an element while `findBy` resolves, so the event follows a synchronous query. */
+async function fireWhenPresent(findElement, queryElement, fireOnElement) {
+  await findElement();
+  const element = queryElement();
+  if (!element) return fireWhenPresent(findElement, queryElement, fireOnElement);
+  await act(async () => fireOnElement(element));
 }
 
-export async function typeText(label, text) {
-  await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+/** Waits for the control to be enabled, then presses it. */
+export function press(name, role = 'button') {
+  const options = { name, disabled: false };
+  return fireWhenPresent(
+    () => screen.findByRole(role, options),
+    () => screen.queryByRole(role, options),
+    fireEvent.press,
+  );
+}
+
+export function typeText(label, text) {
+  return fireWhenPresent(
+    () => screen.findByLabelText(label),
+    () => screen.queryByLabelText(label),
+    (input) => fireEvent.changeText(input, text),
+  );
 }
 
 export async function pickTime(label, time) {

@@ -1,9 +1,12 @@
 import { readFileSync } from 'node:fs';
 
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, setDoc, setLogLevel } from 'firebase/firestore';
+import { deleteApp, initializeApp } from 'firebase/app';
+import { connectFirestoreEmulator, doc, getFirestore, setLogLevel, writeBatch } from 'firebase/firestore';
 
 setLogLevel('silent');
+
+const PROJECT_ID = 'demo-hotpass-rules';
 
 /** The role claim of each test user. `removedRecruiter` keeps the claim and has no `users` document. */
 const ROLE_CLAIMS = {
@@ -18,24 +21,32 @@ const ROLE_CLAIMS = {
 /** Each name except `signedOut` is also that user's uid. */
 const ACTORS = [...Object.keys(ROLE_CLAIMS), 'signedOut'];
 
+/** The emulator applies no rules to the token `owner`. `withSecurityRulesDisabled` would connect again for each call. */
+function connectAsOwner({ host, port }) {
+  const db = getFirestore(initializeApp({ projectId: PROJECT_ID }, 'owner'));
+  connectFirestoreEmulator(db, host, port, { mockUserToken: 'owner' });
+  return db;
+}
+
 /** Loads the real firestore.rules into a project of its own, which holds only the users before each test. */
 export function setUpRules() {
   let environment;
+  let ownerDb;
   const databases = new Map();
 
   /** Writes documents, keyed by path, bypassing the rules. */
   function saveDocuments(documents) {
-    return environment.withSecurityRulesDisabled(async (context) => {
-      const db = context.firestore();
-      await Promise.all(Object.entries(documents).map(([path, data]) => setDoc(doc(db, path), data)));
-    });
+    const batch = writeBatch(ownerDb);
+    for (const [path, data] of Object.entries(documents)) batch.set(doc(ownerDb, path), data);
+    return batch.commit();
   }
 
   beforeAll(async () => {
     environment = await initializeTestEnvironment({
-      projectId: 'demo-hotpass-rules',
+      projectId: PROJECT_ID,
       firestore: { rules: readFileSync('firestore.rules', 'utf8') },
     });
+    ownerDb = connectAsOwner(environment.emulators.firestore);
     databases.set('signedOut', environment.unauthenticatedContext().firestore());
     for (const [uid, role] of Object.entries(ROLE_CLAIMS)) {
       databases.set(uid, environment.authenticatedContext(uid, { role }).firestore());
@@ -52,7 +63,7 @@ export function setUpRules() {
     );
   });
 
-  afterAll(() => environment.cleanup());
+  afterAll(() => Promise.all([environment.cleanup(), deleteApp(ownerDb.app)]));
 
   /** Runs `operation(db, actor)` as each actor in turn, and returns those whom the rules allow. */
   async function listAllowedActors(operation) {
