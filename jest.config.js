@@ -1,5 +1,7 @@
 // Keeps Node's fetch in screen tests. It must be set before the Expo preset loads.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+// A setup file would reach only the sandbox's copy of `process.env`, and google-gax loads outside it.
+process.env.METADATA_SERVER_DETECTION = 'none';
 
 const SERVER_CALLER = { name: 'metro', platform: 'web', isServer: true };
 const UNTRANSPILED_PACKAGES = [
