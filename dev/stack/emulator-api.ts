@@ -42,6 +42,14 @@ export async function clearEmulators(projectId = DEV_PROJECT_ID): Promise<void> 
   ]);
 }
 
+/**
+ * Drops every project, and the deleted documents that each later query would still scan. It also drops the
+ * triggers, until `runWithoutTriggers` ends.
+ */
+export function resetFirestore(): Promise<void> {
+  return requestEmulator('firestore', 'POST', '/reset');
+}
+
 /** Runs `action` while Firestore triggers are off, for bulk writes that must have no side effects. */
 export async function runWithoutTriggers(action: () => Promise<void>): Promise<void> {
   await requestEmulator('hub', 'PUT', '/functions/disableBackgroundTriggers');

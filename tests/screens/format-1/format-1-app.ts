@@ -1,4 +1,4 @@
-import { clearEmulators, runWithoutTriggers } from '../../../dev/stack/emulator-api';
+import { clearEmulators, resetFirestore, runWithoutTriggers } from '../../../dev/stack/emulator-api';
 import { FORMAT_1_DOCUMENTS, FORMAT_1_NOW, loadMigratedFormat1 } from '../../support/format-1';
 import { setUpTestApp } from '../../support/test-app';
 
@@ -11,6 +11,7 @@ export function setUpFormat1App() {
 
   beforeAll(() =>
     runWithoutTriggers(async () => {
+      await resetFirestore();
       await clearEmulators();
       await testApp.server.auth.importUsers(authUsers);
       await loadMigratedFormat1(testApp.server);

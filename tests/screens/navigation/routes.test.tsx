@@ -3,6 +3,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { createEmulatorAdminApp } from '../../../dev/admin-app';
 import { seedEmulators } from '../../../dev/seed/seed-emulators';
+import { resetFirestore } from '../../../dev/stack/emulator-api';
 import { expectLoadedScreen, getRoutePattern, ROUTE_FILES } from '../../support/routes';
 import { setUpTestApp } from '../../support/test-app';
 
@@ -47,6 +48,7 @@ async function buildPath(fileName) {
 
 beforeAll(async () => {
   const app = createEmulatorAdminApp();
+  await resetFirestore();
   await seedEmulators();
   await getFirestore(app).terminate();
   await deleteApp(app);
