@@ -67,9 +67,11 @@ function ClockHero({ gradient, status, detail, figure, caption, captionVariant, 
   );
 }
 
+/** Waits for the current shifts, which can include an open one, unless they fail to load. */
 function ClockInButton({ shiftId }: { shiftId: string }) {
   const recordEvent = useRecordClockEvent();
-  const openShift = useCurrentShifts().data?.find(({ status }) => status === 'clocked_in');
+  const { data: currentShifts, isError } = useCurrentShifts();
+  const openShift = currentShifts?.find(({ status }) => status === 'clocked_in');
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function switchShift(openShiftId: string) {
@@ -83,6 +85,7 @@ function ClockInButton({ shiftId }: { shiftId: string }) {
         label="Clock in"
         icon={LogIn}
         variant="onBrandHero"
+        isLoading={currentShifts === undefined && !isError}
         onPress={() => (openShift ? setIsConfirming(true) : void recordEvent(shiftId, 'clock_in'))}
       />
       {isConfirming && openShift && (

@@ -4,6 +4,9 @@ import { FirebaseError } from 'firebase/app';
 
 import { buildApplication } from '../../../dev/builders/applications';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/core/durations';
+import { getLondonDate } from '../../../domain/core/london-time';
+import { getCurrentShiftsEnd, getCurrentShiftsStart } from '../../../domain/shifts/shift-periods';
+import { buildCurrentShiftsQuery } from '../../../lib/queries/shifts';
 import { createRecruiter } from '../../factories/accounts';
 import { createHiredShift, createShiftStartingIn, createTimesheet } from '../../factories/shifts';
 import { clockOut, waitForShift } from '../../support/shift-steps';
@@ -12,10 +15,27 @@ import { tapElement } from '../../support/touches';
 
 const { server, renderApp, setTime } = setUpTestApp();
 
+afterEach(() => jest.restoreAllMocks());
+
 /** Makes the ID token behave as an expired one does without a connection. */
 function failTokenRefresh({ auth }) {
   const error = new FirebaseError('auth/network-request-failed', 'The token cannot be refreshed');
   return jest.spyOn(auth.currentUser, 'getIdToken').mockRejectedValue(error);
+}
+
+/** Passes each observer of the chef's current shifts to `onSubscribe` instead of Firestore. */
+function interceptCurrentShifts(chef, onSubscribe) {
+  const firestore = jest.requireActual('@firebase/firestore');
+  const { onSnapshot, queryEqual } = firestore;
+  const today = getLondonDate(server.now);
+  const period = [getCurrentShiftsStart(today), getCurrentShiftsEnd(today)];
+  jest.spyOn(firestore, 'onSnapshot').mockImplementation((source, options, observer) => {
+    if (!queryEqual(source, buildCurrentShiftsQuery(source.firestore, chef.id, ...period))) {
+      return onSnapshot(source, options, observer);
+    }
+    onSubscribe(observer);
+    return () => {};
+  });
 }
 
 function setDeviceTime(getCurrentTime) {
@@ -55,7 +75,7 @@ describe('a chef', () => {
   test('keeps an event that was sent without a token, and sends it again', async () => {
     const { chef, shift } = await createShiftStartingIn(server, 0);
     const gateways = await renderApp({ user: chef, path: '/chef/shifts' });
-    await screen.findByRole('button', { name: 'Clock in' });
+    await screen.findByRole('button', { name: 'Clock in', disabled: false });
     const tokenSpy = failTokenRefresh(gateways);
 
     await press('Clock in');
@@ -103,11 +123,30 @@ describe('a chef', () => {
     await waitForShift(server, { id: 'earlier' }, { status: 'clocked_out', hours: 5.5 });
   });
 
+  test('cannot clock in while it is unknown whether another shift is open', async () => {
+    const { chef } = await createShiftStartingIn(server, 0);
+    interceptCurrentShifts(chef, () => {});
+
+    await renderApp({ user: chef, path: '/chef/shifts' });
+
+    expect(await screen.findByRole('button', { name: 'Clock in' })).toBeDisabled();
+  });
+
+  test('can clock in when the current shifts fail to load', async () => {
+    const { chef, shift } = await createShiftStartingIn(server, 0);
+    interceptCurrentShifts(chef, (observer) => observer.error(new FirebaseError('internal', 'Query failed')));
+    await renderApp({ user: chef, path: '/chef/shifts' });
+
+    await press('Clock in');
+
+    await waitForShift(server, shift, { status: 'clocked_in' });
+  });
+
   test('does not open the clock-out question with a double tap on Clock in', async () => {
     const { chef } = await createShiftStartingIn(server, 0);
     await renderApp({ user: chef, path: '/chef/shifts' });
 
-    tapElement(await screen.findByRole('button', { name: 'Clock in' }));
+    tapElement(await screen.findByRole('button', { name: 'Clock in', disabled: false }));
     tapElement(await screen.findByRole('button', { name: 'Clock out' }), { delayMs: 200 });
 
     expect(screen.queryByText('Clock out now?')).not.toBeOnTheScreen();
