@@ -27,10 +27,10 @@ for (const fileName of readdirSync('app', { recursive: true })) {
 }
 
 /**
- * The emulator keeps the listeners of a closed stream, and evaluates them again at every later write. A
- * read follows the app's pending removals on the same stream, so its denial shows that they have arrived.
+ * Resolves once the emulator has every listener that the app has added or removed: a read follows them on the
+ * same stream. The emulator can miss a write that arrives while it adds a listener.
  */
-function flushListenerRemovals(db) {
+export function flushListenerChanges({ db }) {
   return getDocFromServer(doc(db, 'denied/document')).catch(() => undefined);
 }
 
@@ -53,7 +53,8 @@ export function setUpTestApp({
     cleanup();
     hideToast();
     if (!activeGateways) return;
-    await flushListenerRemovals(activeGateways.db);
+    // The emulator keeps the listeners of a closed stream, and evaluates them again at every later write.
+    await flushListenerChanges(activeGateways);
     await terminate(activeGateways.db);
     await deleteApp(activeGateways.auth.app);
     activeGateways = null;
