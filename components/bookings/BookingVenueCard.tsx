@@ -6,12 +6,10 @@ import { useState } from 'react';
 
 import { formatVenueAddress } from '../../domain/accounts/venue';
 import type { Booking } from '../../domain/bookings/booking';
-import { canReopenVacancy } from '../../domain/bookings/booking-changes';
 import { estimateRemainingCost, type BookingCost } from '../../domain/bookings/booking-cost';
 import { isBookingActive } from '../../domain/bookings/booking-state';
 import { formatPence } from '../../domain/core/money';
 import { formatCount, preventLineBreaks } from '../../domain/core/text/format-text';
-import { useUser } from '../../hooks/auth/use-session';
 import { useNow } from '../../hooks/core/use-now';
 import { useBookingShifts } from '../../hooks/hiring/use-hire-shifts';
 import { useBookingFee } from '../../hooks/pay/use-agency-terms';
@@ -55,9 +53,8 @@ function CostEstimate({ booking, feeBasisPoints }: { booking: Booking; feeBasisP
 
 export function BookingVenueCard({ booking }: { booking: Booking }) {
   const feeBasisPoints = useBookingFee(booking.id);
-  // Unless `canReopenVacancy` holds, a cancelled shift has no `coverStatus`, and the estimate would include it.
-  const isCoverOffered = canReopenVacancy(booking, useUser());
-  const hasEstimate = isBookingActive(booking) && booking.closeReason === null && isCoverOffered;
+  // Removal clears the offers of cover, so the estimate would include their cancelled shifts.
+  const hasEstimate = isBookingActive(booking) && booking.closeReason === null && !booking.isRemoved;
   const address = formatVenueAddress({ ...booking, venuePostcode: preventLineBreaks(booking.venuePostcode) });
   return (
     <Card>

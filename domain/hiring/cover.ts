@@ -15,6 +15,11 @@ export function canFindCover(shift: Shift, now: number): boolean {
   return shift.coverStatus === 'offered' && shift.endsAt > now && !isWorkedShift(shift);
 }
 
+/** Whether the date of `shift` is reserved for cover that was not posted. That lapses with its hire or booking. */
+export function hasUnpostedCover({ coverStatus }: Shift): boolean {
+  return coverStatus === 'offered' || coverStatus === 'withheld';
+}
+
 /** A contest that staff reject changes `cancellationCause`, so a no-show is contested at most once. */
 export function canContestNoShow({ status, cancellationCause }: Shift): boolean {
   return status === 'cancelled' && cancellationCause === 'no_show';
@@ -33,7 +38,7 @@ function isFillingDate({ status, coverStatus, cancellationCause, clockInAt }: Sh
   return status !== 'cancelled' && (cancellationCause === undefined || clockInAt !== null);
 }
 
-/** Lists the dates on which `shifts`, with their offered or posted cover, reach `chefsNeeded`. */
+/** Lists the dates on which `shifts`, with those that have a `coverStatus`, reach `chefsNeeded`. */
 export function listFilledDates(shifts: Shift[], chefsNeeded: number): string[] {
   const dates = shifts.filter(isFillingDate).map(({ date }) => date);
   return [...new Set(dates)]

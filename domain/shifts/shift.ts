@@ -41,6 +41,8 @@ export type ShiftHistoryEntry = ShiftChange & {
   reason: string | null;
 };
 
+export const COVER_STATUSES = ['offered', 'posted', 'withheld'] as const;
+
 /** The client reads this document, so clock coordinates are in `clockEvents` and not here. */
 export interface Shift extends VenueCopy, ScheduledShift {
   id: string;
@@ -80,8 +82,11 @@ export interface Shift extends VenueCopy, ScheduledShift {
   cancelledAt?: number;
   /** Set with a cancellation that counts against the chef. It counts only while `status` is `cancelled`. */
   absenceKind?: AbsenceKind;
-  /** `offered` lets the client post cover for this cancelled shift until `endsAt`; `posted` with `coverBookingId`. */
-  coverStatus?: 'offered' | 'posted' | null;
+  /**
+   * Set on a cancelled shift whose date no replacement gets. `offered` lets the client post cover until `endsAt`,
+   * `posted` has a `coverBookingId`, and `withheld` replaces the offer unless `canReopenVacancy` holds.
+   */
+  coverStatus?: (typeof COVER_STATUSES)[number] | null;
   coverBookingId?: string;
   /** Replaces `startsAt` in lateness, for a replacement who was hired after the start. */
   expectedAt?: number;

@@ -7,6 +7,7 @@ import {
   type ApplicationStatus,
 } from '../../domain/hiring/application';
 import { HELD_SHIFT_STATUSES } from '../../domain/hiring/shift-clash';
+import { COVER_STATUSES } from '../../domain/shifts/shift';
 import { getCollection } from './collections';
 import { UNCANCELLED_STATUSES } from './shifts';
 
@@ -167,7 +168,7 @@ export function buildBookingCoverShiftsQuery(db: Firestore, booking: Booking, mi
     getCollection(db, 'shifts'),
     where('clientId', '==', booking.clientId),
     where('bookingId', '==', booking.id),
-    where('coverStatus', 'in', ['offered', 'posted']),
+    where('coverStatus', 'in', COVER_STATUSES),
     where('endsAt', '>', minEndsAt),
     orderBy('endsAt'),
     limit(MAX_COVER_SHIFT_COUNT),
@@ -264,12 +265,12 @@ export function buildStaffApplicationsQuery(db: Firestore, bookingId: string, li
 
 const MAX_STAFF_COVER_SHIFT_COUNT = 10;
 
-/** A booking's cancelled shifts for which cover was offered or posted, latest first. */
+/** A booking's cancelled shifts that have a `coverStatus`, latest first. */
 export function buildStaffCoverShiftsQuery(db: Firestore, bookingId: string) {
   return query(
     getCollection(db, 'shifts'),
     where('bookingId', '==', bookingId),
-    where('coverStatus', 'in', ['offered', 'posted']),
+    where('coverStatus', 'in', COVER_STATUSES),
     orderBy('startsAt', 'desc'),
     limit(MAX_STAFF_COVER_SHIFT_COUNT),
   );

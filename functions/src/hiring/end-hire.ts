@@ -7,7 +7,7 @@ import {
 } from '../../../domain/bookings/booking-changes';
 import { buildVacancyClosure } from '../../../domain/bookings/booking-state';
 import type { Application, HireEndCause } from '../../../domain/hiring/application';
-import { canCancelShift, listFilledDates } from '../../../domain/hiring/cover';
+import { canCancelShift, hasUnpostedCover, listFilledDates } from '../../../domain/hiring/cover';
 import type { Shift } from '../../../domain/shifts/shift';
 import type { ServerContext } from '../core/context';
 import { RefusalError } from '../core/refusal';
@@ -46,7 +46,7 @@ export async function endHire(
     listEarlierApplications(transaction, context, booking),
   ]);
   const isVacated = (shift: Shift) =>
-    shift.chefId === chefId && (shift.status === 'scheduled' || shift.coverStatus === 'offered');
+    shift.chefId === chefId && (shift.status === 'scheduled' || hasUnpostedCover(shift));
   const changes = {
     hiredCount: booking.hiredCount - 1,
     endedHireCount: (booking.endedHireCount ?? 0) + 1,

@@ -5,7 +5,7 @@ import type { User } from '../../../domain/accounts/user';
 import type { Booking } from '../../../domain/bookings/booking';
 import type { Application, ApplicationStatus } from '../../../domain/hiring/application';
 import { findClashingShift, HELD_SHIFT_STATUSES } from '../../../domain/hiring/shift-clash';
-import type { Shift, ShiftStatus } from '../../../domain/shifts/shift';
+import { COVER_STATUSES, type Shift, type ShiftStatus } from '../../../domain/shifts/shift';
 import type { CallerContext, ServerContext } from '../core/context';
 import { getCollection, listData, requireData } from '../core/firestore';
 import { requireOwner } from '../core/refusal';
@@ -97,7 +97,7 @@ export async function listShiftsOnFillableDates(
     transaction.get(
       getCollection(db, 'shifts')
         .where('bookingId', '==', bookingId)
-        .where('coverStatus', 'in', ['offered', 'posted'])
+        .where('coverStatus', 'in', COVER_STATUSES)
         .where('endsAt', '>', now)
         .orderBy('endsAt'),
     ),

@@ -11,7 +11,7 @@ import {
   type Application,
   type ApplicationCloseReason,
 } from '../../../domain/hiring/application';
-import { getAbsenceKind, isWorkedShift } from '../../../domain/hiring/cover';
+import { getAbsenceKind, hasUnpostedCover, isWorkedShift } from '../../../domain/hiring/cover';
 import { deriveFeedFields } from '../../../domain/matching/feed/feed-fields';
 import type { CancellationCause, Shift } from '../../../domain/shifts/shift';
 import { buildCancellationChanges } from '../../../domain/shifts/shift-history';
@@ -131,8 +131,7 @@ export function clearCoverOffers(
   { db, now }: ServerContext,
   shifts: Shift[],
 ): void {
-  for (const { id, coverStatus, endsAt } of shifts) {
-    if (coverStatus === 'offered' && endsAt > now)
-      transaction.update(getCollection(db, 'shifts').doc(id), { coverStatus: null });
+  for (const { id, endsAt } of shifts.filter(hasUnpostedCover)) {
+    if (endsAt > now) transaction.update(getCollection(db, 'shifts').doc(id), { coverStatus: null });
   }
 }

@@ -130,6 +130,15 @@ describe('while the client is suspended', () => {
 
     await withdrawFromShift(server, shifts[1]);
 
-    expect(await server.getDocument('shifts', shifts[1].id)).not.toHaveProperty('coverStatus');
+    expect(await server.getDocument('shifts', shifts[1].id)).toMatchObject({ coverStatus: 'withheld' });
+  });
+
+  test('the end of a hire clears its withheld cover', async () => {
+    const hire = await createSuspendedHire();
+    await withdrawFromShift(server, hire.shifts[1]);
+
+    await withdrawFromHire(server, hire);
+
+    expect(await server.getDocument('shifts', hire.shifts[1].id)).toMatchObject({ coverStatus: null });
   });
 });

@@ -6,6 +6,7 @@ import { addDays } from '../../../domain/core/calendar';
 import { getLondonDate } from '../../../domain/core/london-time';
 import { createChef, createClientWithVenue, createRecruiter } from '../../factories/accounts';
 import { createBooking } from '../../factories/bookings';
+import { createHire, THREE_DAY_TERMS, updateDocument, withdrawFromShift } from '../../factories/hiring';
 import { press, setOnline, setUpTestApp, typeText } from '../../support/test-app';
 
 const { server, renderApp } = setUpTestApp();
@@ -70,6 +71,18 @@ describe('client', () => {
 
     expect(await screen.findByText('Estimate for the 2 shifts left')).toBeOnTheScreen();
     expect(screen.getByText('£344.28 with VAT')).toBeOnTheScreen();
+  });
+
+  test('sees an estimate without a shift that was cancelled while they were suspended', async () => {
+    const hire = await createHire(server, THREE_DAY_TERMS);
+    const suspension = { reason: 'Unpaid', suspendedAt: 1 };
+    await updateDocument(server, 'users', hire.client.id, { suspension });
+    await withdrawFromShift(server, hire.shifts[1]);
+    await updateDocument(server, 'users', hire.client.id, { suspension: null });
+
+    await renderApp({ user: hire.client, path: `/client/booking/${hire.booking.id}` });
+
+    expect(await screen.findByText('£344.28 with VAT')).toBeOnTheScreen();
   });
 
   test('loses the estimate when staff remove the job', async () => {

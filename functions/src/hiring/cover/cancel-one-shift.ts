@@ -63,8 +63,8 @@ export async function cancelOneShift(
     return isReopened ? 'reopened' : 'none';
   }
   cancelShifts(transaction, context, [shift], cancellation);
-  if (!canReopenVacancy(booking, clientUser)) return 'none';
+  const coverStatus = canReopenVacancy(booking, clientUser) ? 'offered' : 'withheld';
   // An ended shift gets `coverStatus` too, so that a repeated `reportNoShow` can tell that the hire continued.
-  transaction.update(getCollection(db, 'shifts').doc(shift.id), { coverStatus: 'offered' });
-  return shift.endsAt > now ? 'offered' : 'none';
+  transaction.update(getCollection(db, 'shifts').doc(shift.id), { coverStatus });
+  return coverStatus === 'offered' && shift.endsAt > now ? 'offered' : 'none';
 }

@@ -16,7 +16,8 @@ interface CoveredShift {
   /** The booking of `shift`, and not the cover booking. */
   booking: Booking;
   fillableDateShifts: Shift[];
-  canOfferCover: boolean;
+  /** The `coverStatus` of `shift` once its cover is cancelled. Null frees the date for a replacement. */
+  coverStatus: 'offered' | 'withheld' | null;
 }
 
 /** Returns null unless `coverBooking` is cover for a shift that has not ended. Call it before any write. */
@@ -39,18 +40,16 @@ export async function readCoveredShift(
     listShiftsOnFillableDates(transaction, context, bookingId),
   ]);
   const isAwaitingReplacement = booking.acceptsApplications && application.data()?.status !== 'hired';
-  const canOfferCover =
-    hasRemainingWork(booking, now) && !isAwaitingReplacement && canReopenVacancy(booking, clientUser);
-  return { shift, booking, fillableDateShifts, canOfferCover };
+  const coveredShift = { shift, booking, fillableDateShifts };
+  if (!hasRemainingWork(booking, now) || isAwaitingReplacement) return { ...coveredShift, coverStatus: null };
+  return { ...coveredShift, coverStatus: canReopenVacancy(booking, clientUser) ? 'offered' : 'withheld' };
 }
 
-/** Offers cover for the shift again or, without `canOfferCover`, frees its date for a replacement. */
 export function clearPostedCover(
   transaction: Transaction,
   context: ServerContext,
-  { shift, booking, fillableDateShifts, canOfferCover }: CoveredShift,
+  { shift, booking, fillableDateShifts, coverStatus }: CoveredShift,
 ): void {
-  const coverStatus = canOfferCover ? ('offered' as const) : null;
   transaction.update(getCollection(context.db, 'shifts').doc(shift.id), {
     coverStatus,
     coverBookingId: FieldValue.delete(),

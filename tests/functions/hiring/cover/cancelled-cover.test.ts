@@ -7,6 +7,7 @@ import {
   findCover,
   listShifts,
   THREE_DAY_TERMS,
+  updateDocument,
   withdrawFromHire,
   withdrawFromShift,
 } from '../../../factories/hiring';
@@ -44,6 +45,15 @@ test('cover that staff close is offered again', async () => {
   await closeVacancy(server, coverBookingId);
 
   expect(await getCoverStatus(shift)).toBe('offered');
+});
+
+test('cover that a suspension closes is withheld', async () => {
+  const { client, shift, coverBookingId } = await createPostedCover();
+  await updateDocument(server, 'users', client.id, { suspension: { reason: 'Unpaid', suspendedAt: 1 } });
+
+  await closeVacancy(server, coverBookingId);
+
+  expect(await getCoverStatus(shift)).toBe('withheld');
 });
 
 test('cover is not offered again once the original booking is cancelled', async () => {
