@@ -39,11 +39,16 @@ const SEED_STEPS = [
   seedPeopleSearch,
 ];
 
-/** Replaces the emulators' content with the seed data, dated from today. No trigger fires. */
+/** Writes the seed data, dated from today. The emulators must be empty, and their triggers off. */
+export async function writeSeedData(): Promise<void> {
+  const context = createDevServerContext();
+  for (const seedStep of SEED_STEPS) await seedStep(context);
+}
+
+/** Replaces the emulators' content with the seed data. No trigger fires. */
 export function seedEmulators(): Promise<void> {
   return runWithoutTriggers(async () => {
     await clearEmulators();
-    const context = createDevServerContext();
-    for (const seedStep of SEED_STEPS) await seedStep(context);
+    await writeSeedData();
   });
 }

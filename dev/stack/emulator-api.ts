@@ -42,20 +42,25 @@ export async function clearEmulators(projectId = DEV_PROJECT_ID): Promise<void> 
   ]);
 }
 
-/**
- * Drops every project, and the deleted documents that each later query would still scan. It also drops the
- * triggers, until `runWithoutTriggers` ends.
- */
+/** Drops every project, with its deleted documents, and the triggers, until `enableTriggers`. */
 export function resetFirestore(): Promise<void> {
   return requestEmulator('firestore', 'POST', '/reset');
 }
 
+export function disableTriggers(): Promise<void> {
+  return requestEmulator('hub', 'PUT', '/functions/disableBackgroundTriggers');
+}
+
+export function enableTriggers(): Promise<void> {
+  return requestEmulator('hub', 'PUT', '/functions/enableBackgroundTriggers');
+}
+
 /** Runs `action` while Firestore triggers are off, for bulk writes that must have no side effects. */
 export async function runWithoutTriggers(action: () => Promise<void>): Promise<void> {
-  await requestEmulator('hub', 'PUT', '/functions/disableBackgroundTriggers');
+  await disableTriggers();
   try {
     await action();
   } finally {
-    await requestEmulator('hub', 'PUT', '/functions/enableBackgroundTriggers');
+    await enableTriggers();
   }
 }

@@ -1,15 +1,10 @@
 const { default: Sequencer } = require('@jest/test-sequencer');
 
-/** Files run in the order of the first pattern that they match, and otherwise longest first. */
-const PATH_PATTERNS = [
-  // One screen file fills the transform cache while the other workers run the function tests.
-  /acceptance|marketplace/,
-  /tests\/functions/,
-  /tests\/screens\/(?!navigation\/routes|format-1)/,
-  // These write many documents, which slow every later query of their project, even after deletion.
-  /tests\/screens/,
-  /./,
-];
+/**
+ * Files run in the order of the first pattern that they match. The route tests fill the transform cache of both
+ * screen projects while the other workers run the function tests, and the shortest files end the run.
+ */
+const PATH_PATTERNS = [/routes\.test|marketplace/, /tests\/functions/, /\.tsx$/, /./];
 
 const getRank = ({ path }) => PATH_PATTERNS.findIndex((pattern) => pattern.test(path));
 

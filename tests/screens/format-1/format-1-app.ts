@@ -1,5 +1,5 @@
-import { clearEmulators, resetFirestore, runWithoutTriggers } from '../../../dev/stack/emulator-api';
 import { FORMAT_1_DOCUMENTS, FORMAT_1_NOW, loadMigratedFormat1 } from '../../support/format-1';
+import { setUpSharedData } from '../../support/shared-data';
 import { setUpTestApp } from '../../support/test-app';
 
 /** Returns the result of `setUpTestApp`, on a backend that holds the migrated fixture for the whole file. */
@@ -9,14 +9,10 @@ export function setUpFormat1App() {
     .filter(([path]) => /^users\/[^/]+$/.test(path))
     .map(([, { id, email, role }]) => ({ uid: id, email, customClaims: { role } }));
 
-  beforeAll(() =>
-    runWithoutTriggers(async () => {
-      await resetFirestore();
-      await clearEmulators();
-      await testApp.server.auth.importUsers(authUsers);
-      await loadMigratedFormat1(testApp.server);
-    }),
-  );
+  setUpSharedData(async () => {
+    await testApp.server.auth.importUsers(authUsers);
+    await loadMigratedFormat1(testApp.server);
+  });
 
   return testApp;
 }

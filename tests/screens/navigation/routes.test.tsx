@@ -2,9 +2,9 @@ import { deleteApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { createEmulatorAdminApp } from '../../../dev/admin-app';
-import { seedEmulators } from '../../../dev/seed/seed-emulators';
-import { resetFirestore } from '../../../dev/stack/emulator-api';
+import { writeSeedData } from '../../../dev/seed/seed-emulators';
 import { expectLoadedScreen, getRoutePattern, ROUTE_FILES } from '../../support/routes';
+import { setUpSharedData } from '../../support/shared-data';
 import { setUpTestApp } from '../../support/test-app';
 
 const { server, renderApp } = setUpTestApp({ isClearedBeforeEach: false });
@@ -46,13 +46,12 @@ async function buildPath(fileName) {
   return path.replace(placeholder, document.id);
 }
 
-beforeAll(async () => {
+setUpSharedData(async () => {
   const app = createEmulatorAdminApp();
-  await resetFirestore();
-  await seedEmulators();
+  await writeSeedData();
   await getFirestore(app).terminate();
   await deleteApp(app);
-}, 600_000);
+});
 
 test.each(ROUTE_FILES)('renders %s with seed data', async (fileName) => {
   const [, userId] = Object.entries(USER_IDS).find(([prefix]) => fileName.startsWith(prefix));
