@@ -27,3 +27,12 @@ jest.mock('react-native', () => {
     get: (exports, name) => (values[name] ??= exports[name]),
   });
 });
+
+// The preset mocks each native shape with six `jest.fn` methods, and every icon has several shapes.
+jest.mock('react-native-svg', () => {
+  const shapeNames = ['Svg', 'Circle', 'Ellipse', 'Line', 'Path', 'Polygon', 'Polyline', 'Rect'];
+  return { __esModule: true, default: 'Svg', ...Object.fromEntries(shapeNames.map((name) => [name, name])) };
+});
+
+// The preset's `jest.fn(Date.now)` would record each of React's calls, which are several for every component.
+performance.now = Date.now;
