@@ -6,7 +6,7 @@ import { act, cleanup, configure, fireEvent, screen, waitFor } from '@testing-li
 import { renderRouter } from 'expo-router/testing-library';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
-import { doc, getDocFromServer, setLogLevel, terminate } from 'firebase/firestore';
+import { setLogLevel, terminate } from 'firebase/firestore';
 
 import { connectToEmulators, signInAsUser } from '../../dev/emulator-connection';
 import { DEV_PROJECT_ID } from '../../dev/environment';
@@ -15,6 +15,7 @@ import { createStandInGateways } from '../../dev/stand-ins/stand-in-gateways';
 import { GatewaysContext } from '../../lib/gateways/context';
 import { useSessionStore } from '../../stores/session-store';
 import { hideToast } from '../../stores/toast-store';
+import { flushListenerChanges, flushListenersBeforeWrites } from './listener-changes';
 import { clearTimeoutsAfterAll } from './pending-timeouts';
 import { DEFAULT_NOW, setUpTestServer } from './test-server';
 
@@ -24,14 +25,6 @@ setLogLevel('silent');
 // With an empty Jest cache, transforming the app takes minutes. At module level, no test timeout applies.
 for (const fileName of readdirSync('app', { recursive: true })) {
   if (fileName.endsWith('.tsx')) jest.requireActual(`../../app/${fileName}`);
-}
-
-/**
- * Resolves once the emulator has every listener that the app has added or removed: a read follows them on the
- * same stream. The emulator can miss a write that arrives while it adds a listener.
- */
-export function flushListenerChanges({ db }) {
-  return getDocFromServer(doc(db, 'denied/document')).catch(() => undefined);
 }
 
 /**
@@ -48,13 +41,14 @@ export function setUpTestApp({
   const server = setUpTestServer({ projectId, isClearedBeforeEach, getStartTime: () => startTime });
   clearTimeoutsAfterAll();
   let activeGateways = null;
+  flushListenersBeforeWrites(server.db, () => activeGateways?.db);
 
   async function stopApp() {
     cleanup();
     hideToast();
     if (!activeGateways) return;
     // The emulator keeps the listeners of a closed stream, and evaluates them again at every later write.
-    await flushListenerChanges(activeGateways);
+    await flushListenerChanges(activeGateways.db);
     await terminate(activeGateways.db);
     await deleteApp(activeGateways.auth.app);
     activeGateways = null;

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createChef } from '../../factories/accounts';
 import { createPostedBooking, updateDocument } from '../../factories/hiring';
 import { createHiredShift } from '../../factories/shifts';
-import { flushListenerChanges, press, setOnline, setUpTestApp } from '../../support/test-app';
+import { press, setOnline, setUpTestApp } from '../../support/test-app';
 
 const { server, renderApp } = setUpTestApp();
 
@@ -49,9 +49,8 @@ describe('an alert', () => {
   async function renderAlert() {
     const chef = await createChef(server);
     const { booking } = await createPostedBooking(server);
-    const gateways = await renderApp({ user: chef, path: '/notifications' });
+    await renderApp({ user: chef, path: '/notifications' });
     await screen.findAllByText('Chef de partie, £16.00 an hour');
-    await flushListenerChanges(gateways);
     return booking;
   }
 
