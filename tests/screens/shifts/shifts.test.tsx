@@ -13,6 +13,9 @@ import { clockOut, waitForShift } from '../../support/shift-steps';
 import { pickTime, press, setOnline, setUpTestApp, typeText } from '../../support/test-app';
 import { tapElement } from '../../support/touches';
 
+// A copy of the real exports, which are getters that `jest.spyOn` cannot replace.
+jest.mock('firebase/firestore', () => ({ ...jest.requireActual('firebase/firestore') }));
+
 const { server, renderApp, setTime } = setUpTestApp();
 
 afterEach(() => jest.restoreAllMocks());
@@ -25,7 +28,7 @@ function failTokenRefresh({ auth }) {
 
 /** Passes each observer of the chef's current shifts to `onSubscribe` instead of Firestore. */
 function interceptCurrentShifts(chef, onSubscribe) {
-  const firestore = jest.requireActual('@firebase/firestore');
+  const firestore = jest.requireMock('firebase/firestore');
   const { onSnapshot, queryEqual } = firestore;
   const today = getLondonDate(server.now);
   const period = [getCurrentShiftsStart(today), getCurrentShiftsEnd(today)];
