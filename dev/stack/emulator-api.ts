@@ -21,7 +21,7 @@ async function requestEmulator(portName: keyof Ports, method: string, path: stri
  * The emulator returns 409 while a trigger's transaction holds a lock. It returns 500 ("Stream is already
  * completed") after a deletion that denies a listener of a closed stream. A later request succeeds.
  */
-async function clearFirestore(projectId: string, attemptNumber = 1): Promise<void> {
+export async function clearFirestore(projectId: string, attemptNumber = 1): Promise<void> {
   try {
     await requestEmulator(
       'firestore',

@@ -1,11 +1,16 @@
 import { buildChefProfile, buildClient, buildUser, buildVenue } from '../../dev/builders/accounts';
 import { saveAccount } from '../../dev/builders/save-account';
 import { buildSupportThread } from '../../domain/messages/thread';
-import { buildBatch } from '../support/database-dump';
+import { buildBatch, writeDocuments } from '../support/database-dump';
+
+function saveUser(server, user, documentsByPath = {}) {
+  if (server.auth) return saveAccount(server, user, buildBatch(server.db, documentsByPath));
+  return writeDocuments(server.db, { ...documentsByPath, [`users/${user.id}`]: user });
+}
 
 export async function createUser(server, overrides = {}) {
   const user = buildUser(overrides);
-  await saveAccount(server, user);
+  await saveUser(server, user);
   return user;
 }
 
@@ -16,8 +21,7 @@ export function createRecruiter(server, overrides = {}) {
 /** Writes the account, its support thread and `documentsByPath` in one commit, which is faster than three. */
 function saveMember(server, user, name, documentsByPath) {
   const thread = buildSupportThread({ id: user.id, role: user.role, name }, server.now);
-  const batch = buildBatch(server.db, { [`threads/${thread.id}`]: thread, ...documentsByPath });
-  return saveAccount(server, user, batch);
+  return saveUser(server, user, { [`threads/${thread.id}`]: thread, ...documentsByPath });
 }
 
 /** Returns the profile. Its `id` is the uid. */

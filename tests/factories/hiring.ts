@@ -9,6 +9,7 @@ import {
   withdrawFromHireContract,
   withdrawFromShiftContract,
 } from '../../domain/hiring/contracts';
+import { memoizeSetup } from '../support/memoize-setup';
 import { createChef, createClientWithVenue } from './accounts';
 import { createBooking } from './bookings';
 
@@ -85,11 +86,11 @@ export function expectRefusal(request, reason) {
 export const THREE_DAY_TERMS = { type: 'long_temp', startDate: '2027-01-12', endDate: '2027-01-14' };
 
 /** Returns a posted booking with one hired chef, and that chef's `shifts` in date order. */
-export async function createHire(server, bookingOverrides = {}) {
+export const createHire = memoizeSetup(async (server, bookingOverrides = {}) => {
   const posted = await createPostedBooking(server, bookingOverrides);
   const hire = await createHiredChef(server, posted.booking);
   return { ...posted, ...hire, shifts: await listShifts(server, hire.chef) };
-}
+});
 
 export function withdrawFromHire(server, { chef, applicationId }, reason = 'I’ve broken my wrist') {
   return server.invokeCallable(withdrawFromHireContract, chef, { applicationId, reason });

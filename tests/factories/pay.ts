@@ -8,6 +8,7 @@ import { adjustPaidShiftContract, runPayRunContract } from '../../domain/pay/con
 import { getLastWeekStart } from '../../domain/pay/pay-weeks';
 import { encryptBankDetails } from '../../functions/src/chefs/bank-encryption';
 import { planPayRun } from '../../functions/src/pay/runs/plan-pay-run';
+import { memoizeSetup } from '../support/memoize-setup';
 import { createChef, createClientWithVenue, createRecruiter } from './accounts';
 
 /** A run's documents have the ids `${payRunId}_1`, `${payRunId}_2` and so on. */
@@ -34,14 +35,14 @@ export async function createChefWithBank(server, overrides = {}, bankOverrides =
 }
 
 /** Returns a recruiter, a chef with bank details, and a client with a venue. */
-export async function createPayParties(server) {
+export const createPayParties = memoizeSetup(async (server) => {
   const [recruiter, chef, { client, venue }] = await Promise.all([
     createRecruiter(server),
     createChefWithBank(server),
     createClientWithVenue(server),
   ]);
   return { recruiter, chef, client, venue };
-}
+});
 
 /** Defaults to last Monday, 09:00–17:30 at £16 with a 30-minute break: 8 hours and £128. */
 export function buildPayableShift(server, { venue, chef }, bookingOverrides = {}, shiftOverrides = {}) {
@@ -76,11 +77,11 @@ export async function createPayRun(server, { recruiter }, overrides = {}) {
 }
 
 /** Returns an 8-hour shift at £16 that the run `FIRST_RUN_ID` has paid. */
-export async function createPaidShift(server, parties, bookingOverrides = {}) {
+export const createPaidShift = memoizeSetup(async (server, parties, bookingOverrides = {}) => {
   const { id } = await createPayableShift(server, parties, bookingOverrides);
   await createPayRun(server, parties, { payRunId: FIRST_RUN_ID });
   return server.getDocument('shifts', id);
-}
+});
 
 /** Returns the request that it sent. */
 export async function adjustShift(server, { recruiter }, shift, hours, overrides = {}) {

@@ -1,22 +1,9 @@
-/** Reads and restores a whole emulator database, for tests that must see collections they do not know by name. */
+/** Reads and writes a whole emulator database. */
 
-/** Lists the id of every collection and subcollection under `parent`, including those of a deleted document. */
-export async function listCollectionIds(parent) {
-  const idsByCollection = await Promise.all(
-    (await parent.listCollections()).map(async (collection) => {
-      const nestedIds = await Promise.all((await collection.listDocuments()).map(listCollectionIds));
-      return [collection.id, ...nestedIds.flat()];
-    }),
-  );
-  return [...new Set(idsByCollection.flat())];
-}
-
-/** Returns the data of every document in `collectionIds`, by path. */
-export async function readDocuments(db, collectionIds) {
-  const snapshots = await Promise.all(collectionIds.map((id) => db.collectionGroup(id).get()));
-  return Object.fromEntries(
-    snapshots.flatMap(({ docs }) => docs.map((document) => [document.ref.path, document.data()])),
-  );
+/** Returns the data of every document, by path. A query without a collection id matches every collection. */
+export async function readDocuments(db) {
+  const { docs } = await db.collectionGroup('').get();
+  return Object.fromEntries(docs.map((document) => [document.ref.path, document.data()]));
 }
 
 export function buildBatch(db, documentsByPath) {

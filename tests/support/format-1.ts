@@ -5,6 +5,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 
 import { migrateData } from '../../scripts/migrations';
 import { writeDocuments } from './database-dump';
+import { memoizeSetup } from './memoize-setup';
 
 function decodeValue(_key, value) {
   if (value?.$timestamp !== undefined) return Timestamp.fromMillis(value.$timestamp);
@@ -28,7 +29,7 @@ export async function loadFormat1(server) {
   await writeDocuments(server.db, FORMAT_1_DOCUMENTS);
 }
 
-export async function loadMigratedFormat1(server) {
+export const loadMigratedFormat1 = memoizeSetup(async (server) => {
   await loadFormat1(server);
   await migrateData(server);
-}
+});

@@ -38,7 +38,12 @@ export function setUpTestApp({
   isClearedBeforeEach = true,
   startTime = DEFAULT_NOW,
 } = {}) {
-  const server = setUpTestServer({ projectId, isClearedBeforeEach, getStartTime: () => startTime });
+  const server = setUpTestServer({
+    projectId,
+    isClearedBeforeEach,
+    getStartTime: () => startTime,
+    usesAuth: true,
+  });
   clearTimeoutsAfterAll();
   let activeGateways = null;
   flushListenersBeforeWrites(server.db, () => activeGateways?.db);

@@ -9,7 +9,7 @@ import { FakePaymentGateway } from '../../dev/FakePaymentGateway';
 import { FakePushGateway } from '../../dev/FakePushGateway';
 import { standInPostcodeTable } from '../../dev/postcodes/stand-in-table';
 import { DEV_SERVER_SETTINGS } from '../../dev/server-settings';
-import { clearEmulators } from '../../dev/stack/emulator-api';
+import { clearEmulators, clearFirestore } from '../../dev/stack/emulator-api';
 import { createServerContext } from '../../functions/src/core/context';
 import { getCollection, listData } from '../../functions/src/core/firestore';
 import { callables } from '../../functions/src/features';
@@ -32,21 +32,30 @@ function createFakeGateways(getCurrentTime) {
 /**
  * Returns a `ServerContext` with test helpers, emptied before each test. By default it has its own
  * project, where no trigger fires, in-memory fakes, and a fixed time that a test moves by assigning `now`.
+ * Without `usesAuth`, `auth` is null and the factories create no Auth users.
  */
 export function setUpTestServer({
   projectId = `demo-${randomUUID().slice(0, 8)}`,
   getStartTime = () => DEFAULT_NOW,
   isClearedBeforeEach = true,
+  usesAuth = false,
 } = {}) {
   const app = createEmulatorAdminApp(projectId, randomUUID());
+  const clearProject = () => (usesAuth ? clearEmulators(projectId) : clearFirestore(projectId));
+
+  function createContext(gateways) {
+    const context = createServerContext(app, gateways);
+    return usesAuth ? context : { ...context, auth: null };
+  }
+
   const server = {
-    ...createServerContext(app, createFakeGateways(getStartTime)),
+    ...createContext(createFakeGateways(getStartTime)),
     projectId,
 
     /** Runs a callable in-process, through its role check and schema. `caller` is null when signed out. */
     invokeCallable(contract, caller, data = {}) {
       const { execute } = callables.find((callable) => callable.contract.name === contract.name);
-      return execute(data, caller?.id ?? null, createServerContext(app, server.gateways));
+      return execute(data, caller?.id ?? null, createContext(server.gateways));
     },
 
     async getDocument(collectionName, id) {
@@ -71,11 +80,11 @@ export function setUpTestServer({
   beforeEach(async () => {
     server.now = getStartTime();
     server.gateways = createFakeGateways(() => server.now);
-    if (isClearedBeforeEach) await clearEmulators(projectId);
+    if (isClearedBeforeEach) await clearProject();
   });
 
   afterAll(async () => {
-    await clearEmulators(projectId);
+    await clearProject();
     await server.db.terminate();
     await deleteApp(app);
   });

@@ -11,12 +11,15 @@ import {
   PASSPORT_ID,
   requestDeletionAfterSupportChat,
 } from '../../factories/full-history';
+import { readState } from '../../support/server-state';
 import { setUpTestServer } from '../../support/test-server';
-import { completeDeletion, getRecordedDeletion, readState, restoreState } from './recorded-deletion';
+import { completeDeletion, getRecordedDeletion, restoreState } from './recorded-deletion';
 
-const server = setUpTestServer();
+const server = setUpTestServer({ usesAuth: true });
 /** Each has its own project, so that interrupted deletions can be repeated concurrently. */
-const workerServers = Array.from({ length: 6 }, () => setUpTestServer({ isClearedBeforeEach: false }));
+const workerServers = Array.from({ length: 6 }, () =>
+  setUpTestServer({ isClearedBeforeEach: false, usesAuth: true }),
+);
 let deletion;
 
 function selectDeletion(user) {

@@ -2,7 +2,7 @@ import { discardUnfinishedAccountContract } from '../../../domain/accounts/contr
 import { createUser } from '../../factories/accounts';
 import { setUpTestServer } from '../../support/test-server';
 
-const server = setUpTestServer();
+const server = setUpTestServer({ usesAuth: true });
 
 test.each(['chef', 'client'])('deletes the document and the Auth user of a %s', async (role) => {
   const user = await createUser(server, { role, hasCompletedSetup: false });

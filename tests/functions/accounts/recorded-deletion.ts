@@ -4,28 +4,14 @@ import { WriteBatch } from 'firebase-admin/firestore';
 import { clearEmulators } from '../../../dev/stack/emulator-api';
 import { completeDeletionContract } from '../../../domain/accounts/contracts';
 import { createFullHistory, RECRUITER, requestDeletionAfterSupportChat } from '../../factories/full-history';
-import { listCollectionIds, readDocuments, writeDocuments } from '../../support/database-dump';
+import { readState, writeState } from '../../support/server-state';
 
-let collectionIds;
 let historyState;
 const deletionsByUserId = {};
 
-/** Returns the server's time, its Auth users and its documents by path. */
-export async function readState(server) {
-  const [documents, { users }] = await Promise.all([
-    readDocuments(server.db, collectionIds),
-    server.auth.listUsers(),
-  ]);
-  const authUsers = users
-    .map(({ uid, email, disabled }) => ({ uid, email, disabled }))
-    .sort((first, second) => first.uid.localeCompare(second.uid));
-  return { now: server.now, authUsers, documents };
-}
-
-export async function restoreState(server, { now, authUsers, documents }) {
-  server.now = now;
+export async function restoreState(server, state) {
   await clearEmulators(server.projectId);
-  await Promise.all([writeDocuments(server.db, documents), server.auth.importUsers(authUsers)]);
+  await writeState(server, state);
 }
 
 export function completeDeletion(server, user) {
@@ -59,7 +45,6 @@ async function recordWriteStates(server, action) {
 
 async function buildHistoryState(server) {
   await createFullHistory(server);
-  collectionIds = await listCollectionIds(server.db);
   return readState(server);
 }
 

@@ -8,7 +8,7 @@ import { consumeRateLimit } from '../../../functions/src/core/rate-limit';
 import { createChef, createClient, createClientWithVenue } from '../../factories/accounts';
 import { createBooking } from '../../factories/bookings';
 import { buildVenueValues } from '../../factories/clients';
-import { listCollectionIds, readDocuments } from '../../support/database-dump';
+import { readDocuments } from '../../support/database-dump';
 import { setUpTestServer } from '../../support/test-server';
 
 const server = setUpTestServer();
@@ -93,11 +93,11 @@ test('stores the access details in their normalised form', async () => {
 test('writes nothing for an unchanged venue', async () => {
   const { client, venue } = await createClientWithVenue(server);
   await createBooking(server, venue);
-  const storedDocuments = await readDocuments(server.db, await listCollectionIds(server.db));
+  const storedDocuments = await readDocuments(server.db);
 
   await saveVenue(client, { ...venue, pin: { lat: venue.lat, lng: venue.lng } });
 
-  expect(await readDocuments(server.db, await listCollectionIds(server.db))).toEqual(storedDocuments);
+  expect(await readDocuments(server.db)).toEqual(storedDocuments);
 });
 
 test('resumes an interrupted update of the copies when repeated', async () => {

@@ -6,7 +6,7 @@ import { requestCodeContract, verifyCodeContract } from '../../../domain/auth/co
 import { createChef, createRecruiter } from '../../factories/accounts';
 import { setUpTestServer } from '../../support/test-server';
 
-const server = setUpTestServer();
+const server = setUpTestServer({ usesAuth: true });
 
 async function signIn(email) {
   await server.invokeCallable(requestCodeContract, null, { email });

@@ -10,7 +10,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../domain/core/dura
 import { createRecruiter, createUser } from '../../factories/accounts';
 import { setUpTestServer } from '../../support/test-server';
 
-const server = setUpTestServer();
+const server = setUpTestServer({ usesAuth: true });
 const EMAIL = 'sam@example.com';
 const FIRST_REQUEST_ID = randomUUID();
 

@@ -1,28 +1,26 @@
 import { migrateData } from '../../../scripts/migrations';
 import { migrateDocuments } from '../../../scripts/migrations/migration';
-import { listCollectionIds, readDocuments, writeDocuments } from '../../support/database-dump';
+import { readDocuments, writeDocuments } from '../../support/database-dump';
 import { FORMAT_1_DOCUMENTS, loadMigratedFormat1 } from '../../support/format-1';
 import { setUpTestServer } from '../../support/test-server';
 
 const server = setUpTestServer();
 
-const readAllDocuments = async () => readDocuments(server.db, await listCollectionIds(server.db));
-
 test('keeps every format 1 document', async () => {
   await loadMigratedFormat1(server);
 
-  expect(Object.keys(await readAllDocuments())).toEqual(
+  expect(Object.keys(await readDocuments(server.db))).toEqual(
     expect.arrayContaining(Object.keys(FORMAT_1_DOCUMENTS)),
   );
 });
 
 test('changes nothing in a second run', async () => {
   await loadMigratedFormat1(server);
-  const migratedDocuments = await readAllDocuments();
+  const migratedDocuments = await readDocuments(server.db);
 
   await migrateData(server);
 
-  expect(await readAllDocuments()).toEqual(migratedDocuments);
+  expect(await readDocuments(server.db)).toEqual(migratedDocuments);
 });
 
 test('changes only the remaining documents after an interruption', async () => {

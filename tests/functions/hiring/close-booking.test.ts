@@ -12,20 +12,21 @@ import {
   startFirstShift,
   THREE_DAY_TERMS,
 } from '../../factories/hiring';
+import { memoizeSetup } from '../../support/memoize-setup';
 import { setUpTestServer } from '../../support/test-server';
 
 const server = setUpTestServer();
 
 /** Returns a booking for 12–14 January with one of two chefs hired and one applicant waiting. */
-async function createStaffedBooking() {
+const createStaffedBooking = memoizeSetup(async (server) => {
   const { client, booking } = await createPostedBooking(server, { ...THREE_DAY_TERMS, chefsNeeded: 2 });
   const { chef: hiredChef } = await createHiredChef(server, booking);
   const { chef: applicant } = await createApplicant(server, booking);
   return { client, booking, hiredChef, applicant };
-}
+});
 
 async function createStartedBooking(firstShiftStatus) {
-  const staffing = await createStaffedBooking();
+  const staffing = await createStaffedBooking(server);
   await startFirstShift(server, staffing.booking, staffing.hiredChef, firstShiftStatus);
   server.now = Date.parse('2027-01-12T15:00:00Z');
   return staffing;
@@ -39,7 +40,7 @@ const getBooking = ({ booking }) => server.getDocument('bookings', booking.id);
 
 describe('cancelBooking', () => {
   test('closes the booking', async () => {
-    const staffing = await createStaffedBooking();
+    const staffing = await createStaffedBooking(server);
 
     await cancelBooking(staffing);
 
@@ -53,7 +54,7 @@ describe('cancelBooking', () => {
   });
 
   test('cancels every shift', async () => {
-    const staffing = await createStaffedBooking();
+    const staffing = await createStaffedBooking(server);
 
     await cancelBooking(staffing);
 
@@ -65,7 +66,7 @@ describe('cancelBooking', () => {
   });
 
   test('notifies hired chefs', async () => {
-    const staffing = await createStaffedBooking();
+    const staffing = await createStaffedBooking(server);
 
     await cancelBooking(staffing);
 
@@ -73,7 +74,7 @@ describe('cancelBooking', () => {
   });
 
   test('notifies applicants', async () => {
-    const staffing = await createStaffedBooking();
+    const staffing = await createStaffedBooking(server);
 
     await cancelBooking(staffing);
 
@@ -81,7 +82,7 @@ describe('cancelBooking', () => {
   });
 
   test('records which closed applications were hires', async () => {
-    const staffing = await createStaffedBooking();
+    const staffing = await createStaffedBooking(server);
 
     await cancelBooking(staffing);
 
@@ -185,7 +186,7 @@ describe('endBooking', () => {
   });
 
   test('is refused before the first clock-in', async () => {
-    await expectRefusal(endBooking(await createStaffedBooking()), 'booking_not_started');
+    await expectRefusal(endBooking(await createStaffedBooking(server)), 'booking_not_started');
   });
 });
 
@@ -208,7 +209,7 @@ describe('closeEndedBookings', () => {
   });
 
   test('resets the count of applicants', async () => {
-    const staffing = await createStaffedBooking();
+    const staffing = await createStaffedBooking(server);
 
     await runJobAt(staffing.booking.endsAt);
 
@@ -216,7 +217,7 @@ describe('closeEndedBookings', () => {
   });
 
   test('declines the remaining applicants', async () => {
-    const staffing = await createStaffedBooking();
+    const staffing = await createStaffedBooking(server);
 
     await runJobAt(staffing.booking.endsAt);
 
@@ -226,7 +227,7 @@ describe('closeEndedBookings', () => {
   });
 
   test('notifies the remaining applicants', async () => {
-    const staffing = await createStaffedBooking();
+    const staffing = await createStaffedBooking(server);
 
     await runJobAt(staffing.booking.endsAt);
 

@@ -12,7 +12,7 @@ import {
 } from '../../factories/hiring';
 import { setUpTestServer } from '../../support/test-server';
 
-const server = setUpTestServer();
+const server = setUpTestServer({ usesAuth: true });
 
 async function deleteAccount(user) {
   await server.invokeCallable(requestDeletionContract, user);

@@ -12,9 +12,10 @@ import {
   submitApplication,
   withdrawFromHire,
 } from '../../factories/hiring';
+import { memoizeSetup } from '../../support/memoize-setup';
 import { setUpTestServer } from '../../support/test-server';
 
-const server = setUpTestServer();
+const server = setUpTestServer({ usesAuth: true });
 
 const ROLE_TERMS = { type: 'perm', startDate: '2027-02-01' };
 const ROLE_STARTS_AT = Date.parse('2027-02-01T09:00Z');
@@ -23,17 +24,17 @@ const getApplication = (id) => server.getDocument('applications', id);
 const getBooking = ({ booking }) => server.getDocument('bookings', booking.id);
 
 /** Hires a chef for a permanent role while they have applied for a booking with `otherTerms`. */
-async function hireWithOtherApplication(otherTerms) {
+const hireWithOtherApplication = memoizeSetup(async (server, otherTerms) => {
   const other = await createPostedBooking(server, otherTerms);
   const { chef, applicationId: otherApplicationId } = await createApplicant(server, other.booking);
   const { client, booking } = await createPostedBooking(server, ROLE_TERMS);
   const applicationId = await submitApplication(server, booking, chef);
   await hireApplication(server, booking, applicationId);
   return { chef, client, booking, applicationId, otherBooking: other.booking, otherApplicationId };
-}
+});
 
 test('a hire withdraws the chef’s other permanent application', async () => {
-  const { otherApplicationId } = await hireWithOtherApplication(ROLE_TERMS);
+  const { otherApplicationId } = await hireWithOtherApplication(server, ROLE_TERMS);
 
   expect(await getApplication(otherApplicationId)).toMatchObject({
     status: 'withdrawn',
@@ -42,13 +43,13 @@ test('a hire withdraws the chef’s other permanent application', async () => {
 });
 
 test('a hire keeps the chef’s application for a temporary job', async () => {
-  const { otherApplicationId } = await hireWithOtherApplication({});
+  const { otherApplicationId } = await hireWithOtherApplication(server, {});
 
   expect(await getApplication(otherApplicationId)).toMatchObject({ status: 'applied' });
 });
 
 test('a later permanent application shows the start date of the hire', async () => {
-  const { chef, otherBooking } = await hireWithOtherApplication(ROLE_TERMS);
+  const { chef, otherBooking } = await hireWithOtherApplication(server, ROLE_TERMS);
 
   const applicationId = await submitApplication(server, otherBooking, chef);
 
@@ -75,7 +76,7 @@ test.each([
     ({ client, booking }) => server.invokeCallable(cancelBookingContract, client, { bookingId: booking.id }),
   ],
 ])('%s removes the start date from the later application', async (_, endHire) => {
-  const hire = await hireWithOtherApplication(ROLE_TERMS);
+  const hire = await hireWithOtherApplication(server, ROLE_TERMS);
   await submitApplication(server, hire.otherBooking, hire.chef);
 
   await endHire(hire);

@@ -23,6 +23,7 @@ import {
   startFirstShift,
   THREE_DAY_TERMS,
 } from '../../factories/hiring';
+import { memoizeSetup } from '../../support/memoize-setup';
 import { setUpTestServer } from '../../support/test-server';
 
 const server = setUpTestServer();
@@ -43,7 +44,7 @@ const REQUEST_CASES = [
 ];
 const APPLY_CASE = { contract: applyToBookingContract, callerRole: 'chef', stage: 'applied' };
 
-async function prepareRequest({ callerRole, stage }) {
+const createStage = memoizeSetup(async (server, stage) => {
   const { client, booking } = await createPostedBooking(server, { ...THREE_DAY_TERMS, chefsNeeded: 2 });
   const { chef, applicationId } = await createApplicant(server, booking);
   if (stage !== 'applied') await hireApplication(server, booking, applicationId);
@@ -51,10 +52,12 @@ async function prepareRequest({ callerRole, stage }) {
   const shiftId = `${applicationId}_2027-01-12`;
   if (stage === 'late') server.now = Date.parse('2027-01-12T09:15Z');
   if (stage === 'no_show') await reportNoShow(server, await server.getDocument('shifts', shiftId));
-  return {
-    owner: callerRole === 'chef' ? chef : client,
-    data: { bookingId: booking.id, applicationId, shiftId, reason: 'Unwell' },
-  };
+  return { chef, client, data: { bookingId: booking.id, applicationId, shiftId, reason: 'Unwell' } };
+});
+
+async function prepareRequest({ callerRole, stage }) {
+  const { chef, client, data } = await createStage(server, stage);
+  return { owner: callerRole === 'chef' ? chef : client, data };
 }
 
 test.each([APPLY_CASE, ...REQUEST_CASES])('repeating $contract.name changes nothing', async (requestCase) => {

@@ -2,7 +2,7 @@
 import fc from 'fast-check';
 
 import { DEV_SERVER_SETTINGS } from '../../../dev/server-settings';
-import { clearEmulators } from '../../../dev/stack/emulator-api';
+import { clearFirestore } from '../../../dev/stack/emulator-api';
 import { MINUTE_MS } from '../../../domain/core/durations';
 import { RefusalError } from '../../../functions/src/core/refusal';
 import { scheduledJobs } from '../../../functions/src/features';
@@ -10,7 +10,12 @@ import { confirmPayRunRequest } from '../../factories/pay';
 import { DEFAULT_NOW, setUpTestServer } from '../../support/test-server';
 import { ACTIONS } from './actions';
 import { listViolations } from './invariants';
-import { createParticipants, readMarketplaceState } from './marketplace-state';
+import {
+  createParticipants,
+  expectCurrentState,
+  readMarketplaceState,
+  spyOnWrites,
+} from './marketplace-state';
 
 const RUN_COUNT = Number(process.env.PROPERTY_RUNS ?? 4);
 const SEED = Number(process.env.PROPERTY_SEED ?? 1);
@@ -38,6 +43,7 @@ const DEEP_STATES = {
 };
 
 const server = setUpTestServer();
+const takeWrittenPaths = spyOnWrites();
 const reachedNames = new Set();
 
 /** Returns `accepted`, or the reason of an expected refusal. */
@@ -69,7 +75,12 @@ function createCommand({ actionName, callIndex, stateAge, ...randomValues }) {
       model.acceptedCalls.push(call);
       reachedNames.add(actionName);
     }
-    const state = await readMarketplaceState(server, model.acceptedCalls, model.states.at(-1));
+    const state = await readMarketplaceState(
+      server,
+      takeWrittenPaths(),
+      model.acceptedCalls,
+      model.states.at(-1),
+    );
     model.states.push(state);
     for (const [name, isReached] of Object.entries(DEEP_STATES)) if (isReached(state)) reachedNames.add(name);
 
@@ -94,12 +105,18 @@ const commandArbitrary = fc
   .map(createCommand);
 
 async function createInitialModel() {
-  await clearEmulators(server.projectId);
+  await clearFirestore(server.projectId);
   server.now = DEFAULT_NOW;
   server.gateways.getSettings = () => ({ ...DEV_SERVER_SETTINGS, agencyTerms: AGENCY_TERMS });
   await createParticipants(server);
-  const states = [await readMarketplaceState(server, [])];
-  return { model: { states, acceptedCalls: [], log: [] }, real: server };
+  const states = [await readMarketplaceState(server, takeWrittenPaths(), [])];
+  return { states, acceptedCalls: [], log: [] };
+}
+
+async function runSequence(commands) {
+  const model = await createInitialModel();
+  await fc.asyncModelRun(() => ({ model, real: server }), commands);
+  await expectCurrentState(server, model.states.at(-1));
 }
 
 test(
@@ -110,16 +127,13 @@ test(
       size: 'max',
     });
 
-    await fc.assert(
-      fc.asyncProperty(commandsArbitrary, (commands) => fc.asyncModelRun(createInitialModel, commands)),
-      {
-        seed: SEED,
-        numRuns: RUN_COUNT,
-        unbiased: true,
-        skipAllAfterTimeLimit: TIME_LIMIT_MS,
-        includeErrorInReport: true,
-      },
-    );
+    await fc.assert(fc.asyncProperty(commandsArbitrary, runSequence), {
+      seed: SEED,
+      numRuns: RUN_COUNT,
+      unbiased: true,
+      skipAllAfterTimeLimit: TIME_LIMIT_MS,
+      includeErrorInReport: true,
+    });
 
     const expectedNames = [...Object.keys(ACTIONS), ...Object.keys(DEEP_STATES)];
     expect(expectedNames.filter((name) => !reachedNames.has(name))).toEqual([]);

@@ -4,7 +4,7 @@ import { createChef, createClient, createRecruiter } from '../../factories/accou
 import { submitReport } from '../../factories/moderation';
 import { setUpTestServer } from '../../support/test-server';
 
-const server = setUpTestServer();
+const server = setUpTestServer({ usesAuth: true });
 
 async function deleteAccount(userId) {
   await server.invokeCallable(requestDeletionContract, { id: userId });

@@ -11,7 +11,7 @@ import {
 } from '../../factories/pay';
 import { setUpTestServer } from '../../support/test-server';
 
-const server = setUpTestServer();
+const server = setUpTestServer({ usesAuth: true });
 let parties;
 let shift;
 

@@ -16,19 +16,20 @@ import {
   FIRST_RUN_ID,
   SECOND_RUN_ID,
 } from '../../factories/pay';
+import { memoizeSetup } from '../../support/memoize-setup';
 import { setUpTestServer } from '../../support/test-server';
 
-const server = setUpTestServer();
+const server = setUpTestServer({ usesAuth: true });
 let parties;
 
 beforeEach(async () => {
   parties = await createPayParties(server);
 });
 
-async function runWeek(chef = parties.chef) {
+const runWeek = memoizeSetup(async (server, chef = parties.chef) => {
   await createPayableShift(server, { ...parties, chef });
   await createPayRun(server, parties, { payRunId: FIRST_RUN_ID });
-}
+});
 
 const exportPayroll = () =>
   server.invokeCallable(exportPayrollContract, parties.recruiter, { payRunId: FIRST_RUN_ID });
@@ -45,7 +46,7 @@ const changeBankDetails = () =>
 
 describe('the export', () => {
   test('has a row per statement, with leading zeros', async () => {
-    await runWeek();
+    await runWeek(server);
 
     expect(await exportRows()).toEqual([
       {
@@ -65,19 +66,19 @@ describe('the export', () => {
   });
 
   test.each(['=1+1', '+1+1', '-1+1', '@SUM(A1)'])('keeps the name %s from being a formula', async (name) => {
-    await runWeek(await createChefWithBank(server, { fullName: name }, { accountName: name }));
+    await runWeek(server, await createChefWithBank(server, { fullName: name }, { accountName: name }));
 
     expect(await exportRows()).toMatchObject([{ Name: `'${name}`, 'Account name': `'${name}` }]);
   });
 
   test('keeps quotes, commas and accents in a name', async () => {
-    await runWeek(await createChefWithBank(server, { fullName: 'Siobhán "Shiv" O’Neill, Jr' }));
+    await runWeek(server, await createChefWithBank(server, { fullName: 'Siobhán "Shiv" O’Neill, Jr' }));
 
     expect(await exportRows()).toMatchObject([{ Name: 'Siobhán "Shiv" O’Neill, Jr' }]);
   });
 
   test('marks the statements sent', async () => {
-    await runWeek();
+    await runWeek(server);
 
     await exportPayroll();
 
@@ -85,7 +86,7 @@ describe('the export', () => {
   });
 
   test('is audited each time', async () => {
-    await runWeek();
+    await runWeek(server);
 
     await exportPayroll();
     await exportPayroll();
@@ -105,7 +106,7 @@ describe('the export', () => {
   });
 
   test('is refused once payment is confirmed', async () => {
-    await runWeek();
+    await runWeek(server);
     await exportPayroll();
     await confirmPayroll();
 
@@ -114,7 +115,7 @@ describe('the export', () => {
 });
 
 describe('confirming payment', () => {
-  beforeEach(() => runWeek());
+  beforeEach(() => runWeek(server));
 
   test('is refused before the export', async () => {
     await expect(confirmPayroll()).rejects.toMatchObject({ reason: 'payroll_not_exported' });
@@ -158,7 +159,7 @@ describe('a chef whose bank details were deleted after the run', () => {
   beforeEach(async () => {
     const deletedChef = await createChefWithBank(server, { id: '0-deleted', fullName: 'Finn Brody' });
     await createPayableShift(server, { ...parties, chef: deletedChef });
-    await runWeek();
+    await runWeek(server);
     await server.db.doc(`bankAccounts/${deletedChef.bankRef}`).delete();
   });
 
@@ -190,7 +191,7 @@ describe('recordDirectPayment', () => {
     server.invokeCallable(recordDirectPaymentContract, parties.recruiter, { statementId });
   const deleteBankAccount = () => server.db.doc(`bankAccounts/${parties.chef.bankRef}`).delete();
 
-  beforeEach(() => runWeek());
+  beforeEach(() => runWeek(server));
 
   test('is refused before the export', async () => {
     await expect(recordDirectPayment()).rejects.toMatchObject({ reason: 'statement_in_payroll' });
@@ -261,7 +262,7 @@ describe('isAwaitingShare', () => {
     server.invokeCallable(recordPayrollSharedContract, parties.recruiter, { payRunId: FIRST_RUN_ID });
 
   beforeEach(async () => {
-    await runWeek();
+    await runWeek(server);
     await exportPayroll();
   });
 
@@ -284,7 +285,7 @@ describe('changed bank details', () => {
   test('mark the statement of a later run', async () => {
     await changeBankDetails();
 
-    await runWeek();
+    await runWeek(server);
 
     expect(await server.getDocument('payStatements', `${FIRST_RUN_ID}_1`)).toMatchObject({
       bankDetailsChangedAt: server.now,
@@ -292,7 +293,7 @@ describe('changed bank details', () => {
   });
 
   test('mark a statement that is waiting for export', async () => {
-    await runWeek();
+    await runWeek(server);
 
     await changeBankDetails();
 
@@ -304,7 +305,7 @@ describe('changed bank details', () => {
   test('do not mark a statement after the first payment to them', async () => {
     await changeBankDetails();
     server.now += 60_000;
-    await runWeek();
+    await runWeek(server);
     await exportPayroll();
     await confirmPayroll();
     await createPayableShift(server, parties);

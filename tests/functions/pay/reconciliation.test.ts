@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { buildChefProfile, buildClient, buildVenue } from '../../../dev/builders/accounts';
 import { saveDocuments } from '../../../dev/seed/writers/document-writers';
-import { clearEmulators } from '../../../dev/stack/emulator-api';
+import { clearFirestore } from '../../../dev/stack/emulator-api';
 import { addDays } from '../../../domain/core/calendar';
 import { MINUTE_MS } from '../../../domain/core/durations';
 import { previewPayRunContract } from '../../../domain/pay/contracts';
@@ -30,7 +30,7 @@ const weekArbitrary = fc
   .filter((shifts) => shifts.some(({ status, dayOffset }) => status === 'approved' && dayOffset <= 6));
 
 async function createWeek(shiftValues) {
-  await clearEmulators(server.projectId);
+  await clearFirestore(server.projectId);
   const shifts = shiftValues.map(({ chef, client, dayOffset, quarterHourCount, ratePence, status }) =>
     buildPayableShift(
       server,

@@ -11,24 +11,25 @@ import {
   withdrawFromHire,
   withdrawFromShift,
 } from '../../../factories/hiring';
+import { memoizeSetup } from '../../../support/memoize-setup';
 import { setUpTestServer } from '../../../support/test-server';
 
 const server = setUpTestServer();
 
 /** Returns a three-day hire with posted cover for `shift`, on 13 January. */
-async function createPostedCover() {
+const createPostedCover = memoizeSetup(async (server) => {
   const hire = await createHire(server, THREE_DAY_TERMS);
   const shift = hire.shifts[1];
   await withdrawFromShift(server, shift);
   return { ...hire, shift, coverBookingId: (await findCover(server, shift)).bookingId };
-}
+});
 
 const cancelBooking = (client, bookingId) =>
   server.invokeCallable(cancelBookingContract, client, { bookingId });
 const getCoverStatus = async ({ id }) => (await server.getDocument('shifts', id)).coverStatus;
 
 test('cover can be posted again', async () => {
-  const { client, shift, coverBookingId } = await createPostedCover();
+  const { client, shift, coverBookingId } = await createPostedCover(server);
   await cancelBooking(client, coverBookingId);
 
   const { bookingId } = await findCover(server, shift);
@@ -40,7 +41,7 @@ test('cover can be posted again', async () => {
 });
 
 test('cover that staff close is offered again', async () => {
-  const { shift, coverBookingId } = await createPostedCover();
+  const { shift, coverBookingId } = await createPostedCover(server);
 
   await closeVacancy(server, coverBookingId);
 
@@ -48,7 +49,7 @@ test('cover that staff close is offered again', async () => {
 });
 
 test('cover that a suspension closes is withheld', async () => {
-  const { client, shift, coverBookingId } = await createPostedCover();
+  const { client, shift, coverBookingId } = await createPostedCover(server);
   await updateDocument(server, 'users', client.id, { suspension: { reason: 'Unpaid', suspendedAt: 1 } });
 
   await closeVacancy(server, coverBookingId);
@@ -57,7 +58,7 @@ test('cover that a suspension closes is withheld', async () => {
 });
 
 test('cover is not offered again once the original booking is cancelled', async () => {
-  const { client, booking, shift, coverBookingId } = await createPostedCover();
+  const { client, booking, shift, coverBookingId } = await createPostedCover(server);
   await cancelBooking(client, booking.id);
 
   await cancelBooking(client, coverBookingId);
@@ -67,7 +68,7 @@ test('cover is not offered again once the original booking is cancelled', async 
 
 describe('after the hire has ended', () => {
   async function createEndedHire() {
-    const cover = await createPostedCover();
+    const cover = await createPostedCover(server);
     await withdrawFromHire(server, cover);
     return cover;
   }

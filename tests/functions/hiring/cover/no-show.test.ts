@@ -18,6 +18,7 @@ import {
   updateDocument,
 } from '../../../factories/hiring';
 import { sendClockEvent } from '../../../factories/shifts';
+import { memoizeSetup } from '../../../support/memoize-setup';
 import { setUpTestServer } from '../../../support/test-server';
 
 const server = setUpTestServer();
@@ -32,15 +33,15 @@ const contestNoShow = (shift) =>
     { shiftId: shift.id, reason: 'I was in the prep room' },
   );
 
-async function createNoShow(terms = {}) {
+const createNoShow = memoizeSetup(async (server, terms = {}) => {
   const hire = await createHire(server, terms);
   await reportNoShow(server, hire.shifts[0]);
   return { ...hire, shift: hire.shifts[0] };
-}
+});
 
 describe('reportNoShow', () => {
   test('cancels only that shift', async () => {
-    const { chef } = await createNoShow(THREE_DAY_TERMS);
+    const { chef } = await createNoShow(server, THREE_DAY_TERMS);
 
     expect(await listShiftStatuses(server, chef)).toEqual(['cancelled', 'scheduled', 'scheduled']);
   });
@@ -56,7 +57,7 @@ describe('reportNoShow', () => {
   });
 
   test('responds to a repeat that cover is still offered', async () => {
-    const { shift } = await createNoShow(THREE_DAY_TERMS);
+    const { shift } = await createNoShow(server, THREE_DAY_TERMS);
 
     expect(await reportNoShow(server, shift, 16)).toEqual({ cover: 'offered' });
   });
@@ -78,7 +79,7 @@ describe('reportNoShow', () => {
   });
 
   test('notifies the chef', async () => {
-    const { chef } = await createNoShow();
+    const { chef } = await createNoShow(server);
 
     expect(await listNotificationTitles(server, chef)).toEqual([
       'The venue says you didn’t turn up',
@@ -89,13 +90,13 @@ describe('reportNoShow', () => {
   test('notifies staff', async () => {
     const recruiter = await createRecruiter(server);
 
-    await createNoShow();
+    await createNoShow(server);
 
     expect(await listNotificationTitles(server, recruiter)).toEqual(['Amara O. didn’t turn up']);
   });
 
   test('counts against the chef', async () => {
-    const { chef } = await createNoShow();
+    const { chef } = await createNoShow(server);
 
     expect(await countNoShows(server, chef.id)).toBe(1);
   });
@@ -122,7 +123,7 @@ describe('reportNoShow', () => {
 });
 
 test('a clock-in that syncs after the report opens a dispute', async () => {
-  const { shift } = await createNoShow();
+  const { shift } = await createNoShow(server);
 
   await sendClockEvent(server, shift, 'clock_in', '2027-01-12T08:55Z', {
     receivedAt: Date.parse('2027-01-12T11:00Z'),
@@ -132,7 +133,7 @@ test('a clock-in that syncs after the report opens a dispute', async () => {
 });
 
 test('a replacement is refused once the reported chef’s clock-in has synced', async () => {
-  const { booking, shift } = await createNoShow();
+  const { booking, shift } = await createNoShow(server);
   const { applicationId } = await createApplicant(server, booking);
   await sendClockEvent(server, shift, 'clock_in', '2027-01-12T08:55Z', {
     receivedAt: Date.parse('2027-01-12T11:00Z'),
@@ -143,7 +144,7 @@ test('a replacement is refused once the reported chef’s clock-in has synced', 
 
 describe('a clock-in that syncs on a reopened booking', () => {
   async function createSyncedNoShow() {
-    const noShow = await createNoShow();
+    const noShow = await createNoShow(server);
     await sendClockEvent(server, noShow.shift, 'clock_in', '2027-01-12T08:55Z', {
       receivedAt: Date.parse('2027-01-12T11:00Z'),
     });
@@ -202,7 +203,7 @@ describe('a clock-in that syncs on a reopened booking', () => {
 });
 
 test('cover is refused once the reported chef’s clock-in has synced', async () => {
-  const { shift } = await createNoShow(THREE_DAY_TERMS);
+  const { shift } = await createNoShow(server, THREE_DAY_TERMS);
   await sendClockEvent(server, shift, 'clock_in', '2027-01-12T08:55Z', {
     receivedAt: Date.parse('2027-01-12T11:00Z'),
   });
@@ -213,7 +214,7 @@ test('cover is refused once the reported chef’s clock-in has synced', async ()
 describe('contestNoShow', () => {
   async function createContest() {
     const recruiter = await createRecruiter(server);
-    const noShow = await createNoShow();
+    const noShow = await createNoShow(server);
     await contestNoShow(noShow.shift);
     return { ...noShow, recruiter };
   }
@@ -263,7 +264,7 @@ describe('contestNoShow', () => {
   });
 
   test('does not stop the client from finding cover', async () => {
-    const { shift } = await createNoShow(THREE_DAY_TERMS);
+    const { shift } = await createNoShow(server, THREE_DAY_TERMS);
     await contestNoShow(shift);
 
     await findCover(server, shift);
@@ -285,7 +286,7 @@ describe('contestNoShow', () => {
   });
 
   test('is refused once the client’s deletion has started', async () => {
-    const { client, shift } = await createNoShow();
+    const { client, shift } = await createNoShow(server);
     await updateDocument(server, 'users', client.id, { deletionStartedAt: 1 });
 
     await expectRefusal(contestNoShow(shift), 'no_show_not_contestable');
