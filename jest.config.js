@@ -22,8 +22,25 @@ const BACKEND_SETUP_FILES = [
   '<rootDir>/tests/support/stack-trace-limit.js',
 ];
 
+/** Reading a global through Jest's sandbox is slow, and React and the Firebase SDKs read these constantly. */
+const INJECTED_GLOBALS = [
+  'Array',
+  'Error',
+  'JSON',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Reflect',
+  'Set',
+  'String',
+  'Symbol',
+  'WeakMap',
+];
+
 const nodeProject = {
   testEnvironment: 'node',
+  sandboxInjectedGlobals: INJECTED_GLOBALS,
   transform: {
     '\\.ts$': [
       'babel-jest',
@@ -36,15 +53,16 @@ const nodeProject = {
 function createScreensProject(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
   const [transformer, babelOptions] = transform['\\.[jt]sx?$'];
-  const babelTransform = [transformer, { ...babelOptions, plugins: BABEL_PLUGINS }];
+  // As in the phone's bundles. Without it, Babel compiles to ES5.
+  const caller = { ...babelOptions.caller, engine: 'hermes' };
+  const babelTransform = [transformer, { ...babelOptions, caller, plugins: BABEL_PLUGINS }];
   return {
     preset: `jest-expo/${platform}`,
     testEnvironment: 'node',
     testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
     resolver: '<rootDir>/tests/support/screen-resolver.js',
     transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
-    // Reading a global through Jest's sandbox is slow, and React reads these for every element.
-    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     setupFiles: [...BACKEND_SETUP_FILES, '<rootDir>/tests/support/screen-setup.js'],
   };

@@ -28,6 +28,10 @@ jest.mock('react-native', () => {
   });
 });
 
+// The preset wraps each in a class component, which every render and query would have to visit.
+jest.mock('react-native/Libraries/Components/View/View', () => ({ __esModule: true, default: 'View' }));
+jest.mock('react-native/Libraries/Text/Text', () => ({ __esModule: true, default: 'Text' }));
+
 // The preset mocks each native shape with six `jest.fn` methods, and every icon has several shapes.
 jest.mock('react-native-svg', () => {
   const shapeNames = ['Svg', 'Circle', 'Ellipse', 'Line', 'Path', 'Polygon', 'Polyline', 'Rect'];

@@ -75,6 +75,8 @@ export function setUpTestApp({
     await configureGateways(gateways);
     renderRouter('./app', {
       initialUrl: path,
+      // The navigator and FlashList call these on the ref of a `View`.
+      createNodeMock: () => ({ measure() {}, setNativeProps() {} }),
       wrapper: ({ children }) => <GatewaysContext value={gateways}>{children}</GatewaysContext>,
     });
     jest.useRealTimers();
@@ -106,10 +108,10 @@ export function setUpTestApp({
 
 /** A render can remove or disable an element while `findBy` resolves, so the event follows a synchronous query. */
 async function fireWhenPresent(findElement, queryElement, fireOnElement) {
-  await findElement();
   const element = queryElement();
-  if (!element) return fireWhenPresent(findElement, queryElement, fireOnElement);
-  await act(async () => fireOnElement(element));
+  if (element) return act(async () => fireOnElement(element));
+  await findElement();
+  return fireWhenPresent(findElement, queryElement, fireOnElement);
 }
 
 /** Waits for the control to be enabled, then presses it. */
