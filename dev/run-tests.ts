@@ -15,18 +15,23 @@ const BYTES_PER_WORKER = 3.5 * 2 ** 30;
 const WORKER_HEAP_LIMIT_BYTES = Math.min(3 * 2 ** 30, Math.floor(totalmem() / 8));
 /** With fewer files, a worker saves less time than its backend takes to start. */
 const MIN_FILES_PER_WORKER = 15;
-/** The JVM's optimising compiler and parallel collector cost more CPU than they save in a run of minutes. */
-const JAVA_OPTIONS = '-Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1';
+/** In a run of minutes, the JVM uses least CPU with its serial collector and only its quick compiler, applied early. */
+const JAVA_OPTIONS = '-Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1 -XX:CompileThresholdScaling=0.2';
+
+/** Listing takes seconds, so a run without a path pattern skips it. */
+function countTestFiles(jestArgs: string[]): number {
+  if (jestArgs.every((argument) => argument.startsWith('-'))) return Infinity;
+  const fileList = execFileSync('jest', ['--listTests', ...jestArgs], { encoding: 'utf8' });
+  return fileList.match(/\.test\.tsx?\b/g)?.length ?? 0;
+}
 
 function chooseWorkerCount(jestArgs: string[]): number {
   if (process.env.TEST_WORKERS) return Number(process.env.TEST_WORKERS);
-  const fileList = execFileSync('jest', ['--listTests', ...jestArgs], { encoding: 'utf8' });
-  const fileCount = fileList.match(/\.test\.tsx?\b/g)?.length ?? 0;
   const limits = [
     MAX_WORKER_COUNT,
     availableParallelism(),
     totalmem() / BYTES_PER_WORKER,
-    fileCount / MIN_FILES_PER_WORKER,
+    countTestFiles(jestArgs) / MIN_FILES_PER_WORKER,
   ];
   return Math.max(1, Math.floor(Math.min(...limits)));
 }

@@ -1,2 +1,2 @@
-// React captures a stack for every element, and the Admin SDK for every request. Jest's limit is 100 frames.
+// The Admin SDK captures a stack for every request. Jest's limit is 100 frames.
 Error.stackTraceLimit = 10;
