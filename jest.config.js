@@ -64,7 +64,11 @@ function createScreensProject(platform) {
     transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     sandboxInjectedGlobals: INJECTED_GLOBALS,
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
-    setupFiles: [...BACKEND_SETUP_FILES, '<rootDir>/tests/support/screen-setup.js'],
+    setupFiles: [
+      ...BACKEND_SETUP_FILES,
+      '<rootDir>/tests/support/screen-setup.js',
+      '<rootDir>/tests/support/react-stack-frames.js',
+    ],
   };
 }
 

@@ -40,20 +40,3 @@ jest.mock('react-native-svg', () => {
 
 // The preset's `jest.fn(Date.now)` would record each of React's calls, which are several for every component.
 performance.now = Date.now;
-
-/** React captures a stack for every element, which only the component stacks of its warnings use. */
-function omitStackFrames(createElement) {
-  return (...elementArguments) => {
-    const { stackTraceLimit } = Error;
-    Error.stackTraceLimit = 0;
-    const element = createElement(...elementArguments);
-    Error.stackTraceLimit = stackTraceLimit;
-    return element;
-  };
-}
-
-const react = require('react');
-const jsxRuntime = require('react/jsx-runtime');
-react.createElement = omitStackFrames(react.createElement);
-jsxRuntime.jsx = omitStackFrames(jsxRuntime.jsx);
-jsxRuntime.jsxs = omitStackFrames(jsxRuntime.jsxs);

@@ -3,7 +3,13 @@ import { readDocuments, writeDocuments } from './database-dump';
 async function listAuthUsers(auth) {
   const { users } = await auth.listUsers();
   return users
-    .map(({ uid, email, disabled, customClaims }) => ({ uid, email, disabled, customClaims }))
+    .map(({ uid, email, emailVerified, disabled, customClaims }) => ({
+      uid,
+      email,
+      emailVerified,
+      disabled,
+      customClaims,
+    }))
     .sort((first, second) => first.uid.localeCompare(second.uid));
 }
 
