@@ -8,6 +8,7 @@ import { createEmulatorAdminApp } from '../../dev/admin-app';
 import { FakePaymentGateway } from '../../dev/FakePaymentGateway';
 import { FakePushGateway } from '../../dev/FakePushGateway';
 import { standInPostcodeTable } from '../../dev/postcodes/stand-in-table';
+import { retryClosedTransactions } from '../../dev/retry-closed-transactions';
 import { DEV_SERVER_SETTINGS } from '../../dev/server-settings';
 import { clearEmulators, clearFirestore } from '../../dev/stack/emulator-api';
 import { createServerContext } from '../../functions/src/core/context';
@@ -76,6 +77,8 @@ export function setUpTestServer({
       return document;
     },
   };
+
+  retryClosedTransactions(server.db);
 
   beforeEach(async () => {
     server.now = getStartTime();
