@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanup, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -106,12 +107,14 @@ export function setUpTestApp({
   return { server, renderApp, setTime };
 }
 
-/** A render can remove or disable an element while `findBy` resolves, so the event follows a synchronous query. */
-async function fireWhenPresent(findElement, queryElement, fireOnElement) {
-  const element = queryElement();
-  if (element) return act(async () => fireOnElement(element));
+/** A render can remove, disable or duplicate an element while `findBy` resolves, so the event follows a synchronous query. */
+async function fireWhenPresent(findElement, queryElements, fireOnElement) {
+  // Firestore delivers the snapshots that it has already received through zero timeouts.
+  await waitForTimeout(0);
+  const elements = queryElements();
+  if (elements.length === 1) return act(async () => fireOnElement(elements[0]));
   await findElement();
-  return fireWhenPresent(findElement, queryElement, fireOnElement);
+  return fireWhenPresent(findElement, queryElements, fireOnElement);
 }
 
 /** Waits for the control to be enabled, then presses it. */
@@ -119,7 +122,7 @@ export function press(name, role = 'button') {
   const options = { name, disabled: false };
   return fireWhenPresent(
     () => screen.findByRole(role, options),
-    () => screen.queryByRole(role, options),
+    () => screen.queryAllByRole(role, options),
     fireEvent.press,
   );
 }
@@ -127,7 +130,7 @@ export function press(name, role = 'button') {
 export function typeText(label, text) {
   return fireWhenPresent(
     () => screen.findByLabelText(label),
-    () => screen.queryByLabelText(label),
+    () => screen.queryAllByLabelText(label),
     (input) => fireEvent.changeText(input, text),
   );
 }

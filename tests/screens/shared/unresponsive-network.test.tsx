@@ -7,6 +7,7 @@ import { signInAsUser } from '../../../dev/emulator-connection';
 import { clearMessageStore } from '../../../stores/message-store';
 import { createChef } from '../../factories/accounts';
 import { createBookingThread, createModule, listMessages } from '../../factories/messages';
+import { flushListenerChanges } from '../../support/listener-changes';
 import { press, setOnline, setUpTestApp, typeText } from '../../support/test-app';
 
 const { server, renderApp } = setUpTestApp();
@@ -19,6 +20,8 @@ describe('a list that gets no response', () => {
       configureGateways: ({ connectivity }) => (connectivity.responseTimeoutMs = 100),
     });
     await screen.findByText('No messages');
+    // A late response to an earlier connectivity probe would count as the list's.
+    await flushListenerChanges(gateways.db);
     await disableNetwork(gateways.db);
     await press(/^Notifications/);
     await screen.findByText('You’re offline');
