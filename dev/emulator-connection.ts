@@ -10,7 +10,6 @@ interface ConnectionOptions {
   persistence: Persistence;
   host?: string;
   portOffset?: number;
-  projectId?: string;
   appName?: string;
 }
 
@@ -18,11 +17,14 @@ export function connectToEmulators({
   persistence,
   host = LOOPBACK_HOST,
   portOffset = getPortOffset(),
-  projectId = DEV_PROJECT_ID,
   appName,
 }: ConnectionOptions): FirebaseConnection {
   const ports = getPorts(portOffset);
-  const connection = connectFirebase({ projectId, apiKey: 'demo-api-key' }, persistence, appName);
+  const connection = connectFirebase(
+    { projectId: DEV_PROJECT_ID, apiKey: 'demo-api-key' },
+    persistence,
+    appName,
+  );
   connectAuthEmulator(connection.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(connection.db, host, ports.firestore);
   connectFunctionsEmulator(connection.functions, host, ports.functions);

@@ -6,15 +6,29 @@ import { DEV_PROJECT_ID, getPortOffset, getPorts, LOOPBACK_HOST, type Ports } fr
 
 const MAX_CLEAR_ATTEMPT_COUNT = 6;
 
+interface EmulatedFunction {
+  id: string;
+  eventTrigger?: {
+    eventType: string;
+    eventFilters?: { database: string; namespace: string };
+    eventFilterPathPatterns?: { document: string };
+  };
+}
+
 /** Opens a new connection: the emulator can have closed a pooled one while a test file blocked the event loop. */
-async function requestEmulator(portName: keyof Ports, method: string, path: string): Promise<void> {
+async function requestEmulator(
+  portName: keyof Ports,
+  method: string,
+  path: string,
+  body?: object,
+): Promise<string> {
   const url = `http://${LOOPBACK_HOST}:${getPorts(getPortOffset())[portName]}${path}`;
-  const [response] = (await once(request(url, { method, agent: false }).end(), 'response')) as [
-    IncomingMessage,
-  ];
+  const outgoingRequest = request(url, { method, agent: false }).end(body && JSON.stringify(body));
+  const [response] = (await once(outgoingRequest, 'response')) as [IncomingMessage];
   const responseText = await readText(response);
   if (response.statusCode !== 200)
     throw new Error(`${method} ${url} returned ${response.statusCode}: ${responseText}`);
+  return responseText;
 }
 
 /**
@@ -42,25 +56,34 @@ export async function clearEmulators(projectId = DEV_PROJECT_ID): Promise<void> 
   ]);
 }
 
-/** Drops every project, with its deleted documents, and the triggers, until `enableTriggers`. */
-export function resetFirestore(): Promise<void> {
-  return requestEmulator('firestore', 'POST', '/reset');
+/** Drops every project, with its triggers, its deleted documents and the listeners of its closed streams. */
+export async function resetFirestore(): Promise<void> {
+  await requestEmulator('firestore', 'POST', '/reset');
 }
 
-export function disableTriggers(): Promise<void> {
-  return requestEmulator('hub', 'PUT', '/functions/disableBackgroundTriggers');
-}
-
-export function enableTriggers(): Promise<void> {
-  return requestEmulator('hub', 'PUT', '/functions/enableBackgroundTriggers');
+/**
+ * Registers the Firestore triggers again after `resetFirestore`, with the ids that the CLI gives them at start-up.
+ * The hub's `enableBackgroundTriggers` changes those ids and restarts the functions, which takes seconds.
+ */
+export async function registerTriggers(): Promise<void> {
+  const { backends } = JSON.parse(await requestEmulator('functions', 'GET', '/backends')) as {
+    backends: [{ functionTriggers: EmulatedFunction[] }];
+  };
+  for (const { id, eventTrigger } of backends[0].functionTriggers) {
+    if (!eventTrigger?.eventFilterPathPatterns) continue;
+    const { eventType, eventFilters, eventFilterPathPatterns } = eventTrigger;
+    const path = `/emulator/v1/projects/${DEV_PROJECT_ID}/eventarcTrigger?eventarcTriggerId=${id}-0`;
+    const document = { value: eventFilterPathPatterns.document, matchType: 'PATH_PATTERN' };
+    await requestEmulator('firestore', 'POST', path, { eventType, ...eventFilters, document });
+  }
 }
 
 /** Runs `action` while Firestore triggers are off, for bulk writes that must have no side effects. */
 export async function runWithoutTriggers(action: () => Promise<void>): Promise<void> {
-  await disableTriggers();
+  await requestEmulator('hub', 'PUT', '/functions/disableBackgroundTriggers');
   try {
     await action();
   } finally {
-    await enableTriggers();
+    await requestEmulator('hub', 'PUT', '/functions/enableBackgroundTriggers');
   }
 }

@@ -1,26 +1,15 @@
-import {
-  clearEmulators,
-  disableTriggers,
-  enableTriggers,
-  resetFirestore,
-} from '../../dev/stack/emulator-api';
+import { setUpTestApp } from './test-app';
 
 const LOAD_TIMEOUT_MS = 600_000;
 
-/**
- * Runs `loadData` once for the file, whose tests then run without triggers. The emulator is reset
- * afterwards, because its queries also scan deleted documents, which would slow the worker's later files.
- */
-export function setUpSharedData(loadData) {
+/** Returns the result of `setUpTestApp` for a file whose tests share the data of one `loadData(server)`, without triggers. */
+export function setUpAppWithSharedData(loadData, { startTime } = {}) {
+  const testApp = setUpTestApp({ hasTriggers: false, isClearedBeforeEach: false, startTime });
+
   beforeAll(async () => {
-    await disableTriggers();
-    await resetFirestore();
-    await clearEmulators();
-    await loadData();
+    await testApp.server.clearProject();
+    await loadData(testApp.server);
   }, LOAD_TIMEOUT_MS);
 
-  afterAll(async () => {
-    await resetFirestore();
-    await enableTriggers();
-  });
+  return testApp;
 }

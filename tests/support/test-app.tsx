@@ -12,6 +12,7 @@ import { setLogLevel, terminate } from 'firebase/firestore';
 import { connectToEmulators, signInAsUser } from '../../dev/emulator-connection';
 import { DEV_PROJECT_ID } from '../../dev/environment';
 import { getDevTime, setDevTime } from '../../dev/functions/dev-time';
+import { registerTriggers, resetFirestore } from '../../dev/stack/emulator-api';
 import { createStandInGateways } from '../../dev/stand-ins/stand-in-gateways';
 import { GatewaysContext } from '../../lib/gateways/context';
 import { useSessionStore } from '../../stores/session-store';
@@ -29,18 +30,17 @@ for (const fileName of readdirSync('app', { recursive: true })) {
 }
 
 /**
- * Returns `server`, a test server on the project that the Functions emulator serves (so triggers fire),
+ * Returns `server`, a test server on the project that the Functions emulator serves,
  * `renderApp`, which renders the real routes against it, and `setTime`. Each test starts at `startTime`
- * in the app, `server` and the emulated functions. With another `projectId`, no trigger or callable runs
- * and the user has no role claim.
+ * in the app, `server` and the emulated functions.
  */
 export function setUpTestApp({
-  projectId = DEV_PROJECT_ID,
+  hasTriggers = true,
   isClearedBeforeEach = true,
   startTime = DEFAULT_NOW,
 } = {}) {
   const server = setUpTestServer({
-    projectId,
+    projectId: DEV_PROJECT_ID,
     isClearedBeforeEach,
     getStartTime: () => startTime,
     usesAuth: true,
@@ -67,7 +67,7 @@ export function setUpTestApp({
   async function renderApp({ user = null, path = '/', configureGateways = () => {} } = {}) {
     await stopApp();
     const gateways = createStandInGateways(
-      connectToEmulators({ persistence: inMemoryPersistence, projectId, appName: randomUUID() }),
+      connectToEmulators({ persistence: inMemoryPersistence, appName: randomUUID() }),
       getDevTime,
     );
     activeGateways = gateways;
@@ -91,7 +91,12 @@ export function setUpTestApp({
     setDevTime(instant);
   }
 
-  beforeAll(() => setTime(startTime));
+  beforeAll(async () => {
+    setTime(startTime);
+    // A test that goes offline leaves its listeners in the emulator, where each one slows every later write.
+    await resetFirestore();
+    if (hasTriggers) await registerTriggers();
+  });
 
   beforeEach(() => {
     setTime(startTime);

@@ -42,7 +42,6 @@ export function setUpTestServer({
   usesAuth = false,
 } = {}) {
   const app = createEmulatorAdminApp(projectId, randomUUID());
-  const clearProject = () => (usesAuth ? clearEmulators(projectId) : clearFirestore(projectId));
 
   function createContext(gateways) {
     const context = createServerContext(app, gateways);
@@ -52,6 +51,7 @@ export function setUpTestServer({
   const server = {
     ...createContext(createFakeGateways(getStartTime)),
     projectId,
+    clearProject: () => (usesAuth ? clearEmulators(projectId) : clearFirestore(projectId)),
 
     /** Runs a callable in-process, through its role check and schema. `caller` is null when signed out. */
     invokeCallable(contract, caller, data = {}) {
@@ -83,11 +83,10 @@ export function setUpTestServer({
   beforeEach(async () => {
     server.now = getStartTime();
     server.gateways = createFakeGateways(() => server.now);
-    if (isClearedBeforeEach) await clearProject();
+    if (isClearedBeforeEach) await server.clearProject();
   });
 
   afterAll(async () => {
-    await clearProject();
     await server.db.terminate();
     await deleteApp(app);
   });

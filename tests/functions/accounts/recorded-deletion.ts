@@ -1,7 +1,6 @@
 /** Building the history and deleting an account take seconds, so each runs once and tests use the recorded states. */
 import { WriteBatch } from 'firebase-admin/firestore';
 
-import { clearEmulators } from '../../../dev/stack/emulator-api';
 import { completeDeletionContract } from '../../../domain/accounts/contracts';
 import { createFullHistory, RECRUITER, requestDeletionAfterSupportChat } from '../../factories/full-history';
 import { readState, writeState } from '../../support/server-state';
@@ -10,7 +9,7 @@ let historyState;
 const deletionsByUserId = {};
 
 export async function restoreState(server, state) {
-  await clearEmulators(server.projectId);
+  await server.clearProject();
   await writeState(server, state);
 }
 

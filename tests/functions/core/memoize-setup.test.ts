@@ -1,4 +1,3 @@
-import { clearEmulators } from '../../../dev/stack/emulator-api';
 import { createChef } from '../../factories/accounts';
 import { memoizeSetup } from '../../support/memoize-setup';
 import { readState } from '../../support/server-state';
@@ -10,7 +9,7 @@ test('a repeated setup leaves the result and state of the first, including its r
   const createMemoizedChef = memoizeSetup(createChef);
   const firstChef = await createMemoizedChef(server);
   const firstState = await readState(server);
-  await clearEmulators(server.projectId);
+  await server.clearProject();
 
   const secondChef = await createMemoizedChef(server);
 
@@ -29,7 +28,7 @@ test('a setup runs again on other documents', async () => {
 test('a setup runs again with other arguments', async () => {
   const createMemoizedChef = memoizeSetup(createChef);
   await createMemoizedChef(server, { level: 'sous' });
-  await clearEmulators(server.projectId);
+  await server.clearProject();
 
   await createMemoizedChef(server, { level: 'head' });
 

@@ -2,7 +2,6 @@
 import fc from 'fast-check';
 
 import { DEV_SERVER_SETTINGS } from '../../../dev/server-settings';
-import { clearFirestore } from '../../../dev/stack/emulator-api';
 import { MINUTE_MS } from '../../../domain/core/durations';
 import { RefusalError } from '../../../functions/src/core/refusal';
 import { scheduledJobs } from '../../../functions/src/features';
@@ -105,7 +104,7 @@ const commandArbitrary = fc
   .map(createCommand);
 
 async function createInitialModel() {
-  await clearFirestore(server.projectId);
+  await server.clearProject();
   server.now = DEFAULT_NOW;
   server.gateways.getSettings = () => ({ ...DEV_SERVER_SETTINGS, agencyTerms: AGENCY_TERMS });
   await createParticipants(server);

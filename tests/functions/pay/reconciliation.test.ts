@@ -2,7 +2,6 @@ import fc from 'fast-check';
 
 import { buildChefProfile, buildClient, buildVenue } from '../../../dev/builders/accounts';
 import { saveDocuments } from '../../../dev/seed/writers/document-writers';
-import { clearFirestore } from '../../../dev/stack/emulator-api';
 import { addDays } from '../../../domain/core/calendar';
 import { MINUTE_MS } from '../../../domain/core/durations';
 import { previewPayRunContract } from '../../../domain/pay/contracts';
@@ -30,7 +29,7 @@ const weekArbitrary = fc
   .filter((shifts) => shifts.some(({ status, dayOffset }) => status === 'approved' && dayOffset <= 6));
 
 async function createWeek(shiftValues) {
-  await clearFirestore(server.projectId);
+  await server.clearProject();
   const shifts = shiftValues.map(({ chef, client, dayOffset, quarterHourCount, ratePence, status }) =>
     buildPayableShift(
       server,

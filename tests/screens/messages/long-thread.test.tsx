@@ -4,8 +4,8 @@ import { buildMessage } from '../../../dev/builders/messages';
 import { createBookingThread } from '../../factories/messages';
 import { setUpTestApp } from '../../support/test-app';
 
-// In the project that has triggers, 5,000 queued events would delay those of the next tests.
-const { server, renderApp } = setUpTestApp({ projectId: 'demo-long-thread' });
+// With triggers, 5,000 queued events would delay those of the next tests.
+const { server, renderApp } = setUpTestApp({ hasTriggers: false });
 
 const getList = () => screen.getByLabelText('Conversation');
 

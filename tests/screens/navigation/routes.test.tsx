@@ -4,10 +4,14 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { createEmulatorAdminApp } from '../../../dev/admin-app';
 import { writeSeedData } from '../../../dev/seed/seed-emulators';
 import { expectLoadedScreen, getRoutePattern, ROUTE_FILES } from '../../support/routes';
-import { setUpSharedData } from '../../support/shared-data';
-import { setUpTestApp } from '../../support/test-app';
+import { setUpAppWithSharedData } from '../../support/shared-data';
 
-const { server, renderApp } = setUpTestApp({ isClearedBeforeEach: false });
+const { server, renderApp } = setUpAppWithSharedData(async () => {
+  const app = createEmulatorAdminApp();
+  await writeSeedData();
+  await getFirestore(app).terminate();
+  await deleteApp(app);
+});
 
 /** The seeded user who can open each group of routes. */
 const USER_IDS = {
@@ -45,13 +49,6 @@ async function buildPath(fileName) {
   const [document] = await server.listDocuments(...PARAMETER_SOURCES[parameterName]);
   return path.replace(placeholder, document.id);
 }
-
-setUpSharedData(async () => {
-  const app = createEmulatorAdminApp();
-  await writeSeedData();
-  await getFirestore(app).terminate();
-  await deleteApp(app);
-});
 
 test.each(ROUTE_FILES)('renders %s with seed data', async (fileName) => {
   const [, userId] = Object.entries(USER_IDS).find(([prefix]) => fileName.startsWith(prefix));
