@@ -20,6 +20,7 @@ const BABEL_PLUGINS = ['@babel/plugin-transform-dynamic-import'];
 const BACKEND_SETUP_FILES = [
   '<rootDir>/tests/support/worker-backend.ts',
   '<rootDir>/tests/support/stack-trace-limit.js',
+  '<rootDir>/tests/support/unsandboxed-packages.ts',
 ];
 
 /** Reading a global through Jest's sandbox is slow, and React and the Firebase SDKs read these constantly. */

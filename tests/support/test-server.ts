@@ -1,5 +1,3 @@
-import './unsandboxed-packages';
-
 import { randomUUID } from 'node:crypto';
 
 import { deleteApp } from 'firebase-admin/app';

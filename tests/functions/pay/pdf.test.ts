@@ -1,5 +1,3 @@
-import '../../support/unsandboxed-packages';
-
 import { exportInvoiceContract, exportStatementContract } from '../../../domain/pay/contracts';
 import { emailInvoice } from '../../../functions/src/pay/invoices/email-invoice';
 import { buildInvoiceContent, buildStatementContent } from '../../../functions/src/pay/pdf/pdf-content';
