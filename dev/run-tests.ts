@@ -15,12 +15,12 @@ const BYTES_PER_WORKER = 3.5 * 2 ** 30;
 const WORKER_HEAP_LIMIT_BYTES = Math.min(3 * 2 ** 30, Math.floor(totalmem() / 8));
 /** With fewer files, a worker saves less time than its backend takes to start. */
 const MIN_FILES_PER_WORKER = 15;
-/** In a run of minutes, the JVM uses least CPU with its serial collector and only its quick compiler, applied early. */
+/** In a run of minutes, the JVM uses least CPU with its serial collector and only its C1 compiler, applied early. */
 const JAVA_OPTIONS = '-Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1 -XX:CompileThresholdScaling=0.2';
 
 /** Listing takes seconds, so a run without a path pattern skips it. */
 function countTestFiles(jestArgs: string[]): number {
-  if (jestArgs.every((argument) => argument.startsWith('-'))) return Infinity;
+  if (jestArgs.every((argument) => /^-(?!-testPathPattern)/.test(argument))) return Infinity;
   const fileList = execFileSync('jest', ['--listTests', ...jestArgs], { encoding: 'utf8' });
   return fileList.match(/\.test\.tsx?\b/g)?.length ?? 0;
 }

@@ -1,17 +1,15 @@
-import { getFirestore } from 'firebase-admin/firestore';
 import { setGlobalOptions } from 'firebase-functions/options';
 
 import { FUNCTIONS_REGION } from '../../domain/core/region';
 import { createFunctions } from '../../functions/src/create-functions';
 import { createEmulatorAdminApp } from '../admin-app';
-import { retryClosedTransactions } from '../retry-closed-transactions';
 import { createDevCallables } from './dev-callables';
 import { disableKeepAlive } from './disable-keep-alive';
 import { createDevServerGateways } from './gateways';
 import { logTriggerErrors } from './log-trigger-errors';
 
 disableKeepAlive();
-retryClosedTransactions(getFirestore(createEmulatorAdminApp()));
+createEmulatorAdminApp();
 setGlobalOptions({ region: FUNCTIONS_REGION });
 
 module.exports = { ...logTriggerErrors(createFunctions(createDevServerGateways())), ...createDevCallables() };

@@ -1,4 +1,5 @@
 /** Reads and writes a whole emulator database. */
+import { dirname } from 'node:path/posix';
 
 /** Returns the data of every document, by path. A query without a collection id matches every collection. */
 export async function readDocuments(db) {
@@ -14,4 +15,11 @@ export function buildBatch(db, documentsByPath) {
 
 export async function writeDocuments(db, documentsByPath) {
   await buildBatch(db, documentsByPath).commit();
+}
+
+/** Returns the data of the documents directly in `collectionId`, from the result of `readDocuments`. */
+export function listCollection(documentsByPath, collectionId) {
+  return Object.entries(documentsByPath).flatMap(([path, data]) =>
+    dirname(path) === collectionId ? [data] : [],
+  );
 }

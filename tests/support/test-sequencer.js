@@ -1,11 +1,16 @@
 const { default: Sequencer } = require('@jest/test-sequencer');
 
-/** The route tests fill the transform cache of both screen projects, while other workers run no screen test. */
+/** The longest files start first. With an empty transform cache, the route tests fill it for both screen projects. */
 const FIRST_PATH_PATTERNS = [/routes\.test|marketplace/, /tests\/(rules|queries)/];
 
 function getRank({ path }) {
   const index = FIRST_PATH_PATTERNS.findIndex((pattern) => pattern.test(path));
   return index === -1 ? FIRST_PATH_PATTERNS.length : index;
+}
+
+function calculateFractionOfProject(test, sortedTests) {
+  const projectTests = sortedTests.filter(({ context }) => context === test.context);
+  return projectTests.indexOf(test) / projectTests.length;
 }
 
 /**
@@ -15,15 +20,9 @@ function getRank({ path }) {
 module.exports = class extends Sequencer {
   async sort(tests) {
     const sortedTests = await super.sort(tests);
-
-    function getFractionOfProject(test) {
-      const projectTests = sortedTests.filter(({ context }) => context === test.context);
-      return projectTests.indexOf(test) / projectTests.length;
-    }
-
-    return sortedTests.toSorted(
-      (first, second) =>
-        getRank(first) - getRank(second) || getFractionOfProject(first) - getFractionOfProject(second),
-    );
+    return sortedTests
+      .map((test) => ({ test, rank: getRank(test), fraction: calculateFractionOfProject(test, sortedTests) }))
+      .sort((first, second) => first.rank - second.rank || first.fraction - second.fraction)
+      .map(({ test }) => test);
   }
 };

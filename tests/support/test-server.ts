@@ -6,7 +6,6 @@ import { createEmulatorAdminApp } from '../../dev/admin-app';
 import { FakePaymentGateway } from '../../dev/FakePaymentGateway';
 import { FakePushGateway } from '../../dev/FakePushGateway';
 import { standInPostcodeTable } from '../../dev/postcodes/stand-in-table';
-import { retryClosedTransactions } from '../../dev/retry-closed-transactions';
 import { DEV_SERVER_SETTINGS } from '../../dev/server-settings';
 import { clearEmulators, clearFirestore } from '../../dev/stack/emulator-api';
 import { createServerContext } from '../../functions/src/core/context';
@@ -75,8 +74,6 @@ export function setUpTestServer({
       return document;
     },
   };
-
-  retryClosedTransactions(server.db);
 
   beforeEach(async () => {
     server.now = getStartTime();

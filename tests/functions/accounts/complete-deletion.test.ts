@@ -11,6 +11,7 @@ import {
   PASSPORT_ID,
   requestDeletionAfterSupportChat,
 } from '../../factories/full-history';
+import { listCollection } from '../../support/database-dump';
 import { readState } from '../../support/server-state';
 import { setUpTestServer } from '../../support/test-server';
 import { completeDeletion, getRecordedDeletion, restoreState } from './recorded-deletion';
@@ -28,8 +29,6 @@ function selectDeletion(user) {
   });
 }
 
-const listCollection = ({ documents }, collectionId) =>
-  Object.entries(documents).flatMap(([path, data]) => (path.startsWith(`${collectionId}/`) ? [data] : []));
 const omitCollections = ({ documents }, ...collectionIds) =>
   Object.entries(documents).filter(([path]) => !collectionIds.includes(path.split('/')[0]));
 const formatRetainUntil = ({ retainUntil }) => retainUntil.toDate().toISOString();
@@ -139,7 +138,7 @@ describe('a deleted client', () => {
   });
 
   test('has no draft and no active booking', () => {
-    expect(listCollection(deletion.after, 'bookings')).toMatchObject([
+    expect(listCollection(deletion.after.documents, 'bookings')).toMatchObject([
       { id: BOOKING_IDS.pending, status: 'cancelled', acceptsApplications: false },
       { id: BOOKING_IDS.withdrawn, status: 'cancelled', acceptsApplications: false },
       { id: BOOKING_IDS.worked, status: 'completed', acceptsApplications: false },
@@ -147,12 +146,14 @@ describe('a deleted client', () => {
   });
 
   test('leaves no invitation', () => {
-    expect(listCollection(deletion.before, 'invitations')).toHaveLength(3);
-    expect(listCollection(deletion.after, 'invitations')).toEqual([]);
+    expect(listCollection(deletion.before.documents, 'invitations')).toHaveLength(3);
+    expect(listCollection(deletion.after.documents, 'invitations')).toEqual([]);
   });
 
   test('leaves the chef’s scores', () => {
-    expect(listCollection(deletion.after, 'ratings')).toMatchObject([{ chefId: 'chef', performance: 5 }]);
+    expect(listCollection(deletion.after.documents, 'ratings')).toMatchObject([
+      { chefId: 'chef', performance: 5 },
+    ]);
   });
 });
 
@@ -174,7 +175,7 @@ describe('deleting the client after the chef', () => {
   });
 
   test('does not extend the retention of shared records', async () => {
-    const invoices = listCollection(await deleteClientLater(), 'invoices');
+    const invoices = listCollection((await deleteClientLater()).documents, 'invoices');
 
     expect(invoices.map(formatRetainUntil)).toEqual(['2033-01-11T23:00:00.000Z']);
   });
@@ -184,7 +185,7 @@ describe.each([CHEF, CLIENT])('deleting a $role', (user) => {
   selectDeletion(user);
 
   test.each(['payStatements', 'invoices'])('keeps %s for 6 years', (collectionId) => {
-    expect(listCollection(deletion.after, collectionId).map(formatRetainUntil)).toEqual([
+    expect(listCollection(deletion.after.documents, collectionId).map(formatRetainUntil)).toEqual([
       '2033-01-11T23:00:00.000Z',
     ]);
   });

@@ -44,7 +44,7 @@ const REQUEST_CASES = [
 ];
 const APPLY_CASE = { contract: applyToBookingContract, callerRole: 'chef', stage: 'applied' };
 
-const createStage = memoizeSetup(async (server, stage) => {
+const createApplicationAtStage = memoizeSetup(async (server, stage) => {
   const { client, booking } = await createPostedBooking(server, { ...THREE_DAY_TERMS, chefsNeeded: 2 });
   const { chef, applicationId } = await createApplicant(server, booking);
   if (stage !== 'applied') await hireApplication(server, booking, applicationId);
@@ -56,7 +56,7 @@ const createStage = memoizeSetup(async (server, stage) => {
 });
 
 async function prepareRequest({ callerRole, stage }) {
-  const { chef, client, data } = await createStage(server, stage);
+  const { chef, client, data } = await createApplicationAtStage(server, stage);
   return { owner: callerRole === 'chef' ? chef : client, data };
 }
 

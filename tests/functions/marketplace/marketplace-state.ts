@@ -4,7 +4,7 @@ import { WriteBatch } from 'firebase-admin/firestore';
 
 import { createClient, createRecruiter, createVenue } from '../../factories/accounts';
 import { createChefWithBank } from '../../factories/pay';
-import { readDocuments } from '../../support/database-dump';
+import { listCollection, readDocuments } from '../../support/database-dump';
 
 export const CHEF_IDS = ['chef1', 'chef2', 'chef3'];
 export const CLIENT_IDS = ['client1', 'client2'];
@@ -58,9 +58,7 @@ async function refreshDocuments(db, documents, writtenPaths) {
 
 /** Returns the documents of each name in `COLLECTION_NAMES`, from `documents`, which has them by path. */
 function groupByCollection(documents) {
-  const listDocuments = (name) =>
-    Object.entries(documents).flatMap(([path, data]) => (dirname(path) === name ? [data] : []));
-  return Object.fromEntries(COLLECTION_NAMES.map((name) => [name, listDocuments(name)]));
+  return Object.fromEntries(COLLECTION_NAMES.map((name) => [name, listCollection(documents, name)]));
 }
 
 /** Returns the documents by collection name, with the time and `acceptedCalls`, the calls that succeeded. */

@@ -26,9 +26,9 @@ beforeEach(async () => {
   parties = await createPayParties(server);
 });
 
-const runWeek = memoizeSetup(async (server, chef = parties.chef) => {
-  await createPayableShift(server, { ...parties, chef });
-  await createPayRun(server, parties, { payRunId: FIRST_RUN_ID });
+const runWeek = memoizeSetup(async (server, weekParties) => {
+  await createPayableShift(server, weekParties);
+  await createPayRun(server, weekParties, { payRunId: FIRST_RUN_ID });
 });
 
 const exportPayroll = () =>
@@ -46,7 +46,7 @@ const changeBankDetails = () =>
 
 describe('the export', () => {
   test('has a row per statement, with leading zeros', async () => {
-    await runWeek(server);
+    await runWeek(server, parties);
 
     expect(await exportRows()).toEqual([
       {
@@ -66,19 +66,21 @@ describe('the export', () => {
   });
 
   test.each(['=1+1', '+1+1', '-1+1', '@SUM(A1)'])('keeps the name %s from being a formula', async (name) => {
-    await runWeek(server, await createChefWithBank(server, { fullName: name }, { accountName: name }));
+    const chef = await createChefWithBank(server, { fullName: name }, { accountName: name });
+    await runWeek(server, { ...parties, chef });
 
     expect(await exportRows()).toMatchObject([{ Name: `'${name}`, 'Account name': `'${name}` }]);
   });
 
   test('keeps quotes, commas and accents in a name', async () => {
-    await runWeek(server, await createChefWithBank(server, { fullName: 'Siobhán "Shiv" O’Neill, Jr' }));
+    const chef = await createChefWithBank(server, { fullName: 'Siobhán "Shiv" O’Neill, Jr' });
+    await runWeek(server, { ...parties, chef });
 
     expect(await exportRows()).toMatchObject([{ Name: 'Siobhán "Shiv" O’Neill, Jr' }]);
   });
 
   test('marks the statements sent', async () => {
-    await runWeek(server);
+    await runWeek(server, parties);
 
     await exportPayroll();
 
@@ -86,7 +88,7 @@ describe('the export', () => {
   });
 
   test('is audited each time', async () => {
-    await runWeek(server);
+    await runWeek(server, parties);
 
     await exportPayroll();
     await exportPayroll();
@@ -106,7 +108,7 @@ describe('the export', () => {
   });
 
   test('is refused once payment is confirmed', async () => {
-    await runWeek(server);
+    await runWeek(server, parties);
     await exportPayroll();
     await confirmPayroll();
 
@@ -115,7 +117,7 @@ describe('the export', () => {
 });
 
 describe('confirming payment', () => {
-  beforeEach(() => runWeek(server));
+  beforeEach(() => runWeek(server, parties));
 
   test('is refused before the export', async () => {
     await expect(confirmPayroll()).rejects.toMatchObject({ reason: 'payroll_not_exported' });
@@ -159,7 +161,7 @@ describe('a chef whose bank details were deleted after the run', () => {
   beforeEach(async () => {
     const deletedChef = await createChefWithBank(server, { id: '0-deleted', fullName: 'Finn Brody' });
     await createPayableShift(server, { ...parties, chef: deletedChef });
-    await runWeek(server);
+    await runWeek(server, parties);
     await server.db.doc(`bankAccounts/${deletedChef.bankRef}`).delete();
   });
 
@@ -191,7 +193,7 @@ describe('recordDirectPayment', () => {
     server.invokeCallable(recordDirectPaymentContract, parties.recruiter, { statementId });
   const deleteBankAccount = () => server.db.doc(`bankAccounts/${parties.chef.bankRef}`).delete();
 
-  beforeEach(() => runWeek(server));
+  beforeEach(() => runWeek(server, parties));
 
   test('is refused before the export', async () => {
     await expect(recordDirectPayment()).rejects.toMatchObject({ reason: 'statement_in_payroll' });
@@ -262,7 +264,7 @@ describe('isAwaitingShare', () => {
     server.invokeCallable(recordPayrollSharedContract, parties.recruiter, { payRunId: FIRST_RUN_ID });
 
   beforeEach(async () => {
-    await runWeek(server);
+    await runWeek(server, parties);
     await exportPayroll();
   });
 
@@ -285,7 +287,7 @@ describe('changed bank details', () => {
   test('mark the statement of a later run', async () => {
     await changeBankDetails();
 
-    await runWeek(server);
+    await runWeek(server, parties);
 
     expect(await server.getDocument('payStatements', `${FIRST_RUN_ID}_1`)).toMatchObject({
       bankDetailsChangedAt: server.now,
@@ -293,7 +295,7 @@ describe('changed bank details', () => {
   });
 
   test('mark a statement that is waiting for export', async () => {
-    await runWeek(server);
+    await runWeek(server, parties);
 
     await changeBankDetails();
 
@@ -305,7 +307,7 @@ describe('changed bank details', () => {
   test('do not mark a statement after the first payment to them', async () => {
     await changeBankDetails();
     server.now += 60_000;
-    await runWeek(server);
+    await runWeek(server, parties);
     await exportPayroll();
     await confirmPayroll();
     await createPayableShift(server, parties);
