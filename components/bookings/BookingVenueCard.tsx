@@ -11,7 +11,7 @@ import { isBookingActive } from '../../domain/bookings/booking-state';
 import { formatPence } from '../../domain/core/money';
 import { formatCount, preventLineBreaks } from '../../domain/core/text/format-text';
 import { useNow } from '../../hooks/core/use-now';
-import { useBookingShifts } from '../../hooks/hiring/use-hire-shifts';
+import { useEstimateShifts } from '../../hooks/hiring/use-hire-shifts';
 import { useBookingFee } from '../../hooks/pay/use-agency-terms';
 import { SpringPressable } from '../shared/controls/SpringPressable';
 import { Icon } from '../shared/Icon';
@@ -28,7 +28,7 @@ function describeEstimate({ chefCount, shiftsPerChef }: BookingCost, { shiftCoun
 }
 
 function CostEstimate({ booking, feeBasisPoints }: { booking: Booking; feeBasisPoints: number }) {
-  const cost = estimateRemainingCost(booking, useBookingShifts(booking), feeBasisPoints, useNow());
+  const cost = estimateRemainingCost(booking, useEstimateShifts(booking), feeBasisPoints, useNow());
   const [isExpanded, setIsExpanded] = useState(false);
   if (!cost) return null;
   return (

@@ -67,6 +67,20 @@ describe('the remaining cost of 8 paid hours at £16 on 12, 13 and 14 January', 
     expect(estimateCostAt('2027-01-12T17:30Z', [buildCoveredShift('2027-01-14')]).grossPence).toBe(12_800);
   });
 
+  test('includes a covered date that another chef works', () => {
+    const workedShift = buildShift(booking, { id: 'other', fullName: 'Jo Lee' }, { date: '2027-01-14' });
+
+    expect(
+      estimateCostAt('2027-01-12T17:30Z', [buildCoveredShift('2027-01-14'), workedShift]).grossPence,
+    ).toBe(25_600);
+  });
+
+  test('omits a date once when it has more cover than chefsNeeded', () => {
+    const shifts = [buildCoveredShift('2027-01-14'), buildCoveredShift('2027-01-14')];
+
+    expect(estimateCostAt('2027-01-12T17:30Z', shifts).grossPence).toBe(12_800);
+  });
+
   test('does not subtract a covered shift that has ended', () => {
     expect(estimateCostAt('2027-01-12T17:30Z', [buildCoveredShift('2027-01-12')]).grossPence).toBe(25_600);
   });

@@ -33,6 +33,14 @@ export function estimateBookingCost(
   };
 }
 
+/** Returns how many of `chefsNeeded` no chef works on one date, because `dateShifts` reserve them for cover. */
+function countCoveredVacancies(dateShifts: Shift[], chefsNeeded: number): number {
+  const isCovered = (shift: Shift) => shift.coverStatus && !isWorkedShift(shift);
+  const workingCount = dateShifts.filter((shift) => shift.status !== 'cancelled' && !isCovered(shift)).length;
+  // Cover can outlive its hire, and closing that vacancy lowers `chefsNeeded` to the chefs who remain.
+  return Math.min(dateShifts.filter(isCovered).length, Math.max(0, chefsNeeded - workingCount));
+}
+
 /**
  * Returns the cost of the shifts of `booking` that have not ended, or null if there is none. It omits those
  * of `hiredShifts` that have a `coverStatus`, because no replacement gets their dates.
@@ -43,9 +51,11 @@ export function estimateRemainingCost(
   feeBasisPoints: number,
   now: number,
 ): BookingCost | null {
-  const isRemaining = ({ endsAt }: Interval) => endsAt > now;
-  const shifts = buildShiftSchedule(booking).filter(isRemaining);
+  const shifts = buildShiftSchedule(booking).filter(({ endsAt }) => endsAt > now);
   if (shifts.length === 0) return null;
-  const cancelledShifts = hiredShifts.filter((shift) => shift.coverStatus && !isWorkedShift(shift));
-  return estimateBookingCost(shifts, booking, feeBasisPoints, cancelledShifts.filter(isRemaining));
+  const cancelledShifts = shifts.flatMap((shift) => {
+    const dateShifts = hiredShifts.filter(({ date }) => date === shift.date);
+    return Array<Interval>(countCoveredVacancies(dateShifts, booking.chefsNeeded)).fill(shift);
+  });
+  return estimateBookingCost(shifts, booking, feeBasisPoints, cancelledShifts);
 }

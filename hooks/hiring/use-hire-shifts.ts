@@ -13,6 +13,7 @@ import {
   buildClientCoverOffersQuery,
   buildClientDueShiftsQuery,
   buildNextHireShiftsQuery,
+  buildScheduledShiftsOnDatesQuery,
 } from '../../lib/queries/hiring';
 import { useUser } from '../auth/use-session';
 import { useLiveQuery } from '../core/use-live-query';
@@ -56,6 +57,19 @@ export function useBookingShifts(booking: Booking): Shift[] {
     hasShifts ? buildBookingCoverShiftsQuery(db, booking, getDayStart(today)) : null,
   );
   return mergeShifts(currentShifts.data, coverShifts.data);
+}
+
+/** Returns the shifts for `estimateRemainingCost`. After a hire ends, it also needs those on the dates that have cover. */
+export function useEstimateShifts(booking: Booking): Shift[] {
+  const { db } = useGateways();
+  const shifts = useBookingShifts(booking);
+  const coverDates = shifts.filter(({ coverStatus }) => coverStatus).map(({ date }) => date);
+  const query =
+    booking.endedHireCount && coverDates.length > 0
+      ? buildScheduledShiftsOnDatesQuery(db, booking, [...new Set(coverDates)])
+      : null;
+  const { data } = useLiveQuery(['coverDateShifts', booking.id], query);
+  return mergeShifts(query ? data : [], shifts);
 }
 
 export function useHasPostedCover(booking: Booking): boolean {

@@ -175,6 +175,18 @@ export function buildBookingCoverShiftsQuery(db: Firestore, booking: Booking, mi
   );
 }
 
+/** `dates` has at most `MAX_COVER_SHIFT_COUNT` entries, which is also Firestore's limit for `in`. */
+export function buildScheduledShiftsOnDatesQuery(db: Firestore, booking: Booking, dates: string[]) {
+  return query(
+    getCollection(db, 'shifts'),
+    where('clientId', '==', booking.clientId),
+    where('bookingId', '==', booking.id),
+    where('status', '==', 'scheduled'),
+    where('date', 'in', dates),
+    limit(booking.chefsNeeded * dates.length),
+  );
+}
+
 /** A held shift that has ended is disputed within hours, so the results are those of about one day. */
 export function buildClientDueShiftsQuery(db: Firestore, clientId: string, dayEnd: number) {
   return query(

@@ -2,7 +2,7 @@ import type { Booking } from '../../../domain/bookings/booking';
 import { estimateRemainingCost } from '../../../domain/bookings/booking-cost';
 import { formatPence } from '../../../domain/core/money';
 import { useNow } from '../../../hooks/core/use-now';
-import { useBookingShifts } from '../../../hooks/hiring/use-hire-shifts';
+import { useEstimateShifts } from '../../../hooks/hiring/use-hire-shifts';
 import { useBookingFee } from '../../../hooks/pay/use-agency-terms';
 import { ConfirmDialog } from '../../shared/overlays/ConfirmDialog';
 
@@ -15,7 +15,7 @@ interface RateRiseDialogProps {
 
 export function RateRiseDialog({ booking, terms, onConfirm, onCancel }: RateRiseDialogProps) {
   const now = useNow();
-  const hiredShifts = useBookingShifts(booking);
+  const hiredShifts = useEstimateShifts(booking);
   const feeBasisPoints = useBookingFee(booking.id);
   const [currentCost, newCost] = [booking, { ...booking, ...terms }].map((costTerms) =>
     feeBasisPoints === undefined ? null : estimateRemainingCost(costTerms, hiredShifts, feeBasisPoints, now),

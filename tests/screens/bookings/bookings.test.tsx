@@ -4,9 +4,18 @@ import { buildChefProfile } from '../../../dev/builders/accounts';
 import { buildApplication } from '../../../dev/builders/applications';
 import { addDays } from '../../../domain/core/calendar';
 import { getLondonDate } from '../../../domain/core/london-time';
+import { closeVacancy } from '../../../functions/src/hiring/suspension';
 import { createChef, createClientWithVenue, createRecruiter } from '../../factories/accounts';
 import { createBooking } from '../../factories/bookings';
-import { createHire, THREE_DAY_TERMS, updateDocument, withdrawFromShift } from '../../factories/hiring';
+import {
+  createHire,
+  createHiredChef,
+  findCover,
+  THREE_DAY_TERMS,
+  updateDocument,
+  withdrawFromHire,
+  withdrawFromShift,
+} from '../../factories/hiring';
 import { press, setOnline, setUpTestApp, typeText } from '../../support/test-app';
 
 const { server, renderApp } = setUpTestApp();
@@ -83,6 +92,21 @@ describe('client', () => {
     await renderApp({ user: hire.client, path: `/client/booking/${hire.booking.id}` });
 
     expect(await screen.findByText('£344.28 with VAT')).toBeOnTheScreen();
+  });
+
+  test('sees an estimate with each shift of the remaining chef, after a covered chef’s vacancy closes', async () => {
+    const hire = await createHire(server, { ...THREE_DAY_TERMS, endDate: '2027-01-18', chefsNeeded: 2 });
+    await createHiredChef(server, hire.booking);
+    await withdrawFromShift(server, hire.shifts.at(-1));
+    await findCover(server, hire.shifts.at(-1));
+    await withdrawFromHire(server, hire);
+    await closeVacancy(server, hire.booking.id);
+
+    await renderApp({ user: hire.client, path: `/client/booking/${hire.booking.id}` });
+    await screen.findByText(/^Cover for/);
+    await press(/with VAT/);
+
+    expect(await screen.findByText('1 chef × 56 hours')).toBeOnTheScreen();
   });
 
   test('loses the estimate when staff remove the job', async () => {
