@@ -7,8 +7,7 @@ function mockRequireNatively(packageName) {
 jest.mock('pdfmake', () => mockRequireNatively('pdfmake'));
 jest.mock('fontkit', () => mockRequireNatively('fontkit'));
 
-// These are slow to load and to optimise again for each file.
-jest.mock('zod', () => mockRequireNatively('zod'));
+// The Admin SDK's transport and credential libraries are slow to load and to optimise again for each file.
 jest.mock('google-auth-library', () => mockRequireNatively('google-auth-library'));
 jest.mock('jsonwebtoken', () => mockRequireNatively('jsonwebtoken'));
 jest.mock('jwks-rsa', () => mockRequireNatively('jwks-rsa'));
