@@ -18,9 +18,13 @@ const MIN_FILES_PER_WORKER = 15;
 /** In a run of minutes, the JVM uses least CPU with its serial collector and only its C1 compiler, applied early. */
 const JAVA_OPTIONS = '-Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1 -XX:CompileThresholdScaling=0.2';
 
+function isPathPattern(argument: string): boolean {
+  return !argument.startsWith('-') || argument.startsWith('--testPathPattern');
+}
+
 /** Listing takes seconds, so a run without a path pattern skips it. */
 function countTestFiles(jestArgs: string[]): number {
-  if (jestArgs.every((argument) => /^-(?!-testPathPattern)/.test(argument))) return Infinity;
+  if (!jestArgs.some(isPathPattern)) return Infinity;
   const fileList = execFileSync('jest', ['--listTests', ...jestArgs], { encoding: 'utf8' });
   return fileList.match(/\.test\.tsx?\b/g)?.length ?? 0;
 }

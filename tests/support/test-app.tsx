@@ -81,7 +81,9 @@ export function setUpTestApp({
       wrapper: ({ children }) => <GatewaysContext value={gateways}>{children}</GatewaysContext>,
     });
     jest.useRealTimers();
-    await waitFor(() => expect(screen.queryAllByRole('button', { includeHiddenElements: true }).length).toBeGreaterThan(0));
+    await waitFor(() =>
+      expect(screen.queryAllByRole('button', { includeHiddenElements: true }).length).toBeGreaterThan(0),
+    );
     return gateways;
   }
 
