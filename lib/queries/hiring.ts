@@ -175,14 +175,14 @@ export function buildBookingCoverShiftsQuery(db: Firestore, booking: Booking, mi
   );
 }
 
-/** `dates` has at most `MAX_COVER_SHIFT_COUNT` entries, which is also Firestore's limit for `in`. */
+/** Uses the last `MAX_COVER_SHIFT_COUNT` of `dates`, which is also Firestore's limit for `in`. */
 export function buildScheduledShiftsOnDatesQuery(db: Firestore, booking: Booking, dates: string[]) {
   return query(
     getCollection(db, 'shifts'),
     where('clientId', '==', booking.clientId),
     where('bookingId', '==', booking.id),
     where('status', '==', 'scheduled'),
-    where('date', 'in', dates),
+    where('date', 'in', dates.slice(-MAX_COVER_SHIFT_COUNT)),
     limit(booking.chefsNeeded * dates.length),
   );
 }

@@ -30,9 +30,9 @@ for (const fileName of readdirSync('app', { recursive: true })) {
 }
 
 /**
- * Returns `server`, a test server on the project that the Functions emulator serves,
- * `renderApp`, which renders the real routes against it, and `setTime`. Each test starts at `startTime`
- * in the app, `server` and the emulated functions.
+ * Returns `server`, a test server on the project that the Functions emulator serves, `renderApp`, which
+ * renders the real routes against it, and `setTime`. Each test starts at `startTime` in the app, `server`
+ * and the emulated functions.
  */
 export function setUpTestApp({
   hasTriggers = true,
