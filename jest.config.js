@@ -92,12 +92,18 @@ module.exports = {
       ...nodeProject,
       displayName: 'functions',
       setupFiles: BACKEND_SETUP_FILES,
-      testMatch: ['<rootDir>/tests/{functions,queries}/**/*.test.ts'],
+      testMatch: [
+        '<rootDir>/tests/{functions,queries}/**/*.test.ts',
+        '<rootDir>/.emulators/*/test-server-*.group.js',
+      ],
     },
     {
       ...createScreensProject('ios'),
       displayName: 'screens',
-      testMatch: ['<rootDir>/tests/{screens,acceptance}/**/*.test.tsx'],
+      testMatch: [
+        '<rootDir>/tests/{screens,acceptance}/**/*.test.tsx',
+        '<rootDir>/.emulators/*/test-app-*.group.js',
+      ],
     },
     {
       ...createScreensProject('android'),

@@ -1,12 +1,14 @@
 /** `npm test`: starts a backend for each Jest worker, and passes the arguments on to Jest. */
 import { execFileSync } from 'node:child_process';
 import { availableParallelism, totalmem } from 'node:os';
+import path from 'node:path';
 
 import { getPortOffset, PORT_OFFSET_STEP } from './environment';
 import { switchToIsolatedPorts } from './stack/backend';
 import { requireEmulatorTools } from './stack/emulators';
 import { runScript } from './stack/lifecycle';
 import { runCommand, startService } from './stack/service';
+import { groupTestFiles } from './test-groups';
 
 /** The ports of four backends stay below those of a second checkout at offset 100. */
 const MAX_WORKER_COUNT = 4;
@@ -22,20 +24,22 @@ function isPathPattern(argument: string): boolean {
   return !argument.startsWith('-') || argument.startsWith('--testPathPattern');
 }
 
-/** Listing takes seconds, so a run without a path pattern skips it. */
-function countTestFiles(jestArgs: string[]): number {
-  if (!jestArgs.some(isPathPattern)) return Infinity;
-  const fileList = execFileSync('jest', ['--listTests', ...jestArgs], { encoding: 'utf8' });
-  return fileList.match(/\.test\.tsx?\b/g)?.length ?? 0;
+/** It takes seconds, so a full run calls it while the backends start. */
+function listTestFiles(jestArgs: string[]): string[] {
+  const output = execFileSync('jest', ['--listTests', ...jestArgs], { encoding: 'utf8' });
+  return output
+    .split('\n')
+    .filter((line) => /\.test\.tsx?$/.test(line))
+    .map((testPath) => path.relative('.', testPath));
 }
 
-function chooseWorkerCount(jestArgs: string[]): number {
+function chooseWorkerCount(fileCount: number): number {
   if (process.env.TEST_WORKERS) return Number(process.env.TEST_WORKERS);
   const limits = [
     MAX_WORKER_COUNT,
     availableParallelism(),
     totalmem() / BYTES_PER_WORKER,
-    countTestFiles(jestArgs) / MIN_FILES_PER_WORKER,
+    fileCount / MIN_FILES_PER_WORKER,
   ];
   return Math.max(1, Math.floor(Math.min(...limits)));
 }
@@ -58,11 +62,17 @@ runScript(async () => {
   const jestArgs = process.argv.slice(2);
   requireEmulatorTools();
   switchToIsolatedPorts();
-  const workerCount = chooseWorkerCount(jestArgs);
-  await Promise.all(Array.from({ length: workerCount }, (_, workerIndex) => startWorkerBackend(workerIndex)));
+  const isFullRun = !jestArgs.some(isPathPattern);
+  const workerCount = chooseWorkerCount(isFullRun ? Infinity : listTestFiles(jestArgs).length);
+  const backendStarts = Array.from({ length: workerCount }, (_, workerIndex) =>
+    startWorkerBackend(workerIndex),
+  );
+  const pathArgs = isFullRun ? ['--runTestsByPath', ...groupTestFiles(listTestFiles([]))] : [];
+  await Promise.all(backendStarts);
   return runCommand('jest', [
     `--maxWorkers=${workerCount}`,
     `--workerIdleMemoryLimit=${WORKER_HEAP_LIMIT_BYTES}`,
+    ...pathArgs,
     ...jestArgs,
   ]);
 });

@@ -2,9 +2,12 @@ import { once } from 'node:events';
 import { request, type IncomingMessage } from 'node:http';
 import { text as readText } from 'node:stream/consumers';
 
+import { FUNCTIONS_REGION } from '../../domain/core/region';
 import { DEV_PROJECT_ID, getPortOffset, getPorts, LOOPBACK_HOST, type Ports } from '../environment';
 
 const MAX_CLEAR_ATTEMPT_COUNT = 6;
+/** For example, a booking starts an alert run, whose notifications send pushes. */
+const MAX_TRIGGER_CHAIN_LENGTH = 3;
 
 interface EmulatedFunction {
   id: string;
@@ -23,7 +26,8 @@ async function requestEmulator(
   body?: object,
 ): Promise<string> {
   const url = `http://${LOOPBACK_HOST}:${getPorts(getPortOffset())[portName]}${path}`;
-  const outgoingRequest = request(url, { method, agent: false }).end(body && JSON.stringify(body));
+  const headers = { 'Content-Type': 'application/json' };
+  const outgoingRequest = request(url, { method, headers, agent: false }).end(body && JSON.stringify(body));
   const [response] = (await once(outgoingRequest, 'response')) as [IncomingMessage];
   const responseText = await readText(response);
   if (response.statusCode !== 200)
@@ -75,6 +79,14 @@ export async function registerTriggers(): Promise<void> {
     const path = `/emulator/v1/projects/${DEV_PROJECT_ID}/eventarcTrigger?eventarcTriggerId=${id}-0`;
     const document = { value: eventFilterPathPatterns.document, matchType: 'PATH_PATTERN' };
     await requestEmulator('firestore', 'POST', path, { eventType, ...eventFilters, document });
+  }
+}
+
+/** Resolves after the pending triggers. In inspector mode, the emulator runs triggers and callables in one queue. */
+export async function waitForTriggers(): Promise<void> {
+  const path = `/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}/getDevClockOffset`;
+  for (let index = 0; index < MAX_TRIGGER_CHAIN_LENGTH; index += 1) {
+    await requestEmulator('functions', 'POST', path, { data: null });
   }
 }
 

@@ -6,11 +6,13 @@ export function clearTimeoutsAfterAll() {
   const nodeSetTimeout = globalThis.setTimeout;
   const timeoutIds = [];
 
-  globalThis.setTimeout = (...args) => {
-    const timeoutId = nodeSetTimeout(...args);
-    timeoutIds.push(timeoutId);
-    return timeoutId;
-  };
+  beforeAll(() => {
+    globalThis.setTimeout = (...args) => {
+      const timeoutId = nodeSetTimeout(...args);
+      timeoutIds.push(timeoutId);
+      return timeoutId;
+    };
+  });
 
   afterAll(() => {
     globalThis.setTimeout = nodeSetTimeout;

@@ -12,13 +12,14 @@ import { setLogLevel, terminate } from 'firebase/firestore';
 import { connectToEmulators, signInAsUser } from '../../dev/emulator-connection';
 import { DEV_PROJECT_ID } from '../../dev/environment';
 import { getDevTime, setDevTime } from '../../dev/functions/dev-time';
-import { registerTriggers, resetFirestore } from '../../dev/stack/emulator-api';
+import { registerTriggers, resetFirestore, waitForTriggers } from '../../dev/stack/emulator-api';
 import { createStandInGateways } from '../../dev/stand-ins/stand-in-gateways';
 import { GatewaysContext } from '../../lib/gateways/context';
 import { useSessionStore } from '../../stores/session-store';
 import { hideToast } from '../../stores/toast-store';
 import { flushListenerChanges, flushListenersBeforeWrites } from './listener-changes';
 import { clearTimeoutsAfterAll } from './pending-timeouts';
+import { resetStores } from './reset-stores';
 import { DEFAULT_NOW, setUpTestServer } from './test-server';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -108,6 +109,9 @@ export function setUpTestApp({
 
   afterEach(async () => {
     await stopApp();
+    // A trigger that is still running would contend with the next test's setup, and block its callables.
+    if (hasTriggers) await waitForTriggers();
+    resetStores();
     await AsyncStorage.clear();
   });
 

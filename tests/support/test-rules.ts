@@ -1,8 +1,8 @@
-import { readFileSync } from 'node:fs';
-
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, doc, getFirestore, setLogLevel, writeBatch } from 'firebase/firestore';
+
+import { clearFirestore } from '../../dev/stack/emulator-api';
 
 setLogLevel('silent');
 
@@ -28,7 +28,7 @@ function connectAsOwner({ host, port }) {
   return db;
 }
 
-/** Loads the real firestore.rules into a project of its own, which holds only the users before each test. */
+/** Uses a project of its own, which holds only the users before each test. The emulator applies firestore.rules to it. */
 export function setUpRules() {
   let environment;
   let ownerDb;
@@ -42,10 +42,7 @@ export function setUpRules() {
   }
 
   beforeAll(async () => {
-    environment = await initializeTestEnvironment({
-      projectId: PROJECT_ID,
-      firestore: { rules: readFileSync('firestore.rules', 'utf8') },
-    });
+    environment = await initializeTestEnvironment({ projectId: PROJECT_ID });
     ownerDb = connectAsOwner(environment.emulators.firestore);
     databases.set('signedOut', environment.unauthenticatedContext().firestore());
     for (const [uid, role] of Object.entries(ROLE_CLAIMS)) {
@@ -54,7 +51,7 @@ export function setUpRules() {
   });
 
   beforeEach(async () => {
-    await environment.clearFirestore();
+    await clearFirestore(PROJECT_ID);
     const users = Object.entries(ROLE_CLAIMS).filter(([uid]) => uid !== 'removedRecruiter');
     await saveDocuments(
       Object.fromEntries(

@@ -4,7 +4,7 @@ import { signOut } from 'firebase/auth';
 import { disableNetwork } from 'firebase/firestore';
 
 import { getSupportThreadId } from '../../../domain/messages/thread';
-import { clearMessageStore, useMessageStore } from '../../../stores/message-store';
+import { useMessageStore } from '../../../stores/message-store';
 import { createShift } from '../../factories/bookings';
 import { createBookingThread, createMessage, listMessages } from '../../factories/messages';
 import { press, setOnline, setUpTestApp, typeText } from '../../support/test-app';
@@ -12,8 +12,6 @@ import { press, setOnline, setUpTestApp, typeText } from '../../support/test-app
 const { server, renderApp } = setUpTestApp();
 
 const STORAGE_KEY = 'hotpass.messages';
-
-afterEach(clearMessageStore);
 
 async function openThreadAsChef() {
   const fixture = await createBookingThread(server);

@@ -4,7 +4,6 @@ import { signOut } from 'firebase/auth';
 import { disableNetwork, enableNetwork, waitForPendingWrites } from 'firebase/firestore';
 
 import { signInAsUser } from '../../../dev/emulator-connection';
-import { clearMessageStore } from '../../../stores/message-store';
 import { createChef } from '../../factories/accounts';
 import { createBookingThread, createModule, listMessages } from '../../factories/messages';
 import { flushListenerChanges } from '../../support/listener-changes';
@@ -96,8 +95,6 @@ describe('a message that is still sending', () => {
     await press('Send');
     await screen.findByText('Sending…');
   });
-
-  afterEach(clearMessageStore);
 
   test('is sent when the signal returns', async () => {
     await enableNetwork(gateways.db);
