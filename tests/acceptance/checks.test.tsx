@@ -1,4 +1,4 @@
-/** The specification's 12 acceptance checks. They share a file, because each screen test file loads the app again. */
+/** The specification's 12 acceptance checks. */
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildApplication } from '../../dev/builders/applications';

@@ -2,7 +2,7 @@ const { default: Sequencer } = require('@jest/test-sequencer');
 
 /**
  * Long files start first, also when Jest has no timings. With an empty transform cache, the route tests fill it
- * for both screen projects while the other workers run the first two patterns.
+ * for both screen projects while the other workers run the files of the second pattern.
  */
 const FIRST_PATH_PATTERNS = [
   /routes\.test|marketplace/,
