@@ -6,7 +6,7 @@ import { FUNCTIONS_REGION } from '../../domain/core/region';
 import { DEV_PROJECT_ID, getPortOffset, getPorts, LOOPBACK_HOST, type Ports } from '../environment';
 
 const MAX_CLEAR_ATTEMPT_COUNT = 6;
-/** For example, a booking starts an alert run, whose notifications send pushes. */
+/** A trigger's write can start another: a message's trigger adds a notification, whose trigger sends a push. */
 const MAX_TRIGGER_CHAIN_LENGTH = 3;
 
 interface EmulatedFunction {
