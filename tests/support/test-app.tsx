@@ -82,9 +82,7 @@ export function setUpTestApp({
       wrapper: ({ children }) => <GatewaysContext value={gateways}>{children}</GatewaysContext>,
     });
     jest.useRealTimers();
-    await waitFor(() =>
-      expect(screen.queryAllByRole('button', { includeHiddenElements: true }).length).toBeGreaterThan(0),
-    );
+    await waitFor(() => expect(screen.queryAllByRole('button').length).toBeGreaterThan(0));
     return gateways;
   }
 
