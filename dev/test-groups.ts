@@ -16,10 +16,13 @@ const GROUP_KINDS = [
 
 type GroupKind = (typeof GROUP_KINDS)[number];
 
-/** A mock or spy would reach the other files of a group. */
-function canJoinGroup(testPath: string, { directory, setUpCall }: GroupKind): boolean {
+/** Returns undefined for a file that runs alone. A mock or spy would reach the other files of a group. */
+function findGroupKind(testPath: string): GroupKind | undefined {
   const source = readFileSync(testPath, 'utf8');
-  return testPath.startsWith(directory) && source.includes(setUpCall) && !/jest\.mock|spyOn/.test(source);
+  if (/jest\.mock|spyOn/.test(source)) return undefined;
+  return GROUP_KINDS.find(
+    ({ directory, setUpCall }) => testPath.startsWith(directory) && source.includes(setUpCall),
+  );
 }
 
 /** The support module loads first, so that the hooks which its libraries add apply to every file. */
@@ -39,8 +42,9 @@ function writeGroup({ supportName }: GroupKind, groupIndex: number, testPaths: s
 
 /** Returns paths that run each of `testPaths` once: those of new groups, and of the files that run alone. */
 export function groupTestFiles(testPaths: string[]): string[] {
+  const kindsByPath = new Map(testPaths.map((testPath) => [testPath, findGroupKind(testPath)]));
   const groupPaths = GROUP_KINDS.flatMap((kind) => {
-    const memberPaths = testPaths.filter((testPath) => canJoinGroup(testPath, kind)).sort();
+    const memberPaths = testPaths.filter((testPath) => kindsByPath.get(testPath) === kind).sort();
     const groupCount = Math.ceil(memberPaths.length / kind.groupSize);
     return Array.from({ length: groupCount }, (_, groupIndex) =>
       writeGroup(
@@ -50,8 +54,6 @@ export function groupTestFiles(testPaths: string[]): string[] {
       ),
     );
   });
-  const singlePaths = testPaths.filter(
-    (testPath) => !GROUP_KINDS.some((kind) => canJoinGroup(testPath, kind)),
-  );
+  const singlePaths = testPaths.filter((testPath) => !kindsByPath.get(testPath));
   return [...groupPaths, ...singlePaths];
 }
