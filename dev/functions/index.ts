@@ -6,10 +6,15 @@ import { createEmulatorAdminApp } from '../admin-app';
 import { createDevCallables } from './dev-callables';
 import { disableKeepAlive } from './disable-keep-alive';
 import { createDevServerGateways } from './gateways';
-import { logTriggerErrors } from './log-trigger-errors';
+import { createMarkerTrigger } from './trigger-queue';
+import { wrapTriggers } from './wrap-triggers';
 
 disableKeepAlive();
 createEmulatorAdminApp();
 setGlobalOptions({ region: FUNCTIONS_REGION });
 
-module.exports = { ...logTriggerErrors(createFunctions(createDevServerGateways())), ...createDevCallables() };
+module.exports = {
+  ...wrapTriggers(createFunctions(createDevServerGateways())),
+  ...createDevCallables(),
+  handleTriggerMarker: createMarkerTrigger(),
+};

@@ -2,12 +2,9 @@ import { once } from 'node:events';
 import { request, type IncomingMessage } from 'node:http';
 import { text as readText } from 'node:stream/consumers';
 
-import { FUNCTIONS_REGION } from '../../domain/core/region';
 import { DEV_PROJECT_ID, getPortOffset, getPorts, LOOPBACK_HOST, type Ports } from '../environment';
 
 const MAX_CLEAR_ATTEMPT_COUNT = 6;
-/** A trigger's write can start another: a message's trigger adds a notification, whose trigger sends a push. */
-const MAX_TRIGGER_CHAIN_LENGTH = 3;
 
 interface EmulatedFunction {
   id: string;
@@ -79,14 +76,6 @@ export async function registerTriggers(): Promise<void> {
     const path = `/emulator/v1/projects/${DEV_PROJECT_ID}/eventarcTrigger?eventarcTriggerId=${id}-0`;
     const document = { value: eventFilterPathPatterns.document, matchType: 'PATH_PATTERN' };
     await requestEmulator('firestore', 'POST', path, { eventType, ...eventFilters, document });
-  }
-}
-
-/** Resolves after the pending triggers. In inspector mode, the emulator runs triggers and callables in one queue. */
-export async function waitForTriggers(): Promise<void> {
-  const path = `/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}/getDevClockOffset`;
-  for (let index = 0; index < MAX_TRIGGER_CHAIN_LENGTH; index += 1) {
-    await requestEmulator('functions', 'POST', path, { data: null });
   }
 }
 

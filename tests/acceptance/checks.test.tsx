@@ -22,7 +22,7 @@ import {
 import { clockOut, waitForShift } from '../support/shift-steps';
 import { pickTime, press, setOnline, setUpTestApp, typeText } from '../support/test-app';
 
-const { server, renderApp, setTime } = setUpTestApp();
+const { server, renderApp, setTime } = setUpTestApp({ hasTriggers: true });
 
 afterEach(() => jest.restoreAllMocks());
 

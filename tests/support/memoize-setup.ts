@@ -10,7 +10,7 @@ export function memoizeSetup(setUp) {
   const outcomes = new Map();
 
   return async (server, ...setupArguments) => {
-    // Triggers fire in this project, and must see each write.
+    // Triggers can fire in this project, and must see each write.
     if (server.projectId === DEV_PROJECT_ID) return setUp(server, ...setupArguments);
 
     const key = JSON.stringify([setupArguments, await readState(server), server.gateways.getSettings()]);

@@ -12,7 +12,8 @@ import { setLogLevel, terminate } from 'firebase/firestore';
 import { connectToEmulators, signInAsUser } from '../../dev/emulator-connection';
 import { DEV_PROJECT_ID } from '../../dev/environment';
 import { getDevTime, setDevTime } from '../../dev/functions/dev-time';
-import { registerTriggers, resetFirestore, waitForTriggers } from '../../dev/stack/emulator-api';
+import { waitForTriggers } from '../../dev/functions/trigger-queue';
+import { registerTriggers, resetFirestore } from '../../dev/stack/emulator-api';
 import { createStandInGateways } from '../../dev/stand-ins/stand-in-gateways';
 import { GatewaysContext } from '../../lib/gateways/context';
 import { useSessionStore } from '../../stores/session-store';
@@ -33,10 +34,10 @@ for (const fileName of readdirSync('app', { recursive: true })) {
 /**
  * Returns `server`, a test server on the project that the Functions emulator serves, `renderApp`, which
  * renders the real routes against it, and `setTime`. Each test starts at `startTime` in the app, `server`
- * and the emulated functions.
+ * and the emulated functions. Firestore triggers run only with `hasTriggers`.
  */
 export function setUpTestApp({
-  hasTriggers = true,
+  hasTriggers = false,
   isClearedBeforeEach = true,
   startTime = DEFAULT_NOW,
 } = {}) {
@@ -67,6 +68,8 @@ export function setUpTestApp({
    */
   async function renderApp({ user = null, path = '/', configureGateways = () => {} } = {}) {
     await stopApp();
+    // A notification from the setup's triggers would otherwise arrive as a banner, at any time in the test.
+    if (hasTriggers) await waitForTriggers(server.db);
     const gateways = createStandInGateways(
       connectToEmulators({ persistence: inMemoryPersistence, appName: randomUUID() }),
       getDevTime,
@@ -107,8 +110,8 @@ export function setUpTestApp({
 
   afterEach(async () => {
     await stopApp();
-    // A trigger that is still running would contend with the next test's setup, and block its callables.
-    if (hasTriggers) await waitForTriggers();
+    // A pending trigger would run on the next test's data, or lose its transaction in a reset and block callables.
+    if (hasTriggers) await waitForTriggers(server.db);
     resetStores();
     await AsyncStorage.clear();
   });

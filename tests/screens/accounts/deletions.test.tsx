@@ -11,7 +11,7 @@ import { createChef, createClientWithVenue, createRecruiter } from '../../factor
 import { createBooking, createShift } from '../../factories/bookings';
 import { press, setUpTestApp } from '../../support/test-app';
 
-const { server, renderApp } = setUpTestApp();
+const { server, renderApp } = setUpTestApp({ hasTriggers: true });
 
 describe('deletion', () => {
   test('shows what is outstanding and blocks the action', async () => {

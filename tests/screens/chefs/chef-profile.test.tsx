@@ -13,7 +13,7 @@ import {
 } from '../../support/chef-setup-steps';
 import { press, setUpTestApp, typeText } from '../../support/test-app';
 
-const { server, renderApp } = setUpTestApp();
+const { server, renderApp } = setUpTestApp({ hasTriggers: true });
 
 function waitForProfile(chef, expectedFields) {
   return waitFor(async () =>

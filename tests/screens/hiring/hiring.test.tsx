@@ -11,7 +11,7 @@ import {
 } from '../../factories/hiring';
 import { press, setOnline, setUpTestApp, typeText } from '../../support/test-app';
 
-const { server, renderApp } = setUpTestApp();
+const { server, renderApp } = setUpTestApp({ hasTriggers: true });
 
 describe('a chef', () => {
   test('is warned on a job that overlaps a held shift', async () => {

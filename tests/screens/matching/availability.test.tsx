@@ -5,7 +5,7 @@ import { createPostedBooking, updateDocument } from '../../factories/hiring';
 import { createHiredShift } from '../../factories/shifts';
 import { press, setOnline, setUpTestApp } from '../../support/test-app';
 
-const { server, renderApp } = setUpTestApp();
+const { server, renderApp } = setUpTestApp({ hasTriggers: true });
 
 describe('When I can work', () => {
   test('saves the days and the alert preference that the chef chose', async () => {

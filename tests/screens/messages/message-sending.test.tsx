@@ -9,7 +9,7 @@ import { createShift } from '../../factories/bookings';
 import { createBookingThread, createMessage, listMessages } from '../../factories/messages';
 import { press, setOnline, setUpTestApp, typeText } from '../../support/test-app';
 
-const { server, renderApp } = setUpTestApp();
+const { server, renderApp } = setUpTestApp({ hasTriggers: true });
 
 const STORAGE_KEY = 'hotpass.messages';
 

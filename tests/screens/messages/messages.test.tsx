@@ -6,7 +6,7 @@ import { updateDocument } from '../../factories/hiring';
 import { createBookingThread, createMessage, getReadReceipt } from '../../factories/messages';
 import { press, setUpTestApp } from '../../support/test-app';
 
-const { server, renderApp } = setUpTestApp();
+const { server, renderApp } = setUpTestApp({ hasTriggers: true });
 
 /** The bell stays mounted under an open thread, so it shows which notifications the app has received. */
 function waitForBell(label) {

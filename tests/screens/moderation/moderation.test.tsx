@@ -7,7 +7,7 @@ import { createBookingThread, createMessage } from '../../factories/messages';
 import { createRatedShift, submitReport } from '../../factories/moderation';
 import { press, setUpTestApp, typeText } from '../../support/test-app';
 
-const { server, renderApp } = setUpTestApp();
+const { server, renderApp } = setUpTestApp({ hasTriggers: true });
 
 const waitForReport = (expectedReport) =>
   waitFor(async () => expect(await server.listDocuments('reports')).toMatchObject([expectedReport]));

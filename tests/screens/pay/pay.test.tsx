@@ -20,7 +20,7 @@ import {
 } from '../../factories/pay';
 import { press, setOnline, setUpTestApp, typeText } from '../../support/test-app';
 
-const { server, renderApp } = setUpTestApp();
+const { server, renderApp } = setUpTestApp({ hasTriggers: true });
 let parties;
 
 beforeEach(async () => {
