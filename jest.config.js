@@ -69,6 +69,7 @@ function createScreensProject(platform) {
       ...BACKEND_SETUP_FILES,
       '<rootDir>/tests/support/screen-setup.js',
       '<rootDir>/tests/support/react-stack-frames.js',
+      '<rootDir>/tests/support/single-use-connections.js',
     ],
   };
 }
