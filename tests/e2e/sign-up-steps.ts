@@ -27,6 +27,8 @@ export async function signUpClient(client) {
 
 async function setRadius(chef, radiusKm) {
   const slider = chef.findControl('Travel up to', 'slider');
+  // The slider's web build loses its x position if it renders during layout. It measures again after a resize event.
+  await chef.page.evaluate(() => window.dispatchEvent(new Event('resize')));
   const { width, height } = await slider.boundingBox();
   const fraction = (radiusKm - MIN_RADIUS_KM) / (MAX_RADIUS_KM - MIN_RADIUS_KM);
   await slider.click({
