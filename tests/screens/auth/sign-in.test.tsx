@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import { beforeAuthStateChanged } from 'firebase/auth';
 import { Linking } from 'react-native';
 
 import { createChef, createClientWithVenue, createUser } from '../../factories/accounts';
@@ -50,6 +51,20 @@ test('a retry signs in when the first response was lost', async () => {
   await renderApp();
   const code = await requestCode('sam@example.com');
   dropNextResponse('verifyCode');
+  await typeText('Six-digit code', code);
+
+  await press('Try again');
+
+  await waitFor(() => expect(screen).toHavePathname('/setup/chef'));
+});
+
+test('a retry signs in when the code was accepted and Firebase’s sign-in failed', async () => {
+  const { auth } = await renderApp();
+  const code = await requestCode('sam@example.com');
+  const unsubscribe = beforeAuthStateChanged(auth, () => {
+    unsubscribe();
+    throw new Error('The first sign-in fails');
+  });
   await typeText('Six-digit code', code);
 
   await press('Try again');
