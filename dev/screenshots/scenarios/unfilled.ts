@@ -32,6 +32,14 @@ async function clearOpenBookings(page: Page, server: ScenarioServer): Promise<vo
   await page.getByText('Every booking is filled').waitFor();
 }
 
+/** Withholds the open offer of cover on the booking `cover-needed`, and restores it after the capture. */
+async function withholdCover(page: Page, server: ScenarioServer): Promise<void> {
+  const reference = getCollection(server.db, 'shifts').doc('cover-needed-dylan-2');
+  server.addRestoreStep(() => reference.update({ coverStatus: 'offered' }));
+  await reference.update({ coverStatus: 'withheld' });
+  await page.getByText('No cover was posted').waitFor();
+}
+
 export const scenarios: Scenario[] = [
   list,
   ...buildStateScenarios(list),
@@ -47,6 +55,13 @@ export const scenarios: Scenario[] = [
   },
   { ...booking, name: 'unfilled-booking-late', path: '/staff/booking/cover-late' },
   { ...booking, name: 'unfilled-booking-absences', path: '/staff/booking/cover-needed' },
+  {
+    ...booking,
+    name: 'unfilled-booking-cover-withheld',
+    path: '/staff/booking/cover-needed',
+    isExclusive: true,
+    prepare: withholdCover,
+  },
   {
     ...booking,
     name: 'unfilled-booking-no-show',
