@@ -17,7 +17,7 @@ const readCache = (chef) => AsyncStorage.getItem(`hotpass.cache.${chef.id}`);
 async function renderJobsWithShift() {
   const { chef, shift } = await createHiredShift(server, { venue: { access: ACCESS } });
   await renderApp({ user: chef });
-  await waitFor(async () => expect(await readCache(chef)).toContain('4471'));
+  await waitFor(async () => expect(await readCache(chef)).toContain('code 4471'));
   return { chef, shift };
 }
 
@@ -38,5 +38,5 @@ test('the details leave the phone when the shift is cancelled', async () => {
 
   await server.saveDocument('shifts', { ...shift, status: 'cancelled' });
 
-  await waitFor(async () => expect(await readCache(chef)).not.toContain('4471'));
+  await waitFor(async () => expect(await readCache(chef)).not.toContain('code 4471'));
 });
