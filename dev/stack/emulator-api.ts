@@ -23,8 +23,7 @@ async function requestEmulator(
   body?: object,
 ): Promise<string> {
   const url = `http://${LOOPBACK_HOST}:${getPorts(getPortOffset())[portName]}${path}`;
-  const headers = { 'Content-Type': 'application/json' };
-  const outgoingRequest = request(url, { method, headers, agent: false }).end(body && JSON.stringify(body));
+  const outgoingRequest = request(url, { method, agent: false }).end(body && JSON.stringify(body));
   const [response] = (await once(outgoingRequest, 'response')) as [IncomingMessage];
   const responseText = await readText(response);
   if (response.statusCode !== 200)

@@ -4,7 +4,6 @@ import { buildMessage } from '../../../dev/builders/messages';
 import { createBookingThread } from '../../factories/messages';
 import { setUpTestApp } from '../../support/test-app';
 
-// With triggers, 5,000 queued events would delay those of the next tests.
 const { server, renderApp } = setUpTestApp();
 
 const getList = () => screen.getByLabelText('Conversation');
